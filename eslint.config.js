@@ -1,0 +1,103 @@
+import js from "@eslint/js";
+import { createTypeScriptImportResolver } from "eslint-import-resolver-typescript";
+import { importX } from "eslint-plugin-import-x";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import { readdirSync } from "node:fs";
+import tseslint from "typescript-eslint";
+
+const tests = ["**/*.test.ts", "**/testing/**", "e2e/**", "bench/**"];
+const pure = ["therapy", "import", "schema"];
+const screens = readdirSync(new URL("src/pages", import.meta.url)).filter((name) => name !== "parts");
+
+const forbidPackages = (message, ...group) => ["error", { patterns: [{ group, message }] }];
+
+const zones = [
+  { target: "src/data", from: "src", except: ["./data"], message: "Data never imports pages." },
+  { target: "src", from: "server", message: "The app reaches the server over HTTP only." },
+  {
+    target: "server",
+    from: "src",
+    except: ["./data/schema", "./data/therapy"],
+    message: "The server shares only schemas and rules with the app.",
+  },
+  {
+    target: "src/pages",
+    from: ["src/data/store", "src/data/sync", "src/data/device"],
+    message: "Pages use the per-subject files in src/data.",
+  },
+  {
+    target: pure.map((folder) => `src/data/${folder}`),
+    from: "src/data",
+    except: pure.map((folder) => `./${folder}`),
+    message: "Rules, readers and schemas are pure.",
+  },
+  ...[...screens, "parts"].map((screen) => ({
+    target: `src/pages/${screen}`,
+    from: "src/pages",
+    except: [`./${screen}`, "./parts"],
+    message: "A page does not import another page. Move what they share to parts.",
+  })),
+];
+
+export default defineConfig(
+  globalIgnores(["dist", "android", "ios", "test-results", "playwright-report"]),
+  js.configs.recommended,
+  { languageOptions: { globals: { ...globals.browser, ...globals.node } } },
+  { files: ["**/*.{ts,tsx}"], extends: [tseslint.configs.recommended] },
+  {
+    files: ["{src,server,scripts}/**/*.{ts,tsx}"],
+    ignores: tests,
+    extends: [tseslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { "import-x": importX },
+    settings: {
+      "import-x/extensions": [".ts", ".tsx"],
+      "import-x/resolver-next": [createTypeScriptImportResolver()],
+    },
+    rules: {
+      "import-x/no-cycle": ["error", { ignoreExternal: true }],
+      "import-x/no-restricted-paths": ["error", { zones }],
+      "@typescript-eslint/no-misused-promises": ["error", { checksVoidReturn: { attributes: false } }],
+    },
+  },
+  { files: ["src/**/*.{ts,tsx}"], ignores: tests, extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ["src/pages/**"],
+    rules: {
+      "no-restricted-imports": forbidPackages(
+        "Pages use the per-subject files in src/data.",
+        "dexie*",
+        "axios",
+        "@capacitor/*",
+      ),
+    },
+  },
+  {
+    files: ["src/data/**/*.tsx"],
+    rules: { "no-restricted-syntax": ["error", { selector: "Program", message: "src/data holds no JSX." }] },
+  },
+  {
+    files: pure.map((folder) => `src/data/${folder}/**`),
+    ignores: tests,
+    rules: {
+      "no-restricted-imports": forbidPackages(
+        "Rules, readers and schemas are pure.",
+        "react*",
+        "dexie*",
+        "axios",
+        "@capacitor/*",
+        "@ionic/*",
+      ),
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: "The current time is an argument.",
+        },
+      ],
+    },
+  },
+);

@@ -1,0 +1,29 @@
+import { TZDate, tzOffset } from "@date-fns/tz";
+
+export const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export const toInstant = (atMs: number) => new Date(atMs).toISOString();
+
+/** What a clock in `zone` shows, as `2027-01-05T08:30`. */
+export function wallClock(atMs: number, zone: string) {
+  return toInstant(atMs + tzOffset(zone, new Date(atMs)) * MINUTE_MS).slice(0, 16);
+}
+
+export const dateOf = (atMs: number, zone: string) => wallClock(atMs, zone).slice(0, 10);
+
+/** The instant at which a clock in `zone` shows `2027-01-05T08:30`. A time that a clock change omits moves forward. */
+export function instantOfWallClock(clock: string, zone: string) {
+  const [year = NaN, month = NaN, day = NaN, hour = 0, minute = 0] = clock.split(/[-T:]/).map(Number);
+  return new TZDate(year, month - 1, day, hour, minute, zone).getTime();
+}
+
+export const startOfDate = (date: string, zone: string) => instantOfWallClock(date, zone);
+
+// A bare date parses as midnight UTC, where every day has 24 hours: no clock change can shift these two.
+export const addDays = (date: string, days: number) => toInstant(Date.parse(date) + days * DAY_MS).slice(0, 10);
+
+export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const datesBetween = (from: string, to: string) =>
+  Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, day) => addDays(from, day));

@@ -1,0 +1,26 @@
+export const UNITS = ["mgdl", "mmol"] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const UNIT_LABELS: Record<Unit, string> = { mgdl: "mg/dL", mmol: "mmol/L" };
+
+export const MIN_MGDL = 20;
+export const MAX_MGDL = 600;
+const MGDL_PER_MMOL = 18.016;
+
+/** The limits in mmol/L are rounded inwards, so that both are accepted when typed. */
+export const RANGE_LABELS: Record<Unit, string> = { mgdl: "20 to 600 mg/dL", mmol: "1.2 to 33.3 mmol/L" };
+
+export const toMgdl = (value: number, unit: Unit) => (unit === "mmol" ? value * MGDL_PER_MMOL : value);
+
+export const fromMgdl = (valueMgdl: number, unit: Unit) => (unit === "mmol" ? valueMgdl / MGDL_PER_MMOL : valueMgdl);
+
+export const isInRange = (valueMgdl: number) => valueMgdl >= MIN_MGDL && valueMgdl <= MAX_MGDL;
+
+/** Two values that agree to 0.1 mg/dL are the same value. */
+export const toTenthsMgdl = (valueMgdl: number) => Math.round(valueMgdl * 10);
+
+export const formatGlucose = (valueMgdl: number, unit: Unit) =>
+  fromMgdl(valueMgdl, unit).toFixed(unit === "mmol" ? 1 : 0);
+
+export const formatGlucoseWithUnit = (valueMgdl: number, unit: Unit) =>
+  `${formatGlucose(valueMgdl, unit)} ${UNIT_LABELS[unit]}`;
