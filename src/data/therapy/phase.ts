@@ -1,0 +1,46 @@
+import type { Answers } from "../schema/history";
+import { daysBetween } from "./calendar";
+
+export const TEST_DAYS = 14;
+export const MIN_EVALUABLE_MEALS = 6;
+export const MIN_MIGRAINE_DAYS_PER_MONTH = 3;
+
+export type Exclusion = "fewMigraineDays" | "diabetes" | "pregnant" | "eatingDisorder";
+
+export function exclusionsOf(answers: Answers): Exclusion[] {
+  const flagged = (["diabetes", "pregnant", "eatingDisorder"] as const).filter((flag) => answers[flag]);
+  return answers.migraineDaysPerMonth < MIN_MIGRAINE_DAYS_PER_MONTH ? ["fewMigraineDays", ...flagged] : flagged;
+}
+
+/** The start is day 1. Travelling west can put today before the start; that is still day 1. */
+export const testDayOf = (testStart: string, today: string) => Math.max(1, daysBetween(testStart, today) + 1);
+
+/** The phases that follow a submitted history with no exclusion. */
+export type TestPhase = "test" | "evaluation" | "recommendation";
+
+export function phaseOf(testDay: number, hasReport: boolean): TestPhase {
+  if (hasReport) return "recommendation";
+  return testDay > TEST_DAYS ? "evaluation" : "test";
+}
+
+export function missingForReport(testDay: number, evaluableMeals: number) {
+  const days = Math.max(0, TEST_DAYS - testDay);
+  const meals = Math.max(0, MIN_EVALUABLE_MEALS - evaluableMeals);
+  return { days, meals, nothing: days === 0 && meals === 0 };
+}
+
+/**
+ * Colours stay hidden until the meal's test has a report, so that they do not change what the patient eats during it.
+ * On the day of a restart, a meal that the last report already rated keeps its colour.
+ */
+export function isRatingShown(
+  meal: { date: string; eatenAt: string },
+  testStarts: readonly string[],
+  reports: readonly { testStart: string; createdAt: string }[],
+) {
+  const itsTest = testStarts.findLast((start) => start <= meal.date);
+  const testBefore = itsTest === meal.date ? testStarts.findLast((start) => start < meal.date) : undefined;
+  return reports.some(
+    ({ testStart, createdAt }) => testStart === itsTest || (testStart === testBefore && meal.eatenAt < createdAt),
+  );
+}

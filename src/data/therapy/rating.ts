@@ -1,0 +1,141 @@
+import { MINUTE_MS } from "./calendar";
+import type { Obstacle, Rating, Sample } from "./vocabulary";
+
+export const BASELINE_MIN = 30;
+export const WINDOW_MIN = 120;
+export const MAX_GAP_MIN = 30;
+export const MIN_READINGS = 4;
+export const AMBER_FROM_MGDL_MIN = 2000;
+export const RED_FROM_MGDL_MIN = 4000;
+
+export type CurvePoint = [minute: number, valueMgdl: number];
+
+export interface Evaluation {
+  evaluable: true;
+  baselineMgdl: number;
+  iaucMgdlMin: number;
+  rating: Rating;
+  curve: CurvePoint[];
+}
+
+export type NoEvaluation =
+  | { evaluable: false; obstacle: Exclude<Obstacle, "gap"> }
+  | { evaluable: false; obstacle: "gap"; fromMin: number; toMin: number };
+
+export type Assessment = Evaluation | NoEvaluation;
+
+/** The readings that can bear on a meal, the one that minute 120 is interpolated towards included. */
+export const readingSpan = (eatenAtMs: number) => ({
+  fromMs: eatenAtMs - BASELINE_MIN * MINUTE_MS,
+  toMs: eatenAtMs + (WINDOW_MIN + MAX_GAP_MIN) * MINUTE_MS,
+});
+
+export const windowEndMs = (eatenAtMs: number) => eatenAtMs + WINDOW_MIN * MINUTE_MS;
+
+export const mealsOverlap = (aMs: number, bMs: number) => Math.abs(aMs - bMs) < WINDOW_MIN * MINUTE_MS;
+
+const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
+
+/** In time order, with readings at the same instant counted as one, their mean. */
+function toSeries(samples: readonly Sample[]): Sample[] {
+  const byInstant = new Map<number, number[]>();
+  for (const { atMs, valueMgdl } of samples) byInstant.set(atMs, [...(byInstant.get(atMs) ?? []), valueMgdl]);
+  return [...byInstant].map(([atMs, values]) => ({ atMs, valueMgdl: mean(values) })).sort((a, b) => a.atMs - b.atMs);
+}
+
+function firstIndexFrom(series: Sample[], fromMs: number) {
+  let low = 0;
+  for (let high = series.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (series[middle]!.atMs < fromMs) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+const neighbours = <T>(list: T[]) => list.slice(1).map((next, index): [T, T] => [list[index]!, next]);
+
+/** A segment that crosses the baseline counts only its triangle above (Brouns et al. 2005). */
+function areaAbove(baselineMgdl: number, curve: CurvePoint[]) {
+  let area = 0;
+  for (const [[fromMin, fromMgdl], [toMin, toMgdl]] of neighbours(curve)) {
+    const high = Math.max(fromMgdl, toMgdl) - baselineMgdl;
+    const low = Math.min(fromMgdl, toMgdl) - baselineMgdl;
+    if (high > 0) area += ((toMin - fromMin) * (low >= 0 ? high + low : (high * high) / (high - low))) / 2;
+  }
+  return area;
+}
+
+function ratingOf(iaucMgdlMin: number): Rating {
+  if (iaucMgdlMin < AMBER_FROM_MGDL_MIN) return "green";
+  return iaucMgdlMin < RED_FROM_MGDL_MIN ? "amber" : "red";
+}
+
+/** Compared in whole milliseconds: as fractions, two minutes that are exactly 30 apart can differ by a hair more. */
+const isGap = (fromMin: number, toMin: number) => Math.round((toMin - fromMin) * MINUTE_MS) > MAX_GAP_MIN * MINUTE_MS;
+
+function valueAtEnd([lastMin, lastMgdl]: CurvePoint, next: CurvePoint | undefined) {
+  if (!next || isGap(lastMin, next[0])) return lastMgdl;
+  return lastMgdl + ((next[1] - lastMgdl) * (WINDOW_MIN - lastMin)) / (next[0] - lastMin);
+}
+
+function assessReadings(points: CurvePoint[]): Assessment {
+  const before = points.filter(([minute]) => minute <= 0);
+  const inside = points.filter(([minute]) => minute >= 0 && minute <= WINDOW_MIN);
+  if (before.length + inside.length === 0) return { evaluable: false, obstacle: "noReadings" };
+  if (before.length === 0) return { evaluable: false, obstacle: "noBaseline" };
+  if (inside.length < MIN_READINGS) return { evaluable: false, obstacle: "tooFewReadings" };
+
+  // Both ends count as gaps, or four readings in the first 20 minutes would rate a steep meal green.
+  const gap = neighbours([0, ...inside.map(([minute]) => minute), WINDOW_MIN]).find((pair) => isGap(...pair));
+  if (gap) return { evaluable: false, obstacle: "gap", fromMin: gap[0], toMin: gap[1] };
+
+  const baselineMgdl = mean(before.map(([, valueMgdl]) => valueMgdl));
+  const last = inside.at(-1)!;
+  const next = points.find(([minute]) => minute > WINDOW_MIN);
+  const curve = [...inside];
+  if (inside[0]![0] > 0) curve.unshift([0, baselineMgdl]);
+  if (last[0] < WINDOW_MIN) curve.push([WINDOW_MIN, valueAtEnd(last, next)]);
+
+  const iaucMgdlMin = Math.round(areaAbove(baselineMgdl, curve));
+  return { evaluable: true, baselineMgdl, iaucMgdlMin, rating: ratingOf(iaucMgdlMin), curve };
+}
+
+export type Assessed<M> = M & { assessment: Assessment };
+
+/** Adds an assessment to each meal, in the order given. `meals` must hold the neighbours of every meal of interest. */
+export function assessMeals<M extends { eatenAt: string }>(
+  meals: readonly M[],
+  samples: readonly Sample[],
+  nowMs: number,
+): Assessed<M>[] {
+  const series = toSeries(samples);
+  const mealTimesMs = meals.map((meal) => Date.parse(meal.eatenAt)).sort((a, b) => a - b);
+  const overlapping = new Set(
+    neighbours(mealTimesMs)
+      .filter((pair) => mealsOverlap(...pair))
+      .flat(),
+  );
+
+  function assess(eatenAtMs: number): Assessment {
+    if (overlapping.has(eatenAtMs)) return { evaluable: false, obstacle: "overlap" };
+    if (nowMs < windowEndMs(eatenAtMs)) return { evaluable: false, obstacle: "inProgress" };
+    const { fromMs, toMs } = readingSpan(eatenAtMs);
+    const near = series.slice(firstIndexFrom(series, fromMs), firstIndexFrom(series, toMs + 1));
+    return assessReadings(near.map(({ atMs, valueMgdl }) => [(atMs - eatenAtMs) / MINUTE_MS, valueMgdl]));
+  }
+
+  return meals.map((meal) => ({ ...meal, assessment: assess(Date.parse(meal.eatenAt)) }));
+}
+
+/**
+ * Whether a sensor's file could still make this meal evaluable: no file so far reaches the end of its two hours, and it
+ * has either no readings or only those of a file that stops part-way.
+ */
+export function isWaitingForReadings({ eatenAt, assessment }: Assessed<{ eatenAt: string }>, importedUntilMs: number) {
+  if (assessment.evaluable || assessment.obstacle === "overlap") return false;
+  if (assessment.obstacle === "inProgress") return true;
+  const eatenAtMs = Date.parse(eatenAt);
+  if (importedUntilMs >= windowEndMs(eatenAtMs)) return false;
+  return assessment.obstacle === "noReadings" || importedUntilMs >= readingSpan(eatenAtMs).fromMs;
+}

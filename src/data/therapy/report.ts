@@ -1,0 +1,63 @@
+import type { Meal, MigraineDay, OffScaleDays } from "../schema/diary";
+import type { History } from "../schema/history";
+import type { RatedMeal, Report } from "../schema/report";
+import { addDays, dateOf, toInstant } from "./calendar";
+import { migraineTrend } from "./migraineTrend";
+import { TEST_DAYS } from "./phase";
+import type { Assessed, CurvePoint } from "./rating";
+import { deriveTips } from "./tips";
+import type { Unit } from "./units";
+
+type AssessedMeal = Assessed<Meal & { id: string }>;
+
+const toHundredths = (value: number) => Math.round(value * 100) / 100;
+
+/** The evaluable meals, smallest rise first. */
+export function rankMeals(meals: readonly AssessedMeal[]): RatedMeal[] {
+  return meals
+    .flatMap(({ id, eatenAt, type, items, assessment }) => {
+      if (!assessment.evaluable) return [];
+      const { baselineMgdl, iaucMgdlMin, rating } = assessment;
+      const curve = assessment.curve.map(([minute, value]): CurvePoint => [toHundredths(minute), toHundredths(value)]);
+      return [{ id, eatenAt, type, items, baselineMgdl: toHundredths(baselineMgdl), iaucMgdlMin, rating, curve }];
+    })
+    .sort((a, b) => a.iaucMgdlMin - b.iaucMgdlMin || a.eatenAt.localeCompare(b.eatenAt));
+}
+
+export function countObstacles(meals: readonly AssessedMeal[]): Report["leftOut"] {
+  const counts = { overlap: 0, inProgress: 0, noReadings: 0, noBaseline: 0, tooFewReadings: 0, gap: 0 };
+  for (const { assessment } of meals) if (!assessment.evaluable) counts[assessment.obstacle] += 1;
+  return counts;
+}
+
+export interface ReportInput {
+  nowMs: number;
+  zone: string;
+  unit: Unit;
+  email: string | null;
+  history: History;
+  testStart: string;
+  /** The meals since `testStart`. */
+  meals: readonly AssessedMeal[];
+  /** Meals of the last 28 days from before `testStart`: they mark days as observed, and nothing more. */
+  earlierMeals: readonly Meal[];
+  migraineDays: readonly MigraineDay[];
+  readingCounts: Report["readingCounts"];
+  unusualDays: OffScaleDays;
+}
+
+export function buildReport({ nowMs, meals, earlierMeals, migraineDays, ...copied }: ReportInput): Report {
+  const { zone, history, testStart } = copied;
+  const dayOf = (meal: Meal) => dateOf(Date.parse(meal.eatenAt), zone);
+  const rated = rankMeals(meals);
+  const lastTestDay = addDays(testStart, TEST_DAYS - 1);
+  return {
+    ...copied,
+    createdAt: toInstant(nowMs),
+    testEnd: rated.map(dayOf).reduce((latest, date) => (date > latest ? date : latest), lastTestDay),
+    meals: rated,
+    leftOut: countObstacles(meals),
+    ...deriveTips(rated, history),
+    migraine: migraineTrend(migraineDays, [...earlierMeals, ...meals].map(dayOf), testStart, dateOf(nowMs, zone)),
+  };
+}

@@ -1,0 +1,27 @@
+import type { OffScaleDays } from "../schema/diary";
+import { dateOf } from "./calendar";
+import type { Sample } from "./vocabulary";
+
+export const LOW_BELOW_MGDL = 54;
+export const HIGH_FROM_MGDL = 200;
+
+/** Values count to 0.1 mg/dL. That puts 11.1 mmol/L, which is 199.98 mg/dL and the same clinical limit, at 200. */
+export const USUAL_RANGE = { fromMgdl: LOW_BELOW_MGDL - 0.05, belowMgdl: HIGH_FROM_MGDL - 0.05 };
+
+/** The days from `from` on that had a reading, or a sensor's Low or High, which the doctor should hear of. */
+export function unusualDays(
+  samples: readonly Sample[],
+  offScale: readonly OffScaleDays[],
+  from: string,
+  zone: string,
+): OffScaleDays {
+  function daysOf(side: keyof OffScaleDays, isUnusual: (valueMgdl: number) => boolean) {
+    const measured = samples.filter(({ valueMgdl }) => isUnusual(valueMgdl)).map(({ atMs }) => dateOf(atMs, zone));
+    const dates = new Set([...measured, ...offScale.flatMap((days) => days[side])]);
+    return [...dates].filter((date) => date >= from).sort();
+  }
+  return {
+    low: daysOf("low", (valueMgdl) => valueMgdl < USUAL_RANGE.fromMgdl),
+    high: daysOf("high", (valueMgdl) => valueMgdl >= USUAL_RANGE.belowMgdl),
+  };
+}
