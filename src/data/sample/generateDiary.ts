@@ -1,0 +1,110 @@
+import type { Meal, MigraineDay } from "../schema/diary";
+import type { Answers } from "../schema/history";
+import { datesBetween, instantOfWallClock, MINUTE_MS, startOfDate, addDays, toInstant } from "../therapy/calendar";
+import type { MealType, Sample } from "../therapy/vocabulary";
+
+export const SAMPLE_ANSWERS: Answers = {
+  doctorDiagnosis: true,
+  migraineDaysPerMonth: 6,
+  aura: false,
+  preventiveMeds: [],
+  diabetes: false,
+  pregnant: false,
+  eatingDisorder: false,
+  dietType: "omnivore",
+  allergies: ["Peanuts"],
+  heightCm: 168,
+  weightKg: 64,
+};
+
+type Dish = [peakRiseMgdl: number, ...foods: string[]];
+
+const MENU: { type: MealType; time: string; dishes: Dish[] }[] = [
+  {
+    type: "breakfast",
+    time: "07:30",
+    dishes: [
+      [76, "Cornflakes", "Orange juice"],
+      [20, "Scrambled eggs", "Coffee"],
+      [42, "Porridge", "Blueberries"],
+      [74, "White toast with jam", "Coffee"],
+      [22, "Greek yogurt", "Blueberries"],
+    ],
+  },
+  {
+    type: "lunch",
+    time: "12:40",
+    dishes: [
+      [24, "Lentil soup"],
+      [70, "White rice", "Vegetable curry"],
+      [44, "Cheese sandwich"],
+      [18, "Chicken salad"],
+      [46, "Baked potato", "Tuna"],
+      [38, "Falafel wrap"],
+    ],
+  },
+  {
+    type: "dinner",
+    time: "19:00",
+    dishes: [
+      [20, "Salmon", "Broccoli"],
+      [50, "Spaghetti", "Tomato sauce"],
+      [62, "Pizza"],
+      [36, "Bean chilli"],
+      [68, "White rice", "Stir-fried tofu"],
+      [42, "Roast chicken", "Potatoes"],
+      [40, "Mushroom risotto"],
+    ],
+  },
+];
+
+const READING_EVERY_MIN = 5;
+const PEAK_AT_MIN = 45;
+const MEAL_EFFECT_MIN = 240;
+
+/** Between -1 and 1, and the same on every run. */
+const jitter = (seed: number) => (Math.sin(seed * 12.9898) * 43758.5453) % 1;
+
+const riseShape = (minute: number) => ((minute / PEAK_AT_MIN) * Math.exp(1 - minute / PEAK_AT_MIN)) ** 2.5;
+
+/** An invented patient who wears a sensor on every day from `from` to `to`. No real person's data is in it. */
+export function generateDiary(from: string, to: string, zone: string) {
+  const dates = datesBetween(from, to);
+  const startMs = startOfDate(from, zone);
+  const stepMs = READING_EVERY_MIN * MINUTE_MS;
+  const samples: Sample[] = Array.from(
+    { length: (startOfDate(addDays(to, 1), zone) - startMs) / stepMs },
+    (_, step) => ({
+      atMs: startMs + step * stepMs,
+      valueMgdl: 92 + 3 * Math.sin(step / 40) + 1.5 * jitter(step),
+    }),
+  );
+
+  const meals: Meal[] = [];
+  function eat(date: string, time: string, type: MealType, [peakRiseMgdl, ...foods]: Dish) {
+    const seed = meals.length + 1;
+    const atMs = instantOfWallClock(`${date}T${time}`, zone) + Math.round(4 * jitter(seed)) * stepMs;
+    meals.push({ eatenAt: toInstant(atMs), type, items: foods.map((name) => ({ name, portion: null })) });
+    const first = (atMs - startMs) / stepMs;
+    for (const sample of samples.slice(first, first + MEAL_EFFECT_MIN / READING_EVERY_MIN)) {
+      sample.valueMgdl += peakRiseMgdl * (1 + 0.2 * jitter(seed + 0.5)) * riseShape((sample.atMs - atMs) / MINUTE_MS);
+    }
+  }
+
+  dates.forEach((date, day) => {
+    for (const { type, time, dishes } of MENU) eat(date, time, type, dishes[day % dishes.length]!);
+    // Too soon after lunch, so that the diary also shows meals that cannot be rated.
+    if (day % 6 === 3) eat(date, "13:50", "snack", [15, "Apple"]);
+  });
+
+  const migraineDays = dates.map((date, day): MigraineDay => {
+    const hurts = day % 5 === 2;
+    return { date, intensity: hurts ? 4 + (day % 4) : null, note: null };
+  });
+
+  return {
+    meals,
+    migraineDays,
+    samples: samples.map(({ atMs, valueMgdl }) => ({ atMs, valueMgdl: Math.round(valueMgdl) })),
+  };
+}
