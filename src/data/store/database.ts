@@ -1,0 +1,64 @@
+import { Dexie, type Table } from "dexie";
+import type { SingleKind } from "../schema/ids";
+import type { Kind } from "../schema/protocol";
+import type { DataOf, StoredRecord } from "../schema/records";
+
+/** Marks a record that the server has not acknowledged. The record itself is what gets sent. */
+export interface OutboxEntry {
+  key: string;
+  /** The server's message, if it refused the record. A refused record is not sent again until it changes. */
+  refusal?: string;
+}
+
+export const outboxKey = (kind: Kind, id: string) => `${kind}/${id}`;
+
+export function parseOutboxKey(key: string) {
+  const slash = key.indexOf("/");
+  return { kind: key.slice(0, slash) as Kind, id: key.slice(slash + 1) };
+}
+
+/** A record as screens see it. */
+export type Entry<K extends Kind> = DataOf<K> & { id: string };
+
+export const toEntries = <K extends Kind>(records: (StoredRecord<K> | undefined)[]): Entry<K>[] =>
+  records.flatMap((record) => (record && !record.deleted ? [{ ...record.data, id: record.id }] : []));
+
+/** One user's records. Tombstones have no data, so the indexes hold live records only. */
+export class Database extends Dexie {
+  declare outbox: Table<OutboxEntry, string>;
+  declare syncState: Table<string, "cursor">;
+
+  constructor(name: string) {
+    // The cache would copy every query result, and would show a write before it has committed.
+    super(name, { cache: "disabled", chromeTransactionDurability: "strict" });
+    this.version(1).stores({
+      consent: "id",
+      testStart: "id",
+      unit: "id",
+      history: "id",
+      historyDraft: "id",
+      meal: "id, data.eatenAt",
+      migraineDay: "id",
+      report: "id, [data.createdAt+data.testStart+data.testEnd]",
+      recommendation: "id, data.reportId",
+      import: "id",
+      reading: "id, data.valueMgdl",
+      outbox: "key, refusal",
+      syncState: "",
+    });
+  }
+
+  records<K extends Kind>(kind: K) {
+    return this.table<StoredRecord<K>, string>(kind);
+  }
+
+  async single<K extends SingleKind>(kind: K): Promise<DataOf<K> | null> {
+    const record = await this.records(kind).get(kind);
+    return record && !record.deleted ? record.data : null;
+  }
+
+  /** Everything that `work` writes is saved whole or not at all. It must make no network call. */
+  atomically<T>(work: () => Promise<T>) {
+    return this.transaction("rw", this.tables, work);
+  }
+}

@@ -1,0 +1,92 @@
+import type { OffScaleDays } from "../schema/diary";
+import { importedReadingId } from "../schema/ids";
+import { LOWEST_STAMP } from "../schema/protocol";
+import type { StoredRecord } from "../schema/records";
+import { toInstant } from "../therapy/calendar";
+import type { Sample } from "../therapy/vocabulary";
+import type { Database } from "./database";
+import { readingRecordsBetween } from "./queries";
+import { nextStamp, remove, save, writeStamped } from "./write";
+
+/** Between two chunks the browser gets to paint and to answer taps. */
+const CHUNK_SIZE = 1000;
+
+function* chunksOf<T>(list: readonly T[]) {
+  for (let start = 0; start < list.length; start += CHUNK_SIZE) yield list.slice(start, start + CHUNK_SIZE);
+}
+
+/** Splits a file's samples, which are in time order, into those to add and those that the diary already knows. */
+export async function sortOutKnown(db: Database, samples: readonly Sample[]) {
+  const fresh: (Sample & { id: string; takenAt: string; updatedAt: string })[] = [];
+  let deletedEarlier = 0;
+  for (const chunk of chunksOf(samples)) {
+    // A typed reading has a random id, so it is looked up by the id that an import would give it.
+    const stored = new Map<string, StoredRecord<"reading">>();
+    for (const record of await readingRecordsBetween(db, chunk[0]!.atMs, chunk.at(-1)!.atMs)) {
+      if (!record.deleted) stored.set(importedReadingId(record.data.takenAt, record.data.valueMgdl), record);
+      else if (!stored.has(record.id)) stored.set(record.id, record);
+    }
+    for (const { atMs, valueMgdl } of chunk) {
+      const takenAt = toInstant(atMs);
+      const id = importedReadingId(takenAt, valueMgdl);
+      const known = stored.get(id);
+      // The lowest stamp loses to everything, so a file never revives a reading that was deleted on another phone.
+      if (!known) fresh.push({ atMs, valueMgdl, id, takenAt, updatedAt: LOWEST_STAMP });
+      else if (known.deleted && known.data?.undone) {
+        fresh.push({ atMs, valueMgdl, id, takenAt, updatedAt: nextStamp(known) });
+      } else if (known.deleted) deletedEarlier += 1;
+    }
+  }
+  return { fresh, deletedEarlier, alreadyStored: samples.length - fresh.length - deletedEarlier };
+}
+
+/** Saves a file's new readings, whole or not at all, and returns their number. */
+export function storeImport(
+  db: Database,
+  file: { samples: readonly Sample[]; offScaleDays: OffScaleDays },
+  onProgress?: (fraction: number) => void,
+) {
+  return db.atomically(async () => {
+    const { fresh } = await sortOutKnown(db, file.samples);
+    const first = fresh[0];
+    if (!first) return 0;
+
+    // Derived from what it adds, so that one file imported on two phones is one import.
+    const importId = `${first.id}_${fresh.length}`;
+    await save(db, "import", importId, {
+      importedAt: toInstant(Date.now()),
+      firstAt: first.takenAt,
+      lastAt: fresh.at(-1)!.takenAt,
+      readingCount: fresh.length,
+      offScaleDays: file.offScaleDays,
+    });
+    let saved = 0;
+    for (const chunk of chunksOf(fresh)) {
+      const records = chunk.map(({ id, updatedAt, takenAt, valueMgdl }): StoredRecord<"reading"> => {
+        return { id, updatedAt, deleted: false, data: { takenAt, valueMgdl, source: "import", importId } };
+      });
+      await writeStamped(db, "reading", records);
+      saved += chunk.length;
+      onProgress?.(saved / fresh.length);
+    }
+    return saved;
+  });
+}
+
+/** Removes what an import added, in such a way that a later import brings it back. Returns the number removed. */
+export function removeImport(db: Database, importId: string) {
+  return db.atomically(async () => {
+    const record = await db.records("import").get(importId);
+    if (!record || record.deleted) return 0;
+    const inPeriod = await readingRecordsBetween(db, Date.parse(record.data.firstAt), Date.parse(record.data.lastAt));
+    const added = inPeriod.filter((reading) => !reading.deleted && reading.data.importId === importId);
+    for (const chunk of chunksOf(added)) {
+      const tombstones = chunk.map((reading): StoredRecord<"reading"> => {
+        return { id: reading.id, updatedAt: nextStamp(reading), deleted: true, data: { undone: true } };
+      });
+      await writeStamped(db, "reading", tombstones);
+    }
+    await remove(db, "import", importId);
+    return added.length;
+  });
+}

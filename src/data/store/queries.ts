@@ -1,0 +1,58 @@
+import type { Reading } from "../schema/diary";
+import { readingId } from "../schema/ids";
+import type { Kind } from "../schema/protocol";
+import { toInstant } from "../therapy/calendar";
+import type { Sample } from "../therapy/vocabulary";
+import { toEntries, type Database } from "./database";
+
+/** The latest instant whose text still sorts as it should. */
+export const END_OF_TIME_MS = Date.parse("9999-12-31T00:00:00Z");
+
+// Every period here includes both its ends.
+
+export const readingRecordsBetween = (db: Database, fromMs: number, toMs: number) =>
+  db
+    .records("reading")
+    .where("id")
+    .between(readingId(toInstant(fromMs), ""), readingId(toInstant(toMs), "\uffff"))
+    .toArray();
+
+export const readingsBetween = async (db: Database, fromMs: number, toMs: number) =>
+  toEntries<"reading">(await readingRecordsBetween(db, fromMs, toMs));
+
+export const toSample = ({ takenAt, valueMgdl }: Reading): Sample => ({ atMs: Date.parse(takenAt), valueMgdl });
+
+export const mealsInPeriod = (db: Database, fromMs: number, toMs: number) =>
+  db.records("meal").where("data.eatenAt").between(toInstant(fromMs), toInstant(toMs), true, true);
+
+export const mealsBetween = async (db: Database, fromMs: number, toMs: number) =>
+  toEntries<"meal">(await mealsInPeriod(db, fromMs, toMs).toArray());
+
+export const migraineDaysBetween = async (db: Database, from: string, to: string) =>
+  toEntries<"migraineDay">(await db.records("migraineDay").where("id").between(from, to, true, true).toArray());
+
+export const allEntries = async <K extends Kind>(db: Database, kind: K) =>
+  toEntries<K>(await db.records(kind).toArray());
+
+export const entryById = async <K extends Kind>(db: Database, kind: K, id: string) =>
+  toEntries<K>([await db.records(kind).get(id)])[0] ?? null;
+
+export interface ReportSummary {
+  id: string;
+  createdAt: string;
+  testStart: string;
+  testEnd: string;
+}
+
+/** Newest first. Read from the index alone, as the reports themselves are large. */
+export async function reportSummaries(db: Database) {
+  const summaries: ReportSummary[] = [];
+  await db
+    .records("report")
+    .orderBy("[data.createdAt+data.testStart+data.testEnd]")
+    .eachKey((key, { primaryKey }) => {
+      const [createdAt, testStart, testEnd] = key as unknown as [string, string, string];
+      summaries.unshift({ id: primaryKey, createdAt, testStart, testEnd });
+    });
+  return summaries;
+}

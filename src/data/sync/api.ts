@@ -1,0 +1,60 @@
+import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
+import type { ErrorReply, HealthReply, SyncReply, VerifyReply } from "../schema/api";
+import { isDocumentKind } from "../schema/protocol";
+import { ApiError } from "./apiError";
+import type { Exchange } from "./round";
+
+const TIMEOUT_MS = 15_000;
+const UNREACHABLE = "The server cannot be reached. Check your connection and try again.";
+
+const DOCUMENT_ROUTES = {
+  history: { method: "PUT", url: "/anamnesis" },
+  report: { method: "POST", url: "/reports" },
+};
+
+function toApiError(error: unknown) {
+  const response = isAxiosError<Partial<ErrorReply> | null>(error) ? error.response : undefined;
+  if (!response) return new ApiError(UNREACHABLE, null, null);
+  const message = response.data?.message ?? `The server answered with error ${response.status}. Try again later.`;
+  return new ApiError(message, response.status, response.data?.code ?? null);
+}
+
+/**
+ * Each call names its token. With a shared interceptor, a request that outlives its user, such as a deletion asked for
+ * offline, would go out under the next user's token.
+ */
+export function createApi(origin: string) {
+  const client = axios.create({ baseURL: `${origin}/api`, timeout: TIMEOUT_MS });
+
+  async function call<T>(request: AxiosRequestConfig, token?: string) {
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const response = await client.request<T>({ ...request, headers }).catch((error: unknown) => {
+      throw toApiError(error);
+    });
+    // A hotel's sign-in page answers 200 to everything. That must not count as the server's word.
+    if (response.status !== 204 && typeof response.data !== "object") throw new ApiError(UNREACHABLE, null, null);
+    return response.data;
+  }
+
+  return {
+    health: () => call<HealthReply>({ url: "/health" }),
+    sendCode: (email: string) => call({ method: "POST", url: "/auth/otp", data: { email } }),
+    verify: (email: string, code: string) =>
+      call<VerifyReply>({ method: "POST", url: "/auth/verify", data: { email, code } }),
+    logout: (token: string) => call({ method: "POST", url: "/auth/logout", data: {} }, token),
+    deleteAccount: (token: string) => call({ method: "DELETE", url: "/account" }, token),
+    exchangeFor:
+      (token: string): Exchange =>
+      (changes, since) => {
+        const [first] = changes;
+        if (!first || !isDocumentKind(first.kind)) {
+          return call<SyncReply>({ method: "POST", url: "/sync", data: { changes, since } }, token);
+        }
+        const { id, updatedAt, data } = first;
+        return call<SyncReply>({ ...DOCUMENT_ROUTES[first.kind], data: { id, updatedAt, data, since } }, token);
+      },
+  };
+}
+
+/** The web app is served by its API. The phone apps are built with the server's address. */
+export const api = createApi((import.meta.env?.VITE_API_ORIGIN as string | undefined) ?? "");

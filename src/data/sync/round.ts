@@ -1,0 +1,116 @@
+import type { SyncReply } from "../schema/api";
+import { CURSOR_UNKNOWN, isDocumentKind, KINDS, MAX_SYNC_BODY_BYTES, PAGE_SIZE, type Kind } from "../schema/protocol";
+import type { Change, StoredRecord } from "../schema/records";
+import { outboxKey, parseOutboxKey, type Database } from "../store/database";
+import { markPending } from "../store/write";
+import { ApiError } from "./apiError";
+
+/** Sends a batch, which is either one document or any number of other changes. */
+export type Exchange = (changes: Change[], since: string | null) => Promise<SyncReply>;
+
+/** A character takes up to three bytes, and a smaller body also gets through a slow connection in time. */
+const MAX_BATCH_CHARACTERS = MAX_SYNC_BODY_BYTES / 8;
+
+async function pendingChanges(db: Database, kind: Kind, limit: number) {
+  const refusedCount = await db.outbox.orderBy("refusal").count();
+  const entries = await db.outbox
+    .where("key")
+    .startsWith(outboxKey(kind, ""))
+    .limit(limit + refusedCount)
+    .toArray();
+  const ids = entries.filter((entry) => entry.refusal === undefined).map((entry) => parseOutboxKey(entry.key).id);
+  const records = await db.records(kind).bulkGet(ids.slice(0, limit));
+  return records.flatMap((record): Change[] => (record ? [{ kind, ...record }] : []));
+}
+
+function nextBatch(db: Database) {
+  return db.transaction("r", db.tables, async () => {
+    const batch: Change[] = [];
+    if (!(await db.outbox.limit(1).first())) return batch;
+    let characters = 0;
+    for (const kind of KINDS) {
+      for (const change of await pendingChanges(db, kind, isDocumentKind(kind) ? 1 : PAGE_SIZE)) {
+        if (isDocumentKind(kind)) return batch.length > 0 ? batch : [change];
+        characters += JSON.stringify(change).length;
+        if (batch.push(change) === PAGE_SIZE || characters > MAX_BATCH_CHARACTERS) return batch;
+      }
+    }
+    return batch;
+  });
+}
+
+function byKind<T extends { kind: string }>(list: T[]) {
+  return KINDS.map((kind) => [kind, list.filter((one) => one.kind === kind)] as const).filter(([, own]) => own.length);
+}
+
+/** The outbox keys of the records that have not been edited since they were sent. */
+async function keysStillAsSent(db: Database, sent: { kind: Kind; id: string; updatedAt: string }[]) {
+  const keys: string[] = [];
+  for (const [kind, own] of byKind(sent)) {
+    const records = await db.records(kind).bulkGet(own.map(({ id }) => id));
+    for (const [index, { id, updatedAt }] of own.entries()) {
+      if (records[index]?.updatedAt === updatedAt) keys.push(outboxKey(kind, id));
+    }
+  }
+  return keys;
+}
+
+async function markRefused(db: Database, batch: Change[], rejected: SyncReply["rejected"]) {
+  for (const { kind, id, message } of rejected) {
+    const sent = batch.filter((change) => change.kind === kind && change.id === id);
+    for (const key of await keysStillAsSent(db, sent)) await db.outbox.put({ key, refusal: message });
+  }
+}
+
+async function takeServerChanges(db: Database, changes: Change[]) {
+  for (const [kind, own] of byKind(changes)) {
+    const ids = own.map(({ id }) => id);
+    const pending = await db.outbox.bulkGet(ids.map((id) => outboxKey(kind, id)));
+    const local = await db.records(kind).bulkGet(ids);
+    // A pending record stays: when it is sent and loses, the server answers with its own copy.
+    const taken = own.filter(({ updatedAt }, index) => !pending[index] && updatedAt >= (local[index]?.updatedAt ?? ""));
+    const records = taken.map(({ id, updatedAt, deleted, data }) => ({ id, updatedAt, deleted, data }) as StoredRecord);
+    await db.records(kind).bulkPut(records);
+  }
+}
+
+function applyReply(db: Database, batch: Change[], reply: SyncReply) {
+  return db.atomically(async () => {
+    // Acknowledgements come first, so that the server's copy can replace a change that lost.
+    await db.outbox.bulkDelete(await keysStillAsSent(db, reply.applied));
+    await markRefused(db, batch, reply.rejected);
+    await takeServerChanges(db, reply.serverChanges);
+    await db.syncState.put(reply.now, "cursor");
+  });
+}
+
+/** The server has lost writes, and this phone may hold the only copy of any record. */
+function queueEverything(db: Database) {
+  return db.atomically(async () => {
+    for (const kind of KINDS) await markPending(db, kind, await db.records(kind).toCollection().primaryKeys());
+    // Empty rather than absent: this phone has synced before, so its screens need not wait for a first pull.
+    await db.syncState.put("", "cursor");
+  });
+}
+
+const isRefusalOfBody = ({ status }: ApiError) => status === 400 || status === 413 || status === 422;
+
+/** Sends all that is pending and fetches all that is new. If it throws, running it again is safe. */
+export async function syncRound(db: Database, exchange: Exchange) {
+  let batch = await nextBatch(db);
+  for (let more = true; more || batch.length > 0; batch = await nextBatch(db)) {
+    const since = (await db.syncState.get("cursor")) || null;
+    try {
+      const reply = await exchange(batch, since);
+      await applyReply(db, batch, reply);
+      more = reply.more;
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const rejected = batch.map(({ kind, id }) => ({ kind, id, message: error.message }));
+      if (error.code === CURSOR_UNKNOWN && since) await queueEverything(db);
+      else if (isRefusalOfBody(error) && batch.length > 0) await db.atomically(() => markRefused(db, batch, rejected));
+      else throw error;
+      more = true;
+    }
+  }
+}
