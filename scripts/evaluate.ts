@@ -1,0 +1,132 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding.js";
+import { readFileSync, statSync } from "node:fs";
+import { parseArgs } from "node:util";
+import * as z from "zod";
+import { readExport } from "../src/data/import/readExport";
+import { sizeRefusal } from "../src/data/import/sizeLimit";
+import { mealItemSchema, mealSchema } from "../src/data/schema/diary";
+import { instantOfWallClock, MINUTE_MS, toInstant } from "../src/data/therapy/calendar";
+import { assessMeals } from "../src/data/therapy/rating";
+import { rankMeals } from "../src/data/therapy/report";
+import { deriveTips } from "../src/data/therapy/tips";
+import { UNITS } from "../src/data/therapy/units";
+import type { Sample } from "../src/data/therapy/vocabulary";
+
+const USAGE = `Usage: npm run -s evaluate -- GLUCOSE.csv [--meals MEALS.json] [--zone IANA_ZONE]
+         [--date-order dmy|mdy] [--unit mgdl|mmol] [--allergy NAME]...`;
+
+const ANSWER_WITH = {
+  askUnit: " Add --unit mgdl or mmol.",
+  askDateOrder: " Add --date-order dmy or mdy.",
+  refused: "",
+};
+
+const mealsSchema = z.array(
+  mealSchema.extend({
+    eatenAt: z.union([z.iso.datetime({ local: true, offset: true }), z.iso.datetime({ offset: true, precision: -1 })], {
+      error: "Write a time such as 2026-03-13T08:00:00.",
+    }),
+    items: z.array(mealItemSchema.extend({ portion: mealItemSchema.shape.portion.default(null) })),
+  }),
+);
+
+function oneOf<T extends string>(option: string, value: string | undefined, choices: readonly T[]) {
+  const choice = choices.find((choice) => choice === value);
+  if (value !== undefined && !choice) throw new Error(`${option} is ${choices.join(" or ")}, not "${value}".`);
+  return choice;
+}
+
+function checkedZone(zone: string) {
+  try {
+    return new Intl.DateTimeFormat("en", { timeZone: zone }).resolvedOptions().timeZone;
+  } catch {
+    throw new Error(`"${zone}" is not a time zone. Use a name such as Europe/Berlin.`);
+  }
+}
+
+function readText(path: string) {
+  const file = statSync(path, { throwIfNoEntry: false });
+  if (!file || file.isDirectory()) throw new Error(`There is no file at ${path}.`);
+  const refusal = sizeRefusal(file.size);
+  if (refusal) throw new Error(refusal);
+  // The algorithm of the browser's FileReader, so both read a file alike.
+  return legacyHookDecode(readFileSync(path), "utf-8");
+}
+
+function readMeals(path: string) {
+  try {
+    return mealsSchema.parse(JSON.parse(readText(path)));
+  } catch (error) {
+    if (!(error instanceof SyntaxError || error instanceof z.ZodError)) throw error;
+    const cause = error instanceof z.ZodError ? z.prettifyError(error) : error.message;
+    throw new Error(`${path} is not a JSON list of meals.\n${cause}`, { cause: error });
+  }
+}
+
+function instantOf(time: string, zone: string) {
+  if (/(Z|[+-]\d\d:\d\d)$/.test(time)) return Date.parse(time);
+  return instantOfWallClock(time, zone) + (Date.parse(`${time}Z`) % MINUTE_MS);
+}
+
+function evaluateMeals(path: string, samples: Sample[], zone: string, allergies: string[]) {
+  const meals = readMeals(path).map((meal, index) => ({
+    ...meal,
+    id: String(index),
+    eatenAt: toInstant(instantOf(meal.eatenAt, zone)),
+  }));
+  const assessed = assessMeals(meals, samples, Infinity);
+  const { tips, mixed } = deriveTips(rankMeals(assessed), { allergies, dietType: "omnivore" });
+  const foodsOf = (kind: string) => tips.filter((tip) => tip.kind === kind).flatMap((tip) => tip.foods);
+  return {
+    meals: assessed.map(({ eatenAt, assessment }) =>
+      assessment.evaluable
+        ? { eatenAt, iaucMgdlMin: assessment.iaucMgdlMin, rating: assessment.rating }
+        : { eatenAt, iaucMgdlMin: null, rating: "not_evaluable", obstacle: assessment.obstacle },
+    ),
+    tips: {
+      prefer: foodsOf("prefer"),
+      limit: foodsOf("limit"),
+      mixed: mixed.flatMap((group) => group.foods),
+      breakfastPattern: tips.some((tip) => tip.kind === "pattern"),
+    },
+  };
+}
+
+function evaluate() {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      meals: { type: "string" },
+      zone: { type: "string", default: "UTC" },
+      "date-order": { type: "string" },
+      unit: { type: "string" },
+      allergy: { type: "string", multiple: true, default: [] },
+      help: { type: "boolean", short: "h" },
+    },
+  });
+  if (values.help) return USAGE;
+  const [path] = positionals;
+  if (path === undefined || positionals.length > 1) throw new Error(USAGE);
+  const zone = checkedZone(values.zone);
+  const dateOrder = oneOf("--date-order", values["date-order"], ["dmy", "mdy"]);
+  const unit = oneOf("--unit", values.unit, UNITS);
+
+  const file = readExport(readText(path), { zone, dateOrder, unit });
+  if (file.status !== "read") throw new Error(file.message + ANSWER_WITH[file.status]);
+  const { samples, duplicates, skipped } = file;
+  const readings = {
+    count: samples.length,
+    first: toInstant(samples[0]!.atMs),
+    last: toInstant(samples.at(-1)!.atMs),
+    sumMgdl: Number(samples.reduce((sum, { valueMgdl }) => sum + valueMgdl, 0).toFixed(1)),
+  };
+  const ratings = values.meals === undefined ? {} : evaluateMeals(values.meals, samples, zone, values.allergy);
+  return JSON.stringify({ readings, duplicates, skipped: skipped.length, ...ratings }, null, 2);
+}
+
+try {
+  console.log(evaluate());
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}

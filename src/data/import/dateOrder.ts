@@ -1,0 +1,81 @@
+import { toInstant } from "../therapy/calendar";
+import { midnightMs, type DateOrder, type WrittenDate } from "./dates";
+import { EXPORT_AGAIN, Refusal } from "./refusal";
+
+interface DatedRow {
+  line: number;
+  date: WrittenDate;
+}
+
+/** Up to one row in this many may contradict the file's order, as a typing mistake would. It is then skipped. */
+const ROWS_PER_MISTAKE = 100;
+
+function extent(midnights: number[]) {
+  const days = midnights.filter((ms) => !Number.isNaN(ms));
+  return {
+    from: days.reduce((a, b) => Math.min(a, b), Infinity),
+    to: days.reduce((a, b) => Math.max(a, b), -Infinity),
+  };
+}
+
+function spanMs(midnights: number[]) {
+  const { from, to } = extent(midnights);
+  return to < from ? Infinity : to - from;
+}
+
+const readAs = (rows: DatedRow[], order: DateOrder) => rows.map(({ date }) => date[order]);
+
+export function dateRange(rows: DatedRow[], order: DateOrder) {
+  const { from, to } = extent(readAs(rows, order));
+  return { from: toInstant(from).slice(0, 10), to: toInstant(to).slice(0, 10) };
+}
+
+/** The one order of all dates in a file, or undefined if the file leaves it open. */
+export function settleDateOrder(rows: DatedRow[]): DateOrder | undefined {
+  const open = rows.filter(({ date }) => !date.isCertain);
+  if (open.length === 0 || startsWithShortYear(open)) return "ymd";
+
+  const dayFirst = open.filter(({ date }) => !Number.isNaN(date.dmy) && (date.isDotted || Number.isNaN(date.mdy)));
+  const monthFirst = open.filter(({ date }) => !Number.isNaN(date.mdy) && Number.isNaN(date.dmy));
+  const fewer = Math.min(dayFirst.length, monthFirst.length);
+  if (fewer === 0 && dayFirst.length === monthFirst.length) {
+    return open.every(({ date }) => Object.is(date.dmy, date.mdy)) ? "dmy" : undefined;
+  }
+  if (dayFirst.length === monthFirst.length || fewer > Math.ceil(open.length / ROWS_PER_MISTAKE)) {
+    throw new Refusal(
+      `The dates in this file disagree: line ${dayFirst[0]?.line} has the day first, and line ${monthFirst[0]?.line} the month. ${EXPORT_AGAIN}`,
+    );
+  }
+  const order = dayFirst.length > monthFirst.length ? "dmy" : "mdy";
+  refuseHalfConverted(rows, readAs(open, order));
+  return order;
+}
+
+/** 26-03-13, 26-03-14 and 26-03-15 are three days in a row, not one day in each of three years. */
+function startsWithShortYear(rows: DatedRow[]) {
+  const yearFirst = readAs(rows, "ymd");
+  if (yearFirst.filter(Number.isNaN).length > rows.length / ROWS_PER_MISTAKE) return false;
+  const isLonger = (order: DateOrder) => {
+    const other = readAs(rows, order);
+    return other.filter(Number.isNaN).length > rows.length / 2 || spanMs(other) > spanMs(yearFirst);
+  };
+  return rows.length > 1 && isLonger("dmy") && isLonger("mdy");
+}
+
+/**
+ * A spreadsheet set to the other order converts days 1 to 12, swapping day and month, and leaves the rest as text.
+ * The sign is that swapping them back brings the dates closer together.
+ */
+function refuseHalfConverted(rows: DatedRow[], unconverted: number[]) {
+  const converted = rows.filter(({ date }) => date.isCertain && !Number.isNaN(date.ymd));
+  const swapped = converted.map(({ date }) => {
+    const day = new Date(date.ymd);
+    return midnightMs(day.getUTCFullYear(), day.getUTCDate(), day.getUTCMonth() + 1);
+  });
+  if (converted.length === 0 || swapped.some(Number.isNaN)) return;
+  if (spanMs(swapped.concat(unconverted)) < spanMs(readAs(converted, "ymd").concat(unconverted))) {
+    throw new Refusal(
+      `A spreadsheet program seems to have swapped day and month in some dates, as in line ${converted[0]?.line}. ${EXPORT_AGAIN}`,
+    );
+  }
+}

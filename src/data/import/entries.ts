@@ -1,0 +1,71 @@
+import type { Unit } from "../therapy/units";
+import { quote, Refusal } from "./refusal";
+import type { SkippedRow } from "./result";
+import { cellAt } from "./rows";
+import { looksLikeHeader, type Table } from "./table";
+import type { Timestamp } from "./timestamps";
+import { parseValue, unitIn } from "./values";
+
+/** A row that is meant as a reading, before its date order, zone and unit are applied. */
+export interface Entry extends Timestamp {
+  line: number;
+  timeText: string;
+  valueText: string;
+  /** Undefined if the value is not a number. */
+  amount: number | undefined;
+  unit: Unit | undefined;
+}
+
+export const unreadableTime = (text: string) =>
+  text.trim() ? `${quote(text)} is not a date and time.` : "The date and time are missing.";
+
+const namesOf = (cells: string[]) => cells.join(" ").replace(/[\s"]/g, "").toLowerCase();
+
+export function collectEntries(table: Table) {
+  const { header, body, layout, time } = table;
+  const entries: Entry[] = [];
+  const skipped: SkippedRow[] = [];
+  let otherHeaderLine: number | undefined;
+
+  for (const { line, cells } of body) {
+    const timeText = time.textOf(cells);
+    if (!/\d/.test(timeText) && cells.some(unitIn) && looksLikeHeader(cells)) {
+      otherHeaderLine = namesOf(cells) === namesOf(header) ? undefined : line;
+      continue;
+    }
+    const column = layout.valueColumns.find((column) => cellAt(cells, column));
+    if (!(layout.isReading?.(cells) ?? column !== undefined)) continue;
+
+    const timestamp = time.parse(timeText);
+    if (timestamp && otherHeaderLine) {
+      throw new Refusal(
+        `A second table with other columns starts in line ${otherHeaderLine}. Save each table as a file of its own.`,
+      );
+    }
+    const valueText = column === undefined ? "" : wholeValue(table, cells, column);
+    if (!timestamp) skipped.push({ line, reason: unreadableTime(timeText) });
+    else if (valueText === null) skipped.push({ line, reason: splitByComma(cells, column ?? 0) });
+    else {
+      const value = parseValue(valueText);
+      const { date, clockMs, offsetMin } = timestamp;
+      const unit = value?.unit ?? layout.unitOf(cells);
+      entries.push({ line, timeText, date, clockMs, offsetMin, valueText, amount: value?.amount, unit });
+    }
+  }
+  return { entries, skipped };
+}
+
+/** Between commas, 5,4 without quotes falls into two cells. Joins them again, or returns null where that is a guess. */
+function wholeValue({ delimiter, header, layout }: Table, cells: string[], column: number) {
+  const value = cellAt(cells, column);
+  const next = cellAt(cells, column + 1);
+  if (delimiter !== "," || !/^\d+$/.test(next) || !/^\d+$/.test(value)) return value;
+  if (layout.nextCellIsEmpty || column === header.length - 1) return `${value},${next}`;
+  // An empty last cell may be a mere trailing comma. In mg/dL, where decimals hardly matter, it is taken for one.
+  const isTooLong =
+    layout.unitOf(cells) === "mgdl" ? cellAt(cells, header.length) !== "" : cells.length > header.length;
+  return isTooLong ? null : value;
+}
+
+const splitByComma = (cells: string[], column: number) =>
+  `The row has more cells than the header, so ${quote(cells.slice(column, column + 2).join(","))} may be one number or two.`;

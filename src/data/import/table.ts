@@ -1,0 +1,98 @@
+import { recogniseLayout, type Layout } from "./layouts";
+import { quote, Refusal } from "./refusal";
+import { cellAt, splitRows, type Row } from "./rows";
+import { findTimeColumns, type TimeColumns } from "./timeColumns";
+import { isDate, parseNumericTime, parseTimestamp } from "./timestamps";
+import { parseValue } from "./values";
+
+export interface Table {
+  delimiter: string;
+  header: string[];
+  /** The rows below the header. */
+  body: Row[];
+  /** All rows of the file, empty ones included. */
+  rowCount: number;
+  time: TimeColumns;
+  layout: Layout;
+}
+
+const DELIMITERS = ["\t", ";", ",", "|"];
+const START_CHARACTERS = 30_000;
+const START_ROWS = 100;
+const EXAMPLE_ROWS = 200;
+const MAX_COLUMNS = 100;
+const MAX_HEADERS_TRIED = 10;
+
+const holdsDate = (cell: string) => parseTimestamp(cell) !== null || isDate(cell) || parseNumericTime(cell) !== null;
+const filledCells = (cells: string[]) =>
+  cells
+    .slice(0, MAX_COLUMNS)
+    .map((cell) => cell.trim())
+    .filter(Boolean);
+
+/** Two or more names, and no date or number. */
+export function looksLikeHeader(cells: string[]) {
+  const filled = filledCells(cells);
+  return filled.length > 1 && !filled.some((cell) => parseValue(cell) ?? holdsDate(cell));
+}
+
+const looksLikeData = ({ cells }: Row) => cells.length > 1 && filledCells(cells).some(holdsDate);
+
+/** Titles and decimal commas mislead a count of separators. The right one is that which sets the dates free. */
+function chooseDelimiter(text: string) {
+  const start = text.slice(0, START_CHARACTERS);
+  const scores = DELIMITERS.map((delimiter) => {
+    const rows = start.includes(delimiter) ? splitRows(start, delimiter).rows.slice(0, START_ROWS) : [];
+    return rows.filter(looksLikeData).length + rows.filter(({ cells }) => cells.length > 1).length / 1000;
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
+}
+
+function examplesOf(body: Row[]) {
+  const step = Math.ceil(body.length / EXAMPLE_ROWS);
+  // The first rows always count, so that a step cannot miss a kind of row that alternates with others.
+  return body.filter((_, index) => index < 20 || index % step === 0).map(({ cells }) => cells);
+}
+
+/** Finds the header, below any titles, and what its columns hold. */
+export function findTable(fileText: string, onProgress?: (fraction: number) => void): Table {
+  const text = fileText.replace(/^\uFEFF+/, "").replace(/\r\n?/g, "\n");
+  const delimiter = chooseDelimiter(text);
+  const { rows, emptyLines } = splitRows(text, delimiter, onProgress);
+
+  const headerIndexes = likelyHeaders(rows.slice(0, START_ROWS));
+  let refusal: string | undefined;
+  for (const index of headerIndexes.slice(0, MAX_HEADERS_TRIED)) {
+    const header = rows[index]?.cells.slice(0, MAX_COLUMNS) ?? [];
+    const body = rows.slice(index + 1);
+    const examples = examplesOf(body);
+    const hasValues = (column: number) => body.some(({ cells }) => parseValue(cellAt(cells, column)));
+    const layout = recogniseLayout({ header, examples, hasValues });
+    const time = layout && findTimeColumns(header, examples);
+    if (layout && time) return { delimiter, header, body, rowCount: rows.length + emptyLines, time, layout };
+    if (layout) refusal ??= noTimes(body);
+  }
+  throw new Refusal(refusal ?? (rows.length === 0 ? EMPTY : NO_GLUCOSE_COLUMN));
+}
+
+/** The rows that look like a header, first the one that the most dated rows follow. */
+function likelyHeaders(rows: Row[]) {
+  const headers: { index: number; datedRows: number }[] = [];
+  rows.forEach((row, index) => {
+    const latest = headers.at(-1);
+    if (looksLikeHeader(row.cells)) headers.push({ index, datedRows: 0 });
+    else if (latest && looksLikeData(row)) latest.datedRows += 1;
+  });
+  return headers.sort((a, b) => b.datedRows - a.datedRows).map(({ index }) => index);
+}
+
+const EMPTY = "This file is empty, so it has no glucose readings. Export it again.";
+const NO_GLUCOSE_COLUMN =
+  "Found no glucose readings: no column is headed as glucose. Choose the CSV export of your sensor or meter app, or give your own file a header row such as “Time,Glucose (mg/dL)”.";
+
+function noTimes(body: Row[]) {
+  const row = body.find(({ cells }) => filledCells(cells).length > 0);
+  return row
+    ? `Found no glucose readings with a date and a time of day. Line ${row.line} reads ${quote(filledCells(row.cells).join(", "))}. Write times like 2026-03-13 08:15, or export the file again.`
+    : "This file has a header but no glucose readings. Export a period in which you measured.";
+}

@@ -1,0 +1,83 @@
+import { certainDate, parseDate, type WrittenDate } from "./dates";
+import { DAY_MS } from "./zoneClock";
+
+export interface Timestamp {
+  date: WrittenDate;
+  clockMs: number;
+  offsetMin?: number;
+}
+
+const AM = String.raw`a\.? ?m\.?|vorm\.|π\.?μ\.?|öö|上午|凌晨|清晨|早上|午前|오전`;
+const PM = String.raw`p\.? ?m\.?|nachm\.|μ\.?μ\.?|ös|下午|中午|晚上|午後|오후`;
+const HALF = `${AM}|${PM}`;
+const CLOCK = String.raw`(?:(${HALF}) ?)?(\d\d?)[:.h](\d\d)(?:[:.](\d\d)(?:[.,](\d+))?)? ?(?:(${HALF})|uhr|h)?`;
+const OFFSET = String.raw`(z|utc|gmt)? ?(?:([+-])(\d\d?):?(\d\d)?)?`;
+const JOINER = String.raw`(?:t|_|,? (?:(?:at|um|à|kl\.?|klo|-) )?|, ?)`;
+
+const DATE_THEN_CLOCK = new RegExp(String.raw`^'?(.{6,}?)${JOINER}${CLOCK} ?${OFFSET}(?: ?[([].+[)\]])?$`);
+const CLOCK_THEN_DATE = new RegExp(String.raw`^(\d\d?:\d\d(?::\d\d)?(?: ?(?:${HALF}))?),? (.{6,})$`);
+const COMPACT_CLOCK = /^(\d{8})[t ](\d\d)(\d\d)(\d\d)?/;
+const CLOCK_ALONE = new RegExp(`^${CLOCK} ?${OFFSET}$`);
+const HALF_ALONE = new RegExp(`^(?:${HALF})$`);
+const IS_PM = new RegExp(`^(?:${PM})$`);
+const MAX_LENGTH = 80;
+
+/** Lower case with single plain spaces, and without the direction marks that some systems put in dates. */
+function tidy(cell: string) {
+  if (cell.length > MAX_LENGTH) return "";
+  if (!/[^ -~]| {2}/.test(cell)) return cell.toLowerCase();
+  const plain = cell
+    .normalize("NFKC")
+    .replace(/\p{Cf}/gu, "")
+    .replace(/[‐–−]/g, "-");
+  return plain.replace(/\s+/g, " ").trim().toLowerCase();
+}
+
+export const isDate = (cell: string) => parseDate(tidy(cell)) !== null;
+
+export const isClock = (cell: string) => CLOCK_ALONE.test(tidy(cell));
+
+export const isHalfOfDay = (cell: string) => HALF_ALONE.test(tidy(cell));
+
+/** Reads a date with a time of day. Rows of one day share their date through `knownDates`. */
+export function parseTimestamp(cell: string, knownDates = new Map<string, WrittenDate | null>()): Timestamp | null {
+  const text = tidy(cell);
+  const match =
+    DATE_THEN_CLOCK.exec(text) ??
+    DATE_THEN_CLOCK.exec(text.replace(CLOCK_THEN_DATE, "$2 $1").replace(COMPACT_CLOCK, "$1 $2:$3:$4"));
+  if (!match) return null;
+  const [, dateText = "", halfBefore, hours, minutes, seconds = 0, fraction = 0, halfAfter, utc, sign, ...offset] =
+    match;
+
+  let date = knownDates.get(dateText);
+  if (date === undefined) knownDates.set(dateText, (date = parseDate(dateText)));
+  const hour = hourOfDay(Number(hours), halfBefore ?? halfAfter);
+  if (!date || hour > 23 || Number(minutes) > 59 || Number(seconds) > 59) return null;
+  const clockMs = Math.round(((hour * 60 + Number(minutes)) * 60 + Number(`${seconds}.${fraction}`)) * 1000);
+
+  if (!sign) return { date, clockMs, offsetMin: utc ? 0 : undefined };
+  const offsetMin = Number(offset[0]) * 60 + Number(offset[1] ?? 0);
+  return offsetMin > 14 * 60 ? null : { date, clockMs, offsetMin: sign === "-" ? -offsetMin : offsetMin };
+}
+
+function hourOfDay(hour: number, half: string | undefined) {
+  if (!half) return hour;
+  if (IS_PM.test(half)) return hour < 12 ? hour + 12 : hour;
+  return hour > 12 ? Infinity : hour % 12;
+}
+
+const SPREADSHEET_DAY_OF_1970 = 25_569;
+
+/** Reads a time from about 2001 on that is a number: Unix seconds or milliseconds, or a spreadsheet's count of days. */
+export function parseNumericTime(cell: string): Timestamp | null {
+  const number = Number(cell.replace(",", "."));
+  const at = (ms: number, offsetMin?: number) => ({
+    date: certainDate(ms - (ms % DAY_MS)),
+    clockMs: ms % DAY_MS,
+    offsetMin,
+  });
+  if (/^[1-3]\d{9}(\.\d+)?$/.test(cell)) return at(Math.round(number * 1000), 0);
+  if (/^[1-3]\d{12}(\.0+)?$/.test(cell)) return at(number, 0);
+  if (!/^\d{5}([.,]\d+)?$/.test(cell) || number < 37_000 || number > 73_000) return null;
+  return at(Math.round(((number - SPREADSHEET_DAY_OF_1970) * DAY_MS) / 1000) * 1000);
+}

@@ -1,0 +1,23 @@
+import type { Unit } from "../therapy/units";
+
+const MGDL = /mg[\s/_.-]*(per[\s_])?(dl|100\s?ml|%)|мг\s?\/\s?дл|毫克\/分升/i;
+// Not the mmol/mol of HbA1c.
+const MMOL = /mmol(?![\s/_]*mol)|ммоль|毫摩尔|毫莫耳/i;
+
+/** The glucose unit that a header or cell names. One that names both settles nothing. */
+export function unitIn(text: string): Unit | undefined {
+  const plain = text.normalize("NFKC");
+  const isMgdl = MGDL.test(plain);
+  if (isMgdl === MMOL.test(plain)) return undefined;
+  return isMgdl ? "mgdl" : "mmol";
+}
+
+/** Reads `95`, `5,4` and `5.4 mmol/L`. No glucose value reaches 1000, so a comma or point is always the decimal mark. */
+export function parseValue(cell: string): { amount: number; unit?: Unit } | null {
+  const [, digits, rest] = /^'?([+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?)\s*(\D{0,12})$/i.exec(cell) ?? [];
+  if (digits === undefined) return null;
+  const amount = Number(digits.replace(",", "."));
+  if (!rest) return { amount };
+  const unit = unitIn(rest);
+  return unit ? { amount, unit } : null;
+}

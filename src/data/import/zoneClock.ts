@@ -1,0 +1,27 @@
+import { tzOffset } from "@date-fns/tz";
+import { MINUTE_MS } from "../therapy/calendar";
+
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/**
+ * Returns a function from a clock time in `zone`, counted as if it were UTC, to the instants at which
+ * the clock showed it: one as a rule, two or none at a clock change.
+ */
+export function zoneClock(zone: string) {
+  const offsetMs = (atMs: number) => Math.round(tzOffset(zone, new Date(atMs)) * MINUTE_MS);
+  // Asking for an offset is slow, so it is asked once per day, and per row only around a change.
+  const offsetsByDay = new Map<number, number>();
+  function offsetOnDay(day: number) {
+    let offset = offsetsByDay.get(day);
+    if (offset === undefined) offsetsByDay.set(day, (offset = offsetMs(day * DAY_MS)));
+    return offset;
+  }
+
+  return (wallMs: number) => {
+    const day = Math.floor(wallMs / DAY_MS);
+    const before = offsetOnDay(day - 1);
+    const after = offsetOnDay(day + 2);
+    if (before === after) return [wallMs - before];
+    return [wallMs - before, wallMs - after].filter((atMs) => atMs + offsetMs(atMs) === wallMs);
+  };
+}
