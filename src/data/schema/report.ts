@@ -61,7 +61,7 @@ export const reportSchema = z.object({
   /** Smallest rise first. */
   meals: z.array(ratedMealSchema),
   leftOut: z.record(z.enum(OBSTACLES), count),
-  /** The readings of the rated meals, by where they came from. */
+  /** The readings around the logged meals, by where they came from. */
   readingCounts: z.object({ manual: count, import: count }),
   tips: z.array(tipSchema),
   mixed: z.array(mixedFoodsSchema),

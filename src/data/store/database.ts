@@ -26,7 +26,8 @@ export const toEntries = <K extends Kind>(records: (StoredRecord<K> | undefined)
 /** One user's records. Tombstones have no data, so the indexes hold live records only. */
 export class Database extends Dexie {
   declare outbox: Table<OutboxEntry, string>;
-  declare syncState: Table<string, "cursor">;
+  /** "cursor" is where the next pull starts. "caughtUp" exists once a pull has reached the end. */
+  declare syncState: Table<string, "cursor" | "caughtUp">;
 
   constructor(name: string) {
     // The cache would copy every query result, and would show a write before it has committed.

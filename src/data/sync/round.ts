@@ -81,6 +81,7 @@ function applyReply(db: Database, batch: Change[], reply: SyncReply) {
     await markRefused(db, batch, reply.rejected);
     await takeServerChanges(db, reply.serverChanges);
     await db.syncState.put(reply.now, "cursor");
+    if (!reply.more) await db.syncState.put("yes", "caughtUp");
   });
 }
 
@@ -88,8 +89,7 @@ function applyReply(db: Database, batch: Change[], reply: SyncReply) {
 function queueEverything(db: Database) {
   return db.atomically(async () => {
     for (const kind of KINDS) await markPending(db, kind, await db.records(kind).toCollection().primaryKeys());
-    // Empty rather than absent: this phone has synced before, so its screens need not wait for a first pull.
-    await db.syncState.put("", "cursor");
+    await db.syncState.delete("cursor");
   });
 }
 
@@ -99,7 +99,7 @@ const isRefusalOfBody = ({ status }: ApiError) => status === 400 || status === 4
 export async function syncRound(db: Database, exchange: Exchange) {
   let batch = await nextBatch(db);
   for (let more = true; more || batch.length > 0; batch = await nextBatch(db)) {
-    const since = (await db.syncState.get("cursor")) || null;
+    const since = (await db.syncState.get("cursor")) ?? null;
     try {
       const reply = await exchange(batch, since);
       await applyReply(db, batch, reply);

@@ -1,11 +1,8 @@
 import type { RatedMeal } from "../schema/report";
 import { mayPrefer, type Restrictions } from "./foodFilter";
-import { foodKey } from "./foodName";
+import { dishKey } from "./foodName";
 
 const SHOWN = 3;
-
-export const dishKey = ({ items }: Pick<RatedMeal, "items">) =>
-  JSON.stringify([...new Set(items.map((item) => foodKey(item.name)))].sort());
 
 /** What a report has to say even when no food earned a tip. `ranked` has the smallest rise first. */
 export function highlightsOf(ranked: readonly RatedMeal[], restrictions: Restrictions) {

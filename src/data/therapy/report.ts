@@ -1,4 +1,4 @@
-import type { Meal, MigraineDay, OffScaleDays } from "../schema/diary";
+import type { Meal, MigraineDay, OffScaleDays, Reading } from "../schema/diary";
 import type { History } from "../schema/history";
 import type { RatedMeal, Report } from "../schema/report";
 import { addDays, dateOf, toInstant } from "./calendar";
@@ -42,14 +42,16 @@ export interface ReportInput {
   /** Meals of the last 28 days from before `testStart`: they mark days as observed, and nothing more. */
   earlierMeals: readonly Meal[];
   migraineDays: readonly MigraineDay[];
-  readingCounts: Report["readingCounts"];
+  /** The readings around those meals. */
+  readings: readonly Reading[];
   unusualDays: OffScaleDays;
 }
 
-export function buildReport({ nowMs, meals, earlierMeals, migraineDays, ...copied }: ReportInput): Report {
+export function buildReport({ nowMs, meals, earlierMeals, migraineDays, readings, ...copied }: ReportInput): Report {
   const { zone, history, testStart } = copied;
   const dayOf = (meal: Meal) => dateOf(Date.parse(meal.eatenAt), zone);
   const rated = rankMeals(meals);
+  const manualCount = readings.filter((reading) => reading.source === "manual").length;
   const lastTestDay = addDays(testStart, TEST_DAYS - 1);
   return {
     ...copied,
@@ -57,6 +59,7 @@ export function buildReport({ nowMs, meals, earlierMeals, migraineDays, ...copie
     testEnd: rated.map(dayOf).reduce((latest, date) => (date > latest ? date : latest), lastTestDay),
     meals: rated,
     leftOut: countObstacles(meals),
+    readingCounts: { manual: manualCount, import: readings.length - manualCount },
     ...deriveTips(rated, history),
     migraine: migraineTrend(migraineDays, [...earlierMeals, ...meals].map(dayOf), testStart, dateOf(nowMs, zone)),
   };

@@ -1,0 +1,54 @@
+import { Capacitor } from "@capacitor/core";
+
+const SHARED_FOLDER = "shared";
+
+const toDataUrl = (file: File) =>
+  new Promise<string>((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(new Error("The file could not be read.", { cause: reader.error }));
+    reader.readAsDataURL(file);
+  });
+
+async function shareOnPhone(file: File) {
+  const { Directory, Filesystem } = await import("@capacitor/filesystem");
+  const { Share } = await import("@capacitor/share");
+  const dataUrl = await toDataUrl(file);
+  const { uri } = await Filesystem.writeFile({
+    directory: Directory.Cache,
+    path: `${SHARED_FOLDER}/${file.name}`,
+    data: dataUrl.slice(dataUrl.indexOf(",") + 1),
+    recursive: true,
+  });
+  await Share.share({ title: file.name, files: [uri] }).catch((error: Error) => {
+    // The plugin reports a closed share sheet as a failure, with this message on both platforms.
+    if (error.message !== "Share canceled") throw error;
+  });
+}
+
+function download(file: File) {
+  const url = URL.createObjectURL(file);
+  Object.assign(document.createElement("a"), { href: url, download: file.name }).click();
+  setTimeout(() => URL.revokeObjectURL(url), 60_000);
+}
+
+/** Capacitor's plugins are of no use here: on the web, Share drops the file and still reports success. */
+async function shareOnWeb(file: File) {
+  if (!navigator.canShare?.({ files: [file] })) return download(file);
+  await navigator.share({ title: file.name, files: [file] }).catch((error: Error) => {
+    // Browsers refuse some file types, and any share that comes too long after the tap.
+    if (error.name !== "AbortError") download(file);
+  });
+}
+
+export const shareFile = (file: File) => (Capacitor.isNativePlatform() ? shareOnPhone(file) : shareOnWeb(file));
+
+/** Shared files hold health data, and stay in the phone's cache after the share sheet has closed. */
+export async function removeSharedFiles() {
+  if (!Capacitor.isNativePlatform()) return;
+  const { Directory, Filesystem } = await import("@capacitor/filesystem");
+  const { files } = await Filesystem.readdir({ directory: Directory.Cache, path: "" });
+  if (files.some(({ name }) => name === SHARED_FOLDER)) {
+    await Filesystem.rmdir({ directory: Directory.Cache, path: SHARED_FOLDER, recursive: true });
+  }
+}

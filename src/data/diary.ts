@@ -1,0 +1,66 @@
+import { useMemo } from "react";
+import { useClock } from "./clock";
+import { usePatient } from "./patient";
+import { instantOfReadingId } from "./schema/ids";
+import { assessEvidence, loadEvidence } from "./store/assessment";
+import { migraineDaysBetween, readingsBetween } from "./store/queries";
+import { useQuery } from "./store/session";
+import { withSyncMarks } from "./syncStatus";
+import { addDays, dateOf, startOfDate } from "./therapy/calendar";
+import { isRatingShown } from "./therapy/phase";
+
+export function periodOf(date: string, zone: string) {
+  return [startOfDate(date, zone), startOfDate(addDays(date, 1), zone) - 1] as const;
+}
+
+/** One day's meals, readings and migraine entry. Undefined while loading. */
+export function useDiaryDay(date: string) {
+  const { nowMs, zone } = useClock();
+  const { testStart, reports } = usePatient();
+  const loaded = useQuery(
+    async (db) => {
+      const period = periodOf(date, zone);
+      const [evidence, readings, [migraine]] = await Promise.all([
+        loadEvidence(db, ...period),
+        readingsBetween(db, ...period).then((entries) => withSyncMarks(db, "reading", entries)),
+        migraineDaysBetween(db, date, date).then((entries) => withSyncMarks(db, "migraineDay", entries)),
+      ]);
+      const marked = await withSyncMarks(db, "meal", evidence.meals);
+      return { date, evidence, readings, migraine, marks: new Map(marked.map(({ id, mark }) => [id, mark])) };
+    },
+    [date, zone],
+  );
+
+  return useMemo(() => {
+    if (!loaded) return undefined;
+    const { date, evidence, marks, readings, migraine } = loaded;
+    const starts = [...testStart.earlier, testStart.date];
+    const meals = assessEvidence(evidence, nowMs).map((meal) => ({
+      ...meal,
+      mark: marks.get(meal.id) ?? null,
+      isBeforeTest: starts.every((start) => date < start),
+      showsRating: isRatingShown({ date, eatenAt: meal.eatenAt }, starts, reports),
+    }));
+    return { date, meals, readings, migraine };
+  }, [loaded, nowMs, testStart, reports]);
+}
+
+export type DiaryDay = NonNullable<ReturnType<typeof useDiaryDay>>;
+export type DiaryMeal = DiaryDay["meals"][number];
+export type DiaryReading = DiaryDay["readings"][number];
+
+/** The day of the latest reading before `date`, for a day that has none. */
+export function useLastDayWithReadings(date: string) {
+  const { zone } = useClock();
+  return useQuery(
+    async (db) => {
+      const before = db
+        .records("reading")
+        .where("id")
+        .below(new Date(startOfDate(date, zone)).toISOString());
+      const last = await before.filter((record) => !record.deleted).last();
+      return last ? dateOf(Date.parse(instantOfReadingId(last.id)), zone) : null;
+    },
+    [date, zone],
+  );
+}

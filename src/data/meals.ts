@@ -1,0 +1,53 @@
+import type { Meal, MealItem } from "./schema/diary";
+import { toEntries, type Entry } from "./store/database";
+import { entryById, mealsBetween } from "./store/queries";
+import { currentDb, useQuery } from "./store/session";
+import { remove, save } from "./store/write";
+import { foodKey, dishKey } from "./therapy/foodName";
+import { MINUTE_MS } from "./therapy/calendar";
+import { mealsOverlap, WINDOW_MIN } from "./therapy/rating";
+
+export type SavedMeal = Entry<"meal">;
+
+export const saveMeal = ({ eatenAt, type, items }: Meal, id: string = crypto.randomUUID()) =>
+  save(currentDb(), "meal", id, { eatenAt, type, items });
+
+export const deleteMeal = (id: string) => remove(currentDb(), "meal", id);
+
+/** The meal as it is stored now, so that foods which another phone has added meanwhile are kept. */
+export async function mealWithMore(id: string, items: MealItem[]): Promise<Meal> {
+  const meal = await entryById(currentDb(), "meal", id);
+  if (!meal) throw new Error("The earlier meal has been deleted.");
+  return { ...meal, items: [...meal.items, ...items] };
+}
+
+/** About two months of meals: enough for a patient's habits, and as quick after a year as after a week. */
+const MEALS_REMEMBERED = 200;
+
+function distinct<T>(list: T[], keyOf: (one: T) => string) {
+  const firsts = new Map<string, T>();
+  for (const one of list) if (!firsts.has(keyOf(one))) firsts.set(keyOf(one), one);
+  return [...firsts.values()];
+}
+
+/** The patient's own earlier dishes and foods, latest first. */
+export const useEatenBefore = () =>
+  useQuery(async (db) => {
+    const latest = await db.records("meal").orderBy("data.eatenAt").reverse().limit(MEALS_REMEMBERED).toArray();
+    const meals = toEntries<"meal">(latest);
+    const names = meals.flatMap((meal) => meal.items.map((item) => item.name));
+    return { dishes: distinct(meals, dishKey), foods: distinct(names, foodKey) };
+  }, []);
+
+/** The nearest other meal that would keep one at `atMs` from being rated. */
+export const useOverlappingMeal = (atMs: number | null, ownId: string | undefined) =>
+  useQuery(
+    async (db) => {
+      if (atMs === null) return null;
+      const distance = (meal: Meal) => Math.abs(Date.parse(meal.eatenAt) - atMs);
+      const near = await mealsBetween(db, atMs - WINDOW_MIN * MINUTE_MS, atMs + WINDOW_MIN * MINUTE_MS);
+      const overlapping = near.filter((meal) => meal.id !== ownId && mealsOverlap(Date.parse(meal.eatenAt), atMs));
+      return overlapping.sort((a, b) => distance(a) - distance(b))[0] ?? null;
+    },
+    [atMs, ownId],
+  );

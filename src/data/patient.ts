@@ -1,0 +1,75 @@
+import { createContext, useContext } from "react";
+import { readClock } from "./clock";
+import type { Answers, HistoryDraft } from "./schema/history";
+import type { Database } from "./store/database";
+import { reportSummaries } from "./store/queries";
+import { currentDb, session, useQuery } from "./store/session";
+import { remove, saveSingle } from "./store/write";
+import { toInstant } from "./therapy/calendar";
+import { exclusionsOf } from "./therapy/phase";
+import type { Unit } from "./therapy/units";
+import { CONSENT_VERSION } from "./therapy/wording/notices";
+
+export async function loadPatient(db: Database) {
+  const [consent, history, testStart, unit, reports] = await Promise.all([
+    db.single("consent"),
+    db.single("history"),
+    db.single("testStart"),
+    db.single("unit"),
+    reportSummaries(db),
+  ]);
+  return {
+    email: session.get()?.email ?? null,
+    hasConsented: consent !== null && consent.wordingVersion >= CONSENT_VERSION,
+    history,
+    testStart,
+    unit: unit?.unit ?? "mgdl",
+    reports,
+  };
+}
+
+export type StoredPatient = Awaited<ReturnType<typeof loadPatient>>;
+
+/** A patient whose test has begun. The sample patient has no address. */
+export type Patient = { [K in keyof StoredPatient]: K extends "email" ? string | null : NonNullable<StoredPatient[K]> };
+
+export const useStoredPatient = () => useQuery(loadPatient, []);
+
+/** False until a new phone has finished its first pull, so that a returning patient is never treated as new. */
+export const useIsCaughtUp = () =>
+  useQuery(async (db) => session.get()?.token === null || (await db.syncState.get("caughtUp")) !== undefined, []);
+
+export const PatientContext = createContext<Patient | null>(null);
+
+export function usePatient() {
+  const patient = useContext(PatientContext);
+  if (!patient) throw new Error("This screen needs a patient whose test has begun.");
+  return patient;
+}
+
+export const giveConsent = () =>
+  saveSingle(currentDb(), "consent", { consentAt: toInstant(Date.now()), wordingVersion: CONSENT_VERSION });
+
+export const setUnit = (unit: Unit) => saveSingle(currentDb(), "unit", { unit });
+
+/** Where the history form begins: a saved draft, else the submitted answers, else nothing. */
+export const useHistoryDraft = () =>
+  useQuery(async (db): Promise<HistoryDraft> => {
+    return (await db.single("historyDraft")) ?? { step: 0, answers: (await db.single("history")) ?? {} };
+  }, []);
+
+export const saveHistoryDraft = (draft: HistoryDraft) => saveSingle(currentDb(), "historyDraft", draft);
+
+export const discardHistoryDraft = () => remove(currentDb(), "historyDraft", "historyDraft");
+
+export function submitHistory(answers: Answers) {
+  const db = currentDb();
+  const { nowMs, today } = readClock();
+  return db.atomically(async () => {
+    await saveSingle(db, "history", { ...answers, completedAt: toInstant(nowMs) });
+    await discardHistoryDraft();
+    if (exclusionsOf(answers).length === 0 && !(await db.single("testStart"))) {
+      await saveSingle(db, "testStart", { date: today, earlier: [] });
+    }
+  });
+}

@@ -1,0 +1,35 @@
+import { useLiveQuery } from "dexie-react-hooks";
+import { Database } from "./database";
+import { createSignal, createStoredSignal } from "./signal";
+
+/** The sample patient has no account, and lives on this phone only. */
+export type Session = { email: string; token: string } | { email: null; token: null };
+
+export const session = createStoredSignal<Session>("session");
+
+/** What Welcome has to say about the end of the last session. */
+export const welcomeNotice = createSignal<"expired" | "deletedElsewhere" | "deletionRefused" | null>(null);
+
+/** By address, not by user id: a server restored from an older backup gives the same person a new id. */
+export const databaseName = (email: string | null) => (email === null ? "sample" : `diary:${email}`);
+
+let open: Database | undefined;
+
+export function currentDb() {
+  const current = session.get();
+  if (!current) throw new Error("Nobody is signed in.");
+  return (open ??= new Database(databaseName(current.email)));
+}
+
+session.subscribe(() => {
+  const current = session.get();
+  if (current && open?.name === databaseName(current.email)) return;
+  // Closed for good, so that a query or a reply still under way cannot bring a wiped database back.
+  open?.close();
+  open = undefined;
+});
+
+/** Undefined while loading. Runs again whenever something that it read changes. */
+export function useQuery<T>(query: (db: Database) => Promise<T>, deps: unknown[]) {
+  return useLiveQuery(async () => (session.get() ? query(currentDb()) : undefined), deps);
+}

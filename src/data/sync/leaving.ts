@@ -1,0 +1,65 @@
+import { Dexie } from "dexie";
+import { removeSharedFiles } from "../device/files";
+import { databaseName, session, welcomeNotice } from "../store/session";
+import { createStoredSignal } from "../store/signal";
+import { api } from "./api";
+import { ApiError } from "./apiError";
+import { keepTrying } from "./retrying";
+
+/** What is left to do after a user has gone. It lives outside their database, so it outlasts the wipe and a restart. */
+interface Errand {
+  id: string;
+  database: string | null;
+  request: { action: "logout" | "deleteAccount"; token: string } | null;
+}
+
+export const errands = createStoredSignal<Errand[]>("errands");
+
+function update({ id }: Errand, done: Partial<Errand>) {
+  const left = (errands.get() ?? [])
+    .map((errand) => (errand.id === id ? { ...errand, ...done } : errand))
+    .filter((errand) => errand.database ?? errand.request);
+  errands.set(left.length > 0 ? left : null);
+}
+
+async function wipeDatabases() {
+  for (const errand of errands.get() ?? []) {
+    if (!errand.database) continue;
+    await Dexie.delete(errand.database);
+    await removeSharedFiles();
+    update(errand, { database: null });
+  }
+}
+
+async function tellServer() {
+  for (const errand of errands.get() ?? []) {
+    if (!errand.request) continue;
+    const { action, token } = errand.request;
+    try {
+      await api[action](token);
+    } catch (error) {
+      // Only a dead token is final. Anything else is tried again, until the server has confirmed.
+      if (!(error instanceof ApiError) || error.status !== 401) throw new Error("Not confirmed yet.", { cause: error });
+      if (action === "deleteAccount") welcomeNotice.set("deletionRefused");
+    }
+    update(errand, { request: null });
+  }
+}
+
+let runner: ReturnType<typeof keepTrying> | undefined;
+
+export function runErrands() {
+  runner ??= keepTrying(() => wipeDatabases().then(tellServer));
+  return runner.run();
+}
+
+/** Ends the session and wipes its data at once. The server hears of it as soon as it can be reached. */
+export async function leave(action: "logout" | "deleteAccount" | null) {
+  const current = session.get();
+  if (!current) return;
+  const request = action && current.token ? { action, token: current.token } : null;
+  errands.set([...(errands.get() ?? []), { id: crypto.randomUUID(), database: databaseName(current.email), request }]);
+  session.set(null);
+  await wipeDatabases();
+  void runErrands();
+}

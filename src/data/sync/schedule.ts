@@ -1,0 +1,79 @@
+import { liveQuery } from "dexie";
+import { ACCOUNT_DELETED } from "../schema/protocol";
+import { currentDb, session, welcomeNotice } from "../store/session";
+import { createSignal } from "../store/signal";
+import { api } from "./api";
+import { ApiError } from "./apiError";
+import { leave, runErrands } from "./leaving";
+import { keepTrying } from "./retrying";
+import { syncRound } from "./round";
+
+/** Lets a form finish closing first, and gathers the writes of a few quick taps into one request. */
+const AFTER_SAVE_MS = 400;
+const PULL_EVERY_MS = 60_000;
+
+/** Why the last round failed, or null if it did not. */
+export const syncFailure = createSignal<{ message: string; isPassing: boolean } | null>(null);
+
+async function endSession({ code }: ApiError) {
+  welcomeNotice.set(code === ACCOUNT_DELETED ? "deletedElsewhere" : "expired");
+  // A plain 401 drops the token and nothing else: what is pending goes out after the next sign-in.
+  if (code === ACCOUNT_DELETED) await leave(null);
+  else session.set(null);
+}
+
+function startSyncing(token: string) {
+  const db = currentDb();
+  const isCurrent = () => session.get()?.token === token;
+
+  const runner = keepTrying(async () => {
+    try {
+      // Two tabs share one database, and their replies must not be applied out of order.
+      await navigator.locks.request(db.name, () => syncRound(db, api.exchangeFor(token)));
+      if (isCurrent()) syncFailure.set(null);
+    } catch (error) {
+      if (!isCurrent()) return;
+      if (!(error instanceof ApiError)) {
+        syncFailure.set({
+          message: "This phone could not store the server's answer. Free some space.",
+          isPassing: false,
+        });
+      } else if (error.status === 401) await endSession(error);
+      else syncFailure.set({ message: error.message, isPassing: error.isPassing });
+      throw error;
+    }
+  });
+
+  let afterSave: ReturnType<typeof setTimeout> | undefined;
+  const outbox = liveQuery(() => db.outbox.filter((entry) => entry.refusal === undefined).first()).subscribe((next) => {
+    clearTimeout(afterSave);
+    if (next) afterSave = setTimeout(() => void runner.run(), AFTER_SAVE_MS);
+  });
+  const pulling = setInterval(runner.runIfVisible, PULL_EVERY_MS);
+
+  return {
+    run: runner.run,
+    stop() {
+      runner.stop();
+      outbox.unsubscribe();
+      clearInterval(pulling);
+      syncFailure.set(null);
+    },
+  };
+}
+
+let syncing: ReturnType<typeof startSyncing> | undefined;
+
+/** Resolves when a round that began after this call has ended, well or badly. */
+export const syncNow = async () => syncing?.run();
+
+export function followSession() {
+  function restart() {
+    const token = session.get()?.token;
+    syncing?.stop();
+    syncing = token ? startSyncing(token) : undefined;
+  }
+  session.subscribe(restart);
+  restart();
+  void runErrands();
+}

@@ -1,0 +1,37 @@
+import type { Kind } from "./schema/protocol";
+import { outboxKey, parseOutboxKey, type Database } from "./store/database";
+import { currentDb, session, useQuery } from "./store/session";
+import { useSignal } from "./store/signal";
+import { syncFailure, syncNow } from "./sync/schedule";
+
+/** Null once the server has the entry. */
+export type SyncMark = { refusal?: string } | null;
+
+// The sample patient has no server to wait for.
+const hasAccount = () => Boolean(session.get()?.token);
+
+export async function withSyncMarks<T extends { id: string }>(db: Database, kind: Kind, entries: T[]) {
+  const marks = hasAccount() ? await db.outbox.bulkGet(entries.map(({ id }) => outboxKey(kind, id))) : [];
+  return entries.map((entry, index): T & { mark: SyncMark } => ({ ...entry, mark: marks[index] ?? null }));
+}
+
+const countPending = async (db: Database) => (hasAccount() ? db.outbox.count() : 0);
+
+const refusedEntries = (db: Database) => db.outbox.orderBy("refusal").toArray();
+
+export function useSyncStatus() {
+  const failure = useSignal(syncFailure);
+  const outbox = useQuery(async (db) => {
+    const refused = (await refusedEntries(db)).map(({ key, refusal }) => ({ ...parseOutboxKey(key), refusal }));
+    return { pendingCount: await countPending(db), refused };
+  }, []);
+  return { failure, pendingCount: 0, refused: [], ...outbox };
+}
+
+/** Sends everything now, refused entries included. Returns the number of entries that the server still lacks. */
+export async function syncEverything() {
+  const db = currentDb();
+  await db.atomically(async () => db.outbox.bulkPut((await refusedEntries(db)).map(({ key }) => ({ key }))));
+  await syncNow();
+  return countPending(db);
+}
