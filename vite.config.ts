@@ -1,0 +1,47 @@
+import react from "@vitejs/plugin-react";
+import { defineConfig } from "vite";
+import { compression } from "vite-plugin-compression2";
+import { VitePWA } from "vite-plugin-pwa";
+import manifest from "./package.json" with { type: "json" };
+
+/** `--mode phone` builds for Capacitor, whose files are on the phone already and need no cache or compression. */
+export default defineConfig(({ mode }) => ({
+  define: { "import.meta.env.VITE_APP_VERSION": JSON.stringify(manifest.version) },
+  server: { proxy: { "/api": "http://127.0.0.1:3000" } },
+  build: {
+    outDir: mode === "phone" ? "dist/phone" : "dist/web",
+    chunkSizeWarningLimit: 1000,
+    rolldownOptions: {
+      // jsPDF would load these to draw HTML and SVG, which the report does not use.
+      external: ["html2canvas", "canvg", "dompurify"],
+      // Ionic does not declare its components free of side effects, so without this all of them are bundled.
+      treeshake: { moduleSideEffects: [{ test: /@ionic[\\/]core[\\/]components[\\/]/, sideEffects: false }] },
+    },
+  },
+  plugins: [
+    react(),
+    VitePWA({
+      disable: mode === "phone",
+      injectRegister: "script-defer",
+      manifest: {
+        name: "Migraine Nutrition Therapy",
+        short_name: "Migraine Diet",
+        description: manifest.description,
+        theme_color: "#11161c",
+        background_color: "#11161c",
+        icons: [
+          { src: "icon-192.png", sizes: "192x192", type: "image/png" },
+          { src: "icon-512.png", sizes: "512x512", type: "image/png" },
+          { src: "icon-maskable-512.png", sizes: "512x512", type: "image/png", purpose: "maskable" },
+        ],
+      },
+      // A new version takes over at the next start, never under a form that is being filled in.
+      workbox: {
+        globPatterns: ["**/*.{js,css,html,svg,ttf}"],
+        navigateFallbackDenylist: [/^\/api\//],
+        clientsClaim: true,
+      },
+    }),
+    mode !== "phone" && compression({ include: /\.(js|css|ttf)$/ }),
+  ],
+}));
