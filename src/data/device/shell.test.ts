@@ -1,0 +1,75 @@
+import { afterEach, expect, test, vi } from "vitest";
+import { setUpShell } from "./shell";
+
+const plugins = vi.hoisted(() => ({ platform: "web", setStyle: vi.fn(), minimizeApp: vi.fn() }));
+
+vi.mock("@capacitor/app", () => ({ App: { minimizeApp: plugins.minimizeApp } }));
+vi.mock("@capacitor/core", async (original) => ({
+  ...(await original()),
+  Capacitor: { getPlatform: () => plugins.platform, isNativePlatform: () => plugins.platform !== "web" },
+  SystemBars: { setStyle: plugins.setStyle },
+}));
+
+function start(platform, { dark = false, pagesBehind = 0 } = {}) {
+  const scheme = Object.assign(new EventTarget(), { matches: dark });
+  const navigation = { canGoBack: pagesBehind > 0 };
+  plugins.platform = platform;
+  vi.stubGlobal("matchMedia", () => scheme);
+  vi.stubGlobal("document", new EventTarget());
+  vi.stubGlobal("navigation", navigation);
+  setUpShell();
+
+  return {
+    turn(theme) {
+      scheme.matches = theme === "dark";
+      scheme.dispatchEvent(new Event("change"));
+    },
+    /** As Ionic does it: handlers run from the highest priority down, for as long as each passes the press on. */
+    async pressBack({ overlay = false } = {}) {
+      const handlers = [];
+      const register = (priority, handler) => handlers.push({ priority, handler });
+      const next = () => handlers.shift()?.handler(next);
+      if (overlay) register(100, () => undefined);
+      register(0, (passOn) => {
+        navigation.canGoBack = --pagesBehind > 0;
+        return passOn();
+      });
+      document.dispatchEvent(new CustomEvent("ionBackButton", { detail: { register } }));
+      handlers.sort((a, b) => b.priority - a.priority);
+      await next();
+    },
+  };
+}
+
+afterEach(() => {
+  vi.clearAllMocks();
+  vi.unstubAllGlobals();
+});
+
+test.each(["android", "ios"])("on %s the system bars follow the theme, also when it changes", (platform) => {
+  const phone = start(platform, { dark: true });
+  phone.turn("light");
+  phone.turn("dark");
+  expect(plugins.setStyle.mock.calls.map(([{ style }]) => style)).toEqual(["DARK", "LIGHT", "DARK"]);
+});
+
+test("back leaves the app only once there is no page to go back to", async () => {
+  const phone = start("android", { pagesBehind: 1 });
+  await phone.pressBack();
+  expect(plugins.minimizeApp).not.toHaveBeenCalled();
+  await phone.pressBack();
+  expect(plugins.minimizeApp).toHaveBeenCalledOnce();
+});
+
+test("back closes an overlay on the first page and stays in the app", async () => {
+  await start("android").pressBack({ overlay: true });
+  expect(plugins.minimizeApp).not.toHaveBeenCalled();
+});
+
+test("in a browser no plugin is called", async () => {
+  const browser = start("web");
+  browser.turn("dark");
+  await browser.pressBack();
+  expect(plugins.setStyle).not.toHaveBeenCalled();
+  expect(plugins.minimizeApp).not.toHaveBeenCalled();
+});

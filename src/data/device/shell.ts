@@ -1,0 +1,36 @@
+import { Capacitor, SystemBars, SystemBarsStyle } from "@capacitor/core";
+import type { BackButtonEvent } from "@ionic/react";
+
+/** Ionic runs the highest first: 100 closes an overlay and stops, 0 goes back a page and passes the press on. */
+const LAST_PRIORITY = -1;
+
+/** Capacitor's default style reads Android's theme once, at start, and keeps it when the phone turns dark. */
+function followColourScheme() {
+  const dark = matchMedia("(prefers-color-scheme: dark)");
+  const apply = () => void SystemBars.setStyle({ style: dark.matches ? SystemBarsStyle.Dark : SystemBarsStyle.Light });
+  dark.addEventListener("change", apply);
+  apply();
+}
+
+/** Into the background, as Android's own apps go, so that nothing typed is lost and a sync under way can finish. */
+async function leaveApp() {
+  const { App } = await import("@capacitor/app");
+  await App.minimizeApp();
+}
+
+function leaveOnLastBackPress() {
+  document.addEventListener("ionBackButton", (event) => {
+    // Read before any handler runs, as the router's handler starts to go back.
+    if (!navigation.canGoBack) (event as BackButtonEvent).detail.register(LAST_PRIORITY, leaveApp);
+  });
+}
+
+/**
+ * Fits the app into the phone around it. Safe areas and text size need no code: Ionic's core.css reads the insets that
+ * Capacitor injects, Android's web view scales text itself, and Ionic's typography.css does so on iOS.
+ */
+export function setUpShell(): void {
+  if (!Capacitor.isNativePlatform()) return;
+  followColourScheme();
+  if (Capacitor.getPlatform() === "android") leaveOnLastBackPress();
+}
