@@ -1,0 +1,50 @@
+import { normalizeIP } from "@fastify/rate-limit";
+import type { FastifyInstance } from "fastify";
+import { otpRequestSchema, verifyRequestSchema } from "../../src/data/schema/api";
+import type { Database } from "../database/database";
+import { ApiError } from "../http/errors";
+import { MailError } from "./codeSenders";
+import { deleteAccount } from "./erasure";
+import { authenticate, endSession } from "./sessions";
+import { sendCode, verifyCode, type CodeSender } from "./signIn";
+
+const UNKNOWN_CLIENT_WARNING =
+  "A sign-in came without a trusted X-Forwarded-For header, so everyone behind that proxy shares one client's limits. " +
+  "Have the proxy set the header, and list its address in TRUST_PROXY.";
+
+export function signInRoutes(app: FastifyInstance, db: Database, sender: CodeSender, expectsProxy: boolean) {
+  app.post("/auth/otp", async (request, reply) => {
+    const { email } = otpRequestSchema.parse(request.body);
+    if (expectsProxy && request.ips?.length === 1) request.log.warn(UNKNOWN_CLIENT_WARNING);
+    try {
+      await sendCode(db, sender, email, normalizeIP(request.ip));
+    } catch (error) {
+      if (!(error instanceof MailError)) throw error;
+      request.log.error({ err: error }, "the server at SMTP_URL did not take a message");
+      throw new ApiError(503, "mail_failed", "The code could not be sent. Check the address, or try again shortly.");
+    }
+    return reply.code(204).send();
+  });
+
+  app.post("/auth/verify", (request) => {
+    const { email, code } = verifyRequestSchema.parse(request.body);
+    return verifyCode(db, email, code);
+  });
+}
+
+export function leavingRoutes(app: FastifyInstance, db: Database) {
+  // These take no body, but HTTP clients often name a content type all the same.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, _body, done) => done(null));
+
+  app.post("/auth/logout", async (request, reply) => {
+    await endSession(db, request.headers.authorization);
+    return reply.code(204).send();
+  });
+
+  app.delete("/account", async (request, reply) => {
+    const userId = await authenticate(db, request.headers.authorization);
+    if (userId) await deleteAccount(db, userId);
+    return reply.code(204).send();
+  });
+}

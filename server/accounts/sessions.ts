@@ -1,0 +1,46 @@
+import { and, eq, isNotNull, lt } from "drizzle-orm";
+import { randomBytes } from "node:crypto";
+import { ACCOUNT_DELETED } from "../../src/data/schema/protocol";
+import { isUnexpired, minutesFromNow, MINUTES_PER_DAY, type Database } from "../database/database";
+import { sessions } from "../database/tables";
+import { ApiError } from "../http/errors";
+import { hash } from "./hash";
+
+const IDLE_LIFETIME_MIN = 30 * MINUTES_PER_DAY;
+
+/** Use extends a session at most this often, so that most requests write nothing. */
+const RENEWAL_INTERVAL_MIN = 60;
+
+export const accountDeleted = () => new ApiError(401, ACCOUNT_DELETED, "This account has been deleted.");
+
+const ofBearer = (authorization = "") => eq(sessions.tokenHash, hash(authorization.replace(/^Bearer +/i, "")));
+
+export async function startSession(db: Database, userId: string) {
+  const token = randomBytes(32).toString("base64url");
+  await db.insert(sessions).values({ tokenHash: hash(token), userId, expiresAt: minutesFromNow(IDLE_LIFETIME_MIN) });
+  return token;
+}
+
+/** The id of the token's user, or null if that account has been deleted. */
+export async function authenticate(db: Database, authorization?: string) {
+  const isDue = lt(sessions.expiresAt, minutesFromNow(IDLE_LIFETIME_MIN - RENEWAL_INTERVAL_MIN));
+  const [session] = await db
+    .select({ userId: sessions.userId, isDue: isDue.mapWith(Boolean) })
+    .from(sessions)
+    .where(and(ofBearer(authorization), isUnexpired(sessions)));
+  if (!session) throw new ApiError(401, "signed_out", "Please sign in again.");
+
+  if (session.isDue) {
+    const expiresAt = minutesFromNow(IDLE_LIFETIME_MIN);
+    await db
+      .update(sessions)
+      .set({ expiresAt })
+      .where(and(ofBearer(authorization), isDue));
+  }
+  return session.userId;
+}
+
+/** A deleted account's token stays, so that a repeat of the deletion is still answered. */
+export async function endSession(db: Database, authorization?: string) {
+  await db.delete(sessions).where(and(ofBearer(authorization), isNotNull(sessions.userId)));
+}

@@ -1,0 +1,58 @@
+import rateLimit from "@fastify/rate-limit";
+import { sql } from "drizzle-orm";
+import type { FastifyInstance } from "fastify";
+import type { HealthReply } from "../src/data/schema/api";
+import { leavingRoutes, signInRoutes } from "./accounts/routes";
+import type { CodeSender } from "./accounts/signIn";
+import type { Database } from "./database/database";
+import { ApiError, notFound, unavailable } from "./http/errors";
+import { recordRoutes } from "./sync/routes";
+
+/** For each client and server process. The largest import takes about 250 requests. */
+const REQUESTS_PER_MINUTE = 1200;
+
+export interface ApiOptions {
+  db: Database;
+  sender: CodeSender;
+  trial: boolean;
+  supportEmail: string;
+  requestsPerMinute?: number;
+}
+
+/** Keeps the hooks and body parsers that some routes add away from the others. */
+const inOwnScope = (app: FastifyInstance, addRoutes: (scope: FastifyInstance) => void) =>
+  app.register((scope, _options, done) => {
+    addRoutes(scope);
+    done();
+  });
+
+export async function api(app: FastifyInstance, options: ApiOptions) {
+  const { db, sender, trial, supportEmail, requestsPerMinute = REQUESTS_PER_MINUTE } = options;
+
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    reply.header("cache-control", "no-store");
+    done();
+  });
+
+  await app.register(rateLimit, {
+    max: requestsPerMinute,
+    timeWindow: "1 minute",
+    errorResponseBuilder: () =>
+      new ApiError(429, "too_many_requests", "The server is busy. Please try again in a minute."),
+  });
+
+  app.get("/health", async (request): Promise<HealthReply> => {
+    await db.execute(sql`select 1`).catch((err: unknown) => {
+      request.log.error({ err }, "the database does not answer");
+      throw unavailable();
+    });
+    return { status: "ok", trial, supportEmail };
+  });
+
+  signInRoutes(app, db, sender, !trial);
+  await inOwnScope(app, (scope) => leavingRoutes(scope, db));
+  await inOwnScope(app, (scope) => recordRoutes(scope, db));
+
+  // Routes, where a not-found handler would leave these paths to the web app's wildcard.
+  for (const url of ["/", "/*"]) app.all(url, () => Promise.reject(notFound()));
+}

@@ -1,0 +1,40 @@
+import Fastify, { LogController } from "fastify";
+import { api, type ApiOptions } from "./api";
+import { applyBrowserPolicy } from "./http/browserPolicy";
+import { sendError } from "./http/errors";
+import { loggerOptions, logResponse, type LogOptions } from "./http/logging";
+import { finishRequestsOnClose } from "./http/shutdown";
+import { webApp } from "./http/webApp";
+
+/** Routes that carry records set their own limit. */
+const BODY_LIMIT_BYTES = 4096;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+export interface AppOptions extends ApiOptions {
+  corsOrigins: string[];
+  trustProxy: string[];
+  webDir: string;
+  log: LogOptions;
+}
+
+export async function buildApp({ corsOrigins, trustProxy, webDir, log, ...apiOptions }: AppOptions) {
+  const app = Fastify({
+    logger: loggerOptions(log),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+    // `finishRequestsOnClose` refuses and waits in Fastify's place.
+    return503OnClosing: false,
+    forceCloseConnections: true,
+  });
+  app.setErrorHandler(sendError);
+  app.addHook("onResponse", logResponse);
+  await applyBrowserPolicy(app, apiOptions.trial, corsOrigins);
+  finishRequestsOnClose(app);
+
+  await app.register(api, { prefix: "/api", ...apiOptions });
+  await app.register(webApp, { webDir });
+  return app;
+}

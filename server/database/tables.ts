@@ -1,0 +1,86 @@
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from "drizzle-orm/pg-core";
+import type { Kind } from "../../src/data/schema/protocol";
+
+const expiresAt = () => timestamp("expires_at", { withTimezone: true }).notNull();
+
+export const users = pgTable("users", {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  createdAt: timestamp("created_at", { withTimezone: true }).notNull().defaultNow(),
+  /** The position of the newest record. It advances only under a lock on this row. */
+  position: bigint({ mode: "number" }).notNull().default(0),
+  /** The newest checkpoint, or null before the first write. */
+  checkpoint: uuid(),
+});
+
+const owner = () =>
+  uuid("user_id")
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+
+export const records = pgTable(
+  "records",
+  {
+    userId: owner(),
+    kind: text().$type<Kind>().notNull(),
+    id: text().notNull(),
+    /** The phone's stamp as it was sent. Stamps have one form, so they sort as text. */
+    updatedAt: text("updated_at").notNull(),
+    deleted: boolean().notNull(),
+    data: jsonb(),
+    /** Lets a reply be cut to size without reading the data. */
+    sizeBytes: integer("size_bytes").notNull(),
+    position: bigint({ mode: "number" }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.kind, table.id] }),
+    index("records_by_position").on(table.userId, table.position),
+  ],
+);
+
+/** One row for each transaction that wrote records. A database that lacks a row has lost that transaction. */
+export const checkpoints = pgTable("checkpoints", { userId: owner(), id: uuid().notNull() }, (table) => [
+  primaryKey({ columns: [table.userId, table.id] }),
+]);
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    tokenHash: text("token_hash").primaryKey(),
+    /** Null once the account has been deleted: the row then only tells the token's phone so. */
+    userId: uuid("user_id").references(() => users.id, { onDelete: "set null" }),
+    expiresAt: expiresAt(),
+  },
+  (table) => [index("sessions_by_user").on(table.userId)],
+);
+
+export const signInCodes = pgTable("sign_in_codes", {
+  addressHash: text("address_hash").primaryKey(),
+  codeHash: text("code_hash").notNull(),
+  tries: integer().notNull(),
+  expiresAt: expiresAt(),
+});
+
+/** One row for each code sent and each wrong code, for as long as it counts against a limit. */
+export const attempts = pgTable(
+  "attempts",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** The hash of an e-mail address or of a client's IP address. */
+    subjectHash: text("subject_hash").notNull(),
+    purpose: text({ enum: ["send", "failure"] }).notNull(),
+    expiresAt: expiresAt(),
+  },
+  (table) => [index("attempts_by_subject").on(table.subjectHash, table.purpose)],
+);

@@ -1,0 +1,58 @@
+import { fileURLToPath } from "node:url";
+import type { CodeSender } from "../accounts/signIn";
+import { buildApp, type AppOptions } from "../app";
+import { readSettings } from "../settings";
+import { backUp, openTestDatabase, restore, type Backup } from "./testDatabase";
+
+export const TEST_CODE = "000000";
+
+const NO_LIMIT = 1_000_000_000;
+
+export interface TestServerOptions extends Partial<Omit<AppOptions, "sender">> {
+  /** A free one by default. */
+  port?: number;
+  sender?: Partial<CodeSender>;
+}
+
+/**
+ * The real routes on a throw-away database: PGlite in memory, or a new database at TEST_DATABASE_URL.
+ * PGlite takes seconds to create. Share one server, or pass its `db` to the next, and give each test its own address.
+ */
+export async function startTestServer({ port = 0, sender, db: sharedDb, ...options }: TestServerOptions = {}) {
+  const { db, close: closeDatabase } = sharedDb ? { db: sharedDb, close: undefined } : await openTestDatabase();
+  const { supportEmail, corsOrigins, trustProxy } = readSettings({});
+  const app = await buildApp({
+    db,
+    sender: {
+      makeCode: () => TEST_CODE,
+      deliver: () => undefined,
+      perAddressPerHour: NO_LIMIT,
+      perClientPerHour: NO_LIMIT,
+      ...sender,
+    },
+    trial: true,
+    supportEmail,
+    corsOrigins,
+    trustProxy,
+    requestsPerMinute: NO_LIMIT,
+    webDir: fileURLToPath(new URL("../../dist/web", import.meta.url)),
+    log: { level: "error" },
+    ...options,
+  });
+
+  return {
+    /** Without `/api` and without a closing slash. */
+    url: await app.listen({ host: "127.0.0.1", port }),
+    app,
+    db,
+    backup: () => backUp(db),
+    /** `restore({})` empties the database. */
+    restore: (backup: Backup) => restore(db, backup),
+    async close() {
+      await app.close();
+      await closeDatabase?.();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
