@@ -1,6 +1,7 @@
 import { toInstant } from "../therapy/calendar";
 import { midnightMs, type DateOrder, type WrittenDate } from "./dates";
 import { EXPORT_AGAIN, Refusal } from "./refusal";
+import { DAY_MS } from "./zoneClock";
 
 interface DatedRow {
   line: number;
@@ -9,6 +10,7 @@ interface DatedRow {
 
 /** Up to one row in this many may contradict the file's order, as a typing mistake would. It is then skipped. */
 const ROWS_PER_MISTAKE = 100;
+const HALF_YEAR_MS = 183 * DAY_MS;
 
 function extent(midnights: number[]) {
   const days = midnights.filter((ms) => !Number.isNaN(ms));
@@ -57,7 +59,7 @@ function startsWithShortYear(rows: DatedRow[]) {
   if (yearFirst.filter(Number.isNaN).length > rows.length / ROWS_PER_MISTAKE) return false;
   const isLonger = (order: DateOrder) => {
     const other = readAs(rows, order);
-    return other.filter(Number.isNaN).length > rows.length / 2 || spanMs(other) > spanMs(yearFirst);
+    return other.filter(Number.isNaN).length > rows.length / 2 || spanMs(other) > spanMs(yearFirst) + HALF_YEAR_MS;
   };
   return rows.length > 1 && isLonger("dmy") && isLonger("mdy");
 }

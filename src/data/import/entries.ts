@@ -1,7 +1,7 @@
 import type { Unit } from "../therapy/units";
 import { quote, Refusal } from "./refusal";
 import type { SkippedRow } from "./result";
-import { cellAt } from "./rows";
+import { cellAt, looksLikeRow } from "./rows";
 import { looksLikeHeader, type Table } from "./table";
 import type { Timestamp } from "./timestamps";
 import { parseValue, unitIn } from "./values";
@@ -19,22 +19,29 @@ export interface Entry extends Timestamp {
 export const unreadableTime = (text: string) =>
   text.trim() ? `${quote(text)} is not a date and time.` : "The date and time are missing.";
 
-const namesOf = (cells: string[]) => cells.join(" ").replace(/[\s"]/g, "").toLowerCase();
+const namesOf = (cells: string[]) => cells.join("").replace(/[\s"]/g, "").toLowerCase();
 
 export function collectEntries(table: Table) {
   const { header, body, layout, time } = table;
   const entries: Entry[] = [];
   const skipped: SkippedRow[] = [];
+  const headerNames = namesOf(header);
   let otherHeaderLine: number | undefined;
 
   for (const { line, cells } of body) {
-    const timeText = time.textOf(cells);
-    if (!/\d/.test(timeText) && cells.some(unitIn) && looksLikeHeader(cells)) {
-      otherHeaderLine = namesOf(cells) === namesOf(header) ? undefined : line;
+    if (cells.length === 1 && looksLikeRow(cellAt(cells, 0))) {
+      skipped.push({ line, reason: `${quote(cellAt(cells, 0))} has other separators than the header.` });
       continue;
     }
-    const column = layout.valueColumns.find((column) => cellAt(cells, column));
-    if (!(layout.isReading?.(cells) ?? column !== undefined)) continue;
+    const column = layout.valueColumn(cells);
+    const timeText = time.textOf(cells);
+    if (!/\p{N}/u.test(timeText)) {
+      const isHeader = looksLikeHeader(cells) && cells.some(unitIn);
+      if (isHeader) otherHeaderLine = namesOf(cells) === headerNames ? undefined : line;
+      // With no digit in time or value, a row is a heading of some kind and not a spoilt reading.
+      if (isHeader || !/\p{N}/u.test(cellAt(cells, column ?? -1))) continue;
+    }
+    if (column === undefined) continue;
 
     const timestamp = time.parse(timeText);
     if (timestamp && otherHeaderLine) {
@@ -42,9 +49,9 @@ export function collectEntries(table: Table) {
         `A second table with other columns starts in line ${otherHeaderLine}. Save each table as a file of its own.`,
       );
     }
-    const valueText = column === undefined ? "" : wholeValue(table, cells, column);
+    const valueText = wholeValue(table, cells, column);
     if (!timestamp) skipped.push({ line, reason: unreadableTime(timeText) });
-    else if (valueText === null) skipped.push({ line, reason: splitByComma(cells, column ?? 0) });
+    else if (valueText === null) skipped.push({ line, reason: splitByComma(cells, column) });
     else {
       const value = parseValue(valueText);
       const { date, clockMs, offsetMin } = timestamp;

@@ -8,10 +8,11 @@ interface Value {
   valueMgdl: number | undefined;
 }
 
-/** Sensors measure from 40 to 400 or 500 mg/dL. */
-const MID_SCALE_MGDL = 200;
+/** Sensors measure from between 40 and 70 mg/dL to between 200 and 500. */
+const MID_SCALE_MGDL = 160;
 const NEAR_BOTTOM_MGDL = 55;
 const NEAR_TOP_MGDL = 350;
+const NO_VALUE = /^(#|err|(n\/?an?|null|none)$)/i;
 
 /**
  * Returns a function that tells on which side of the scale a skipped value lies, if on any.
@@ -21,7 +22,7 @@ const NEAR_TOP_MGDL = 350;
 export function offScaleSides(inFileOrder: Value[], wordsAreOffScale = false) {
   const neighbours = new Map<string, number[]>();
   inFileOrder.forEach(({ valueText, valueMgdl }, index) => {
-    if (valueMgdl !== undefined || !/^[\p{L}\p{M}\uFFFD ]+$/u.test(valueText)) return;
+    if (valueMgdl !== undefined || !/[\p{L}\uFFFD]/u.test(valueText) || NO_VALUE.test(valueText)) return;
     const values = neighbours.get(valueText) ?? [];
     for (const next of [inFileOrder[index - 1], inFileOrder[index + 1]])
       if (next?.valueMgdl) values.push(next.valueMgdl);

@@ -15,7 +15,7 @@ const OTHER_FORMATS: [RegExp, string][] = [
   ],
   [/^%PDF/, `This is a PDF. ${EXPORT_CSV}`],
   [/^(\uFFFDPNG|\uFFFD{3,4}\0|GIF8|RIFF.{1,4}WEBP|\0...ftyp)/s, `This is a picture. ${EXPORT_CSV}`],
-  [/^[^]{0,200}\0/, "This is not a text file, or its encoding is unusual. Save or export it as CSV (UTF-8)."],
+  [/^[^]{0,200}\0.?\0/s, "This is not a text file, or its encoding is unusual. Save or export it as CSV (UTF-8)."],
   [/^\s*(<[?!a-z]|\{|\[\s*\{)/i, `This is a web page, or an XML, JSON or rich-text file. ${EXPORT_CSV}`],
   [
     /\b(BWZ|ISIG|t:slim|t:connect)\b/,

@@ -1,8 +1,9 @@
 import { dateRange, settleDateOrder } from "./dateOrder";
 import { collectEntries } from "./entries";
 import { refuseOtherFormats } from "./otherFormats";
+import { refuseImplausible } from "./plausibility";
 import { Refusal } from "./refusal";
-import type { ReadOptions, ReadResult, SkippedRow } from "./result";
+import type { ReadOptions, ReadResult } from "./result";
 import { toSamples } from "./samples";
 import { findTable } from "./table";
 
@@ -50,7 +51,7 @@ function read(text: string, options: ReadOptions, onProgress?: (fraction: number
   const { name, wordsAreOffScale } = table.layout;
   const found = toSamples(entries, { zone: options.zone, dateOrder, unit, wordsAreOffScale });
   const skipped = unreadable.concat(found.skipped).sort((a, b) => a.line - b.line);
-  if (found.samples.length === 0) throw new Refusal(noReadings(skipped));
+  refuseImplausible(entries, found.samples, skipped);
   return {
     status: "read",
     layoutName: name,
@@ -62,8 +63,3 @@ function read(text: string, options: ReadOptions, onProgress?: (fraction: number
     otherRows: table.rowCount - entries.length - unreadable.length,
   };
 }
-
-const noReadings = ([first]: SkippedRow[]) =>
-  first
-    ? `This file has no usable glucose readings. Line ${first.line}: ${first.reason} Check the unit and the columns, or export the file again.`
-    : "This file has no glucose readings, only notes or other events. Export a period in which you measured.";

@@ -13,15 +13,29 @@ export interface Rows {
 
 const ROWS_PER_PROGRESS = 2000;
 
-export const cellAt = (cells: string[], column: number) => cells[column]?.trim() ?? "";
+export function cellAt(cells: string[], column: number) {
+  const cell = cells[column]?.trim() ?? "";
+  // Quotes stay in a cell if a space precedes them, or the = that stops a spreadsheet from converting it.
+  return cell.endsWith('"') ? cell.replace(/^=?"(.*)"$/, "$1").trim() : cell;
+}
+
+/** Whether a third of a column's filled cells pass the test. That leaves room for many bad rows. */
+export function columnHolds(examples: string[][], column: number, test: (cell: string) => unknown) {
+  const filled = examples.map((cells) => cellAt(cells, column)).filter(Boolean);
+  return filled.length > 0 && filled.filter((cell) => test(cell)).length >= filled.length / 3;
+}
+
+/** Whether an unsplit line has a date, a time and a separator. */
+export function looksLikeRow(line: string) {
+  const start = line.slice(0, 200);
+  return /[,;\t|]/.test(start) && /\d[-/.]\d+[-/.]\d.*\d:\d\d/.test(start);
+}
 
 /** Splits text whose lines end in `\n`. */
 export function splitRows(text: string, delimiter: string, onProgress?: (fraction: number) => void): Rows {
   const config = { delimiter, newline: "\n" } as const;
   const splitLine = (line: string) =>
     line.includes('"') ? (Papa.parse<string[]>(line, config).data[0] ?? []) : line.split(delimiter);
-  const looksLikeRow = (line: string) =>
-    line.includes(delimiter) && /\d[-/.]\d+[-/.]\d.*\d:\d\d/.test(line.slice(0, 200));
 
   const rows: Row[] = [];
   let emptyLines = 0;

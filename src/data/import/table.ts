@@ -3,7 +3,7 @@ import { quote, Refusal } from "./refusal";
 import { cellAt, splitRows, type Row } from "./rows";
 import { findTimeColumns, type TimeColumns } from "./timeColumns";
 import { isDate, parseNumericTime, parseTimestamp } from "./timestamps";
-import { parseValue } from "./values";
+import { isUnit, parseValue } from "./values";
 
 export interface Table {
   delimiter: string;
@@ -27,7 +27,7 @@ const holdsDate = (cell: string) => parseTimestamp(cell) !== null || isDate(cell
 const filledCells = (cells: string[]) =>
   cells
     .slice(0, MAX_COLUMNS)
-    .map((cell) => cell.trim())
+    .map((_, column) => cellAt(cells, column))
     .filter(Boolean);
 
 /** Two or more names, and no date or number. */
@@ -60,19 +60,26 @@ export function findTable(fileText: string, onProgress?: (fraction: number) => v
   const delimiter = chooseDelimiter(text);
   const { rows, emptyLines } = splitRows(text, delimiter, onProgress);
 
-  const headerIndexes = likelyHeaders(rows.slice(0, START_ROWS));
   let refusal: string | undefined;
-  for (const index of headerIndexes.slice(0, MAX_HEADERS_TRIED)) {
-    const header = rows[index]?.cells.slice(0, MAX_COLUMNS) ?? [];
-    const body = rows.slice(index + 1);
-    const examples = examplesOf(body);
-    const hasValues = (column: number) => body.some(({ cells }) => parseValue(cellAt(cells, column)));
-    const layout = recogniseLayout({ header, examples, hasValues });
-    const time = layout && findTimeColumns(header, examples);
-    if (layout && time) return { delimiter, header, body, rowCount: rows.length + emptyLines, time, layout };
-    if (layout) refusal ??= noTimes(body);
+  for (const index of likelyHeaders(rows.slice(0, START_ROWS)).slice(0, MAX_HEADERS_TRIED)) {
+    const { header, body } = splitAtHeader(rows, index);
+    const layout = recogniseLayout({ header, body, examples: examplesOf(body) });
+    if (!layout) continue;
+    const readings = body.filter(({ cells }) => layout.valueColumn(cells) !== undefined);
+    const time = findTimeColumns(header, examplesOf(readings));
+    if (time) return { delimiter, header, body, rowCount: rows.length + emptyLines, time, layout };
+    refusal ??= readings[0] ? noTimes(readings[0]) : NO_READINGS;
   }
   throw new Refusal(refusal ?? (rows.length === 0 ? EMPTY : NO_GLUCOSE_COLUMN));
+}
+
+/** A row of units right below the names is part of the header. */
+function splitAtHeader(rows: Row[], index: number) {
+  const names = rows[index]?.cells.slice(0, MAX_COLUMNS) ?? [];
+  const below = rows[index + 1]?.cells ?? [];
+  if (!filledCells(below).some(isUnit) || /\d/.test(below.join()))
+    return { header: names, body: rows.slice(index + 1) };
+  return { header: names.map((name, column) => `${name} ${cellAt(below, column)}`), body: rows.slice(index + 2) };
 }
 
 /** The rows that look like a header, first the one that the most dated rows follow. */
@@ -90,9 +97,7 @@ const EMPTY = "This file is empty, so it has no glucose readings. Export it agai
 const NO_GLUCOSE_COLUMN =
   "Found no glucose readings: no column is headed as glucose. Choose the CSV export of your sensor or meter app, or give your own file a header row such as “Time,Glucose (mg/dL)”.";
 
-function noTimes(body: Row[]) {
-  const row = body.find(({ cells }) => filledCells(cells).length > 0);
-  return row
-    ? `Found no glucose readings with a date and a time of day. Line ${row.line} reads ${quote(filledCells(row.cells).join(", "))}. Write times like 2026-03-13 08:15, or export the file again.`
-    : "This file has a header but no glucose readings. Export a period in which you measured.";
-}
+const NO_READINGS = "This file has no glucose readings in it. Export a period in which you measured.";
+
+const noTimes = ({ line, cells }: Row) =>
+  `Found no glucose readings with a date and a time of day. Line ${line} reads ${quote(filledCells(cells).join(", "))}. Write times like 2026-03-13 08:15, or export the file again.`;

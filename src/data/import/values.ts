@@ -1,6 +1,6 @@
 import type { Unit } from "../therapy/units";
 
-const MGDL = /mg[\s/_.-]*(per[\s_])?(dl|100\s?ml|%)|мг\s?\/\s?дл|毫克\/分升/i;
+const MGDL = /mg[\s/_.-]*(per[\s_])?(d ?l|100\s?ml|%)|мг\s?\/\s?дл|毫克\/分升/i;
 // Not the mmol/mol of HbA1c.
 const MMOL = /mmol(?![\s/_]*mol)|ммоль|毫摩尔|毫莫耳/i;
 
@@ -12,9 +12,15 @@ export function unitIn(text: string): Unit | undefined {
   return isMgdl ? "mgdl" : "mmol";
 }
 
+/** Whether a cell holds a unit and nothing else. */
+export const isUnit = (cell: string) => /^[([]?[mм]\S+$/i.test(cell) && unitIn(cell) !== undefined;
+
 /** Reads `95`, `5,4` and `5.4 mmol/L`. No glucose value reaches 1000, so a comma or point is always the decimal mark. */
 export function parseValue(cell: string): { amount: number; unit?: Unit } | null {
-  const [, digits, rest] = /^'?([+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?)\s*(\D{0,12})$/i.exec(cell) ?? [];
+  const [, digits, rest] =
+    /^'?([+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?)\s*(\D{0,12})$/i.exec(
+      /[^ -~]/.test(cell) ? cell.normalize("NFKC") : cell,
+    ) ?? [];
   if (digits === undefined) return null;
   const amount = Number(digits.replace(",", "."));
   if (!rest) return { amount };

@@ -1,0 +1,43 @@
+import type { Sample } from "../therapy/vocabulary";
+import type { Entry } from "./entries";
+import { EXPORT_AGAIN, Refusal } from "./refusal";
+import type { SkippedRow } from "./result";
+
+const HOUR_MS = 3_600_000;
+/** Fewer rows than this are not a pattern. */
+const PATTERN_ROWS = 10;
+const SAMPLES_PER_INSTANT = 3;
+
+/** Refuses a file whose rows, taken together, show that it was not understood. */
+export function refuseImplausible(entries: Entry[], samples: Sample[], skipped: SkippedRow[]) {
+  // Words and zeros mark a sensor's gaps, and say nothing against the rest.
+  const gapLines = new Set(entries.filter(({ amount }) => !amount).map(({ line }) => line));
+  const misfits = skipped.filter(({ line }) => !gapLines.has(line));
+  if (samples.length === 0 || misfits.length > Math.max(PATTERN_ROWS, samples.length)) {
+    const example = misfits[0] ?? skipped[0];
+    const verdict =
+      samples.length === 0 ? "This file has no usable glucose readings" : "Most rows of this file cannot be used";
+    throw new Refusal(
+      `${verdict}. Line ${example?.line}: ${example?.reason} Check the unit and the times, or export the file again.`,
+    );
+  }
+
+  const instants = samples.filter(({ atMs }, index) => atMs !== samples[index - 1]?.atMs).length;
+  if (samples.length > PATTERN_ROWS && samples.length > instants * SAMPLES_PER_INSTANT) {
+    throw new Refusal(`Many different readings share one time, so the times of day seem to be lost. ${EXPORT_AGAIN}`);
+  }
+
+  if (lacksHalfOfDay(entries)) {
+    throw new Refusal(`All times lie between 1:00 and 12:59, so AM and PM seem to be lost. ${EXPORT_AGAIN}`);
+  }
+}
+
+/** Each hour from 1 to 12 and no other, on more than one day. */
+function lacksHalfOfDay(entries: Entry[]) {
+  const hourOf = ({ clockMs }: Entry) => Math.floor(clockMs / HOUR_MS);
+  return (
+    entries.every((entry) => hourOf(entry) >= 1 && hourOf(entry) <= 12) &&
+    new Set(entries.map(hourOf)).size === 12 &&
+    new Set(entries.map(({ date }) => `${date.dmy} ${date.mdy}`)).size > 1
+  );
+}
