@@ -43,6 +43,7 @@ export async function startTestServer({ port = 0, sender, db: sharedDb, ...optio
   return {
     /** Without `/api` and without a closing slash. */
     url: await app.listen({ host: "127.0.0.1", port }),
+    codeFor: () => TEST_CODE,
     app,
     db,
     backup: () => backUp(db),

@@ -1,0 +1,78 @@
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
+import { openPostgres } from "./database/postgres";
+import { meal } from "./testing/changes";
+import { signIn, times } from "./testing/client";
+import { startMailbox } from "./testing/mailbox";
+import { backUpAndRestore, killMidSync, stopMidRequest } from "./testing/scenarios";
+import { buildServer } from "./testing/serverProcess";
+import { createPostgresDatabase, postgresUrl, queryPostgres } from "./testing/testDatabase";
+
+describe.runIf(postgresUrl)("a deployment on PostgreSQL and SMTP", () => {
+  let built, mailbox, database;
+  beforeAll(async () => void ([built, mailbox] = await Promise.all([buildServer(), startMailbox()])));
+  beforeEach(async () => void (database = await createPostgresDatabase()));
+  afterEach(() => built.killAll().then(database.drop));
+  afterAll(() => Promise.all([built.remove(), mailbox.close()]));
+
+  const start = async () => ({
+    ...(await built.start({ DATABASE_URL: database.url, SMTP_URL: mailbox.url, SUPPORT_EMAIL: "help@example.org" })),
+    codeFor: mailbox.codeFor,
+  });
+
+  test("is migrated once when many servers start at the same moment", async () => {
+    const opened = await Promise.all(times(6, () => openPostgres(database.url)));
+    await Promise.all(opened.map(({ close }) => close()));
+    const { rows } = await queryPostgres(
+      database.url,
+      "select count(*) from drizzle.__drizzle_migrations group by hash",
+    );
+    expect(new Set(rows.map(({ count }) => count))).toEqual(new Set(["1"]));
+  });
+
+  test("is served by two processes as one, which print no code, address or token", async () => {
+    const [first, second] = await Promise.all([start(), start()]);
+    const phone = await signIn(first);
+    await phone.at(second.url).sync([meal("a")]);
+    expect((await phone.pull()).changes).toEqual([meal("a")]);
+    expect((await phone.send("GET", "/health")).body).toEqual({
+      status: "ok",
+      trial: false,
+      supportEmail: "help@example.org",
+    });
+
+    const { output } = await first.stop();
+    expect(output).toContain("/api/auth/otp");
+    expect(output).not.toMatch(new RegExp(`${phone.email}|${phone.token}|[ "]${mailbox.codeFor(phone.email)}`));
+  });
+
+  test("reports a lost database, and carries on when it is back", async () => {
+    const phone = await signIn(await start());
+    const name = new URL(database.url).pathname.slice(1);
+    const allowConnections = (allow) => queryPostgres(postgresUrl, `alter database ${name} allow_connections ${allow}`);
+    const cutConnections = () =>
+      queryPostgres(
+        postgresUrl,
+        `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+      );
+
+    const syncs = times(60, (index) => phone.send("POST", "/sync", { changes: [meal(`${index}`)], since: null }));
+    await Promise.race(syncs);
+    await allowConnections(false);
+    await cutConnections();
+    const replies = await Promise.all(syncs);
+    expect(await phone.send("GET", "/health")).toMatchObject({ status: 503, body: { code: "unavailable" } });
+
+    await allowConnections(true);
+    await vi.waitFor(async () => expect((await phone.send("GET", "/health")).status).toBe(200));
+    const acknowledged = replies.flatMap(({ body }) => body.applied ?? []).map(({ id }) => meal(id));
+    expect((await phone.pull()).changes).toEqual(expect.arrayContaining(acknowledged));
+    expect(replies.filter(({ status }) => status !== 200 && status !== 500)).toEqual([]);
+  });
+
+  test("keeps all that it acknowledged when it is killed mid-sync", () => killMidSync(start));
+
+  test("lets a request under way finish at SIGTERM", () => stopMidRequest(start, "SIGTERM"));
+
+  test("is backed up and restored by the documented commands", () =>
+    backUpAndRestore(start, "PostgreSQL", built.folder, { DATABASE_URL: database.url }));
+});

@@ -1,0 +1,80 @@
+import { once } from "node:events";
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { createServer } from "node:net";
+import { join } from "node:path";
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from "vitest";
+import { meal } from "./testing/changes";
+import { signIn } from "./testing/client";
+import { backUpAndRestore, killMidSync, stopMidRequest } from "./testing/scenarios";
+import { buildServer } from "./testing/serverProcess";
+
+const { folder, run, start, killAll, remove } = await buildServer();
+afterEach(killAll);
+afterAll(remove);
+
+mkdirSync(join(folder, "web"));
+writeFileSync(join(folder, "web/index.html"), "the app");
+
+async function expectRefusal(running, message) {
+  const { code, output } = await running.exited;
+  expect(code).toBe(1);
+  expect(output.trimEnd().split("\n")).toEqual([expect.stringContaining(message)]);
+}
+
+/** Takes a loopback port, and hangs up on whoever calls. */
+async function occupyPort() {
+  const occupant = createServer((socket) => socket.destroy()).listen(0, "127.0.0.1");
+  onTestFinished(() => occupant.close());
+  await once(occupant, "listening");
+  return String(occupant.address().port);
+}
+
+test("the bundle is a command that explains its settings", async () => {
+  expect(readFileSync(join(folder, "server/main.js"), "utf8")).toMatch(/^#!\/usr\/bin\/env node\n/);
+  expect(await run({}, "--help").exited).toEqual({ code: 0, output: expect.stringMatching(/PORT +Port to listen on/) });
+});
+
+test("a trial that is killed while creating its database starts the next time, and serves the app", async () => {
+  const dataDir = join(folder, "data");
+  rmSync(dataDir, { recursive: true, force: true });
+  const first = run({});
+  const creationBegan = () => existsSync(join(dataDir, "database/PG_VERSION"));
+  await vi.waitUntil(creationBegan, { timeout: 50_000, interval: 1 });
+  expect((await first.stop("SIGKILL")).output).toBe("");
+
+  const trial = await start();
+  expect(await (await fetch(`${trial.url}/diary`)).text()).toBe("the app");
+  expect((await (await signIn(trial)).sync([meal("a")])).applied).toHaveLength(1);
+});
+
+test("a second server on the same folder refuses to start, even while the first is suspended", async () => {
+  const first = await start();
+  process.kill(first.pid, "SIGSTOP");
+  await expectRefusal(run({ DATA_DIR: "web/../data/" }), "another server is using it");
+  process.kill(first.pid, "SIGCONT");
+  expect((await (await signIn(first)).sync([meal("a")])).applied).toHaveLength(1);
+});
+
+test("a trial that is killed mid-sync restarts at once with all that it acknowledged", () => killMidSync(start));
+
+test("Ctrl-C lets a request under way finish", () => stopMidRequest(start, "SIGINT"));
+
+test("the documented backup and restore of a trial work", () =>
+  backUpAndRestore(start, "a trial", folder, { DATA_DIR: join(folder, "data") }));
+
+test("a wrong setting or argument gives one line", async () => {
+  await expectRefusal(run({ PORT: "eighty" }), "PORT must be a number");
+  await expectRefusal(run({}, "--port"), "Unknown argument --port");
+  await expectRefusal(run({ DATA_DIR: "package.json" }), "package.json cannot be used");
+});
+
+test("a port in use gives one line", async () => {
+  const PORT = await occupyPort();
+  await expectRefusal(run({ PORT }), `Port ${PORT} is in use`);
+});
+
+test("a database that does not answer gives one line", async () => {
+  const host = `127.0.0.1:${await occupyPort()}`;
+  const settings = { DATABASE_URL: `postgres://app@${host}/diary`, SMTP_URL: `smtp://${host}` };
+  await expectRefusal(run({ ...settings, SUPPORT_EMAIL: "help@example.org" }), "DATABASE_URL cannot be used");
+});

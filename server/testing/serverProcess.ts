@@ -1,0 +1,61 @@
+import { spawn, type ChildProcess } from "node:child_process";
+import { once } from "node:events";
+import { mkdtemp, rm, symlink, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { build } from "vite";
+
+export const inProject = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+function watch(child: ChildProcess) {
+  let output = "";
+  for (const stream of [child.stdout!, child.stderr!]) {
+    stream.on("data", (chunk) => {
+      output += chunk;
+      child.emit("output");
+    });
+  }
+  const exited = once(child, "close").then(([code]) => ({ code, output }));
+
+  async function printed(pattern: RegExp) {
+    while (!pattern.test(output)) {
+      const ended = await Promise.race([once(child, "output").then(() => false), exited]);
+      if (ended && !pattern.test(output)) throw new Error(`The server ended without printing ${pattern}:\n${output}`);
+    }
+    return pattern.exec(output)![1]!;
+  }
+
+  const stop = (signal: NodeJS.Signals = "SIGTERM") => {
+    child.kill(signal);
+    return exited;
+  };
+  return { pid: child.pid!, exited, printed, stop };
+}
+
+/** Bundles the server into a throw-away package, and runs that bundle as real processes. */
+export async function buildServer() {
+  const folder = await mkdtemp(join(tmpdir(), "server-"));
+  await writeFile(join(folder, "package.json"), '{ "type": "module" }');
+  await symlink(inProject("node_modules"), join(folder, "node_modules"), "junction");
+  const outDir = join(folder, "server");
+  await build({ configFile: inProject("server/vite.config.ts"), logLevel: "error", build: { outDir } });
+
+  const processes: ReturnType<typeof watch>[] = [];
+
+  function run(settings: Record<string, string>, ...args: string[]) {
+    const env = { PORT: "0", DATA_DIR: join(folder, "data"), ...settings };
+    const running = watch(spawn(process.execPath, [join(outDir, "main.js"), ...args], { env, cwd: folder }));
+    processes.push(running);
+    return running;
+  }
+
+  async function start(settings: Record<string, string> = {}) {
+    const running = run(settings);
+    const url = await running.printed(/running at (\S+)\n/);
+    return { ...running, url, codeFor: (email: string) => running.printed(new RegExp(`${email}.* (\\d{6})\n`)) };
+  }
+
+  const killAll = () => Promise.all(processes.splice(0).map((running) => running.stop("SIGKILL")));
+  return { folder, run, start, killAll, remove: () => killAll().then(() => rm(folder, { recursive: true })) };
+}
