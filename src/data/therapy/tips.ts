@@ -3,8 +3,8 @@ import { mayLimit, mayPrefer, type Restrictions } from "./foodFilter";
 import { foodKey } from "./foodName";
 import type { Rating } from "./vocabulary";
 
-const MEALS_FOR_A_TIP = 2;
-const MEALS_FOR_CONSISTENCY = 3;
+export const MEALS_FOR_A_TIP = 2;
+export const MEALS_FOR_CONSISTENCY = 3;
 
 type Counts = Record<Rating, number>;
 

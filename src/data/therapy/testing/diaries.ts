@@ -1,0 +1,62 @@
+import { generateDiary, SAMPLE_ANSWERS } from "../../sample/generateDiary";
+import { addDays, instantOfWallClock, MINUTE_MS, toInstant } from "../calendar";
+import { assessMeals } from "../rating";
+import { buildReport } from "../report";
+
+export const START = "2026-03-02";
+export const ZONE = "Europe/Berlin";
+export const HISTORY = { ...SAMPLE_ANSWERS, allergies: [], completedAt: "2026-03-02T06:00:00.000Z" };
+export const UNRESTRICTED = { allergies: [], dietType: "omnivore" };
+
+/** Every property test draws the same cases on every run. */
+export const SEEDED = { seed: 20260302, numRuns: 200 };
+
+export const mealAt = (atMs, foods = ["toast"], type = "lunch") => ({
+  id: `meal-${atMs}`,
+  eatenAt: toInstant(atMs),
+  type,
+  items: foods.map((name) => ({ name, portion: null })),
+});
+
+/** Readings from pairs of minutes after `atMs` and mg/dL. */
+export const samplesAfter = (atMs, points) =>
+  points.map(([minute, valueMgdl]) => ({ atMs: atMs + Math.round(minute * MINUTE_MS), valueMgdl }));
+
+const RISE_MGDL = { green: 10, amber: 30, red: 60 };
+
+/** One meal every three hours, each given as its rating, its foods and perhaps its type. */
+export function diaryOf(entries) {
+  const timeOf = (index) => instantOfWallClock(`${START}T06:00`, ZONE) + index * 180 * MINUTE_MS;
+  const curveOf = (rating) => [0, 30, 60, 90, 120].map((minute) => [minute, minute ? 90 + RISE_MGDL[rating] : 90]);
+  return {
+    meals: entries.map(([, foods, type], index) => mealAt(timeOf(index), foods, type)),
+    samples: entries.flatMap(([rating], index) => samplesAfter(timeOf(index), curveOf(rating))),
+  };
+}
+
+/** The report on a diary, made on the morning of day 15 unless `changes` says otherwise. */
+export function reportOn({ meals, samples, migraineDays = [] }, changes = {}) {
+  const { nowMs = instantOfWallClock(`${addDays(START, 14)}T09:00`, ZONE) } = changes;
+  return buildReport({
+    nowMs,
+    zone: ZONE,
+    unit: "mgdl",
+    email: "patient@example.org",
+    history: HISTORY,
+    testStart: START,
+    meals: assessMeals(meals, samples, nowMs),
+    earlierMeals: [],
+    migraineDays,
+    readings: samples.map(({ atMs, valueMgdl }) => ({ takenAt: toInstant(atMs), valueMgdl, source: "import" })),
+    unusualDays: { low: [], high: [] },
+    ...changes,
+  });
+}
+
+/** The report of the sample patient's diary, kept for `days` days. */
+export function sampleReport(changes = {}, days = 14) {
+  const diary = generateDiary(START, addDays(START, days - 1), ZONE);
+  const meals = diary.meals.map((meal, index) => ({ ...meal, id: String(index) }));
+  const nowMs = instantOfWallClock(`${addDays(START, days)}T09:00`, ZONE);
+  return reportOn({ ...diary, meals }, { nowMs, ...changes });
+}
