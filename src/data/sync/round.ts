@@ -23,16 +23,16 @@ async function pendingChanges(db: Database, kind: Kind, limit: number) {
   return records.flatMap((record): Change[] => (record ? [{ kind, ...record }] : []));
 }
 
-function nextBatch(db: Database) {
+function nextBatch(db: Database, maxSize: number) {
   return db.transaction("r", db.tables, async () => {
     const batch: Change[] = [];
     if (!(await db.outbox.limit(1).first())) return batch;
     let characters = 0;
     for (const kind of KINDS) {
-      for (const change of await pendingChanges(db, kind, isDocumentKind(kind) ? 1 : PAGE_SIZE)) {
+      for (const change of await pendingChanges(db, kind, isDocumentKind(kind) ? 1 : maxSize)) {
         if (isDocumentKind(kind)) return batch.length > 0 ? batch : [change];
         characters += JSON.stringify(change).length;
-        if (batch.push(change) === PAGE_SIZE || characters > MAX_BATCH_CHARACTERS) return batch;
+        if (batch.push(change) === maxSize || characters > MAX_BATCH_CHARACTERS) return batch;
       }
     }
     return batch;
@@ -55,11 +55,13 @@ async function keysStillAsSent(db: Database, sent: { kind: Kind; id: string; upd
   return keys;
 }
 
-async function markRefused(db: Database, batch: Change[], rejected: SyncReply["rejected"]) {
-  for (const { kind, id, message } of rejected) {
-    const sent = batch.filter((change) => change.kind === kind && change.id === id);
-    for (const key of await keysStillAsSent(db, sent)) await db.outbox.put({ key, refusal: message });
-  }
+function markRefused(db: Database, batch: Change[], rejected: SyncReply["rejected"]) {
+  return db.atomically(async () => {
+    for (const { kind, id, message } of rejected) {
+      const sent = batch.filter((change) => change.kind === kind && change.id === id);
+      for (const key of await keysStillAsSent(db, sent)) await db.outbox.put({ key, refusal: message });
+    }
+  });
 }
 
 async function takeServerChanges(db: Database, changes: Change[]) {
@@ -95,21 +97,33 @@ function queueEverything(db: Database) {
 
 const isRefusalOfBody = ({ status }: ApiError) => status === 400 || status === 413 || status === 422;
 
+/** A change that a reply passes over would be sent again at once, without end. */
+function answersAll({ applied, rejected }: SyncReply, batch: Change[]) {
+  const answered = new Set([...applied, ...rejected].map(({ kind, id }) => outboxKey(kind as Kind, id)));
+  return batch.every(({ kind, id }) => answered.has(outboxKey(kind, id)));
+}
+
 /** Sends all that is pending and fetches all that is new. If it throws, running it again is safe. */
 export async function syncRound(db: Database, exchange: Exchange) {
-  let batch = await nextBatch(db);
-  for (let more = true; more || batch.length > 0; batch = await nextBatch(db)) {
+  let maxSize = PAGE_SIZE;
+  let more = true;
+  for (;;) {
+    const batch = await nextBatch(db, maxSize);
+    if (!more && batch.length === 0) return;
     const since = (await db.syncState.get("cursor")) ?? null;
     try {
       const reply = await exchange(batch, since);
+      if (!answersAll(reply, batch)) throw new ApiError("The server's answer was incomplete.", null, null);
       await applyReply(db, batch, reply);
       more = reply.more;
+      maxSize = Math.min(PAGE_SIZE, maxSize * 2);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      const rejected = batch.map(({ kind, id }) => ({ kind, id, message: error.message }));
       if (error.code === CURSOR_UNKNOWN && since) await queueEverything(db);
-      else if (isRefusalOfBody(error) && batch.length > 0) await db.atomically(() => markRefused(db, batch, rejected));
-      else throw error;
+      else if (!isRefusalOfBody(error) || batch.length === 0) throw error;
+      // A proxy's size limit refuses a whole request. Only a record that is refused on its own is to blame.
+      else if (batch.length > 1) maxSize = Math.ceil(batch.length / 2);
+      else await markRefused(db, batch, [{ ...batch[0]!, message: error.message }]);
       more = true;
     }
   }
