@@ -1,0 +1,66 @@
+import "fake-indexeddb/auto";
+import { expect, test } from "vitest";
+import { readingId } from "../schema/ids";
+import { removeImport, sortOutKnown, storeImport } from "./importedReadings";
+import { allEntries } from "./queries";
+import { allRecords, glucoseValues, newDatabase, sensorFile } from "./testing/diary";
+import { remove, save } from "./write";
+
+const idsOf = async (db, kind) => (await allEntries(db, kind)).map(({ id }) => id);
+
+async function type(db, { atMs, valueMgdl }) {
+  const takenAt = new Date(atMs).toISOString();
+  await save(db, "reading", readingId(takenAt, "typed"), { takenAt, valueMgdl, source: "manual" });
+}
+
+test("a file imported a second time adds nothing", async () => {
+  const db = newDatabase();
+  expect(await storeImport(db, sensorFile(0, 3))).toBe(3);
+  const before = await allRecords(db);
+  expect(await storeImport(db, sensorFile(0, 3))).toBe(0);
+  expect(await allRecords(db)).toEqual(before);
+});
+
+test("the preview tells new readings from stored, typed and deleted ones", async () => {
+  const db = newDatabase();
+  const { samples } = sensorFile(0, 5);
+  await storeImport(db, sensorFile(0, 2));
+  await remove(db, "reading", (await idsOf(db, "reading"))[0]);
+  await type(db, samples[4]);
+  expect(await sortOutKnown(db, samples)).toMatchObject({
+    fresh: [samples[2], samples[3]],
+    alreadyStored: 2,
+    deletedEarlier: 1,
+  });
+});
+
+test("undoing an import removes only what it added", async () => {
+  const db = newDatabase();
+  await storeImport(db, sensorFile(2, 1));
+  await type(db, sensorFile(3, 1).samples[0]);
+  await storeImport(db, sensorFile(0, 5));
+  const [wider, narrower] = await idsOf(db, "import");
+  expect(await removeImport(db, wider)).toBe(3);
+  expect(await glucoseValues(db)).toEqual([82, 83]);
+  expect(await idsOf(db, "import")).toEqual([narrower]);
+  expect(await removeImport(db, wider)).toBe(0);
+});
+
+test("an undone import can be made and undone again", async () => {
+  const db = newDatabase();
+  for (let turn = 0; turn < 2; turn++) {
+    expect(await storeImport(db, sensorFile(0, 3))).toBe(3);
+    expect(await removeImport(db, (await idsOf(db, "import"))[0])).toBe(3);
+  }
+});
+
+test("an import that runs out of space halfway leaves nothing behind", async () => {
+  const db = newDatabase();
+  let written = 0;
+  db.records("reading").hook("creating", () => {
+    if (++written === 1200) throw new DOMException("The disk is full.", "QuotaExceededError");
+  });
+  await expect(storeImport(db, sensorFile(0, 1500))).rejects.toThrow("The disk is full.");
+  expect(await allRecords(db)).toEqual({});
+  expect(await db.outbox.count()).toBe(0);
+});

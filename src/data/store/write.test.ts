@@ -1,0 +1,38 @@
+import "fake-indexeddb/auto";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { meal } from "../../../server/testing/changes";
+import { allRecords, newDatabase } from "./testing/diary";
+import { remove, save } from "./write";
+
+const { data } = meal("lunch");
+
+test("an edit is stamped by the clock, or just after the last version if the clock is behind it", async () => {
+  const db = newDatabase();
+  const clock = vi.spyOn(Date, "now");
+  onTestFinished(() => clock.mockRestore());
+  const stamps = [];
+  for (const time of ["09:00", "08:00", "10:00"]) {
+    clock.mockReturnValue(Date.parse(`2027-01-05T${time}Z`));
+    await save(db, "meal", "lunch", data);
+    stamps.push((await db.records("meal").get("lunch")).updatedAt.slice(11));
+  }
+  expect(stamps).toEqual(["09:00:00.000Z", "09:00:00.001Z", "10:00:00.000Z"]);
+});
+
+test("a deleted record keeps none of its content and waits to be sent", async () => {
+  const db = newDatabase();
+  await save(db, "meal", "lunch", data);
+  await db.outbox.clear();
+  await remove(db, "meal", "lunch");
+  expect(await db.records("meal").get("lunch")).toMatchObject({ deleted: true, data: null });
+  expect(await db.outbox.toArray()).toEqual([{ key: "meal/lunch" }]);
+});
+
+test("a record is not saved without its outbox entry", async () => {
+  const db = newDatabase();
+  db.outbox.hook("creating", () => {
+    throw new DOMException("The disk is full.", "QuotaExceededError");
+  });
+  await expect(save(db, "meal", "lunch", data)).rejects.toThrow("The disk is full.");
+  expect(await allRecords(db)).toEqual({});
+});
