@@ -1,0 +1,24 @@
+import { readFileSync } from "node:fs";
+import { expect, test } from "vitest";
+import { version } from "../package.json";
+
+// The native projects repeat these values, and no build of theirs runs here to show a difference.
+
+const valuesIn = (path, pattern) =>
+  [...readFileSync(new URL(`../${path}`, import.meta.url), "utf8").matchAll(pattern)].map(([, value]) => value);
+
+test("the phone apps carry the package's version", () => {
+  expect(valuesIn("android/app/build.gradle", /versionName "(.*)"/g)).toEqual([version]);
+  expect(valuesIn("ios/App/App.xcodeproj/project.pbxproj", /MARKETING_VERSION = (.*);/g)).toEqual([version, version]);
+});
+
+test("the launch screens have the page's own ground colours, light and dark", () => {
+  const grounds = valuesIn("index.html", /background: #(\w{6})/g);
+  const onAndroid = ["values", "values-night"].flatMap((folder) =>
+    valuesIn(`android/app/src/main/res/${folder}/colors.xml`, /"ground">#(\w{6})/g),
+  );
+  const onIos = valuesIn("ios/App/App/Assets.xcassets/Ground.colorset/Contents.json", /"0x(\w\w)"/g);
+  expect(grounds).toHaveLength(2);
+  expect(onAndroid).toEqual(grounds);
+  expect(onIos.join("").toLowerCase()).toBe(grounds.join(""));
+});
