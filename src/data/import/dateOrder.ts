@@ -49,14 +49,17 @@ export function settleDateOrder(rows: DatedRow[]): DateOrder | undefined {
     );
   }
   const order = dayFirst.length > monthFirst.length ? "dmy" : "mdy";
-  refuseHalfConverted(rows, readAs(open, order));
+  if (open.length < rows.length) refuseHalfConverted(rows, readAs(open, order));
   return order;
 }
 
 /** 26-03-13, 26-03-14 and 26-03-15 are three days in a row, not one day in each of three years. */
 function startsWithShortYear(rows: DatedRow[]) {
-  const yearFirst = readAs(rows, "ymd");
-  if (yearFirst.filter(Number.isNaN).length > rows.length / ROWS_PER_MISTAKE) return false;
+  const yearFirst = readAs(
+    rows.filter(({ date }) => !Number.isNaN(date.ymd)),
+    "ymd",
+  );
+  if (rows.length - yearFirst.length > rows.length / ROWS_PER_MISTAKE) return false;
   const isLonger = (order: DateOrder) => {
     const other = readAs(rows, order);
     return other.filter(Number.isNaN).length > rows.length / 2 || spanMs(other) > spanMs(yearFirst) + HALF_YEAR_MS;

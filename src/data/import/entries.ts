@@ -1,7 +1,7 @@
 import type { Unit } from "../therapy/units";
 import { quote, Refusal } from "./refusal";
 import type { SkippedRow } from "./result";
-import { cellAt, looksLikeRow } from "./rows";
+import { cellAt, looksLikeRow, type Row } from "./rows";
 import { looksLikeHeader, type Table } from "./table";
 import type { Timestamp } from "./timestamps";
 import { parseValue, unitIn } from "./values";
@@ -28,7 +28,8 @@ export function collectEntries(table: Table) {
   const headerNames = namesOf(header);
   let otherHeaderLine: number | undefined;
 
-  for (const { line, cells } of body) {
+  for (const row of body) {
+    const { line, cells } = row;
     if (cells.length === 1 && looksLikeRow(cellAt(cells, 0))) {
       skipped.push({ line, reason: `${quote(cellAt(cells, 0))} has other separators than the header.` });
       continue;
@@ -36,7 +37,7 @@ export function collectEntries(table: Table) {
     const column = layout.valueColumn(cells);
     const timeText = time.textOf(cells);
     if (!/\p{N}/u.test(timeText)) {
-      const isHeader = looksLikeHeader(cells) && cells.some(unitIn);
+      const isHeader = looksLikeHeader(cells) && cells.some((cell) => unitIn(cell) && !/\d/.test(cell));
       if (isHeader) otherHeaderLine = namesOf(cells) === headerNames ? undefined : line;
       // With no digit in time or value, a row is a heading of some kind and not a spoilt reading.
       if (isHeader || !/\p{N}/u.test(cellAt(cells, column ?? -1))) continue;
@@ -49,7 +50,7 @@ export function collectEntries(table: Table) {
         `A second table with other columns starts in line ${otherHeaderLine}. Save each table as a file of its own.`,
       );
     }
-    const valueText = wholeValue(table, cells, column);
+    const valueText = wholeValue(table, row, column);
     if (!timestamp) skipped.push({ line, reason: unreadableTime(timeText) });
     else if (valueText === null) skipped.push({ line, reason: splitByComma(cells, column) });
     else {
@@ -63,14 +64,13 @@ export function collectEntries(table: Table) {
 }
 
 /** Between commas, 5,4 without quotes falls into two cells. Joins them again, or returns null where that is a guess. */
-function wholeValue({ delimiter, header, layout }: Table, cells: string[], column: number) {
+function wholeValue({ delimiter, header, layout }: Table, { cells, width }: Row, column: number) {
   const value = cellAt(cells, column);
   const next = cellAt(cells, column + 1);
   if (delimiter !== "," || !/^\d+$/.test(next) || !/^\d+$/.test(value)) return value;
   if (layout.nextCellIsEmpty || column === header.length - 1) return `${value},${next}`;
   // An empty last cell may be a mere trailing comma. In mg/dL, where decimals hardly matter, it is taken for one.
-  const isTooLong =
-    layout.unitOf(cells) === "mgdl" ? cellAt(cells, header.length) !== "" : cells.length > header.length;
+  const isTooLong = layout.unitOf(cells) === "mgdl" ? cellAt(cells, header.length) !== "" : width > header.length;
   return isTooLong ? null : value;
 }
 

@@ -1,12 +1,7 @@
 import { MAX_MGDL, MIN_MGDL } from "../therapy/units";
+import type { Entry } from "./entries";
 
 export type Side = "low" | "high";
-
-/** One row's value: its text, and its number if it is one. */
-interface Value {
-  valueText: string;
-  valueMgdl: number | undefined;
-}
 
 /** Sensors measure from between 40 and 70 mg/dL to between 200 and 500. */
 const MID_SCALE_MGDL = 160;
@@ -19,25 +14,32 @@ const NO_VALUE = /^(#|err|(n\/?an?|null|none)$)/i;
  * A sensor's Low and High are known in any language by the readings next to them: glucose passes
  * through the end of the scale before it leaves it.
  */
-export function offScaleSides(inFileOrder: Value[], wordsAreOffScale = false) {
-  const neighbours = new Map<string, number[]>();
-  inFileOrder.forEach(({ valueText, valueMgdl }, index) => {
-    if (valueMgdl !== undefined || !/[\p{L}\uFFFD]/u.test(valueText) || NO_VALUE.test(valueText)) return;
-    const values = neighbours.get(valueText) ?? [];
-    for (const next of [inFileOrder[index - 1], inFileOrder[index + 1]])
-      if (next?.valueMgdl) values.push(next.valueMgdl);
-    neighbours.set(valueText, values);
+export function offScaleSides(
+  entries: Entry[],
+  mgdlOf: (entry: Entry | undefined) => number | undefined,
+  wordsAreOffScale = false,
+) {
+  const neighbours = new Map<string, { sumMgdl: number; count: number }>();
+  entries.forEach(({ valueText, amount }, index) => {
+    if (amount !== undefined || !/[\p{L}\uFFFD]/u.test(valueText) || NO_VALUE.test(valueText)) return;
+    const { sumMgdl = 0, count = 0 } = neighbours.get(valueText) ?? {};
+    const [before = 0, after = 0] = [mgdlOf(entries[index - 1]), mgdlOf(entries[index + 1])];
+    neighbours.set(valueText, {
+      sumMgdl: sumMgdl + before + after,
+      count: count + [before, after].filter(Boolean).length,
+    });
   });
-  const means = new Map(
-    [...neighbours].map(([word, values]) => [word, values.reduce((a, b) => a + b, 0) / values.length]),
-  );
 
-  return ({ valueText, valueMgdl }: Value): Side | undefined => {
+  return (entry: Entry): Side | undefined => {
+    const { valueText } = entry;
+    const valueMgdl = mgdlOf(entry);
     // Apps write 0 or -1 for "no reading".
     if (valueMgdl !== undefined) return valueMgdl > 0 ? sideOf(valueMgdl, MIN_MGDL, MAX_MGDL) : undefined;
     if (/^(low?$|[<≤])/i.test(valueText)) return "low";
     if (/^(hi(gh)?$|[>≥])/i.test(valueText)) return "high";
-    const mean = means.get(valueText) ?? NaN;
+    const { sumMgdl = 0, count = 0 } = neighbours.get(valueText) ?? {};
+    if (count === 0) return undefined;
+    const mean = sumMgdl / count;
     return wordsAreOffScale
       ? sideOf(mean, MID_SCALE_MGDL, MID_SCALE_MGDL)
       : sideOf(mean, NEAR_BOTTOM_MGDL, NEAR_TOP_MGDL);

@@ -11,7 +11,7 @@ const SAMPLES_PER_INSTANT = 3;
 /** Refuses a file whose rows, taken together, show that it was not understood. */
 export function refuseImplausible(entries: Entry[], samples: Sample[], skipped: SkippedRow[]) {
   // Words and zeros mark a sensor's gaps, and say nothing against the rest.
-  const gapLines = new Set(entries.filter(({ amount }) => !amount).map(({ line }) => line));
+  const gapLines = new Set(entries.filter(({ valueText }) => !/[1-9]/.test(valueText)).map(({ line }) => line));
   const misfits = skipped.filter(({ line }) => !gapLines.has(line));
   if (samples.length === 0 || misfits.length > Math.max(PATTERN_ROWS, samples.length)) {
     const example = misfits[0] ?? skipped[0];

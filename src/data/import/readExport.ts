@@ -7,8 +7,9 @@ import type { ReadOptions, ReadResult } from "./result";
 import { toSamples } from "./samples";
 import { findTable } from "./table";
 
-/** The share of the time that splitting the text into cells takes. */
-const SPLIT_SHARE = 0.7;
+/** The shares of the time that have passed once the text is split into cells, and once the cells are read. */
+const SPLIT_SHARE = 0.4;
+const ENTRIES_SHARE = 0.75;
 const EXAMPLE_VALUES = 5;
 
 /** Turns the text of a glucose export into readings, a question for the patient, or the reason why it can't. */
@@ -27,6 +28,7 @@ function read(text: string, options: ReadOptions, onProgress?: (fraction: number
   refuseOtherFormats(text);
   const table = findTable(text, (fraction) => onProgress?.(fraction * SPLIT_SHARE));
   const { entries, skipped: unreadable } = collectEntries(table);
+  onProgress?.(ENTRIES_SHARE);
   const numbers = entries.filter(({ amount }) => amount !== undefined);
 
   const unitless = numbers.filter(({ unit }) => !unit);

@@ -2,7 +2,10 @@ import Papa from "papaparse";
 
 export interface Row {
   line: number;
+  /** May lack the empty cells at the end. */
   cells: string[];
+  /** The number of cells as written. */
+  width: number;
 }
 
 export interface Rows {
@@ -11,10 +14,11 @@ export interface Rows {
   emptyLines: number;
 }
 
-const ROWS_PER_PROGRESS = 2000;
+const LINES_PER_PROGRESS = 2000;
 
 export function cellAt(cells: string[], column: number) {
-  const cell = cells[column]?.trim() ?? "";
+  const cell = cells[column]?.trim();
+  if (!cell) return "";
   // Quotes stay in a cell if a space precedes them, or the = that stops a spreadsheet from converting it.
   return cell.endsWith('"') ? cell.replace(/^=?"(.*)"$/, "$1").trim() : cell;
 }
@@ -28,46 +32,49 @@ export function columnHolds(examples: string[][], column: number, test: (cell: s
 /** Whether an unsplit line has a date, a time and a separator. */
 export function looksLikeRow(line: string) {
   const start = line.slice(0, 200);
-  return /[,;\t|]/.test(start) && /\d[-/.]\d+[-/.]\d.*\d:\d\d/.test(start);
+  return /[,;\t|]/.test(start) && /(\d[-/.]\w+[-/.]\d|\b20\d\d\b).*\d:\d\d/.test(start);
 }
 
-/** Splits text whose lines end in `\n`. */
+const hasOddQuotes = (line: string) => line.includes('"') && line.split('"').length % 2 === 0;
+
+/** Splits text whose lines end in `\n`. It goes line by line, so that a stray quote cannot swallow the rows below it. */
 export function splitRows(text: string, delimiter: string, onProgress?: (fraction: number) => void): Rows {
-  const config = { delimiter, newline: "\n" } as const;
-  const splitLine = (line: string) =>
-    line.includes('"') ? (Papa.parse<string[]>(line, config).data[0] ?? []) : line.split(delimiter);
+  const lines = text.split("\n");
+  if (lines.at(-1) === "") lines.pop();
+  const parser = new Papa.Parser({ delimiter, newline: "\n" });
+  const parse = (record: string) => parser.parse(record, 0, false) as Papa.ParseResult<string[]>;
+
+  /** The index of the line that closes a quoted cell opened at `first`, or `first` if none properly does. */
+  function lastLineOfRow(first: number) {
+    if (!hasOddQuotes(lines[first] ?? "")) return first;
+    for (let last = first + 1; last < lines.length && !looksLikeRow(lines[last] ?? ""); last += 1) {
+      if (!hasOddQuotes(lines[last] ?? "")) continue;
+      const { data, errors } = parse(lines.slice(first, last + 1).join("\n"));
+      return data.length === 1 && errors.length === 0 ? last : first;
+    }
+    return first;
+  }
+
+  function toRow(line: number, record: string): Row {
+    // Most cells of a sensor's row are empty ones at its end. Leaving them out halves time and memory.
+    let end = record.length;
+    while (record[end - 1] === delimiter) end -= 1;
+    const filled = record.slice(0, end);
+    let cells = filled.includes('"') ? (parse(filled).data[0] ?? []) : filled.split(delimiter);
+    // A spreadsheet that expects another separator takes a whole row for one cell, and saves it in quotes.
+    if (cells.length === 1 && cells[0]?.includes(delimiter)) cells = parse(cells[0]).data[0] ?? [];
+    return { line, cells, width: cells.length + record.length - end };
+  }
 
   const rows: Row[] = [];
   let emptyLines = 0;
-  let line = 1;
-  let start = 0;
-
-  function add(cells: string[]) {
-    const [first = ""] = cells;
-    if (cells.length > 1) rows.push({ line, cells });
-    // A spreadsheet that expects another separator takes a whole row for one cell, and saves it in quotes.
-    else if (first) rows.push({ line, cells: splitLine(first) });
+  for (let first = 0; first < lines.length; first += 1) {
+    const last = lastLineOfRow(first);
+    const record = last === first ? lines[first] : lines.slice(first, last + 1).join("\n");
+    if (record) rows.push(toRow(first + 1, record));
     else emptyLines += 1;
-    line += 1;
+    if (first % LINES_PER_PROGRESS === 0) onProgress?.(first / lines.length);
+    first = last;
   }
-
-  Papa.parse<string[]>(text, {
-    ...config,
-    // The fast mode first splits the whole text into lines, and is slower for it.
-    fastMode: false,
-    step({ data, errors, meta }) {
-      if (start === text.length) return;
-      const lines = text.slice(start, text[meta.cursor - 1] === "\n" ? meta.cursor - 1 : meta.cursor).split("\n");
-      start = meta.cursor;
-      // A stray quote swallows the rows up to the next quote. Taken line by line, none is lost.
-      if (lines.length > 1 && (errors.length > 0 || lines.slice(1).some(looksLikeRow))) {
-        for (const swallowed of lines) add(splitLine(swallowed));
-      } else {
-        add(data);
-        line += lines.length - 1;
-      }
-      if ((rows.length + emptyLines) % ROWS_PER_PROGRESS === 0) onProgress?.(start / text.length);
-    },
-  });
   return { rows, emptyLines };
 }

@@ -3,7 +3,7 @@ import { isInRange, RANGE_LABELS, toMgdl, toTenthsMgdl, type Unit } from "../the
 import type { Sample } from "../therapy/vocabulary";
 import type { DateOrder } from "./dates";
 import { unreadableTime, type Entry } from "./entries";
-import { offScaleSides } from "./offScale";
+import { offScaleSides, type Side } from "./offScale";
 import { quote } from "./refusal";
 import type { SkippedRow } from "./result";
 import { zoneClock } from "./zoneClock";
@@ -17,43 +17,45 @@ interface Settings {
 }
 
 export function toSamples(entries: Entry[], { zone, dateOrder, unit, wordsAreOffScale }: Settings) {
-  const values = entries.map((entry) => ({
-    entry,
-    valueText: entry.valueText,
-    valueMgdl: entry.amount === undefined ? undefined : toMgdl(entry.amount, entry.unit ?? unit),
-  }));
-  const sideOf = offScaleSides(values, wordsAreOffScale);
+  const mgdlOf = (entry: Entry | undefined) =>
+    entry?.amount === undefined ? undefined : toMgdl(entry.amount, entry.unit ?? unit);
+  const sideOf = offScaleSides(entries, mgdlOf, wordsAreOffScale);
   const instantsOf = zoneClock(zone);
   const found: Sample[] = [];
   const skipped: SkippedRow[] = [];
   const days = { low: new Set<string>(), high: new Set<string>() };
 
-  for (const value of values) {
-    const { valueText, valueMgdl } = value;
-    const { line, timeText, date, clockMs, offsetMin } = value.entry;
+  for (const entry of entries) {
+    const { line, timeText, date, clockMs, offsetMin } = entry;
     const wallMs = date[dateOrder] + clockMs;
     if (Number.isNaN(wallMs)) {
       skipped.push({ line, reason: unreadableTime(timeText) });
       continue;
     }
-    const [atMs, repeatedAtMs] = offsetMin === undefined ? instantsOf(wallMs) : [wallMs - offsetMin * MINUTE_MS];
+    const instants = offsetMin === undefined ? instantsOf(wallMs) : [wallMs - offsetMin * MINUTE_MS];
+    const atMs = instants[0] ?? wallMs;
+    const valueMgdl = mgdlOf(entry);
 
     if (valueMgdl === undefined || !isInRange(valueMgdl)) {
-      const side = sideOf(value);
-      if (side) days[side].add(offsetMin === undefined ? dateOf(wallMs, "UTC") : dateOf(atMs ?? wallMs, zone));
-      let reason = valueText ? `${quote(valueText)} is not a glucose value.` : "The value is missing.";
-      if (side) reason = `${quote(valueText)} is too ${side} for the device to measure.`;
-      if (valueMgdl !== undefined) reason = `${quote(valueText)} is outside ${RANGE_LABELS[value.entry.unit ?? unit]}.`;
-      skipped.push({ line, reason });
-    } else if (atMs === undefined || repeatedAtMs !== undefined) {
-      const fate = atMs === undefined ? "omitted" : "repeated";
+      const side = sideOf(entry);
+      if (side) days[side].add(instants.length === 0 ? dateOf(wallMs, "UTC") : dateOf(atMs, zone));
+      skipped.push({ line, reason: unusableValue(entry, side, entry.unit ?? unit) });
+    } else if (instants.length === 1) found.push({ atMs, valueMgdl });
+    else {
+      const fate = instants.length === 0 ? "omitted" : "repeated";
       skipped.push({ line, reason: `${quote(timeText)} is in the hour that a clock change ${fate}.` });
-    } else found.push({ atMs, valueMgdl });
+    }
   }
 
   const samples = withoutDuplicates(found);
   const offScaleDays = { low: [...days.low].sort(), high: [...days.high].sort() };
   return { samples, duplicates: found.length - samples.length, skipped, offScaleDays };
+}
+
+function unusableValue({ valueText, amount }: Entry, side: Side | undefined, unit: Unit) {
+  if (amount !== undefined) return `${quote(valueText)} is outside ${RANGE_LABELS[unit]}.`;
+  if (side) return `${quote(valueText)} is too ${side} for the device to measure.`;
+  return valueText ? `${quote(valueText)} is not a glucose value.` : "The value is missing.";
 }
 
 function withoutDuplicates(samples: Sample[]) {

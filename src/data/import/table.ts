@@ -36,14 +36,14 @@ export function looksLikeHeader(cells: string[]) {
   return filled.length > 1 && !filled.some((cell) => parseValue(cell) ?? holdsDate(cell));
 }
 
-const looksLikeData = ({ cells }: Row) => cells.length > 1 && filledCells(cells).some(holdsDate);
+const looksLikeData = ({ cells, width }: Row) => width > 1 && filledCells(cells).some(holdsDate);
 
 /** Titles and decimal commas mislead a count of separators. The right one is that which sets the dates free. */
 function chooseDelimiter(text: string) {
   const start = text.slice(0, START_CHARACTERS);
   const scores = DELIMITERS.map((delimiter) => {
     const rows = start.includes(delimiter) ? splitRows(start, delimiter).rows.slice(0, START_ROWS) : [];
-    return rows.filter(looksLikeData).length + rows.filter(({ cells }) => cells.length > 1).length / 1000;
+    return rows.filter(looksLikeData).length + rows.filter(({ width }) => width > 1).length / 1000;
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
 }
@@ -56,7 +56,10 @@ function examplesOf(body: Row[]) {
 
 /** Finds the header, below any titles, and what its columns hold. */
 export function findTable(fileText: string, onProgress?: (fraction: number) => void): Table {
-  const text = fileText.replace(/^\uFEFF+/, "").replace(/\r\n?/g, "\n");
+  const text = fileText
+    .replace(/^\uFEFF+/, "")
+    .replaceAll("\r\n", "\n")
+    .replaceAll("\r", "\n");
   const delimiter = chooseDelimiter(text);
   const { rows, emptyLines } = splitRows(text, delimiter, onProgress);
 
@@ -75,22 +78,23 @@ export function findTable(fileText: string, onProgress?: (fraction: number) => v
 
 /** A row of units right below the names is part of the header. */
 function splitAtHeader(rows: Row[], index: number) {
-  const names = rows[index]?.cells.slice(0, MAX_COLUMNS) ?? [];
+  const { cells = [], width = 0 } = rows[index] ?? {};
+  const names = Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, column) => cellAt(cells, column));
   const below = rows[index + 1]?.cells ?? [];
   if (!filledCells(below).some(isUnit) || /\d/.test(below.join()))
     return { header: names, body: rows.slice(index + 1) };
   return { header: names.map((name, column) => `${name} ${cellAt(below, column)}`), body: rows.slice(index + 2) };
 }
 
-/** The rows that look like a header, first the one that the most dated rows follow. */
+/** The rows that look like a header. Titles can too, so those that dated numbers follow come first. */
 function likelyHeaders(rows: Row[]) {
-  const headers: { index: number; datedRows: number }[] = [];
+  const headers: { index: number; hasData: boolean }[] = [];
   rows.forEach((row, index) => {
     const latest = headers.at(-1);
-    if (looksLikeHeader(row.cells)) headers.push({ index, datedRows: 0 });
-    else if (latest && looksLikeData(row)) latest.datedRows += 1;
+    if (looksLikeHeader(row.cells)) headers.push({ index, hasData: false });
+    else if (latest) latest.hasData ||= looksLikeData(row) && filledCells(row.cells).some(parseValue);
   });
-  return headers.sort((a, b) => b.datedRows - a.datedRows).map(({ index }) => index);
+  return headers.sort((a, b) => Number(b.hasData) - Number(a.hasData)).map(({ index }) => index);
 }
 
 const EMPTY = "This file is empty, so it has no glucose readings. Export it again.";

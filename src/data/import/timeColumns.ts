@@ -1,7 +1,15 @@
 import { toInstant } from "../therapy/calendar";
-import type { WrittenDate } from "./dates";
+
 import { cellAt, columnHolds } from "./rows";
-import { isClock, isDate, isHalfOfDay, parseNumericTime, parseTimestamp, type Timestamp } from "./timestamps";
+import {
+  isClock,
+  isDate,
+  isHalfOfDay,
+  parseNumericTime,
+  parseTimestamp,
+  timestampParser,
+  type Timestamp,
+} from "./timestamps";
 
 export interface TimeColumns {
   textOf(cells: string[]): string;
@@ -46,7 +54,7 @@ export function findTimeColumns(header: string[], examples: string[][]): TimeCol
   const half = holds((clock ?? first) + 1, isHalfOfDay) ? (clock ?? first) + 1 : undefined;
   const [zoneInHeader] = HEADER_OFFSET.exec(columns.map((column) => cellAt(header, column)).join(" ")) ?? [];
   const headerOffsetMin = zoneInHeader ? parseTimestamp(`2000-01-01 00:00 ${zoneInHeader}`)?.offsetMin : undefined;
-  const knownDates = new Map<string, WrittenDate | null>();
+  const parseWritten = timestampParser();
   return {
     textOf(cells) {
       const text =
@@ -54,7 +62,7 @@ export function findTimeColumns(header: string[], examples: string[][]): TimeCol
       return half === undefined ? text : `${text} ${cellAt(cells, half)}`;
     },
     parse(text) {
-      const time = parseTimestamp(text, knownDates) ?? parseNumericTime(text);
+      const time = parseWritten(text) ?? parseNumericTime(text);
       if (time) time.offsetMin ??= headerOffsetMin;
       return time;
     },

@@ -1,4 +1,5 @@
 import { certainDate, parseDate, type WrittenDate } from "./dates";
+import { remember } from "./remember";
 import { DAY_MS } from "./zoneClock";
 
 export interface Timestamp {
@@ -39,25 +40,38 @@ export const isClock = (cell: string) => CLOCK_ALONE.test(tidy(cell));
 
 export const isHalfOfDay = (cell: string) => HALF_ALONE.test(tidy(cell));
 
-/** Reads a date with a time of day. Rows of one day share their date through `knownDates`. */
-export function parseTimestamp(cell: string, knownDates = new Map<string, WrittenDate | null>()): Timestamp | null {
+/** Reads a date with a time of day. */
+export function parseTimestamp(cell: string): Timestamp | null {
   const text = tidy(cell);
   const match =
     DATE_THEN_CLOCK.exec(text) ??
     DATE_THEN_CLOCK.exec(text.replace(CLOCK_THEN_DATE, "$2 $1").replace(COMPACT_CLOCK, "$1 $2:$3:$4"));
   if (!match) return null;
-  const [, dateText = "", halfBefore, hours, minutes, seconds = 0, fraction = 0, halfAfter, utc, sign, ...offset] =
-    match;
+  const { 1: dateText = "", 2: halfBefore, 3: hours, 4: minutes, 5: seconds, 6: fraction, 7: halfAfter } = match;
 
-  let date = knownDates.get(dateText);
-  if (date === undefined) knownDates.set(dateText, (date = parseDate(dateText)));
+  const date = parseDate(dateText);
   const hour = hourOfDay(Number(hours), halfBefore ?? halfAfter);
-  if (!date || hour > 23 || Number(minutes) > 59 || Number(seconds) > 59) return null;
-  const clockMs = Math.round(((hour * 60 + Number(minutes)) * 60 + Number(`${seconds}.${fraction}`)) * 1000);
+  const minute = Number(minutes);
+  const second = Number(fraction ? `${seconds}.${fraction}` : (seconds ?? 0));
+  if (!date || hour > 23 || minute > 59 || second >= 60) return null;
+  const clockMs = Math.round(((hour * 60 + minute) * 60 + second) * 1000);
 
+  const { 8: utc, 9: sign, 10: offsetHours, 11: offsetMinutes = 0 } = match;
   if (!sign) return { date, clockMs, offsetMin: utc ? 0 : undefined };
-  const offsetMin = Number(offset[0]) * 60 + Number(offset[1] ?? 0);
+  const offsetMin = Number(offsetHours) * 60 + Number(offsetMinutes);
   return offsetMin > 14 * 60 ? null : { date, clockMs, offsetMin: sign === "-" ? -offsetMin : offsetMin };
+}
+
+/** A quicker `parseTimestamp` for the rows of one file, which repeat few dates and few times of day. */
+export function timestampParser() {
+  const dateOf = remember((text: string) => parseDate(tidy(text)));
+  const clockOf = remember((text: string) => parseTimestamp(`2000-01-01 ${text}`));
+  return (cell: string): Timestamp | null => {
+    const joint = cell.search(/[ T]/);
+    const date = joint > 0 && dateOf(cell.slice(0, joint));
+    const clock = date && clockOf(cell.slice(joint + 1));
+    return clock ? { date, clockMs: clock.clockMs, offsetMin: clock.offsetMin } : parseTimestamp(cell);
+  };
 }
 
 function hourOfDay(hour: number, half: string | undefined) {

@@ -17,6 +17,7 @@ export const isUnit = (cell: string) => /^[([]?[mм]\S+$/i.test(cell) && unitIn(
 
 /** Reads `95`, `5,4` and `5.4 mmol/L`. No glucose value reaches 1000, so a comma or point is always the decimal mark. */
 export function parseValue(cell: string): { amount: number; unit?: Unit } | null {
+  if (/^\d+(\.\d+)?$/.test(cell)) return { amount: Number(cell) };
   const [, digits, rest] =
     /^'?([+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?)\s*(\D{0,12})$/i.exec(
       /[^ -~]/.test(cell) ? cell.normalize("NFKC") : cell,

@@ -1,5 +1,6 @@
 import { tzOffset } from "@date-fns/tz";
 import { MINUTE_MS } from "../therapy/calendar";
+import { remember } from "./remember";
 
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
@@ -10,12 +11,7 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 export function zoneClock(zone: string) {
   const offsetMs = (atMs: number) => Math.round(tzOffset(zone, new Date(atMs)) * MINUTE_MS);
   // Asking for an offset is slow, so it is asked once per day, and per row only around a change.
-  const offsetsByDay = new Map<number, number>();
-  function offsetOnDay(day: number) {
-    let offset = offsetsByDay.get(day);
-    if (offset === undefined) offsetsByDay.set(day, (offset = offsetMs(day * DAY_MS)));
-    return offset;
-  }
+  const offsetOnDay = remember((day: number) => offsetMs(day * DAY_MS));
 
   return (wallMs: number) => {
     const day = Math.floor(wallMs / DAY_MS);

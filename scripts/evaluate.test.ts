@@ -1,0 +1,70 @@
+import { execFile } from "node:child_process";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { afterAll, describe, expect, it } from "vitest";
+import { writePlain } from "../src/data/import/testing/writers";
+
+const folder = mkdtempSync(join(tmpdir(), "evaluate-"));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function save(name, content) {
+  writeFileSync(join(folder, name), content);
+  return join(folder, name);
+}
+
+const evaluate = (...args) =>
+  new Promise((done) =>
+    execFile(process.execPath, ["--import", "tsx", "scripts/evaluate.ts", ...args], (error, stdout, stderr) =>
+      done({ code: error?.code ?? 0, stdout, stderr }),
+    ),
+  );
+
+const samples = [13, 14].flatMap((day) =>
+  [90, 120, 110, 100, 95].map((valueMgdl, index) => ({ atMs: Date.UTC(2026, 2, day, 7, 30 * index), valueMgdl })),
+);
+const text = writePlain(samples, { zone: "Europe/Berlin" });
+const glucose = save("glucose.csv", text);
+
+describe.concurrent("the evaluate command", () => {
+  it("prints readings, ratings in the file's order, and tips without allergens", async () => {
+    const items = [{ name: "Eggs", portion: null }, { name: "walnuts" }];
+    const times = ["2026-03-20T08:00", "2026-03-13T08:00:00", "2026-03-14T07:00Z"];
+    const meals = save("meals.json", JSON.stringify(times.map((eatenAt) => ({ eatenAt, type: "breakfast", items }))));
+    const { stdout } = await evaluate(glucose, "--zone", "Europe/Berlin", "--meals", meals, "--allergy", "walnuts");
+    expect(JSON.parse(stdout)).toMatchObject({
+      readings: { count: 10, first: "2026-03-13T07:00:00.000Z", last: "2026-03-14T09:00:00.000Z", sumMgdl: 1030 },
+      duplicates: 0,
+      skipped: 0,
+      meals: [
+        { iaucMgdlMin: null, rating: "not_evaluable" },
+        { iaucMgdlMin: 1875, rating: "green" },
+        { iaucMgdlMin: 1875, rating: "green" },
+      ],
+      tips: { prefer: ["eggs"], limit: [], mixed: [], breakfastPattern: false },
+    });
+  });
+
+  it.each([
+    ["UTF-16", Buffer.from(`\uFEFF${text}`, "utf16le")],
+    ["Windows-1252", Buffer.from(text.replace("glucose", "glycémie"), "latin1")],
+  ])("reads a file in %s", async (name, bytes) => {
+    expect(JSON.parse((await evaluate(save(name, bytes))).stdout).readings.sumMgdl).toBe(1030);
+  });
+
+  it.each([
+    ["Usage", []],
+    ["not a time zone", [glucose, "--zone", "Mars/Olympus"]],
+    ["--unit is mgdl or mmol", [glucose, "--unit", "grams"]],
+    ["There is no file", [join(folder, "missing.csv")]],
+    ["larger than 5 MB", [save("large.csv", Buffer.alloc(6_000_000))]],
+    ["Add --unit", [save("unitless.csv", text.replace("(mg/dL)", ""))]],
+    ["not a JSON list of meals", [glucose, "--meals", glucose]],
+    ["eatenAt", [glucose, "--meals", save("bad.json", '[{"eatenAt":"soon","type":"lunch","items":[]}]')]],
+  ])("exits with 1 and says “%s”", async (message, args) => {
+    const { code, stdout, stderr } = await evaluate(...args);
+    expect({ code, stdout }).toEqual({ code: 1, stdout: "" });
+    expect(stderr).toContain(message);
+    expect(stderr).not.toMatch(/^\s+at /m);
+  });
+});
