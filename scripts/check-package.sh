@@ -25,7 +25,7 @@ check() {
   local place=$scratch/$1 source=$2 url='' page script
   mkdir -p "$place/home" "$place/cwd"
   cd "$place/cwd"
-  npm install --global --prefix "$place/prefix" --no-audit --no-fund --loglevel error "$source"
+  npm install --global --install-links --prefix "$place/prefix" --no-audit --no-fund --loglevel error "$source"
 
   touch "$place/log" "$place/installed"
   env -i PATH="$PATH" HOME="$place/home" PORT=0 "$place/prefix/bin/$name" >"$place/log" 2>&1 &
