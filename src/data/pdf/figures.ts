@@ -6,7 +6,7 @@ import type { Rating } from "../therapy/vocabulary";
 import { decorated, type Block } from "./layout";
 import { BODY, COLOURS, RATING_COLOURS, TEXT } from "./style";
 
-export interface Box {
+interface Box {
   x: number;
   y: number;
   width: number;
@@ -33,8 +33,13 @@ export function drawShape(doc: jsPDF, rating: Rating, left: number, y: number) {
   doc.setDrawColor(colour).setLineWidth(0.9);
   if (rating === "green") doc.circle(x, y, 3, "S");
   if (rating === "amber") {
-    // prettier-ignore
-    doc.setFillColor("#d0b06a").lines([[3.5, 3.5], [-3.5, 3.5], [-3.5, -3.5]], x, y - 3.5, [1, 1], "FD", true);
+    const corners = [
+      { x, y: y - 3.5 },
+      { x: x + 3.5, y },
+      { x, y: y + 3.5 },
+      { x: x - 3.5, y },
+    ];
+    trace(doc.setFillColor(COLOURS.amberTint), corners).close().fillStroke();
   }
   if (rating === "red") doc.setFillColor(colour).triangle(x, y - 3.8, x + 4, y + 3.2, x - 4, y + 3.2, "F");
 }

@@ -1,7 +1,7 @@
 import type { Observed, Report } from "../schema/report";
 import { countRatings } from "../therapy/tips";
-import { RATINGS } from "../therapy/vocabulary";
-import { counted, dateRange, RATING_LABELS } from "../therapy/wording/basics";
+import { RATINGS, type Rating } from "../therapy/vocabulary";
+import { counted, dateRange, listed, RATING_LABELS } from "../therapy/wording/basics";
 import {
   baselineComparison,
   completeness,
@@ -9,12 +9,13 @@ import {
   historyRows,
   OBSERVED_EXPLAINED,
   observedText,
+  ratingLimits,
 } from "../therapy/wording/findings";
-import { drawShape, drawWeekBar, SHAPE_WIDTH } from "./figures";
+import { drawWeekBar, SHAPE_WIDTH, withShape } from "./figures";
 import { decorated, paragraph, row, section, space, type Block } from "./layout";
 import type { Overflow } from "./overflow";
 import type { Pen } from "./pen";
-import { BODY, TEXT } from "./style";
+import { BODY, TEXT, type TextStyle } from "./style";
 
 export function followUpSection(pen: Pen, report: Report) {
   const points = followUps(report).map((text) => row(pen, { text: "•", width: 8 }, { text, style: TEXT.strong, x: 8 }));
@@ -32,22 +33,18 @@ function listRow(pen: Pen, overflow: Overflow, label: string, names: string[]): 
   const rowOf = (count: number) =>
     row(pen, { text: label, style: TEXT.soft }, { text: names.slice(0, count).join(", "), x: ANSWER_X });
   if (rowOf(names.length).length <= LINES_FOR_A_LIST) return rowOf(names.length);
-  const shown = Math.max(
-    1,
-    names.findIndex((_, index) => rowOf(index + 1).length >= LINES_FOR_A_LIST),
-  );
+  const shown = names.findIndex((_, index) => rowOf(index + 1).length >= LINES_FOR_A_LIST);
   const rest = names.slice(shown);
-  if (rest.length === 0) return rowOf(shown);
-  const restBlock = [...paragraph(pen, rest.join(", ")), space(TEXT.label.lineHeight)];
-  return [...rowOf(shown), overflow.add(label, [restBlock], rest.length, ANSWER_X)];
+  const pointer = overflow.add(label, [paragraph(pen, rest.join(", "))], { shown, left: rest.length }, ANSWER_X);
+  return shown > 0 ? [...rowOf(shown), pointer] : decorated(rowOf(0), (top) => pointer.draw(top));
 }
 
 export function historySection(pen: Pen, overflow: Overflow, { history }: Report) {
   const short: [string, string][] = [];
   const lists: Block[] = [];
   for (const [label, answer] of historyRows(history)) {
-    const names = [history.preventiveMeds, history.allergies].find((list) => list.join(", ") === answer);
-    if (names) lists.push(listRow(pen, overflow, label, names));
+    const names = [history.preventiveMeds, history.allergies].find((list) => (list.join(", ") || "None") === answer);
+    if (names) lists.push(listRow(pen, overflow, label, names.length > 0 ? names : [answer]));
     else short.push([label, answer]);
   }
   const second = short.splice(Math.ceil(short.length / 2));
@@ -85,30 +82,34 @@ export function migraineSection(pen: Pen, overflow: Overflow, report: Report) {
   const earlierRows = Array.from({ length: Math.ceil(earlier.length / WEEKS_IN_A_ROW) }, (_, index) =>
     weekRow(pen, earlier.slice(index * WEEKS_IN_A_ROW, (index + 1) * WEEKS_IN_A_ROW)),
   );
+  const cut = { shown: WEEKS_IN_A_ROW, left: earlier.length };
   return section(pen, "Migraine days", [
     paragraph(pen, `${observedText(total)}, ${dateRange(total.from, total.to)}`, TEXT.strong),
     paragraph(pen, baselineComparison(report)),
     weekRow(pen, weeks.slice(-WEEKS_IN_A_ROW)),
-    earlier.length > 0 ? [overflow.add("Migraine days, earlier weeks", earlierRows, earlier.length)] : [],
+    earlier.length > 0 ? [overflow.add("Migraine days, earlier weeks", earlierRows, cut)] : [],
     paragraph(pen, `Dark: migraine days. Grey: other observed days. ${OBSERVED_EXPLAINED}`, TEXT.note),
   ]);
 }
 
+const RATING_WIDTH = BODY.width / RATINGS.length;
+
 export function dataSection(pen: Pen, report: Report) {
   const counts = countRatings(report.meals);
+  const limits = ratingLimits(report.unit);
+  const perRating = (textOf: (rating: Rating) => string, style: TextStyle) =>
+    row(pen, ...RATINGS.map((rating, at) => ({ text: textOf(rating), style, x: at * RATING_WIDTH + SHAPE_WIDTH })));
+  const tally = RATINGS.reduce(
+    (block, rating, index) => withShape(pen.doc, rating, index * RATING_WIDTH, block),
+    perRating((rating) => `${RATING_LABELS[rating]}: ${counted(counts[rating], "meal")}`, TEXT.strong),
+  );
   const { manual, import: imported } = report.readingCounts;
-  const tally = RATINGS.map((rating, index) => ({
-    text: `${RATING_LABELS[rating]}: ${counts[rating]}`,
-    style: TEXT.strong,
-    x: index * WEEK_WIDTH + SHAPE_WIDTH,
-  }));
-  const shapes = (top: number) =>
-    RATINGS.forEach((rating, index) => {
-      drawShape(pen.doc, rating, BODY.left + index * WEEK_WIDTH, top + TEXT.strong.lineHeight / 2);
-    });
-  const readings = `${counted(imported, "reading")} from a file and ${manual.toLocaleString("en")} entered by hand`;
+  const sources = [
+    imported > 0 && `${counted(imported, "reading")} from a file`,
+    manual > 0 && `${counted(manual, "reading")} entered by hand`,
+  ].filter((source) => source !== false);
   return section(pen, "Meals and readings", [
-    [...decorated(row(pen, ...tally), shapes), space(2)],
-    paragraph(pen, `${completeness(report)} Around the meals: ${readings}.`),
+    [...tally, ...perRating((rating) => `iAUC ${limits[rating]}`, TEXT.note), space(3)],
+    paragraph(pen, `${completeness(report)} Around the meals: ${listed(sources) || "no readings"}.`),
   ]);
 }

@@ -27,7 +27,7 @@ export function drawFrames(pen: Pen, report: Report) {
   }
   if (pen.hasMarkedGlyph) {
     pen.doc.setPage(1);
-    const text = `${MISSING_GLYPH_MARK} stands for a character that this typeface cannot print. The app shows it.`;
+    const text = `${MISSING_GLYPH_MARK} stands for a character that this typeface cannot print. The app shows the original.`;
     pen.write(text, TEXT.note, PAGE.left, PAGE.footerY - TEXT.note.lineHeight);
   }
 }

@@ -14,7 +14,7 @@ export const heightOf = (lines: readonly Line[]) => lines.reduce((sum, line) => 
 
 export const space = (height: number): Line => ({ height, draw() {} });
 
-export interface Cell {
+interface Cell {
   text: string;
   style?: TextStyle;
   /** From the left of the section's body. */
@@ -41,8 +41,8 @@ export function row(pen: Pen, ...cells: Cell[]): Block {
 export const paragraph = (pen: Pen, text: string, style: TextStyle = TEXT.body) => row(pen, { text, style });
 
 /** Across the column of section names too. */
-export const wideParagraph = (pen: Pen, text: string, style: TextStyle) =>
-  row(pen, { text, style, x: PAGE.left - BODY.left });
+export const wideParagraph = (pen: Pen, text: string, style: TextStyle, maxLines?: number) =>
+  row(pen, { text, style, maxLines, x: PAGE.left - BODY.left });
 
 /** Draws something more at the top of a block's first line. */
 export const decorated = (block: Block, decorate: (top: number) => void): Block =>

@@ -3,7 +3,7 @@ import type { RatedMeal, Report } from "../schema/report";
 import { wallClock } from "../therapy/calendar";
 import { peakOf, sharedScale, type CurveScale } from "../therapy/curveScale";
 import { WINDOW_MIN } from "../therapy/rating";
-import { formatGlucose, formatGlucoseWithUnit, UNIT_LABELS } from "../therapy/units";
+import { formatGlucose, formatGlucoseWithUnit, UNIT_LABELS, type Unit } from "../therapy/units";
 import { foodsWithPortions, mealTypeLabel, RATING_LABELS, weekdayAndDate } from "../therapy/wording/basics";
 import { formatIauc, iaucUnit } from "../therapy/wording/findings";
 import { drawCurve, drawShape, SHAPE_WIDTH } from "./figures";
@@ -11,21 +11,23 @@ import { decorated, flow, heightOf, row, space, wideParagraph, type Block } from
 import { FONT_NAME, type Pen } from "./pen";
 import { BODY, COLOURS, PAGE, TEXT } from "./style";
 
-const CURVE = { width: 84, height: 32 };
+const CURVE = { width: 78, height: 32 };
 const PADDING = 3;
 const ROW_HEIGHT = CURVE.height + 2 * PADDING;
 const TABLE_HEAD_HEIGHT = 26;
 const KEY_HEIGHT = 52;
 
-const COLUMNS = {
-  rank: { cellWidth: 27, halign: "right" },
-  when: { cellWidth: 76, cellPadding: { vertical: PADDING, left: 7 } },
-  foods: { cellWidth: 124 },
-  rating: { cellWidth: 66, cellPadding: { vertical: PADDING, left: PADDING + SHAPE_WIDTH } },
-  iauc: { cellWidth: 50, halign: "right", fontStyle: "bold" },
-  glucose: { cellWidth: 64, halign: "right" },
-  curve: { cellWidth: CURVE.width + 8, halign: "center" },
-} satisfies Record<string, Partial<Styles>>;
+const columnsIn = (unit: Unit) =>
+  ({
+    rank: ["Rank", { cellWidth: 27, halign: "right" }],
+    when: ["Eaten", { cellWidth: 74, cellPadding: { vertical: PADDING, left: 7 } }],
+    foods: ["Foods (portions)", { cellWidth: 114 }],
+    rating: ["Rating", { cellWidth: 65, cellPadding: { vertical: PADDING, left: PADDING + SHAPE_WIDTH } }],
+    iauc: [`iAUC\n${iaucUnit(unit)}`, { cellWidth: 50, halign: "right", fontStyle: "bold" }],
+    baseline: [`Baseline\n${UNIT_LABELS[unit]}`, { cellWidth: 42, halign: "right" }],
+    peak: [`Peak\n${UNIT_LABELS[unit]}`, { cellWidth: 40, halign: "right" }],
+    curve: ["Two-hour curve", { cellWidth: CURVE.width + 9, halign: "center" }],
+  }) satisfies Record<string, [heading: string, Partial<Styles>]>;
 
 /** The heading, and the steepest meal's curve with its axes named: the key to all the curves below. */
 function introduction(pen: Pen, { meals, unit, zone }: Report, scale: CurveScale): Block {
@@ -34,7 +36,7 @@ function introduction(pen: Pen, { meals, unit, zone }: Report, scale: CurveScale
   const text =
     `Smallest rise first. Times are the first bite, in the zone ${zone}. All curves share one scale: ` +
     `${WINDOW_MIN} minutes across, and from ${below} to ${above} around the meal's own baseline, which is dotted. ` +
-    "The shaded area is the iAUC.";
+    "The shaded area is the iAUC. Under each peak is its time after the first bite.";
   const explanation = row(pen, { text, style: TEXT.soft, x: PAGE.left - BODY.left, width: 320 });
 
   function drawKey(top: number) {
@@ -56,14 +58,16 @@ function introduction(pen: Pen, { meals, unit, zone }: Report, scale: CurveScale
 function cellsOf(pen: Pen, meal: RatedMeal, index: number, { zone, unit }: Report) {
   const [date = "", time] = wallClock(Date.parse(meal.eatenAt), zone).split("T");
   const [peakMin, peakMgdl] = peakOf(meal);
-  const peak = peakMgdl > meal.baselineMgdl ? `peak at ${Math.round(peakMin)} min` : "no rise";
+  const peak =
+    peakMgdl > meal.baselineMgdl ? `${formatGlucose(peakMgdl, unit)}\n${Math.round(peakMin)} min` : "no rise";
   return {
     rank: String(index + 1),
     when: `${weekdayAndDate(date)}\n${time} ${mealTypeLabel(meal.type)}`,
     foods: pen.printable(foodsWithPortions(meal.items)),
     rating: RATING_LABELS[meal.rating],
     iauc: formatIauc(meal.iaucMgdlMin, unit),
-    glucose: `${formatGlucose(meal.baselineMgdl, unit)} / ${formatGlucose(peakMgdl, unit)}\n${peak}`,
+    baseline: formatGlucose(meal.baselineMgdl, unit),
+    peak,
     curve: "",
   };
 }
@@ -90,6 +94,7 @@ export function drawMealTable(pen: Pen, report: Report, top: number) {
     }
   }
 
+  const columns = Object.entries(columnsIn(unit));
   autoTable(doc, {
     startY,
     theme: "plain",
@@ -103,20 +108,8 @@ export function drawMealTable(pen: Pen, report: Report, top: number) {
     styles: { font: FONT_NAME, fontSize: 8.5, cellPadding: PADDING, valign: "middle", textColor: COLOURS.ink },
     headStyles: { fontSize: 8, textColor: COLOURS.accent, lineColor: COLOURS.accent, lineWidth: { bottom: 1.5 } },
     bodyStyles: { minCellHeight: ROW_HEIGHT, lineColor: COLOURS.hairline, lineWidth: { bottom: 0.4 } },
-    columnStyles: COLUMNS,
-    head: [
-      Object.fromEntries(
-        Object.entries({
-          rank: "Rank",
-          when: "Eaten",
-          foods: "Foods (portions)",
-          rating: "Rating",
-          iauc: `iAUC\n${iaucUnit(unit)}`,
-          glucose: `Baseline / peak\n${UNIT_LABELS[unit]}`,
-          curve: "Two-hour curve",
-        }).map(([key, content]) => [key, { content, styles: COLUMNS[key as keyof typeof COLUMNS] }]),
-      ),
-    ],
+    columnStyles: Object.fromEntries(columns.map(([key, [, styles]]) => [key, styles])),
+    head: [Object.fromEntries(columns.map(([key, [content, styles]]) => [key, { content, styles }]))],
     body: meals.map((meal, index) => cellsOf(pen, meal, index, report)),
     didDrawCell: drawFigures,
   });

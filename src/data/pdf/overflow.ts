@@ -1,4 +1,4 @@
-import { decorated, section, type Block, type Line } from "./layout";
+import { decorated, section, space, type Block, type Line } from "./layout";
 import type { Pen } from "./pen";
 import { BODY, TEXT } from "./style";
 
@@ -11,16 +11,18 @@ export class Overflow {
   constructor(private readonly pen: Pen) {}
 
   /** Sets `blocks` aside under `name`, and returns the line that points to them. */
-  add(name: string, blocks: Block[], count: number, x = 0): Line {
+  add(name: string, blocks: Block[], { shown, left }: { shown: number; left: number }, x = 0): Line {
     let page: number;
-    const [opening = [], ...others] = section(this.pen, name, blocks);
+    // Keeps a name of two lines clear of the next section.
+    const [opening = [], ...others] = section(this.pen, name, [...blocks, [space(TEXT.label.lineHeight)]]);
     this.blocks.push(
       decorated(opening, () => (page = this.pen.page)),
       ...others,
     );
+    const what = shown > 0 ? `and ${left} more` : `${left} listed`;
     return {
       height: POINTER_HEIGHT,
-      draw: (top) => this.pen.write(`and ${count} more, see page ${page}`, TEXT.soft, BODY.left + x, top),
+      draw: (top) => this.pen.write(`${what}, see page ${page}`, TEXT.soft, BODY.left + x, top),
     };
   }
 }

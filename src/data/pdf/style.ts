@@ -13,7 +13,7 @@ export const COLOURS = {
   shade: "#d5dce3",
   accent: "#39597a",
   migraine: "#61508c",
-  paper: "#ffffff",
+  amberTint: "#d0b06a",
 };
 
 export const RATING_COLOURS: Record<Rating, string> = { green: "#2c664b", amber: "#7d5a0e", red: "#9a3f36" };

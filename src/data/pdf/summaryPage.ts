@@ -1,5 +1,6 @@
 import type { Report } from "../schema/report";
 import { dateRange } from "../therapy/wording/basics";
+import { iaucUnit } from "../therapy/wording/findings";
 import { APP_NAME, DISCLAIMER } from "../therapy/wording/notices";
 import { adviceSection } from "./adviceSection";
 import { dataSection, followUpSection, historySection, migraineSection } from "./findingSections";
@@ -9,9 +10,9 @@ import type { Overflow } from "./overflow";
 import type { Pen } from "./pen";
 import { PAGE, TEXT } from "./style";
 
-const PURPOSE =
+const purpose = ({ unit }: Report) =>
   "To support migraine prevention, the patient logged meals and glucose readings at home. Each meal is rated by the " +
-  "rise in glucose over the next two hours, as the incremental area under the curve (iAUC).";
+  `rise in glucose over the next two hours: the incremental area under the curve (iAUC), in ${iaucUnit(unit)}.`;
 
 function masthead(pen: Pen, report: Report): Block {
   const period = `Test period: ${dateRange(report.testStart, report.testEnd)}`;
@@ -20,9 +21,9 @@ function masthead(pen: Pen, report: Report): Block {
       pen.write(APP_NAME, TEXT.label, PAGE.right, top - 2, "right");
       pen.write(period, TEXT.strong, PAGE.right, top + 10, "right");
     }),
-    ...wideParagraph(pen, patientName(report), TEXT.patient),
+    ...wideParagraph(pen, patientName(report), TEXT.patient, 2),
     space(2),
-    ...wideParagraph(pen, PURPOSE, TEXT.soft),
+    ...wideParagraph(pen, purpose(report), TEXT.soft),
     space(7),
   ];
 }
