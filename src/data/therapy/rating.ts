@@ -97,7 +97,8 @@ function assessReadings(points: CurvePoint[]): Assessment {
   if (inside[0]![0] > 0) curve.unshift([0, baselineMgdl]);
   if (last[0] < WINDOW_MIN) curve.push([WINDOW_MIN, valueAtEnd(last, next)]);
 
-  const iaucMgdlMin = Math.round(areaAbove(baselineMgdl, curve));
+  // Float noise must not decide which way an exact half is rounded: at 1999.5 that is the rating.
+  const iaucMgdlMin = Math.round(Number(areaAbove(baselineMgdl, curve).toFixed(6)));
   return { evaluable: true, baselineMgdl, iaucMgdlMin, rating: ratingOf(iaucMgdlMin), curve };
 }
 

@@ -1,0 +1,40 @@
+import { expect, test } from "vitest";
+import { MINUTE_MS } from "./calendar";
+import { nextStep } from "./nextStep";
+
+const NOW_MS = Date.parse("2026-03-05T12:00:00Z");
+const inMinutes = (minutes) => NOW_MS + minutes * MINUTE_MS;
+
+const next = (changes) =>
+  nextStep({
+    nowMs: NOW_MS,
+    testDay: 4,
+    evaluableMeals: 0,
+    mealsForImport: 0,
+    runningMealAtMs: null,
+    measuresByHand: false,
+    hasMealToday: true,
+    ...changes,
+  });
+
+test.each([
+  ["a day begins with its first meal", { hasMealToday: false }, "firstMeal"],
+  ["after a meal comes the next one", { mealsForImport: 5 }, "nextMeal"],
+  ["six waiting meals and none rated call for a first import", { mealsForImport: 6 }, "import"],
+  ["once an import has worked, the next can wait", { mealsForImport: 6, evaluableMeals: 3 }, "nextMeal"],
+  ["a patient with a meter is not asked for a file mid-test", { mealsForImport: 6, measuresByHand: true }, "nextMeal"],
+  ["day 13 is too early to finish", { testDay: 13, evaluableMeals: 30 }, "nextMeal"],
+  ["day 14 with six evaluable meals can finish", { testDay: 14, evaluableMeals: 6 }, "finish"],
+  ["many waiting meals are imported before finishing", { testDay: 14, evaluableMeals: 6, mealsForImport: 6 }, "import"],
+  ["too few meals on day 15 first call for the file", { testDay: 15, evaluableMeals: 5, mealsForImport: 1 }, "import"],
+  ["with none waiting, further meals keep counting", { testDay: 17, evaluableMeals: 5 }, "moreMeals"],
+])("%s", (_, progress, step) => expect(next(progress)).toEqual({ step }));
+
+test("after a meal, a patient with a meter is told the next time to measure", () => {
+  const progress = { runningMealAtMs: inMinutes(-30), measuresByHand: true };
+  expect(next(progress)).toMatchObject({ step: "measure", atMs: inMinutes(15) });
+});
+
+test("after a meal, a patient with a sensor is told when its two hours end", () => {
+  expect(next({ runningMealAtMs: inMinutes(-30) })).toMatchObject({ step: "wait", atMs: inMinutes(90) });
+});

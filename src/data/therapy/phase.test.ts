@@ -1,0 +1,67 @@
+import { describe, expect, test } from "vitest";
+import { exclusionsOf, isRatingShown, missingForReport, phaseOf, testDayOf } from "./phase";
+import { HISTORY } from "./testing/diaries";
+
+describe("suitability", () => {
+  test.each([
+    ["two migraine days a month exclude", { migraineDaysPerMonth: 2 }, ["fewMigraineDays"]],
+    ["three migraine days a month are enough", { migraineDaysPerMonth: 3 }, []],
+    ["diabetes excludes", { diabetes: true }, ["diabetes"]],
+    ["pregnancy excludes", { pregnant: true }, ["pregnant"]],
+    ["an eating disorder excludes", { eatingDisorder: true }, ["eatingDisorder"]],
+    ["every reason is named", { migraineDaysPerMonth: 0, pregnant: true }, ["fewMigraineDays", "pregnant"]],
+    ["an unconfirmed diagnosis excludes nobody", { doctorDiagnosis: false }, []],
+    ["daily migraine excludes nobody", { migraineDaysPerMonth: 31 }, []],
+  ])("%s", (_, answers, exclusions) => expect(exclusionsOf({ ...HISTORY, ...answers })).toEqual(exclusions));
+});
+
+describe("the course of a test", () => {
+  test("its start is day 1, also for a patient who has since flown west into the day before", () => {
+    expect(testDayOf("2026-03-20", "2026-03-20")).toBe(1);
+    expect(testDayOf("2026-03-20", "2026-03-19")).toBe(1);
+  });
+
+  test("days are counted on the calendar, across a clock change and a leap day", () => {
+    expect(testDayOf("2026-03-20", "2026-04-02")).toBe(14);
+    expect(testDayOf("2028-02-20", "2028-03-04")).toBe(14);
+  });
+
+  test("day 15 moves to evaluation, and only a report moves to recommendation", () => {
+    expect([14, 15, 90].map((day) => phaseOf(day, false))).toEqual(["test", "evaluation", "evaluation"]);
+    expect(phaseOf(14, true)).toBe("recommendation");
+  });
+
+  test.each([
+    [10, 4, { days: 4, meals: 2, nothing: false }],
+    [13, 30, { days: 1, meals: 0, nothing: false }],
+    [17, 5, { days: 0, meals: 1, nothing: false }],
+    [14, 6, { days: 0, meals: 0, nothing: true }],
+  ])("on day %d with %d evaluable meals, a report lacks %j", (day, meals, missing) => {
+    expect(missingForReport(day, meals)).toEqual(missing);
+  });
+});
+
+describe("a meal's colour", () => {
+  const meal = (date, time = "12:00") => ({ date, eatenAt: `${date}T${time}:00.000Z` });
+  const report = { testStart: "2026-03-01", createdAt: "2026-03-15T10:00:00.000Z" };
+  const restarted = ["2026-03-01", "2026-03-15"];
+
+  test("is hidden until its test has a report", () => {
+    expect(isRatingShown(meal("2026-03-05"), ["2026-03-01"], [])).toBe(false);
+    expect(isRatingShown(meal("2026-03-05"), ["2026-03-01"], [report])).toBe(true);
+  });
+
+  test("is shown for meals eaten after the report", () => {
+    expect(isRatingShown(meal("2026-04-20"), ["2026-03-01"], [report])).toBe(true);
+  });
+
+  test("stays after a restart, while the new test's colours are hidden", () => {
+    expect(isRatingShown(meal("2026-03-05"), restarted, [report])).toBe(true);
+    expect(isRatingShown(meal("2026-03-16"), restarted, [report])).toBe(false);
+  });
+
+  test("on the day of a restart, stays only if the meal came before the last report", () => {
+    expect(isRatingShown(meal("2026-03-15", "07:00"), restarted, [report])).toBe(true);
+    expect(isRatingShown(meal("2026-03-15", "12:00"), restarted, [report])).toBe(false);
+  });
+});
