@@ -10,7 +10,7 @@ interface DatedRow {
 
 /** Up to one row in this many may contradict the file's order, as a typing mistake would. It is then skipped. */
 const ROWS_PER_MISTAKE = 100;
-const HALF_YEAR_MS = 183 * DAY_MS;
+const YEAR_MS = 365 * DAY_MS;
 
 function extent(midnights: number[]) {
   const days = midnights.filter((ms) => !Number.isNaN(ms));
@@ -60,11 +60,13 @@ function startsWithShortYear(rows: DatedRow[]) {
     "ymd",
   );
   if (rows.length - yearFirst.length > rows.length / ROWS_PER_MISTAKE) return false;
-  const isLonger = (order: DateOrder) => {
-    const other = readAs(rows, order);
-    return other.filter(Number.isNaN).length > rows.length / 2 || spanMs(other) > spanMs(yearFirst) + HALF_YEAR_MS;
+  const yearFirstSpanMs = spanMs(yearFirst);
+  const fitsWorse = (order: DateOrder) => {
+    const other = readAs(rows, order).filter((ms) => !Number.isNaN(ms));
+    const losesDates = other.length < yearFirst.length && yearFirstSpanMs < YEAR_MS;
+    return losesDates || spanMs(other) > yearFirstSpanMs + YEAR_MS / 2;
   };
-  return rows.length > 1 && isLonger("dmy") && isLonger("mdy");
+  return rows.length > 1 && fitsWorse("dmy") && fitsWorse("mdy");
 }
 
 /**

@@ -41,10 +41,10 @@ export const certainDate = (ms: number): WrittenDate => ({
 });
 
 // A weekday may come first. Any other word could be an unknown "PM", and makes the date unreadable.
-const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4}) ?([-/. 年년]) ?(\d\d?) ?[-/. 月월] ?(\d{1,4})(?:[.日일]| ?г\.?)?$/u;
+const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4}) ?([-/. 年년]) ?(\d\d?) ?[-/. 月월] ?(\d{1,4})(?:[.日일]| ?[гр]\.?)?$/u;
 const COMPACT = /^(\d{4})()(\d\d)(\d\d)$/;
 const DAY_THEN_NAME =
-  /^(?:\p{L}+\.?,? )?(\d{1,4})(?:st|nd|rd|th)?[-/. ]*(?:de )?(\p{L}+)[-/., ]*(?:de )?(\d{1,4})(?:\.| ?г\.?)?$/u;
+  /^(?:\p{L}+\.?,? )?(\d{1,4})(?:st|nd|rd|th)?[-/. ]*(?:de )?(\p{L}+)[-/., ]*(?:de )?(\d{1,4})(?:\.| ?[гр]\.?)?$/u;
 const NAME_THEN_DAY = /^(?:\p{L}+\.?,? )?(\p{L}+)[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\d)$/u;
 
 /** Reads a date in lower case, with single spaces. */
@@ -53,10 +53,11 @@ export function parseDate(text: string): WrittenDate | null {
   if (mark === undefined) return parseNamedDate(text);
   const [a, b, c] = [Number(first), Number(second), Number(third)];
   if (first.length === 4) return certainDate(midnightMs(a, b, c));
-  if (third.length % 2 === 1) return null;
+  if (third.length === 3) return null;
+  const lastAsYear = third.length === 1 ? NaN : c;
   return {
-    dmy: midnightMs(c, b, a),
-    mdy: midnightMs(c, a, b),
+    dmy: midnightMs(lastAsYear, b, a),
+    mdy: midnightMs(lastAsYear, a, b),
     ymd: first.length === 2 ? midnightMs(a, b, c) : NaN,
     isCertain: false,
     isDotted: mark === ".",

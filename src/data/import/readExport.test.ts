@@ -121,6 +121,10 @@ describe("a file is refused", () => {
     expect(sizeRefusal(5 * 2 ** 20 + 1)).toMatch(/5 MB/);
   });
 
+  it("above half a million lines", () => {
+    expect(refusal(`${HEADER}\n${at(0)},95${"\na".repeat(500_000)}`)).toMatch(/too many lines/);
+  });
+
   it("if its header names the wrong unit, though a few values fit", () => {
     expect(refusal(`${writePlain(series).replace("mg/dL", "mmol/L")}${at(0)},30`)).toMatch(/Most rows.*Line 2.*unit/);
   });

@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { Refusal } from "./refusal";
 
 export interface Row {
   line: number;
@@ -14,6 +15,8 @@ export interface Rows {
   emptyLines: number;
 }
 
+/** More than the shortest readings could fill within the size limit. Millions of tiny rows would exhaust a phone. */
+const MAX_LINES = 500_000;
 const LINES_PER_PROGRESS = 2000;
 
 export function cellAt(cells: string[], column: number) {
@@ -41,6 +44,8 @@ const hasOddQuotes = (line: string) => line.includes('"') && line.split('"').len
 export function splitRows(text: string, delimiter: string, onProgress?: (fraction: number) => void): Rows {
   const lines = text.split("\n");
   if (lines.at(-1) === "") lines.pop();
+  if (lines.length > MAX_LINES)
+    throw new Refusal("This file has too many lines to be a glucose export. Choose another file.");
   const parser = new Papa.Parser({ delimiter, newline: "\n" });
   const parse = (record: string) => parser.parse(record, 0, false) as Papa.ParseResult<string[]>;
 

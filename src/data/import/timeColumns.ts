@@ -1,5 +1,4 @@
 import { toInstant } from "../therapy/calendar";
-
 import { cellAt, columnHolds } from "./rows";
 import {
   isClock,

@@ -126,6 +126,8 @@ describe("the order of day and month", () => {
 
   it("takes a two-digit year as first only if the days then follow each other", () => {
     expect(datesOf(on("26-03-13", "26-03-14"))).toEqual(["2026-03-13", "2026-03-14"]);
+    expect(datesOf(on("26. 3. 9.", "26. 3. 10."))).toEqual(["2026-03-09", "2026-03-10"]);
+    expect(datesOf(on("13-03-26", "31-02-26"))).toEqual(["2026-03-13"]);
     expect(datesOf(on("13-02-24", "13-03-24"))).toEqual(["2024-02-13", "2024-03-13"]);
   });
 

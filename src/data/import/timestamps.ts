@@ -13,7 +13,7 @@ const PM = String.raw`p\.? ?m\.?|nachm\.|μ\.?μ\.?|ös|下午|中午|晚上|午
 const HALF = `${AM}|${PM}`;
 const CLOCK = String.raw`(?:(${HALF}) ?)?(\d\d?)(?:[:.]| ?h ?)(\d\d)(?:[:.](\d\d)(?:[.,](\d+))?)? ?(?:(${HALF})|uhr|h)?`;
 const OFFSET = String.raw`(z|utc|gmt)? ?(?:([+-])(\d\d?):?(\d\d)?)?`;
-const JOINER = String.raw`(?:[t_-]|,? (?:(?:at|um|om|à|às|alle|a las|kl\.?|klo|-) )?|, ?)`;
+const JOINER = String.raw`(?:[t_-]|,? (?:(?:at|um|om|à|às|alle(?: ore)?|a las|la|v|в|о|στις|kl\.?|klo|-) )?|, ?)`;
 
 const DATE_THEN_CLOCK = new RegExp(String.raw`^'?(.{6,}?)${JOINER}${CLOCK} ?${OFFSET}(?: ?[([].+[)\]])?$`);
 const CLOCK_THEN_DATE = new RegExp(String.raw`^(\d\d?:\d\d(?::\d\d)?(?: ?(?:${HALF}))?),? (.{6,})$`);
