@@ -27,7 +27,7 @@ function leaveOnLastBackPress() {
 
 /**
  * Fits the app into the phone around it. Safe areas and text size need no code: Ionic's core.css reads the insets that
- * Capacitor injects, Android's web view scales text itself, and Ionic's typography.css does so on iOS.
+ * Capacitor injects, Android's web view scales text itself, and theme.css does so on iOS.
  */
 export function setUpShell(): void {
   if (!Capacitor.isNativePlatform()) return;
