@@ -36,7 +36,7 @@ const zones = [
   ...[...screens, "parts"].map((screen) => ({
     target: `src/pages/${screen}`,
     from: "src/pages",
-    except: [`./${screen}`, "./parts"],
+    except: [...new Set([`./${screen}`, "./parts"])],
     message: "A page does not import another page. Move what they share to parts.",
   })),
 ];

@@ -3,7 +3,7 @@ import { useClock } from "./clock";
 import { usePatient } from "./patient";
 import { instantOfReadingId } from "./schema/ids";
 import { assessEvidence, loadEvidence } from "./store/assessment";
-import { migraineDaysBetween, readingsBetween } from "./store/queries";
+import { readingsBetween } from "./store/queries";
 import { useQuery } from "./store/session";
 import { withSyncMarks } from "./syncStatus";
 import { addDays, dateOf, startOfDate } from "./therapy/calendar";
@@ -13,27 +13,26 @@ export function periodOf(date: string, zone: string) {
   return [startOfDate(date, zone), startOfDate(addDays(date, 1), zone) - 1] as const;
 }
 
-/** One day's meals, readings and migraine entry. Undefined while loading. */
+/** One day's meals and readings. Undefined while loading. */
 export function useDiaryDay(date: string) {
   const { nowMs, zone } = useClock();
   const { testStart, reports } = usePatient();
   const loaded = useQuery(
     async (db) => {
       const period = periodOf(date, zone);
-      const [evidence, readings, [migraine]] = await Promise.all([
+      const [evidence, readings] = await Promise.all([
         loadEvidence(db, ...period),
         readingsBetween(db, ...period).then((entries) => withSyncMarks(db, "reading", entries)),
-        migraineDaysBetween(db, date, date).then((entries) => withSyncMarks(db, "migraineDay", entries)),
       ]);
       const marked = await withSyncMarks(db, "meal", evidence.meals);
-      return { date, evidence, readings, migraine, marks: new Map(marked.map(({ id, mark }) => [id, mark])) };
+      return { date, evidence, readings, marks: new Map(marked.map(({ id, mark }) => [id, mark])) };
     },
     [date, zone],
   );
 
   return useMemo(() => {
     if (!loaded) return undefined;
-    const { date, evidence, marks, readings, migraine } = loaded;
+    const { date, evidence, marks, readings } = loaded;
     const starts = [...testStart.earlier, testStart.date];
     const meals = assessEvidence(evidence, nowMs).map((meal) => ({
       ...meal,
@@ -41,7 +40,7 @@ export function useDiaryDay(date: string) {
       isBeforeTest: starts.every((start) => date < start),
       showsRating: isRatingShown({ date, eatenAt: meal.eatenAt }, starts, reports),
     }));
-    return { date, meals, readings, migraine };
+    return { date, meals, readings };
   }, [loaded, nowMs, testStart, reports]);
 }
 

@@ -1,6 +1,6 @@
-import type { Meal, MealItem } from "./schema/diary";
+import type { Meal } from "./schema/diary";
 import { toEntries, type Entry } from "./store/database";
-import { entryById, mealsBetween } from "./store/queries";
+import { mealsBetween } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { remove, save } from "./store/write";
 import { foodKey, dishKey } from "./therapy/foodName";
@@ -9,17 +9,23 @@ import { mealsOverlap, WINDOW_MIN } from "./therapy/rating";
 
 export type SavedMeal = Entry<"meal">;
 
-export const saveMeal = ({ eatenAt, type, items }: Meal, id: string = crypto.randomUUID()) =>
-  save(currentDb(), "meal", id, { eatenAt, type, items });
+/** `absorbedId` names a saved meal whose foods have moved into this one. */
+export function saveMeal({ eatenAt, type, items }: Meal, id: string = crypto.randomUUID(), absorbedId?: string) {
+  const db = currentDb();
+  return db.transaction("rw", db.records("meal"), db.outbox, async () => {
+    await save(db, "meal", id, { eatenAt, type, items });
+    if (absorbedId) await remove(db, "meal", absorbedId);
+  });
+}
 
 export const deleteMeal = (id: string) => remove(currentDb(), "meal", id);
 
-/** The meal as it is stored now, so that foods which another phone has added meanwhile are kept. */
-export async function mealWithMore(id: string, items: MealItem[]): Promise<Meal> {
-  const meal = await entryById(currentDb(), "meal", id);
-  if (!meal) throw new Error("The earlier meal has been deleted.");
-  return { ...meal, items: [...meal.items, ...items] };
-}
+/** Two entries as one meal, which began with the earlier first bite. */
+export const joinMeals = (saved: Meal, more: Meal): Meal => ({
+  eatenAt: more.eatenAt < saved.eatenAt ? more.eatenAt : saved.eatenAt,
+  type: saved.type,
+  items: [...saved.items, ...more.items],
+});
 
 /** About two months of meals: enough for a patient's habits, and as quick after a year as after a week. */
 const MEALS_REMEMBERED = 200;

@@ -1,9 +1,18 @@
 import type { MigraineDay } from "./schema/diary";
-import { entryById } from "./store/queries";
+import { migraineDaysBetween } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { remove, save } from "./store/write";
+import { withSyncMarks } from "./syncStatus";
 
-export const useMigraineDay = (date: string) => useQuery((db) => entryById(db, "migraineDay", date), [date]);
+/** Null if the day has no entry. */
+export const useMigraineDay = (date: string) =>
+  useQuery(
+    async (db) => {
+      const [entry] = await withSyncMarks(db, "migraineDay", await migraineDaysBetween(db, date, date));
+      return entry ?? null;
+    },
+    [date],
+  );
 
 export const saveMigraineDay = ({ date, intensity, note }: MigraineDay) =>
   save(currentDb(), "migraineDay", date, { date, intensity, note });

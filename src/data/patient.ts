@@ -52,6 +52,11 @@ export const giveConsent = () =>
 
 export const setUnit = (unit: Unit) => saveSingle(currentDb(), "unit", { unit });
 
+/** Until the patient has chosen a unit, the first one that they use is it. */
+export async function adoptUnit(db: Database, unit: Unit) {
+  if (!(await db.single("unit"))) await saveSingle(db, "unit", { unit });
+}
+
 /** Where the history form begins: a saved draft, else the submitted answers, else nothing. */
 export const useHistoryDraft = () =>
   useQuery(async (db): Promise<HistoryDraft> => {
@@ -60,14 +65,12 @@ export const useHistoryDraft = () =>
 
 export const saveHistoryDraft = (draft: HistoryDraft) => saveSingle(currentDb(), "historyDraft", draft);
 
-export const discardHistoryDraft = () => remove(currentDb(), "historyDraft", "historyDraft");
-
 export function submitHistory(answers: Answers) {
   const db = currentDb();
   const { nowMs, today } = readClock();
   return db.atomically(async () => {
     await saveSingle(db, "history", { ...answers, completedAt: toInstant(nowMs) });
-    await discardHistoryDraft();
+    if (await db.single("historyDraft")) await remove(db, "historyDraft", "historyDraft");
     if (exclusionsOf(answers).length === 0 && !(await db.single("testStart"))) {
       await saveSingle(db, "testStart", { date: today, earlier: [] });
     }

@@ -18,15 +18,15 @@ export interface Progress {
 }
 
 export type NextStep =
-  { step: "finish" | "import" | "moreMeals" | "firstMeal" | "nextMeal" } | { step: "measure" | "wait"; atMs: number };
+  { step: "finish" | "import" | "moreMeals" | "firstMeal" | "nextMeal" } | { step: "measure" | "wait"; atMs: number; eatenAtMs: number };
 
 /** The one thing to do next, until the test has its report. */
 export function nextStep(progress: Progress): NextStep {
   const { nowMs, testDay, evaluableMeals, mealsForImport, runningMealAtMs, measuresByHand } = progress;
   if (runningMealAtMs !== null) {
     const nextReadingMs = measuringTimesMs(runningMealAtMs).find((atMs) => atMs >= nowMs);
-    if (measuresByHand && nextReadingMs) return { step: "measure", atMs: nextReadingMs };
-    return { step: "wait", atMs: windowEndMs(runningMealAtMs) };
+    if (measuresByHand && nextReadingMs) return { step: "measure", atMs: nextReadingMs, eatenAtMs: runningMealAtMs };
+    return { step: "wait", atMs: windowEndMs(runningMealAtMs), eatenAtMs: runningMealAtMs };
   }
   const importPays = !measuresByHand && mealsForImport >= WAITING_WORTH_AN_IMPORT;
   if (missingForReport(testDay, evaluableMeals).nothing) return { step: importPays ? "import" : "finish" };

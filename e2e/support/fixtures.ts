@@ -1,0 +1,37 @@
+import { test as base, expect } from "@playwright/test";
+import { startTestServer } from "../../server/testing/testServer";
+import { Phone } from "./Phone";
+
+interface Fixtures {
+  /** A new phone at Welcome, on the morning of 1 March 2027. */
+  phone: Phone;
+  anotherPhone: () => Promise<Phone>;
+}
+
+export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof startTestServer>> }>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const server = await startTestServer();
+      await use(server);
+      await server.close();
+    },
+    { scope: "worker", timeout: 120_000 },
+  ],
+  baseURL: ({ server }, use) => use(server.url),
+  phone: async ({ page, timezoneId }, use) => {
+    const phone = await Phone.switchOn(page, timezoneId);
+    await use(phone);
+    expect(phone.uncaughtErrors).toEqual([]);
+  },
+  anotherPhone: async ({ browser, timezoneId }, use) => {
+    const contexts = [];
+    await use(async () => {
+      contexts.push(await browser.newContext());
+      return Phone.switchOn(await contexts.at(-1).newPage(), timezoneId);
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };

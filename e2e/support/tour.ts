@@ -1,0 +1,117 @@
+import { expect } from "@playwright/test";
+import { writeLibreView, sensorSeries } from "../../src/data/import/testing/writers";
+import { EIGHT_MEALS, enterMeals } from "./diaries";
+import { day, newAddress, type Phone } from "./Phone";
+
+type Look = (name: string) => Promise<void>;
+
+/** Takes a new patient past every screen, sheet and kind of dialog, and stops at each. */
+export async function tour(phone: Phone, look: Look) {
+  await onboarding(phone, look);
+  await firstDay(phone, look);
+  await importing(phone, look);
+  await results(phone, look);
+}
+
+async function onboarding(phone: Phone, look: Look) {
+  await expect(phone.text("sample patient")).toBeVisible();
+  await look("welcome");
+  await phone.fill("E-mail address", newAddress());
+  await phone.tap("Send me a code");
+  await phone.fill("Six-digit code", "123456");
+  await phone.tap("Sign in");
+  await expect(phone.page.getByRole("alert")).toBeVisible();
+  await look("code");
+  await phone.tap("Change address");
+  await phone.page.route("**/api/sync", (route) => route.abort());
+  await phone.signIn(newAddress());
+  await expect(phone.text("has not arrived")).toBeVisible();
+  await look("first-sync");
+  await phone.page.unroute("**/api/sync");
+  await phone.tap("Agree and continue");
+  await look("consent");
+  await phone.consent();
+  await phone.tap("Next");
+  await look("history");
+  await phone.giveHistory({ migraineDays: "2", pregnant: "Yes" });
+  await look("not-suitable");
+  await phone.openSheet("Review my answers");
+  for (const step of [2, 3, 4]) {
+    await phone.tap("Next");
+    await expect(phone.text(`Step ${step} of 4`)).toBeVisible();
+    await look(`history-${step}`);
+  }
+  for (let step = 4; step > 1; step--) await phone.tap("Back");
+  await phone.giveHistory({ diagnosis: "No" });
+  await expect(phone.text("first meal")).toBeVisible();
+}
+
+async function firstDay(phone: Phone, look: Look) {
+  await look("home");
+  for (const tab of ["Diary", "Glucose", "Report", "Home"]) {
+    await phone.goTo(tab);
+    if (tab !== "Home") await look(`${tab.toLowerCase()}-empty`);
+  }
+  await phone.openSheet("Migraine today");
+  await look("migraine");
+  await phone.closeSheet("6");
+  await phone.setClock(`${day(1)}T12:30`);
+  await phone.fillMeal(["Lentil soup", "Rye bread"]);
+  await look("log-meal");
+  await phone.closeSheet("Save");
+  await phone.openSheet("Add reading");
+  await phone.fill("Glucose", "5,6");
+  await phone.tap("Save");
+  await look("reading");
+  await phone.tap("Close");
+  await look("confirmation");
+  await phone.answer("Keep editing");
+  await phone.fill("Glucose", "92");
+  await phone.closeSheet("Save");
+  await look("home-measuring");
+  await phone.setClock(`${day(1)}T12:45`);
+  await phone.openSheet("Log meal");
+  await expect(phone.text("Or repeat")).toBeVisible();
+  await look("add-to-meal");
+  await phone.closeSheet("Close");
+}
+
+async function importing(phone: Phone, look: Look) {
+  await enterMeals(phone, EIGHT_MEALS);
+  await phone.pickFile("Shopping list\nmilk");
+  await look("import-refused");
+  await phone.pickFile("time,glucose\n03/04/2027 08:00,95\n03/04/2027 08:15,99", "Pick another file");
+  await look("import-question");
+  await phone.closeSheet("Close");
+  const series = sensorSeries(Date.parse(`${day(14)}T00:00Z`), 128);
+  await phone.pickFile(`${writeLibreView(series, { zone: phone.zone })}\nLibre,0,yesterday,0,99`);
+  await look("import-preview");
+  await phone.closeSheet(/^Import \d+ readings$/);
+  await phone.tap("Previous day");
+  await look("glucose");
+  await phone.goTo("Diary");
+  await phone.fill("Day", day(1));
+  await expect(phone.text("Lentil soup")).toBeVisible();
+  await look("diary");
+}
+
+async function results(phone: Phone, look: Look) {
+  await phone.goTo("Report");
+  await look("report-ready");
+  await phone.makeReport();
+  await look("report");
+  await phone.tap("Recommendations");
+  await phone.tap("Dismiss: Salmon");
+  await phone.tap(/^Cornflakes/);
+  await look("recommendations");
+  await phone.tap("Back");
+  await phone.setClock(`${day(15)}T11:00`);
+  await phone.tap(/^Make a new report/);
+  await phone.tap(/Made 15 Mar 2027 at 10:00/);
+  await expect(phone.page.getByRole("heading", { level: 1 })).toHaveText("Earlier report");
+  await look("earlier-report");
+  for (const tab of ["Home", "Diary", "Settings"]) {
+    await phone.goTo(tab);
+    await look(`${tab.toLowerCase()}-after`);
+  }
+}

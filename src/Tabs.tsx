@@ -1,0 +1,45 @@
+import { IonIcon, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react";
+import { IonReactRouter } from "@ionic/react-router";
+import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOutline } from "ionicons/icons";
+import { Navigate, Route } from "react-router-dom";
+import { DiaryPage } from "./pages/Diary/DiaryPage";
+import { GlucosePage } from "./pages/Glucose/GlucosePage";
+import { HomePage } from "./pages/Home/HomePage";
+import { RecommendationsPage } from "./pages/RecommendationsPage";
+import { EarlierReportPage } from "./pages/Report/EarlierReportPage";
+import { ReportPage } from "./pages/Report/ReportPage";
+import { SettingsPage } from "./pages/Settings/SettingsPage";
+
+const TABS = [
+  { tab: "home", label: "Home", icon: homeOutline, page: <HomePage /> },
+  { tab: "diary", label: "Diary", icon: bookOutline, page: <DiaryPage /> },
+  { tab: "glucose", label: "Glucose", icon: waterOutline, page: <GlucosePage /> },
+  { tab: "report", label: "Report", icon: documentTextOutline, page: <ReportPage /> },
+  { tab: "settings", label: "Settings", icon: optionsOutline, page: <SettingsPage /> },
+];
+
+export function Tabs() {
+  return (
+    <IonReactRouter>
+      <IonTabs>
+        <IonRouterOutlet>
+          {TABS.map(({ tab, page }) => (
+            <Route key={tab} path={`/${tab}`} element={page} />
+          ))}
+          <Route path="/home/tips/:reportId" element={<RecommendationsPage backTo="/home" />} />
+          <Route path="/report/tips/:reportId" element={<RecommendationsPage backTo="/report" />} />
+          <Route path="/report/earlier/:reportId" element={<EarlierReportPage />} />
+          <Route path="*" element={<Navigate to="/home" replace />} />
+        </IonRouterOutlet>
+        <IonTabBar slot="bottom" id="tab-bar">
+          {TABS.map(({ tab, label, icon }) => (
+            <IonTabButton key={tab} tab={tab} href={`/${tab}`}>
+              <IonIcon icon={icon} aria-hidden="true" />
+              <span>{label}</span>
+            </IonTabButton>
+          ))}
+        </IonTabBar>
+      </IonTabs>
+    </IonReactRouter>
+  );
+}

@@ -1,0 +1,77 @@
+import { tzOffset } from "@date-fns/tz";
+import Papa from "papaparse";
+import { MINUTE_MS, toInstant } from "../therapy/calendar";
+import { STRENGTH_LABELS, TIP_HEADINGS, tipEvidence, tipTitle } from "../therapy/wording/advice";
+import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../therapy/wording/basics";
+import { historyRows } from "../therapy/wording/findings";
+import type { Everything } from "./everything";
+
+const COLUMNS = ["Time", "Entry", "Glucose (mg/dL)", "Details", "Note"];
+
+type Row = [time: string, entry: string, valueMgdl: number | null, details: string, note?: string];
+
+/**
+ * A spreadsheet runs a cell that begins with one of these characters. Where it splits at semicolons or tabs it ignores
+ * the quotes of a comma file, so a cell can also begin after one of those, or after a line break.
+ */
+const asText = (cell: string) => cell.replace(/(^|[;\t\r\n])(?=[ "\t]*[=+\-@＝＋－＠])/g, "$1'");
+
+/** The local time with its offset: people read the first part, and programs get the exact instant. */
+function localTime(instant: string, zone: string) {
+  const at = new Date(instant);
+  const offsetMin = tzOffset(zone, at);
+  const offset = toInstant(Math.abs(offsetMin) * MINUTE_MS).slice(11, 16);
+  return `${toInstant(at.getTime() + offsetMin * MINUTE_MS).slice(0, 19)}${offsetMin < 0 ? "-" : "+"}${offset}`;
+}
+
+function* rowsOf(all: Everything, local: (instant: string) => string): Generator<Row> {
+  const { email, consent, history, testStart } = all;
+  yield [local(all.exportedAt), "Export", null, email ?? "Sample patient: generated data"];
+  if (consent) yield [local(consent.consentAt), "Consent", null, `Wording version ${consent.wordingVersion}`];
+  if (history) {
+    for (const [label, answer] of historyRows(history))
+      yield [local(history.completedAt), "History", null, label, answer];
+  }
+  for (const date of testStart ? [...testStart.earlier, testStart.date] : []) yield [date, "Test start", null, ""];
+  for (const { eatenAt, type, items } of all.meals) {
+    yield [local(eatenAt), "Meal", null, foodsWithPortions(items), mealTypeLabel(type)];
+  }
+  for (const { date, intensity, note } of all.migraineDays) {
+    if (intensity === null) yield [date, "No migraine", null, "", note ?? ""];
+    else yield [date, "Migraine day", null, `Intensity ${intensity} of 10`, note ?? ""];
+  }
+  for (const { id, createdAt, testStart, testEnd, meals, tips } of all.reports) {
+    yield [local(createdAt), "Report", null, `Test from ${testStart} to ${testEnd}`];
+    for (const { eatenAt, items, rating, iaucMgdlMin } of meals) {
+      const result = `${RATING_LABELS[rating]}, iAUC ${iaucMgdlMin} mg/dL·min`;
+      yield [local(eatenAt), "Rated meal", null, foodsWithPortions(items), result];
+    }
+    for (const tip of tips) {
+      const marks = all.recommendations.find(({ reportId, tipId }) => reportId === id && tipId === tip.id);
+      const notes = [
+        STRENGTH_LABELS[tip.strength],
+        tipEvidence(tip),
+        marks?.tried && "Tried",
+        marks?.dismissed && "Dismissed",
+      ];
+      yield [local(createdAt), TIP_HEADINGS[tip.kind], null, tipTitle(tip), notes.filter(Boolean).join(". ")];
+    }
+  }
+  for (const { importedAt, readingCount, offScaleDays } of all.imports) {
+    yield [local(importedAt), "Import", null, `${readingCount} readings`];
+    for (const date of offScaleDays.low) yield [date, "Sensor read Low", null, ""];
+    for (const date of offScaleDays.high) yield [date, "Sensor read High", null, ""];
+  }
+  for (const { takenAt, valueMgdl, source } of all.readings) {
+    yield [local(takenAt), "Reading", Number(valueMgdl.toFixed(1)), source === "manual" ? "Typed" : "Imported"];
+  }
+}
+
+export function toCsv(all: Everything, zone: string) {
+  const data = Array.from(
+    rowsOf(all, (instant) => localTime(instant, zone)),
+    ([time, entry, valueMgdl, details, note = ""]) => [time, entry, valueMgdl, asText(details), asText(note)],
+  );
+  // Without a byte-order mark, Excel reads the file in the system's code page.
+  return Papa.BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data });
+}

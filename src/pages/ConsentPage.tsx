@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { giveConsent } from "../data/patient";
+import { MIN_MIGRAINE_DAYS_PER_MONTH } from "../data/therapy/phase";
+import { DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../data/therapy/wording/notices";
+import { AccountActions } from "./parts/AccountActions";
+import { Button } from "./parts/Button";
+import { useAttempt } from "./parts/feedback";
+import { Cell, Group } from "./parts/Group";
+import { Screen } from "./parts/Screen";
+import { Problem } from "./parts/States";
+
+// A change to the wording on this screen needs a new CONSENT_VERSION.
+const STATEMENTS = [
+  "I am 18 or older.",
+  "I have read who the app is for, and I want to try food advice on my own. I understand that it makes no diagnosis.",
+  "I agree that my health data is stored on this phone and on the app's server, to run the test and write my report. I can withdraw this at any time by deleting my account.",
+];
+
+export function ConsentPage() {
+  const attempt = useAttempt();
+  const [ticked, setTicked] = useState(STATEMENTS.map(() => false));
+  const [hasTried, setTried] = useState(false);
+  const isComplete = ticked.every(Boolean);
+
+  return (
+    <Screen title="Before you start">
+      <Group title="What the app does">
+        <Cell>
+          <p>{INTENDED_USE}</p>
+        </Cell>
+      </Group>
+      <Group title="Who it is for">
+        <Cell>
+          <ul className="bullets">
+            <li>You have migraine on at least {MIN_MIGRAINE_DAYS_PER_MONTH} days a month.</li>
+            <li>You want to try improving it through what you eat.</li>
+            <li>You have a glucose sensor or a finger-prick meter.</li>
+            <li>You do not have diabetes or an eating disorder, and you are not pregnant.</li>
+          </ul>
+        </Cell>
+      </Group>
+      <Group title="What it does not do">
+        <Cell>
+          <p>{DISCLAIMER}</p>
+          <p>{URGENT_CARE}</p>
+        </Cell>
+      </Group>
+      <div className="stack tight">
+        <Group title="Your consent">
+          {STATEMENTS.map((statement, index) => (
+            <label key={statement} className="tick">
+              <input
+                type="checkbox"
+                checked={ticked[index]}
+                aria-invalid={hasTried && !ticked[index]}
+                onChange={({ target }) => setTicked(ticked.with(index, target.checked))}
+              />
+              {statement}
+            </label>
+          ))}
+        </Group>
+        <Problem>{hasTried && !isComplete && "To continue, tick all three boxes."}</Problem>
+        <Button onClick={() => (isComplete ? attempt(giveConsent()) : setTried(true))}>Agree and continue</Button>
+      </div>
+      <AccountActions />
+    </Screen>
+  );
+}

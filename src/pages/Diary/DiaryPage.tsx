@@ -1,0 +1,55 @@
+import { addOutline, restaurantOutline } from "ionicons/icons";
+import { useDiaryDay, type DiaryDay } from "../../data/diary";
+import { sharedScale } from "../../data/therapy/curveScale";
+import { DayPicker, useChosenDay } from "../parts/DayPicker";
+import { Group, Row } from "../parts/Group";
+import { MigraineEntry } from "../parts/MigraineEntry";
+import { ReadingList } from "../parts/ReadingList";
+import { useSheets } from "../parts/sheets";
+import { EmptyState, Loading } from "../parts/States";
+import { TabScreen } from "../parts/TabScreen";
+import { MealRow } from "./MealRow";
+
+function Day({ day: { date, meals, readings } }: { day: DiaryDay }) {
+  const { open } = useSheets();
+  const scale = sharedScale(meals.flatMap(({ assessment }) => (assessment.evaluable ? [assessment] : [])));
+  const hidesRatings = meals.some((meal) => meal.assessment.evaluable && !meal.showsRating && !meal.isBeforeTest);
+  return (
+    <>
+      <Group
+        title="Meals"
+        note={
+          hidesRatings && "Ratings appear with your report, so that they do not change what you eat during the test."
+        }
+      >
+        {meals.length === 0 && (
+          <EmptyState title="No meals on this day">Log everything that you eat and drink, except water.</EmptyState>
+        )}
+        {meals.map((meal) => (
+          <MealRow key={meal.id} meal={meal} scale={scale} />
+        ))}
+        <Row icon={restaurantOutline} onClick={() => open({ sheet: "meal", date })}>
+          Log meal
+        </Row>
+      </Group>
+      <MigraineEntry key={date} date={date} title="Migraine" />
+      <Group title="Readings">
+        <ReadingList key={date} readings={readings} />
+        <Row icon={addOutline} onClick={() => open({ sheet: "reading", date })}>
+          Add reading
+        </Row>
+      </Group>
+    </>
+  );
+}
+
+export function DiaryPage() {
+  const [date, setDate] = useChosenDay();
+  const day = useDiaryDay(date);
+  return (
+    <TabScreen title="Diary">
+      <DayPicker date={date} onChange={setDate} />
+      {day ? <Day day={day} /> : <Loading />}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { formatTime, useClock } from "../../data/clock";
+import type { DiaryMeal } from "../../data/diary";
+import { usePatient } from "../../data/patient";
+import { MINUTE_MS } from "../../data/therapy/calendar";
+import type { CurveScale } from "../../data/therapy/curveScale";
+import { BASELINE_MIN, MAX_GAP_MIN, MIN_READINGS, WINDOW_MIN, type NoEvaluation } from "../../data/therapy/rating";
+import { foodsWithPortions, mealTypeLabel } from "../../data/therapy/wording/basics";
+import { Row } from "../parts/Group";
+import { MealResult } from "../parts/Rating";
+import { useSheets } from "../parts/sheets";
+import { PendingBadge } from "../parts/States";
+
+/** Why a meal has no rating, and what would help. `at` names the clock time of a minute of the meal. */
+function explain(assessment: NoEvaluation, at: (minute: number) => string) {
+  const supply = "Import your sensor's file, or add readings from your meter.";
+  switch (assessment.obstacle) {
+    case "overlap":
+      return "Another meal is less than two hours away, so their rises mix. If it was one sitting, put the foods in one meal.";
+    case "inProgress":
+      return `Its two hours run until ${at(WINDOW_MIN)}.`;
+    case "noReadings":
+      return `There are no readings from ${at(-BASELINE_MIN)} to ${at(WINDOW_MIN)}. ${supply}`;
+    case "noBaseline":
+      return `There is no reading in the ${BASELINE_MIN} minutes before the first bite. Check the meal's time, or add that reading.`;
+    case "tooFewReadings":
+      return `It needs at least ${MIN_READINGS} readings from ${at(0)} to ${at(WINDOW_MIN)}. ${supply}`;
+    case "gap":
+      return `There is no reading between ${at(assessment.fromMin)} and ${at(assessment.toMin)}, and a gap may last ${MAX_GAP_MIN} minutes at most. ${supply}`;
+  }
+}
+
+function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
+  const { zone } = useClock();
+  const { unit } = usePatient();
+  const { assessment } = meal;
+  if (meal.isBeforeTest) return <span className="detail">From before your test, so it does not count.</span>;
+  if (assessment.evaluable) {
+    if (meal.showsRating) return <MealResult meal={assessment} scale={scale} unit={unit} />;
+    return <strong className="detail">✓ Evaluable</strong>;
+  }
+  const at = (minute: number) => formatTime(Date.parse(meal.eatenAt) + minute * MINUTE_MS, zone);
+  return (
+    <span className="detail">
+      <strong>{meal.isWaiting ? "Waiting for readings." : "Not evaluable."}</strong> {explain(assessment, at)}
+    </span>
+  );
+}
+
+export function MealRow({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
+  const { open } = useSheets();
+  const { zone } = useClock();
+  return (
+    <Row onClick={() => open({ sheet: "meal", edited: meal })}>
+      <span className="spread">
+        <strong>
+          {formatTime(meal.eatenAt, zone)} · {mealTypeLabel(meal.type)}
+        </strong>
+        <PendingBadge mark={meal.mark} />
+      </span>
+      <span>{foodsWithPortions(meal.items)}</span>
+      <Status meal={meal} scale={scale} />
+    </Row>
+  );
+}

@@ -1,0 +1,24 @@
+import { syncEverything, useSyncStatus } from "../data/syncStatus";
+import { AccountActions } from "./parts/AccountActions";
+import { Button } from "./parts/Button";
+import { Screen } from "./parts/Screen";
+import { EmptyState } from "./parts/States";
+
+export function FirstSyncPage() {
+  const { failure } = useSyncStatus();
+  return (
+    <Screen title="Signing in">
+      <div role="status">
+        <EmptyState title={failure ? "Your diary has not arrived yet" : "Fetching your diary…"}>
+          {failure?.message ?? "This phone needs it once. After that, the app also works offline."}
+        </EmptyState>
+      </div>
+      {failure && (
+        <>
+          <Button onClick={() => void syncEverything()}>Try again</Button>
+          <AccountActions />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { addOutline } from "ionicons/icons";
+import { formatTime, formatTimeOfDay, useClock } from "../../data/clock";
+import { useDiaryDay, useLastDayWithReadings, type DiaryDay } from "../../data/diary";
+import { usePatient } from "../../data/patient";
+import { addDays, instantOfWallClock, startOfDate } from "../../data/therapy/calendar";
+import { capitalised, listed, weekdayAndDate } from "../../data/therapy/wording/basics";
+import { Button } from "../parts/Button";
+import { ChartFigure } from "../parts/ChartFigure";
+import { DayPicker, useChosenDay } from "../parts/DayPicker";
+import { Group, Row } from "../parts/Group";
+import { ImportButton } from "../parts/ImportButton";
+import { ReadingList } from "../parts/ReadingList";
+import { useSheets } from "../parts/sheets";
+import { EmptyState, Loading } from "../parts/States";
+import { TabScreen } from "../parts/TabScreen";
+import { FileHelp } from "../parts/FileHelp";
+import { ImportList } from "./ImportList";
+
+function DayChart({ day: { date, readings, meals } }: { day: DiaryDay }) {
+  const { zone } = useClock();
+  const tick = (atMs: number, time: string) => ({ atMs, label: formatTimeOfDay(time).replace(":00\u00a0", " ") });
+  const ticks = [
+    ...["00:00", "06:00", "12:00", "18:00"].map((time) => tick(instantOfWallClock(`${date}T${time}`, zone), time)),
+    tick(startOfDate(addDays(date, 1), zone), "00:00"),
+  ];
+  return (
+    <ChartFigure
+      samples={readings.map(({ takenAt, valueMgdl }) => ({ atMs: Date.parse(takenAt), valueMgdl }))}
+      mealTimesMs={meals.map(({ eatenAt }) => Date.parse(eatenAt))}
+      mealsText={capitalised(listed(meals.map(({ type, eatenAt }) => `${type} at ${formatTime(eatenAt, zone)}`)))}
+      ticks={ticks}
+      unit={usePatient().unit}
+    />
+  );
+}
+
+function NoReadings({ date, onGoTo }: { date: string; onGoTo: (date: string) => void }) {
+  const earlier = useLastDayWithReadings(date);
+  return (
+    <>
+      <EmptyState title="No readings on this day">
+        Add one from your meter, or import your sensor&apos;s file.
+      </EmptyState>
+      {earlier && <Row onClick={() => onGoTo(earlier)}>Go to the readings of {weekdayAndDate(earlier)}</Row>}
+    </>
+  );
+}
+
+export function GlucosePage() {
+  const [date, setDate] = useChosenDay();
+  const day = useDiaryDay(date);
+  const { open } = useSheets();
+  return (
+    <TabScreen title="Glucose">
+      <DayPicker date={date} onChange={setDate} />
+      {day ? (
+        <Group>
+          {day.readings.length > 0 ? <DayChart day={day} /> : <NoReadings date={day.date} onGoTo={setDate} />}
+        </Group>
+      ) : (
+        <Loading />
+      )}
+      <div className="side-by-side">
+        <Button icon={addOutline} onClick={() => open({ sheet: "reading", date })}>
+          Add reading
+        </Button>
+        <ImportButton kind="secondary" />
+      </div>
+      {day && day.readings.length > 0 && (
+        <Group title="Readings">
+          <ReadingList key={day.date} readings={day.readings} />
+        </Group>
+      )}
+      <FileHelp />
+      <ImportList />
+    </TabScreen>
+  );
+}

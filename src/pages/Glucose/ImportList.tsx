@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { formatTime, useClock } from "../../data/clock";
+import { undoImport, useImports } from "../../data/imports";
+import { dateOf } from "../../data/therapy/calendar";
+import { counted, dateRange, dayAndMonth } from "../../data/therapy/wording/basics";
+import { useAttempt, useConfirm, useToast } from "../parts/feedback";
+import { Group } from "../parts/Group";
+
+export function ImportList() {
+  const imports = useImports();
+  const { zone } = useClock();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const [undoing, setUndoing] = useState<string | null>(null);
+  const day = (instant: string) => dateOf(Date.parse(instant), zone);
+
+  async function askToUndo(id: string) {
+    const detail = "The readings that it added are removed. You can import the file again afterwards.";
+    if (!(await confirm({ question: "Undo this import?", detail, yes: "Undo import" }))) return;
+    setUndoing(id);
+    await attempt(undoImport(id).then((count) => toast(`${counted(count, "reading")} removed.`)));
+    setUndoing(null);
+  }
+
+  if (!imports?.length) return null;
+  return (
+    <Group title="Imported files">
+      {imports.map(({ id, importedAt, firstAt, lastAt, readingCount }) => {
+        const period = dateRange(day(firstAt), day(lastAt));
+        return (
+          <div key={id} className="with-action">
+            <div className="row-text">
+              <p>{period}</p>
+              <p className="detail">
+                {counted(readingCount, "reading")}, imported {dayAndMonth(day(importedAt))} at{" "}
+                {formatTime(importedAt, zone)}
+              </p>
+            </div>
+            <button
+              type="button"
+              className="link"
+              aria-label={`Undo the import of ${period}`}
+              disabled={undoing !== null}
+              onClick={() => askToUndo(id)}
+            >
+              {undoing === id ? "Undoing…" : "Undo"}
+            </button>
+          </div>
+        );
+      })}
+    </Group>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from "react";
+import type { Question } from "../../data/schema/forms";
+import type { DietType } from "../../data/therapy/vocabulary";
+import { ChoiceField, Field } from "../parts/Fields";
+
+const YES_OR_NO = { yes: "Yes", no: "No" };
+
+const DIETS: Record<DietType, string> = {
+  omnivore: "Omnivore",
+  pescatarian: "Pescatarian",
+  vegetarian: "Vegetarian",
+  vegan: "Vegan",
+};
+
+type Asked = Partial<Record<Question, (name: Question) => ReactNode>>;
+
+const yesOrNo = (label: string, hint?: string) =>
+  function YesOrNo(name: Question) {
+    return <ChoiceField name={name} label={label} hint={hint} options={YES_OR_NO} />;
+  };
+
+export const STEPS: { title: string; asked: Asked }[] = [
+  {
+    title: "Your migraine",
+    asked: {
+      doctorDiagnosis: yesOrNo("Has a doctor confirmed that you have migraine?"),
+      migraineDaysPerMonth: (name) => (
+        <Field
+          name={name}
+          label="Migraine days per month"
+          hint="On average, over the last three months."
+          inputMode="numeric"
+        />
+      ),
+      aura: yesOrNo("Do you get an aura?", "Such as flickering lines, blind spots or tingling before an attack."),
+    },
+  },
+  {
+    title: "Your health",
+    asked: {
+      diabetes: yesOrNo("Do you have diabetes?"),
+      pregnant: yesOrNo("Are you pregnant?"),
+      eatingDisorder: yesOrNo("Do you have an eating disorder?"),
+      preventiveMeds: (name) => (
+        <Field
+          name={name}
+          type="textarea"
+          label="Preventive medication"
+          hint="What you take regularly against migraine, with commas between. Leave it empty if there is none."
+        />
+      ),
+    },
+  },
+  {
+    title: "How you eat",
+    asked: {
+      dietType: (name) => (
+        <ChoiceField
+          name={name}
+          label="Diet"
+          hint="Omnivores eat meat and fish; pescatarians eat fish but no meat."
+          options={DIETS}
+        />
+      ),
+      allergies: (name) => (
+        <Field
+          name={name}
+          type="textarea"
+          label="Food allergies"
+          hint="With commas between, in the words that you use for meals. Leave it empty if you have none."
+        />
+      ),
+    },
+  },
+  {
+    title: "Height and weight",
+    asked: {
+      heightCm: (name) => <Field name={name} label="Height in cm" inputMode="decimal" />,
+      weightKg: (name) => (
+        <Field
+          name={name}
+          label="Weight in kg"
+          hint="Only for your doctor's report. The app sets no weight goal."
+          inputMode="decimal"
+        />
+      ),
+    },
+  },
+];

@@ -1,0 +1,60 @@
+import { useClock } from "../../data/clock";
+import { useUnusualDays, usePhase, useTestProgress } from "../../data/currentTest";
+import { usePatient } from "../../data/patient";
+import { useSyncStatus } from "../../data/syncStatus";
+import { glucoseFollowUps, historyFollowUps, SENSORS_CAN_ERR } from "../../data/therapy/wording/findings";
+import { MigraineEntry } from "../parts/MigraineEntry";
+import { Loading, Notice } from "../parts/States";
+import { TabScreen } from "../parts/TabScreen";
+import "./home.css";
+import { NextInTest, NextWithReport } from "./NextStep";
+import { Standing } from "./Standing";
+
+function DoctorNote() {
+  const { history, unit } = usePatient();
+  const unusualDays = useUnusualDays();
+  const glucose = unusualDays ? glucoseFollowUps(unusualDays, unit) : [];
+  const lines = [...historyFollowUps(history), ...glucose];
+  if (lines.length === 0) return null;
+  return (
+    <Notice title="Please see your doctor about this">
+      {lines.map((line) => (
+        <p key={line}>{line}</p>
+      ))}
+      {glucose.length > 0 && <p className="detail">{SENSORS_CAN_ERR}</p>}
+    </Notice>
+  );
+}
+
+/** Being offline is normal and needs no note. A server that says no does. */
+function RefusalNote() {
+  const { failure, refused } = useSyncStatus();
+  const message = failure && !failure.isPassing ? failure.message : refused[0]?.refusal;
+  if (!message) return null;
+  return (
+    <Notice title="Some entries are only on this phone">
+      <p>{message}</p>
+      <p className="detail">Settings has the details, and can send them again.</p>
+    </Notice>
+  );
+}
+
+export function HomePage() {
+  const { report } = usePhase();
+  const progress = useTestProgress();
+  const { today } = useClock();
+  return (
+    <TabScreen title="Home">
+      <Standing />
+      {report && <NextWithReport reportId={report.id} />}
+      {!report && (progress ? <NextInTest progress={progress} /> : <Loading />)}
+      {(report ?? progress) && (
+        <>
+          <MigraineEntry date={today} title="How is your head?" />
+          <DoctorNote />
+          <RefusalNote />
+        </>
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,158 @@
+import { addOutline, restaurantOutline } from "ionicons/icons";
+import type { ReactNode } from "react";
+import { formatTime, useClock } from "../../data/clock";
+import type { TestProgress } from "../../data/currentTest";
+import { useRecommendations } from "../../data/recommendations";
+import { tipEvidence, tipTitle } from "../../data/therapy/wording/advice";
+import { counted, listed } from "../../data/therapy/wording/basics";
+import { windowEndMs } from "../../data/therapy/rating";
+import { Button } from "../parts/Button";
+import { ImportButton } from "../parts/ImportButton";
+import { MeasuringTimes } from "../parts/MeasuringTimes";
+import { useSheets } from "../parts/sheets";
+import { Loading } from "../parts/States";
+import { TabLink } from "../parts/TabLink";
+
+interface CardProps {
+  title: string;
+  /** Without one, the next step is to log a meal. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** The next step, and Log meal whether or not that is it. */
+function Card({ title, action, children }: CardProps) {
+  const { open } = useSheets();
+  const logMeal = (
+    <Button kind={action ? "secondary" : "primary"} icon={restaurantOutline} onClick={() => open({ sheet: "meal" })}>
+      Log meal
+    </Button>
+  );
+  return (
+    <div className="stack tight">
+      <section className="group cell next" aria-label="Next step">
+        <div>
+          <p className="detail">Next</p>
+          <h2 className="title">{title}</h2>
+        </div>
+        {children}
+        {action ?? logMeal}
+      </section>
+      {action && logMeal}
+    </div>
+  );
+}
+
+export function NextInTest({ progress: { next, missing, mealsForImport } }: { progress: TestProgress }) {
+  const { open } = useSheets();
+  const { zone } = useClock();
+  const addReading = (kind: "primary" | "secondary") => (
+    <Button kind={kind} icon={addOutline} onClick={() => open({ sheet: "reading" })}>
+      Add reading
+    </Button>
+  );
+
+  switch (next.step) {
+    case "firstMeal":
+    case "nextMeal":
+      return (
+        <Card title={next.step === "firstMeal" ? "Log today's first meal" : "Log your next meal"}>
+          <p>
+            Eat as you usually do, with two hours between meals. With finger pricks, measure just before the first bite.
+          </p>
+        </Card>
+      );
+    case "measure":
+    case "wait": {
+      const pause = `Eat nothing more until ${formatTime(windowEndMs(next.eatenAtMs), zone)}`;
+      const isByHand = next.step === "measure";
+      return (
+        <Card
+          title={isByHand ? `Measure at ${formatTime(next.atMs, zone)}` : pause}
+          action={addReading(isByHand ? "primary" : "secondary")}
+        >
+          <p>
+            {isByHand
+              ? `${pause}, if you feel well. Water is fine.`
+              : "Water is fine, and do eat if you feel unwell. A sensor measures by itself; with finger pricks, measure at:"}
+          </p>
+          <MeasuringTimes eatenAtMs={next.eatenAtMs} />
+        </Card>
+      );
+    }
+    case "import":
+      return (
+        <Card title="Import your sensor's file" action={<ImportButton />}>
+          <p>
+            {counted(mealsForImport, "meal is", "meals are")} waiting for readings. The Glucose tab explains how to get
+            the file, and takes readings from a meter too.
+          </p>
+        </Card>
+      );
+    case "moreMeals":
+      return (
+        <Card title={`Log ${counted(missing.meals, "more meal")} with readings`}>
+          <p>Meals still count, so you can simply carry on. Keep two hours between them.</p>
+        </Card>
+      );
+    case "finish":
+      return (
+        <Card title="Finish your test" action={<TabLink tab="report">Go to your report</TabLink>}>
+          <p>You have enough meals for your food advice and your doctor&apos;s report.</p>
+        </Card>
+      );
+  }
+}
+
+export function NextWithReport({ reportId }: { reportId: string }) {
+  const tips = useRecommendations(reportId)?.tips;
+  if (!tips) return <Loading />;
+  const tip = tips.find(({ tried, dismissed }) => !tried && !dismissed);
+  const toReport = (
+    <TabLink tab="report" kind={tip ? "quiet" : "primary"}>
+      Open your report
+    </TabLink>
+  );
+  const toTips = (
+    <Button kind={tip ? "primary" : "quiet"} routerLink={`/home/tips/${reportId}`}>
+      See your recommendations
+    </Button>
+  );
+
+  if (!tip) {
+    return (
+      <Card
+        title="Take your report to your doctor"
+        action={
+          <>
+            {toReport}
+            {toTips}
+          </>
+        }
+      >
+        <p>Keep noting your migraine days too: a new report can then show how they develop.</p>
+      </Card>
+    );
+  }
+  const title = {
+    prefer: `Try a meal with ${listed(tip.foods)}`,
+    limit: `Try a meal without ${listed(tip.foods)}`,
+    pattern: tipTitle(tip),
+  };
+  return (
+    <Card
+      title={title[tip.kind]}
+      action={
+        <>
+          {toTips}
+          {toReport}
+        </>
+      }
+    >
+      <p>
+        {tipEvidence(tip)}
+        {tip.strength === "hint" && ", so this is an early hint"}.
+      </p>
+    </Card>
+  );
+}

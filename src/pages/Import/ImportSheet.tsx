@@ -1,0 +1,112 @@
+import { useEffect, useState } from "react";
+import { readClock } from "../../data/clock";
+import type { ReadOptions } from "../../data/import/result";
+import { confirmImport, previewImport, type ImportStep, type Preview } from "../../data/imports";
+import { counted } from "../../data/therapy/wording/basics";
+import { Button } from "../parts/Button";
+import { SAVE_FAILED, useToast } from "../parts/feedback";
+import { FileHelp } from "../parts/FileHelp";
+import { ImportButton } from "../parts/ImportButton";
+import { Sheet } from "../parts/Screen";
+import { useSheets } from "../parts/sheets";
+import { Problem } from "../parts/States";
+import { ImportPreview } from "./ImportPreview";
+import { DateOrderQuestion, UnitQuestion } from "./Questions";
+
+const PREVIEW_FAILED = "The file could not be compared with your diary. Please try again.";
+
+function Progress({ label, fraction }: { label: string; fraction: number }) {
+  return (
+    <label className="field">
+      {label}
+      <progress value={fraction} />
+    </label>
+  );
+}
+
+/** The step for the options last read. While others are being read, the old one stays in view, marked as stale. */
+function useImportStep(file: File, options: ReadOptions) {
+  const [read, setRead] = useState<{ options: ReadOptions; step: ImportStep }>();
+  const [fraction, setFraction] = useState(0);
+  useEffect(() => {
+    let isCurrent = true;
+    void previewImport(file, options, (done) => isCurrent && setFraction(done))
+      .catch((): ImportStep => ({ status: "refused", message: PREVIEW_FAILED }))
+      .then((step) => isCurrent && setRead({ options, step }));
+    return () => void (isCurrent = false);
+  }, [file, options]);
+  return { step: read?.step, isReading: read?.options !== options, fraction };
+}
+
+function FileImport({ file }: { file: File }) {
+  const [options, setOptions] = useState<ReadOptions>(() => ({ zone: readClock().zone }));
+  const { step, isReading, fraction } = useImportStep(file, options);
+  const [savedFraction, setSavedFraction] = useState<number | null>(null);
+  const [hasFailed, setFailed] = useState(false);
+  const { close, cancel } = useSheets();
+  const toast = useToast();
+  const change = (changed: Partial<ReadOptions>) => setOptions({ ...options, ...changed });
+
+  async function save(preview: Preview) {
+    setSavedFraction(0);
+    setFailed(false);
+    try {
+      const count = await confirmImport(preview, setSavedFraction);
+      close();
+      toast(`${counted(count, "reading")} imported.`);
+    } catch {
+      setSavedFraction(null);
+      setFailed(true);
+    }
+  }
+
+  function footer() {
+    if (isReading) return <Progress label="Reading the file…" fraction={fraction} />;
+    if (savedFraction !== null) return <Progress label="Saving the readings…" fraction={savedFraction} />;
+    if (step?.status === "refused") return <ImportButton>Pick another file</ImportButton>;
+    if (step?.status !== "read") return null;
+    if (step.newCount === 0) return <Button onClick={cancel}>Done</Button>;
+    return (
+      <>
+        <Problem>{hasFailed && SAVE_FAILED}</Problem>
+        <Button className="wide" onClick={() => save(step)}>
+          Import {counted(step.newCount, "reading")}
+        </Button>
+      </>
+    );
+  }
+
+  return (
+    <Sheet footer={footer()}>
+      <p className="detail">{file.name}</p>
+      {step?.status === "refused" && (
+        <>
+          <div className="stack tight" role="alert">
+            <h2 className="title">This file was not imported</h2>
+            <p>{step.message}</p>
+          </div>
+          <FileHelp />
+        </>
+      )}
+      {step?.status === "askUnit" && (
+        <UnitQuestion exampleValues={step.exampleValues} onAnswer={(unit) => change({ unit })} />
+      )}
+      {step?.status === "askDateOrder" && (
+        <DateOrderQuestion ranges={step.ranges} onAnswer={(dateOrder) => change({ dateOrder })} />
+      )}
+      {step?.status === "read" && (
+        <ImportPreview preview={step} zone={options.zone} onZone={(zone) => change({ zone })} />
+      )}
+      {(step?.status === "read" || step?.status === "refused") && (options.unit ?? options.dateOrder) && (
+        <Button kind="quiet" onClick={() => setOptions({ zone: options.zone })}>
+          Change my answer
+        </Button>
+      )}
+    </Sheet>
+  );
+}
+
+/** Answers given for one file must not carry over to the next. */
+export const ImportSheet = ({ file }: { file: File }) => (
+  <FileImport key={`${file.name} ${file.size} ${file.lastModified}`} file={file} />
+);

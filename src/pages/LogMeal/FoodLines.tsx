@@ -1,0 +1,118 @@
+import { addOutline, closeOutline, repeatOutline } from "ionicons/icons";
+import { useState, type KeyboardEvent } from "react";
+import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
+import { useEatenBefore } from "../../data/meals";
+import type { Meal } from "../../data/schema/diary";
+import { toItemFields, type MealFields } from "../../data/schema/forms";
+import { foodKey } from "../../data/therapy/foodName";
+import { foodsWithPortions } from "../../data/therapy/wording/basics";
+import { Button, IconButton } from "../parts/Button";
+import { Field } from "../parts/Fields";
+import { Disclosure, Group, Paged, Row } from "../parts/Group";
+
+const SUGGESTIONS_SHOWN = 4;
+const DISHES_SHOWN = 4;
+
+/** Earlier spellings of what is being typed. Choosing one lets the tips see that it is the same food. */
+function Suggestions({ typed, foods, onPick }: { typed: string; foods: string[]; onPick: (food: string) => void }) {
+  const key = foodKey(typed);
+  const matching = foods.filter((food) => key && foodKey(food) !== key && foodKey(food).includes(key));
+  if (matching.length === 0) return null;
+  return (
+    <div className="chips" role="group" aria-label="Your earlier foods">
+      {matching.slice(0, SUGGESTIONS_SHOWN).map((food) => (
+        <button key={food} type="button" className="chip" onClick={() => onPick(food)}>
+          {food}
+        </button>
+      ))}
+    </div>
+  );
+}
+
+function EarlierDishes({ dishes, onPick }: { dishes: Meal[]; onPick: (dish: Meal) => void }) {
+  const type = useWatch<MealFields, "type">({ name: "type" });
+  const sorted = dishes.toSorted((a, b) => Number(b.type === type) - Number(a.type === type));
+  const toRow = (dish: Meal, index: number) => (
+    <Row key={index} icon={repeatOutline} onClick={() => onPick(dish)}>
+      {foodsWithPortions(dish.items)}
+    </Row>
+  );
+  return (
+    <Group title="Or repeat an earlier meal">
+      {sorted.slice(0, DISHES_SHOWN).map(toRow)}
+      {sorted.length > DISHES_SHOWN && (
+        <Disclosure label="More earlier meals">
+          <Paged items={sorted.slice(DISHES_SHOWN)}>{toRow}</Paged>
+        </Disclosure>
+      )}
+    </Group>
+  );
+}
+
+export function FoodLines() {
+  const { setValue, setFocus, clearErrors } = useFormContext<MealFields>();
+  const { fields, append, remove, replace } = useFieldArray<MealFields, "items">({ name: "items" });
+  const typed = useWatch<MealFields, "items">({ name: "items" });
+  const { dishes = [], foods = [] } = useEatenBefore() ?? {};
+  const [activeId, setActiveId] = useState<string | null>(null);
+  const isEmpty = typed.every(({ name, portion }) => !name && !portion);
+  const addLine = () => append({ name: "", portion: "" }, { focusName: `items.${fields.length}.name` });
+
+  // Saving on Enter would store each food as a meal of its own.
+  function nextLineOnEnter(event: KeyboardEvent, index: number) {
+    if (event.key !== "Enter" || event.nativeEvent.isComposing || !typed[index]?.name.trim()) return;
+    event.preventDefault();
+    if (index + 1 < fields.length) setFocus(`items.${index + 1}.name`);
+    else addLine();
+  }
+
+  function pickFood(index: number, food: string) {
+    setValue(`items.${index}.name`, food, { shouldDirty: true });
+    setFocus(`items.${index}.portion`);
+  }
+
+  function pickDish({ items }: Meal) {
+    replace(toItemFields(items));
+    clearErrors("items");
+  }
+
+  return (
+    <>
+      <div className="stack tight">
+        {fields.map(({ id }, index) => {
+          const shared = {
+            onKeyDown: (event: KeyboardEvent) => nextLineOnEnter(event, index),
+            enterKeyHint: "next",
+          } as const;
+          const label = (text: string) =>
+            index === 0 ? text : <span className="visually-hidden">{`${text} ${index + 1}`}</span>;
+          return (
+            <div key={id} className="stack tight" onFocus={() => setActiveId(id)}>
+              <div className="food-line">
+                <Field
+                  name={`items.${index}.name`}
+                  label={label("Food or drink")}
+                  placeholder="One food per line"
+                  {...shared}
+                />
+                <Field name={`items.${index}.portion`} label={label("Portion")} placeholder="Optional" {...shared} />
+                {fields.length > 1 && (
+                  <IconButton icon={closeOutline} label={`Remove line ${index + 1}`} onClick={() => remove(index)} />
+                )}
+              </div>
+              {activeId === id && (
+                <Suggestions typed={typed[index]?.name ?? ""} foods={foods} onPick={(food) => pickFood(index, food)} />
+              )}
+            </div>
+          );
+        })}
+        {!isEmpty && (
+          <Button kind="quiet" icon={addOutline} onClick={addLine}>
+            Add another food
+          </Button>
+        )}
+      </div>
+      {isEmpty && dishes.length > 0 && <EarlierDishes dishes={dishes} onPick={pickDish} />}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { formatTime } from "../../data/clock";
+import { deleteMeal, joinMeals, saveMeal, useOverlappingMeal, type SavedMeal } from "../../data/meals";
+import { mealSchema, type Meal } from "../../data/schema/diary";
+import { instantOfMoment, mealForm, toItemFields } from "../../data/schema/forms";
+import { isSameMeal, suggestMealType } from "../../data/therapy/mealTiming";
+import type { MealType } from "../../data/therapy/vocabulary";
+import { Button } from "../parts/Button";
+import { DeleteButton } from "../parts/DeleteButton";
+import { useToast } from "../parts/feedback";
+import { ChoiceField, MomentFields } from "../parts/Fields";
+import { Form, useSubmit } from "../parts/Form";
+import { Sheet } from "../parts/Screen";
+import { useSheets, useUnsavedGuard } from "../parts/sheets";
+import { useFormClock } from "../parts/useFormClock";
+import { FoodLines } from "./FoodLines";
+import "./logMeal.css";
+import { MeasuringAdvice, OverlapNotice } from "./Timing";
+
+const TYPES: Record<MealType, string> = { breakfast: "Breakfast", lunch: "Lunch", dinner: "Dinner", snack: "Snack" };
+
+export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMeal }) {
+  const { clock, today, when } = useFormClock(date, edited?.eatenAt);
+  const form = useForm({
+    resolver: zodResolver(mealForm(clock)),
+    defaultValues: {
+      when,
+      type: edited?.type ?? suggestMealType(clock.shownMs, clock.zone),
+      items: toItemFields(edited?.items ?? [{ name: "", portion: null }]),
+    },
+  });
+  const submit = useSubmit(form);
+  const { close } = useSheets();
+  const toast = useToast();
+  const { isDirty, touchedFields } = form.formState;
+  useUnsavedGuard(isDirty);
+
+  const atMs = instantOfMoment(useWatch({ control: form.control, name: "when" }), clock.zone, clock.shownMs);
+  const followsClock = !edited && !touchedFields.type;
+  useEffect(() => {
+    if (followsClock && atMs !== null) form.setValue("type", suggestMealType(atMs, clock.zone));
+  }, [followsClock, atMs, clock.zone, form]);
+
+  const other = useOverlappingMeal(atMs, edited?.id);
+  const joinable = other && atMs !== null && isSameMeal(atMs, Date.parse(other.eatenAt)) ? other : null;
+
+  function finish(message: string) {
+    close();
+    toast(message);
+  }
+
+  const save = () => submit((meal) => saveMeal(meal, edited?.id).then(() => finish("Meal saved.")));
+
+  async function addTo(earlier: SavedMeal, more: Meal) {
+    const joined = mealSchema.safeParse(joinMeals(earlier, more));
+    if (!joined.success) return form.setError("root", { message: joined.error.issues[0]?.message });
+    await saveMeal(joined.data, earlier.id, edited?.id);
+    finish(`Added to your ${earlier.type}.`);
+  }
+
+  const join = joinable && (() => submit((meal) => addTo(joinable, meal)));
+  const footer = join ? (
+    <>
+      <Button className="wide" onClick={join}>
+        Add to the meal of {formatTime(joinable.eatenAt, clock.zone)}
+      </Button>
+      <Button className="wide" kind="quiet" onClick={save}>
+        Save as a separate meal
+      </Button>
+    </>
+  ) : (
+    <Button onClick={save}>Save</Button>
+  );
+
+  return (
+    <Sheet footer={footer}>
+      <Form form={form} onSubmit={join ?? save}>
+        <MomentFields timeLabel="Time of first bite" today={today} />
+        {other && <OverlapNotice other={other} isJoinable={joinable !== null} />}
+        <FoodLines />
+        <ChoiceField name="type" label="Meal type" options={TYPES} />
+        {atMs !== null && !other && <MeasuringAdvice eatenAtMs={atMs} />}
+      </Form>
+      {edited && <DeleteButton what="meal" remove={() => deleteMeal(edited.id)} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useClock } from "../../data/clock";
+import { deleteMigraineDay, saveMigraineDay, useMigraineDay } from "../../data/migraineDays";
+import type { MigraineDay } from "../../data/schema/diary";
+import { migraineForm } from "../../data/schema/forms";
+import { URGENT_CARE } from "../../data/therapy/wording/notices";
+import { Button } from "../parts/Button";
+import { dayName } from "../parts/DayPicker";
+import { DeleteButton } from "../parts/DeleteButton";
+import { Field } from "../parts/Fields";
+import { Form, useSubmit } from "../parts/Form";
+import { Sheet } from "../parts/Screen";
+import { useSheets, useUnsavedGuard } from "../parts/sheets";
+import "./migraine.css";
+
+const INTENSITIES = Array.from({ length: 11 }, (_, intensity) => intensity);
+
+function MigraineForm({ date, entry }: { date: string; entry: MigraineDay | null }) {
+  const form = useForm({ resolver: zodResolver(migraineForm), defaultValues: { note: entry?.note ?? "" } });
+  const submit = useSubmit(form);
+  const { close } = useSheets();
+  const { today } = useClock();
+  useUnsavedGuard(form.formState.isDirty);
+  const save = (intensity: number | null) =>
+    submit(({ note }) => saveMigraineDay({ date, intensity, note }).then(close));
+
+  return (
+    <Sheet footer={entry && <Button onClick={() => save(entry.intensity)}>Save note</Button>}>
+      <Form form={form} onSubmit={() => entry && save(entry.intensity)}>
+        <fieldset className="field">
+          <legend>{dayName(date, today)}: how strong is the pain at its worst?</legend>
+          <p className="detail">0 is no pain, such as aura alone, and 10 the worst. A tap on a number saves the day.</p>
+          <div className="intensities">
+            {INTENSITIES.map((intensity) => (
+              <button
+                key={intensity}
+                type="button"
+                className="chip"
+                aria-pressed={entry?.intensity === intensity}
+                onClick={() => save(intensity)}
+              >
+                {intensity}
+              </button>
+            ))}
+          </div>
+        </fieldset>
+        <Field name="note" type="textarea" label="Note (optional)" />
+      </Form>
+      {entry && (
+        <div className="stack tight">
+          {entry.intensity !== null && (
+            <Button kind="secondary" onClick={() => save(null)}>
+              Change to no migraine
+            </Button>
+          )}
+          <DeleteButton what="entry" remove={() => deleteMigraineDay(date)} />
+        </div>
+      )}
+      <p className="detail">{URGENT_CARE}</p>
+    </Sheet>
+  );
+}
+
+export function MigraineSheet({ date }: { date: string }) {
+  const entry = useMigraineDay(date);
+  return entry !== undefined && <MigraineForm date={date} entry={entry} />;
+}

@@ -1,0 +1,38 @@
+import { MIN_MIGRAINE_DAYS_PER_MONTH, type Exclusion } from "../data/therapy/phase";
+import { AccountActions, ExportActions } from "./parts/AccountActions";
+import { Button } from "./parts/Button";
+import { Cell, Group } from "./parts/Group";
+import { Screen } from "./parts/Screen";
+import { SampleFooter } from "./parts/SampleFooter";
+import { useSheets } from "./parts/sheets";
+import { SupportLine } from "./parts/SupportLine";
+
+const REASONS: Record<Exclusion, string> = {
+  fewMigraineDays: `The app is made for people with migraine on at least ${MIN_MIGRAINE_DAYS_PER_MONTH} days a month.`,
+  diabetes: "With diabetes, advice on food and glucose belongs with your care team.",
+  pregnant: "In pregnancy, glucose behaves differently, and changes of diet belong with your doctor or midwife.",
+  eatingDisorder: "With an eating disorder, logging and rating meals can do harm.",
+};
+
+export function NotSuitablePage({ exclusions }: { exclusions: Exclusion[] }) {
+  const { open } = useSheets();
+  return (
+    <Screen title="Not suitable">
+      <h2 className="headline">This app is not right for you at the moment</h2>
+      <Group>
+        {exclusions.map((exclusion) => (
+          <Cell key={exclusion}>{REASONS[exclusion]}</Cell>
+        ))}
+      </Group>
+      <p>
+        Your doctor can help you find a prevention that fits. If an answer was wrong, or has changed, you can correct
+        it.
+      </p>
+      <Button onClick={() => open({ sheet: "history" })}>Review my answers</Button>
+      <SupportLine />
+      <ExportActions />
+      <AccountActions />
+      <SampleFooter />
+    </Screen>
+  );
+}

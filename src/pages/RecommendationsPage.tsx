@@ -1,0 +1,89 @@
+import { useParams } from "react-router-dom";
+import { usePatient } from "../data/patient";
+import { saveMarks, useRecommendations, type Recommendation } from "../data/recommendations";
+import type { Report } from "../data/schema/report";
+import { EVIDENCE_CAVEAT, tipTitle } from "../data/therapy/wording/advice";
+import { dateRange } from "../data/therapy/wording/basics";
+import { DISCLAIMER } from "../data/therapy/wording/notices";
+import { Highlights, MixedResults, TipGroups } from "./parts/Advice";
+import { useAttempt } from "./parts/feedback";
+import { Group } from "./parts/Group";
+import { BackButton } from "./parts/Screen";
+import { Loading, Notice, ReportNotFound } from "./parts/States";
+import { TabScreen } from "./parts/TabScreen";
+
+function Tips({ report, tips }: { report: Report; tips: Recommendation[] }) {
+  const { history } = usePatient();
+  const attempt = useAttempt();
+  const mark = (tip: Recommendation, marks: Partial<Recommendation>) => attempt(saveMarks({ ...tip, ...marks }));
+  const dismissed = tips.filter((tip) => tip.dismissed);
+  const foodCount = (list: { foods: string[] }[]) => list.flatMap((tip) => tip.foods).length;
+
+  const actions = (tip: Recommendation) => (
+    <div className="tip-actions">
+      <label className="tick">
+        <input
+          type="checkbox"
+          aria-label={`Tried: ${tipTitle(tip)}`}
+          checked={tip.tried}
+          onChange={() => mark(tip, { tried: !tip.tried })}
+        />
+        Tried
+      </label>
+      <button
+        type="button"
+        className="link"
+        aria-label={`Dismiss: ${tipTitle(tip)}`}
+        onClick={() => mark(tip, { dismissed: true })}
+      >
+        Dismiss
+      </button>
+    </div>
+  );
+
+  return (
+    <>
+      <p>
+        From your test of {dateRange(report.testStart, report.testEnd)}. {EVIDENCE_CAVEAT}
+      </p>
+      {foodCount(tips) < foodCount(report.tips) && (
+        <Notice>Some foods in the report no longer fit your allergies or diet, and are left out here.</Notice>
+      )}
+      <TipGroups report={report} tips={tips.filter((tip) => !tip.dismissed)} actions={actions} />
+      <MixedResults report={report} />
+      <Highlights report={report} tips={report.tips} restrictions={history} />
+      {dismissed.length > 0 && (
+        <Group title="Dismissed">
+          {dismissed.map((tip) => (
+            <div key={tip.id} className="with-action">
+              <span className="row-text">{tipTitle(tip)}</span>
+              <button
+                type="button"
+                className="link"
+                aria-label={`Bring back: ${tipTitle(tip)}`}
+                onClick={() => mark(tip, { dismissed: false })}
+              >
+                Bring back
+              </button>
+            </div>
+          ))}
+        </Group>
+      )}
+      <p className="detail">
+        The app knows foods only by their names, so check each tip against your own allergies. {DISCLAIMER}
+      </p>
+    </>
+  );
+}
+
+export function RecommendationsPage({ backTo }: { backTo: string }) {
+  const { reportId = "" } = useParams();
+  const loaded = useRecommendations(reportId);
+  return (
+    <TabScreen title="Recommendations" start={<BackButton to={backTo} />}>
+      {loaded === undefined && <Loading />}
+      {loaded === null && <ReportNotFound />}
+      {loaded && <Tips {...loaded} />}
+    </TabScreen>
+  );
+}

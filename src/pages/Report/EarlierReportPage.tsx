@@ -1,0 +1,13 @@
+import { useParams } from "react-router-dom";
+import { BackButton } from "../parts/Screen";
+import { TabScreen } from "../parts/TabScreen";
+import { ReportView } from "./ReportView";
+
+export function EarlierReportPage() {
+  const { reportId = "" } = useParams();
+  return (
+    <TabScreen title="Earlier report" start={<BackButton to="/report" />}>
+      <ReportView id={reportId} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,108 @@
+import { shareOutline } from "ionicons/icons";
+import { useEffect, useState } from "react";
+import { preparePdf, sharePdf, useReport } from "../../data/reports";
+import type { Report } from "../../data/schema/report";
+import { dateOf } from "../../data/therapy/calendar";
+import { countRatings } from "../../data/therapy/tips";
+import { RATINGS } from "../../data/therapy/vocabulary";
+import { EVIDENCE_CAVEAT } from "../../data/therapy/wording/advice";
+import { counted, dateRange, fullDate } from "../../data/therapy/wording/basics";
+import { completeness, followUps, IAUC_EXPLAINED, iaucUnit, ratingLimits } from "../../data/therapy/wording/findings";
+import { DISCLAIMER } from "../../data/therapy/wording/notices";
+import { Highlights, MixedResults, TipGroups } from "../parts/Advice";
+import { Button } from "../parts/Button";
+import { useAttempt } from "../parts/feedback";
+import { Group } from "../parts/Group";
+import { RatedMeals } from "../parts/RatedMeals";
+import { RatingLabel } from "../parts/Rating";
+import { Loading, Notice, ReportNotFound } from "../parts/States";
+import { MigraineTrend } from "./MigraineTrend";
+import "./report.css";
+
+/** After the report has been drawn, so that fetching the PDF's code does not slow the screen down. */
+const PREPARE_PDF_AFTER_MS = 600;
+
+function ExportPdfButton({ report }: { report: Report }) {
+  const attempt = useAttempt();
+  const [isBusy, setBusy] = useState(false);
+  useEffect(() => {
+    // A failure here shows when the button is tapped, which tries again.
+    const timer = setTimeout(() => void preparePdf().catch(() => undefined), PREPARE_PDF_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  async function share() {
+    if (isBusy) return;
+    setBusy(true);
+    await attempt(sharePdf(report), "The PDF could not be made. Please try again.");
+    setBusy(false);
+  }
+
+  return (
+    <Button icon={shareOutline} onClick={share}>
+      {isBusy ? "Making the PDF…" : "Export PDF"}
+    </Button>
+  );
+}
+
+function Overview({ report }: { report: Report }) {
+  const counts = countRatings(report.meals);
+  const limits = ratingLimits(report.unit);
+  return (
+    <Group title="Your meals at a glance" note={completeness(report)}>
+      {RATINGS.map((rating) => (
+        <div key={rating} className="with-action">
+          <div className="row-text">
+            <RatingLabel rating={rating} />
+            <span className="detail">
+              Rated {rating}: iAUC {limits[rating]} {iaucUnit(report.unit)}
+            </span>
+          </div>
+          <strong>{counted(counts[rating], "meal")}</strong>
+        </div>
+      ))}
+    </Group>
+  );
+}
+
+/** Draws on the stored report alone, so later edits to the diary never change it. */
+export function ReportView({ id }: { id: string }) {
+  const report = useReport(id);
+  if (report === undefined) return <Loading />;
+  if (report === null) return <ReportNotFound />;
+  const toFollowUp = followUps(report);
+  return (
+    <>
+      <div>
+        <p className="detail">Made {fullDate(dateOf(Date.parse(report.createdAt), report.zone))}</p>
+        <h2 className="headline">{dateRange(report.testStart, report.testEnd)}</h2>
+      </div>
+      <div className="side-by-side">
+        <ExportPdfButton report={report} />
+        <Button kind="secondary" routerLink={`/report/tips/${id}`}>
+          Recommendations
+        </Button>
+      </div>
+      {toFollowUp.length > 0 && (
+        <Notice title="To talk over with your doctor">
+          {toFollowUp.map((line) => (
+            <p key={line}>{line}</p>
+          ))}
+        </Notice>
+      )}
+      <Overview report={report} />
+      <TipGroups report={report} tips={report.tips} />
+      <MixedResults report={report} />
+      <Highlights report={report} tips={report.tips} restrictions={report.history} />
+      <p className="detail">{EVIDENCE_CAVEAT}</p>
+      <MigraineTrend report={report} />
+      <Group
+        title="All meals, smallest rise first"
+        note={`Each curve shows two hours, and the dotted line the level before the meal. ${IAUC_EXPLAINED}`}
+      >
+        <RatedMeals report={report} meals={report.meals} />
+      </Group>
+      <p className="detail">{DISCLAIMER}</p>
+    </>
+  );
+}

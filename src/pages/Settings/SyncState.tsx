@@ -1,0 +1,60 @@
+import { syncOutline } from "ionicons/icons";
+import { useState } from "react";
+import type { Kind } from "../../data/schema/protocol";
+import { syncEverything, useSyncStatus } from "../../data/syncStatus";
+import { counted } from "../../data/therapy/wording/basics";
+import { useAttempt } from "../parts/feedback";
+import { Cell, Group, Paged, Row } from "../parts/Group";
+
+const KIND_NAMES: Record<Kind, string> = {
+  consent: "Your consent",
+  testStart: "The start of your test",
+  unit: "Your glucose unit",
+  history: "Your history",
+  historyDraft: "Your unfinished history",
+  meal: "A meal",
+  migraineDay: "A migraine entry",
+  report: "A report",
+  recommendation: "A mark on a tip",
+  import: "An import",
+  reading: "A reading",
+};
+
+export function SyncState() {
+  const { pendingCount, refused, failure } = useSyncStatus();
+  const attempt = useAttempt();
+  const [isSyncing, setSyncing] = useState(false);
+
+  async function sync() {
+    setSyncing(true);
+    await attempt(syncEverything());
+    setSyncing(false);
+  }
+
+  return (
+    <Group title="Sync">
+      <Cell>
+        <div role="status">
+          <p>
+            {pendingCount === 0
+              ? "Everything on this phone is in your account."
+              : `${counted(pendingCount, "entry is", "entries are")} saved on this phone, but not yet in your account.`}
+          </p>
+          {failure && <p className="detail">{failure.message}</p>}
+        </div>
+      </Cell>
+      <Paged items={refused}>
+        {({ kind, id, refusal }) => (
+          <Cell key={kind + id}>
+            <p className="field-error">
+              {KIND_NAMES[kind]} was refused: {refusal}
+            </p>
+          </Cell>
+        )}
+      </Paged>
+      <Row icon={syncOutline} onClick={() => void sync()}>
+        {isSyncing ? "Syncing…" : "Sync now"}
+      </Row>
+    </Group>
+  );
+}

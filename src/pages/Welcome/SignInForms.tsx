@@ -1,0 +1,67 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { sendCode, signIn } from "../../data/account";
+import { otpRequestSchema, verifyRequestSchema } from "../../data/schema/api";
+import { Button } from "../parts/Button";
+import { useToast } from "../parts/feedback";
+import { Field } from "../parts/Fields";
+import { Form, useSubmit } from "../parts/Form";
+
+export function EmailForm({ email, onSent }: { email: string; onSent: (email: string) => void }) {
+  const form = useForm({ resolver: zodResolver(otpRequestSchema), defaultValues: { email } });
+  const submit = useSubmit(form);
+  const showAtField = ({ message }: Error) => form.setError("email", { message });
+  const send = () => submit((typed) => sendCode(typed.email).then(() => onSent(typed.email), showAtField));
+  return (
+    <Form form={form} onSubmit={send}>
+      <Field
+        name="email"
+        type="email"
+        label="E-mail address"
+        hint="New or returning: you get a code, and need no password."
+        autoComplete="email"
+        autoCapitalize="none"
+      />
+      <Button onClick={send}>{form.formState.isSubmitting ? "Sending…" : "Send me a code"}</Button>
+    </Form>
+  );
+}
+
+interface CodeFormProps {
+  email: string;
+  isTrial: boolean;
+  onBack: () => void;
+}
+
+export function CodeForm({ email, isTrial, onBack }: CodeFormProps) {
+  const form = useForm({ resolver: zodResolver(verifyRequestSchema), defaultValues: { email, code: "" } });
+  const submit = useSubmit(form);
+  const toast = useToast();
+  const showAtField = ({ message }: Error) => form.setError("code", { message }, { shouldFocus: true });
+  const verify = () => submit(({ code }) => signIn(email, code).catch(showAtField));
+  const resend = () => sendCode(email).then(() => toast("A new code is on its way."), showAtField);
+  const source = isTrial
+    ? `This trial server prints the code for ${email} in its terminal.`
+    : `We sent it to ${email}.`;
+  return (
+    <Form form={form} onSubmit={verify}>
+      <Field
+        name="code"
+        label="Six-digit code"
+        hint={`${source} It works for ten minutes.`}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+      <Button onClick={verify}>{form.formState.isSubmitting ? "Signing in…" : "Sign in"}</Button>
+      <div className="side-by-side">
+        <Button kind="quiet" onClick={resend}>
+          Send a new code
+        </Button>
+        <Button kind="quiet" onClick={onBack}>
+          Change address
+        </Button>
+      </div>
+    </Form>
+  );
+}

@@ -1,0 +1,75 @@
+import { IonContent, IonPage } from "@ionic/react";
+import { useEffect, useState } from "react";
+import { refreshServerInfo, useIsDeletionPending, useServerInfo, useWelcomeNotice } from "../../data/account";
+import { openSample } from "../../data/sample/openSample";
+import { APP_NAME, DISCLAIMER } from "../../data/therapy/wording/notices";
+import { Button } from "../parts/Button";
+import { useAttempt } from "../parts/feedback";
+import { Motif, Notice } from "../parts/States";
+import { CodeForm, EmailForm } from "./SignInForms";
+import "./welcome.css";
+
+const NOTICES = {
+  expired: "Please sign in again. Your entries are still on this phone, and are sent once you have.",
+  deletedElsewhere: "This account was deleted on another device, so its data has been removed from this phone too.",
+  deletionRefused:
+    "The server did not accept the deletion, because the sign-in had expired. Sign in and delete the account again.",
+};
+
+function SampleButton() {
+  const attempt = useAttempt();
+  const [isOpening, setOpening] = useState(false);
+
+  async function open() {
+    setOpening(true);
+    await attempt(openSample());
+    setOpening(false);
+  }
+
+  return (
+    <Button kind="secondary" disabled={isOpening} onClick={open}>
+      {isOpening ? "Preparing the sample…" : "Look around with a sample patient"}
+    </Button>
+  );
+}
+
+export function WelcomePage() {
+  const notice = useWelcomeNotice();
+  const isDeletionPending = useIsDeletionPending();
+  const isTrial = useServerInfo()?.trial ?? false;
+  const [{ email, isCodeSent }, setStep] = useState({ email: "", isCodeSent: false });
+  useEffect(() => void refreshServerInfo(), []);
+
+  return (
+    <IonPage>
+      <IonContent>
+        <div className="column welcome">
+          <div className="stack tight">
+            <Motif />
+            <h1 className="headline">{APP_NAME}</h1>
+            <p>
+              Log your meals and glucose for 14 days. See which foods keep your glucose steady, and take a report to
+              your doctor.
+            </p>
+          </div>
+          {notice && <Notice>{NOTICES[notice]}</Notice>}
+          {isDeletionPending && (
+            <Notice>
+              The deleted account is gone from this phone. The server erases it as soon as it can be reached, so keep
+              the app until this note has gone.
+            </Notice>
+          )}
+          {isCodeSent ? (
+            <CodeForm email={email} isTrial={isTrial} onBack={() => setStep({ email, isCodeSent: false })} />
+          ) : (
+            <div className="stack tight">
+              <EmailForm email={email} onSent={(address) => setStep({ email: address, isCodeSent: true })} />
+              {isTrial && <SampleButton />}
+            </div>
+          )}
+          <p className="detail">{DISCLAIMER}</p>
+        </div>
+      </IonContent>
+    </IonPage>
+  );
+}

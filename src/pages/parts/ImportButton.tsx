@@ -1,0 +1,31 @@
+import { documentAttachOutline } from "ionicons/icons";
+import { useRef, type ComponentProps } from "react";
+import { Button } from "./Button";
+import { useSheets } from "./sheets";
+
+interface Props {
+  kind?: ComponentProps<typeof Button>["kind"];
+  children?: string;
+}
+
+/** Opens the system's file picker. It has no filter, because phones give CSV files all kinds of types. */
+export function ImportButton({ kind, children = "Import a file" }: Props) {
+  const { open } = useSheets();
+  const picker = useRef<HTMLInputElement>(null);
+
+  function take(input: HTMLInputElement) {
+    const file = input.files?.[0];
+    // Emptied, or picking the same file again would go unnoticed.
+    input.value = "";
+    if (file) open({ sheet: "import", file });
+  }
+
+  return (
+    <>
+      <Button kind={kind} icon={documentAttachOutline} onClick={() => picker.current?.click()}>
+        {children}
+      </Button>
+      <input ref={picker} type="file" hidden onChange={({ target }) => take(target)} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { signOut, useSession } from "../../data/account";
+
+export function SampleFooter() {
+  if (useSession()?.email !== null) return null;
+  return (
+    <p className="detail centred">
+      This is generated data, not a real person.{" "}
+      <button type="button" className="link" onClick={() => void signOut()}>
+        Leave the sample
+      </button>
+    </p>
+  );
+}

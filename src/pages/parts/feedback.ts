@@ -1,0 +1,47 @@
+import { useIonAlert, useIonToast } from "@ionic/react";
+
+interface Confirmation {
+  question: string;
+  detail?: string;
+  yes: string;
+  no?: string;
+}
+
+export function useConfirm() {
+  const [present] = useIonAlert();
+  return ({ question, detail, yes, no = "Cancel" }: Confirmation) =>
+    new Promise<boolean>((resolve) => {
+      void present({
+        header: question,
+        message: detail,
+        cssClass: "confirmation",
+        buttons: [
+          { text: no, role: "cancel" },
+          { text: yes, role: "destructive" },
+        ],
+        onDidDismiss: (event) => resolve(event.detail.role === "destructive"),
+      });
+    });
+}
+
+export function useToast() {
+  const [present] = useIonToast();
+  return (message: string, durationMs = 3000) =>
+    void present({ message, duration: durationMs, positionAnchor: document.getElementById("tab-bar") ?? undefined });
+}
+
+export const SAVE_FAILED = "This could not be saved. Your phone may be out of space: free some and try again.";
+
+const FAILURE_SHOWN_MS = 8000;
+
+/** For actions outside a form: a failure is shown, never swallowed. */
+export function useAttempt() {
+  const toast = useToast();
+  return async (action: Promise<unknown>, failure = SAVE_FAILED) => {
+    try {
+      await action;
+    } catch {
+      toast(failure, FAILURE_SHOWN_MS);
+    }
+  };
+}
