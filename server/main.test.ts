@@ -38,9 +38,11 @@ test("a trial that is killed while creating its database starts the next time, a
   const dataDir = join(folder, "data");
   rmSync(dataDir, { recursive: true, force: true });
   const first = run({});
-  const creationBegan = () => existsSync(join(dataDir, "database/PG_VERSION"));
+  const creationBegan = () => existsSync(join(dataDir, "database"));
   await vi.waitUntil(creationBegan, { timeout: 50_000, interval: 1 });
   expect((await first.stop("SIGKILL")).output).toBe("");
+  // The worst moment, too brief to hit: the file that marks a database is written, and the rest is not.
+  writeFileSync(join(dataDir, "database/PG_VERSION"), "19\n");
 
   const trial = await start();
   expect(await (await fetch(`${trial.url}/diary`)).text()).toBe("the app");

@@ -55,5 +55,3 @@ export async function startTestServer({ port = 0, sender, db: sharedDb, ...optio
     },
   };
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
