@@ -12,6 +12,7 @@ export default defineConfig(({ mode }) => ({
     outDir: mode === "phone" ? "dist/phone" : "dist/web",
     chunkSizeWarningLimit: 1000,
     rolldownOptions: {
+      checks: { bundlerTimings: false },
       // jsPDF would load these to draw HTML and SVG, which the report does not use.
       external: ["html2canvas", "canvg", "dompurify"],
       // Ionic does not declare its components free of side effects, so without this all of them are bundled.

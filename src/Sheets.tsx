@@ -1,7 +1,7 @@
 import { IonModal } from "@ionic/react";
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { deferred } from "./pages/parts/deferred";
-import { useConfirm } from "./pages/parts/feedback";
+import { useConfirm, useToast } from "./pages/parts/feedback";
 import { SheetsContext, sheetTitle, type SheetControls, type SheetRequest } from "./pages/parts/sheets";
 
 const LogMeal = deferred(async () => (await import("./pages/LogMeal/LogMealSheet")).LogMealSheet);
@@ -15,7 +15,7 @@ function contentOf(request: SheetRequest) {
     case "meal":
       return <LogMeal date={request.date} edited={request.edited} />;
     case "reading":
-      return <Reading date={request.date} edited={request.edited} />;
+      return <Reading date={request.date} at={request.at} edited={request.edited} />;
     case "migraine":
       return <Migraine date={request.date} />;
     case "import":
@@ -31,16 +31,21 @@ export function Sheets({ children }: { children: ReactNode }) {
   const modal = useRef<HTMLIonModalElement>(null);
   const hasUnsaved = useRef(false);
   const confirm = useConfirm();
+  const toast = useToast();
 
   const controls = useMemo(
     (): SheetControls => ({
       title: request ? sheetTitle(request) : "",
-      open: setRequest,
+      open(next) {
+        // A message about the last entry would cover this one's buttons.
+        toast(null);
+        setRequest(next);
+      },
       close: () => void modal.current?.dismiss(undefined, "done"),
       cancel: () => void modal.current?.dismiss(undefined, "cancel"),
       setUnsaved: (unsaved) => (hasUnsaved.current = unsaved),
     }),
-    [request],
+    [request, toast],
   );
 
   useEffect(() => {

@@ -31,7 +31,7 @@ export function Tabs() {
           <Route path="/report/earlier/:reportId" element={<EarlierReportPage />} />
           <Route path="*" element={<Navigate to="/home" replace />} />
         </IonRouterOutlet>
-        <IonTabBar slot="bottom" id="tab-bar">
+        <IonTabBar slot="bottom">
           {TABS.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>
               <IonIcon icon={icon} aria-hidden="true" />

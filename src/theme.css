@@ -161,8 +161,14 @@ ion-tab-button ion-icon {
   font-size: 24px;
 }
 
-ion-modal {
-  --backdrop-opacity: 0.5;
+/* Ionic leaves it to its own animations to reveal these two. Ours fades the sheet as a whole. */
+ion-modal::part(content) {
+  opacity: 1;
+  transform: none;
+}
+
+ion-modal::part(backdrop) {
+  opacity: 0.5;
 }
 
 @media (min-width: 768px) and (min-height: 600px) {
@@ -210,6 +216,10 @@ ion-toast {
   --border-style: solid;
   --border-radius: var(--control-radius);
   --box-shadow: none;
+}
+
+ion-toast::part(wrapper) {
+  margin-bottom: 68px;
 }
 
 /* A message must not swallow the tap that was meant for the button under it. */

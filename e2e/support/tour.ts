@@ -108,7 +108,7 @@ async function results(phone: Phone, look: Look) {
   await phone.setClock(`${day(15)}T11:00`);
   await phone.tap(/^Make a new report/);
   await phone.tap(/Made 15 Mar 2027 at 10:00/);
-  await expect(phone.page.getByRole("heading", { level: 1 })).toHaveText("Earlier report");
+  await expect(phone.page.getByRole("heading", { level: 1 })).toHaveText(["Earlier report"]);
   await look("earlier-report");
   for (const tab of ["Home", "Diary", "Settings"]) {
     await phone.goTo(tab);

@@ -30,6 +30,7 @@ function progressOf(evidence: Evidence, testDay: number, { nowMs, zone, today }:
     evaluableMeals,
     mealsForImport,
     runningMealAtMs: running[0] ? Date.parse(running[0].eatenAt) : null,
+    readingTimesMs: evidence.readings.map(({ takenAt }) => Date.parse(takenAt)),
     measuresByHand: evidence.readings.at(-1)?.source === "manual",
     hasMealToday: meals.some(({ eatenAt }) => dateOf(Date.parse(eatenAt), zone) === today),
   });

@@ -11,15 +11,19 @@ import type { Unit } from "./therapy/units";
 import { CONSENT_VERSION } from "./therapy/wording/notices";
 
 export async function loadPatient(db: Database) {
-  const [consent, history, testStart, unit, reports] = await Promise.all([
+  const [consent, history, testStart, unit, reports, caughtUp] = await Promise.all([
     db.single("consent"),
     db.single("history"),
     db.single("testStart"),
     db.single("unit"),
     reportSummaries(db),
+    db.syncState.get("caughtUp"),
   ]);
+  const email = session.get()?.email ?? null;
   return {
-    email: session.get()?.email ?? null,
+    email,
+    // A new phone must finish its first pull, or a returning patient would be treated as new.
+    isCaughtUp: email === null || caughtUp !== undefined,
     hasConsented: consent !== null && consent.wordingVersion >= CONSENT_VERSION,
     history,
     testStart,
@@ -34,10 +38,6 @@ export type StoredPatient = Awaited<ReturnType<typeof loadPatient>>;
 export type Patient = { [K in keyof StoredPatient]: K extends "email" ? string | null : NonNullable<StoredPatient[K]> };
 
 export const useStoredPatient = () => useQuery(loadPatient, []);
-
-/** False until a new phone has finished its first pull, so that a returning patient is never treated as new. */
-export const useIsCaughtUp = () =>
-  useQuery(async (db) => session.get()?.token === null || (await db.syncState.get("caughtUp")) !== undefined, []);
 
 export const PatientContext = createContext<Patient | null>(null);
 

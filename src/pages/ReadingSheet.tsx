@@ -13,9 +13,9 @@ import { Sheet } from "./parts/Screen";
 import { useSheets, useUnsavedGuard } from "./parts/sheets";
 import { useFormClock } from "./parts/useFormClock";
 
-export function ReadingSheet({ date, edited }: { date?: string; edited?: SavedReading }) {
+export function ReadingSheet({ date, at, edited }: { date?: string; at?: string; edited?: SavedReading }) {
   const { unit } = usePatient();
-  const { clock, today, when } = useFormClock(date, edited?.takenAt);
+  const { clock, today, when } = useFormClock(date, edited?.takenAt ?? at);
   const form = useForm({
     resolver: zodResolver(readingForm(clock, edited)),
     defaultValues: { when, glucose: { value: edited ? formatGlucose(edited.valueMgdl, unit) : "", unit } },

@@ -1,7 +1,6 @@
-import { toInstant } from "../therapy/calendar";
+import { DAY_MS, toInstant } from "../therapy/calendar";
 import { midnightMs, type DateOrder, type WrittenDate } from "./dates";
 import { EXPORT_AGAIN, Refusal } from "./refusal";
-import { DAY_MS } from "./zoneClock";
 
 interface DatedRow {
   line: number;

@@ -1,6 +1,6 @@
+import { DAY_MS } from "../therapy/calendar";
 import { certainDate, parseDate, type WrittenDate } from "./dates";
 import { remember } from "./remember";
-import { DAY_MS } from "./zoneClock";
 
 export interface Timestamp {
   date: WrittenDate;

@@ -1,8 +1,7 @@
 import { tzOffset } from "@date-fns/tz";
-import { MINUTE_MS } from "../therapy/calendar";
+import { DAY_MS, MINUTE_MS } from "../therapy/calendar";
 import { remember } from "./remember";
 
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /**
  * Returns a function from a clock time in `zone`, counted as if it were UTC, to the instants at which

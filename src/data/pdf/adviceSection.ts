@@ -3,6 +3,7 @@ import { highlightsOf } from "../therapy/highlights";
 import {
   EVIDENCE_CAVEAT,
   foodsTitle,
+  HIGHLIGHT_HEADINGS,
   MIXED_HEADING,
   mixedEvidence,
   NO_FOOD_TIPS,
@@ -63,10 +64,10 @@ function highlightGroups(pen: Pen, { meals, history, unit }: Report, repeatMark:
   const { gentlest, steepest, toRepeat } = highlightsOf(meals, history);
   return {
     extremes: [
-      { name: "Gentlest meals", rows: gentlest.map(mealRow) },
-      { name: "Steepest meals", rows: steepest.map(mealRow) },
+      { name: HIGHLIGHT_HEADINGS.gentlest, rows: gentlest.map(mealRow) },
+      { name: HIGHLIGHT_HEADINGS.steepest, rows: steepest.map(mealRow) },
     ],
-    toRepeat: { name: `Worth repeating ${repeatMark}`, rows: toRepeat.map(mealRow) },
+    toRepeat: { name: `${HIGHLIGHT_HEADINGS.toRepeat} ${repeatMark}`, rows: toRepeat.map(mealRow) },
   };
 }
 

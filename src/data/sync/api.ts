@@ -26,32 +26,39 @@ function toApiError(error: unknown) {
 export function createApi(origin: string) {
   const client = axios.create({ baseURL: `${origin}/api`, timeout: TIMEOUT_MS });
 
-  async function call<T>(request: AxiosRequestConfig, token?: string) {
+  /** `field` is one that the reply must have. Without it, the reply must be an empty 204. */
+  async function call<T = void>(
+    request: AxiosRequestConfig,
+    { token, field }: { token?: string; field?: keyof T } = {},
+  ) {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
-    const response = await client.request<T>({ ...request, headers }).catch((error: unknown) => {
+    const { status, data } = await client.request<T>({ ...request, headers }).catch((error: unknown) => {
       throw toApiError(error);
     });
     // A hotel's sign-in page answers 200 to everything. That must not count as the server's word.
-    if (response.status !== 204 && typeof response.data !== "object") throw new ApiError(UNREACHABLE, null, null);
-    return response.data;
+    if (field ? data?.[field] === undefined : status !== 204) throw new ApiError(UNREACHABLE, null, null);
+    return data;
   }
 
   return {
-    health: () => call<HealthReply>({ url: "/health" }),
+    health: () => call<HealthReply>({ url: "/health" }, { field: "trial" }),
     sendCode: (email: string) => call({ method: "POST", url: "/auth/otp", data: { email } }),
     verify: (email: string, code: string) =>
-      call<VerifyReply>({ method: "POST", url: "/auth/verify", data: { email, code } }),
-    logout: (token: string) => call({ method: "POST", url: "/auth/logout", data: {} }, token),
-    deleteAccount: (token: string) => call({ method: "DELETE", url: "/account" }, token),
+      call<VerifyReply>({ method: "POST", url: "/auth/verify", data: { email, code } }, { field: "token" }),
+    logout: (token: string) => call({ method: "POST", url: "/auth/logout", data: {} }, { token }),
+    deleteAccount: (token: string) => call({ method: "DELETE", url: "/account" }, { token }),
     exchangeFor:
       (token: string): Exchange =>
       (changes, since) => {
         const [first] = changes;
         if (!first || !isDocumentKind(first.kind)) {
-          return call<SyncReply>({ method: "POST", url: "/sync", data: { changes, since } }, token);
+          return call<SyncReply>({ method: "POST", url: "/sync", data: { changes, since } }, { token, field: "now" });
         }
         const { id, updatedAt, data } = first;
-        return call<SyncReply>({ ...DOCUMENT_ROUTES[first.kind], data: { id, updatedAt, data, since } }, token);
+        return call<SyncReply>(
+          { ...DOCUMENT_ROUTES[first.kind], data: { id, updatedAt, data, since } },
+          { token, field: "now" },
+        );
       },
   };
 }

@@ -1,7 +1,7 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
 
 export const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const toInstant = (atMs: number) => new Date(atMs).toISOString();
 

@@ -33,7 +33,7 @@ describe("a food's tip", () => {
     const { tips, mixed } = adviceOn(eaten(["coffee"], "green green green red red"));
     expect(tips).toEqual([]);
     expect(mixed).toMatchObject([{ foods: ["coffee"] }]);
-    expect(mixedEvidence(mixed[0])).toMatch(/small rise in 3, large rise in 2.* 5 meals/i);
+    expect(mixedEvidence(mixed[0])).toBe("Of 5 meals: small rise in 3, large rise in 2");
   });
 
   test("it shows its counts, and opens every meal with that food, the contrary ones too", () => {

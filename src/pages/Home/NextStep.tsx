@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { formatTime, useClock } from "../../data/clock";
 import type { TestProgress } from "../../data/currentTest";
 import { useRecommendations } from "../../data/recommendations";
+import { MINUTE_MS, toInstant } from "../../data/therapy/calendar";
+import type { StepDuringMeal } from "../../data/therapy/nextStep";
 import { tipEvidence, tipTitle } from "../../data/therapy/wording/advice";
 import { counted, listed } from "../../data/therapy/wording/basics";
 import { windowEndMs } from "../../data/therapy/rating";
@@ -43,15 +45,42 @@ function Card({ title, action, children }: CardProps) {
   );
 }
 
-export function NextInTest({ progress: { next, missing, mealsForImport } }: { progress: TestProgress }) {
+/** So soon after the first bite, a reading being entered is the one that was taken before it. */
+const BASELINE_ENTERED_WITHIN_MIN = 10;
+
+function DuringMeal({ next: { step, atMs, eatenAtMs, hasBaseline } }: { next: StepDuringMeal }) {
   const { open } = useSheets();
-  const { zone } = useClock();
-  const addReading = (kind: "primary" | "secondary") => (
-    <Button kind={kind} icon={addOutline} onClick={() => open({ sheet: "reading" })}>
-      Add reading
+  const { nowMs, zone } = useClock();
+  const asksBaseline =
+    step === "baseline" || (!hasBaseline && nowMs - eatenAtMs < BASELINE_ENTERED_WITHIN_MIN * MINUTE_MS);
+  const action = (
+    <Button
+      kind={step === "wait" ? "secondary" : "primary"}
+      icon={addOutline}
+      onClick={() => open({ sheet: "reading", at: asksBaseline ? toInstant(eatenAtMs) : undefined })}
+    >
+      {asksBaseline ? "Add reading from before the meal" : "Add reading"}
     </Button>
   );
+  const pause = `Wait until ${formatTime(windowEndMs(eatenAtMs), zone)} to eat again`;
+  const exception = "Water is fine, and do eat if you feel unwell.";
+  const [title, text] = {
+    baseline: [
+      "Enter your starting value",
+      "The meal can be rated only with a reading from just before the first bite. Then measure at:",
+    ],
+    measure: [atMs <= nowMs ? "Measure now" : `Measure at ${formatTime(atMs, zone)}`, `${pause}. ${exception}`],
+    wait: [pause, `${exception} A sensor measures by itself. With finger pricks, measure at:`],
+  }[step] as [string, string];
+  return (
+    <Card title={title} action={action}>
+      <p>{text}</p>
+      <MeasuringTimes eatenAtMs={eatenAtMs} />
+    </Card>
+  );
+}
 
+export function NextInTest({ progress: { next, missing, mealsForImport } }: { progress: TestProgress }) {
   switch (next.step) {
     case "firstMeal":
     case "nextMeal":
@@ -62,24 +91,10 @@ export function NextInTest({ progress: { next, missing, mealsForImport } }: { pr
           </p>
         </Card>
       );
+    case "baseline":
     case "measure":
-    case "wait": {
-      const pause = `Eat nothing more until ${formatTime(windowEndMs(next.eatenAtMs), zone)}`;
-      const isByHand = next.step === "measure";
-      return (
-        <Card
-          title={isByHand ? `Measure at ${formatTime(next.atMs, zone)}` : pause}
-          action={addReading(isByHand ? "primary" : "secondary")}
-        >
-          <p>
-            {isByHand
-              ? `${pause}, if you feel well. Water is fine.`
-              : "Water is fine, and do eat if you feel unwell. A sensor measures by itself; with finger pricks, measure at:"}
-          </p>
-          <MeasuringTimes eatenAtMs={next.eatenAtMs} />
-        </Card>
-      );
-    }
+    case "wait":
+      return <DuringMeal next={next} />;
     case "import":
       return (
         <Card title="Import your sensor's file" action={<ImportButton />}>

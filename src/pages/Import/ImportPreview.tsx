@@ -62,7 +62,7 @@ export function ImportPreview({ preview, zone, onZone }: Props) {
     ["New readings", number(preview.newCount)],
     ["Duplicates skipped", number(preview.duplicateCount)],
     ["Rows skipped", number(skipped.length)],
-    ["Meals that become evaluable", `${preview.mealsGained} of ${preview.mealsCovered}`],
+    ["Meals that become evaluable", number(preview.mealsGained)],
   ];
   if (deletedEarlier > 0) counts.push(["Left out, as you deleted them", number(deletedEarlier)]);
 

@@ -9,7 +9,10 @@ export function UnitQuestion({ exampleValues, onAnswer }: { exampleValues: strin
     <>
       <div className="stack tight">
         <h2 className="title">Which unit does your meter use?</h2>
-        <p>The file does not say. Its values look like this: {exampleValues.join("; ")}</p>
+        <p>The file does not say. Its values look like this:</p>
+        <p>
+          <strong>{exampleValues.join(" · ")}</strong>
+        </p>
       </div>
       <Group>
         {UNITS.map((unit) => (

@@ -19,9 +19,9 @@ function Tally({ week: { from, to, migraineDays, observedDays } }: { week: Obser
 export function MigraineTrend({ report }: { report: Report }) {
   const { total, weeks } = report.migraine;
   return (
-    <Group title="Migraine days" note={OBSERVED_EXPLAINED}>
+    <Group title="Migraine trend" note={OBSERVED_EXPLAINED}>
       <Cell>
-        <strong className="migraine">{observedText(total)}</strong>
+        <strong className="migraine">Migraine days: {observedText(total)}</strong>
         <p>{baselineComparison(report)}</p>
       </Cell>
       {weeks.map((week) => (

@@ -4,6 +4,7 @@ import type { Restrictions } from "../../data/therapy/foodFilter";
 import { highlightsOf } from "../../data/therapy/highlights";
 import {
   foodsTitle,
+  HIGHLIGHT_HEADINGS,
   MIXED_HEADING,
   mixedEvidence,
   NO_FOOD_TIPS,
@@ -91,9 +92,9 @@ export function Highlights({ report, tips, restrictions }: HighlightsProps) {
   if (!lacks("prefer") && !lacks("limit")) return null;
   const { gentlest, steepest, toRepeat } = highlightsOf(report.meals, restrictions);
   const lists = [
-    { title: "Your gentlest meals", meals: lacks("prefer") ? gentlest : [] },
-    { title: "Your steepest meals", meals: lacks("limit") ? steepest : [] },
-    { title: "Worth repeating", meals: toRepeat, note: REPEAT_ADVICE },
+    { title: HIGHLIGHT_HEADINGS.gentlest, meals: lacks("prefer") ? gentlest : [] },
+    { title: HIGHLIGHT_HEADINGS.steepest, meals: lacks("limit") ? steepest : [] },
+    { title: HIGHLIGHT_HEADINGS.toRepeat, meals: toRepeat, note: REPEAT_ADVICE },
   ];
   return (
     <>

@@ -1,17 +1,14 @@
 import { useId, type ComponentProps, type ReactNode } from "react";
-import { useFormContext, useFormState, get, type FieldError } from "react-hook-form";
+import { useFormContext, useFormState } from "react-hook-form";
 import { Choices, type ChoicesProps } from "./Choices";
 import { Problem } from "./States";
 
 // These fields belong to the nearest Form, and find their value and their error there by name.
 
 function useField(name: string, revalidates?: string) {
-  const { register } = useFormContext();
-  const { errors } = useFormState({ name });
-  return {
-    registration: register(name, { deps: revalidates }),
-    error: (get(errors, name) as FieldError | undefined)?.message,
-  };
+  const { register, getFieldState } = useFormContext();
+  const { error } = getFieldState(name, useFormState({ name }));
+  return { registration: register(name, { deps: revalidates }), error: error?.message };
 }
 
 interface FieldProps extends Omit<ComponentProps<"input">, "ref" | "onChange" | "onBlur"> {

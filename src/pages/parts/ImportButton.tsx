@@ -8,7 +8,10 @@ interface Props {
   children?: string;
 }
 
-/** Opens the system's file picker. It has no filter, because phones give CSV files all kinds of types. */
+/** Phones give CSV files all kinds of types, so this keeps out only media, and with them iOS's offer of the camera. */
+const NOT_MEDIA = "text/*,application/*,.csv,.tsv,.txt";
+
+/** Opens the system's file picker. */
 export function ImportButton({ kind, children = "Import a file" }: Props) {
   const { open } = useSheets();
   const picker = useRef<HTMLInputElement>(null);
@@ -25,7 +28,7 @@ export function ImportButton({ kind, children = "Import a file" }: Props) {
       <Button kind={kind} icon={documentAttachOutline} onClick={() => picker.current?.click()}>
         {children}
       </Button>
-      <input ref={picker} type="file" hidden onChange={({ target }) => take(target)} />
+      <input ref={picker} type="file" accept={NOT_MEDIA} hidden onChange={({ target }) => take(target)} />
     </>
   );
 }

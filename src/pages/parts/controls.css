@@ -230,6 +230,9 @@ progress {
   display: flex;
   flex-wrap: wrap;
   justify-content: space-between;
-  margin-top: -8px;
   padding-right: 10px;
+}
+
+.row + .tip-actions {
+  margin-top: -8px;
 }

@@ -1,4 +1,5 @@
-import { useIonAlert, useIonToast } from "@ionic/react";
+import { useIonAlert } from "@ionic/react";
+import { createContext, useContext } from "react";
 
 interface Confirmation {
   question: string;
@@ -24,11 +25,12 @@ export function useConfirm() {
     });
 }
 
-export function useToast() {
-  const [present] = useIonToast();
-  return (message: string, durationMs = 3000) =>
-    void present({ message, duration: durationMs, positionAnchor: document.getElementById("tab-bar") ?? undefined });
-}
+/** Null clears the message that is showing. */
+export type ShowToast = (message: string | null, durationMs?: number) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+export const useToast = () => useContext(ToastContext)!;
 
 export const SAVE_FAILED = "This could not be saved. Your phone may be out of space: free some and try again.";
 

@@ -22,15 +22,16 @@ ion-footer {
 
 .bar {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 8px;
+  gap: 0 8px;
   min-height: 54px;
 }
 
 .bar h1 {
   flex: 1 1 auto;
   padding-block: 6px;
-  font-size: min(var(--title), 8vw);
+  font-size: min(var(--title), 7vw);
   overflow-wrap: normal;
 }
 

@@ -2,10 +2,10 @@ import { createContext, useContext, useEffect } from "react";
 import type { SavedMeal } from "../../data/meals";
 import type { SavedReading } from "../../data/readings";
 
-/** Without a date, a new entry is for now. */
+/** Without a date or an instant, a new entry is for now. */
 export type SheetRequest =
   | { sheet: "meal"; date?: string; edited?: SavedMeal }
-  | { sheet: "reading"; date?: string; edited?: SavedReading }
+  | { sheet: "reading"; date?: string; at?: string; edited?: SavedReading }
   | { sheet: "migraine"; date: string }
   | { sheet: "import"; file: File }
   | { sheet: "history" };

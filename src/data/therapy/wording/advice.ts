@@ -37,16 +37,22 @@ export function tipNotes(tip: Tip) {
 
 export const MIXED_HEADING = "Mixed results";
 
-export const mixedEvidence = ({ counts, mealIds }: MixedFoods) =>
-  `${capitalised(
-    RATINGS.filter((rating) => counts[rating] > 0)
-      .map((rating) => `${RATING_LABELS[rating].toLowerCase()} in ${counts[rating]}`)
-      .join(", "),
-  )} of ${mealIds.length} meals`;
+export function mixedEvidence({ counts, mealIds }: MixedFoods) {
+  const rises = RATINGS.filter((rating) => counts[rating] > 0).map(
+    (rating) => `${RATING_LABELS[rating].toLowerCase()} in ${counts[rating]}`,
+  );
+  return `Of ${mealIds.length} meals: ${rises.join(", ")}`;
+}
+
+export const HIGHLIGHT_HEADINGS = {
+  gentlest: "Gentlest meals",
+  steepest: "Steepest meals",
+  toRepeat: "Worth repeating",
+};
 
 export const NO_FOOD_TIPS =
-  "No food earned a tip yet. That takes two small rises, or two large ones, with the same food. " +
-  "The gentlest and steepest meals show where to start.";
+  "No food earned a tip yet. That takes two small rises, or two large ones, with the same food. Sweets, sugary " +
+  "drinks, alcohol, medicines and foods against an allergy or diet are never suggested. The gentlest and steepest meals show where to start.";
 
 export const REPEAT_ADVICE = "Rated only once so far. Eaten and measured again, they show whether the result holds.";
 
