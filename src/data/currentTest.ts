@@ -8,6 +8,7 @@ import { saveSingle } from "./store/write";
 import { dateOf, startOfDate } from "./therapy/calendar";
 import { nextStep } from "./therapy/nextStep";
 import { missingForReport, phaseOf, testDayOf } from "./therapy/phase";
+import { countObstacles } from "./therapy/rating";
 
 const currentReport = ({ reports, testStart }: Patient) => reports.find((one) => one.testStart === testStart.date);
 
@@ -35,7 +36,7 @@ function progressOf(evidence: Evidence, testDay: number, { nowMs, zone, today }:
     hasMealToday: meals.some(({ eatenAt }) => dateOf(Date.parse(eatenAt), zone) === today),
   });
   const missing = missingForReport(testDay, evaluableMeals);
-  return { meals, evaluableMeals, waitingMeals, mealsForImport, missing, next };
+  return { obstacles: countObstacles(meals), evaluableMeals, waitingMeals, mealsForImport, missing, next };
 }
 
 export type TestProgress = ReturnType<typeof progressOf>;

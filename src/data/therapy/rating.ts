@@ -140,3 +140,9 @@ export function isWaitingForReadings({ eatenAt, assessment }: Assessed<{ eatenAt
   if (importedUntilMs >= windowEndMs(eatenAtMs)) return false;
   return assessment.obstacle === "noReadings" || importedUntilMs >= readingSpan(eatenAtMs).fromMs;
 }
+
+export function countObstacles(meals: readonly { assessment: Assessment }[]): Record<Obstacle, number> {
+  const counts = { overlap: 0, inProgress: 0, noReadings: 0, noBaseline: 0, tooFewReadings: 0, gap: 0 };
+  for (const { assessment } of meals) if (!assessment.evaluable) counts[assessment.obstacle] += 1;
+  return counts;
+}

@@ -4,7 +4,7 @@ import type { RatedMeal, Report } from "../schema/report";
 import { addDays, dateOf, toInstant } from "./calendar";
 import { migraineTrend } from "./migraineTrend";
 import { TEST_DAYS } from "./phase";
-import type { Assessed, CurvePoint } from "./rating";
+import { countObstacles, type Assessed, type CurvePoint } from "./rating";
 import { deriveTips } from "./tips";
 import type { Unit } from "./units";
 
@@ -22,12 +22,6 @@ export function rankMeals(meals: readonly AssessedMeal[]): RatedMeal[] {
       return [{ id, eatenAt, type, items, baselineMgdl: toHundredths(baselineMgdl), iaucMgdlMin, rating, curve }];
     })
     .sort((a, b) => a.iaucMgdlMin - b.iaucMgdlMin || a.eatenAt.localeCompare(b.eatenAt));
-}
-
-export function countObstacles(meals: readonly AssessedMeal[]): Report["leftOut"] {
-  const counts = { overlap: 0, inProgress: 0, noReadings: 0, noBaseline: 0, tooFewReadings: 0, gap: 0 };
-  for (const { assessment } of meals) if (!assessment.evaluable) counts[assessment.obstacle] += 1;
-  return counts;
 }
 
 export interface ReportInput {

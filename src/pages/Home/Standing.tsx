@@ -41,6 +41,11 @@ export function Standing() {
           <p>
             <strong>{progress.waitingMeals}</strong> waiting for readings
           </p>
+          {progress.obstacles.overlap > 0 && (
+            <p>
+              <strong>{progress.obstacles.overlap}</strong> too close to another meal to count
+            </p>
+          )}
         </div>
       )}
     </section>

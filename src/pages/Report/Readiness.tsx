@@ -2,7 +2,6 @@ import { useClock } from "../../data/clock";
 import type { TestProgress } from "../../data/currentTest";
 import { addDays } from "../../data/therapy/calendar";
 import { MIN_EVALUABLE_MEALS, TEST_DAYS } from "../../data/therapy/phase";
-import { countObstacles } from "../../data/therapy/report";
 import { counted, weekdayAndDate } from "../../data/therapy/wording/basics";
 import { leftOutReasons } from "../../data/therapy/wording/findings";
 import { Button } from "../parts/Button";
@@ -13,10 +12,10 @@ import { useMakeReport } from "./useMakeReport";
 
 /** What the report still lacks, or the way to make it. */
 export function Readiness({ progress }: { progress: TestProgress }) {
-  const { meals, missing, evaluableMeals, mealsForImport } = progress;
+  const { obstacles, missing, evaluableMeals, mealsForImport } = progress;
   const { today } = useClock();
   const { make, isMaking, problem } = useMakeReport();
-  const unrated = leftOutReasons(countObstacles(meals));
+  const unrated = leftOutReasons(obstacles);
 
   return (
     <>

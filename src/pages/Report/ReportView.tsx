@@ -48,8 +48,10 @@ function ExportPdfButton({ report }: { report: Report }) {
 function Overview({ report }: { report: Report }) {
   const counts = countRatings(report.meals);
   const limits = ratingLimits(report.unit);
+  const remedy =
+    report.leftOut.overlap > report.meals.length ? " With two hours between meals, more of them count." : "";
   return (
-    <Group title="Your meals at a glance" note={completeness(report)}>
+    <Group title="Your meals at a glance" note={completeness(report) + remedy}>
       {RATINGS.map((rating) => (
         <div key={rating} className="with-action">
           <div className="row-text">

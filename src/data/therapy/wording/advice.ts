@@ -52,7 +52,7 @@ export const HIGHLIGHT_HEADINGS = {
 
 export const NO_FOOD_TIPS =
   "No food earned a tip yet. That takes two small rises, or two large ones, with the same food. Sweets, sugary " +
-  "drinks, alcohol, medicines and foods against an allergy or diet are never suggested. The gentlest and steepest meals show where to start.";
+  "drinks, alcohol, medicines and foods against an allergy or diet are left out. The gentlest and steepest meals show where to start.";
 
 export const REPEAT_ADVICE = "Rated only once so far. Eaten and measured again, they show whether the result holds.";
 

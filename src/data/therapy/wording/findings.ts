@@ -83,7 +83,7 @@ export function glucoseFollowUps({ low, high }: OffScaleDays, unit: Unit) {
   ].filter((line) => line !== false);
 }
 
-export const SENSORS_CAN_ERR = "Sensors and meters can err, so a single reading proves nothing.";
+export const SENSORS_CAN_ERR = "Sensors and meters can err, so this is unconfirmed.";
 
 export function followUps({ history, unusualDays, unit }: Report) {
   const glucose = glucoseFollowUps(unusualDays, unit);
