@@ -160,3 +160,55 @@ test("the CSV export keeps formulas as text", async ({ phone }) => {
   expect(data).toContainEqual(["2027-03-01T07:00:00+01:00", "Reading", "97", "Typed", ""]);
   expect(data).toContainEqual(["2027-03-01T07:00:00+01:00", "History", "", "Height and weight", "170 cm, 65.5 kg"]);
 });
+
+test("a double tap on Save stores one meal", async ({ phone, page }) => {
+  for (const [index, delayMs] of [30, 120, 220].entries()) {
+    await phone.fillMeal(["Toast"], `${day(1)}T0${2 * index}:00`);
+    const { x, y, width, height } = await page.getByRole("button", { name: "Save" }).boundingBox();
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.waitForTimeout(delayMs);
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await expect(phone.sheet).toHaveCount(0);
+    await phone.goTo("Home");
+  }
+  expect((await phone.exportedData()).meals).toHaveLength(3);
+});
+
+test("the browser's Back closes a sheet, after a question if something was typed", async ({ phone, page }) => {
+  await phone.goTo("Diary");
+  await phone.fillMeal(["Toast"]);
+  for (const answer of ["Keep editing", "Discard"]) {
+    await expect(page.getByLabel("Food or drink")).toHaveValue("Toast");
+    await page.evaluate(() => history.back());
+    await phone.answer(answer);
+  }
+  await expect(phone.sheet).toHaveCount(0);
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText(["Diary"]);
+  await expect.poll(() => page.evaluate(() => history.state.isSheet)).toBeUndefined();
+  await page.goBack();
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText(["Home"]);
+});
+
+test("foods typed on one line can be split, and a chosen type stays when the time changes", async ({ phone }) => {
+  await phone.fillMeal(["Rice, milk 1,5% and beans"]);
+  await phone.tap(/^Split into 3 foods/);
+  await phone.choose("Meal type", "Dinner");
+  await phone.fill("Time of first bite", "06:00");
+  await phone.closeSheet("Save");
+  const [{ type, items }] = (await phone.exportedData()).meals;
+  expect([type, ...items.map(({ name }) => name)]).toEqual(["dinner", "Rice", "milk 1,5%", "beans"]);
+});
+
+test("the same file in another zone is not mixed in unasked", async ({ phone, page }) => {
+  await phone.setClock(`${day(3)}T08:00`);
+  const file = writePlain(sensorSeries(Date.parse(`${day(1)}T00:00Z`), 96), { zone: phone.zone });
+  await phone.goTo("Glucose");
+  await phone.importFile(file);
+  await phone.pickFile(file);
+  await page.getByLabel("Time zone of the file").selectOption("Europe/London");
+  await expect(phone.text("An earlier import has other readings for this time")).toBeVisible();
+  await phone.tap(/^Import \d+ readings/);
+  await phone.answer("Cancel");
+  await phone.closeSheet("Close");
+  expect((await phone.exportedData()).readings).toHaveLength(96);
+});

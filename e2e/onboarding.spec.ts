@@ -120,6 +120,7 @@ test("from Welcome to a meal, a reading and a migraine day by keyboard alone", a
   await press("button", /Eggs, Tea/);
   await type("Portion", "2");
   await keyboard.press("Escape");
+  await expect(page.locator(".alert-wrapper")).toBeFocused();
   await press("button", "Discard");
   await expect(phone.sheet).toHaveCount(0);
   await expect(phone.text("91 mg/dL")).toBeVisible();

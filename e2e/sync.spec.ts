@@ -105,6 +105,25 @@ test("A deletes offline, B signs in after a restart, and only A is deleted", asy
   expect(await stored()).toContain(b);
 });
 
+test("an account whose deletion is waiting cannot be signed in to", async ({ phone, page }) => {
+  const email = await phone.startTest();
+  await phone.syncNow();
+  await page.route("**/api/account", answerWith(503, "unavailable", "Back soon."));
+  await phone.tap("Delete account");
+  await phone.answer("Delete everything");
+  await phone.signIn(email);
+  await expect(page.getByRole("alert")).toContainText("still being deleted");
+});
+
+test("sign-out wipes the phone even if the session ends meanwhile", async ({ phone, page }) => {
+  await phone.startTest();
+  await phone.syncNow();
+  await page.route(SYNC, answerWith(401, "signed_out", "Please sign in again."));
+  await phone.tap("Sign out");
+  await phone.answer("Sign out");
+  await expect.poll(() => phone.databaseNames()).toEqual([]);
+});
+
 test("a deletion on one phone wipes the other", async ({ phone, anotherPhone }) => {
   const email = await phone.startTest();
   await phone.syncNow();

@@ -131,4 +131,12 @@ test("tips can be tried and dismissed, and follow a later change of diet", async
   await phone.goTo("Home");
   await phone.tap("See your recommendations");
   await expect(page.getByRole("region", { name: "Foods to prefer" }).locator("strong")).toHaveText(["Spinach"]);
+
+  await phone.goTo("Report");
+  await expect(phone.text("Do not follow its advice on eggs and salmon")).toBeVisible();
+  await phone.setClock(`${day(15)}T11:00`);
+  await phone.tap(/^Make a new report/);
+  await expect(phone.text("Your history has changed")).toHaveCount(0);
+  await phone.tap("Recommendations");
+  await expect(page.getByRole("button", { name: "Bring back: Cornflakes" })).toBeVisible();
 });

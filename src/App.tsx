@@ -18,7 +18,12 @@ const HistoryPage = deferred(async () => (await import("./pages/History/HistoryP
 
 /** Whoever gets through the gate next starts at Home, not where the last person left off. */
 function Gate({ children }: { children: ReactNode }) {
-  useEffect(() => history.replaceState(null, "", "/"), []);
+  useEffect(() => {
+    const forgetScreen = () => history.replaceState(history.state, "", "/");
+    forgetScreen();
+    addEventListener("popstate", forgetScreen);
+    return () => removeEventListener("popstate", forgetScreen);
+  }, []);
   return children;
 }
 

@@ -3,12 +3,15 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { deferred } from "./pages/parts/deferred";
 import { useConfirm, useToast } from "./pages/parts/feedback";
 import { SheetsContext, sheetTitle, type SheetControls, type SheetRequest } from "./pages/parts/sheets";
+import { useBackToClose } from "./pages/parts/useBackToClose";
 
 const LogMeal = deferred(async () => (await import("./pages/LogMeal/LogMealSheet")).LogMealSheet);
 const Reading = deferred(async () => (await import("./pages/ReadingSheet")).ReadingSheet);
 const Migraine = deferred(async () => (await import("./pages/Migraine/MigraineSheet")).MigraineSheet);
 const Import = deferred(async () => (await import("./pages/Import/ImportSheet")).ImportSheet);
 const History = deferred(async () => (await import("./pages/History/HistorySheet")).HistorySheet);
+
+const DOUBLE_TAP_MS = 300;
 
 function contentOf(request: SheetRequest) {
   switch (request.sheet) {
@@ -33,6 +36,11 @@ export function Sheets({ children }: { children: ReactNode }) {
   const confirm = useConfirm();
   const toast = useToast();
 
+  const [isShielded, setShielded] = useState(false);
+
+  const shown = useRef(request);
+  useEffect(() => void (shown.current = request), [request]);
+
   const controls = useMemo(
     (): SheetControls => ({
       title: request ? sheetTitle(request) : "",
@@ -41,12 +49,21 @@ export function Sheets({ children }: { children: ReactNode }) {
         toast(null);
         setRequest(next);
       },
-      close: () => void modal.current?.dismiss(undefined, "done"),
+      close() {
+        // A long import can finish after its sheet has gone, and must not close the next one.
+        if (!modal.current || shown.current !== request) return;
+        // A second tap or Enter must neither save again nor land on what lies beneath.
+        modal.current.inert = true;
+        setShielded(true);
+        setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
+        void modal.current.dismiss(undefined, "done");
+      },
       cancel: () => void modal.current?.dismiss(undefined, "cancel"),
       setUnsaved: (unsaved) => (hasUnsaved.current = unsaved),
     }),
     [request, toast],
   );
+  useBackToClose(request !== null, controls.cancel);
 
   useEffect(() => {
     const askFirst = (event: Event) => hasUnsaved.current && event.preventDefault();
@@ -62,6 +79,7 @@ export function Sheets({ children }: { children: ReactNode }) {
   return (
     <SheetsContext value={controls}>
       {children}
+      {isShielded && <div className="tap-shield" />}
       {request && (
         <IonModal
           ref={modal}

@@ -74,9 +74,9 @@ export class Phone {
     await expect(this.page.locator("ion-alert")).toHaveCount(0);
   }
 
-  async goTo(tab: string) {
+  async goTo(tab: string, heading = tab) {
     await this.page.getByRole("tab", { name: tab }).click();
-    await expect(this.page.getByRole("heading", { level: 1 })).toHaveCount(1);
+    await expect(this.page.getByRole("heading", { level: 1 })).toHaveText([heading]);
   }
 
   fill(label: string, value: string) {

@@ -59,7 +59,7 @@ async function firstDay(phone: Phone, look: Look) {
   await phone.fillMeal(["Lentil soup", "Rye bread"]);
   await look("log-meal");
   await phone.closeSheet("Save");
-  await phone.openSheet("Add reading");
+  await phone.openSheet("Add reading from before the meal");
   await phone.fill("Glucose", "5,6");
   await phone.tap("Save");
   await look("reading");

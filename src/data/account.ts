@@ -1,5 +1,5 @@
 import type { HealthReply } from "./schema/api";
-import { session, welcomeNotice } from "./store/session";
+import { session, welcomeNotice, type Session } from "./store/session";
 import { createStoredSignal, useSignal } from "./store/signal";
 import { api } from "./sync/api";
 import { errands, leave, runErrands } from "./sync/leaving";
@@ -18,22 +18,30 @@ export async function refreshServerInfo() {
   if (reply) serverInfo.set({ trial: reply.trial, supportEmail: reply.supportEmail });
 }
 
-export const useIsDeletionPending = () =>
-  useSignal(errands)?.some((errand) => errand.request?.action === "deleteAccount") ?? false;
+const pendingDeletions = () =>
+  (errands.get() ?? []).flatMap(({ request }) => (request?.action === "deleteAccount" ? [request] : []));
+
+export function useIsDeletionPending() {
+  useSignal(errands);
+  return pendingDeletions().length > 0;
+}
 
 export async function sendCode(email: string) {
-  // A deletion that is still waiting must go first, or it would erase the account that is signed in to next.
+  // The connection may have just come back, and a waiting deletion must go before its address signs in again.
   await runErrands();
   await Promise.all([api.sendCode(email), refreshServerInfo()]);
 }
 
 export async function signIn(email: string, code: string) {
   const { token, user } = await api.verify(email, code);
+  if (pendingDeletions().some(({ userId }) => userId === user.id)) {
+    throw new Error("This account is still being deleted. Please ask for a new code in a few minutes.");
+  }
   welcomeNotice.set(null);
-  session.set({ email: user.email, token });
+  session.set({ email: user.email, userId: user.id, token });
   void navigator.storage?.persist?.();
 }
 
-export const signOut = () => leave("logout");
+export const signOut = (ended: Session) => leave(ended, "logout");
 
-export const deleteAccount = () => leave("deleteAccount");
+export const deleteAccount = (ended: Session) => leave(ended, "deleteAccount");

@@ -23,16 +23,19 @@ function progressOf(evidence: Evidence, testDay: number, { nowMs, zone, today }:
   const meals = assessEvidence(evidence, nowMs);
   const evaluableMeals = meals.filter(({ assessment }) => assessment.evaluable).length;
   const running = meals.filter(({ assessment }) => !assessment.evaluable && assessment.obstacle === "inProgress");
-  const waitingMeals = meals.filter((meal) => meal.isWaiting).length;
-  const mealsForImport = waitingMeals - running.length;
+  const waiting = meals.filter((meal) => meal.isWaiting);
+  const forImport = waiting.filter((meal) => !running.includes(meal));
+  const [waitingMeals, mealsForImport] = [waiting.length, forImport.length];
+  const typed = evidence.readings.filter(({ source }) => source === "manual");
   const next = nextStep({
     nowMs,
     testDay,
     evaluableMeals,
     mealsForImport,
     runningMealAtMs: running[0] ? Date.parse(running[0].eatenAt) : null,
-    readingTimesMs: evidence.readings.map(({ takenAt }) => Date.parse(takenAt)),
-    measuresByHand: evidence.readings.at(-1)?.source === "manual",
+    hasTriedImport: evidence.imported.some(({ importedAt }) => forImport.every(({ eatenAt }) => eatenAt < importedAt)),
+    usesMeter: evaluableMeals > 0 && typed.length === evidence.readings.length,
+    typedReadingTimesMs: typed.map(({ takenAt }) => Date.parse(takenAt)),
     hasMealToday: meals.some(({ eatenAt }) => dateOf(Date.parse(eatenAt), zone) === today),
   });
   const missing = missingForReport(testDay, evaluableMeals);

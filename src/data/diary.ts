@@ -9,7 +9,7 @@ import { withSyncMarks } from "./syncStatus";
 import { addDays, dateOf, startOfDate } from "./therapy/calendar";
 import { isRatingShown } from "./therapy/phase";
 
-export function periodOf(date: string, zone: string) {
+function periodOf(date: string, zone: string) {
   return [startOfDate(date, zone), startOfDate(addDays(date, 1), zone) - 1] as const;
 }
 

@@ -4,13 +4,14 @@ import { sizeRefusal } from "./import/sizeLimit";
 import { adoptUnit } from "./patient";
 import { assessEvidence, loadEvidence } from "./store/assessment";
 import { removeImport, sortOutKnown, storeImport } from "./store/importedReadings";
-import { allEntries, toSample } from "./store/queries";
+import { allEntries } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
-import { MINUTE_MS } from "./therapy/calendar";
+import { isInFuture, MINUTE_MS } from "./therapy/calendar";
 import { assessMeals, WINDOW_MIN } from "./therapy/rating";
+import { toSample } from "./therapy/vocabulary";
 
-/** A sensor's clock and the phone's may differ by this much without anything being wrong. */
-const CLOCK_SLACK_MS = 15 * MINUTE_MS;
+/** An hour of a sensor's readings. Fewer within an earlier file's period are a gap being filled. */
+const OVERLAP_FROM_READINGS = 12;
 
 async function previewOf(file: ReadFile) {
   const db = currentDb();
@@ -22,14 +23,19 @@ async function previewOf(file: ReadFile) {
   const covered = assessEvidence(evidence, nowMs);
   const unrated = new Set(covered.filter(({ assessment }) => !assessment.evaluable).map(({ id }) => id));
   const after = assessMeals(evidence.meals, [...evidence.readings.map(toSample), ...fresh], nowMs);
+  const inEarlierImport = fresh.filter(({ atMs }) =>
+    evidence.imported.some(({ fromMs, toMs }) => atMs > fromMs && atMs < toMs),
+  );
   return {
     ...file,
+    // The same readings in another zone are no duplicates, and two series in one would flatten every curve.
+    mixesWithEarlier: inEarlierImport.length >= Math.max(OVERLAP_FROM_READINGS, alreadyStored),
     firstMs,
     lastMs,
     newCount: fresh.length,
     duplicateCount: file.duplicates + alreadyStored,
     deletedEarlier,
-    futureCount: file.samples.filter(({ atMs }) => atMs > nowMs + CLOCK_SLACK_MS).length,
+    futureCount: file.samples.filter(({ atMs }) => isInFuture(atMs, nowMs)).length,
     mealsCovered: covered.length,
     mealsGained: after.filter(({ id, assessment }) => assessment.evaluable && unrated.has(id)).length,
   };

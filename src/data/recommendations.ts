@@ -1,33 +1,29 @@
 import { usePatient } from "./patient";
 import type { Tip } from "./schema/report";
-import { toEntries } from "./store/database";
-import { entryById } from "./store/queries";
+import { allEntries, entryById } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { save } from "./store/write";
+import { markIdsOf, withMarks } from "./therapy/tipMarks";
 import { restrictTips } from "./therapy/tips";
 
-export type Recommendation = Tip & { reportId: string; tried: boolean; dismissed: boolean };
+export type Recommendation = Tip & { tried: boolean; dismissed: boolean };
 
 /** A report's tips under today's allergies and diet, with the patient's marks. Null if there is no such report. */
 export function useRecommendations(reportId: string) {
   const { history } = usePatient();
   return useQuery(
     async (db) => {
-      const [report, records] = await Promise.all([
-        entryById(db, "report", reportId),
-        db.records("recommendation").where("data.reportId").equals(reportId).toArray(),
-      ]);
-      if (!report) return null;
-      const marks = new Map(toEntries<"recommendation">(records).map((mark) => [mark.tipId, mark]));
-      const tips = restrictTips(report.tips, history).map((tip): Recommendation => {
-        const { tried = false, dismissed = false } = marks.get(tip.id) ?? {};
-        return { ...tip, reportId, tried, dismissed };
-      });
-      return { report, tips };
+      const [report, marks] = await Promise.all([entryById(db, "report", reportId), allEntries(db, "recommendation")]);
+      return report && { report, tips: restrictTips(report.tips, history).map((tip) => withMarks(tip, marks)) };
     },
     [reportId, history],
   );
 }
 
-export const saveMarks = ({ reportId, id: tipId, tried, dismissed }: Recommendation) =>
-  save(currentDb(), "recommendation", `${reportId}.${tipId}`, { reportId, tipId, tried, dismissed });
+export function saveMarks(tip: Recommendation) {
+  const db = currentDb();
+  return db.atomically(async () => {
+    for (const id of markIdsOf(tip))
+      await save(db, "recommendation", id, { tried: tip.tried, dismissed: tip.dismissed });
+  });
+}

@@ -15,15 +15,13 @@ export async function withSyncMarks<T extends { id: string }>(db: Database, kind
   return entries.map((entry, index): T & { mark: SyncMark } => ({ ...entry, mark: marks[index] ?? null }));
 }
 
-const countPending = async (db: Database) => (hasAccount() ? db.outbox.count() : 0);
-
 const refusedEntries = (db: Database) => db.outbox.orderBy("refusal").toArray();
 
 export function useSyncStatus() {
   const failure = useSignal(syncFailure);
   const outbox = useQuery(async (db) => {
     const refused = (await refusedEntries(db)).map(({ key, refusal }) => ({ ...parseOutboxKey(key), refusal }));
-    return { pendingCount: await countPending(db), refused };
+    return { pendingCount: hasAccount() ? await db.outbox.count() : 0, refused };
   }, []);
   return { failure, pendingCount: 0, refused: [], ...outbox };
 }
@@ -32,6 +30,8 @@ export function useSyncStatus() {
 export async function syncEverything() {
   const db = currentDb();
   await db.atomically(async () => db.outbox.bulkPut((await refusedEntries(db)).map(({ key }) => ({ key }))));
+  const pendingBefore = await db.outbox.count();
   await syncNow();
-  return countPending(db);
+  // A 401 closes the database, having sent nothing.
+  return db.isOpen() ? db.outbox.count() : pendingBefore;
 }

@@ -51,7 +51,7 @@ function Tips({ report, tips }: { report: Report; tips: Recommendation[] }) {
       )}
       <TipGroups report={report} tips={tips.filter((tip) => !tip.dismissed)} actions={actions} />
       <MixedResults report={report} />
-      <Highlights report={report} tips={report.tips} restrictions={history} />
+      <Highlights report={report} tips={tips} restrictions={history} />
       {dismissed.length > 0 && (
         <Group title="Dismissed">
           {dismissed.map((tip) => (

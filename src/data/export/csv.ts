@@ -1,6 +1,7 @@
 import { tzOffset } from "@date-fns/tz";
 import Papa from "papaparse";
 import { MINUTE_MS, toInstant } from "../therapy/calendar";
+import { withMarks } from "../therapy/tipMarks";
 import { STRENGTH_LABELS, TIP_HEADINGS, tipEvidence, tipTitle } from "../therapy/wording/advice";
 import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../therapy/wording/basics";
 import { historyRows } from "../therapy/wording/findings";
@@ -40,19 +41,18 @@ function* rowsOf(all: Everything, local: (instant: string) => string): Generator
     if (intensity === null) yield [date, "No migraine", null, "", note ?? ""];
     else yield [date, "Migraine day", null, `Intensity ${intensity} of 10`, note ?? ""];
   }
-  for (const { id, createdAt, testStart, testEnd, meals, tips } of all.reports) {
+  for (const { createdAt, testStart, testEnd, meals, tips } of all.reports) {
     yield [local(createdAt), "Report", null, `Test from ${testStart} to ${testEnd}`];
     for (const { eatenAt, items, rating, iaucMgdlMin } of meals) {
       const result = `${RATING_LABELS[rating]}, iAUC ${iaucMgdlMin} mg/dL·min`;
       yield [local(eatenAt), "Rated meal", null, foodsWithPortions(items), result];
     }
-    for (const tip of tips) {
-      const marks = all.recommendations.find(({ reportId, tipId }) => reportId === id && tipId === tip.id);
+    for (const tip of tips.map((one) => withMarks(one, all.recommendations))) {
       const notes = [
         STRENGTH_LABELS[tip.strength],
         tipEvidence(tip),
-        marks?.tried && "Tried",
-        marks?.dismissed && "Dismissed",
+        tip.tried && "Tried",
+        tip.dismissed && "Dismissed",
       ];
       yield [local(createdAt), TIP_HEADINGS[tip.kind], null, tipTitle(tip), notes.filter(Boolean).join(". ")];
     }

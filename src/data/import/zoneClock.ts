@@ -2,7 +2,6 @@ import { tzOffset } from "@date-fns/tz";
 import { DAY_MS, MINUTE_MS } from "../therapy/calendar";
 import { remember } from "./remember";
 
-
 /**
  * Returns a function from a clock time in `zone`, counted as if it were UTC, to the instants at which
  * the clock showed it: one as a rule, two or none at a clock change.

@@ -49,7 +49,7 @@ describe("page 1", () => {
     );
     expect(summary).toMatch(/No food earned a tip.*Gentlest meals Eggs Small rise, iAUC 1050 mg\/dL·min Rank 1 Soup/);
     expect(summary).toMatch(
-      /Steepest meals Toast Large rise, iAUC 6300 mg\/dL·min Rank 6.*Worth repeating . Eggs .* Toast/,
+      /Steepest meals Toast Large rise, iAUC 6300 mg\/dL·min Rank 6.*Worth measuring again . Eggs .* Toast/,
     );
   });
 });

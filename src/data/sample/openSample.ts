@@ -28,5 +28,5 @@ export async function openSample() {
   });
   await makeReport(db);
   db.close();
-  session.set({ email: null, token: null });
+  session.set({ email: null, userId: null, token: null });
 }

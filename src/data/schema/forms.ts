@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { instantOfWallClock, MINUTE_MS, toInstant, wallClock } from "../therapy/calendar";
+import { EARLIEST_DATE, instantOfWallClock, isInFuture, toInstant, wallClock } from "../therapy/calendar";
 import { formatGlucose, isInRange, RANGE_LABELS, toMgdl, UNIT_LABELS, UNITS, type Unit } from "../therapy/units";
 import { mealItemSchema, mealSchema, migraineDaySchema, type MealItem, type Reading } from "./diary";
 import { calendarDate } from "./fields";
@@ -29,8 +29,6 @@ export function toMoment(atMs: number, zone: string): Moment {
   return { date, time };
 }
 
-const EARLIEST_DATE = "2000-01-01";
-
 const isDate = (date: string) => calendarDate.safeParse(date).success && date >= EARLIEST_DATE;
 
 /**
@@ -42,9 +40,6 @@ export function instantOfMoment({ date, time }: Moment, zone: string, shownMs: n
   const clock = `${date}T${time}`;
   return clock === wallClock(shownMs, zone) ? shownMs : instantOfWallClock(clock, zone);
 }
-
-/** A meal may be logged just before the first bite, and clocks differ a little. */
-const AHEAD_MIN = 15;
 
 export interface FormClock {
   zone: string;
@@ -61,7 +56,7 @@ const momentField = ({ zone, now, shownMs }: FormClock) =>
     if (toMoment(atMs, zone).time !== moment.time) {
       return refuse(context, "The clocks went forward that night, so this time did not exist.", "time");
     }
-    if (atMs > now() + AHEAD_MIN * MINUTE_MS) {
+    if (isInFuture(atMs, now())) {
       const field = moment.date > toMoment(now(), zone).date ? "date" : "time";
       return refuse(context, "This is in the future. Check the date and the time.", field);
     }
@@ -120,11 +115,16 @@ const yesOrNo = z.preprocess((choice: string | null) => (choice ? choice === "ye
 
 const MEANS_NOTHING = /^(none|no|nothing|nil|n\/?a|-+)\.?$/i;
 
-/** A comma between digits is a decimal mark, as in "2,5 mg". */
+/** The entries of a typed list. A comma between digits is a decimal mark, as in "2,5 mg". */
+export const splitList = (typed: string) =>
+  typed
+    .split(/[;\n，、]|,(?!\d)|(?<!\d),/)
+    .map((entry) => entry.trim())
+    .filter((entry) => entry !== "");
+
 const typedNames = z
   .string()
-  .transform((typed) => typed.split(/[;\n，、]|,(?!\d)|(?<!\d),/).map((name) => name.trim()))
-  .transform((names) => names.filter((name) => name !== "" && !MEANS_NOTHING.test(name)))
+  .transform((typed) => splitList(typed).filter((name) => !MEANS_NOTHING.test(name)))
   .transform((names, context) => {
     const checked = answersSchema.shape.allergies.safeParse(names);
     return checked.data ?? refuse(context, checked.error.issues[0]!.message);

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { UNITS } from "../therapy/units";
 import { importSchema, mealSchema, migraineDaySchema, readingSchema } from "./diary";
-import { calendarDate, filledText, instant, text } from "./fields";
+import { calendarDate, filledText, instant } from "./fields";
 import { historyDraftSchema, historySchema } from "./history";
 import { isValidId } from "./ids";
 import { KINDS, type Kind } from "./protocol";
@@ -17,7 +17,7 @@ const dataSchemas = {
   meal: mealSchema,
   migraineDay: migraineDaySchema,
   report: reportSchema,
-  recommendation: z.object({ reportId: text(100), tipId: text(100), tried: z.boolean(), dismissed: z.boolean() }),
+  recommendation: z.object({ tried: z.boolean(), dismissed: z.boolean() }),
   import: importSchema,
   reading: readingSchema,
 } satisfies Record<Kind, z.ZodType>;

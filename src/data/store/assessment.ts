@@ -1,8 +1,9 @@
 import { MINUTE_MS } from "../therapy/calendar";
 import { assessMeals, isWaitingForReadings, readingSpan, WINDOW_MIN } from "../therapy/rating";
 import { unusualDays, USUAL_RANGE } from "../therapy/unusualGlucose";
+import { toSample } from "../therapy/vocabulary";
 import { toEntries, type Database } from "./database";
-import { allEntries, mealsBetween, readingsBetween, toSample } from "./queries";
+import { allEntries, mealsBetween, readingsBetween } from "./queries";
 
 const NEIGHBOURS_MS = WINDOW_MIN * MINUTE_MS;
 
@@ -26,16 +27,20 @@ export async function loadEvidence(db: Database, fromMs: number, toMs: number) {
   ]);
   const readings = await Promise.all(spansAround(meals).map((span) => readingsBetween(db, span.fromMs, span.toMs)));
   // A file read in the wrong zone can reach into the future, but it cannot cover a meal eaten after its import.
-  const coveredUntilMs = imports.map(({ lastAt, importedAt }) => Math.min(Date.parse(lastAt), Date.parse(importedAt)));
-  return { fromMs, toMs, meals, readings: readings.flat(), importedUntilMs: Math.max(-Infinity, ...coveredUntilMs) };
+  const imported = imports.map(({ firstAt, lastAt, importedAt }) => ({
+    fromMs: Date.parse(firstAt),
+    toMs: Math.min(Date.parse(lastAt), Date.parse(importedAt)),
+    importedAt,
+  }));
+  return { fromMs, toMs, meals, readings: readings.flat(), imported };
 }
 
 export type Evidence = Awaited<ReturnType<typeof loadEvidence>>;
 
-export function assessEvidence({ fromMs, toMs, meals, readings, importedUntilMs }: Evidence, nowMs: number) {
+export function assessEvidence({ fromMs, toMs, meals, readings, imported }: Evidence, nowMs: number) {
   return assessMeals(meals, readings.map(toSample), nowMs)
     .filter(({ eatenAt }) => Date.parse(eatenAt) >= fromMs && Date.parse(eatenAt) <= toMs)
-    .map((meal) => ({ ...meal, isWaiting: isWaitingForReadings(meal, importedUntilMs) }));
+    .map((meal) => ({ ...meal, isWaiting: isWaitingForReadings(meal, imported) }));
 }
 
 export type AssessedMeal = ReturnType<typeof assessEvidence>[number];

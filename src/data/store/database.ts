@@ -41,7 +41,7 @@ export class Database extends Dexie {
       meal: "id, data.eatenAt",
       migraineDay: "id",
       report: "id, [data.createdAt+data.testStart+data.testEnd]",
-      recommendation: "id, data.reportId",
+      recommendation: "id",
       import: "id",
       reading: "id, data.valueMgdl",
       outbox: "key, refusal",

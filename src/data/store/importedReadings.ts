@@ -5,7 +5,7 @@ import type { StoredRecord } from "../schema/records";
 import { toInstant } from "../therapy/calendar";
 import type { Sample } from "../therapy/vocabulary";
 import type { Database } from "./database";
-import { readingRecordsBetween } from "./queries";
+import { allEntries, readingRecordsBetween } from "./queries";
 import { nextStamp, remove, save, writeStamped } from "./write";
 
 /** Between two chunks the browser gets to paint and to answer taps. */
@@ -71,6 +71,22 @@ export function storeImport(
     }
     return saved;
   });
+}
+
+/**
+ * An undo on another phone beats the lowest stamp, but only this phone knows that its own import of the same readings
+ * still stands. Returns those readings, stamped to win.
+ */
+export async function readingsOutlivingUndo(db: Database, arriving: StoredRecord[]) {
+  const undone = arriving.filter((record) => record.deleted && record.data?.undone);
+  if (undone.length === 0) return [];
+  const standing = new Set<string | undefined>((await allEntries(db, "import")).map(({ id }) => id));
+  const own = await db.records("reading").bulkGet(undone.map(({ id }) => id));
+  return own.flatMap((reading, index) =>
+    reading?.updatedAt === LOWEST_STAMP && !reading.deleted && standing.has(reading.data.importId)
+      ? [{ ...reading, updatedAt: nextStamp(undone[index]) }]
+      : [],
+  );
 }
 
 /** Removes what an import added, in such a way that a later import brings it back. Returns the number removed. */

@@ -1,8 +1,6 @@
-import type { Reading } from "../schema/diary";
 import { readingId } from "../schema/ids";
 import type { Kind } from "../schema/protocol";
 import { toInstant } from "../therapy/calendar";
-import type { Sample } from "../therapy/vocabulary";
 import { toEntries, type Database } from "./database";
 
 /** The latest instant whose text still sorts as it should. */
@@ -20,13 +18,10 @@ export const readingRecordsBetween = (db: Database, fromMs: number, toMs: number
 export const readingsBetween = async (db: Database, fromMs: number, toMs: number) =>
   toEntries<"reading">(await readingRecordsBetween(db, fromMs, toMs));
 
-export const toSample = ({ takenAt, valueMgdl }: Reading): Sample => ({ atMs: Date.parse(takenAt), valueMgdl });
-
-export const mealsInPeriod = (db: Database, fromMs: number, toMs: number) =>
-  db.records("meal").where("data.eatenAt").between(toInstant(fromMs), toInstant(toMs), true, true);
-
-export const mealsBetween = async (db: Database, fromMs: number, toMs: number) =>
-  toEntries<"meal">(await mealsInPeriod(db, fromMs, toMs).toArray());
+export async function mealsBetween(db: Database, fromMs: number, toMs: number) {
+  const inPeriod = db.records("meal").where("data.eatenAt").between(toInstant(fromMs), toInstant(toMs), true, true);
+  return toEntries<"meal">(await inPeriod.toArray());
+}
 
 export const migraineDaysBetween = async (db: Database, from: string, to: string) =>
   toEntries<"migraineDay">(await db.records("migraineDay").where("id").between(from, to, true, true).toArray());

@@ -1,14 +1,14 @@
 import { useLiveQuery } from "dexie-react-hooks";
 import { Database } from "./database";
-import { createSignal, createStoredSignal } from "./signal";
+import { createStoredSignal } from "./signal";
 
 /** The sample patient has no account, and lives on this phone only. */
-export type Session = { email: string; token: string } | { email: null; token: null };
+export type Session = { email: string; userId: string; token: string } | { email: null; userId: null; token: null };
 
 export const session = createStoredSignal<Session>("session");
 
 /** What Welcome has to say about the end of the last session. */
-export const welcomeNotice = createSignal<"expired" | "deletedElsewhere" | "deletionRefused" | null>(null);
+export const welcomeNotice = createStoredSignal<"expired" | "deletedElsewhere" | "deletionRefused">("notice");
 
 /** By address, not by user id: a server restored from an older backup gives the same person a new id. */
 export const databaseName = (email: string | null) => (email === null ? "sample" : `diary:${email}`);

@@ -114,7 +114,8 @@ async function play({ skewsMs, steps }) {
 
 async function expectConvergence(history) {
   const { phones, written } = await play(history);
-  for (const { network } of [...phones, ...phones]) await network.syncFully();
+  // One turn each to send, one to answer an undo, and one to fetch those answers.
+  for (const { network } of [...phones, ...phones, ...phones]) await network.syncFully();
   const newcomer = await newPhone(server.url, EMAIL);
   await newcomer.sync();
   const agreed = await allRecords(newcomer.db);
@@ -125,7 +126,10 @@ async function expectConvergence(history) {
   }
   for (const { key, version, seen } of written) {
     const rivals = written.filter((other) => other.key === key).map((other) => other.version);
-    expect(rivals, `${key} ends as someone wrote it`).toContainEqual(agreed[key]);
+    // The one version that sync writes by itself: an imported reading that outlives another phone's undo.
+    const isRevived = agreed[key].data?.importId && rivals.some((rival) => rival.data?.undone);
+    const ending = isRevived ? { ...agreed[key], updatedAt: expect.any(String) } : agreed[key];
+    expect(rivals, `${key} ends as someone wrote it`).toContainEqual(ending);
     expect(seen, `no edit of ${key} loses to a version that its author had seen`).not.toContainEqual(agreed[key]);
     expect(agreed[key].updatedAt >= version.updatedAt, `no edit of ${key} loses to an earlier stamp`).toBe(true);
   }

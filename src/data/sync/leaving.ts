@@ -1,6 +1,6 @@
 import { Dexie } from "dexie";
 import { removeSharedFiles } from "../device/files";
-import { databaseName, session, welcomeNotice } from "../store/session";
+import { databaseName, session, welcomeNotice, type Session } from "../store/session";
 import { createStoredSignal } from "../store/signal";
 import { api } from "./api";
 import { ApiError } from "./apiError";
@@ -10,7 +10,7 @@ import { keepTrying } from "./retrying";
 interface Errand {
   id: string;
   database: string | null;
-  request: { action: "logout" | "deleteAccount"; token: string } | null;
+  request: { action: "logout" | "deleteAccount"; token: string; userId: string } | null;
 }
 
 export const errands = createStoredSignal<Errand[]>("errands");
@@ -53,13 +53,15 @@ export function runErrands() {
   return runner.run();
 }
 
-/** Ends the session and wipes its data at once. The server hears of it as soon as it can be reached. */
-export async function leave(action: "logout" | "deleteAccount" | null) {
-  const current = session.get();
-  if (!current) return;
-  const request = action && current.token ? { action, token: current.token } : null;
-  errands.set([...(errands.get() ?? []), { id: crypto.randomUUID(), database: databaseName(current.email), request }]);
-  session.set(null);
+/**
+ * Ends a session and wipes its data at once, even if a 401 ended it while the patient was being asked. The server hears
+ * of it as soon as it can be reached.
+ */
+export async function leave({ email, token, userId }: Session, action: "logout" | "deleteAccount" | null) {
+  const request = action && token !== null ? { action, token, userId } : null;
+  errands.set([...(errands.get() ?? []), { id: crypto.randomUUID(), database: databaseName(email), request }]);
+  if (session.get()?.email === email) session.set(null);
+  if (action) welcomeNotice.set(null);
   await wipeDatabases();
   void runErrands();
 }

@@ -48,6 +48,24 @@ describe("imports", () => {
     for (const { db } of [a, b]) expect(await glucoseValues(db)).toEqual([81, 82]);
   });
 
+  test("an undo on one phone leaves the readings of another phone's own import", async () => {
+    const [a, b] = await twoPhones();
+    await storeImport(a.db, file);
+    await removeImport(a.db, await firstId(a, "import"));
+    await storeImport(b.db, sensorFile(0, 2));
+    await syncInTurn(a, b, a);
+    for (const { db } of [a, b]) expect(await glucoseValues(db)).toEqual([80, 81]);
+  });
+
+  test("an undo reaches a phone that had only received the import", async () => {
+    const [a, b] = await twoPhones();
+    await storeImport(a.db, file);
+    await syncInTurn(a, b);
+    await removeImport(a.db, await firstId(a, "import"));
+    await syncInTurn(a, b, a);
+    for (const { db } of [a, b]) expect(await glucoseValues(db)).toEqual([]);
+  });
+
   test("an import undone on one phone can be made again on another, without the reading deleted singly", async () => {
     const [a, b] = await twoPhones();
     await storeImport(a.db, file);

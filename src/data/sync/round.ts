@@ -2,7 +2,8 @@ import type { SyncReply } from "../schema/api";
 import { CURSOR_UNKNOWN, isDocumentKind, KINDS, MAX_SYNC_BODY_BYTES, PAGE_SIZE, type Kind } from "../schema/protocol";
 import type { Change, StoredRecord } from "../schema/records";
 import { outboxKey, parseOutboxKey, type Database } from "../store/database";
-import { markPending } from "../store/write";
+import { readingsOutlivingUndo } from "../store/importedReadings";
+import { markPending, writeStamped } from "../store/write";
 import { ApiError } from "./apiError";
 
 /** Sends a batch, which is either one document or any number of other changes. */
@@ -72,7 +73,9 @@ async function takeServerChanges(db: Database, changes: Change[]) {
     // A pending record stays: when it is sent and loses, the server answers with its own copy.
     const taken = own.filter(({ updatedAt }, index) => !pending[index] && updatedAt >= (local[index]?.updatedAt ?? ""));
     const records = taken.map(({ id, updatedAt, deleted, data }) => ({ id, updatedAt, deleted, data }) as StoredRecord);
+    const outlived = kind === "reading" ? await readingsOutlivingUndo(db, records) : [];
     await db.records(kind).bulkPut(records);
+    if (outlived.length > 0) await writeStamped(db, "reading", outlived);
   }
 }
 

@@ -1,6 +1,6 @@
 import { liveQuery } from "dexie";
 import { ACCOUNT_DELETED } from "../schema/protocol";
-import { currentDb, session, welcomeNotice } from "../store/session";
+import { currentDb, session, welcomeNotice, type Session } from "../store/session";
 import { createSignal } from "../store/signal";
 import { api } from "./api";
 import { ApiError } from "./apiError";
@@ -15,14 +15,15 @@ const PULL_EVERY_MS = 60_000;
 /** Why the last round failed, or null if it did not. */
 export const syncFailure = createSignal<{ message: string; isPassing: boolean } | null>(null);
 
-async function endSession({ code }: ApiError) {
+async function endSession(ended: Session, { code }: ApiError) {
   welcomeNotice.set(code === ACCOUNT_DELETED ? "deletedElsewhere" : "expired");
   // A plain 401 drops the token and nothing else: what is pending goes out after the next sign-in.
-  if (code === ACCOUNT_DELETED) await leave(null);
+  if (code === ACCOUNT_DELETED) await leave(ended, null);
   else session.set(null);
 }
 
-function startSyncing(token: string) {
+function startSyncing(own: Session & { token: string }) {
+  const { token } = own;
   const db = currentDb();
   const isCurrent = () => session.get()?.token === token;
 
@@ -38,7 +39,7 @@ function startSyncing(token: string) {
           message: "This phone could not store the server's answer. Free some space.",
           isPassing: false,
         });
-      } else if (error.status === 401) await endSession(error);
+      } else if (error.status === 401) await endSession(own, error);
       else syncFailure.set({ message: error.message, isPassing: error.isPassing });
       throw error;
     }
@@ -69,9 +70,9 @@ export const syncNow = async () => syncing?.run();
 
 export function followSession() {
   function restart() {
-    const token = session.get()?.token;
+    const current = session.get();
     syncing?.stop();
-    syncing = token ? startSyncing(token) : undefined;
+    syncing = current?.token ? startSyncing(current) : undefined;
   }
   session.subscribe(restart);
   restart();

@@ -3,6 +3,12 @@ import { TZDate, tzOffset } from "@date-fns/tz";
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+/** No glucose diary is older. An earlier date is a typing mistake. */
+export const EARLIEST_DATE = "2000-01-01";
+
+/** Clocks differ a little, and a meal may be logged just before the first bite. */
+export const isInFuture = (atMs: number, nowMs: number) => atMs > nowMs + 15 * MINUTE_MS;
+
 export const toInstant = (atMs: number) => new Date(atMs).toISOString();
 
 /** What a clock in `zone` shows, as `2027-01-05T08:30`. */

@@ -31,13 +31,15 @@ test("an attack without pain, such as aura alone, is a migraine day", () => {
 test("with 23 of the last 28 days observed, nothing is compared with the recalled baseline", () => {
   const migraine = migraineTrend([entry(10, 6)], days(6, 28), START, day(28));
   expect(migraine.ratePer30Days).toBeNull();
-  expect(baselineComparison({ history: HISTORY, migraine })).not.toContain("per 30");
+  expect(baselineComparison({ history: HISTORY, migraine, zone: "UTC" })).not.toContain("per 30");
 });
 
 test("with 24, the comparison is a rate per 30 observed days, beside a baseline labelled as recalled", () => {
   const migraine = migraineTrend([entry(10, 6), entry(20, 6)], days(5, 28), START, day(28));
   expect(migraine.ratePer30Days).toBe(2.5);
-  expect(baselineComparison({ history: HISTORY, migraine })).toMatch(/as recalled.*2\.5 per 30 observed days/);
+  expect(baselineComparison({ history: HISTORY, migraine, zone: "UTC" })).toMatch(
+    /as recalled.*2\.5 per 30 observed days/,
+  );
 });
 
 test("an abandoned diary does not look like a cure", () => {

@@ -112,12 +112,18 @@ describe("waiting for a sensor's file", () => {
     ["with too few finger pricks does not wait", [-5, 30], -Infinity, false],
     ["that is rated does not wait", HALF_HOURLY, -Infinity, false],
   ])("a meal %s", (_, minutes, importedUntilMs, waits) => {
-    expect(isWaitingForReadings(assessed(at(minutes, 100)), importedUntilMs)).toBe(waits);
+    expect(isWaitingForReadings(assessed(at(minutes, 100)), [{ fromMs: -Infinity, toMs: importedUntilMs }])).toBe(
+      waits,
+    );
+  });
+
+  test("a meal from before the only imported file still waits for an earlier one", () => {
+    expect(isWaitingForReadings(assessed([]), [{ fromMs: after(600), toMs: after(6000) }])).toBe(true);
   });
 
   test("a meal too close to another never waits, since no file can help it", () => {
     const [meal] = assessMeals([mealAt(EATEN_MS), mealAt(after(60))], [], Infinity);
-    expect(isWaitingForReadings(meal, -Infinity)).toBe(false);
+    expect(isWaitingForReadings(meal, [])).toBe(false);
   });
 });
 

@@ -130,15 +130,19 @@ export function assessMeals<M extends { eatenAt: string }>(
 }
 
 /**
- * Whether a sensor's file could still make this meal evaluable: no file so far reaches the end of its two hours, and it
- * has either no readings or only those of a file that stops part-way.
+ * Whether a sensor's file could still make this meal evaluable: no file so far spans its two hours, and it has either no
+ * readings or only those of a file that stops part-way.
  */
-export function isWaitingForReadings({ eatenAt, assessment }: Assessed<{ eatenAt: string }>, importedUntilMs: number) {
+export function isWaitingForReadings(
+  { eatenAt, assessment }: Assessed<{ eatenAt: string }>,
+  imported: readonly { fromMs: number; toMs: number }[],
+) {
   if (assessment.evaluable || assessment.obstacle === "overlap") return false;
   if (assessment.obstacle === "inProgress") return true;
   const eatenAtMs = Date.parse(eatenAt);
-  if (importedUntilMs >= windowEndMs(eatenAtMs)) return false;
-  return assessment.obstacle === "noReadings" || importedUntilMs >= readingSpan(eatenAtMs).fromMs;
+  const endMs = windowEndMs(eatenAtMs);
+  const reaching = imported.filter(({ fromMs, toMs }) => fromMs <= endMs && toMs >= readingSpan(eatenAtMs).fromMs);
+  return reaching.length > 0 ? reaching.every(({ toMs }) => toMs < endMs) : assessment.obstacle === "noReadings";
 }
 
 export function countObstacles(meals: readonly { assessment: Assessment }[]): Record<Obstacle, number> {

@@ -16,3 +16,8 @@ export interface Sample {
   atMs: number;
   valueMgdl: number;
 }
+
+export const toSample = ({ takenAt, valueMgdl }: { takenAt: string; valueMgdl: number }): Sample => ({
+  atMs: Date.parse(takenAt),
+  valueMgdl,
+});

@@ -1,5 +1,6 @@
 import { addOutline, restaurantOutline } from "ionicons/icons";
 import { useDiaryDay, type DiaryDay } from "../../data/diary";
+import { usePatient } from "../../data/patient";
 import { sharedScale } from "../../data/therapy/curveScale";
 import { DayPicker, useChosenDay } from "../parts/DayPicker";
 import { Group, Row } from "../parts/Group";
@@ -13,7 +14,8 @@ import { MealRow } from "./MealRow";
 function Day({ day: { date, meals, readings } }: { day: DiaryDay }) {
   const { open } = useSheets();
   const scale = sharedScale(meals.flatMap(({ assessment }) => (assessment.evaluable ? [assessment] : [])));
-  const hidesRatings = meals.some((meal) => meal.assessment.evaluable && !meal.showsRating && !meal.isBeforeTest);
+  const isInTest = date >= usePatient().testStart.date;
+  const hidesRatings = isInTest && meals.some((meal) => meal.assessment.evaluable && !meal.showsRating);
   return (
     <>
       <Group

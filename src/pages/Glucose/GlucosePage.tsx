@@ -3,6 +3,7 @@ import { formatTime, formatTimeOfDay, useClock } from "../../data/clock";
 import { useDiaryDay, useLastDayWithReadings, type DiaryDay } from "../../data/diary";
 import { usePatient } from "../../data/patient";
 import { addDays, instantOfWallClock, startOfDate } from "../../data/therapy/calendar";
+import { toSample } from "../../data/therapy/vocabulary";
 import { capitalised, listed, weekdayAndDate } from "../../data/therapy/wording/basics";
 import { Button } from "../parts/Button";
 import { ChartFigure } from "../parts/ChartFigure";
@@ -25,7 +26,7 @@ function DayChart({ day: { date, readings, meals } }: { day: DiaryDay }) {
   ];
   return (
     <ChartFigure
-      samples={readings.map(({ takenAt, valueMgdl }) => ({ atMs: Date.parse(takenAt), valueMgdl }))}
+      samples={readings.map(toSample)}
       mealTimesMs={meals.map(({ eatenAt }) => Date.parse(eatenAt))}
       mealsText={capitalised(listed(meals.map(({ type, eatenAt }) => `${type} at ${formatTime(eatenAt, zone)}`)))}
       ticks={ticks}

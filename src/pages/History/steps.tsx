@@ -1,16 +1,10 @@
 import type { ReactNode } from "react";
 import type { Question } from "../../data/schema/forms";
-import type { DietType } from "../../data/therapy/vocabulary";
+import { DIET_TYPES } from "../../data/therapy/vocabulary";
+import { labelled } from "../../data/therapy/wording/basics";
 import { ChoiceField, Field } from "../parts/Fields";
 
 const YES_OR_NO = { yes: "Yes", no: "No" };
-
-const DIETS: Record<DietType, string> = {
-  omnivore: "Omnivore",
-  pescatarian: "Pescatarian",
-  vegetarian: "Vegetarian",
-  vegan: "Vegan",
-};
 
 type Asked = Partial<Record<Question, (name: Question) => ReactNode>>;
 
@@ -59,7 +53,7 @@ export const STEPS: { title: string; asked: Asked }[] = [
           name={name}
           label="Diet"
           hint="Omnivores eat meat and fish; pescatarians eat fish but no meat."
-          options={DIETS}
+          options={labelled(DIET_TYPES)}
         />
       ),
       allergies: (name) => (

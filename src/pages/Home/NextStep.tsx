@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { formatTime, useClock } from "../../data/clock";
 import type { TestProgress } from "../../data/currentTest";
 import { useRecommendations } from "../../data/recommendations";
-import { MINUTE_MS, toInstant } from "../../data/therapy/calendar";
+import { toInstant } from "../../data/therapy/calendar";
 import type { StepDuringMeal } from "../../data/therapy/nextStep";
 import { tipEvidence, tipTitle } from "../../data/therapy/wording/advice";
 import { counted, listed } from "../../data/therapy/wording/basics";
@@ -45,17 +45,12 @@ function Card({ title, action, children }: CardProps) {
   );
 }
 
-/** So soon after the first bite, a reading being entered is the one that was taken before it. */
-const BASELINE_ENTERED_WITHIN_MIN = 10;
-
-function DuringMeal({ next: { step, atMs, eatenAtMs, hasBaseline } }: { next: StepDuringMeal }) {
+function DuringMeal({ next: { step, atMs, eatenAtMs, asksBaseline } }: { next: StepDuringMeal }) {
   const { open } = useSheets();
   const { nowMs, zone } = useClock();
-  const asksBaseline =
-    step === "baseline" || (!hasBaseline && nowMs - eatenAtMs < BASELINE_ENTERED_WITHIN_MIN * MINUTE_MS);
   const action = (
     <Button
-      kind={step === "wait" ? "secondary" : "primary"}
+      kind={step === "wait" || step === "missed" ? "secondary" : "primary"}
       icon={addOutline}
       onClick={() => open({ sheet: "reading", at: asksBaseline ? toInstant(eatenAtMs) : undefined })}
     >
@@ -67,15 +62,19 @@ function DuringMeal({ next: { step, atMs, eatenAtMs, hasBaseline } }: { next: St
   const [title, text] = {
     baseline: [
       "Enter your starting value",
-      "The meal can be rated only with a reading from just before the first bite. Then measure at:",
+      "Enter the reading that you took just before the first bite. Then measure at:",
     ],
     measure: [atMs <= nowMs ? "Measure now" : `Measure at ${formatTime(atMs, zone)}`, `${pause}. ${exception}`],
+    missed: [
+      pause,
+      `${exception} A finger prick is missing. If you took it, add it with its time. If not, you need not measure for this meal any more.`,
+    ],
     wait: [pause, `${exception} A sensor measures by itself. With finger pricks, measure at:`],
   }[step] as [string, string];
   return (
     <Card title={title} action={action}>
       <p>{text}</p>
-      <MeasuringTimes eatenAtMs={eatenAtMs} />
+      {step !== "missed" && <MeasuringTimes eatenAtMs={eatenAtMs} />}
     </Card>
   );
 }
@@ -102,6 +101,9 @@ export function NextInTest({ progress: { next, missing, mealsForImport } }: { pr
             {counted(mealsForImport, "meal is", "meals are")} waiting for readings. The Glucose tab explains how to get
             the file, and takes readings from a meter too.
           </p>
+          {missing.meals > 0 && (
+            <p className="detail">If there are none, log {counted(missing.meals, "more meal")} with readings.</p>
+          )}
         </Card>
       );
     case "moreMeals":

@@ -26,10 +26,16 @@ function ZoneField({ zone, onZone }: Pick<Props, "zone" | "onZone">) {
   );
 }
 
-function Warnings({ preview: { newCount, futureCount, mealsCovered } }: { preview: Preview }) {
+function Warnings({ preview: { newCount, futureCount, mealsCovered, mixesWithEarlier } }: { preview: Preview }) {
   if (newCount === 0) return <Notice title="Nothing new">Your diary already knows every reading in this file.</Notice>;
   return (
     <>
+      {mixesWithEarlier && (
+        <Notice title="An earlier import has other readings for this time">
+          Together they would give wrong ratings. Choose the time zone that you used then, or undo the earlier import
+          first.
+        </Notice>
+      )}
       {futureCount > 0 && (
         <Notice title={`${counted(futureCount, "reading lies", "readings lie")} in the future`}>
           Check the dates and the time zone before you import.

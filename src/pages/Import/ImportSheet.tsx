@@ -4,7 +4,7 @@ import type { ReadOptions } from "../../data/import/result";
 import { confirmImport, previewImport, type ImportStep, type Preview } from "../../data/imports";
 import { counted } from "../../data/therapy/wording/basics";
 import { Button } from "../parts/Button";
-import { SAVE_FAILED, useToast } from "../parts/feedback";
+import { SAVE_FAILED, useConfirm, useToast } from "../parts/feedback";
 import { FileHelp } from "../parts/FileHelp";
 import { ImportButton } from "../parts/ImportButton";
 import { Sheet } from "../parts/Screen";
@@ -14,6 +14,13 @@ import { ImportPreview } from "./ImportPreview";
 import { DateOrderQuestion, UnitQuestion } from "./Questions";
 
 const PREVIEW_FAILED = "The file could not be compared with your diary. Please try again.";
+
+const MIX_ANYWAY = {
+  question: "Mix two sets of readings?",
+  detail:
+    "An earlier import has other readings for the same time. If both are from one sensor, the ratings will be wrong.",
+  yes: "Import anyway",
+};
 
 function Progress({ label, fraction }: { label: string; fraction: number }) {
   return (
@@ -45,9 +52,11 @@ function FileImport({ file }: { file: File }) {
   const [hasFailed, setFailed] = useState(false);
   const { close, cancel } = useSheets();
   const toast = useToast();
+  const confirm = useConfirm();
   const change = (changed: Partial<ReadOptions>) => setOptions({ ...options, ...changed });
 
   async function save(preview: Preview) {
+    if (preview.mixesWithEarlier && !(await confirm(MIX_ANYWAY))) return;
     setSavedFraction(0);
     setFailed(false);
     try {

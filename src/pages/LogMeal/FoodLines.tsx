@@ -3,7 +3,7 @@ import { useState, type KeyboardEvent } from "react";
 import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
 import { useEatenBefore } from "../../data/meals";
 import type { Meal } from "../../data/schema/diary";
-import { toItemFields, type MealFields } from "../../data/schema/forms";
+import { splitList, toItemFields, type MealFields } from "../../data/schema/forms";
 import { foodKey } from "../../data/therapy/foodName";
 import { foodsWithPortions } from "../../data/therapy/wording/basics";
 import { Button, IconButton } from "../parts/Button";
@@ -29,6 +29,17 @@ function Suggestions({ typed, foods, onPick }: { typed: string; foods: string[];
   );
 }
 
+/** Tips compare whole lines. It is only an offer, as "bread, wholemeal" is one food. */
+function SplitOffer({ typed, onSplit }: { typed: string; onSplit: (names: string[]) => void }) {
+  const names = splitList(typed.replace(/ (\+|and|with) /gi, ","));
+  if (names.length < 2) return null;
+  return (
+    <button type="button" className="chip" onClick={() => onSplit(names)}>
+      Split into {names.length} foods, so that each can get a tip
+    </button>
+  );
+}
+
 function EarlierDishes({ dishes, onPick }: { dishes: Meal[]; onPick: (dish: Meal) => void }) {
   const type = useWatch<MealFields, "type">({ name: "type" });
   const sorted = dishes.toSorted((a, b) => Number(b.type === type) - Number(a.type === type));
@@ -51,7 +62,7 @@ function EarlierDishes({ dishes, onPick }: { dishes: Meal[]; onPick: (dish: Meal
 
 export function FoodLines() {
   const { setValue, setFocus, clearErrors } = useFormContext<MealFields>();
-  const { fields, append, remove, replace } = useFieldArray<MealFields, "items">({ name: "items" });
+  const { fields, append, insert, remove, replace } = useFieldArray<MealFields, "items">({ name: "items" });
   const typed = useWatch<MealFields, "items">({ name: "items" });
   const { dishes = [], foods = [] } = useEatenBefore() ?? {};
   const [activeId, setActiveId] = useState<string | null>(null);
@@ -69,6 +80,15 @@ export function FoodLines() {
   function pickFood(index: number, food: string) {
     setValue(`items.${index}.name`, food, { shouldDirty: true });
     setFocus(`items.${index}.portion`);
+  }
+
+  function split(index: number, [first = "", ...rest]: string[]) {
+    setValue(`items.${index}.name`, first, { shouldDirty: true });
+    insert(
+      index + 1,
+      rest.map((name) => ({ name, portion: "" })),
+      { shouldFocus: false },
+    );
   }
 
   function pickDish({ items }: Meal) {
@@ -100,6 +120,7 @@ export function FoodLines() {
                   <IconButton icon={closeOutline} label={`Remove line ${index + 1}`} onClick={() => remove(index)} />
                 )}
               </div>
+              <SplitOffer typed={typed[index]?.name ?? ""} onSplit={(names) => split(index, names)} />
               {activeId === id && (
                 <Suggestions typed={typed[index]?.name ?? ""} foods={foods} onPick={(food) => pickFood(index, food)} />
               )}

@@ -1,12 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { formatTime } from "../../data/clock";
 import { deleteMeal, joinMeals, saveMeal, useOverlappingMeal, type SavedMeal } from "../../data/meals";
 import { mealSchema, type Meal } from "../../data/schema/diary";
 import { instantOfMoment, mealForm, toItemFields } from "../../data/schema/forms";
 import { isSameMeal, suggestMealType } from "../../data/therapy/mealTiming";
-import type { MealType } from "../../data/therapy/vocabulary";
+import { MEAL_TYPES } from "../../data/therapy/vocabulary";
+import { labelled } from "../../data/therapy/wording/basics";
 import { Button } from "../parts/Button";
 import { DeleteButton } from "../parts/DeleteButton";
 import { useToast } from "../parts/feedback";
@@ -18,8 +19,6 @@ import { useFormClock } from "../parts/useFormClock";
 import { FoodLines } from "./FoodLines";
 import "./logMeal.css";
 import { MeasuringAdvice, OverlapNotice } from "./Timing";
-
-const TYPES: Record<MealType, string> = { breakfast: "Breakfast", lunch: "Lunch", dinner: "Dinner", snack: "Snack" };
 
 export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMeal }) {
   const { clock, today, when } = useFormClock(date, edited?.eatenAt);
@@ -34,11 +33,10 @@ export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMe
   const submit = useSubmit(form);
   const { close } = useSheets();
   const toast = useToast();
-  const { isDirty, touchedFields } = form.formState;
-  useUnsavedGuard(isDirty);
+  useUnsavedGuard(form.formState.isDirty);
 
   const atMs = instantOfMoment(useWatch({ control: form.control, name: "when" }), clock.zone, clock.shownMs);
-  const followsClock = !edited && !touchedFields.type;
+  const [followsClock, setFollowsClock] = useState(!edited);
   useEffect(() => {
     if (followsClock && atMs !== null) form.setValue("type", suggestMealType(atMs, clock.zone));
   }, [followsClock, atMs, clock.zone, form]);
@@ -80,7 +78,9 @@ export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMe
         <MomentFields timeLabel="Time of first bite" today={today} />
         {other && <OverlapNotice other={other} isJoinable={joinable !== null} />}
         <FoodLines />
-        <ChoiceField name="type" label="Meal type" options={TYPES} />
+        <div onChange={() => setFollowsClock(false)}>
+          <ChoiceField name="type" label="Meal type" options={labelled(MEAL_TYPES)} />
+        </div>
         {atMs !== null && !other && <MeasuringAdvice eatenAtMs={atMs} />}
       </Form>
       {edited && <DeleteButton what="meal" remove={() => deleteMeal(edited.id)} />}

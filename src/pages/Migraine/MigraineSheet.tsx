@@ -30,7 +30,10 @@ function MigraineForm({ date, entry }: { date: string; entry: MigraineDay | null
       <Form form={form} onSubmit={() => entry && save(entry.intensity)}>
         <fieldset className="field">
           <legend>{dayName(date, today)}: how strong is the pain at its worst?</legend>
-          <p className="detail">0 is no pain, such as aura alone, and 10 the worst. A tap on a number saves the day.</p>
+          <p className="detail">
+            0 is no pain, such as aura alone, and 10 the worst. A tap on a number saves the day, with the note if you
+            have written one.
+          </p>
           <div className="intensities">
             {INTENSITIES.map((intensity) => (
               <button

@@ -1,13 +1,22 @@
 import { shareOutline } from "ionicons/icons";
 import { useEffect, useState } from "react";
+import { usePatient } from "../../data/patient";
 import { preparePdf, sharePdf, useReport } from "../../data/reports";
 import type { Report } from "../../data/schema/report";
 import { dateOf } from "../../data/therapy/calendar";
+import { mayPrefer } from "../../data/therapy/foodFilter";
 import { countRatings } from "../../data/therapy/tips";
 import { RATINGS } from "../../data/therapy/vocabulary";
 import { EVIDENCE_CAVEAT } from "../../data/therapy/wording/advice";
-import { counted, dateRange, fullDate } from "../../data/therapy/wording/basics";
-import { completeness, followUps, IAUC_EXPLAINED, iaucUnit, ratingLimits } from "../../data/therapy/wording/findings";
+import { counted, dateRange, fullDate, listed } from "../../data/therapy/wording/basics";
+import {
+  completeness,
+  followUps,
+  historyRows,
+  IAUC_EXPLAINED,
+  iaucUnit,
+  ratingLimits,
+} from "../../data/therapy/wording/findings";
 import { DISCLAIMER } from "../../data/therapy/wording/notices";
 import { Highlights, MixedResults, TipGroups } from "../parts/Advice";
 import { Button } from "../parts/Button";
@@ -45,6 +54,20 @@ function ExportPdfButton({ report }: { report: Report }) {
   );
 }
 
+/** The report is a fixed copy, so it may advise a food that a later allergy or diet rules out. */
+function ChangedHistory({ report }: { report: Report }) {
+  const { history } = usePatient();
+  if (JSON.stringify(historyRows(history)) === JSON.stringify(historyRows(report.history))) return null;
+  const preferred = report.tips.flatMap((tip) => (tip.kind === "prefer" ? tip.foods : []));
+  const ruledOut = preferred.filter((food) => !mayPrefer(food, history));
+  return (
+    <Notice title="Your history has changed since this report">
+      {ruledOut.length > 0 && <p>Do not follow its advice on {listed(ruledOut)}, because of your allergies or diet.</p>}
+      <p>The report and its PDF still show your earlier answers. A new report uses the current ones.</p>
+    </Notice>
+  );
+}
+
 function Overview({ report }: { report: Report }) {
   const counts = countRatings(report.meals);
   const limits = ratingLimits(report.unit);
@@ -79,6 +102,7 @@ export function ReportView({ id }: { id: string }) {
         <p className="detail">Made {fullDate(dateOf(Date.parse(report.createdAt), report.zone))}</p>
         <h2 className="headline">{dateRange(report.testStart, report.testEnd)}</h2>
       </div>
+      <ChangedHistory report={report} />
       <div className="side-by-side">
         <ExportPdfButton report={report} />
         <Button kind="secondary" routerLink={`/report/tips/${id}`}>

@@ -31,8 +31,7 @@ function whatSignOutLoses(unsentCount: number) {
   return `${entries} not reached the server and will be lost. To keep everything, cancel and connect first, or export your data.`;
 }
 
-export function AccountActions() {
-  const email = useSession()?.email;
+function Account({ session }: { session: NonNullable<ReturnType<typeof useSession>> }) {
   const confirm = useConfirm();
   const attempt = useAttempt();
   const [isSyncing, setSyncing] = useState(false);
@@ -42,18 +41,18 @@ export function AccountActions() {
     setSyncing(true);
     const unsentCount = await syncEverything().finally(() => setSyncing(false));
     const yes = unsentCount > 0 ? "Sign out anyway" : "Sign out";
-    if (await confirm({ question: "Sign out?", detail: whatSignOutLoses(unsentCount), yes })) await signOut();
+    if (await confirm({ question: "Sign out?", detail: whatSignOutLoses(unsentCount), yes })) await signOut(session);
   }
 
   async function askToDelete() {
     const detail =
       "Your history, diary and reports are erased from this phone and from the server. This cannot be undone.";
-    if (await confirm({ question: "Delete your account?", detail, yes: "Delete everything" })) await deleteAccount();
+    if (await confirm({ question: "Delete your account?", detail, yes: "Delete everything" }))
+      await deleteAccount(session);
   }
 
-  if (!email) return null;
   return (
-    <Group title="Account" note={`Signed in as ${email}`}>
+    <Group title="Account" note={`Signed in as ${session.email}`}>
       <Row icon={logOutOutline} onClick={() => void attempt(askToSignOut(), WIPE_FAILED)}>
         {isSyncing ? "Sending your entries…" : "Sign out"}
       </Row>
@@ -62,4 +61,9 @@ export function AccountActions() {
       </Row>
     </Group>
   );
+}
+
+export function AccountActions() {
+  const session = useSession();
+  return session?.token ? <Account session={session} /> : null;
 }

@@ -1,7 +1,7 @@
 import { chevronBack, chevronForward } from "ionicons/icons";
 import { useState } from "react";
 import { useClock } from "../../data/clock";
-import { addDays } from "../../data/therapy/calendar";
+import { addDays, EARLIEST_DATE } from "../../data/therapy/calendar";
 import { weekdayAndDate } from "../../data/therapy/wording/basics";
 import { IconButton } from "./Button";
 
@@ -23,7 +23,7 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
   const [typed, setTyped] = useState<string | null>(null);
 
   function take(value: string) {
-    const isDay = value.length === today.length && value >= "2000" && value <= today;
+    const isDay = value.length === today.length && value >= EARLIEST_DATE && value <= today;
     setTyped(isDay ? null : value);
     if (isDay) onChange(value);
   }

@@ -1,11 +1,12 @@
 import { signOut, useSession } from "../../data/account";
 
 export function SampleFooter() {
-  if (useSession()?.email !== null) return null;
+  const session = useSession();
+  if (session?.email !== null) return null;
   return (
     <p className="detail centred">
       This is generated data, not a real person.{" "}
-      <button type="button" className="link" onClick={() => void signOut()}>
+      <button type="button" className="link" onClick={() => void signOut(session)}>
         Leave the sample
       </button>
     </p>

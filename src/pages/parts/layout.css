@@ -261,3 +261,9 @@ strong {
 .with-action > .row-text {
   flex-basis: 9rem;
 }
+
+.tap-shield {
+  position: fixed;
+  inset: 0;
+  z-index: 100;
+}

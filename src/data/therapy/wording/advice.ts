@@ -47,14 +47,14 @@ export function mixedEvidence({ counts, mealIds }: MixedFoods) {
 export const HIGHLIGHT_HEADINGS = {
   gentlest: "Gentlest meals",
   steepest: "Steepest meals",
-  toRepeat: "Worth repeating",
+  toRepeat: "Worth measuring again",
 };
 
 export const NO_FOOD_TIPS =
   "No food earned a tip yet. That takes two small rises, or two large ones, with the same food. Sweets, sugary " +
   "drinks, alcohol, medicines and foods against an allergy or diet are left out. The gentlest and steepest meals show where to start.";
 
-export const REPEAT_ADVICE = "Rated only once so far. Eaten and measured again, they show whether the result holds.";
+export const REPEAT_ADVICE = "Rated only once so far. Repeat the meal with readings to see whether the result holds.";
 
 export const EVIDENCE_CAVEAT =
   "The same meal does not always get the same rating, so treat each tip as something to try, not as a rule.";

@@ -11,6 +11,10 @@ export const listed = (names: readonly string[]) =>
 
 export const RATING_LABELS: Record<Rating, string> = { green: "Small rise", amber: "Medium rise", red: "Large rise" };
 
+/** Each word under its own capitalised form, as the options of a choice. */
+export const labelled = <T extends string>(words: readonly T[]) =>
+  Object.fromEntries(words.map((word) => [word, capitalised(word)])) as Record<T, string>;
+
 export const mealTypeLabel = (type: MealType) => capitalised(type);
 
 export const foodNames = (items: readonly MealItem[]) => items.map((item) => item.name).join(", ");

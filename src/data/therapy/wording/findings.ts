@@ -1,12 +1,13 @@
 import type { OffScaleDays } from "../../schema/diary";
 import type { Answers } from "../../schema/history";
 import type { Observed, Report } from "../../schema/report";
+import { dateOf } from "../calendar";
 import { MIN_OBSERVED_RECENT_DAYS, RECENT_DAYS } from "../migraineTrend";
 import { AMBER_FROM_MGDL_MIN, MAX_GAP_MIN, MIN_READINGS, RED_FROM_MGDL_MIN } from "../rating";
 import { formatGlucoseWithUnit, fromMgdl, UNIT_LABELS, type Unit } from "../units";
 import { HIGH_FROM_MGDL, LOW_BELOW_MGDL } from "../unusualGlucose";
 import { OBSTACLES, type Obstacle, type Rating } from "../vocabulary";
-import { capitalised, counted, dayAndMonth, listed } from "./basics";
+import { capitalised, counted, dayAndMonth, fullDate, listed } from "./basics";
 
 export const iaucUnit = (unit: Unit) => `${UNIT_LABELS[unit]}·min`;
 
@@ -47,8 +48,10 @@ export const observedText = ({ migraineDays, observedDays }: Observed) =>
 
 export const OBSERVED_EXPLAINED = "A day is observed if it has a meal, a migraine entry or “no migraine”.";
 
-export function baselineComparison({ history, migraine }: Report) {
-  const recalled = `Before the test: ${counted(history.migraineDaysPerMonth, "migraine day")} a month, as recalled.`;
+export function baselineComparison({ history, migraine, zone }: Report) {
+  // The date matters: the history can be edited after the test has begun.
+  const givenOn = fullDate(dateOf(Date.parse(history.completedAt), zone));
+  const recalled = `Baseline: ${counted(history.migraineDaysPerMonth, "migraine day")} a month, as recalled on ${givenOn}.`;
   if (migraine.ratePer30Days === null) {
     const needed = `A fair comparison needs ${MIN_OBSERVED_RECENT_DAYS} of the last ${RECENT_DAYS} days observed`;
     return `${recalled} ${needed}; this diary has ${migraine.last28.observedDays}.`;
