@@ -4,9 +4,6 @@ import { useSession } from "./data/account";
 import { TestProgressContext, useLoadedTestProgress } from "./data/currentTest";
 import { PatientContext, useStoredPatient, type Patient, type StoredPatient } from "./data/patient";
 import { exclusionsOf } from "./data/therapy/phase";
-import { ConsentPage } from "./pages/ConsentPage";
-import { FirstSyncPage } from "./pages/FirstSyncPage";
-import { NotSuitablePage } from "./pages/NotSuitablePage";
 import { deferred } from "./pages/parts/deferred";
 import { ErrorBoundary } from "./pages/parts/ErrorBoundary";
 import { Toasts } from "./pages/parts/Toasts";
@@ -14,12 +11,15 @@ import { Sheets } from "./Sheets";
 import { Tabs } from "./Tabs";
 
 const WelcomePage = deferred(async () => (await import("./pages/Welcome/WelcomePage")).WelcomePage);
+const FirstSyncPage = deferred(async () => (await import("./pages/FirstSyncPage")).FirstSyncPage);
+const ConsentPage = deferred(async () => (await import("./pages/ConsentPage")).ConsentPage);
+const NotSuitablePage = deferred(async () => (await import("./pages/NotSuitablePage")).NotSuitablePage);
 const HistoryPage = deferred(async () => (await import("./pages/History/HistoryPage")).HistoryPage);
 
 /** Whoever gets through the gate next starts at Home, not where the last person left off. */
 function Gate({ children }: { children: ReactNode }) {
   useEffect(() => {
-    const forgetScreen = () => history.replaceState(history.state, "", "/");
+    const forgetScreen = () => history.replaceState(history.state, "", "/home");
     forgetScreen();
     addEventListener("popstate", forgetScreen);
     return () => removeEventListener("popstate", forgetScreen);

@@ -84,6 +84,7 @@ export function Sheets({ children }: { children: ReactNode }) {
         <IonModal
           ref={modal}
           isOpen
+          animated={false}
           aria-label={sheetTitle(request)}
           canDismiss={canDismiss}
           onDidPresent={() => modal.current?.querySelector<HTMLElement>("[data-autofocus]")?.focus()}

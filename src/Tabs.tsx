@@ -2,13 +2,15 @@ import { IonIcon, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ion
 import { IonReactRouter } from "@ionic/react-router";
 import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOutline } from "ionicons/icons";
 import { Navigate, Route } from "react-router-dom";
-import { DiaryPage } from "./pages/Diary/DiaryPage";
-import { GlucosePage } from "./pages/Glucose/GlucosePage";
 import { HomePage } from "./pages/Home/HomePage";
-import { RecommendationsPage } from "./pages/RecommendationsPage";
-import { EarlierReportPage } from "./pages/Report/EarlierReportPage";
-import { ReportPage } from "./pages/Report/ReportPage";
-import { SettingsPage } from "./pages/Settings/SettingsPage";
+import { deferred } from "./pages/parts/deferred";
+
+const DiaryPage = deferred(async () => (await import("./pages/Diary/DiaryPage")).DiaryPage);
+const GlucosePage = deferred(async () => (await import("./pages/Glucose/GlucosePage")).GlucosePage);
+const ReportPage = deferred(async () => (await import("./pages/Report/ReportPage")).ReportPage);
+const EarlierReportPage = deferred(async () => (await import("./pages/Report/EarlierReportPage")).EarlierReportPage);
+const RecommendationsPage = deferred(async () => (await import("./pages/RecommendationsPage")).RecommendationsPage);
+const SettingsPage = deferred(async () => (await import("./pages/Settings/SettingsPage")).SettingsPage);
 
 const TABS = [
   { tab: "home", label: "Home", icon: homeOutline, page: <HomePage /> },

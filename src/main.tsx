@@ -4,17 +4,17 @@ import "./theme.css";
 import { App } from "./App";
 import { setUpShell } from "./data/device/shell";
 import { followSession } from "./data/sync/schedule";
-import { fadeIn, fadeOut, pageFade } from "./pages/parts/motion";
+import { pageFade } from "./pages/parts/motion";
 
 setupIonicReact({
   animated: !matchMedia("(prefers-reduced-motion: reduce)").matches,
   rippleEffect: false,
   navAnimation: pageFade,
-  modalEnter: fadeIn,
-  modalLeave: fadeOut,
   focusManagerPriority: ["heading", "content"],
 });
 setUpShell();
-followSession();
+// The router would get there too, but only by drawing the tabs twice.
+if (location.pathname === "/") history.replaceState(null, "", "/home");
 
 createRoot(document.getElementById("root")!).render(<App />);
+followSession();

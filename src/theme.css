@@ -161,14 +161,8 @@ ion-tab-button ion-icon {
   font-size: 24px;
 }
 
-/* Ionic leaves it to its own animations to reveal these two. Ours fades the sheet as a whole. */
-ion-modal::part(content) {
-  opacity: 1;
-  transform: none;
-}
-
-ion-modal::part(backdrop) {
-  opacity: 0.5;
+ion-modal {
+  --backdrop-opacity: 0.5;
 }
 
 @media (min-width: 768px) and (min-height: 600px) {

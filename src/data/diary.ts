@@ -6,7 +6,7 @@ import { assessEvidence, loadEvidence } from "./store/assessment";
 import { readingsBetween } from "./store/queries";
 import { useQuery } from "./store/session";
 import { withSyncMarks } from "./syncStatus";
-import { addDays, dateOf, startOfDate } from "./therapy/calendar";
+import { addDays, dateOf, startOfDate, toInstant } from "./therapy/calendar";
 import { isRatingShown } from "./therapy/phase";
 
 function periodOf(date: string, zone: string) {
@@ -53,11 +53,7 @@ export function useLastDayWithReadings(date: string) {
   const { zone } = useClock();
   return useQuery(
     async (db) => {
-      const before = db
-        .records("reading")
-        .where("id")
-        .below(new Date(startOfDate(date, zone)).toISOString());
-      const last = await before.filter((record) => !record.deleted).last();
+      const last = await db.readings.lastBefore(toInstant(startOfDate(date, zone)));
       return last ? dateOf(Date.parse(instantOfReadingId(last.id)), zone) : null;
     },
     [date, zone],

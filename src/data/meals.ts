@@ -12,7 +12,7 @@ export type SavedMeal = Entry<"meal">;
 /** `absorbedId` names a saved meal whose foods have moved into this one. */
 export function saveMeal({ eatenAt, type, items }: Meal, id: string = crypto.randomUUID(), absorbedId?: string) {
   const db = currentDb();
-  return db.transaction("rw", db.records("meal"), db.outbox, async () => {
+  return db.transaction("rw", db.indexed("meal"), db.outbox, async () => {
     await save(db, "meal", id, { eatenAt, type, items });
     if (absorbedId) await remove(db, "meal", absorbedId);
   });
@@ -39,7 +39,7 @@ function distinct<T>(list: T[], keyOf: (one: T) => string) {
 /** The patient's own earlier dishes and foods, latest first. */
 export const useEatenBefore = () =>
   useQuery(async (db) => {
-    const latest = await db.records("meal").orderBy("data.eatenAt").reverse().limit(MEALS_REMEMBERED).toArray();
+    const latest = await db.indexed("meal").orderBy("data.eatenAt").reverse().limit(MEALS_REMEMBERED).toArray();
     const meals = toEntries<"meal">(latest);
     const names = meals.flatMap((meal) => meal.items.map((item) => item.name));
     return { dishes: distinct(meals, dishKey), foods: distinct(names, foodKey) };

@@ -1,12 +1,18 @@
 import { usePatient } from "./patient";
-import type { Tip } from "./schema/report";
+import type { Report, Tip } from "./schema/report";
 import { allEntries, entryById } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { save } from "./store/write";
+import type { Restrictions } from "./therapy/foodFilter";
 import { markIdsOf, withMarks } from "./therapy/tipMarks";
-import { restrictTips } from "./therapy/tips";
 
 export type Recommendation = Tip & { tried: boolean; dismissed: boolean };
+
+/** The word lists are slow to load, and have already been applied with the report's own answers. */
+async function tipsUnder(now: Restrictions, { history: then, tips }: Report) {
+  if (now.dietType === then.dietType && now.allergies.every((allergy) => then.allergies.includes(allergy))) return tips;
+  return (await import("./therapy/tips")).restrictTips(tips, now);
+}
 
 /** A report's tips under today's allergies and diet, with the patient's marks. Null if there is no such report. */
 export function useRecommendations(reportId: string) {
@@ -14,7 +20,7 @@ export function useRecommendations(reportId: string) {
   return useQuery(
     async (db) => {
       const [report, marks] = await Promise.all([entryById(db, "report", reportId), allEntries(db, "recommendation")]);
-      return report && { report, tips: restrictTips(report.tips, history).map((tip) => withMarks(tip, marks)) };
+      return report && { report, tips: (await tipsUnder(history, report)).map((tip) => withMarks(tip, marks)) };
     },
     [reportId, history],
   );

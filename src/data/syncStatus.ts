@@ -11,8 +11,15 @@ export type SyncMark = { refusal?: string } | null;
 const hasAccount = () => Boolean(session.get()?.token);
 
 export async function withSyncMarks<T extends { id: string }>(db: Database, kind: Kind, entries: T[]) {
-  const marks = hasAccount() ? await db.outbox.bulkGet(entries.map(({ id }) => outboxKey(kind, id))) : [];
-  return entries.map((entry, index): T & { mark: SyncMark } => ({ ...entry, mark: marks[index] ?? null }));
+  // One range instead of a look-up per entry: a sensor's day has 288.
+  const keys = entries.map(({ id }) => outboxKey(kind, id)).sort();
+  const isAsked = hasAccount() && keys.length > 0;
+  const pending = isAsked ? await db.outbox.where("key").between(keys[0], keys.at(-1), true, true).toArray() : [];
+  const marks = new Map(pending.map((mark) => [mark.key, mark]));
+  return entries.map((entry): T & { mark: SyncMark } => ({
+    ...entry,
+    mark: marks.get(outboxKey(kind, entry.id)) ?? null,
+  }));
 }
 
 const refusedEntries = (db: Database) => db.outbox.orderBy("refusal").toArray();

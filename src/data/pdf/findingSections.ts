@@ -1,5 +1,5 @@
 import type { Observed, Report } from "../schema/report";
-import { countRatings } from "../therapy/tips";
+import { countRatings } from "../therapy/evidence";
 import { RATINGS, type Rating } from "../therapy/vocabulary";
 import { counted, dateRange, listed, RATING_LABELS } from "../therapy/wording/basics";
 import {

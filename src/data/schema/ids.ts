@@ -5,7 +5,7 @@ import type { Kind } from "./protocol";
 const SINGLE_KINDS = ["consent", "testStart", "unit", "history", "historyDraft"] as const;
 export type SingleKind = (typeof SINGLE_KINDS)[number];
 
-/** A reading's id begins with its instant, so the phone finds a period's readings without a second index. */
+/** A reading's id begins with its instant, so the id alone tells the phone which day holds the reading. */
 export const readingId = (takenAt: string, suffix: string | number) => `${takenAt}_${suffix}`;
 
 export const instantOfReadingId = (id: string) => id.slice(0, id.indexOf("_"));

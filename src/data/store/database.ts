@@ -2,6 +2,7 @@ import { Dexie, type Table } from "dexie";
 import type { SingleKind } from "../schema/ids";
 import type { Kind } from "../schema/protocol";
 import type { DataOf, StoredRecord } from "../schema/records";
+import { ReadingTable } from "./readingTable";
 
 /** Marks a record that the server has not acknowledged. The record itself is what gets sent. */
 export interface OutboxEntry {
@@ -23,6 +24,13 @@ export type Entry<K extends Kind> = DataOf<K> & { id: string };
 export const toEntries = <K extends Kind>(records: (StoredRecord<K> | undefined)[]): Entry<K>[] =>
   records.flatMap((record) => (record && !record.deleted ? [{ ...record.data, id: record.id }] : []));
 
+/** What can be done with the records of every kind. */
+interface RecordTable<K extends Kind> {
+  bulkGet: (ids: string[]) => Promise<(StoredRecord<K> | undefined)[]>;
+  bulkPut: (records: StoredRecord<K>[]) => Promise<unknown>;
+  toArray: () => Promise<StoredRecord<K>[]>;
+}
+
 /** One user's records. Tombstones have no data, so the indexes hold live records only. */
 export class Database extends Dexie {
   declare outbox: Table<OutboxEntry, string>;
@@ -43,18 +51,27 @@ export class Database extends Dexie {
       report: "id, [data.createdAt+data.testStart+data.testEnd]",
       recommendation: "id",
       import: "id",
-      reading: "id, data.valueMgdl",
+      reading: "date, lowestMgdl, highestMgdl",
       outbox: "key, refusal",
       syncState: "",
     });
   }
 
-  records<K extends Kind>(kind: K) {
+  get readings() {
+    return new ReadingTable(this.table("reading"));
+  }
+
+  /** A kind's table with its indexes. */
+  indexed<K extends Exclude<Kind, "reading">>(kind: K) {
     return this.table<StoredRecord<K>, string>(kind);
   }
 
+  records<K extends Kind>(kind: K) {
+    return (kind === "reading" ? this.readings : this.table(kind)) as RecordTable<K>;
+  }
+
   async single<K extends SingleKind>(kind: K): Promise<DataOf<K> | null> {
-    const record = await this.records(kind).get(kind);
+    const record = await this.indexed(kind).get(kind);
     return record && !record.deleted ? record.data : null;
   }
 

@@ -9,7 +9,7 @@ import { allEntries, readingRecordsBetween } from "./queries";
 import { nextStamp, remove, save, writeStamped } from "./write";
 
 /** Between two chunks the browser gets to paint and to answer taps. */
-const CHUNK_SIZE = 1000;
+const CHUNK_SIZE = 1500;
 
 function* chunksOf<T>(list: readonly T[]) {
   for (let start = 0; start < list.length; start += CHUNK_SIZE) yield list.slice(start, start + CHUNK_SIZE);
@@ -92,7 +92,7 @@ export async function readingsOutlivingUndo(db: Database, arriving: StoredRecord
 /** Removes what an import added, in such a way that a later import brings it back. Returns the number removed. */
 export function removeImport(db: Database, importId: string) {
   return db.atomically(async () => {
-    const record = await db.records("import").get(importId);
+    const record = await db.indexed("import").get(importId);
     if (!record || record.deleted) return 0;
     const inPeriod = await readingRecordsBetween(db, Date.parse(record.data.firstAt), Date.parse(record.data.lastAt));
     const added = inPeriod.filter((reading) => !reading.deleted && reading.data.importId === importId);

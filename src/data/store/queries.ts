@@ -9,28 +9,24 @@ export const END_OF_TIME_MS = Date.parse("9999-12-31T00:00:00Z");
 // Every period here includes both its ends.
 
 export const readingRecordsBetween = (db: Database, fromMs: number, toMs: number) =>
-  db
-    .records("reading")
-    .where("id")
-    .between(readingId(toInstant(fromMs), ""), readingId(toInstant(toMs), "\uffff"))
-    .toArray();
+  db.readings.between(readingId(toInstant(fromMs), ""), readingId(toInstant(toMs), "\uffff"));
 
 export const readingsBetween = async (db: Database, fromMs: number, toMs: number) =>
   toEntries<"reading">(await readingRecordsBetween(db, fromMs, toMs));
 
 export async function mealsBetween(db: Database, fromMs: number, toMs: number) {
-  const inPeriod = db.records("meal").where("data.eatenAt").between(toInstant(fromMs), toInstant(toMs), true, true);
+  const inPeriod = db.indexed("meal").where("data.eatenAt").between(toInstant(fromMs), toInstant(toMs), true, true);
   return toEntries<"meal">(await inPeriod.toArray());
 }
 
 export const migraineDaysBetween = async (db: Database, from: string, to: string) =>
-  toEntries<"migraineDay">(await db.records("migraineDay").where("id").between(from, to, true, true).toArray());
+  toEntries<"migraineDay">(await db.indexed("migraineDay").where("id").between(from, to, true, true).toArray());
 
 export const allEntries = async <K extends Kind>(db: Database, kind: K) =>
   toEntries<K>(await db.records(kind).toArray());
 
 export const entryById = async <K extends Kind>(db: Database, kind: K, id: string) =>
-  toEntries<K>([await db.records(kind).get(id)])[0] ?? null;
+  toEntries<K>(await db.records(kind).bulkGet([id]))[0] ?? null;
 
 export interface ReportSummary {
   id: string;
@@ -43,7 +39,7 @@ export interface ReportSummary {
 export async function reportSummaries(db: Database) {
   const summaries: ReportSummary[] = [];
   await db
-    .records("report")
+    .indexed("report")
     .orderBy("[data.createdAt+data.testStart+data.testEnd]")
     .eachKey((key, { primaryKey }) => {
       const [createdAt, testStart, testEnd] = key as unknown as [string, string, string];

@@ -14,7 +14,7 @@ export const markPending = (db: Database, kind: Kind, ids: string[]) =>
 /** Stores records that already carry their stamps, together with their outbox entries. */
 export function writeStamped<K extends Kind>(db: Database, kind: K, records: StoredRecord<K>[]) {
   const ids = records.map((record) => record.id);
-  return db.transaction("rw", db.records(kind), db.outbox, async () => {
+  return db.transaction("rw", [kind, db.outbox], async () => {
     await Promise.all([db.records(kind).bulkPut(records), markPending(db, kind, ids)]);
   });
 }
@@ -22,8 +22,9 @@ export function writeStamped<K extends Kind>(db: Database, kind: K, records: Sto
 type Content<K extends Kind> = { deleted: false; data: DataOf<K> } | { deleted: true; data: TombstoneData };
 
 function write<K extends Kind>(db: Database, kind: K, id: string, content: Content<K>) {
-  return db.transaction("rw", db.records(kind), db.outbox, async () => {
-    const updatedAt = nextStamp(await db.records(kind).get(id));
+  return db.transaction("rw", [kind, db.outbox], async () => {
+    const [previous] = await db.records(kind).bulkGet([id]);
+    const updatedAt = nextStamp(previous);
     await writeStamped(db, kind, [{ id, updatedAt, ...content }]);
   });
 }

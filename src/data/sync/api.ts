@@ -1,4 +1,4 @@
-import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
+import type { AxiosError, AxiosRequestConfig } from "axios";
 import type { ErrorReply, HealthReply, SyncReply, VerifyReply } from "../schema/api";
 import { isDocumentKind } from "../schema/protocol";
 import { ApiError } from "./apiError";
@@ -12,8 +12,7 @@ const DOCUMENT_ROUTES = {
   report: { method: "POST", url: "/reports" },
 };
 
-function toApiError(error: unknown) {
-  const response = isAxiosError<Partial<ErrorReply> | null>(error) ? error.response : undefined;
+function toApiError({ response }: AxiosError<Partial<ErrorReply> | null>) {
   if (!response) return new ApiError(UNREACHABLE, null, null);
   const message = response.data?.message ?? `The server answered with error ${response.status}. Try again later.`;
   return new ApiError(message, response.status, response.data?.code ?? null);
@@ -24,17 +23,18 @@ function toApiError(error: unknown) {
  * offline, would go out under the next user's token.
  */
 export function createApi(origin: string) {
-  const client = axios.create({ baseURL: `${origin}/api`, timeout: TIMEOUT_MS });
-
   /** `field` is one that the reply must have. Without it, the reply must be an empty 204. */
   async function call<T = void>(
     request: AxiosRequestConfig,
     { token, field }: { token?: string; field?: keyof T } = {},
   ) {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
-    const { status, data } = await client.request<T>({ ...request, headers }).catch((error: unknown) => {
-      throw toApiError(error);
-    });
+    // Not in the first load: no screen of a signed-in patient waits for the network.
+    const { status, data } = await import("axios")
+      .then(({ default: axios }) => axios<T>({ ...request, baseURL: `${origin}/api`, timeout: TIMEOUT_MS, headers }))
+      .catch((error: AxiosError<Partial<ErrorReply> | null>) => {
+        throw toApiError(error);
+      });
     // A hotel's sign-in page answers 200 to everything. That must not count as the server's word.
     if (field ? data?.[field] === undefined : status !== 204) throw new ApiError(UNREACHABLE, null, null);
     return data;

@@ -93,7 +93,14 @@ function applyReply(db: Database, batch: Change[], reply: SyncReply) {
 /** The server has lost writes, and this phone may hold the only copy of any record. */
 function queueEverything(db: Database) {
   return db.atomically(async () => {
-    for (const kind of KINDS) await markPending(db, kind, await db.records(kind).toCollection().primaryKeys());
+    for (const kind of KINDS) {
+      const records = await db.records(kind).toArray();
+      await markPending(
+        db,
+        kind,
+        records.map(({ id }) => id),
+      );
+    }
     await db.syncState.delete("cursor");
   });
 }

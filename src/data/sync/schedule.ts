@@ -10,6 +10,8 @@ import { syncRound } from "./round";
 
 /** Lets a form finish closing first, and gathers the writes of a few quick taps into one request. */
 const AFTER_SAVE_MS = 400;
+/** Lets Home be drawn from what the phone has, before the network gets any time. */
+const AFTER_START_MS = 800;
 const PULL_EVERY_MS = 60_000;
 
 /** Why the last round failed, or null if it did not. */
@@ -75,6 +77,8 @@ export function followSession() {
     syncing = current?.token ? startSyncing(current) : undefined;
   }
   session.subscribe(restart);
-  restart();
-  void runErrands();
+  setTimeout(() => {
+    if (!syncing) restart();
+    void runErrands();
+  }, AFTER_START_MS);
 }

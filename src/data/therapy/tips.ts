@@ -1,27 +1,15 @@
 import type { MixedFoods, RatedMeal, Tip } from "../schema/report";
+import { countRatings, supportOf } from "./evidence";
 import { mayLimit, mayPrefer, type Restrictions } from "./foodFilter";
 import { foodKey } from "./foodName";
-import type { Rating } from "./vocabulary";
 
 export const MEALS_FOR_A_TIP = 2;
 export const MEALS_FOR_CONSISTENCY = 3;
-
-type Counts = Record<Rating, number>;
-
-export function countRatings(meals: readonly { rating: Rating }[]): Counts {
-  const counts = { green: 0, amber: 0, red: 0 };
-  for (const { rating } of meals) counts[rating] += 1;
-  return counts;
-}
 
 const evidenceOf = (meals: readonly RatedMeal[]) => ({
   mealIds: meals.map((meal) => meal.id),
   counts: countRatings(meals),
 });
-
-/** How many of a tip's meals speak for it. */
-export const supportOf = ({ kind, counts }: Pick<Tip, "kind" | "counts">) =>
-  kind === "prefer" ? counts.green : counts.red;
 
 function toTip(kind: Tip["kind"], evidence: MixedFoods): Omit<Tip, "id"> {
   const { green, red } = evidence.counts;

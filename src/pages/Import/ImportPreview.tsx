@@ -1,4 +1,4 @@
-import { useId } from "react";
+import { memo, useId } from "react";
 import { formatTime, useClock } from "../../data/clock";
 import type { Preview } from "../../data/imports";
 import { dateOf } from "../../data/therapy/calendar";
@@ -8,14 +8,14 @@ import { ChartFigure } from "../parts/ChartFigure";
 import { Cell, Facts, Group, Paged } from "../parts/Group";
 import { Notice } from "../parts/States";
 
-function ZoneField({ zone, onZone }: Pick<Props, "zone" | "onZone">) {
+function ZoneField({ zone, onChange }: Pick<Props, "zone" | "onChange">) {
   const id = useId();
   const zones = new Set([useClock().zone, "UTC", ...Intl.supportedValuesOf("timeZone")]);
   return (
     <div className="field">
       <label htmlFor={id}>Time zone of the file</label>
       <p className="detail">Change it if you wore the sensor in another zone.</p>
-      <select id={id} className="input" value={zone} onChange={({ target }) => onZone(target.value)}>
+      <select id={id} className="input" value={zone} onChange={({ target }) => onChange({ zone: target.value })}>
         {[...zones].map((name) => (
           <option key={name} value={name}>
             {name.replaceAll("_", " ")}
@@ -53,10 +53,11 @@ function Warnings({ preview: { newCount, futureCount, mealsCovered, mixesWithEar
 interface Props {
   preview: Preview;
   zone: string;
-  onZone: (zone: string) => void;
+  onChange: (options: { zone: string }) => void;
 }
 
-export function ImportPreview({ preview, zone, onZone }: Props) {
+/** Memoised, or its chart would be drawn again at each step of the progress bar. */
+export const ImportPreview = memo(function ImportPreview({ preview, zone, onChange }: Props) {
   const { firstMs, lastMs, skipped, deletedEarlier } = preview;
   // Times are shown as the diary will show them, so a wrong zone is seen to move them.
   const ownZone = useClock().zone;
@@ -99,7 +100,7 @@ export function ImportPreview({ preview, zone, onZone }: Props) {
         />
       </Group>
       {preview.usesZone ? (
-        <ZoneField zone={zone} onZone={onZone} />
+        <ZoneField zone={zone} onChange={onChange} />
       ) : (
         <p className="detail">The file states its own time zone.</p>
       )}
@@ -118,4 +119,4 @@ export function ImportPreview({ preview, zone, onZone }: Props) {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { readClock } from "../../data/clock";
 import type { ReadOptions } from "../../data/import/result";
 import { confirmImport, previewImport, type ImportStep, type Preview } from "../../data/imports";
@@ -53,7 +53,7 @@ function FileImport({ file }: { file: File }) {
   const { close, cancel } = useSheets();
   const toast = useToast();
   const confirm = useConfirm();
-  const change = (changed: Partial<ReadOptions>) => setOptions({ ...options, ...changed });
+  const change = useCallback((changed: Partial<ReadOptions>) => setOptions((old) => ({ ...old, ...changed })), []);
 
   async function save(preview: Preview) {
     if (preview.mixesWithEarlier && !(await confirm(MIX_ANYWAY))) return;
@@ -103,9 +103,7 @@ function FileImport({ file }: { file: File }) {
       {step?.status === "askDateOrder" && (
         <DateOrderQuestion ranges={step.ranges} onAnswer={(dateOrder) => change({ dateOrder })} />
       )}
-      {step?.status === "read" && (
-        <ImportPreview preview={step} zone={options.zone} onZone={(zone) => change({ zone })} />
-      )}
+      {step?.status === "read" && <ImportPreview preview={step} zone={options.zone} onChange={change} />}
       {(step?.status === "read" || step?.status === "refused") && (options.unit ?? options.dateOrder) && (
         <Button kind="quiet" onClick={() => setOptions({ zone: options.zone })}>
           Change my answer

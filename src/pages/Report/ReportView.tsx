@@ -1,11 +1,11 @@
 import { shareOutline } from "ionicons/icons";
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { usePatient } from "../../data/patient";
 import { preparePdf, sharePdf, useReport } from "../../data/reports";
 import type { Report } from "../../data/schema/report";
 import { dateOf } from "../../data/therapy/calendar";
 import { mayPrefer } from "../../data/therapy/foodFilter";
-import { countRatings } from "../../data/therapy/tips";
+import { countRatings } from "../../data/therapy/evidence";
 import { RATINGS } from "../../data/therapy/vocabulary";
 import { EVIDENCE_CAVEAT } from "../../data/therapy/wording/advice";
 import { counted, dateRange, fullDate, listed } from "../../data/therapy/wording/basics";
@@ -93,6 +93,8 @@ function Overview({ report }: { report: Report }) {
 /** Draws on the stored report alone, so later edits to the diary never change it. */
 export function ReportView({ id }: { id: string }) {
   const report = useReport(id);
+  // The long list lies below the fold, so it is drawn after the rest.
+  const ranked = useDeferredValue(report);
   if (report === undefined) return <Loading />;
   if (report === null) return <ReportNotFound />;
   const toFollowUp = followUps(report);
@@ -126,7 +128,7 @@ export function ReportView({ id }: { id: string }) {
         title="All meals, smallest rise first"
         note={`Each curve shows two hours, and the dotted line the level before the meal. ${IAUC_EXPLAINED}`}
       >
-        <RatedMeals report={report} meals={report.meals} />
+        {ranked && <RatedMeals report={ranked} meals={ranked.meals} />}
       </Group>
       <p className="detail">{DISCLAIMER}</p>
     </>

@@ -24,6 +24,7 @@ function useThemeValue() {
 
 const USUAL_AXIS_MGDL = { from: 60, to: 160 };
 const MOST_POINTS = 600;
+const MOST_DOTS = 40;
 
 /** Keeps the lowest and the highest of each run of readings, so that thinning hides no extreme. */
 function thinned(samples: readonly Sample[]) {
@@ -66,7 +67,7 @@ export function GlucoseChart({ samples, mealTimesMs, ticks, unit, description }:
         min,
         max,
         afterBuildTicks: (scale) => (scale.ticks = ticks.map(({ atMs }) => ({ value: atMs }))),
-        ticks: { ...labels, maxRotation: 0, callback: (_value, index) => ticks[index]?.label },
+        ticks: { ...labels, minRotation: 0, maxRotation: 0, callback: (_value, index) => ticks[index]?.label },
       },
       y: {
         ...axis,
@@ -78,16 +79,27 @@ export function GlucoseChart({ samples, mealTimesMs, ticks, unit, description }:
     },
   };
 
-  const glucose = {
-    data: shown.map(({ atMs, valueMgdl }) => ({ x: atMs, y: fromMgdl(valueMgdl, unit) })),
+  const toPoints = (some: readonly Sample[]) =>
+    some.map(({ atMs, valueMgdl }) => ({ x: atMs, y: fromMgdl(valueMgdl, unit) }));
+  const line = {
+    label: "line",
+    data: toPoints(shown),
     borderColor: theme("--accent"),
-    backgroundColor: theme("--accent"),
     borderWidth: 1.75,
     spanGaps: gapMs,
-    // Finger pricks show as dots. Among a sensor's readings, only one that no line reaches needs a dot.
-    pointRadius: shown.length <= 40 ? 2.5 : shown.map((_, index) => (isAlone(index) ? 2.5 : 0)),
+    pointRadius: 0,
+  };
+  // Finger pricks show as dots. Among a sensor's readings, only one that no line reaches needs a dot.
+  const dotted = shown.filter((_, index) => shown.length <= MOST_DOTS || isAlone(index));
+  const dots = {
+    label: "dots",
+    data: toPoints(dotted),
+    backgroundColor: theme("--accent"),
+    showLine: false,
+    pointRadius: 2.5,
   };
   const meals = {
+    label: "meals",
     data: mealTimesMs.map((x) => ({ x, y: 0.04 })),
     yAxisID: "meals",
     showLine: false,
@@ -97,6 +109,12 @@ export function GlucoseChart({ samples, mealTimesMs, ticks, unit, description }:
   };
 
   return (
-    <Chart type="line" options={options} data={{ datasets: [glucose, meals] }} role="img" aria-label={description} />
+    <Chart
+      type="line"
+      options={options}
+      data={{ datasets: [line, dots, meals].filter(({ data }) => data.length > 0) }}
+      role="img"
+      aria-label={description}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { createAnimation, type AnimationBuilder } from "@ionic/react";
 
-// Sliding surfaces are hard on a headache, so pages and sheets only fade, and briefly.
+// Sliding surfaces are hard on a headache, so pages only fade, and briefly.
 const fade = (element: Element, from: number, to: number) =>
   createAnimation().addElement(element).duration(90).fromTo("opacity", from, to);
 
@@ -12,7 +12,3 @@ export const pageFade: AnimationBuilder = (
   const show = createAnimation().addElement(enteringEl).beforeRemoveClass("ion-page-invisible");
   return (direction === "back" && leavingEl ? fade(leavingEl, 1, 0) : fade(enteringEl, 0, 1)).addAnimation(show);
 };
-
-export const fadeIn: AnimationBuilder = (modal: HTMLElement) => fade(modal, 0, 1);
-
-export const fadeOut: AnimationBuilder = (modal: HTMLElement) => fade(modal, 1, 0);

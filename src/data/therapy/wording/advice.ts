@@ -1,5 +1,5 @@
 import type { MixedFoods, Tip } from "../../schema/report";
-import { supportOf } from "../tips";
+import { supportOf } from "../evidence";
 import { RATINGS } from "../vocabulary";
 import { capitalised, listed, RATING_LABELS } from "./basics";
 
