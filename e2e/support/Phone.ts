@@ -4,7 +4,7 @@ import { readFile } from "node:fs/promises";
 import { TEST_CODE } from "../../server/testing/testServer";
 import { addDays, instantOfWallClock } from "../../src/data/therapy/calendar";
 
-export const FIRST_DAY = "2027-03-01";
+const FIRST_DAY = "2027-03-01";
 
 export const day = (number: number) => addDays(FIRST_DAY, number - 1);
 

@@ -35,7 +35,6 @@ export const importSchema = z.object({
   readingCount: count,
   offScaleDays: offScaleDaysSchema,
 });
-export type Import = z.infer<typeof importSchema>;
 
 export const migraineDaySchema = z.object({
   date: calendarDate,

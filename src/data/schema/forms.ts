@@ -8,7 +8,7 @@ import { answersSchema, type Answers } from "./history";
 // What people type, turned into what the record schemas take. The limits themselves are in those schemas.
 
 /** `5,6` and `5.6` alike, with or without the field's own unit after it. NaN for anything else. */
-export function typedNumber(typed: string, unitLabel = "") {
+function typedNumber(typed: string, unitLabel = "") {
   const plain = typed.normalize("NFKC").toLowerCase().trim().replace(/[,٫]/, ".");
   const [, digits, unit = ""] = /^(\d+\.?\d*|\.\d+)\s*(\S*)$/.exec(plain) ?? [];
   return unitLabel.toLowerCase().startsWith(unit) ? Number(digits) : NaN;

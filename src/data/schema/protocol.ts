@@ -15,7 +15,7 @@ export const KINDS = [
 export type Kind = (typeof KINDS)[number];
 
 /** These travel one at a time through routes of their own, not through `POST /sync`. */
-export const DOCUMENT_KINDS = ["history", "report"] as const;
+const DOCUMENT_KINDS = ["history", "report"] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const isDocumentKind = (kind: Kind): kind is DocumentKind => DOCUMENT_KINDS.some((other) => other === kind);

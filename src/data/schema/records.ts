@@ -27,8 +27,8 @@ export type DataOf<K extends Kind> = z.infer<(typeof dataSchemas)[K]>;
 /** A tombstone keeps nothing of its record, except that an undone import left it. */
 export type TombstoneData = { undone: true } | null;
 
-export type LiveRecord<K extends Kind> = { id: string; updatedAt: string; deleted: false; data: DataOf<K> };
-export type Tombstone = { id: string; updatedAt: string; deleted: true; data: TombstoneData };
+type LiveRecord<K extends Kind> = { id: string; updatedAt: string; deleted: false; data: DataOf<K> };
+type Tombstone = { id: string; updatedAt: string; deleted: true; data: TombstoneData };
 export type StoredRecord<K extends Kind = Kind> = LiveRecord<K> | Tombstone;
 export type Change = { kind: Kind } & StoredRecord;
 

@@ -50,8 +50,6 @@ export function assessEvidence({ fromMs, toMs, meals, readings, imported }: Evid
     .map((meal) => ({ ...meal, isWaiting: isWaitingForReadings(meal, imported) }));
 }
 
-export type AssessedMeal = ReturnType<typeof assessEvidence>[number];
-
 export async function loadUnusualDays(db: Database, from: string, zone: string) {
   const [readings, imports] = await Promise.all([db.readings.ofDaysOutside(USUAL_RANGE), allEntries(db, "import")]);
   const offScale = imports.map((one) => one.offScaleDays);

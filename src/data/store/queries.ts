@@ -28,7 +28,7 @@ export const allEntries = async <K extends Kind>(db: Database, kind: K) =>
 export const entryById = async <K extends Kind>(db: Database, kind: K, id: string) =>
   toEntries<K>(await db.records(kind).bulkGet([id]))[0] ?? null;
 
-export interface ReportSummary {
+interface ReportSummary {
   id: string;
   createdAt: string;
   testStart: string;

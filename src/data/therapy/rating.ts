@@ -10,7 +10,7 @@ export const RED_FROM_MGDL_MIN = 4000;
 
 export type CurvePoint = [minute: number, valueMgdl: number];
 
-export interface Evaluation {
+interface Evaluation {
   evaluable: true;
   baselineMgdl: number;
   iaucMgdlMin: number;

@@ -23,7 +23,7 @@ export function tipEvidence(tip: Tip) {
   return `${RATING_LABELS[own]} in ${supportOf(tip)} of ${tip.mealIds.length} ${meals}${against}`;
 }
 
-export const BREAKFAST_ADVICE =
+const BREAKFAST_ADVICE =
   "A breakfast with less sugar and white flour, and more protein or fibre, usually raises glucose less.";
 
 /** What to make of a tip, one sentence each. */
