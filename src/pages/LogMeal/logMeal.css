@@ -2,7 +2,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: flex-start;
-  gap: 0 8px;
+  gap: 6px 8px;
 }
 
 .food-line > .field {

@@ -8,7 +8,7 @@ ion-button[data-kind] {
   --padding-end: 12px;
   min-height: var(--control-height);
   margin: 0;
-  font-size: 1rem;
+  font-size: min(1rem, 9vw);
   font-weight: 600;
   letter-spacing: 0;
   text-transform: none;
