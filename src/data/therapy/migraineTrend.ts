@@ -25,8 +25,9 @@ export function migraineTrend(
     };
   }
 
+  // A week that would be only today, with nothing entered yet, says nothing.
   const weeks = datesBetween(testStart, today)
-    .filter((_, day) => day % 7 === 0)
+    .filter((from, day) => day % 7 === 0 && (from < today || observed.has(today)))
     .map((from) => observe(from, addDays(from, 6) < today ? addDays(from, 6) : today));
   const last28 = observe(addDays(today, 1 - RECENT_DAYS), today);
   const comparable = last28.observedDays >= MIN_OBSERVED_RECENT_DAYS;

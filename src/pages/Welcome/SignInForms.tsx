@@ -1,14 +1,22 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
+import { useForm, type Resolver } from "react-hook-form";
 import { sendCode, signIn } from "../../data/account";
-import { otpRequestSchema, verifyRequestSchema } from "../../data/schema/api";
 import { Button } from "../parts/Button";
 import { useToast } from "../parts/feedback";
 import { Field } from "../parts/Fields";
 import { Form, useSubmit } from "../parts/Form";
 
+// Loaded at the first submit, which keeps zod out of a newcomer's first load.
+const schemas = () => import("../../data/schema/api");
+
+const checkEmail: Resolver<{ email: string }> = async (...typed) =>
+  zodResolver((await schemas()).otpRequestSchema)(...typed);
+
+const checkCode: Resolver<{ email: string; code: string }> = async (...typed) =>
+  zodResolver((await schemas()).verifyRequestSchema)(...typed);
+
 export function EmailForm({ email, onSent }: { email: string; onSent: (email: string) => void }) {
-  const form = useForm({ resolver: zodResolver(otpRequestSchema), defaultValues: { email } });
+  const form = useForm({ resolver: checkEmail, defaultValues: { email } });
   const submit = useSubmit(form);
   const showAtField = ({ message }: Error) => form.setError("email", { message });
   const send = () => submit((typed) => sendCode(typed.email).then(() => onSent(typed.email), showAtField));
@@ -34,7 +42,7 @@ interface CodeFormProps {
 }
 
 export function CodeForm({ email, isTrial, onBack }: CodeFormProps) {
-  const form = useForm({ resolver: zodResolver(verifyRequestSchema), defaultValues: { email, code: "" } });
+  const form = useForm({ resolver: checkCode, defaultValues: { email, code: "" } });
   const submit = useSubmit(form);
   const toast = useToast();
   const showAtField = ({ message }: Error) => form.setError("code", { message }, { shouldFocus: true });

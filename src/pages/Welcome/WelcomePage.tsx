@@ -1,7 +1,6 @@
 import { IonContent, IonPage } from "@ionic/react";
 import { useEffect, useState } from "react";
 import { refreshServerInfo, useIsDeletionPending, useServerInfo, useWelcomeNotice } from "../../data/account";
-import { openSample } from "../../data/sample/openSample";
 import { APP_NAME, DISCLAIMER } from "../../data/therapy/wording/notices";
 import { Button } from "../parts/Button";
 import { useAttempt } from "../parts/feedback";
@@ -22,7 +21,7 @@ function SampleButton() {
 
   async function open() {
     setOpening(true);
-    await attempt(openSample());
+    await attempt(import("../../data/sample/openSample").then(({ openSample }) => openSample()));
     setOpening(false);
   }
 

@@ -1,0 +1,28 @@
+// Renews the README's pictures from the sample patient. Usage: npm run screenshots -- [URL of a trial server]
+import { chromium } from "@playwright/test";
+import { findChromium } from "./chromium.js";
+
+const browser = await chromium.launch({ executablePath: findChromium() });
+const page = await browser.newPage({ viewport: { width: 390, height: 780 }, deviceScaleFactor: 1.5, locale: "en-GB" });
+const tap = (role: "button" | "tab", name: string) => page.getByRole(role, { name }).click();
+
+async function save(name: string, colorScheme: "light" | "dark") {
+  await page.emulateMedia({ colorScheme });
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(800);
+  await page.screenshot({ path: `docs/images/${name}.png` });
+}
+
+await page.goto(process.argv[2] ?? "http://127.0.0.1:3000");
+await tap("button", "sample patient");
+await page.getByText("Your results are in").waitFor();
+await save("home", "light");
+await tap("tab", "Diary");
+await tap("button", "Previous day");
+await save("diary", "dark");
+await tap("tab", "Glucose");
+await tap("button", "Go to the readings");
+await save("glucose", "light");
+await tap("tab", "Report");
+await save("report", "dark");
+await browser.close();
