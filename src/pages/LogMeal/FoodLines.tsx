@@ -8,7 +8,7 @@ import { foodKey } from "../../data/therapy/foodName";
 import { foodsWithPortions } from "../../data/therapy/wording/basics";
 import { Button, IconButton } from "../parts/Button";
 import { Field } from "../parts/Fields";
-import { Disclosure, Group, Paged, Row } from "../parts/Group";
+import { FirstFew, Group, Row } from "../parts/Group";
 
 const SUGGESTIONS_SHOWN = 4;
 const DISHES_SHOWN = 4;
@@ -43,19 +43,15 @@ function SplitOffer({ typed, onSplit }: { typed: string; onSplit: (names: string
 function EarlierDishes({ dishes, onPick }: { dishes: Meal[]; onPick: (dish: Meal) => void }) {
   const type = useWatch<MealFields, "type">({ name: "type" });
   const sorted = dishes.toSorted((a, b) => Number(b.type === type) - Number(a.type === type));
-  const toRow = (dish: Meal, index: number) => (
-    <Row key={index} icon={repeatOutline} onClick={() => onPick(dish)}>
-      {foodsWithPortions(dish.items)}
-    </Row>
-  );
   return (
     <Group title="Or repeat an earlier meal">
-      {sorted.slice(0, DISHES_SHOWN).map(toRow)}
-      {sorted.length > DISHES_SHOWN && (
-        <Disclosure label="More earlier meals">
-          <Paged items={sorted.slice(DISHES_SHOWN)}>{toRow}</Paged>
-        </Disclosure>
-      )}
+      <FirstFew items={sorted} count={DISHES_SHOWN} moreLabel="More earlier meals">
+        {(dish, index) => (
+          <Row key={index} icon={repeatOutline} onClick={() => onPick(dish)}>
+            {foodsWithPortions(dish.items)}
+          </Row>
+        )}
+      </FirstFew>
     </Group>
   );
 }

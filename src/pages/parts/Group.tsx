@@ -67,16 +67,34 @@ export function Facts({ rows }: { rows: [label: string, value: ReactNode][] }) {
   );
 }
 
+interface FirstFewProps<T> extends PagedProps<T> {
+  count: number;
+  moreLabel: string;
+}
+
+/** The start of a list, with the rest folded into one row. */
+export function FirstFew<T>({ items, count, moreLabel, children }: FirstFewProps<T>) {
+  return (
+    <>
+      {items.slice(0, count).map(children)}
+      {items.length > count && (
+        <Disclosure label={moreLabel}>
+          <Paged items={items.slice(count)}>{(item, index) => children(item, count + index)}</Paged>
+        </Disclosure>
+      )}
+    </>
+  );
+}
+
+interface PagedProps<T> {
+  items: readonly T[];
+  children: (item: T, index: number) => ReactNode;
+}
+
 const PAGE_LENGTH = 50;
 
 /** A list of any length, built a page at a time. */
-export function Paged<T>({
-  items,
-  children,
-}: {
-  items: readonly T[];
-  children: (item: T, index: number) => ReactNode;
-}) {
+export function Paged<T>({ items, children }: PagedProps<T>) {
   const [shown, setShown] = useState(PAGE_LENGTH);
   return (
     <>
