@@ -140,3 +140,15 @@ test("tips can be tried and dismissed, and follow a later change of diet", async
   await phone.tap("Recommendations");
   await expect(page.getByRole("button", { name: "Bring back: Cornflakes" })).toBeVisible();
 });
+
+test("after a missed finger prick, Home says so and still offers Log meal", async ({ phone, page }) => {
+  await phone.startTest();
+  await phone.logMeal(["Porridge"]);
+  await phone.openSheet("Add reading from before the meal");
+  await phone.fill("Glucose", "90");
+  await phone.closeSheet("Save");
+  await phone.setClock(`${day(1)}T07:40`);
+  await expect(nextStep(page)).toHaveText("Wait until 09:00 to eat again");
+  await expect(phone.text("A finger prick is missing")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Log meal" })).toBeVisible();
+});

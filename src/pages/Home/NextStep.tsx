@@ -92,6 +92,7 @@ export function NextInTest({ progress: { next, missing, mealsForImport } }: { pr
       );
     case "baseline":
     case "measure":
+    case "missed":
     case "wait":
       return <DuringMeal next={next} />;
     case "import":
