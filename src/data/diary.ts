@@ -1,7 +1,6 @@
 import { useMemo } from "react";
 import { useClock } from "./clock";
 import { usePatient } from "./patient";
-import { instantOfReadingId } from "./schema/ids";
 import { assessEvidence, loadEvidence } from "./store/assessment";
 import { readingsBetween } from "./store/queries";
 import { useQuery } from "./store/session";
@@ -54,7 +53,7 @@ export function useLastDayWithReadings(date: string) {
   return useQuery(
     async (db) => {
       const last = await db.readings.lastBefore(toInstant(startOfDate(date, zone)));
-      return last ? dateOf(Date.parse(instantOfReadingId(last.id)), zone) : null;
+      return last ? dateOf(Date.parse(last.data.takenAt), zone) : null;
     },
     [date, zone],
   );

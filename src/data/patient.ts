@@ -37,7 +37,7 @@ export type StoredPatient = Awaited<ReturnType<typeof loadPatient>>;
 /** A patient whose test has begun. The sample patient has no address. */
 export type Patient = { [K in keyof StoredPatient]: K extends "email" ? string | null : NonNullable<StoredPatient[K]> };
 
-export const useStoredPatient = () => useQuery((db) => db.transaction("r", db.tables, () => loadPatient(db)), []);
+export const useStoredPatient = () => useQuery((db) => db.consistently(() => loadPatient(db)), []);
 
 export const PatientContext = createContext<Patient | null>(null);
 

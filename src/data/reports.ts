@@ -41,7 +41,7 @@ async function gatherReport(db: Database) {
 }
 
 export async function makeReport(db = currentDb()) {
-  const report = await db.transaction("r", db.tables, () => gatherReport(db));
+  const report = await db.consistently(() => gatherReport(db));
   await save(db, "report", crypto.randomUUID(), report);
 }
 

@@ -6,7 +6,7 @@ const EXPORT_VERSION = 1;
 
 /** All of one user's data, as the JSON export holds it. */
 export function loadEverything(db: Database, email: string | null, nowMs: number) {
-  return db.transaction("r", db.tables, async () => ({
+  return db.consistently(async () => ({
     format: "migraine-nutrition-therapy",
     version: EXPORT_VERSION,
     exportedAt: toInstant(nowMs),

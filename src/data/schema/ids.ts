@@ -8,8 +8,6 @@ export type SingleKind = (typeof SINGLE_KINDS)[number];
 /** A reading's id begins with its instant, so the id alone tells the phone which day holds the reading. */
 export const readingId = (takenAt: string, suffix: string | number) => `${takenAt}_${suffix}`;
 
-export const instantOfReadingId = (id: string) => id.slice(0, id.indexOf("_"));
-
 /** The same on every phone, so that a file imported twice is stored once. */
 export const importedReadingId = (takenAt: string, valueMgdl: number) => readingId(takenAt, toTenthsMgdl(valueMgdl));
 

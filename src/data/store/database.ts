@@ -75,6 +75,11 @@ export class Database extends Dexie {
     return record && !record.deleted ? record.data : null;
   }
 
+  /** Everything that `work` reads is of one moment. */
+  consistently<T>(work: () => Promise<T>) {
+    return this.transaction("r", this.tables, work);
+  }
+
   /** Everything that `work` writes is saved whole or not at all. It must make no network call. */
   atomically<T>(work: () => Promise<T>) {
     return this.transaction("rw", this.tables, work);

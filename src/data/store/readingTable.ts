@@ -70,7 +70,7 @@ export class ReadingTable {
   }
 
   async lastBefore(id: string) {
-    const isWanted = (reading: Reading) => !reading.deleted && reading.id < id;
+    const isWanted = (reading: Reading): reading is Reading & { deleted: false } => !reading.deleted && reading.id < id;
     const earlier = this.days.where("date").belowOrEqual(dateOfId(id));
     return (await earlier.filter((day) => day.readings.some(isWanted)).last())?.readings.findLast(isWanted);
   }

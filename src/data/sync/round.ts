@@ -25,7 +25,7 @@ async function pendingChanges(db: Database, kind: Kind, limit: number) {
 }
 
 function nextBatch(db: Database, maxSize: number) {
-  return db.transaction("r", db.tables, async () => {
+  return db.consistently(async () => {
     const batch: Change[] = [];
     if (!(await db.outbox.limit(1).first())) return batch;
     let characters = 0;

@@ -29,7 +29,7 @@ export function Readiness({ progress }: { progress: TestProgress }) {
       >
         <Cell>
           <div>
-            <strong>{missing.days > 0 ? `${counted(missing.days, "more day")}` : `✓ ${TEST_DAYS} days`}</strong>
+            <strong>{missing.days > 0 ? counted(missing.days, "more day") : `✓ ${TEST_DAYS} days`}</strong>
             {missing.days > 0 && (
               <p className="detail">You can finish on {weekdayAndDate(addDays(today, missing.days))}.</p>
             )}

@@ -1,5 +1,5 @@
 import { shareOutline } from "ionicons/icons";
-import { useDeferredValue, useEffect, useState } from "react";
+import { useDeferredValue, useEffect } from "react";
 import { usePatient } from "../../data/patient";
 import { preparePdf, sharePdf, useReport } from "../../data/reports";
 import type { Report } from "../../data/schema/report";
@@ -20,7 +20,7 @@ import {
 import { DISCLAIMER } from "../../data/therapy/wording/notices";
 import { Highlights, MixedResults, TipGroups } from "../parts/Advice";
 import { Button } from "../parts/Button";
-import { useAttempt } from "../parts/feedback";
+import { useSlowAttempt } from "../parts/feedback";
 import { Group } from "../parts/Group";
 import { RatedMeals } from "../parts/RatedMeals";
 import { RatingLabel } from "../parts/Rating";
@@ -32,8 +32,7 @@ import "./report.css";
 const PREPARE_PDF_AFTER_MS = 600;
 
 function ExportPdfButton({ report }: { report: Report }) {
-  const attempt = useAttempt();
-  const [isBusy, setBusy] = useState(false);
+  const [isBusy, attempt] = useSlowAttempt();
   useEffect(() => {
     // A failure here shows when the button is tapped, which tries again.
     const timer = setTimeout(() => void preparePdf().catch(() => undefined), PREPARE_PDF_AFTER_MS);
@@ -41,10 +40,7 @@ function ExportPdfButton({ report }: { report: Report }) {
   }, []);
 
   async function share() {
-    if (isBusy) return;
-    setBusy(true);
-    await attempt(sharePdf(report), "The PDF could not be made. Please try again.");
-    setBusy(false);
+    if (!isBusy) await attempt(sharePdf(report), "The PDF could not be made. Please try again.");
   }
 
   return (

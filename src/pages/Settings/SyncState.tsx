@@ -1,9 +1,8 @@
 import { syncOutline } from "ionicons/icons";
-import { useState } from "react";
 import type { Kind } from "../../data/schema/protocol";
 import { syncEverything, useSyncStatus } from "../../data/syncStatus";
 import { counted } from "../../data/therapy/wording/basics";
-import { useAttempt } from "../parts/feedback";
+import { useSlowAttempt } from "../parts/feedback";
 import { Cell, Group, Paged, Row } from "../parts/Group";
 
 const KIND_NAMES: Record<Kind, string> = {
@@ -22,14 +21,7 @@ const KIND_NAMES: Record<Kind, string> = {
 
 export function SyncState() {
   const { pendingCount, refused, failure } = useSyncStatus();
-  const attempt = useAttempt();
-  const [isSyncing, setSyncing] = useState(false);
-
-  async function sync() {
-    setSyncing(true);
-    await attempt(syncEverything());
-    setSyncing(false);
-  }
+  const [isSyncing, attempt] = useSlowAttempt();
 
   return (
     <Group title="Sync">
@@ -52,7 +44,7 @@ export function SyncState() {
           </Cell>
         )}
       </Paged>
-      <Row icon={syncOutline} onClick={() => void sync()}>
+      <Row icon={syncOutline} onClick={() => void attempt(syncEverything())}>
         {isSyncing ? "Syncing…" : "Sync now"}
       </Row>
     </Group>

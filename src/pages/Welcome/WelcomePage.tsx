@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { refreshServerInfo, useIsDeletionPending, useServerInfo, useWelcomeNotice } from "../../data/account";
 import { APP_NAME, DISCLAIMER } from "../../data/therapy/wording/notices";
 import { Button } from "../parts/Button";
-import { useAttempt } from "../parts/feedback";
+import { useSlowAttempt } from "../parts/feedback";
 import { Motif, Notice } from "../parts/States";
 import { CodeForm, EmailForm } from "./SignInForms";
 import "./welcome.css";
@@ -16,14 +16,8 @@ const NOTICES = {
 };
 
 function SampleButton() {
-  const attempt = useAttempt();
-  const [isOpening, setOpening] = useState(false);
-
-  async function open() {
-    setOpening(true);
-    await attempt(import("../../data/sample/openSample").then(({ openSample }) => openSample()));
-    setOpening(false);
-  }
+  const [isOpening, attempt] = useSlowAttempt();
+  const open = () => attempt(import("../../data/sample/openSample").then(({ openSample }) => openSample()));
 
   return (
     <Button kind="secondary" disabled={isOpening} onClick={open}>

@@ -1,5 +1,5 @@
 import { useIonAlert } from "@ionic/react";
-import { createContext, useContext } from "react";
+import { createContext, useContext, useState } from "react";
 
 interface Confirmation {
   question: string;
@@ -46,4 +46,16 @@ export function useAttempt() {
       toast(failure, FAILURE_SHOWN_MS);
     }
   };
+}
+
+/** The same for an action that takes long enough for its button to say so. */
+export function useSlowAttempt() {
+  const attempt = useAttempt();
+  const [isBusy, setBusy] = useState(false);
+  async function run(action: Promise<unknown>, failure?: string) {
+    setBusy(true);
+    await attempt(action, failure);
+    setBusy(false);
+  }
+  return [isBusy, run] as const;
 }

@@ -21,7 +21,7 @@ export const glucoseValues = async (db: Database) =>
 
 /** Every record, tombstones included, by its outbox key. */
 export function allRecords(db: Database) {
-  return db.transaction("r", db.tables, async () => {
+  return db.consistently(async () => {
     const records: Record<string, StoredRecord> = {};
     for (const kind of KINDS) {
       for (const record of await db.records(kind).toArray()) records[outboxKey(kind, record.id)] = record;
