@@ -8,7 +8,19 @@ import { readdirSync } from "node:fs";
 import tseslint from "typescript-eslint";
 
 const tests = ["**/*.test.ts", "**/testing/**", "e2e/**", "bench/**"];
-const pure = ["therapy", "import", "schema"];
+const groundFloor = ["time", "schema"];
+/** The pure folders of src/data, each with the others that it may import. */
+const layers = {
+  time: [],
+  schema: ["time"],
+  food: groundFloor,
+  import: groundFloor,
+  therapy: [...groundFloor, "food"],
+  text: [...groundFloor, "food", "therapy"],
+  forms: [...groundFloor, "food", "therapy", "text"],
+  report: [...groundFloor, "food", "therapy", "text"],
+};
+const pure = Object.keys(layers);
 const screens = readdirSync(new URL("src/pages", import.meta.url)).filter((name) => name !== "parts");
 
 const forbidPackages = (message, ...group) => ["error", { patterns: [{ group, message }] }];
@@ -19,19 +31,25 @@ const zones = [
   {
     target: "server",
     from: "src",
-    except: ["./data/schema", "./data/therapy"],
-    message: "The server shares only schemas and rules with the app.",
+    except: groundFloor.map((folder) => `./data/${folder}`),
+    message: "The server shares only the calendar and the schemas with the app.",
   },
   {
     target: "src/pages",
     from: ["src/data/store", "src/data/sync", "src/data/device"],
     message: "Pages use the per-subject files in src/data.",
   },
-  {
-    target: pure.map((folder) => `src/data/${folder}`),
+  ...Object.entries(layers).map(([folder, below]) => ({
+    target: `src/data/${folder}`,
     from: "src/data",
-    except: pure.map((folder) => `./${folder}`),
-    message: "Rules, readers and schemas are pure.",
+    except: [folder, ...below].map((allowed) => `./${allowed}`),
+    message: "A pure folder imports only the pure folders below it.",
+  })),
+  {
+    target: ["src/pages/parts/ui", "src/pages/parts/shell"],
+    from: "src/pages/parts",
+    except: ["./ui", "./shell"],
+    message: "Controls and the shell know nothing of a subject's parts.",
   },
   ...[...screens, "parts"].map((screen) => ({
     target: `src/pages/${screen}`,

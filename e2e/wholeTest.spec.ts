@@ -1,6 +1,6 @@
 import { writeLibreView } from "../src/data/import/testing/writers";
 import { generateDiary } from "../src/data/sample/generateDiary";
-import { addDays, wallClock } from "../src/data/therapy/calendar";
+import { addDays, wallClock } from "../src/data/time/calendar";
 import { EIGHT_MEALS, enterMeals, fileFor, pdfText } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
 import { day } from "./support/Phone";

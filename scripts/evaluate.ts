@@ -5,12 +5,12 @@ import * as z from "zod";
 import { readExport } from "../src/data/import/readExport";
 import { sizeRefusal } from "../src/data/import/sizeLimit";
 import { mealItemSchema, mealSchema } from "../src/data/schema/diary";
-import { instantOfWallClock, MINUTE_MS, toInstant } from "../src/data/therapy/calendar";
+import { UNITS } from "../src/data/schema/units";
+import type { Sample } from "../src/data/schema/vocabulary";
 import { assessMeals } from "../src/data/therapy/rating";
 import { rankMeals } from "../src/data/therapy/report";
 import { deriveTips } from "../src/data/therapy/tips";
-import { UNITS } from "../src/data/therapy/units";
-import type { Sample } from "../src/data/therapy/vocabulary";
+import { instantOfWallClock, MINUTE_MS, toInstant } from "../src/data/time/calendar";
 
 const USAGE = `Usage: npm run -s evaluate -- GLUCOSE.csv [--meals MEALS.json] [--zone IANA_ZONE]
          [--date-order dmy|mdy] [--unit mgdl|mmol] [--allergy NAME]...`;

@@ -4,9 +4,9 @@ import { useSession } from "./data/account";
 import { TestProgressContext, useLoadedTestProgress } from "./data/currentTest";
 import { PatientContext, useStoredPatient, type Patient, type StoredPatient } from "./data/patient";
 import { exclusionsOf } from "./data/therapy/phase";
-import { deferred } from "./pages/parts/deferred";
-import { ErrorBoundary } from "./pages/parts/ErrorBoundary";
-import { Toasts } from "./pages/parts/Toasts";
+import { deferred } from "./pages/parts/shell/deferred";
+import { ErrorBoundary } from "./pages/parts/shell/ErrorBoundary";
+import { Toasts } from "./pages/parts/shell/Toasts";
 import { Sheets } from "./Sheets";
 import { Tabs } from "./Tabs";
 

@@ -1,9 +1,9 @@
 import { IonModal } from "@ionic/react";
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
-import { deferred } from "./pages/parts/deferred";
-import { useConfirm, useToast } from "./pages/parts/feedback";
-import { SheetsContext, sheetTitle, type SheetControls, type SheetRequest } from "./pages/parts/sheets";
-import { useBackToClose } from "./pages/parts/useBackToClose";
+import { deferred } from "./pages/parts/shell/deferred";
+import { useConfirm, useToast } from "./pages/parts/shell/feedback";
+import { SheetsContext, sheetTitle, type SheetControls, type SheetRequest } from "./pages/parts/shell/sheets";
+import { useBackToClose } from "./pages/parts/shell/useBackToClose";
 
 const LogMeal = deferred(async () => (await import("./pages/LogMeal/LogMealSheet")).LogMealSheet);
 const Reading = deferred(async () => (await import("./pages/ReadingSheet")).ReadingSheet);

@@ -3,7 +3,7 @@ import { IonReactRouter } from "@ionic/react-router";
 import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOutline } from "ionicons/icons";
 import { Navigate, Route } from "react-router-dom";
 import { HomePage } from "./pages/Home/HomePage";
-import { deferred } from "./pages/parts/deferred";
+import { deferred } from "./pages/parts/shell/deferred";
 
 const DiaryPage = deferred(async () => (await import("./pages/Diary/DiaryPage")).DiaryPage);
 const GlucosePage = deferred(async () => (await import("./pages/Glucose/GlucosePage")).GlucosePage);

@@ -4,7 +4,7 @@ import "./theme.css";
 import { App } from "./App";
 import { setUpShell } from "./data/device/shell";
 import { followSession } from "./data/sync/schedule";
-import { pageFade } from "./pages/parts/motion";
+import { pageFade } from "./pages/parts/shell/motion";
 
 setupIonicReact({
   animated: !matchMedia("(prefers-reduced-motion: reduce)").matches,

@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { TEST_CODE } from "../../server/testing/testServer";
-import { addDays, instantOfWallClock } from "../../src/data/therapy/calendar";
+import { addDays, instantOfWallClock } from "../../src/data/time/calendar";
 
 const FIRST_DAY = "2027-03-01";
 

@@ -1,6 +1,6 @@
 import { extractText } from "unpdf";
 import { writePlain } from "../../src/data/import/testing/writers";
-import { instantOfWallClock, MINUTE_MS } from "../../src/data/therapy/calendar";
+import { instantOfWallClock, MINUTE_MS } from "../../src/data/time/calendar";
 import { day, type Phone } from "./Phone";
 
 /** Readings at minutes 0, 30, 60, 90 and 120, whose iAUC is 1875, 3000 and 5100 mg/dL·min. */

@@ -1,7 +1,7 @@
 import { importedReadingId } from "../../src/data/schema/ids";
 import { LOWEST_STAMP } from "../../src/data/schema/protocol";
 import type { Change, DataOf } from "../../src/data/schema/records";
-import { OBSTACLES } from "../../src/data/therapy/vocabulary";
+import { OBSTACLES } from "../../src/data/schema/vocabulary";
 import { times } from "./client";
 
 export const stamp = (minute: number) => new Date(Date.UTC(2027, 0, 5, 9, minute)).toISOString();

@@ -1,5 +1,5 @@
 import { createSignal, useSignal } from "./store/signal";
-import { dateOf, MINUTE_MS, wallClock } from "./therapy/calendar";
+import { dateOf, MINUTE_MS } from "./time/calendar";
 
 export function readClock() {
   const nowMs = Date.now();
@@ -25,15 +25,3 @@ document.addEventListener("visibilitychange", () => clock.set(readClock()));
 
 /** The time to the minute, the user's zone, and today's date there. */
 export const useClock = () => useSignal(clock);
-
-let uses12Hours: boolean | undefined;
-
-/** A time of day such as `14:05`, written as the phone writes it. */
-export function formatTimeOfDay(time: string) {
-  uses12Hours ??= new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hour12;
-  const hour = Number(time.slice(0, 2));
-  return uses12Hours ? `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? "am" : "pm"}` : time;
-}
-
-export const formatTime = (at: number | string, zone: string) =>
-  formatTimeOfDay(wallClock(new Date(at).getTime(), zone).slice(11));

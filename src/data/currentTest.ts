@@ -5,10 +5,10 @@ import { assessEvidence, loadEvidence, loadUnusualDays, type Evidence } from "./
 import { END_OF_TIME_MS } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { saveSingle } from "./store/write";
-import { dateOf, startOfDate } from "./therapy/calendar";
 import { nextStep } from "./therapy/nextStep";
 import { missingForReport, phaseOf, testDayOf } from "./therapy/phase";
 import { countObstacles } from "./therapy/rating";
+import { dateOf, startOfDate } from "./time/calendar";
 
 const currentReport = ({ reports, testStart }: Patient) => reports.find((one) => one.testStart === testStart.date);
 

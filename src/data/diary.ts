@@ -5,8 +5,8 @@ import { assessEvidence, loadEvidence } from "./store/assessment";
 import { readingsBetween } from "./store/queries";
 import { useQuery } from "./store/session";
 import { withSyncMarks } from "./syncStatus";
-import { addDays, dateOf, startOfDate, toInstant } from "./therapy/calendar";
 import { isRatingShown } from "./therapy/phase";
+import { addDays, dateOf, startOfDate, toInstant } from "./time/calendar";
 
 function periodOf(date: string, zone: string) {
   return [startOfDate(date, zone), startOfDate(addDays(date, 1), zone) - 1] as const;

@@ -2,13 +2,13 @@ import { readFile } from "./device/readFile";
 import type { ReadFile, ReadOptions, ReadResult } from "./import/result";
 import { sizeRefusal } from "./import/sizeLimit";
 import { adoptUnit } from "./patient";
+import { toSample } from "./schema/vocabulary";
 import { assessEvidence, loadEvidence } from "./store/assessment";
 import { removeImport, sortOutKnown, storeImport } from "./store/importedReadings";
 import { allEntries } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
-import { isInFuture, MINUTE_MS } from "./therapy/calendar";
 import { assessMeals, WINDOW_MIN } from "./therapy/rating";
-import { toSample } from "./therapy/vocabulary";
+import { isInFuture, MINUTE_MS } from "./time/calendar";
 
 /** An hour of a sensor's readings. Fewer within an earlier file's period are a gap being filled. */
 const OVERLAP_FROM_READINGS = 12;

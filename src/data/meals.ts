@@ -1,11 +1,11 @@
+import { foodKey, dishKey } from "./food/foodName";
 import type { Meal } from "./schema/diary";
 import { toEntries, type Entry } from "./store/database";
 import { mealsBetween } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { remove, save } from "./store/write";
-import { foodKey, dishKey } from "./therapy/foodName";
-import { MINUTE_MS } from "./therapy/calendar";
 import { mealsOverlap, WINDOW_MIN } from "./therapy/rating";
+import { MINUTE_MS } from "./time/calendar";
 
 export type SavedMeal = Entry<"meal">;
 

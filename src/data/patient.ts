@@ -1,14 +1,14 @@
 import { createContext, useContext } from "react";
 import { readClock } from "./clock";
 import type { Answers, HistoryDraft } from "./schema/history";
+import type { Unit } from "./schema/units";
 import type { Database } from "./store/database";
 import { reportSummaries } from "./store/queries";
 import { currentDb, session, useQuery } from "./store/session";
 import { remove, saveSingle } from "./store/write";
-import { toInstant } from "./therapy/calendar";
+import { CONSENT_VERSION } from "./text/notices";
 import { exclusionsOf } from "./therapy/phase";
-import type { Unit } from "./therapy/units";
-import { CONSENT_VERSION } from "./therapy/wording/notices";
+import { toInstant } from "./time/calendar";
 
 export async function loadPatient(db: Database) {
   const [consent, history, testStart, unit, reports, caughtUp] = await Promise.all([

@@ -1,9 +1,9 @@
 import { adoptUnit } from "./patient";
 import { readingId } from "./schema/ids";
+import type { Unit } from "./schema/units";
 import type { Entry } from "./store/database";
 import { currentDb } from "./store/session";
 import { remove, save } from "./store/write";
-import type { Unit } from "./therapy/units";
 
 export type SavedReading = Entry<"reading">;
 

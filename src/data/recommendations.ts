@@ -1,9 +1,9 @@
+import type { Restrictions } from "./food/foodFilter";
 import { usePatient } from "./patient";
 import type { Report, Tip } from "./schema/report";
 import { allEntries, entryById } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { save } from "./store/write";
-import type { Restrictions } from "./therapy/foodFilter";
 import { markIdsOf, withMarks } from "./therapy/tipMarks";
 
 export type Recommendation = Tip & { tried: boolean; dismissed: boolean };

@@ -7,10 +7,10 @@ import type { Database } from "./store/database";
 import { END_OF_TIME_MS, entryById, mealsBetween, migraineDaysBetween } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { save } from "./store/write";
-import { addDays, dateOf, startOfDate } from "./therapy/calendar";
 import { RECENT_DAYS } from "./therapy/migraineTrend";
 import { MIN_EVALUABLE_MEALS, missingForReport, TEST_DAYS, testDayOf } from "./therapy/phase";
 import { buildReport } from "./therapy/report";
+import { addDays, dateOf, startOfDate } from "./time/calendar";
 
 export const useReport = (id: string) => useQuery((db) => entryById(db, "report", id), [id]);
 
@@ -45,7 +45,7 @@ export async function makeReport(db = currentDb()) {
   await save(db, "report", crypto.randomUUID(), report);
 }
 
-const loadPdfWriter = () => import("./pdf/reportPdf");
+const loadPdfWriter = () => import("./report/pdf/reportPdf");
 
 /** Loads the PDF's code and fonts ahead of the tap: browsers open the share sheet only soon after one. */
 export const preparePdf = () => loadPdfWriter().then(({ loadFonts }) => loadFonts());

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { giveConsent } from "../data/patient";
+import { DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../data/text/notices";
 import { MIN_MIGRAINE_DAYS_PER_MONTH } from "../data/therapy/phase";
-import { DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../data/therapy/wording/notices";
-import { AccountActions } from "./parts/AccountActions";
-import { Button } from "./parts/Button";
-import { useAttempt } from "./parts/feedback";
-import { Cell, Group } from "./parts/Group";
-import { Screen } from "./parts/Screen";
-import { Problem } from "./parts/States";
+import { AccountActions } from "./parts/account/AccountActions";
+import { useAttempt } from "./parts/shell/feedback";
+import { Screen } from "./parts/shell/Screen";
+import { Button } from "./parts/ui/Button";
+import { Cell, Group } from "./parts/ui/Group";
+import { Problem } from "./parts/ui/States";
 
 // A change to the wording on this screen needs a new CONSENT_VERSION.
 const STATEMENTS = [

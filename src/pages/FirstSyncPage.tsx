@@ -1,8 +1,8 @@
 import { syncEverything, useSyncStatus } from "../data/syncStatus";
-import { AccountActions } from "./parts/AccountActions";
-import { Button } from "./parts/Button";
-import { Screen } from "./parts/Screen";
-import { EmptyState } from "./parts/States";
+import { AccountActions } from "./parts/account/AccountActions";
+import { Screen } from "./parts/shell/Screen";
+import { Button } from "./parts/ui/Button";
+import { EmptyState } from "./parts/ui/States";
 
 export function FirstSyncPage() {
   const { failure } = useSyncStatus();

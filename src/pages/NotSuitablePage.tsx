@@ -1,11 +1,11 @@
 import { MIN_MIGRAINE_DAYS_PER_MONTH, type Exclusion } from "../data/therapy/phase";
-import { AccountActions, ExportActions } from "./parts/AccountActions";
-import { Button } from "./parts/Button";
-import { Cell, Group } from "./parts/Group";
-import { Screen } from "./parts/Screen";
-import { SampleFooter } from "./parts/SampleFooter";
-import { useSheets } from "./parts/sheets";
-import { SupportLine } from "./parts/SupportLine";
+import { AccountActions, ExportActions } from "./parts/account/AccountActions";
+import { SupportLine } from "./parts/account/SupportLine";
+import { SampleFooter } from "./parts/shell/SampleFooter";
+import { Screen } from "./parts/shell/Screen";
+import { useSheets } from "./parts/shell/sheets";
+import { Button } from "./parts/ui/Button";
+import { Cell, Group } from "./parts/ui/Group";
 
 const REASONS: Record<Exclusion, string> = {
   fewMigraineDays: `The app is made for people with migraine on at least ${MIN_MIGRAINE_DAYS_PER_MONTH} days a month.`,

@@ -1,17 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
+import { readingForm } from "../data/forms/reading";
 import { usePatient } from "../data/patient";
 import { deleteReading, saveReading, type SavedReading } from "../data/readings";
-import { readingForm } from "../data/schema/forms";
-import { formatGlucose, UNIT_LABELS } from "../data/therapy/units";
-import { Button } from "./parts/Button";
-import { DeleteButton } from "./parts/DeleteButton";
-import { useToast } from "./parts/feedback";
-import { ChoiceField, Field, MomentFields } from "./parts/Fields";
-import { Form, useSubmit } from "./parts/Form";
-import { Sheet } from "./parts/Screen";
-import { useSheets, useUnsavedGuard } from "./parts/sheets";
-import { useFormClock } from "./parts/useFormClock";
+import { formatGlucose, UNIT_LABELS } from "../data/schema/units";
+import { useToast } from "./parts/shell/feedback";
+import { Sheet } from "./parts/shell/Screen";
+import { useSheets, useUnsavedGuard } from "./parts/shell/sheets";
+import { Button } from "./parts/ui/Button";
+import { DeleteButton } from "./parts/ui/DeleteButton";
+import { ChoiceField, Field, MomentFields } from "./parts/ui/Fields";
+import { Form, useSubmit } from "./parts/ui/Form";
+import { useFormClock } from "./parts/ui/useFormClock";
 
 export function ReadingSheet({ date, at, edited }: { date?: string; at?: string; edited?: SavedReading }) {
   const { unit } = usePatient();

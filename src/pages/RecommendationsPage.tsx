@@ -2,15 +2,15 @@ import { useParams } from "react-router-dom";
 import { usePatient } from "../data/patient";
 import { saveMarks, useRecommendations, type Recommendation } from "../data/recommendations";
 import type { Report } from "../data/schema/report";
-import { EVIDENCE_CAVEAT, tipTitle } from "../data/therapy/wording/advice";
-import { dateRange } from "../data/therapy/wording/basics";
-import { DISCLAIMER } from "../data/therapy/wording/notices";
-import { Highlights, MixedResults, TipGroups } from "./parts/Advice";
-import { useAttempt } from "./parts/feedback";
-import { Group } from "./parts/Group";
-import { BackButton } from "./parts/Screen";
-import { Loading, Notice, ReportNotFound } from "./parts/States";
-import { TabScreen } from "./parts/TabScreen";
+import { EVIDENCE_CAVEAT, tipTitle } from "../data/text/advice";
+import { dateRange } from "../data/text/dates";
+import { DISCLAIMER } from "../data/text/notices";
+import { Highlights, MixedResults, TipGroups } from "./parts/meals/Advice";
+import { useAttempt } from "./parts/shell/feedback";
+import { BackButton } from "./parts/shell/Screen";
+import { TabScreen } from "./parts/shell/TabScreen";
+import { Group } from "./parts/ui/Group";
+import { Loading, Notice, ReportNotFound } from "./parts/ui/States";
 
 function Tips({ report, tips }: { report: Report; tips: Recommendation[] }) {
   const { history } = usePatient();

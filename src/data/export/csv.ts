@@ -1,10 +1,10 @@
 import { tzOffset } from "@date-fns/tz";
 import Papa from "papaparse";
-import { MINUTE_MS, toInstant } from "../therapy/calendar";
+import { STRENGTH_LABELS, TIP_HEADINGS, tipEvidence, tipTitle } from "../text/advice";
+import { historyRows } from "../text/findings";
+import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../text/meals";
 import { withMarks } from "../therapy/tipMarks";
-import { STRENGTH_LABELS, TIP_HEADINGS, tipEvidence, tipTitle } from "../therapy/wording/advice";
-import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../therapy/wording/basics";
-import { historyRows } from "../therapy/wording/findings";
+import { MINUTE_MS, toInstant } from "../time/calendar";
 import type { Everything } from "./everything";
 
 const COLUMNS = ["Time", "Entry", "Glucose (mg/dL)", "Details", "Note"];

@@ -1,6 +1,6 @@
 import type { Database } from "../store/database";
 import { allEntries } from "../store/queries";
-import { toInstant } from "../therapy/calendar";
+import { toInstant } from "../time/calendar";
 
 const EXPORT_VERSION = 1;
 

@@ -1,4 +1,4 @@
-import { DAY_MS, toInstant } from "../therapy/calendar";
+import { DAY_MS, toInstant } from "../time/calendar";
 import { midnightMs, type DateOrder, type WrittenDate } from "./dates";
 import { EXPORT_AGAIN, Refusal } from "./refusal";
 

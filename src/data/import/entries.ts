@@ -1,4 +1,4 @@
-import type { Unit } from "../therapy/units";
+import type { Unit } from "../schema/units";
 import { quote, Refusal } from "./refusal";
 import type { SkippedRow } from "./result";
 import { cellAt, looksLikeRow, type Row } from "./rows";

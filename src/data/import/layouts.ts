@@ -1,4 +1,4 @@
-import type { Unit } from "../therapy/units";
+import type { Unit } from "../schema/units";
 import { quote, Refusal } from "./refusal";
 import { cellAt, columnHolds, type Row } from "./rows";
 import { isUnit, parseValue, unitIn } from "./values";

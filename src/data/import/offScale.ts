@@ -1,4 +1,4 @@
-import { MAX_MGDL, MIN_MGDL } from "../therapy/units";
+import { MAX_MGDL, MIN_MGDL } from "../schema/units";
 import type { Entry } from "./entries";
 
 export type Side = "low" | "high";

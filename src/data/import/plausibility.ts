@@ -1,4 +1,4 @@
-import type { Sample } from "../therapy/vocabulary";
+import type { Sample } from "../schema/vocabulary";
 import type { Entry } from "./entries";
 import { EXPORT_AGAIN, Refusal } from "./refusal";
 import type { SkippedRow } from "./result";

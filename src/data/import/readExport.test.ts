@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { toMgdl, UNITS } from "../therapy/units";
+import { toMgdl, UNITS } from "../schema/units";
 import { readExport } from "./readExport";
 import { sizeRefusal } from "./sizeLimit";
 import { attempt, HEADER, read, readings, refusal } from "./testing/read";

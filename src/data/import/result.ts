@@ -1,6 +1,6 @@
 import type { OffScaleDays } from "../schema/diary";
-import type { Unit } from "../therapy/units";
-import type { Sample } from "../therapy/vocabulary";
+import type { Unit } from "../schema/units";
+import type { Sample } from "../schema/vocabulary";
 
 export interface ReadOptions {
   /** The IANA zone of times that carry no offset. */

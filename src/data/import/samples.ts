@@ -1,6 +1,6 @@
-import { dateOf, MINUTE_MS } from "../therapy/calendar";
-import { isInRange, RANGE_LABELS, toMgdl, toTenthsMgdl, type Unit } from "../therapy/units";
-import type { Sample } from "../therapy/vocabulary";
+import { isInRange, RANGE_LABELS, toMgdl, toTenthsMgdl, type Unit } from "../schema/units";
+import type { Sample } from "../schema/vocabulary";
+import { dateOf, MINUTE_MS } from "../time/calendar";
 import type { DateOrder } from "./dates";
 import { unreadableTime, type Entry } from "./entries";
 import { offScaleSides, type Side } from "./offScale";

@@ -1,4 +1,4 @@
-import { toInstant } from "../therapy/calendar";
+import { toInstant } from "../time/calendar";
 import { cellAt, columnHolds } from "./rows";
 import {
   isClock,

@@ -1,4 +1,4 @@
-import { DAY_MS } from "../therapy/calendar";
+import { DAY_MS } from "../time/calendar";
 import { certainDate, parseDate, type WrittenDate } from "./dates";
 import { remember } from "./remember";
 

@@ -1,4 +1,4 @@
-import type { Unit } from "../therapy/units";
+import type { Unit } from "../schema/units";
 
 const MGDL = /mg[\s/_.-]*(per[\s_])?(d ?l|100\s?ml|%)|мг\s?\/\s?дл|毫克\/分升/i;
 // Not the mmol/mol of HbA1c.

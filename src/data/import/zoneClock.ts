@@ -1,5 +1,5 @@
 import { tzOffset } from "@date-fns/tz";
-import { DAY_MS, MINUTE_MS } from "../therapy/calendar";
+import { DAY_MS, MINUTE_MS } from "../time/calendar";
 import { remember } from "./remember";
 
 /**

@@ -1,7 +1,7 @@
 import type { Meal, MigraineDay } from "../schema/diary";
 import type { Answers } from "../schema/history";
-import { datesBetween, instantOfWallClock, MINUTE_MS, startOfDate, addDays, toInstant } from "../therapy/calendar";
-import type { MealType, Sample } from "../therapy/vocabulary";
+import type { MealType, Sample } from "../schema/vocabulary";
+import { datesBetween, instantOfWallClock, MINUTE_MS, startOfDate, addDays, toInstant } from "../time/calendar";
 
 export const SAMPLE_ANSWERS: Answers = {
   doctorDiagnosis: true,

@@ -4,9 +4,9 @@ import { Database } from "../store/database";
 import { storeImport } from "../store/importedReadings";
 import { databaseName, session } from "../store/session";
 import { save, saveSingle } from "../store/write";
-import { addDays, startOfDate, toInstant } from "../therapy/calendar";
+import { CONSENT_VERSION } from "../text/notices";
 import { TEST_DAYS } from "../therapy/phase";
-import { CONSENT_VERSION } from "../therapy/wording/notices";
+import { addDays, startOfDate, toInstant } from "../time/calendar";
 import { generateDiary, SAMPLE_ANSWERS } from "./generateDiary";
 
 /** Opens an invented patient whose test ended yesterday. Its report comes from the same code as anyone's. */

@@ -1,6 +1,6 @@
 import * as z from "zod";
-import { MEAL_TYPES } from "../therapy/vocabulary";
 import { calendarDate, count, filledText, instant, text, valueMgdl } from "./fields";
+import { MEAL_TYPES } from "./vocabulary";
 
 export const mealItemSchema = z.object({
   name: filledText(300, "Name the food, or remove this line."),

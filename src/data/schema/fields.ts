@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { MAX_MGDL, MIN_MGDL } from "../therapy/units";
+import { MAX_MGDL, MIN_MGDL } from "./units";
 
 /** Always UTC with milliseconds, so that instants sort as text. */
 export const instant = z.iso.datetime({ precision: 3 });

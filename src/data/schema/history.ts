@@ -1,6 +1,6 @@
 import * as z from "zod";
-import { DIET_TYPES } from "../therapy/vocabulary";
 import { filledText, instant } from "./fields";
+import { DIET_TYPES } from "./vocabulary";
 
 const yesOrNo = z.boolean("Choose yes or no.");
 const names = z.array(filledText(100)).max(30, "List at most 30.");

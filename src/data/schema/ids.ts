@@ -1,5 +1,5 @@
-import { toTenthsMgdl } from "../therapy/units";
 import type { Kind } from "./protocol";
+import { toTenthsMgdl } from "./units";
 
 /** A user has one record of each of these kinds. Its id is the kind's name. */
 const SINGLE_KINDS = ["consent", "testStart", "unit", "history", "historyDraft"] as const;

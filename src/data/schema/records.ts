@@ -1,11 +1,11 @@
 import * as z from "zod";
-import { UNITS } from "../therapy/units";
 import { importSchema, mealSchema, migraineDaySchema, readingSchema } from "./diary";
 import { calendarDate, filledText, instant } from "./fields";
 import { historyDraftSchema, historySchema } from "./history";
 import { isValidId } from "./ids";
 import { KINDS, type Kind } from "./protocol";
 import { reportSchema } from "./report";
+import { UNITS } from "./units";
 
 const dataSchemas = {
   consent: z.object({ consentAt: instant, wordingVersion: z.int().min(1) }),

@@ -1,9 +1,9 @@
 import * as z from "zod";
-import { UNITS } from "../therapy/units";
-import { OBSTACLES, RATINGS } from "../therapy/vocabulary";
 import { mealSchema, offScaleDaysSchema } from "./diary";
 import { calendarDate, count, instant, text } from "./fields";
 import { historySchema } from "./history";
+import { UNITS } from "./units";
+import { OBSTACLES, RATINGS } from "./vocabulary";
 
 const id = text(100);
 const foodName = text(1000);

@@ -1,7 +1,7 @@
-import { MINUTE_MS, toInstant } from "../therapy/calendar";
+import { toSample } from "../schema/vocabulary";
 import { assessMeals, isWaitingForReadings, readingSpan, WINDOW_MIN } from "../therapy/rating";
 import { unusualDays, USUAL_RANGE } from "../therapy/unusualGlucose";
-import { toSample } from "../therapy/vocabulary";
+import { MINUTE_MS, toInstant } from "../time/calendar";
 import { toEntries, type Database } from "./database";
 import { allEntries, mealsBetween, readingRecordsBetween } from "./queries";
 

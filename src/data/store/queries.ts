@@ -1,6 +1,6 @@
 import { readingId } from "../schema/ids";
 import type { Kind } from "../schema/protocol";
-import { toInstant } from "../therapy/calendar";
+import { toInstant } from "../time/calendar";
 import { toEntries, type Database } from "./database";
 
 /** The latest instant whose text still sorts as it should. */

@@ -1,7 +1,7 @@
 import type { SingleKind } from "../schema/ids";
 import type { Kind } from "../schema/protocol";
 import type { DataOf, StoredRecord, TombstoneData } from "../schema/records";
-import { toInstant } from "../therapy/calendar";
+import { toInstant } from "../time/calendar";
 import { outboxKey, type Database } from "./database";
 
 /** Later than every version that this phone has seen, however wrong its clock is. */

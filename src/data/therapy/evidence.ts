@@ -1,5 +1,5 @@
 import type { Tip } from "../schema/report";
-import type { Rating } from "./vocabulary";
+import type { Rating } from "../schema/vocabulary";
 
 export function countRatings(meals: readonly { rating: Rating }[]): Record<Rating, number> {
   const counts = { green: 0, amber: 0, red: 0 };

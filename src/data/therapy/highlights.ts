@@ -1,7 +1,7 @@
+import { mayPrefer, type Restrictions } from "../food/foodFilter";
+import { dishKey } from "../food/foodName";
 import type { RatedMeal } from "../schema/report";
-import { mayPrefer, type Restrictions } from "./foodFilter";
-import { dishKey } from "./foodName";
-import type { Rating } from "./vocabulary";
+import type { Rating } from "../schema/vocabulary";
 
 const SHOWN = 3;
 

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { MINUTE_MS } from "./calendar";
+import { MINUTE_MS } from "../time/calendar";
 import { isSameMeal, measuringTimesMs, suggestMealType } from "./mealTiming";
 import { assessMeals } from "./rating";
 import { mealAt, SEEDED } from "./testing/diaries";

@@ -1,5 +1,5 @@
-import { MINUTE_MS, wallClock } from "./calendar";
-import type { MealType } from "./vocabulary";
+import type { MealType } from "../schema/vocabulary";
+import { MINUTE_MS, wallClock } from "../time/calendar";
 
 /** Half-hourly finger pricks rarely stay inside the 30-minute gap; these leave five minutes to spare. */
 const MEASURE_AT_MIN = [20, 45, 70, 95, 120];

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { addDays } from "./calendar";
+import { baselineComparison, observedText } from "../text/findings";
+import { addDays } from "../time/calendar";
 import { migraineTrend } from "./migraineTrend";
 import { HISTORY, SEEDED, START } from "./testing/diaries";
-import { baselineComparison, observedText } from "./wording/findings";
 
 const day = (number) => addDays(START, number - 1);
 const entry = (number, intensity) => ({ date: day(number), intensity, note: null });

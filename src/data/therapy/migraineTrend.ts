@@ -1,6 +1,6 @@
 import type { MigraineDay } from "../schema/diary";
 import type { MigraineTrend, Observed } from "../schema/report";
-import { addDays, datesBetween } from "./calendar";
+import { addDays, datesBetween } from "../time/calendar";
 
 export const RECENT_DAYS = 28;
 export const MIN_OBSERVED_RECENT_DAYS = 24;

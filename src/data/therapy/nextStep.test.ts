@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { MINUTE_MS } from "./calendar";
+import { MINUTE_MS } from "../time/calendar";
 import { nextStep } from "./nextStep";
 
 const NOW_MS = Date.parse("2026-03-05T12:00:00Z");

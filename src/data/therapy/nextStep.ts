@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "./calendar";
+import { MINUTE_MS } from "../time/calendar";
 import { measuringTimesMs } from "./mealTiming";
 import { missingForReport, TEST_DAYS } from "./phase";
 import { MAX_GAP_MIN, readingSpan, windowEndMs } from "./rating";

@@ -1,5 +1,5 @@
 import type { Answers } from "../schema/history";
-import { daysBetween } from "./calendar";
+import { daysBetween } from "../time/calendar";
 
 export const TEST_DAYS = 14;
 export const MIN_EVALUABLE_MEALS = 6;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { MINUTE_MS } from "./calendar";
+import { MINUTE_MS } from "../time/calendar";
 import { assessMeals, isWaitingForReadings } from "./rating";
 import { mealAt, samplesAfter, SEEDED } from "./testing/diaries";
 

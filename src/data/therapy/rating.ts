@@ -1,5 +1,5 @@
-import { MINUTE_MS } from "./calendar";
-import type { Obstacle, Rating, Sample } from "./vocabulary";
+import type { Obstacle, Rating, Sample } from "../schema/vocabulary";
+import { MINUTE_MS } from "../time/calendar";
 
 export const BASELINE_MIN = 30;
 export const WINDOW_MIN = 120;

@@ -1,10 +1,10 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { reportSchema } from "../schema/report";
-import { instantOfWallClock, MINUTE_MS } from "./calendar";
+import { MEAL_TYPES } from "../schema/vocabulary";
+import { completeness, followUps } from "../text/findings";
+import { instantOfWallClock, MINUTE_MS } from "../time/calendar";
 import { diaryOf, HISTORY, mealAt, reportOn, sampleReport, samplesAfter, SEEDED, ZONE } from "./testing/diaries";
-import { MEAL_TYPES } from "./vocabulary";
-import { completeness, followUps } from "./wording/findings";
 
 const at = (clock) => instantOfWallClock(clock, ZONE);
 const FLAT = [0, 30, 60, 90, 120].map((minute) => [minute, 100]);

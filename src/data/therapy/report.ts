@@ -1,12 +1,12 @@
 import type { Meal, MigraineDay, OffScaleDays, Reading } from "../schema/diary";
 import type { History } from "../schema/history";
 import type { RatedMeal, Report } from "../schema/report";
-import { addDays, dateOf, toInstant } from "./calendar";
+import type { Unit } from "../schema/units";
+import { addDays, dateOf, toInstant } from "../time/calendar";
 import { migraineTrend } from "./migraineTrend";
 import { TEST_DAYS } from "./phase";
 import { countObstacles, type Assessed, type CurvePoint } from "./rating";
 import { deriveTips } from "./tips";
-import type { Unit } from "./units";
 
 type AssessedMeal = Assessed<Meal & { id: string }>;
 

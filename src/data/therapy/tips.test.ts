@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { RATINGS } from "../schema/vocabulary";
+import { mixedEvidence, tipEvidence } from "../text/advice";
 import { diaryOf, reportOn, SEEDED, UNRESTRICTED } from "./testing/diaries";
 import { deriveTips, restrictTips } from "./tips";
-import { RATINGS } from "./vocabulary";
-import { mixedEvidence, tipEvidence } from "./wording/advice";
 
 const ranked = (entries) => reportOn(diaryOf(entries)).meals;
 const adviceOn = (entries, restrictions = {}) => deriveTips(ranked(entries), { ...UNRESTRICTED, ...restrictions });

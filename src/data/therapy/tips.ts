@@ -1,7 +1,7 @@
+import { mayLimit, mayPrefer, type Restrictions } from "../food/foodFilter";
+import { foodKey } from "../food/foodName";
 import type { MixedFoods, RatedMeal, Tip } from "../schema/report";
 import { countRatings, supportOf } from "./evidence";
-import { mayLimit, mayPrefer, type Restrictions } from "./foodFilter";
-import { foodKey } from "./foodName";
 
 export const MEALS_FOR_A_TIP = 2;
 export const MEALS_FOR_CONSISTENCY = 3;

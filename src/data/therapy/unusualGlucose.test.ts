@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
+import { toMgdl } from "../schema/units";
 import { START, ZONE } from "./testing/diaries";
-import { toMgdl } from "./units";
 import { unusualDays } from "./unusualGlucose";
 
 const reading = (time, valueMgdl) => ({ atMs: Date.parse(time), valueMgdl });

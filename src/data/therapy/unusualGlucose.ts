@@ -1,6 +1,6 @@
 import type { OffScaleDays } from "../schema/diary";
-import { dateOf } from "./calendar";
-import type { Sample } from "./vocabulary";
+import type { Sample } from "../schema/vocabulary";
+import { dateOf } from "../time/calendar";
 
 export const LOW_BELOW_MGDL = 54;
 export const HIGH_FROM_MGDL = 200;

@@ -1,14 +1,14 @@
 import { addOutline, restaurantOutline } from "ionicons/icons";
 import { useDiaryDay, type DiaryDay } from "../../data/diary";
 import { usePatient } from "../../data/patient";
-import { sharedScale } from "../../data/therapy/curveScale";
-import { DayPicker, useChosenDay } from "../parts/DayPicker";
-import { Group, Row } from "../parts/Group";
-import { MigraineEntry } from "../parts/MigraineEntry";
-import { ReadingList } from "../parts/ReadingList";
-import { useSheets } from "../parts/sheets";
-import { EmptyState, Loading } from "../parts/States";
-import { TabScreen } from "../parts/TabScreen";
+import { sharedScale } from "../../data/report/curveScale";
+import { ReadingList } from "../parts/glucose/ReadingList";
+import { MigraineEntry } from "../parts/headache/MigraineEntry";
+import { useSheets } from "../parts/shell/sheets";
+import { TabScreen } from "../parts/shell/TabScreen";
+import { DayPicker, useChosenDay } from "../parts/ui/DayPicker";
+import { Group, Row } from "../parts/ui/Group";
+import { EmptyState, Loading } from "../parts/ui/States";
 import { MealRow } from "./MealRow";
 
 function Day({ day: { date, meals, readings } }: { day: DiaryDay }) {

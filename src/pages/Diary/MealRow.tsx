@@ -1,14 +1,15 @@
-import { formatTime, useClock } from "../../data/clock";
+import { useClock } from "../../data/clock";
 import type { DiaryMeal } from "../../data/diary";
 import { usePatient } from "../../data/patient";
-import { MINUTE_MS } from "../../data/therapy/calendar";
-import type { CurveScale } from "../../data/therapy/curveScale";
+import type { CurveScale } from "../../data/report/curveScale";
+import { formatTime } from "../../data/text/dates";
+import { foodsWithPortions, mealTypeLabel } from "../../data/text/meals";
 import { BASELINE_MIN, MAX_GAP_MIN, MIN_READINGS, WINDOW_MIN, type NoEvaluation } from "../../data/therapy/rating";
-import { foodsWithPortions, mealTypeLabel } from "../../data/therapy/wording/basics";
-import { Row } from "../parts/Group";
-import { MealResult } from "../parts/Rating";
-import { useSheets } from "../parts/sheets";
-import { PendingBadge } from "../parts/States";
+import { MINUTE_MS } from "../../data/time/calendar";
+import { MealResult } from "../parts/meals/Rating";
+import { useSheets } from "../parts/shell/sheets";
+import { Row } from "../parts/ui/Group";
+import { PendingBadge } from "../parts/ui/States";
 
 /** Why a meal has no rating, and what would help. `at` names the clock time of a minute of the meal. */
 function explain(assessment: NoEvaluation, at: (minute: number) => string) {

@@ -1,20 +1,21 @@
 import { addOutline } from "ionicons/icons";
-import { formatTime, formatTimeOfDay, useClock } from "../../data/clock";
+import { useClock } from "../../data/clock";
 import { useDiaryDay, useLastDayWithReadings, type DiaryDay } from "../../data/diary";
 import { usePatient } from "../../data/patient";
-import { addDays, instantOfWallClock, startOfDate } from "../../data/therapy/calendar";
-import { toSample } from "../../data/therapy/vocabulary";
-import { capitalised, listed, weekdayAndDate } from "../../data/therapy/wording/basics";
-import { Button } from "../parts/Button";
-import { ChartFigure } from "../parts/ChartFigure";
-import { DayPicker, useChosenDay } from "../parts/DayPicker";
-import { Group, Row } from "../parts/Group";
-import { ImportButton } from "../parts/ImportButton";
-import { ReadingList } from "../parts/ReadingList";
-import { useSheets } from "../parts/sheets";
-import { EmptyState, Loading } from "../parts/States";
-import { TabScreen } from "../parts/TabScreen";
-import { FileHelp } from "../parts/FileHelp";
+import { toSample } from "../../data/schema/vocabulary";
+import { formatTime, formatTimeOfDay, weekdayAndDate } from "../../data/text/dates";
+import { capitalised, listed } from "../../data/text/words";
+import { addDays, instantOfWallClock, startOfDate } from "../../data/time/calendar";
+import { ChartFigure } from "../parts/glucose/ChartFigure";
+import { FileHelp } from "../parts/glucose/FileHelp";
+import { ImportButton } from "../parts/glucose/ImportButton";
+import { ReadingList } from "../parts/glucose/ReadingList";
+import { useSheets } from "../parts/shell/sheets";
+import { TabScreen } from "../parts/shell/TabScreen";
+import { Button } from "../parts/ui/Button";
+import { DayPicker, useChosenDay } from "../parts/ui/DayPicker";
+import { Group, Row } from "../parts/ui/Group";
+import { EmptyState, Loading } from "../parts/ui/States";
 import { ImportList } from "./ImportList";
 
 function DayChart({ day: { date, readings, meals } }: { day: DiaryDay }) {

@@ -1,10 +1,11 @@
 import { useState } from "react";
-import { formatTime, useClock } from "../../data/clock";
+import { useClock } from "../../data/clock";
 import { undoImport, useImports } from "../../data/imports";
-import { dateOf } from "../../data/therapy/calendar";
-import { counted, dateRange, dayAndMonth } from "../../data/therapy/wording/basics";
-import { useAttempt, useConfirm, useToast } from "../parts/feedback";
-import { Group } from "../parts/Group";
+import { dateRange, dayAndMonth, formatTime } from "../../data/text/dates";
+import { counted } from "../../data/text/words";
+import { dateOf } from "../../data/time/calendar";
+import { useAttempt, useConfirm, useToast } from "../parts/shell/feedback";
+import { Group } from "../parts/ui/Group";
 
 export function ImportList() {
   const imports = useImports();

@@ -1,7 +1,7 @@
 import { saveHistoryDraft, useHistoryDraft } from "../../data/patient";
 import type { HistoryDraft } from "../../data/schema/history";
-import { AccountActions } from "../parts/AccountActions";
-import { Screen } from "../parts/Screen";
+import { AccountActions } from "../parts/account/AccountActions";
+import { Screen } from "../parts/shell/Screen";
 import { useHistoryForm } from "./useHistoryForm";
 
 function FirstHistory({ draft }: { draft: HistoryDraft }) {

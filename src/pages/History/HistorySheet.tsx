@@ -1,7 +1,7 @@
-import type { Answers } from "../../data/schema/history";
 import { useStoredPatient } from "../../data/patient";
-import { Sheet } from "../parts/Screen";
-import { useSheets, useUnsavedGuard } from "../parts/sheets";
+import type { Answers } from "../../data/schema/history";
+import { Sheet } from "../parts/shell/Screen";
+import { useSheets, useUnsavedGuard } from "../parts/shell/sheets";
 import { useHistoryForm } from "./useHistoryForm";
 
 /** An edit keeps no draft: changes that were given up must not come back as if they counted. */

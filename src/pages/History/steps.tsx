@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import type { Question } from "../../data/schema/forms";
-import { DIET_TYPES } from "../../data/therapy/vocabulary";
-import { labelled } from "../../data/therapy/wording/basics";
-import { ChoiceField, Field } from "../parts/Fields";
+import type { Question } from "../../data/forms/history";
+import { DIET_TYPES } from "../../data/schema/vocabulary";
+import { labelled } from "../../data/text/words";
+import { ChoiceField, Field } from "../parts/ui/Fields";
 
 const YES_OR_NO = { yes: "Yes", no: "No" };
 

@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Fragment, useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
+import { historyForm, toHistoryFields, validAnswers, type Question } from "../../data/forms/history";
 import { submitHistory } from "../../data/patient";
-import { historyForm, toHistoryFields, validAnswers, type Question } from "../../data/schema/forms";
 import type { HistoryDraft } from "../../data/schema/history";
-import { Button } from "../parts/Button";
-import { useAttempt } from "../parts/feedback";
-import { Form, useSubmit } from "../parts/Form";
+import { useAttempt } from "../parts/shell/feedback";
+import { Button } from "../parts/ui/Button";
+import { Form, useSubmit } from "../parts/ui/Form";
 import { STEPS } from "./steps";
 
 interface Handlers {

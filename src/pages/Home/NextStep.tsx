@@ -1,19 +1,20 @@
 import { addOutline, restaurantOutline } from "ionicons/icons";
 import type { ReactNode } from "react";
-import { formatTime, useClock } from "../../data/clock";
+import { useClock } from "../../data/clock";
 import type { TestProgress } from "../../data/currentTest";
 import { useRecommendations } from "../../data/recommendations";
-import { toInstant } from "../../data/therapy/calendar";
+import { tipEvidence, tipTitle } from "../../data/text/advice";
+import { formatTime } from "../../data/text/dates";
+import { counted, listed } from "../../data/text/words";
 import type { StepDuringMeal } from "../../data/therapy/nextStep";
-import { tipEvidence, tipTitle } from "../../data/therapy/wording/advice";
-import { counted, listed } from "../../data/therapy/wording/basics";
 import { windowEndMs } from "../../data/therapy/rating";
-import { Button } from "../parts/Button";
-import { ImportButton } from "../parts/ImportButton";
-import { MeasuringTimes } from "../parts/MeasuringTimes";
-import { useSheets } from "../parts/sheets";
-import { Loading } from "../parts/States";
-import { TabLink } from "../parts/TabLink";
+import { toInstant } from "../../data/time/calendar";
+import { ImportButton } from "../parts/glucose/ImportButton";
+import { MeasuringTimes } from "../parts/meals/MeasuringTimes";
+import { useSheets } from "../parts/shell/sheets";
+import { TabLink } from "../parts/shell/TabLink";
+import { Button } from "../parts/ui/Button";
+import { Loading } from "../parts/ui/States";
 
 interface CardProps {
   title: string;

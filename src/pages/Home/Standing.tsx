@@ -1,14 +1,13 @@
 import { usePhase, useTestProgress } from "../../data/currentTest";
+import { dateRange } from "../../data/text/dates";
+import { plural } from "../../data/text/words";
 import { MIN_EVALUABLE_MEALS, TEST_DAYS, type TestPhase } from "../../data/therapy/phase";
-import { dateRange } from "../../data/therapy/wording/basics";
 
 const PHASE_NAMES: Record<TestPhase, string> = {
   test: "Test phase",
   evaluation: "Evaluation phase",
   recommendation: "Recommendation phase",
 };
-
-const mealWord = (count: number) => (count === 1 ? "meal" : "meals");
 
 /** Where the patient stands in the test. */
 export function Standing() {
@@ -35,7 +34,7 @@ export function Standing() {
       {!report && progress && (
         <div className="tally">
           <p>
-            <strong>{progress.evaluableMeals}</strong> {mealWord(progress.evaluableMeals)} evaluated
+            <strong>{progress.evaluableMeals}</strong> {plural(progress.evaluableMeals, "meal")} evaluated
             {progress.missing.meals > 0 && <span className="detail"> of {MIN_EVALUABLE_MEALS} needed</span>}
           </p>
           <p>

@@ -1,12 +1,13 @@
 import { memo, useId } from "react";
-import { formatTime, useClock } from "../../data/clock";
+import { useClock } from "../../data/clock";
 import type { Preview } from "../../data/imports";
-import { dateOf } from "../../data/therapy/calendar";
-import { UNIT_LABELS } from "../../data/therapy/units";
-import { counted, dateRange, dayAndMonth } from "../../data/therapy/wording/basics";
-import { ChartFigure } from "../parts/ChartFigure";
-import { Cell, Facts, Group, Paged } from "../parts/Group";
-import { Notice } from "../parts/States";
+import { UNIT_LABELS } from "../../data/schema/units";
+import { dateRange, dayAndMonth, formatTime } from "../../data/text/dates";
+import { counted, formatNumber } from "../../data/text/words";
+import { dateOf } from "../../data/time/calendar";
+import { ChartFigure } from "../parts/glucose/ChartFigure";
+import { Cell, Facts, Group, Paged } from "../parts/ui/Group";
+import { Notice } from "../parts/ui/States";
 
 function ZoneField({ zone, onChange }: Pick<Props, "zone" | "onChange">) {
   const id = useId();
@@ -63,15 +64,14 @@ export const ImportPreview = memo(function ImportPreview({ preview, zone, onChan
   const ownZone = useClock().zone;
   const [firstDay, lastDay] = [dateOf(firstMs, ownZone), dateOf(lastMs, ownZone)];
   const moment = (atMs: number) => `${dayAndMonth(dateOf(atMs, ownZone))}, ${formatTime(atMs, ownZone)}`;
-  const number = (count: number) => count.toLocaleString("en");
 
   const counts: [string, string][] = [
-    ["New readings", number(preview.newCount)],
-    ["Duplicates skipped", number(preview.duplicateCount)],
-    ["Rows skipped", number(skipped.length)],
-    ["Meals that become evaluable", number(preview.mealsGained)],
+    ["New readings", formatNumber(preview.newCount)],
+    ["Duplicates skipped", formatNumber(preview.duplicateCount)],
+    ["Rows skipped", formatNumber(skipped.length)],
+    ["Meals that become evaluable", formatNumber(preview.mealsGained)],
   ];
-  if (deletedEarlier > 0) counts.push(["Left out, as you deleted them", number(deletedEarlier)]);
+  if (deletedEarlier > 0) counts.push(["Left out, as you deleted them", formatNumber(deletedEarlier)]);
 
   return (
     <>

@@ -1,6 +1,6 @@
-import { UNIT_LABELS, UNITS, type Unit } from "../../data/therapy/units";
-import { dateRange } from "../../data/therapy/wording/basics";
-import { Group, Row } from "../parts/Group";
+import { UNIT_LABELS, UNITS, type Unit } from "../../data/schema/units";
+import { dateRange } from "../../data/text/dates";
+import { Group, Row } from "../parts/ui/Group";
 
 const USUAL_VALUES: Record<Unit, string> = { mgdl: "70 to 160", mmol: "4 to 9" };
 

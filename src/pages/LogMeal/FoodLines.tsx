@@ -1,14 +1,15 @@
 import { addOutline, closeOutline, repeatOutline } from "ionicons/icons";
 import { useState, type KeyboardEvent } from "react";
 import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
+import { foodKey } from "../../data/food/foodName";
+import { toItemFields, type MealFields } from "../../data/forms/meal";
+import { splitList } from "../../data/forms/typed";
 import { useEatenBefore } from "../../data/meals";
 import type { Meal } from "../../data/schema/diary";
-import { splitList, toItemFields, type MealFields } from "../../data/schema/forms";
-import { foodKey } from "../../data/therapy/foodName";
-import { foodsWithPortions } from "../../data/therapy/wording/basics";
-import { Button, IconButton } from "../parts/Button";
-import { Field } from "../parts/Fields";
-import { FirstFew, Group, Row } from "../parts/Group";
+import { foodsWithPortions } from "../../data/text/meals";
+import { Button, IconButton } from "../parts/ui/Button";
+import { Field } from "../parts/ui/Fields";
+import { FirstFew, Group, Row } from "../parts/ui/Group";
 
 const SUGGESTIONS_SHOWN = 4;
 const DISHES_SHOWN = 4;

@@ -1,10 +1,11 @@
-import { formatTime, useClock } from "../../data/clock";
+import { useClock } from "../../data/clock";
 import type { Meal } from "../../data/schema/diary";
+import { formatTime } from "../../data/text/dates";
+import { foodNames } from "../../data/text/meals";
 import { windowEndMs } from "../../data/therapy/rating";
-import { foodNames } from "../../data/therapy/wording/basics";
-import { Cell, Group } from "../parts/Group";
-import { MeasuringTimes } from "../parts/MeasuringTimes";
-import { Notice } from "../parts/States";
+import { MeasuringTimes } from "../parts/meals/MeasuringTimes";
+import { Cell, Group } from "../parts/ui/Group";
+import { Notice } from "../parts/ui/States";
 
 export function OverlapNotice({ other, isJoinable }: { other: Meal; isJoinable: boolean }) {
   const { zone } = useClock();

@@ -1,17 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useClock } from "../../data/clock";
+import { migraineForm } from "../../data/forms/migraine";
 import { deleteMigraineDay, saveMigraineDay, useMigraineDay } from "../../data/migraineDays";
 import type { MigraineDay } from "../../data/schema/diary";
-import { migraineForm } from "../../data/schema/forms";
-import { URGENT_CARE } from "../../data/therapy/wording/notices";
-import { Button } from "../parts/Button";
-import { dayName } from "../parts/DayPicker";
-import { DeleteButton } from "../parts/DeleteButton";
-import { Field } from "../parts/Fields";
-import { Form, useSubmit } from "../parts/Form";
-import { Sheet } from "../parts/Screen";
-import { useSheets, useUnsavedGuard } from "../parts/sheets";
+import { dayName } from "../../data/text/dates";
+import { URGENT_CARE } from "../../data/text/notices";
+import { Sheet } from "../parts/shell/Screen";
+import { useSheets, useUnsavedGuard } from "../parts/shell/sheets";
+import { Button } from "../parts/ui/Button";
+import { DeleteButton } from "../parts/ui/DeleteButton";
+import { Field } from "../parts/ui/Fields";
+import { Form, useSubmit } from "../parts/ui/Form";
 import "./migraine.css";
 
 const INTENSITIES = Array.from({ length: 11 }, (_, intensity) => intensity);

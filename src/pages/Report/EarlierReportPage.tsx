@@ -1,6 +1,6 @@
 import { useParams } from "react-router-dom";
-import { BackButton } from "../parts/Screen";
-import { TabScreen } from "../parts/TabScreen";
+import { BackButton } from "../parts/shell/Screen";
+import { TabScreen } from "../parts/shell/TabScreen";
 import { ReportView } from "./ReportView";
 
 export function EarlierReportPage() {

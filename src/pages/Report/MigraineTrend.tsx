@@ -1,8 +1,8 @@
 import type { Observed, Report } from "../../data/schema/report";
-import { daysBetween } from "../../data/therapy/calendar";
-import { dateRange } from "../../data/therapy/wording/basics";
-import { baselineComparison, OBSERVED_EXPLAINED, observedText } from "../../data/therapy/wording/findings";
-import { Cell, Group } from "../parts/Group";
+import { dateRange } from "../../data/text/dates";
+import { baselineComparison, OBSERVED_EXPLAINED, observedText } from "../../data/text/findings";
+import { daysBetween } from "../../data/time/calendar";
+import { Cell, Group } from "../parts/ui/Group";
 
 /** One mark a day, as a tally rather than a calendar: migraine days, then other observed days, then unknown ones. */
 function Tally({ week: { from, to, migraineDays, observedDays } }: { week: Observed }) {

@@ -1,13 +1,14 @@
 import { useClock } from "../../data/clock";
 import type { TestProgress } from "../../data/currentTest";
-import { addDays } from "../../data/therapy/calendar";
+import { weekdayAndDate } from "../../data/text/dates";
+import { leftOutReasons } from "../../data/text/findings";
+import { counted } from "../../data/text/words";
 import { MIN_EVALUABLE_MEALS, TEST_DAYS } from "../../data/therapy/phase";
-import { counted, weekdayAndDate } from "../../data/therapy/wording/basics";
-import { leftOutReasons } from "../../data/therapy/wording/findings";
-import { Button } from "../parts/Button";
-import { Cell, Group } from "../parts/Group";
-import { ImportButton } from "../parts/ImportButton";
-import { Notice, Problem } from "../parts/States";
+import { addDays } from "../../data/time/calendar";
+import { ImportButton } from "../parts/glucose/ImportButton";
+import { Button } from "../parts/ui/Button";
+import { Cell, Group } from "../parts/ui/Group";
+import { Notice, Problem } from "../parts/ui/States";
 import { useMakeReport } from "./useMakeReport";
 
 /** What the report still lacks, or the way to make it. */

@@ -1,12 +1,12 @@
 import { useIonRouter } from "@ionic/react";
+import { useClock } from "../../data/clock";
 import { usePhase, useTestProgress } from "../../data/currentTest";
 import { usePatient } from "../../data/patient";
-import { formatTime, useClock } from "../../data/clock";
-import { dateOf } from "../../data/therapy/calendar";
-import { dateRange, fullDate } from "../../data/therapy/wording/basics";
-import { FirstFew, Group, Row } from "../parts/Group";
-import { Loading } from "../parts/States";
-import { TabScreen } from "../parts/TabScreen";
+import { dateRange, formatTime, fullDate } from "../../data/text/dates";
+import { dateOf } from "../../data/time/calendar";
+import { TabScreen } from "../parts/shell/TabScreen";
+import { FirstFew, Group, Row } from "../parts/ui/Group";
+import { Loading } from "../parts/ui/States";
 import { Readiness } from "./Readiness";
 import { ReportView } from "./ReportView";
 import { TestActions } from "./TestActions";

@@ -1,30 +1,24 @@
 import { shareOutline } from "ionicons/icons";
 import { useDeferredValue, useEffect } from "react";
+import { mayPrefer } from "../../data/food/foodFilter";
 import { usePatient } from "../../data/patient";
 import { preparePdf, sharePdf, useReport } from "../../data/reports";
 import type { Report } from "../../data/schema/report";
-import { dateOf } from "../../data/therapy/calendar";
-import { mayPrefer } from "../../data/therapy/foodFilter";
+import { RATINGS } from "../../data/schema/vocabulary";
+import { EVIDENCE_CAVEAT } from "../../data/text/advice";
+import { dateRange, fullDate } from "../../data/text/dates";
+import { completeness, followUps, historyRows, IAUC_EXPLAINED, iaucUnit, ratingLimits } from "../../data/text/findings";
+import { DISCLAIMER } from "../../data/text/notices";
+import { counted, listed } from "../../data/text/words";
 import { countRatings } from "../../data/therapy/evidence";
-import { RATINGS } from "../../data/therapy/vocabulary";
-import { EVIDENCE_CAVEAT } from "../../data/therapy/wording/advice";
-import { counted, dateRange, fullDate, listed } from "../../data/therapy/wording/basics";
-import {
-  completeness,
-  followUps,
-  historyRows,
-  IAUC_EXPLAINED,
-  iaucUnit,
-  ratingLimits,
-} from "../../data/therapy/wording/findings";
-import { DISCLAIMER } from "../../data/therapy/wording/notices";
-import { Highlights, MixedResults, TipGroups } from "../parts/Advice";
-import { Button } from "../parts/Button";
-import { useSlowAttempt } from "../parts/feedback";
-import { Group } from "../parts/Group";
-import { RatedMeals } from "../parts/RatedMeals";
-import { RatingLabel } from "../parts/Rating";
-import { Loading, Notice, ReportNotFound } from "../parts/States";
+import { dateOf } from "../../data/time/calendar";
+import { Highlights, MixedResults, TipGroups } from "../parts/meals/Advice";
+import { RatedMeals } from "../parts/meals/RatedMeals";
+import { RatingLabel } from "../parts/meals/Rating";
+import { useSlowAttempt } from "../parts/shell/feedback";
+import { Button } from "../parts/ui/Button";
+import { Group } from "../parts/ui/Group";
+import { Loading, Notice, ReportNotFound } from "../parts/ui/States";
 import { MigraineTrend } from "./MigraineTrend";
 import "./report.css";
 

@@ -1,11 +1,11 @@
 import { arrowUndoOutline, documentTextOutline, refreshOutline } from "ionicons/icons";
 import { restartTest, undoRestart, usePhase, useTestProgress } from "../../data/currentTest";
 import { usePatient } from "../../data/patient";
+import { fullDate } from "../../data/text/dates";
 import { TEST_DAYS } from "../../data/therapy/phase";
-import { fullDate } from "../../data/therapy/wording/basics";
-import { useAttempt, useConfirm } from "../parts/feedback";
-import { Group, Row } from "../parts/Group";
-import { Problem } from "../parts/States";
+import { useAttempt, useConfirm } from "../parts/shell/feedback";
+import { Group, Row } from "../parts/ui/Group";
+import { Problem } from "../parts/ui/States";
 import { useMakeReport } from "./useMakeReport";
 
 export function TestActions() {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { makeReport, NotReadyError } from "../../data/reports";
-import { SAVE_FAILED } from "../parts/feedback";
+import { SAVE_FAILED } from "../parts/shell/feedback";
 
 export function useMakeReport() {
   const [{ isMaking, problem }, setState] = useState<{ isMaking: boolean; problem?: string }>({ isMaking: false });

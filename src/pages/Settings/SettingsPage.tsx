@@ -1,15 +1,15 @@
 import { createOutline } from "ionicons/icons";
 import { setUnit, usePatient } from "../../data/patient";
-import { UNIT_LABELS } from "../../data/therapy/units";
-import { historyRows } from "../../data/therapy/wording/findings";
-import { APP_NAME, DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../../data/therapy/wording/notices";
-import { AccountActions, ExportActions } from "../parts/AccountActions";
-import { Choices } from "../parts/Choices";
-import { useAttempt } from "../parts/feedback";
-import { Cell, Disclosure, Facts, Group, Row } from "../parts/Group";
-import { useSheets } from "../parts/sheets";
-import { SupportLine } from "../parts/SupportLine";
-import { TabScreen } from "../parts/TabScreen";
+import { UNIT_LABELS } from "../../data/schema/units";
+import { historyRows } from "../../data/text/findings";
+import { APP_NAME, DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../../data/text/notices";
+import { AccountActions, ExportActions } from "../parts/account/AccountActions";
+import { SupportLine } from "../parts/account/SupportLine";
+import { useAttempt } from "../parts/shell/feedback";
+import { useSheets } from "../parts/shell/sheets";
+import { TabScreen } from "../parts/shell/TabScreen";
+import { Choices } from "../parts/ui/Choices";
+import { Cell, Disclosure, Facts, Group, Row } from "../parts/ui/Group";
 import { SyncState } from "./SyncState";
 
 export function SettingsPage() {

@@ -1,9 +1,9 @@
 import { syncOutline } from "ionicons/icons";
 import type { Kind } from "../../data/schema/protocol";
 import { syncEverything, useSyncStatus } from "../../data/syncStatus";
-import { counted } from "../../data/therapy/wording/basics";
-import { useSlowAttempt } from "../parts/feedback";
-import { Cell, Group, Paged, Row } from "../parts/Group";
+import { counted } from "../../data/text/words";
+import { useSlowAttempt } from "../parts/shell/feedback";
+import { Cell, Group, Paged, Row } from "../parts/ui/Group";
 
 const KIND_NAMES: Record<Kind, string> = {
   consent: "Your consent",

@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type Resolver } from "react-hook-form";
 import { sendCode, signIn } from "../../data/account";
-import { Button } from "../parts/Button";
-import { useToast } from "../parts/feedback";
-import { Field } from "../parts/Fields";
-import { Form, useSubmit } from "../parts/Form";
+import { useToast } from "../parts/shell/feedback";
+import { Button } from "../parts/ui/Button";
+import { Field } from "../parts/ui/Fields";
+import { Form, useSubmit } from "../parts/ui/Form";
 
 // Loaded at the first submit, which keeps zod out of a newcomer's first load.
 const schemas = () => import("../../data/schema/api");

@@ -1,10 +1,10 @@
 import { IonContent, IonPage } from "@ionic/react";
 import { useEffect, useState } from "react";
 import { refreshServerInfo, useIsDeletionPending, useServerInfo, useWelcomeNotice } from "../../data/account";
-import { APP_NAME, DISCLAIMER } from "../../data/therapy/wording/notices";
-import { Button } from "../parts/Button";
-import { useSlowAttempt } from "../parts/feedback";
-import { Motif, Notice } from "../parts/States";
+import { APP_NAME, DISCLAIMER } from "../../data/text/notices";
+import { useSlowAttempt } from "../parts/shell/feedback";
+import { Button } from "../parts/ui/Button";
+import { Motif, Notice } from "../parts/ui/States";
 import { CodeForm, EmailForm } from "./SignInForms";
 import "./welcome.css";
 

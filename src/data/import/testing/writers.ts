@@ -1,7 +1,7 @@
 import Papa from "papaparse";
-import { MINUTE_MS, toInstant, wallClock } from "../../therapy/calendar";
-import { formatGlucose, UNIT_LABELS, type Unit } from "../../therapy/units";
-import type { Sample } from "../../therapy/vocabulary";
+import { formatGlucose, UNIT_LABELS, type Unit } from "../../schema/units";
+import type { Sample } from "../../schema/vocabulary";
+import { MINUTE_MS, toInstant, wallClock } from "../../time/calendar";
 
 /** Each takes a clock time such as `2027-01-05T08:30`. */
 export const TIME_STYLES = {

@@ -1,5 +1,5 @@
 import { generateDiary, SAMPLE_ANSWERS } from "../../sample/generateDiary";
-import { addDays, instantOfWallClock, MINUTE_MS, toInstant } from "../calendar";
+import { addDays, instantOfWallClock, MINUTE_MS, toInstant } from "../../time/calendar";
 import { assessMeals } from "../rating";
 import { buildReport } from "../report";
 

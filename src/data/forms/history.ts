@@ -1,0 +1,59 @@
+import * as z from "zod";
+import { answersSchema, type Answers } from "../schema/history";
+import { refuse, splitList, typedNumber } from "./typed";
+
+const yesOrNo = z.preprocess((choice: string | null) => (choice ? choice === "yes" : null), answersSchema.shape.aura);
+
+const MEANS_NOTHING = /^(none|no|nothing|nil|n\/?a|-+)\.?$/i;
+
+const typedNames = z
+  .string()
+  .transform((typed) => splitList(typed).filter((name) => !MEANS_NOTHING.test(name)))
+  .transform((names, context) => {
+    const checked = answersSchema.shape.allergies.safeParse(names);
+    return checked.data ?? refuse(context, checked.error.issues[0]!.message);
+  });
+
+const numberIn = (unitLabel: string) => z.string().transform((typed) => typedNumber(typed, unitLabel));
+
+/** Nobody is under 3 cm tall, so such a number is in metres. */
+function typedHeightCm(typed: string) {
+  const metres = typedNumber(typed, "m");
+  return Math.round(metres < 3 ? metres * 100 : typedNumber(typed, "cm"));
+}
+
+export const historyForm = z.object({
+  doctorDiagnosis: yesOrNo,
+  migraineDaysPerMonth: numberIn("days").pipe(answersSchema.shape.migraineDaysPerMonth),
+  aura: yesOrNo,
+  preventiveMeds: typedNames,
+  diabetes: yesOrNo,
+  pregnant: yesOrNo,
+  eatingDisorder: yesOrNo,
+  dietType: z.preprocess((choice: string | null) => choice, answersSchema.shape.dietType),
+  allergies: typedNames,
+  heightCm: z.string().transform(typedHeightCm).pipe(answersSchema.shape.heightCm),
+  weightKg: numberIn("kg").pipe(answersSchema.shape.weightKg),
+});
+
+export type HistoryFields = z.input<typeof historyForm>;
+export type Question = keyof Answers;
+
+const QUESTIONS = historyForm.keyof().options;
+
+function toTyped(answer: Answers[Question] | undefined) {
+  if (typeof answer === "boolean") return answer ? "yes" : "no";
+  return Array.isArray(answer) ? answer.join(", ") : String(answer ?? "");
+}
+
+export const toHistoryFields = (answers: Partial<Answers>) =>
+  Object.fromEntries(QUESTIONS.map((question) => [question, toTyped(answers[question])])) as HistoryFields;
+
+/** The answers that are valid so far. */
+export const validAnswers = (fields: HistoryFields): Partial<Answers> =>
+  Object.fromEntries(
+    QUESTIONS.flatMap((question) => {
+      const answer = historyForm.shape[question].safeParse(fields[question]);
+      return answer.success ? [[question, answer.data]] : [];
+    }),
+  );

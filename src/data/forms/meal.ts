@@ -1,0 +1,25 @@
+import * as z from "zod";
+import { mealItemSchema, mealSchema, type MealItem } from "../schema/diary";
+import { momentField, type FormClock } from "./moment";
+import { refuse, trimmedOrNull } from "./typed";
+
+const typedItem = z
+  .object({ name: z.string().trim(), portion: trimmedOrNull })
+  .transform((item) => (item.name || item.portion ? item : null))
+  .pipe(mealItemSchema.nullable());
+
+export const mealForm = (clock: FormClock) =>
+  z
+    .object({
+      when: momentField(clock),
+      type: mealSchema.shape.type,
+      items: z.array(typedItem).transform((lines, context) => {
+        const items = mealSchema.shape.items.safeParse(lines.filter((line) => line !== null));
+        return items.data ?? refuse(context, items.error.issues[0]!.message, 0, "name");
+      }),
+    })
+    .transform(({ when, type, items }) => ({ eatenAt: when, type, items }));
+
+export type MealFields = z.input<ReturnType<typeof mealForm>>;
+
+export const toItemFields = (items: MealItem[]) => items.map(({ name, portion }) => ({ name, portion: portion ?? "" }));

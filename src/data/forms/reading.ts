@@ -1,0 +1,28 @@
+import * as z from "zod";
+import type { Reading } from "../schema/diary";
+import { formatGlucose, isInRange, RANGE_LABELS, toMgdl, UNIT_LABELS, UNITS, type Unit } from "../schema/units";
+import { momentField, type FormClock } from "./moment";
+import { refuse, typedNumber } from "./typed";
+
+function rangeMessage(value: number, unit: Unit) {
+  const other = unit === "mgdl" ? "mmol" : "mgdl";
+  const hint = isInRange(toMgdl(value, other)) ? ` If your meter shows ${UNIT_LABELS[other]}, choose that unit.` : "";
+  return `This is outside the range of ${RANGE_LABELS[unit]}.${hint}`;
+}
+
+export const readingForm = (clock: FormClock, edited?: Reading) =>
+  z
+    .object({
+      when: momentField(clock),
+      glucose: z.object({ value: z.string(), unit: z.enum(UNITS) }).transform(({ value, unit }, context) => {
+        // The field shows a rounded value; saving it untouched must not round the stored one.
+        if (edited && value === formatGlucose(edited.valueMgdl, unit)) return { valueMgdl: edited.valueMgdl, unit };
+        const number = typedNumber(value, UNIT_LABELS[unit]);
+        const example = formatGlucose(101, unit);
+        if (Number.isNaN(number))
+          return refuse(context, `Enter the number on your meter, such as ${example}.`, "value");
+        const valueMgdl = toMgdl(number, unit);
+        return isInRange(valueMgdl) ? { valueMgdl, unit } : refuse(context, rangeMessage(number, unit), "value");
+      }),
+    })
+    .transform(({ when, glucose }) => ({ takenAt: when, ...glucose }));

@@ -1,0 +1,40 @@
+import { addDays, wallClock } from "../time/calendar";
+import { LOCALE, once } from "./words";
+
+/** A calendar date or a time of day belongs to no zone, so it is read and written as UTC. */
+function formatter(options: Intl.DateTimeFormatOptions) {
+  const format = once(() => new Intl.DateTimeFormat(LOCALE, { ...options, timeZone: "UTC" }));
+  return (date: string) => format().format(Date.parse(date));
+}
+
+// The month is a word, so that no reader can take it for the day.
+export const dayAndMonth = formatter({ day: "numeric", month: "short" });
+
+export const fullDate = formatter({ day: "numeric", month: "short", year: "numeric" });
+
+const weekday = formatter({ weekday: "short" });
+
+export const weekdayAndDate = (date: string) => `${weekday(date)} ${dayAndMonth(date)}`;
+
+const isSameYear = (a: string, b: string) => a.slice(0, 4) === b.slice(0, 4);
+
+export function dayName(date: string, today: string) {
+  if (date === today) return "Today";
+  if (date === addDays(today, -1)) return "Yesterday";
+  return isSameYear(date, today) ? weekdayAndDate(date) : `${weekday(date)} ${fullDate(date)}`;
+}
+
+export function dateRange(from: string, to: string) {
+  if (from === to) return fullDate(to);
+  return `${isSameYear(from, to) ? dayAndMonth(from) : fullDate(from)} to ${fullDate(to)}`;
+}
+
+const uses12Hours = once(() => new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hour12);
+const in12Hours = formatter({ hour: "numeric", minute: "2-digit", hourCycle: "h12" });
+
+/** A time of day such as `14:05`, on the phone's 12-hour or 24-hour clock. */
+export const formatTimeOfDay = (time: string) =>
+  uses12Hours() ? in12Hours(`1970-01-01T${time}Z`).replace(/\s/, "\u00a0") : time;
+
+export const formatTime = (at: number | string, zone: string) =>
+  formatTimeOfDay(wallClock(new Date(at).getTime(), zone).slice(11));

@@ -1,0 +1,110 @@
+import type { OffScaleDays } from "../schema/diary";
+import type { Answers } from "../schema/history";
+import type { Observed, Report } from "../schema/report";
+import { formatGlucoseWithUnit, fromMgdl, UNIT_LABELS, type Unit } from "../schema/units";
+import { OBSTACLES, type Obstacle, type Rating } from "../schema/vocabulary";
+import { MIN_OBSERVED_RECENT_DAYS, RECENT_DAYS } from "../therapy/migraineTrend";
+import { AMBER_FROM_MGDL_MIN, MAX_GAP_MIN, MIN_READINGS, RED_FROM_MGDL_MIN } from "../therapy/rating";
+import { HIGH_FROM_MGDL, LOW_BELOW_MGDL } from "../therapy/unusualGlucose";
+import { dateOf } from "../time/calendar";
+import { dayAndMonth, fullDate } from "./dates";
+import { capitalised, counted, listed } from "./words";
+
+export const iaucUnit = (unit: Unit) => `${UNIT_LABELS[unit]}·min`;
+
+/** In mmol/L·min it takes two decimals to keep 1999 and 2000 mg/dL·min, which differ in rating, apart. */
+export const formatIauc = (iaucMgdlMin: number, unit: Unit) =>
+  fromMgdl(iaucMgdlMin, unit).toFixed(unit === "mmol" ? 2 : 0);
+
+export function ratingLimits(unit: Unit): Record<Rating, string> {
+  const amber = formatIauc(AMBER_FROM_MGDL_MIN, unit);
+  const red = formatIauc(RED_FROM_MGDL_MIN, unit);
+  return { green: `below ${amber}`, amber: `${amber} to below ${red}`, red: `${red} or more` };
+}
+
+export const IAUC_EXPLAINED =
+  "The iAUC is the area between the glucose curve and its level before the meal, over two hours. " +
+  "The limits between the ratings are this app's own and are not clinically validated.";
+
+const LEFT_OUT_REASONS: Record<Obstacle, string> = {
+  overlap: "within two hours of another meal",
+  inProgress: "whose two hours had not passed",
+  noReadings: "without readings",
+  noBaseline: "without a reading before the first bite",
+  tooFewReadings: `with fewer than ${MIN_READINGS} readings`,
+  gap: `with a gap of over ${MAX_GAP_MIN} minutes in the readings`,
+};
+
+export const leftOutReasons = (leftOut: Report["leftOut"]) =>
+  listed(OBSTACLES.filter((why) => leftOut[why] > 0).map((why) => `${leftOut[why]} ${LEFT_OUT_REASONS[why]}`));
+
+export function completeness({ meals, leftOut }: Report) {
+  const left = OBSTACLES.reduce((sum, why) => sum + leftOut[why], 0);
+  const rated = `${meals.length} of ${counted(meals.length + left, "logged meal")} could be rated.`;
+  return left === 0 ? rated : `${rated} Left out: ${leftOutReasons(leftOut)}.`;
+}
+
+export const observedText = ({ migraineDays, observedDays }: Observed) =>
+  observedDays === 0 ? "No entries" : `${migraineDays} in ${counted(observedDays, "day")} observed`;
+
+export const OBSERVED_EXPLAINED = "A day is observed if it has a meal, a migraine entry or “no migraine”.";
+
+export function baselineComparison({ history, migraine, zone }: Report) {
+  // The date matters: the history can be edited after the test has begun.
+  const givenOn = fullDate(dateOf(Date.parse(history.completedAt), zone));
+  const recalled = `Baseline: ${counted(history.migraineDaysPerMonth, "migraine day")} a month, as recalled on ${givenOn}.`;
+  if (migraine.ratePer30Days === null) {
+    const needed = `A fair comparison needs ${MIN_OBSERVED_RECENT_DAYS} of the last ${RECENT_DAYS} days observed`;
+    return `${recalled} ${needed}; this diary has ${migraine.last28.observedDays}.`;
+  }
+  const recent = `${observedText(migraine.last28)}, a rate of ${migraine.ratePer30Days.toFixed(1)} per 30 observed days`;
+  return `${recalled} Last ${RECENT_DAYS} days: ${recent}. A difference need not be due to diet.`;
+}
+
+const FREQUENT_FROM_DAYS_PER_MONTH = 15;
+
+/** Answers that exclude nobody but that a doctor should hear of. */
+export function historyFollowUps({ doctorDiagnosis, migraineDaysPerMonth }: Answers) {
+  return [
+    !doctorDiagnosis && "No doctor has confirmed the migraine diagnosis.",
+    migraineDaysPerMonth >= FREQUENT_FROM_DAYS_PER_MONTH &&
+      `Migraine on ${migraineDaysPerMonth} days a month, as recalled, is frequent enough to need a doctor's review.`,
+  ].filter((line) => line !== false);
+}
+
+const DAYS_NAMED = 5;
+
+function someDays(dates: string[]) {
+  const named = dates.slice(-DAYS_NAMED).map(dayAndMonth);
+  return dates.length > DAYS_NAMED ? `${dates.length} days, most recently ${listed(named)}` : listed(named);
+}
+
+export function glucoseFollowUps({ low, high }: OffScaleDays, unit: Unit) {
+  const limit = (valueMgdl: number) => formatGlucoseWithUnit(valueMgdl, unit);
+  return [
+    low.length > 0 && `Glucose read below ${limit(LOW_BELOW_MGDL)}, or “Low”, on ${someDays(low)}.`,
+    high.length > 0 && `Glucose read ${limit(HIGH_FROM_MGDL)} or more, or “High”, on ${someDays(high)}.`,
+  ].filter((line) => line !== false);
+}
+
+export const SENSORS_CAN_ERR = "Sensors and meters can err, so this is unconfirmed.";
+
+export function followUps({ history, unusualDays, unit }: Report) {
+  const glucose = glucoseFollowUps(unusualDays, unit);
+  return [...historyFollowUps(history), ...(glucose.length > 0 ? [[...glucose, SENSORS_CAN_ERR].join(" ")] : [])];
+}
+
+const yesOrNo = (answer: boolean) => (answer ? "Yes" : "No");
+
+export const historyRows = (answers: Answers): [label: string, answer: string][] => [
+  ["Diagnosis confirmed by a doctor", yesOrNo(answers.doctorDiagnosis)],
+  ["Migraine days a month, as recalled", String(answers.migraineDaysPerMonth)],
+  ["Aura", yesOrNo(answers.aura)],
+  ["Preventive medication", answers.preventiveMeds.join(", ") || "None"],
+  ["Diabetes", yesOrNo(answers.diabetes)],
+  ["Pregnant", yesOrNo(answers.pregnant)],
+  ["Eating disorder", yesOrNo(answers.eatingDisorder)],
+  ["Diet", capitalised(answers.dietType)],
+  ["Allergies", answers.allergies.join(", ") || "None"],
+  ["Height and weight", `${answers.heightCm} cm, ${answers.weightKg} kg`],
+];

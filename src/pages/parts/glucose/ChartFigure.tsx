@@ -1,0 +1,35 @@
+import { formatGlucose, formatGlucoseWithUnit } from "../../../data/schema/units";
+import { counted } from "../../../data/text/words";
+import { deferred } from "../shell/deferred";
+import type { GlucoseChartProps } from "./GlucoseChart";
+
+const GlucoseChart = deferred(async () => (await import("./GlucoseChart")).GlucoseChart);
+
+/** A glucose chart with its text equivalent. It needs at least one sample. */
+export function ChartFigure({ mealsText, ...chart }: Omit<GlucoseChartProps, "description"> & { mealsText?: string }) {
+  const values = chart.samples.map((sample) => sample.valueMgdl);
+  const lowest = formatGlucose(
+    values.reduce((a, b) => Math.min(a, b)),
+    chart.unit,
+  );
+  const highest = formatGlucoseWithUnit(
+    values.reduce((a, b) => Math.max(a, b)),
+    chart.unit,
+  );
+  const summary = `${counted(values.length, "reading")}${values.length > 1 ? `, from ${lowest} to` : " of"} ${highest}`;
+  return (
+    <figure className="cell">
+      <div className="chart">
+        <GlucoseChart {...chart} description={`Glucose chart: ${summary}`} />
+      </div>
+      <figcaption className="detail">
+        <p>{summary}</p>
+        {mealsText && (
+          <p>
+            <span className="meal-marker" /> {mealsText}
+          </p>
+        )}
+      </figcaption>
+    </figure>
+  );
+}

@@ -1,0 +1,120 @@
+import { Chart as ChartJs, LinearScale, LineController, LineElement, PointElement, type ChartOptions } from "chart.js";
+import { useSyncExternalStore } from "react";
+import { Chart } from "react-chartjs-2";
+import { fromMgdl, type Unit } from "../../../data/schema/units";
+import type { Sample } from "../../../data/schema/vocabulary";
+import { MAX_GAP_MIN } from "../../../data/therapy/rating";
+import { MINUTE_MS } from "../../../data/time/calendar";
+
+ChartJs.register(LineController, LineElement, PointElement, LinearScale);
+
+const darkScheme = matchMedia("(prefers-color-scheme: dark)");
+
+function followScheme(listener: () => void) {
+  darkScheme.addEventListener("change", listener);
+  return () => darkScheme.removeEventListener("change", listener);
+}
+
+/** A canvas cannot use the theme's variables, so they are read again whenever the scheme changes. */
+function useThemeValue() {
+  useSyncExternalStore(followScheme, () => darkScheme.matches);
+  const style = getComputedStyle(document.documentElement);
+  return (name: string) => style.getPropertyValue(name);
+}
+
+const USUAL_AXIS_MGDL = { from: 60, to: 160 };
+const MOST_POINTS = 600;
+const MOST_DOTS = 40;
+
+/** Keeps the lowest and the highest of each run of readings, so that thinning hides no extreme. */
+function thinned(samples: readonly Sample[]) {
+  const run = Math.ceil((2 * samples.length) / MOST_POINTS);
+  if (run <= 2) return samples;
+  return Array.from({ length: Math.ceil(samples.length / run) }, (_, index) => {
+    const byValue = samples.slice(index * run, (index + 1) * run).sort((a, b) => a.valueMgdl - b.valueMgdl);
+    return [byValue[0]!, byValue.at(-1)!].sort((a, b) => a.atMs - b.atMs);
+  }).flat();
+}
+
+export interface GlucoseChartProps {
+  samples: readonly Sample[];
+  mealTimesMs: number[];
+  /** The labelled times, in order. The first and the last are the ends of the axis. */
+  ticks: { atMs: number; label: string }[];
+  unit: Unit;
+  /** What the chart shows, in words. */
+  description: string;
+}
+
+export function GlucoseChart({ samples, mealTimesMs, ticks, unit, description }: GlucoseChartProps) {
+  const theme = useThemeValue();
+  const shown = thinned(samples);
+  const [min, max] = [ticks[0]!.atMs, ticks.at(-1)!.atMs];
+  const gapMs = shown === samples ? MAX_GAP_MIN * MINUTE_MS : (max - min) / 30;
+  const isAlone = (index: number) =>
+    [index - 1, index + 1].every((other) => Math.abs((shown[other]?.atMs ?? Infinity) - shown[index]!.atMs) > gapMs);
+
+  const labels = { color: theme("--soft-ink"), font: { family: theme("--ion-font-family"), size: 12 } };
+  const axis = { type: "linear", grid: { color: theme("--hairline") }, border: { display: false } } as const;
+  const options: ChartOptions<"line"> = {
+    animation: false,
+    parsing: false,
+    events: [],
+    maintainAspectRatio: false,
+    scales: {
+      x: {
+        ...axis,
+        min,
+        max,
+        afterBuildTicks: (scale) => (scale.ticks = ticks.map(({ atMs }) => ({ value: atMs }))),
+        ticks: { ...labels, minRotation: 0, maxRotation: 0, callback: (_value, index) => ticks[index]?.label },
+      },
+      y: {
+        ...axis,
+        suggestedMin: fromMgdl(USUAL_AXIS_MGDL.from, unit),
+        suggestedMax: fromMgdl(USUAL_AXIS_MGDL.to, unit),
+        ticks: { ...labels, maxTicksLimit: 7 },
+      },
+      meals: { type: "linear", axis: "y", display: false, min: 0, max: 1 },
+    },
+  };
+
+  const toPoints = (some: readonly Sample[]) =>
+    some.map(({ atMs, valueMgdl }) => ({ x: atMs, y: fromMgdl(valueMgdl, unit) }));
+  const line = {
+    label: "line",
+    data: toPoints(shown),
+    borderColor: theme("--accent"),
+    borderWidth: 1.75,
+    spanGaps: gapMs,
+    pointRadius: 0,
+  };
+  // Finger pricks show as dots. Among a sensor's readings, only one that no line reaches needs a dot.
+  const dotted = shown.filter((_, index) => shown.length <= MOST_DOTS || isAlone(index));
+  const dots = {
+    label: "dots",
+    data: toPoints(dotted),
+    backgroundColor: theme("--accent"),
+    showLine: false,
+    pointRadius: 2.5,
+  };
+  const meals = {
+    label: "meals",
+    data: mealTimesMs.map((x) => ({ x, y: 0.04 })),
+    yAxisID: "meals",
+    showLine: false,
+    pointStyle: "rect",
+    pointRadius: 6,
+    backgroundColor: theme("--ink"),
+  };
+
+  return (
+    <Chart
+      type="line"
+      options={options}
+      data={{ datasets: [line, dots, meals].filter(({ data }) => data.length > 0) }}
+      role="img"
+      aria-label={description}
+    />
+  );
+}

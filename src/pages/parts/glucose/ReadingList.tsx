@@ -1,0 +1,44 @@
+import { useClock } from "../../../data/clock";
+import type { DiaryReading } from "../../../data/diary";
+import { usePatient } from "../../../data/patient";
+import { formatGlucoseWithUnit } from "../../../data/schema/units";
+import { formatTime } from "../../../data/text/dates";
+import { counted } from "../../../data/text/words";
+import { useSheets } from "../shell/sheets";
+import { Disclosure, Paged, Row } from "../ui/Group";
+import { PendingBadge } from "../ui/States";
+
+function ReadingRow({ reading }: { reading: DiaryReading }) {
+  const { open } = useSheets();
+  return (
+    <Row onClick={() => open({ sheet: "reading", edited: reading })}>
+      <span className="spread">
+        <span className="detail">{formatTime(reading.takenAt, useClock().zone)}</span>
+        <PendingBadge mark={reading.mark} />
+        <span>{formatGlucoseWithUnit(reading.valueMgdl, usePatient().unit)}</span>
+      </span>
+    </Row>
+  );
+}
+
+/** Typed readings stand in the open. A sensor's hundreds fold into one row. */
+export function ReadingList({ readings }: { readings: DiaryReading[] }) {
+  const toRow = (reading: DiaryReading) => <ReadingRow key={reading.id} reading={reading} />;
+  const imported = readings.filter(({ source }) => source === "import");
+  const label = (
+    <span className="spread">
+      <span>{counted(imported.length, "imported reading")}</span>
+      <PendingBadge mark={imported.find(({ mark }) => mark)?.mark ?? null} />
+    </span>
+  );
+  return (
+    <>
+      {readings.filter(({ source }) => source === "manual").map(toRow)}
+      {imported.length > 0 && (
+        <Disclosure label={label}>
+          <Paged items={imported}>{toRow}</Paged>
+        </Disclosure>
+      )}
+    </>
+  );
+}

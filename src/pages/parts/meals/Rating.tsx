@@ -1,0 +1,72 @@
+import { fitCurve, peakOf, type CurveScale } from "../../../data/report/curveScale";
+import type { RatedMeal } from "../../../data/schema/report";
+import { formatGlucose, formatGlucoseWithUnit, type Unit } from "../../../data/schema/units";
+import type { Rating } from "../../../data/schema/vocabulary";
+import { formatIauc, iaucUnit } from "../../../data/text/findings";
+import { RATING_LABELS } from "../../../data/text/meals";
+import "./rating.css";
+
+const SHAPES: Record<Rating, string> = {
+  green: "M6 1a5 5 0 1 0 0 10A5 5 0 0 0 6 1z",
+  amber: "M6 0l6 6-6 6-6-6z",
+  red: "M6 .5 12 11H0z",
+};
+
+export function RatingLabel({ rating }: { rating: Rating }) {
+  return (
+    <span className={`rating ${rating}`}>
+      <svg viewBox="0 0 12 12" aria-hidden="true">
+        <path d={SHAPES[rating]} />
+      </svg>
+      {RATING_LABELS[rating]}
+    </span>
+  );
+}
+
+const WIDTH = 96;
+const HEIGHT = 44;
+
+interface Props {
+  meal: Pick<RatedMeal, "curve" | "baselineMgdl" | "rating" | "iaucMgdlMin">;
+  scale: CurveScale;
+  unit: Unit;
+}
+
+function MealCurve({ meal, scale, unit }: Props) {
+  const { baselineY, points } = fitCurve(meal, scale, WIDTH, HEIGHT);
+  const line = points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(" ");
+  const [peakMin, peakMgdl] = peakOf(meal);
+  const peak = `${formatGlucoseWithUnit(peakMgdl, unit)} at minute ${Math.round(peakMin)}`;
+  return (
+    <span
+      className={`curve ${meal.rating}`}
+      role="img"
+      aria-label={`Curve from ${formatGlucose(meal.baselineMgdl, unit)} to a peak of ${peak}`}
+    >
+      <svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+        {/* The inner frame cuts the shading off at the baseline, as the iAUC does. */}
+        <svg height={baselineY}>
+          <polygon className="area" points={`0,${baselineY} ${line} ${WIDTH},${baselineY}`} />
+        </svg>
+        <path className="baseline" d={`M0 ${baselineY}H${WIDTH}`} />
+        <polyline className="line" points={line} />
+      </svg>
+    </span>
+  );
+}
+
+/** A meal's rating as colour, shape and word, with the figure and the curve behind it. */
+export function MealResult(props: Props) {
+  const { meal, unit } = props;
+  return (
+    <span className="result">
+      <span className="row-text">
+        <RatingLabel rating={meal.rating} />
+        <span className="detail">
+          iAUC {formatIauc(meal.iaucMgdlMin, unit)} {iaucUnit(unit)}
+        </span>
+      </span>
+      <MealCurve {...props} />
+    </span>
+  );
+}

@@ -1,0 +1,59 @@
+import { IonContent, IonFooter, IonHeader, IonPage, useIonRouter } from "@ionic/react";
+import { chevronBack, close } from "ionicons/icons";
+import type { ReactNode } from "react";
+import { IconButton } from "../ui/Button";
+import "./layout.css";
+import { useSheets } from "./sheets";
+
+interface Props {
+  title: string;
+  /** Before the title, such as the way back. */
+  start?: ReactNode;
+  end?: ReactNode;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+  /** When this changes, the content is a new one and starts at the top. */
+  scrollKey?: string;
+  children: ReactNode;
+}
+
+function Frame({ title, start, end, footer, scrollKey, children }: Props) {
+  return (
+    <>
+      <IonHeader className="ion-no-border">
+        <div className="bar">
+          {start}
+          <h1 className="title">{title}</h1>
+          {end}
+        </div>
+      </IonHeader>
+      <IonContent key={scrollKey}>
+        <div className="column">{children}</div>
+      </IonContent>
+      {footer && (
+        <IonFooter className="ion-no-border">
+          <div className="footer">{footer}</div>
+        </IonFooter>
+      )}
+    </>
+  );
+}
+
+export function Screen(props: Props) {
+  return (
+    <IonPage>
+      <Frame {...props} />
+    </IonPage>
+  );
+}
+
+export function Sheet(props: Pick<Props, "footer" | "children">) {
+  const { title, cancel } = useSheets();
+  return <Frame title={title} end={<IconButton icon={close} label="Close" onClick={cancel} />} {...props} />;
+}
+
+export function BackButton({ to }: { to: string }) {
+  const router = useIonRouter();
+  const goBack = () => (router.canGoBack() ? router.goBack() : router.push(to, "back", "replace"));
+  return <IconButton icon={chevronBack} label="Back" onClick={goBack} />;
+}

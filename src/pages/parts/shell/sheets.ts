@@ -1,0 +1,38 @@
+import { createContext, useContext, useEffect } from "react";
+import type { SavedMeal } from "../../../data/meals";
+import type { SavedReading } from "../../../data/readings";
+
+/** Without a date or an instant, a new entry is for now. */
+export type SheetRequest =
+  | { sheet: "meal"; date?: string; edited?: SavedMeal }
+  | { sheet: "reading"; date?: string; at?: string; edited?: SavedReading }
+  | { sheet: "migraine"; date: string }
+  | { sheet: "import"; file: File }
+  | { sheet: "history" };
+
+export function sheetTitle(request: SheetRequest) {
+  if (request.sheet === "meal") return request.edited ? "Edit meal" : "Log meal";
+  if (request.sheet === "reading") return request.edited ? "Edit reading" : "Add reading";
+  return { migraine: "Migraine day", import: "Import readings", history: "Your history" }[request.sheet];
+}
+
+export interface SheetControls {
+  title: string;
+  open: (request: SheetRequest) => void;
+  /** Closes without a question, once the work is saved. */
+  close: () => void;
+  cancel: () => void;
+  setUnsaved: (unsaved: boolean) => void;
+}
+
+export const SheetsContext = createContext<SheetControls | null>(null);
+
+export const useSheets = () => useContext(SheetsContext)!;
+
+export function useUnsavedGuard(unsaved: boolean) {
+  const { setUnsaved } = useSheets();
+  useEffect(() => {
+    setUnsaved(unsaved);
+    return () => setUnsaved(false);
+  }, [unsaved, setUnsaved]);
+}

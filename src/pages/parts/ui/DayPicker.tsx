@@ -1,0 +1,48 @@
+import { chevronBack, chevronForward } from "ionicons/icons";
+import { useState } from "react";
+import { useClock } from "../../../data/clock";
+import { dayName } from "../../../data/text/dates";
+import { addDays, EARLIEST_DATE } from "../../../data/time/calendar";
+import { IconButton } from "./Button";
+
+/** While today is chosen, the choice moves on at midnight. */
+export function useChosenDay() {
+  const { today } = useClock();
+  const [chosen, setChosen] = useState<string | null>(null);
+  return [chosen ?? today, (date: string) => setChosen(date === today ? null : date)] as const;
+}
+
+export function DayPicker({ date, onChange }: { date: string; onChange: (date: string) => void }) {
+  const { today } = useClock();
+  // While a year is being typed it is no day to show yet, but it must stay in the field.
+  const [typed, setTyped] = useState<string | null>(null);
+
+  function take(value: string) {
+    const isDay = value.length === today.length && value >= EARLIEST_DATE && value <= today;
+    setTyped(isDay ? null : value);
+    if (isDay) onChange(value);
+  }
+
+  return (
+    <div className="day-picker">
+      <IconButton icon={chevronBack} label="Previous day" onClick={() => onChange(addDays(date, -1))} />
+      <div className="day-name">
+        <h2 aria-live="polite">{dayName(date, today)}</h2>
+        <input
+          type="date"
+          aria-label="Day"
+          value={typed ?? date}
+          max={today}
+          onChange={({ target }) => take(target.value)}
+          onBlur={() => setTyped(null)}
+        />
+      </div>
+      <IconButton
+        icon={chevronForward}
+        label="Next day"
+        disabled={date >= today}
+        onClick={() => onChange(addDays(date, 1))}
+      />
+    </div>
+  );
+}
