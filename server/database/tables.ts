@@ -39,6 +39,8 @@ export const records = pgTable(
     updatedAt: text("updated_at").notNull(),
     deleted: boolean().notNull(),
     data: jsonb(),
+    /** Which edits the record holds. Null for one that was only ever written whole. */
+    lineage: jsonb(),
     /** Lets a reply be cut to size without reading the data. */
     sizeBytes: integer("size_bytes").notNull(),
     position: bigint({ mode: "number" }).notNull(),

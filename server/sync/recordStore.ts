@@ -40,7 +40,7 @@ export async function storeLater(tx: Database, userId: string, changes: Change[]
     .insert(records)
     .select(
       sql`select ${userId}::uuid, * from jsonb_to_recordset(${asJson(rows)}) as sent
-        (kind text, id text, updated_at text, deleted boolean, data jsonb, size_bytes integer, position bigint)`,
+        (kind text, id text, updated_at text, deleted boolean, data jsonb, lineage jsonb, size_bytes integer, position bigint)`,
     )
     .onConflictDoUpdate({
       target: [records.userId, records.kind, records.id],

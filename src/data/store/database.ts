@@ -36,6 +36,8 @@ export class Database extends Dexie {
   declare outbox: Table<OutboxEntry, string>;
   /** "cursor" is where the next pull starts. "caughtUp" exists once a pull has reached the end. */
   declare syncState: Table<string, "cursor" | "caughtUp">;
+  /** Half-filled forms. They stay on this phone. */
+  declare drafts: Table<unknown, string>;
 
   constructor(name: string) {
     // The cache would copy every query result, and would show a write before it has committed.
@@ -55,6 +57,7 @@ export class Database extends Dexie {
       outbox: "key, refusal",
       syncState: "",
     });
+    this.version(2).stores({ drafts: "" });
   }
 
   get readings() {

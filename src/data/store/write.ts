@@ -26,12 +26,20 @@ function write<K extends Kind>(db: Database, kind: K, id: string, content: Conte
     const [previous] = await db.records(kind).bulkGet([id]);
     const updatedAt = nextStamp(previous);
     await writeStamped(db, kind, [{ id, updatedAt, ...content }]);
+    return previous;
   });
 }
 
-export const save = <K extends Kind>(db: Database, kind: K, id: string, data: DataOf<K>) =>
-  write(db, kind, id, { deleted: false, data });
+export async function save<K extends Kind>(db: Database, kind: K, id: string, data: DataOf<K>) {
+  await write(db, kind, id, { deleted: false, data });
+}
 
 export const saveSingle = <K extends SingleKind>(db: Database, kind: K, data: DataOf<K>) => save(db, kind, kind, data);
 
-export const remove = (db: Database, kind: Kind, id: string) => write(db, kind, id, { deleted: true, data: null });
+/** Resolves to a function that brings the record back. */
+export async function remove<K extends Kind>(db: Database, kind: K, id: string) {
+  const removed = await write(db, kind, id, { deleted: true, data: null });
+  return async () => {
+    if (removed && !removed.deleted) await save(db, kind, id, removed.data);
+  };
+}
