@@ -1,0 +1,29 @@
+import * as z from "zod";
+import { migraineDaySchema } from "./diary";
+import { calendarDate, filledText } from "./fields";
+import { DURATIONS, MEDICINE_CLASSES, RELIEFS } from "./headacheVocabulary";
+
+/** Set or empty, never false: in a merge a value beats an empty field, so no phone clears what it had not seen. */
+const flag = z.literal(true).nullish();
+
+/** Each answer has a field of its own. Where two phones answered differently, the worse answer counts. */
+export const headacheDaySchema = migraineDaySchema.extend({
+  otherHeadache: flag,
+  headacheFree: flag,
+  duration: z.enum(DURATIONS).nullish(),
+  aura: flag,
+  nausea: flag,
+  lightAndNoise: flag,
+  period: flag,
+  dayLost: flag,
+});
+export type HeadacheDay = z.infer<typeof headacheDaySchema>;
+
+/** One medicine on one day, however many doses. It says nothing of the day's headache. */
+export const intakeSchema = z.object({
+  date: calendarDate,
+  name: filledText(100, "Name the medicine."),
+  medicineClass: z.enum(MEDICINE_CLASSES, "Choose what kind of medicine it is."),
+  helped: z.enum(RELIEFS).nullable(),
+});
+export type Intake = z.infer<typeof intakeSchema>;

@@ -1,0 +1,23 @@
+export const DURATIONS = ["under4h", "4to12h", "over12h"] as const;
+export type Duration = (typeof DURATIONS)[number];
+
+/** What can be added to a day with a migraine or another headache. */
+export const DAY_DETAILS = ["aura", "nausea", "lightAndNoise", "period", "dayLost"] as const;
+export type DayDetail = (typeof DAY_DETAILS)[number];
+
+/** "simple" is paracetamol, aspirin and the other NSAIDs. "other" is no painkiller, such as a medicine for nausea. */
+export const MEDICINE_CLASSES = [
+  "triptan",
+  "simple",
+  "combination",
+  "opioid",
+  "ergot",
+  "gepant",
+  "ditan",
+  "other",
+  "unknown",
+] as const;
+export type MedicineClass = (typeof MEDICINE_CLASSES)[number];
+
+export const RELIEFS = ["yes", "partly", "no"] as const;
+export type Relief = (typeof RELIEFS)[number];

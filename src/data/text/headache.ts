@@ -1,0 +1,71 @@
+import type { HeadacheDay } from "../schema/headache";
+import { DAY_DETAILS, type DayDetail, type Duration } from "../schema/headacheVocabulary";
+import { hasHeadache, kindOf, type DayCounts, type DayKind } from "../therapy/headache/days";
+import { MIN_ANSWERED_DAYS, PERIOD_DAYS, type Baseline, type Summary } from "../therapy/headache/progress";
+import { counted, plural } from "./words";
+
+export const DAY_KIND_LABELS: Record<DayKind, string> = {
+  migraine: "Migraine",
+  otherHeadache: "Other headache",
+  free: "No headache",
+  unknown: "Unknown",
+};
+
+export const DURATION_LABELS: Record<Duration, string> = {
+  under4h: "Under 4 hours",
+  "4to12h": "4 to 12 hours",
+  over12h: "Over 12 hours",
+};
+
+export const DETAIL_LABELS: Record<DayDetail, string> = {
+  aura: "Aura",
+  nausea: "Nausea",
+  lightAndNoise: "Light and noise hurt",
+  period: "Period",
+  dayLost: "Lost the day",
+};
+
+export function dayTitle(day: HeadacheDay | null) {
+  const kind = kindOf(day);
+  if (kind === "migraine") return `Migraine day, intensity ${day!.intensity} of 10`;
+  return day && kind === "unknown" ? "No migraine" : DAY_KIND_LABELS[kind];
+}
+
+export function dayDetails(day: HeadacheDay) {
+  if (!hasHeadache(day)) return [];
+  const details = DAY_DETAILS.filter((detail) => day[detail]).map((detail) => DETAIL_LABELS[detail]);
+  return day.duration ? [DURATION_LABELS[day.duration], ...details] : details;
+}
+
+/** A count with gaps is only what was logged, and a span with no answer has no count at all. */
+export function migraineCount({ migraine, answered, length }: DayCounts) {
+  if (answered === 0) return "No days answered";
+  const days = migraine === 0 ? "No migraine days" : counted(migraine, "migraine day");
+  return answered < length ? `${days} logged` : days;
+}
+
+export function unknownDays({ length, answered, unknown }: DayCounts) {
+  const [blank, partial] = [length - answered, unknown - (length - answered)];
+  return [
+    blank > 0 && `${blank} of ${counted(length, "day")} ${plural(blank, "is", "are")} unknown.`,
+    partial > 0 && `${counted(partial, "day")} had no migraine, but other headaches were not asked about.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
+
+export const recalledBaseline = ({ migraineDaysPerMonth }: Baseline) =>
+  `${counted(migraineDaysPerMonth, "migraine day")} a month, as recalled`;
+
+/** How a period stands against the baseline, or why that cannot be said. Addressed to the patient. */
+export function comparedWithBaseline({ comparison, answered }: Summary, { migraineDaysPerMonth }: Baseline) {
+  const recalled = `the ${migraineDaysPerMonth} a month that you recalled`;
+  if (!comparison) return `Comparing with ${recalled} takes ${MIN_ANSWERED_DAYS} answered days.`;
+  const { migraineRate, direction } = comparison;
+  const verdict = { fewer: "fewer than", more: "more than", unclear: "no clear change from" }[direction];
+  if (answered === PERIOD_DAYS) return `That is ${verdict} ${recalled}.`;
+  return `At that pace it is about ${Math.round(migraineRate)} in four weeks: ${verdict} ${recalled}.`;
+}
+
+export const CHANGE_CAVEAT =
+  "Migraine varies by itself from month to month, and memory is rough. A change need not be due to what you eat.";

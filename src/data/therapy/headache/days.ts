@@ -1,0 +1,84 @@
+import type { HeadacheDay, Intake } from "../../schema/headache";
+import { addDays, datesBetween, daysBetween } from "../../time/calendar";
+
+export interface HeadacheDiary {
+  days: readonly HeadacheDay[];
+  intakes: readonly Intake[];
+}
+
+/** Both ends are included. */
+export interface Span {
+  from: string;
+  to: string;
+}
+
+export const DAY_KINDS = ["migraine", "otherHeadache", "free", "unknown"] as const;
+export type DayKind = (typeof DAY_KINDS)[number];
+
+/** An entry that says only "no migraine" leaves other headaches open, so its day is unknown. */
+export function kindOf(day: HeadacheDay | null | undefined): DayKind {
+  if (!day) return "unknown";
+  if (day.intensity !== null) return "migraine";
+  if (day.otherHeadache) return "otherHeadache";
+  return day.headacheFree ? "free" : "unknown";
+}
+
+export const hasHeadache = (day: HeadacheDay | null | undefined) => ["migraine", "otherHeadache"].includes(kindOf(day));
+
+export const lastDays = (count: number, to: string): Span => ({ from: addDays(to, 1 - count), to });
+
+export const within = <T extends { date: string }>(entries: readonly T[], { from, to }: Span) =>
+  entries.filter(({ date }) => date >= from && date <= to);
+
+export const datesOf = (entries: readonly { date: string }[]) => [...new Set(entries.map(({ date }) => date))].sort();
+
+export function countDays(diary: HeadacheDiary, { from, to }: Span) {
+  const days = within(diary.days, { from, to });
+  const ofKind = (kind: DayKind) => days.filter((day) => kindOf(day) === kind);
+  const attacks = ofKind("migraine");
+  const [migraine, otherHeadache, free] = [attacks.length, ofKind("otherHeadache").length, ofKind("free").length];
+  const length = Math.max(0, daysBetween(from, to) + 1);
+  return {
+    from,
+    to,
+    length,
+    migraine,
+    otherHeadache,
+    free,
+    unknown: length - migraine - otherHeadache - free,
+    /** Days with a migraine or another headache. */
+    headache: migraine + otherHeadache,
+    /** Days on which it is known whether there was a migraine. It includes those that say only "no migraine". */
+    answered: days.length,
+    medicine: datesOf(within(diary.intakes, { from, to })).length,
+    lost: days.filter((day) => hasHeadache(day) && day.dayLost).length,
+    /** Of the migraine days. */
+    meanIntensity: migraine === 0 ? null : attacks.reduce((sum, day) => sum + day.intensity!, 0) / migraine,
+  };
+}
+
+export type DayCounts = ReturnType<typeof countDays>;
+
+/** Every date of a span with what is known of it, for a calendar. */
+export function calendarDays(diary: HeadacheDiary, span: Span) {
+  const byDate = new Map(diary.days.map((day) => [day.date, day]));
+  const withMedicine = new Set(datesOf(diary.intakes));
+  return datesBetween(span.from, span.to).map((date) => {
+    const entry = byDate.get(date) ?? null;
+    return { date, kind: kindOf(entry), entry, tookMedicine: withMedicine.has(date) };
+  });
+}
+
+export type CalendarDay = ReturnType<typeof calendarDays>[number];
+
+/**
+ * The unknown days of the diary's last full week, which one answer can call free of headache. A day with a medicine is
+ * left out, as it probably had a headache. Older days are not asked about: nobody remembers them well.
+ */
+export function openWeek(diary: HeadacheDiary, start: string, today: string) {
+  const weeksDone = Math.floor(daysBetween(start, today) / 7);
+  if (weeksDone < 1) return null;
+  const week = lastDays(7, addDays(start, 7 * weeksDone - 1));
+  const open = calendarDays(diary, week).filter((day) => day.kind === "unknown" && !day.tookMedicine);
+  return open.length === 0 ? null : { ...week, dates: datesOf(open) };
+}
