@@ -30,8 +30,8 @@ test("14 days with a sensor, across the change to summer time", async ({ phone, 
   await phone.tap("Go to your report");
   await phone.tap("Finish and make my report");
   await expect(page.getByRole("heading", { name: "20 Mar to 2 Apr 2027" })).toBeVisible();
-  await expect(phone.text("Migraine days: 0 in 14 days observed")).toBeVisible();
-  await phone.tap(/^Lentil soup Consistent Small rise in 3 of 3 meals/);
+  await expect(phone.text(/^0 in 14 days observed/)).toBeVisible();
+  await phone.tap(/^Lentil soup Consistent. Small rise in 3 of 3 meals/);
   await expect(page.getByRole("region", { name: "Foods to prefer" }).getByRole("article")).toHaveCount(3);
 });
 
@@ -133,7 +133,7 @@ test("tips can be tried and dismissed, and follow a later change of diet", async
   await expect(page.getByRole("region", { name: "Foods to prefer" }).locator("strong")).toHaveText(["Spinach"]);
 
   await phone.goTo("Report");
-  await expect(phone.text("Do not follow its advice on eggs and salmon")).toBeVisible();
+  await expect(phone.text("Some advice is left out")).toBeVisible();
   await phone.setClock(`${day(15)}T11:00`);
   await phone.tap(/^Make a new report/);
   await expect(phone.text("Your history has changed")).toHaveCount(0);

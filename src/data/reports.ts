@@ -1,7 +1,7 @@
 import { readClock } from "./clock";
 import { shareFile } from "./device/files";
 import { loadPatient } from "./patient";
-import type { Report } from "./schema/report";
+import type { Outline } from "./report/outline";
 import { assessEvidence, loadEvidence, loadUnusualDays } from "./store/assessment";
 import type { Database } from "./store/database";
 import { END_OF_TIME_MS, entryById, mealsBetween, migraineDaysBetween } from "./store/queries";
@@ -10,7 +10,7 @@ import { save } from "./store/write";
 import { RECENT_DAYS } from "./therapy/migraineTrend";
 import { MIN_EVALUABLE_MEALS, missingForReport, TEST_DAYS, testDayOf } from "./therapy/phase";
 import { buildReport } from "./therapy/report";
-import { addDays, dateOf, startOfDate } from "./time/calendar";
+import { addDays, startOfDate } from "./time/calendar";
 
 export const useReport = (id: string) => useQuery((db) => entryById(db, "report", id), [id]);
 
@@ -50,8 +50,7 @@ const loadPdfWriter = () => import("./report/pdf/reportPdf");
 /** Loads the PDF's code and fonts ahead of the tap: browsers open the share sheet only soon after one. */
 export const preparePdf = () => loadPdfWriter().then(({ loadFonts }) => loadFonts());
 
-export async function sharePdf(report: Report) {
+export async function sharePdf(outline: Outline) {
   const { reportPdf, loadFonts } = await loadPdfWriter();
-  const name = `migraine-report-${dateOf(Date.parse(report.createdAt), report.zone)}.pdf`;
-  await shareFile(new File([reportPdf(report, await loadFonts())], name, { type: "application/pdf" }));
+  await shareFile(new File([reportPdf(outline, await loadFonts())], outline.fileName, { type: "application/pdf" }));
 }

@@ -1,57 +1,57 @@
 import { useParams } from "react-router-dom";
 import { usePatient } from "../data/patient";
 import { saveMarks, useRecommendations, type Recommendation } from "../data/recommendations";
+import { adviceOutline } from "../data/report/advice";
+import { rankedOutline } from "../data/report/rankedMeals";
 import type { Report } from "../data/schema/report";
-import { EVIDENCE_CAVEAT, tipTitle } from "../data/text/advice";
+import { tipTitle } from "../data/text/advice";
 import { dateRange } from "../data/text/dates";
 import { DISCLAIMER } from "../data/text/notices";
-import { Highlights, MixedResults, TipGroups } from "./parts/meals/Advice";
+import { Advice } from "./parts/meals/Advice";
 import { useAttempt } from "./parts/shell/feedback";
 import { BackButton } from "./parts/shell/Screen";
 import { TabScreen } from "./parts/shell/TabScreen";
 import { Group } from "./parts/ui/Group";
-import { Loading, Notice, ReportNotFound } from "./parts/ui/States";
+import { Loading, ReportNotFound } from "./parts/ui/States";
 
 function Tips({ report, tips }: { report: Report; tips: Recommendation[] }) {
   const { history } = usePatient();
   const attempt = useAttempt();
   const mark = (tip: Recommendation, marks: Partial<Recommendation>) => attempt(saveMarks({ ...tip, ...marks }));
   const dismissed = tips.filter((tip) => tip.dismissed);
-  const foodCount = (list: { foods: string[] }[]) => list.flatMap((tip) => tip.foods).length;
+  const advice = adviceOutline(report, history);
+  const tipOf = (item: { id: string }) => tips.find(({ id }) => id === item.id);
+  const lists = advice.lists
+    .map((list) => ({ ...list, items: list.items.filter((item) => !tipOf(item)?.dismissed) }))
+    .filter(({ items }) => items.length > 0);
 
-  const actions = (tip: Recommendation) => (
-    <div className="tip-actions">
-      <label className="tick">
-        <input
-          type="checkbox"
-          aria-label={`Tried: ${tipTitle(tip)}`}
-          checked={tip.tried}
-          onChange={() => mark(tip, { tried: !tip.tried })}
-        />
-        Tried
-      </label>
-      <button
-        type="button"
-        className="link"
-        aria-label={`Dismiss: ${tipTitle(tip)}`}
-        onClick={() => mark(tip, { dismissed: true })}
-      >
-        Dismiss
-      </button>
-    </div>
-  );
+  const actions = (tip?: Recommendation) =>
+    tip && (
+      <div className="tip-actions">
+        <label className="tick">
+          <input
+            type="checkbox"
+            aria-label={`Tried: ${tipTitle(tip)}`}
+            checked={tip.tried}
+            onChange={() => mark(tip, { tried: !tip.tried })}
+          />
+          Tried
+        </label>
+        <button
+          type="button"
+          className="link"
+          aria-label={`Dismiss: ${tipTitle(tip)}`}
+          onClick={() => mark(tip, { dismissed: true })}
+        >
+          Dismiss
+        </button>
+      </div>
+    );
 
   return (
     <>
-      <p>
-        From your test of {dateRange(report.testStart, report.testEnd)}. {EVIDENCE_CAVEAT}
-      </p>
-      {foodCount(tips) < foodCount(report.tips) && (
-        <Notice>Some foods in the report no longer fit your allergies or diet, and are left out here.</Notice>
-      )}
-      <TipGroups report={report} tips={tips.filter((tip) => !tip.dismissed)} actions={actions} />
-      <MixedResults report={report} />
-      <Highlights report={report} tips={tips} restrictions={history} />
+      <p>From your test of {dateRange(report.testStart, report.testEnd)}.</p>
+      <Advice advice={{ ...advice, lists }} ranked={rankedOutline(report)} actions={(item) => actions(tipOf(item))} />
       {dismissed.length > 0 && (
         <Group title="Dismissed">
           {dismissed.map((tip) => (

@@ -1,6 +1,6 @@
 import type { MixedFoods, Tip } from "../schema/report";
 import { RATINGS } from "../schema/vocabulary";
-import { supportOf } from "../therapy/evidence";
+import { MEALS_FOR_A_TIP, MEALS_FOR_CONSISTENCY, supportOf } from "../therapy/evidence";
 import { RATING_LABELS } from "./meals";
 import { capitalised, listed } from "./words";
 
@@ -59,3 +59,14 @@ export const REPEAT_ADVICE = "Rated only once so far. Repeat the meal with readi
 
 export const EVIDENCE_CAVEAT =
   "The same meal does not always get the same rating, so treat each tip as something to try, not as a rule.";
+
+export const ADVICE_METHOD =
+  `A food in ${MEALS_FOR_A_TIP} or more green meals is one to prefer, in ${MEALS_FOR_A_TIP} or more red meals one to ` +
+  `limit, and mixed if both hold. The breakfast tip takes ${MEALS_FOR_A_TIP} or more red breakfasts. ` +
+  `“${STRENGTH_LABELS.consistent}” takes ${MEALS_FOR_CONSISTENCY} or more supporting meals and a clear majority: to ` +
+  "prefer, two thirds green and none red; to limit, half red and more red than green. English word lists keep " +
+  "listed allergies, foods against the diet, alcohol, sweets, sugary drinks, medicines and supplements out of the " +
+  "foods to prefer and the gentlest meals. They can miss a name.";
+
+export const WITHHELD =
+  "Some advice is left out, because it does not fit the allergies, diet or medicines listed today.";

@@ -1,13 +1,11 @@
-import type { OffScaleDays } from "../schema/diary";
 import type { Answers } from "../schema/history";
 import type { Observed, Report } from "../schema/report";
-import { formatGlucoseWithUnit, fromMgdl, UNIT_LABELS, type Unit } from "../schema/units";
+import { fromMgdl, UNIT_LABELS, type Unit } from "../schema/units";
 import { OBSTACLES, type Obstacle, type Rating } from "../schema/vocabulary";
 import { MIN_OBSERVED_RECENT_DAYS, RECENT_DAYS } from "../therapy/migraineTrend";
 import { AMBER_FROM_MGDL_MIN, MAX_GAP_MIN, MIN_READINGS, RED_FROM_MGDL_MIN } from "../therapy/rating";
-import { HIGH_FROM_MGDL, LOW_BELOW_MGDL } from "../therapy/unusualGlucose";
 import { dateOf } from "../time/calendar";
-import { dayAndMonth, fullDate } from "./dates";
+import { fullDate } from "./dates";
 import { capitalised, counted, listed } from "./words";
 
 export const iaucUnit = (unit: Unit) => `${UNIT_LABELS[unit]}·min`;
@@ -59,39 +57,6 @@ export function baselineComparison({ history, migraine, zone }: Report) {
   }
   const recent = `${observedText(migraine.last28)}, a rate of ${migraine.ratePer30Days.toFixed(1)} per 30 observed days`;
   return `${recalled} Last ${RECENT_DAYS} days: ${recent}. A difference need not be due to diet.`;
-}
-
-const FREQUENT_FROM_DAYS_PER_MONTH = 15;
-
-/** Answers that exclude nobody but that a doctor should hear of. */
-export function historyFollowUps({ doctorDiagnosis, migraineDaysPerMonth }: Answers) {
-  return [
-    !doctorDiagnosis && "No doctor has confirmed the migraine diagnosis.",
-    migraineDaysPerMonth >= FREQUENT_FROM_DAYS_PER_MONTH &&
-      `Migraine on ${migraineDaysPerMonth} days a month, as recalled, is frequent enough to need a doctor's review.`,
-  ].filter((line) => line !== false);
-}
-
-const DAYS_NAMED = 5;
-
-function someDays(dates: string[]) {
-  const named = dates.slice(-DAYS_NAMED).map(dayAndMonth);
-  return dates.length > DAYS_NAMED ? `${dates.length} days, most recently ${listed(named)}` : listed(named);
-}
-
-export function glucoseFollowUps({ low, high }: OffScaleDays, unit: Unit) {
-  const limit = (valueMgdl: number) => formatGlucoseWithUnit(valueMgdl, unit);
-  return [
-    low.length > 0 && `Glucose read below ${limit(LOW_BELOW_MGDL)}, or “Low”, on ${someDays(low)}.`,
-    high.length > 0 && `Glucose read ${limit(HIGH_FROM_MGDL)} or more, or “High”, on ${someDays(high)}.`,
-  ].filter((line) => line !== false);
-}
-
-export const SENSORS_CAN_ERR = "Sensors and meters can err, so this is unconfirmed.";
-
-export function followUps({ history, unusualDays, unit }: Report) {
-  const glucose = glucoseFollowUps(unusualDays, unit);
-  return [...historyFollowUps(history), ...(glucose.length > 0 ? [[...glucose, SENSORS_CAN_ERR].join(" ")] : [])];
 }
 
 const yesOrNo = (answer: boolean) => (answer ? "Yes" : "No");

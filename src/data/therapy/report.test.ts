@@ -1,10 +1,13 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { reportOutline } from "../report/outline";
 import { reportSchema } from "../schema/report";
 import { MEAL_TYPES } from "../schema/vocabulary";
-import { completeness, followUps } from "../text/findings";
+import { completeness } from "../text/findings";
 import { instantOfWallClock, MINUTE_MS } from "../time/calendar";
 import { diaryOf, HISTORY, mealAt, reportOn, sampleReport, samplesAfter, SEEDED, ZONE } from "./testing/diaries";
+
+const followUps = (report) => reportOutline(report, report.history).followUps.points;
 
 const at = (clock) => instantOfWallClock(clock, ZONE);
 const FLAT = [0, 30, 60, 90, 120].map((minute) => [minute, 100]);

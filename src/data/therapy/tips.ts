@@ -1,10 +1,7 @@
 import { mayLimit, mayPrefer, type Restrictions } from "../food/foodFilter";
 import { foodKey } from "../food/foodName";
 import type { MixedFoods, RatedMeal, Tip } from "../schema/report";
-import { countRatings, supportOf } from "./evidence";
-
-export const MEALS_FOR_A_TIP = 2;
-export const MEALS_FOR_CONSISTENCY = 3;
+import { countRatings, MEALS_FOR_A_TIP, MEALS_FOR_CONSISTENCY, supportOf } from "./evidence";
 
 const evidenceOf = (meals: readonly RatedMeal[]) => ({
   mealIds: meals.map((meal) => meal.id),

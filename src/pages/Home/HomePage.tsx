@@ -2,7 +2,8 @@ import { useClock } from "../../data/clock";
 import { useUnusualDays, usePhase, useTestProgress } from "../../data/currentTest";
 import { usePatient } from "../../data/patient";
 import { useSyncStatus } from "../../data/syncStatus";
-import { glucoseFollowUps, historyFollowUps, SENSORS_CAN_ERR } from "../../data/text/findings";
+import { followUpText } from "../../data/text/followUps";
+import { followUpsOf } from "../../data/therapy/followUps";
 import { MigraineEntry } from "../parts/headache/MigraineEntry";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { Loading, Notice } from "../parts/ui/States";
@@ -13,15 +14,13 @@ import { Standing } from "./Standing";
 function DoctorNote() {
   const { history, unit } = usePatient();
   const unusualDays = useUnusualDays();
-  const glucose = unusualDays ? glucoseFollowUps(unusualDays, unit) : [];
-  const lines = [...historyFollowUps(history), ...glucose];
+  const lines = followUpsOf(history, unusualDays ?? { low: [], high: [] }).map((one) => followUpText(one, unit));
   if (lines.length === 0) return null;
   return (
     <Notice title="Please see your doctor about this">
       {lines.map((line) => (
         <p key={line}>{line}</p>
       ))}
-      {glucose.length > 0 && <p className="detail">{SENSORS_CAN_ERR}</p>}
     </Notice>
   );
 }

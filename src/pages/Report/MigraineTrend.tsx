@@ -1,6 +1,5 @@
-import type { Observed, Report } from "../../data/schema/report";
-import { dateRange } from "../../data/text/dates";
-import { baselineComparison, OBSERVED_EXPLAINED, observedText } from "../../data/text/findings";
+import type { Outline } from "../../data/report/outline";
+import type { Observed } from "../../data/schema/report";
 import { daysBetween } from "../../data/time/calendar";
 import { Cell, Group } from "../parts/ui/Group";
 
@@ -16,19 +15,18 @@ function Tally({ week: { from, to, migraineDays, observedDays } }: { week: Obser
   );
 }
 
-export function MigraineTrend({ report }: { report: Report }) {
-  const { total, weeks } = report.migraine;
+export function MigraineTrend({ heading, finding, comparison, weeks, note }: Outline["migraine"]) {
   return (
-    <Group title="Migraine trend" note={OBSERVED_EXPLAINED}>
+    <Group title={heading} note={note}>
       <Cell>
-        <strong className="migraine">Migraine days: {observedText(total)}</strong>
-        <p>{baselineComparison(report)}</p>
+        <strong className="migraine">{finding}</strong>
+        <p>{comparison}</p>
       </Cell>
       {weeks.map((week) => (
         <div key={week.from} className="with-action">
           <div className="row-text">
-            <span>{observedText(week)}</span>
-            <span className="detail">{dateRange(week.from, week.to)}</span>
+            <span>{week.finding}</span>
+            <span className="detail">{week.period}</span>
           </div>
           <Tally week={week} />
         </div>

@@ -1,28 +1,13 @@
-import type { Observed, Report } from "../../schema/report";
-import { RATINGS, type Rating } from "../../schema/vocabulary";
-import { dateRange } from "../../text/dates";
-import {
-  baselineComparison,
-  completeness,
-  followUps,
-  historyRows,
-  OBSERVED_EXPLAINED,
-  observedText,
-  ratingLimits,
-} from "../../text/findings";
-import { RATING_LABELS } from "../../text/meals";
-import { counted, listed } from "../../text/words";
-import { countRatings } from "../../therapy/evidence";
+import type { Outline } from "../outline";
 import { drawWeekBar, SHAPE_WIDTH, withShape } from "./figures";
 import { decorated, paragraph, row, section, space, type Block } from "./layout";
 import type { Overflow } from "./overflow";
 import type { Pen } from "./pen";
 import { BODY, TEXT, type TextStyle } from "./style";
 
-export function followUpSection(pen: Pen, report: Report) {
-  const points = followUps(report).map((text) => row(pen, { text: "•", width: 8 }, { text, style: TEXT.strong, x: 8 }));
-  const nothing = paragraph(pen, "The app flagged nothing in the history or the readings.");
-  return section(pen, "To follow up", points.length > 0 ? points : [nothing]);
+export function followUpSection(pen: Pen, { heading, points, whenNone }: Outline["followUps"]) {
+  const rows = points.map((text) => row(pen, { text: "•", width: 8 }, { text, style: TEXT.strong, x: 8 }));
+  return section(pen, heading, rows.length > 0 ? rows : [paragraph(pen, whenNone)]);
 }
 
 const ANSWER_X = 150;
@@ -41,12 +26,11 @@ function listRow(pen: Pen, overflow: Overflow, label: string, names: string[]): 
   return shown > 0 ? [...rowOf(shown), pointer] : decorated(rowOf(0), (top) => pointer.draw(top));
 }
 
-export function historySection(pen: Pen, overflow: Overflow, { history }: Report) {
+export function historySection(pen: Pen, overflow: Overflow, { heading, rows }: Outline["history"]) {
   const short: [string, string][] = [];
   const lists: Block[] = [];
-  for (const [label, answer] of historyRows(history)) {
-    const names = [history.preventiveMeds, history.allergies].find((list) => (list.join(", ") || "None") === answer);
-    if (names) lists.push(listRow(pen, overflow, label, names.length > 0 ? names : [answer]));
+  for (const { label, answer, names } of rows) {
+    if (names) lists.push(listRow(pen, overflow, label, names));
     else short.push([label, answer]);
   }
   const second = short.splice(Math.ceil(short.length / 2));
@@ -60,14 +44,16 @@ export function historySection(pen: Pen, overflow: Overflow, { history }: Report
       { text: secondAnswer, x: SECOND_ANSWER_X },
     );
   });
-  return section(pen, "History, self-reported", [...pairs, ...lists]);
+  return section(pen, heading, [...pairs, ...lists]);
 }
 
 const WEEKS_IN_A_ROW = 4;
 const WEEK_WIDTH = BODY.width / WEEKS_IN_A_ROW;
 
-function weekRow(pen: Pen, weeks: Observed[]): Block {
-  const cells = (textOf: (week: Observed) => string, style = TEXT.note) =>
+type Week = Outline["migraine"]["weeks"][number];
+
+function weekRow(pen: Pen, weeks: Week[]): Block {
+  const cells = (textOf: (week: Week) => string, style = TEXT.note) =>
     row(pen, ...weeks.map((week, index) => ({ text: textOf(week), style, x: index * WEEK_WIDTH, width: WEEK_WIDTH })));
   const bars = decorated([space(8)], (top) =>
     weeks.forEach((week, index) => {
@@ -75,43 +61,43 @@ function weekRow(pen: Pen, weeks: Observed[]): Block {
       drawWeekBar(pen.doc, week, { x, y: top + 1, width: WEEK_WIDTH - 14, height: 5 });
     }),
   );
-  return [space(3), ...cells(({ from, to }) => dateRange(from, to)), ...bars, ...cells(observedText), space(3)];
+  return [space(3), ...cells((week) => week.period), ...bars, ...cells((week) => week.finding), space(3)];
 }
 
-export function migraineSection(pen: Pen, overflow: Overflow, report: Report) {
-  const { total, weeks } = report.migraine;
+export function migraineSection(pen: Pen, overflow: Overflow, migraine: Outline["migraine"]) {
+  const { heading, finding, comparison, weeks, note } = migraine;
   const earlier = weeks.slice(0, -WEEKS_IN_A_ROW);
   const earlierRows = Array.from({ length: Math.ceil(earlier.length / WEEKS_IN_A_ROW) }, (_, index) =>
     weekRow(pen, earlier.slice(index * WEEKS_IN_A_ROW, (index + 1) * WEEKS_IN_A_ROW)),
   );
   const cut = { shown: WEEKS_IN_A_ROW, left: earlier.length };
-  return section(pen, "Migraine days", [
-    paragraph(pen, `${observedText(total)}, ${dateRange(total.from, total.to)}`, TEXT.strong),
-    paragraph(pen, baselineComparison(report)),
+  return section(pen, heading, [
+    paragraph(pen, finding, TEXT.strong),
+    paragraph(pen, comparison),
     weekRow(pen, weeks.slice(-WEEKS_IN_A_ROW)),
-    earlier.length > 0 ? [overflow.add("Migraine days, earlier weeks", earlierRows, cut)] : [],
-    paragraph(pen, `Dark: migraine days. Grey: other observed days. ${OBSERVED_EXPLAINED}`, TEXT.note),
+    earlier.length > 0 ? [overflow.add(`${heading}, earlier weeks`, earlierRows, cut)] : [],
+    paragraph(pen, note, TEXT.note),
   ]);
 }
 
-const RATING_WIDTH = BODY.width / RATINGS.length;
-
-export function dataSection(pen: Pen, report: Report) {
-  const counts = countRatings(report.meals);
-  const limits = ratingLimits(report.unit);
-  const perRating = (textOf: (rating: Rating) => string, style: TextStyle) =>
-    row(pen, ...RATINGS.map((rating, at) => ({ text: textOf(rating), style, x: at * RATING_WIDTH + SHAPE_WIDTH })));
-  const tally = RATINGS.reduce(
-    (block, rating, index) => withShape(pen.doc, rating, index * RATING_WIDTH, block),
-    perRating((rating) => `${RATING_LABELS[rating]}: ${counted(counts[rating], "meal")}`, TEXT.strong),
+export function dataSection(pen: Pen, { heading, ratings, note }: Outline["overview"]) {
+  const width = BODY.width / ratings.length;
+  const perRating = (textOf: (one: (typeof ratings)[number]) => string, style: TextStyle) =>
+    row(
+      pen,
+      ...ratings.map((one, at) => ({
+        text: textOf(one),
+        style,
+        x: at * width + SHAPE_WIDTH,
+        width: width - SHAPE_WIDTH,
+      })),
+    );
+  const tally = ratings.reduce(
+    (block, { rating }, index) => withShape(pen.doc, rating, index * width, block),
+    perRating(({ label, count }) => `${label}: ${count}`, TEXT.strong),
   );
-  const { manual, import: imported } = report.readingCounts;
-  const sources = [
-    imported > 0 && `${counted(imported, "reading")} from a file`,
-    manual > 0 && `${counted(manual, "reading")} entered by hand`,
-  ].filter((source) => source !== false);
-  return section(pen, "Meals and readings", [
-    [...tally, ...perRating((rating) => `iAUC ${limits[rating]}`, TEXT.note), space(3)],
-    paragraph(pen, `${completeness(report)} Around the meals: ${listed(sources) || "no readings"}.`),
+  return section(pen, heading, [
+    [...tally, ...perRating(({ limits }) => limits, TEXT.note), space(3)],
+    paragraph(pen, note),
   ]);
 }

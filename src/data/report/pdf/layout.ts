@@ -48,7 +48,7 @@ export const wideParagraph = (pen: Pen, text: string, style: TextStyle, maxLines
 export const decorated = (block: Block, decorate: (top: number) => void): Block =>
   block.map((line, index) => (index > 0 ? line : { ...line, draw: (top) => (decorate(top), line.draw(top)) }));
 
-export const SECTION_PADDING = 6;
+const SECTION_PADDING = 6;
 
 /** A rule, the name on the left, and the blocks beside it. */
 export function section(pen: Pen, name: string, [first = [], ...others]: Block[]): Block[] {

@@ -2,7 +2,7 @@ import { decorated, section, space, type Block, type Line } from "./layout";
 import type { Pen } from "./pen";
 import { BODY, TEXT } from "./style";
 
-export const POINTER_HEIGHT = TEXT.soft.lineHeight;
+const POINTER_HEIGHT = TEXT.soft.lineHeight;
 
 /** What page 1 has no room for. It must be drawn before page 1, whose pointers name the pages that it lands on. */
 export class Overflow {

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { getDocumentProxy } from "unpdf";
+import { reportOutline } from "../../outline";
 import { reportPdf } from "../reportPdf";
 
 const roboto = (cut) =>
@@ -9,8 +10,8 @@ const roboto = (cut) =>
 const FONTS = { normal: roboto("400Regular"), bold: roboto("700Bold") };
 
 /** Writes the real PDF and reads it back: each page's text on one line, and where each piece of it stands. */
-export async function readPdf(report) {
-  const pdf = await getDocumentProxy(new Uint8Array(reportPdf(report, FONTS)));
+export async function readPdf(report, today = report.history) {
+  const pdf = await getDocumentProxy(new Uint8Array(reportPdf(reportOutline(report, today), FONTS)));
   const pages = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);

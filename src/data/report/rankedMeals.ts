@@ -1,0 +1,56 @@
+import type { RatedMeal, Report } from "../schema/report";
+import { formatGlucose, formatGlucoseWithUnit, UNIT_LABELS } from "../schema/units";
+import { weekdayAndDate } from "../text/dates";
+import { formatIauc, iaucUnit } from "../text/findings";
+import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../text/meals";
+import { WINDOW_MIN } from "../therapy/rating";
+import { wallClock } from "../time/calendar";
+import { peakOf, sharedScale } from "./curveScale";
+
+export function rankedOutline({ meals, unit, zone }: Report) {
+  const scale = sharedScale(meals);
+  const top = `+${formatGlucoseWithUnit(scale.aboveMgdl, unit)}`;
+  const bottom = `−${formatGlucoseWithUnit(scale.belowMgdl, unit)}`;
+
+  function describe(meal: RatedMeal) {
+    const [peakMin, peakMgdl] = peakOf(meal);
+    const [date = "", time = ""] = wallClock(Date.parse(meal.eatenAt), zone).split("T");
+    const hasRisen = peakMgdl > meal.baselineMgdl;
+    return {
+      rank: String(meals.indexOf(meal) + 1),
+      day: weekdayAndDate(date),
+      time,
+      type: mealTypeLabel(meal.type),
+      foods: foodsWithPortions(meal.items),
+      rating: RATING_LABELS[meal.rating],
+      iauc: formatIauc(meal.iaucMgdlMin, unit),
+      baseline: formatGlucose(meal.baselineMgdl, unit),
+      peak: hasRisen ? [formatGlucose(peakMgdl, unit), `${Math.round(peakMin)} min`] : ["no rise"],
+    };
+  }
+
+  return {
+    heading: "All meals, smallest rise first",
+    note:
+      `Times are the first bite, in the zone ${zone}. All curves share one scale: ${WINDOW_MIN} minutes across, and ` +
+      `from ${bottom} to ${top} around the level before the meal, which is dotted. The shaded area is the iAUC.`,
+    axes: { top, baseline: "Baseline", start: "0", end: `${WINDOW_MIN} min` },
+    columns: {
+      rank: ["Rank"],
+      when: ["Eaten"],
+      foods: ["Foods (portions)"],
+      rating: ["Rating"],
+      iauc: ["iAUC", iaucUnit(unit)],
+      baseline: ["Baseline", UNIT_LABELS[unit]],
+      peak: ["Peak", UNIT_LABELS[unit]],
+      curve: ["Two-hour curve"],
+    },
+    meals,
+    scale,
+    unit,
+    /** Words a meal when it is drawn, since a screen shows only the first few of a year's thousand. */
+    describe,
+  };
+}
+
+export type RankedOutline = ReturnType<typeof rankedOutline>;
