@@ -94,6 +94,16 @@ export default defineConfig(
     },
   },
   {
+    files: ["src/data/schema/**", "server/**"],
+    ignores: tests,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { object: "z", property: "array", message: "Use `list`, which is bounded." },
+      ],
+    },
+  },
+  {
     files: ["src/data/**/*.tsx"],
     rules: { "no-restricted-syntax": ["error", { selector: "Program", message: "src/data holds no JSX." }] },
   },

@@ -6,23 +6,23 @@ import { accountDeleted } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { checkpoints, users } from "../database/tables";
 import { positionOf, toCursor } from "./cursor";
-import { keyOf, readCopies, readPage, storeLater } from "./recordStore";
+import { merge } from "./merge";
+import { keyOf, readCopies, readPage, readRivals, storeLater } from "./recordStore";
 
 type User = typeof users.$inferSelect;
 
-/** One statement cannot write a row twice. Of equal stamps the first stays, as it would across two requests. */
-function latestOfEach(changes: Change[]) {
-  const latest = new Map<string, Change>();
-  for (const change of changes) {
-    const rival = latest.get(keyOf(change));
-    if (!rival || change.updatedAt > rival.updatedAt) latest.set(keyOf(change), change);
-  }
-  return [...latest.values()];
+/** What each record becomes, once each, without those that stay as they are. */
+async function mergedWithStored(tx: Database, userId: string, changes: Change[]) {
+  const rivals = await readRivals(tx, userId, changes);
+  const versions = new Map(rivals.map((rival) => [keyOf(rival), rival]));
+  for (const change of changes) versions.set(keyOf(change), merge(versions.get(keyOf(change)), change));
+  const unchanged = new Set(rivals);
+  return [...versions.values()].filter((version) => !unchanged.has(version));
 }
 
-/** Returns the changes that lost, and the user's position and checkpoint after the write. */
+/** Returns the changes that were not stored as sent, and the user's position and checkpoint after the write. */
 async function write(tx: Database, user: User, changes: Change[]) {
-  const candidates = latestOfEach(changes);
+  const candidates = await mergedWithStored(tx, user.id, changes);
   const winners = new Set(candidates.length ? await storeLater(tx, user.id, candidates, user.position) : []);
   const losers = changes.filter((change) => !winners.has(change));
   if (winners.size === 0) return { losers, position: user.position, checkpoint: user.checkpoint };

@@ -1,6 +1,6 @@
 import { and, between, eq, sql, type SQL } from "drizzle-orm";
-import { PAGE_SIZE, type Kind } from "../../src/data/schema/protocol";
-import type { Change } from "../../src/data/schema/records";
+import { PAGE_SIZE } from "../../src/data/schema/protocol";
+import { type Change, type Kind } from "../../src/data/schema/records";
 import type { Database } from "../database/database";
 import { records } from "../database/tables";
 
@@ -15,25 +15,29 @@ export const keyOf = ({ kind, id }: Key) => `${kind}/${id}`;
 const asJson = (rows: object[]) => sql`${JSON.stringify(rows)}::text::jsonb`;
 
 async function selectChanges(db: Database, userId: string, condition: SQL) {
-  const { kind, id, updatedAt, deleted, data } = records;
+  const { kind, id, updatedAt, deleted, data, lineage } = records;
   const rows = await db
-    .select({ kind, id, updatedAt, deleted, data })
+    .select({ kind, id, updatedAt, deleted, data, lineage })
     .from(records)
     .where(and(eq(records.userId, userId), condition))
     .orderBy(records.position);
   // Only what `parseChange` accepted is ever stored.
-  return rows as Change[];
+  return rows.map(({ lineage, ...change }) => (lineage ? { ...change, lineage } : change)) as Change[];
 }
 
-/** Stores each change that is strictly later than the stored copy, and returns those. Keys must not repeat. */
+/**
+ * Stores each change that has a lineage, which must be merged already, or that is strictly later than the stored
+ * copy. Returns those. Keys must not repeat.
+ */
 export async function storeLater(tx: Database, userId: string, changes: Change[], afterPosition: number) {
-  const rows = changes.map(({ kind, id, updatedAt, deleted, data }, index) => ({
+  const rows = changes.map(({ kind, id, updatedAt, deleted, data, lineage }, index) => ({
     kind,
     id,
     updated_at: updatedAt,
     deleted,
     data,
-    size_bytes: Buffer.byteLength(JSON.stringify(data)),
+    lineage,
+    size_bytes: Buffer.byteLength(JSON.stringify(data) + (lineage ? JSON.stringify(lineage) : "")),
     position: afterPosition + index + 1,
   }));
   const stored = await tx
@@ -48,10 +52,11 @@ export async function storeLater(tx: Database, userId: string, changes: Change[]
         updatedAt: sql`excluded.updated_at`,
         deleted: sql`excluded.deleted`,
         data: sql`excluded.data`,
+        lineage: sql`excluded.lineage`,
         sizeBytes: sql`excluded.size_bytes`,
         position: sql`excluded.position`,
       },
-      setWhere: sql`excluded.updated_at collate "C" > ${records.updatedAt}`,
+      setWhere: sql`excluded.lineage is not null or excluded.updated_at collate "C" > ${records.updatedAt}`,
     })
     .returning({ position: records.position });
 
@@ -59,14 +64,23 @@ export async function storeLater(tx: Database, userId: string, changes: Change[]
   return changes.filter((_, index) => positions.has(afterPosition + index + 1));
 }
 
-export async function readCopies(db: Database, userId: string, keys: Key[]) {
-  if (keys.length === 0) return [];
+function isAmong(keys: Key[]) {
   const wanted = asJson(keys.map(({ kind, id }) => ({ kind, id })));
-  return selectChanges(
-    db,
-    userId,
-    sql`(${records.kind}, ${records.id}) in (select * from jsonb_to_recordset(${wanted}) as wanted (kind text, id text))`,
-  );
+  return sql`(${records.kind}, ${records.id}) in (select * from jsonb_to_recordset(${wanted}) as wanted (kind text, id text))`;
+}
+
+export const readCopies = async (db: Database, userId: string, keys: Key[]) =>
+  keys.length === 0 ? [] : selectChanges(db, userId, isAmong(keys));
+
+/** The stored copies that these changes must be merged with. Where neither has a lineage, the stamps settle it unread. */
+export async function readRivals(db: Database, userId: string, changes: Change[]) {
+  const whole = changes.filter(({ lineage }) => !lineage);
+  const edited = changes.filter(({ lineage }) => lineage);
+  const ofWhole =
+    whole.length === 0
+      ? []
+      : await selectChanges(db, userId, sql`${records.lineage} is not null and ${isAmong(whole)}`);
+  return [...ofWhole, ...(await readCopies(db, userId, edited))];
 }
 
 /** The first page of the records in a span of positions. `cutAt` is the page's last position if more follow. */

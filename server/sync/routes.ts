@@ -2,18 +2,15 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 import { Readable } from "node:stream";
 import * as z from "zod";
 import { documentRequestSchema, syncRequestSchema, type SyncReply } from "../../src/data/schema/api";
-import { isDocumentKind, MAX_SYNC_BODY_BYTES, type DocumentKind } from "../../src/data/schema/protocol";
-import { parseChange, type Change } from "../../src/data/schema/records";
+import { parseChange } from "../../src/data/schema/changes";
+import { KINDS, rulesOf } from "../../src/data/schema/kinds";
+import { MAX_SYNC_BODY_BYTES } from "../../src/data/schema/protocol";
+import type { Change, Kind } from "../../src/data/schema/records";
 import { accountDeleted, authenticate } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { ApiError } from "../http/errors";
 import { exchange } from "./exchange";
 import { readCopies, readKeys } from "./recordStore";
-
-const DOCUMENT_ROUTES = [
-  { kind: "history", method: "PUT", url: "/anamnesis" },
-  { kind: "report", method: "POST", url: "/reports" },
-] as const;
 
 /** Whatever of its name an invalid change still has, so that the phone can mark the record. */
 const nameSchema = z.object({ kind: z.string().catch(""), id: z.string().catch("") }).catch({ kind: "", id: "" });
@@ -23,7 +20,7 @@ function sortOut(inputs: unknown[]) {
   const rejected: SyncReply["rejected"] = [];
   for (const input of inputs) {
     const parsed = parseChange(input);
-    if ("change" in parsed && !isDocumentKind(parsed.change.kind)) {
+    if ("change" in parsed && !rulesOf(parsed.change.kind).route) {
       valid.push(parsed.change);
     } else {
       const message = "message" in parsed ? parsed.message : `A ${parsed.change.kind} is sent through its own route.`;
@@ -34,7 +31,7 @@ function sortOut(inputs: unknown[]) {
 }
 
 /** Reads one document at a time, so that a user with many large reports does not fill the server's memory. */
-async function* documentsAsJson(db: Database, userId: string, kind: DocumentKind) {
+async function* documentsAsJson(db: Database, userId: string, kind: Kind) {
   const keys = await readKeys(db, userId, kind);
   let separator = "";
   yield "[";
@@ -64,10 +61,11 @@ export function recordRoutes(app: FastifyInstance, db: Database) {
     return { ...(await exchange(db, userIdOf(request), valid, since)), rejected };
   });
 
-  for (const { kind, method, url } of DOCUMENT_ROUTES) {
+  for (const kind of KINDS) {
+    const { route } = rulesOf(kind);
+    if (!route) continue;
     app.route({
-      method,
-      url,
+      ...route,
       bodyLimit: MAX_SYNC_BODY_BYTES,
       handler(request) {
         const { since, ...document } = documentRequestSchema.parse(request.body);
@@ -77,7 +75,7 @@ export function recordRoutes(app: FastifyInstance, db: Database) {
       },
     });
 
-    app.get(url, (request, reply) => {
+    app.get(route.url, (request, reply) => {
       const json = Readable.from(documentsAsJson(db, userIdOf(request), kind), { objectMode: false });
       return reply.type("application/json; charset=utf-8").send(json);
     });

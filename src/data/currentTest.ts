@@ -1,14 +1,14 @@
-import { createContext, useContext, useMemo } from "react";
+import { createContext, useContext, useEffect, useMemo } from "react";
 import { readClock, useClock } from "./clock";
 import { usePatient, type Patient } from "./patient";
-import { assessEvidence, loadEvidence, loadUnusualDays, type Evidence } from "./store/assessment";
-import { END_OF_TIME_MS } from "./store/queries";
+import { assessEvidence, loadEvidenceOfDates, loadUnusualDays, type Evidence } from "./store/assessment";
 import { currentDb, useQuery } from "./store/session";
 import { saveSingle } from "./store/write";
 import { nextStep } from "./therapy/nextStep";
-import { missingForReport, phaseOf, testDayOf } from "./therapy/phase";
+import { isStartMisdated, missingForReport, phaseOf, testDayOf } from "./therapy/phase";
 import { countObstacles } from "./therapy/rating";
-import { dateOf, startOfDate } from "./time/calendar";
+import { toInstant } from "./time/calendar";
+import { dateOfMeal } from "./time/places";
 
 const currentReport = ({ reports, testStart }: Patient) => reports.find((one) => one.testStart === testStart.date);
 
@@ -36,7 +36,7 @@ function progressOf(evidence: Evidence, testDay: number, { nowMs, zone, today }:
     hasTriedImport: evidence.imported.some(({ importedAt }) => forImport.every(({ eatenAt }) => eatenAt < importedAt)),
     usesMeter: evaluableMeals > 0 && typed.length === evidence.readings.length,
     typedReadingTimesMs: typed.map(({ takenAt }) => Date.parse(takenAt)),
-    hasMealToday: meals.some(({ eatenAt }) => dateOf(Date.parse(eatenAt), zone) === today),
+    hasMealToday: meals.some((meal) => dateOfMeal(meal, zone) === today),
   });
   const missing = missingForReport(testDay, evaluableMeals);
   return { obstacles: countObstacles(meals), evaluableMeals, waitingMeals, mealsForImport, missing, next };
@@ -44,19 +44,37 @@ function progressOf(evidence: Evidence, testDay: number, { nowMs, zone, today }:
 
 export type TestProgress = ReturnType<typeof progressOf>;
 
+/** What was dated by the wrong clock is dated again, or the test would stay on day 1 until that day has come. */
+function redateStart() {
+  const db = currentDb();
+  const { nowMs, today } = readClock();
+  const now = toInstant(nowMs);
+  return db.atomically(async () => {
+    const [testStart, history] = await Promise.all([db.single("testStart"), db.single("history")]);
+    await saveSingle(db, "testStart", {
+      date: today,
+      earlier: testStart?.earlier.filter((date) => date < today) ?? [],
+    });
+    if (history && history.completedAt > now) await saveSingle(db, "history", { ...history, completedAt: now });
+  });
+}
+
 /** Null once the test has a report: the meals of the months that follow are assessed only when a screen needs them. */
 export function useLoadedTestProgress(patient: Patient) {
   const clock = useClock();
   const start = patient.testStart.date;
   const hasReport = currentReport(patient) !== undefined;
-  const fromMs = startOfDate(start, clock.zone);
-  const evidence = useQuery(
-    async (db) => (hasReport ? null : loadEvidence(db, fromMs, END_OF_TIME_MS)),
-    [fromMs, hasReport],
+  const loaded = useQuery(
+    async (db) => (hasReport ? null : { start, evidence: await loadEvidenceOfDates(db, clock.zone, start) }),
+    [start, clock.zone, hasReport],
   );
+  const isMisdated = !hasReport && isStartMisdated(start, clock.today);
+  useEffect(() => {
+    if (isMisdated) void redateStart();
+  }, [isMisdated]);
   return useMemo(
-    () => (evidence?.fromMs === fromMs ? progressOf(evidence, testDayOf(start, clock.today), clock) : null),
-    [evidence, fromMs, start, clock],
+    () => (loaded?.start === start ? progressOf(loaded.evidence, testDayOf(start, clock.today), clock) : null),
+    [loaded, start, clock],
   );
 }
 

@@ -1,3 +1,4 @@
+import { readClock } from "./clock";
 import { readFile } from "./device/readFile";
 import type { ReadFile, ReadOptions, ReadResult } from "./import/result";
 import { sizeRefusal } from "./import/sizeLimit";
@@ -13,7 +14,7 @@ import { isInFuture, MINUTE_MS } from "./time/calendar";
 /** An hour of a sensor's readings. Fewer within an earlier file's period are a gap being filled. */
 const OVERLAP_FROM_READINGS = 12;
 
-async function previewOf(file: ReadFile) {
+async function previewOf(file: ReadFile, zone: string) {
   const db = currentDb();
   const nowMs = Date.now();
   const [firstMs, lastMs] = [file.samples[0]!.atMs, file.samples.at(-1)!.atMs];
@@ -28,6 +29,8 @@ async function previewOf(file: ReadFile) {
   );
   return {
     ...file,
+    // Nobody lives in UTC: a file that is written in it says nothing of where its sensor was worn.
+    zone: zone === "UTC" ? readClock().zone : zone,
     // The same readings in another zone are no duplicates, and two series in one would flatten every curve.
     mixesWithEarlier: inEarlierImport.length >= Math.max(OVERLAP_FROM_READINGS, alreadyStored),
     firstMs,
@@ -53,7 +56,7 @@ export async function previewImport(
   const tooLarge = sizeRefusal(file.size);
   if (tooLarge) return { status: "refused", message: tooLarge };
   const result = await readFile(file, options, onProgress);
-  return result.status === "read" ? previewOf(result) : result;
+  return result.status === "read" ? previewOf(result, options.zone) : result;
 }
 
 /** Returns the number of readings added. */

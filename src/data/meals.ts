@@ -9,11 +9,11 @@ import { MINUTE_MS } from "./time/calendar";
 
 export type SavedMeal = Entry<"meal">;
 
-/** `absorbedId` names a saved meal whose foods have moved into this one. */
-export function saveMeal({ eatenAt, type, items }: Meal, id: string = crypto.randomUUID(), absorbedId?: string) {
+/** `edited` is the meal as it was when the form opened. `absorbedId` names one whose foods have moved into it. */
+export function saveMeal({ eatenAt, type, items, zone }: Meal, id?: string, absorbedId?: string, edited?: SavedMeal) {
   const db = currentDb();
-  return db.transaction("rw", db.indexed("meal"), db.outbox, async () => {
-    await save(db, "meal", id, { eatenAt, type, items });
+  return db.atomically(async () => {
+    await save(db, "meal", id ?? crypto.randomUUID(), { eatenAt, type, items, zone }, edited);
     if (absorbedId) await remove(db, "meal", absorbedId);
   });
 }
@@ -24,6 +24,7 @@ export const deleteMeal = (id: string) => remove(currentDb(), "meal", id);
 export const joinMeals = (saved: Meal, more: Meal): Meal => ({
   eatenAt: more.eatenAt < saved.eatenAt ? more.eatenAt : saved.eatenAt,
   type: saved.type,
+  zone: saved.zone,
   items: [...saved.items, ...more.items],
 });
 

@@ -14,7 +14,8 @@ export const useMigraineDay = (date: string) =>
     [date],
   );
 
-export const saveMigraineDay = ({ date, intensity, note }: MigraineDay) =>
-  save(currentDb(), "migraineDay", date, { date, intensity, note });
+/** `opened` is the entry that the patient saw, if any. An attack that she has not seen stays. */
+export const saveMigraineDay = ({ date, intensity, note }: MigraineDay, opened?: MigraineDay | null) =>
+  save(currentDb(), "migraineDay", date, { date, intensity, note }, opened === null ? {} : opened);
 
 export const deleteMigraineDay = (date: string) => remove(currentDb(), "migraineDay", date);

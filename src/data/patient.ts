@@ -65,11 +65,12 @@ export const useHistoryDraft = () =>
 
 export const saveHistoryDraft = (draft: HistoryDraft) => saveSingle(currentDb(), "historyDraft", draft);
 
-export function submitHistory(answers: Answers) {
+/** `opened` holds the submitted answers that the form began with. */
+export function submitHistory(answers: Answers, opened?: Partial<Answers>) {
   const db = currentDb();
   const { nowMs, today } = readClock();
   return db.atomically(async () => {
-    await saveSingle(db, "history", { ...answers, completedAt: toInstant(nowMs) });
+    await saveSingle(db, "history", { ...answers, completedAt: toInstant(nowMs) }, opened);
     if (await db.single("historyDraft")) await remove(db, "historyDraft", "historyDraft");
     if (exclusionsOf(answers).length === 0 && !(await db.single("testStart"))) {
       await saveSingle(db, "testStart", { date: today, earlier: [] });

@@ -1,4 +1,4 @@
-import type { Kind } from "./schema/protocol";
+import type { Kind } from "./schema/records";
 import { outboxKey, parseOutboxKey, type Database } from "./store/database";
 import { currentDb, session, useQuery } from "./store/session";
 import { useSignal } from "./store/signal";

@@ -13,6 +13,10 @@ vi.mock("@capacitor/filesystem", () => {
       phone.cache.set(`${directory}/${path}`, Buffer.from(data, "base64"));
       return { uri: `${directory}/${path}` };
     },
+    async appendFile({ directory, path, data }) {
+      const uri = `${directory}/${path}`;
+      phone.cache.set(uri, Buffer.concat([phone.cache.get(uri), Buffer.from(data, "base64")]));
+    },
     readdir: async ({ directory }) => ({ files: under(`${directory}/`).map((uri) => ({ name: uri.split("/")[1] })) }),
     async rmdir({ directory, path, recursive }) {
       const inside = under(`${directory}/${path}/`);
@@ -49,6 +53,12 @@ describe("on a phone", () => {
     const [{ files }] = phone.share.mock.lastCall;
     expect(files).toEqual([expect.stringMatching(/^CACHE\/.*report\.pdf$/)]);
     expect(phone.cache.get(files[0])).toEqual(everyByte);
+  });
+
+  test("a long export arrives whole, though it crosses in pieces", async () => {
+    const long = Buffer.alloc(7_000_001, "an odd length");
+    await shareFile(new File([long], "diary.json"));
+    expect(phone.cache.get(phone.share.mock.lastCall[0].files[0]).equals(long)).toBe(true);
   });
 
   test("closing the share sheet is no failure", async () => {

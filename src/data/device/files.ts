@@ -2,24 +2,26 @@ import { Capacitor } from "@capacitor/core";
 
 const SHARED_FOLDER = "shared";
 
-const toDataUrl = (file: File) =>
+/** A file crosses to the native side as text, so a long export goes a piece at a time. */
+const PIECE_BYTES = 3 * 1024 * 1024;
+
+const toBase64 = (piece: Blob) =>
   new Promise<string>((resolve, reject) => {
     const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
+    reader.onload = () => resolve((reader.result as string).replace(/^[^,]*,/, ""));
     reader.onerror = () => reject(new Error("The file could not be read.", { cause: reader.error }));
-    reader.readAsDataURL(file);
+    reader.readAsDataURL(piece);
   });
 
 async function shareOnPhone(file: File) {
   const { Directory, Filesystem } = await import("@capacitor/filesystem");
   const { Share } = await import("@capacitor/share");
-  const dataUrl = await toDataUrl(file);
-  const { uri } = await Filesystem.writeFile({
-    directory: Directory.Cache,
-    path: `${SHARED_FOLDER}/${file.name}`,
-    data: dataUrl.slice(dataUrl.indexOf(",") + 1),
-    recursive: true,
-  });
+  const place = { directory: Directory.Cache, path: `${SHARED_FOLDER}/${file.name}` };
+  const pieceAt = (start: number) => toBase64(file.slice(start, start + PIECE_BYTES));
+  const { uri } = await Filesystem.writeFile({ ...place, data: await pieceAt(0), recursive: true });
+  for (let start = PIECE_BYTES; start < file.size; start += PIECE_BYTES) {
+    await Filesystem.appendFile({ ...place, data: await pieceAt(start) });
+  }
   await Share.share({ title: file.name, files: [uri] }).catch((error: Error) => {
     // The plugin reports a closed share sheet as a failure, with this message on both platforms.
     if (error.message !== "Share canceled") throw error;

@@ -1,11 +1,14 @@
 import { tzOffset } from "@date-fns/tz";
 import Papa from "papaparse";
+import type { Reading } from "../schema/diary";
+import { formatGlucose, UNIT_LABELS } from "../schema/units";
+import type { Database } from "../store/database";
 import { STRENGTH_LABELS, TIP_HEADINGS, tipEvidence, tipTitle } from "../text/advice";
 import { historyRows } from "../text/findings";
 import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../text/meals";
 import { withMarks } from "../therapy/tipMarks";
 import { MINUTE_MS, toInstant } from "../time/calendar";
-import type { Everything } from "./everything";
+import { writeReadings, type Everything } from "./everything";
 
 const COLUMNS = ["Time", "Entry", "Glucose (mg/dL)", "Details", "Note"];
 
@@ -25,7 +28,7 @@ function localTime(instant: string, zone: string) {
   return `${toInstant(at.getTime() + offsetMin * MINUTE_MS).slice(0, 19)}${offsetMin < 0 ? "-" : "+"}${offset}`;
 }
 
-function* rowsOf(all: Everything, local: (instant: string) => string): Generator<Row> {
+function* rowsOf(all: Everything, local: (instant: string, zone?: string) => string): Generator<Row> {
   const { email, consent, history, testStart } = all;
   yield [local(all.exportedAt), "Export", null, email ?? "Sample patient: generated data"];
   if (consent) yield [local(consent.consentAt), "Consent", null, `Wording version ${consent.wordingVersion}`];
@@ -34,8 +37,8 @@ function* rowsOf(all: Everything, local: (instant: string) => string): Generator
       yield [local(history.completedAt), "History", null, label, answer];
   }
   for (const date of testStart ? [...testStart.earlier, testStart.date] : []) yield [date, "Test start", null, ""];
-  for (const { eatenAt, type, items } of all.meals) {
-    yield [local(eatenAt), "Meal", null, foodsWithPortions(items), mealTypeLabel(type)];
+  for (const { eatenAt, type, items, zone } of all.meals) {
+    yield [local(eatenAt, zone), "Meal", null, foodsWithPortions(items), mealTypeLabel(type)];
   }
   for (const { date, intensity, note } of all.migraineDays) {
     if (intensity === null) yield [date, "No migraine", null, "", note ?? ""];
@@ -43,9 +46,9 @@ function* rowsOf(all: Everything, local: (instant: string) => string): Generator
   }
   for (const { createdAt, testStart, testEnd, meals, tips } of all.reports) {
     yield [local(createdAt), "Report", null, `Test from ${testStart} to ${testEnd}`];
-    for (const { eatenAt, items, rating, iaucMgdlMin } of meals) {
+    for (const { eatenAt, items, rating, iaucMgdlMin, zone } of meals) {
       const result = `${RATING_LABELS[rating]}, iAUC ${iaucMgdlMin} mg/dL·min`;
-      yield [local(eatenAt), "Rated meal", null, foodsWithPortions(items), result];
+      yield [local(eatenAt, zone), "Rated meal", null, foodsWithPortions(items), result];
     }
     for (const tip of tips.map((one) => withMarks(one, all.recommendations))) {
       const notes = [
@@ -62,16 +65,29 @@ function* rowsOf(all: Everything, local: (instant: string) => string): Generator
     for (const date of offScaleDays.low) yield [date, "Sensor read Low", null, ""];
     for (const date of offScaleDays.high) yield [date, "Sensor read High", null, ""];
   }
-  for (const { takenAt, valueMgdl, source } of all.readings) {
-    yield [local(takenAt), "Reading", Number(valueMgdl.toFixed(1)), source === "manual" ? "Typed" : "Imported"];
-  }
 }
 
-export function toCsv(all: Everything, zone: string) {
-  const data = Array.from(
-    rowsOf(all, (instant) => localTime(instant, zone)),
-    ([time, entry, valueMgdl, details, note = ""]) => [time, entry, valueMgdl, asText(details), asText(note)],
-  );
-  // Without a byte-order mark, Excel reads the file in the system's code page.
-  return Papa.BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data });
+export async function csvParts(db: Database, all: Everything, phoneZone: string): Promise<BlobPart[]> {
+  const local = (instant: string, zone = phoneZone) => localTime(instant, zone);
+  const importZones = new Map<string | undefined, string | undefined>(all.imports.map(({ id, zone }) => [id, zone]));
+  const readingRow = ({ takenAt, valueMgdl, source, importId, zone }: Reading): Row => [
+    local(takenAt, zone ?? importZones.get(importId)),
+    "Reading",
+    valueMgdl,
+    source === "manual" ? "Typed" : "Imported",
+  ];
+
+  // The patient's own unit comes last, so that the other columns are where programs expect them.
+  const ownUnits = all.unit === "mmol" ? [all.unit] : [];
+  const cells = ([time, entry, valueMgdl, details, note = ""]: Row) => [
+    ...[time, entry, valueMgdl && Number(valueMgdl.toFixed(1)), asText(details), asText(note)],
+    ...ownUnits.map((unit) => valueMgdl && formatGlucose(valueMgdl, unit)),
+  ];
+  const lines = (rows: Iterable<Row>) => `\r\n${Papa.unparse(Array.from(rows, cells))}`;
+  return [
+    // Without a byte-order mark, Excel reads the file in the system's code page.
+    Papa.BYTE_ORDER_MARK + Papa.unparse([[...COLUMNS, ...ownUnits.map((unit) => `Glucose (${UNIT_LABELS[unit]})`)]]),
+    lines(rowsOf(all, local)),
+    ...(await writeReadings(db, (readings) => lines(readings.map(readingRow)))),
+  ];
 }

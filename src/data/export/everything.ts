@@ -1,28 +1,45 @@
-import type { Database } from "../store/database";
+import { KINDS, rulesOf, type ExportKey, type SingleKind } from "../schema/kinds";
+import type { DataOf, Kind } from "../schema/records";
+import { toEntries, type Database, type Entry } from "../store/database";
 import { allEntries } from "../store/queries";
 import { toInstant } from "../time/calendar";
 
-const EXPORT_VERSION = 1;
+const EXPORT_VERSION = 2;
 
-/** All of one user's data, as the JSON export holds it. */
-export function loadEverything(db: Database, email: string | null, nowMs: number) {
-  return db.consistently(async () => ({
+type Records = {
+  [K in Exclude<Kind, "reading"> as ExportKey<K>]: K extends SingleKind ? DataOf<K> | null : Entry<K>[];
+};
+
+async function loadRecords(db: Database) {
+  const loading = KINDS.filter((kind) => kind !== "reading").map(async (kind) => {
+    const { exportKey, isSingle } = rulesOf(kind);
+    return [exportKey, await (isSingle ? db.single(kind as SingleKind) : allEntries(db, kind))] as const;
+  });
+  return Object.fromEntries(await Promise.all(loading)) as Records;
+}
+
+/** All of one user's data as the JSON export holds it, except the readings, which are too many to hold at once. */
+export async function loadEverything(db: Database, email: string | null, nowMs: number) {
+  const records = await loadRecords(db);
+  return {
     format: "migraine-nutrition-therapy",
     version: EXPORT_VERSION,
     exportedAt: toInstant(nowMs),
     email,
-    consent: await db.single("consent"),
-    unit: (await db.single("unit"))?.unit ?? null,
-    testStart: await db.single("testStart"),
-    history: await db.single("history"),
-    historyDraft: await db.single("historyDraft"),
-    meals: (await allEntries(db, "meal")).sort((a, b) => a.eatenAt.localeCompare(b.eatenAt)),
-    readings: await allEntries(db, "reading"),
-    imports: await allEntries(db, "import"),
-    migraineDays: await allEntries(db, "migraineDay"),
-    reports: await allEntries(db, "report"),
-    recommendations: await allEntries(db, "recommendation"),
-  }));
+    ...records,
+    unit: records.unit?.unit ?? null,
+    meals: records.meals.sort((a, b) => a.eatenAt.localeCompare(b.eatenAt)),
+  };
 }
 
 export type Everything = Awaited<ReturnType<typeof loadEverything>>;
+
+/** Each day's text becomes a blob at once, which the browser keeps outside the page's memory. */
+export async function writeReadings(db: Database, write: (readings: Entry<"reading">[], isFirst: boolean) => string) {
+  const blobs: Blob[] = [];
+  await db.readings.eachDay((records) => {
+    const readings = toEntries<"reading">(records);
+    if (readings.length > 0) blobs.push(new Blob([write(readings, blobs.length === 0)]));
+  });
+  return blobs;
+}

@@ -1,7 +1,7 @@
 import * as z from "zod";
-import { emailAddress } from "./fields";
-import { PAGE_SIZE, type Kind } from "./protocol";
-import type { Change } from "./records";
+import { emailAddress, list } from "./fields";
+import { PAGE_SIZE } from "./protocol";
+import { type Change, type Kind } from "./records";
 
 export const otpRequestSchema = z.object({ email: emailAddress });
 
@@ -16,7 +16,7 @@ const since = z.string().max(200).nullable();
 
 /** The changes stay unchecked here: `parseChange` takes them one by one. */
 export const syncRequestSchema = z.object({
-  changes: z.array(z.unknown()).max(PAGE_SIZE, `Send at most ${PAGE_SIZE} changes at a time.`),
+  changes: list(z.unknown(), PAGE_SIZE, `Send at most ${PAGE_SIZE} changes at a time.`),
   since,
 });
 
@@ -25,6 +25,7 @@ export const documentRequestSchema = z.object({
   id: z.string(),
   updatedAt: z.string(),
   data: z.unknown(),
+  lineage: z.unknown().optional(),
   since: since.default(null),
 });
 

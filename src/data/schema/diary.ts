@@ -1,6 +1,9 @@
 import * as z from "zod";
-import { calendarDate, count, filledText, instant, text, valueMgdl } from "./fields";
+import { calendarDate, count, filledText, instant, list, text, timeZone, valueMgdl } from "./fields";
 import { MEAL_TYPES } from "./vocabulary";
+
+/** Where an entry was made. It keeps that place's day and clock time. One without follows the phone's zone. */
+const zone = timeZone.optional();
 
 export const mealItemSchema = z.object({
   name: filledText(300, "Name the food, or remove this line."),
@@ -11,7 +14,11 @@ export type MealItem = z.infer<typeof mealItemSchema>;
 export const mealSchema = z.object({
   eatenAt: instant,
   type: z.enum(MEAL_TYPES),
-  items: z.array(mealItemSchema).min(1, "Add at least one food or drink.").max(50, "A meal holds at most 50 foods."),
+  items: list(mealItemSchema, 50, "A meal holds at most 50 foods.").refine(
+    (items) => items.length > 0,
+    "Add at least one food or drink.",
+  ),
+  zone,
 });
 export type Meal = z.infer<typeof mealSchema>;
 
@@ -21,11 +28,15 @@ export const readingSchema = z.object({
   source: z.enum(["manual", "import"]),
   /** The import that added this reading. */
   importId: text(100).optional(),
+  zone,
 });
 export type Reading = z.infer<typeof readingSchema>;
 
+/** Over 27 years. */
+export const MAX_DAYS = 10_000;
+
 /** Days on which a file said Low or High, or held a value outside the accepted range. */
-export const offScaleDaysSchema = z.object({ low: z.array(calendarDate), high: z.array(calendarDate) });
+export const offScaleDaysSchema = z.object({ low: list(calendarDate, MAX_DAYS), high: list(calendarDate, MAX_DAYS) });
 export type OffScaleDays = z.infer<typeof offScaleDaysSchema>;
 
 export const importSchema = z.object({
@@ -34,6 +45,7 @@ export const importSchema = z.object({
   lastAt: instant,
   readingCount: count,
   offScaleDays: offScaleDaysSchema,
+  zone,
 });
 
 export const migraineDaySchema = z.object({

@@ -1,9 +1,9 @@
 import * as z from "zod";
-import { filledText, instant } from "./fields";
+import { filledText, instant, list } from "./fields";
 import { DIET_TYPES } from "./vocabulary";
 
 const yesOrNo = z.boolean("Choose yes or no.");
-const names = z.array(filledText(100)).max(30, "List at most 30.");
+const names = list(filledText(100), 30);
 
 const daysMessage = "Enter a whole number from 0 to 31.";
 const heightMessage = "Enter your height in centimetres, from 100 to 250.";

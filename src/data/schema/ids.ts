@@ -1,18 +1,20 @@
-import type { Kind } from "./protocol";
+import { rulesOf } from "./kinds";
+import type { Kind } from "./records";
 import { toTenthsMgdl } from "./units";
 
-/** A user has one record of each of these kinds. Its id is the kind's name. */
-const SINGLE_KINDS = ["consent", "testStart", "unit", "history", "historyDraft"] as const;
-export type SingleKind = (typeof SINGLE_KINDS)[number];
-
-/** A reading's id begins with its instant, so the id alone tells the phone which day holds the reading. */
+/** A reading's id begins with the instant that it was first given. */
 export const readingId = (takenAt: string, suffix: string | number) => `${takenAt}_${suffix}`;
 
 /** The same on every phone, so that a file imported twice is stored once. */
 export const importedReadingId = (takenAt: string, valueMgdl: number) => readingId(takenAt, toTenthsMgdl(valueMgdl));
 
+/** Such a reading never changes, so its id alone tells the phone which day holds it. A typed one can be moved. */
+export const isImportedReadingId = (id: string) => /Z_\d+$/.test(id);
+
 export function isValidId(kind: Kind, id: string, data: object) {
-  if ("takenAt" in data) return id.startsWith(readingId(String(data.takenAt), ""));
+  if (kind === "reading" && "takenAt" in data) {
+    return !isImportedReadingId(id) || id.startsWith(readingId(String(data.takenAt), ""));
+  }
   if (kind === "migraineDay") return "date" in data && id === data.date;
-  return id === kind || !SINGLE_KINDS.some((single) => single === kind);
+  return id === kind || !rulesOf(kind).isSingle;
 }

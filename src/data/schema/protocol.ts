@@ -1,24 +1,4 @@
-/** In the order in which the phone sends them: a long import must not hold up anything else. */
-export const KINDS = [
-  "consent",
-  "testStart",
-  "unit",
-  "history",
-  "historyDraft",
-  "meal",
-  "migraineDay",
-  "report",
-  "recommendation",
-  "import",
-  "reading",
-] as const;
-export type Kind = (typeof KINDS)[number];
-
-/** These travel one at a time through routes of their own, not through `POST /sync`. */
-const DOCUMENT_KINDS = ["history", "report"] as const;
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
-
-export const isDocumentKind = (kind: Kind): kind is DocumentKind => DOCUMENT_KINDS.some((other) => other === kind);
+export type { Kind } from "./records";
 
 /** The most changes in one request, and the most unseen changes in one reply. */
 export const PAGE_SIZE = 1000;

@@ -1,12 +1,16 @@
 import * as z from "zod";
-import { mealSchema, offScaleDaysSchema } from "./diary";
-import { calendarDate, count, instant, text } from "./fields";
+import { MAX_DAYS, mealSchema, offScaleDaysSchema } from "./diary";
+import { calendarDate, count, instant, list, text } from "./fields";
 import { historySchema } from "./history";
 import { UNITS } from "./units";
 import { OBSTACLES, RATINGS } from "./vocabulary";
 
+const MAX_MEALS = 20_000;
+/** A reading every second. */
+const MAX_CURVE_POINTS = 7201;
+
 const id = text(100);
-const foodName = text(1000);
+const foods = list(text(1000), 1000);
 
 const ratedMealSchema = mealSchema.extend({
   id,
@@ -14,13 +18,13 @@ const ratedMealSchema = mealSchema.extend({
   iaucMgdlMin: count,
   rating: z.enum(RATINGS),
   /** Pairs of minute and mg/dL, from minute 0 to minute 120. */
-  curve: z.array(z.tuple([z.number(), z.number()])),
+  curve: list(z.tuple([z.number(), z.number()]), MAX_CURVE_POINTS),
 });
 export type RatedMeal = z.infer<typeof ratedMealSchema>;
 
 const evidenceSchema = z.object({
   /** Every rated meal that the tip is about, whether it supports the tip or not. */
-  mealIds: z.array(id),
+  mealIds: list(id, MAX_MEALS),
   counts: z.record(z.enum(RATINGS), count),
 });
 
@@ -28,12 +32,12 @@ const tipSchema = evidenceSchema.extend({
   id,
   /** "pattern" is the breakfast pattern, and names no foods. */
   kind: z.enum(["prefer", "limit", "pattern"]),
-  foods: z.array(foodName),
+  foods,
   strength: z.enum(["consistent", "hint"]),
 });
 export type Tip = z.infer<typeof tipSchema>;
 
-const mixedFoodsSchema = evidenceSchema.extend({ foods: z.array(foodName) });
+const mixedFoodsSchema = evidenceSchema.extend({ foods });
 export type MixedFoods = z.infer<typeof mixedFoodsSchema>;
 
 const observedSchema = z.object({ from: calendarDate, to: calendarDate, migraineDays: count, observedDays: count });
@@ -41,7 +45,7 @@ export type Observed = z.infer<typeof observedSchema>;
 
 const migraineTrendSchema = z.object({
   total: observedSchema,
-  weeks: z.array(observedSchema),
+  weeks: list(observedSchema, MAX_DAYS),
   last28: observedSchema,
   /** Null when too few of the last 28 days were observed to compare with the recalled baseline. */
   ratePer30Days: z.number().nullable(),
@@ -59,12 +63,12 @@ export const reportSchema = z.object({
   testStart: calendarDate,
   testEnd: calendarDate,
   /** Smallest rise first. */
-  meals: z.array(ratedMealSchema),
+  meals: list(ratedMealSchema, MAX_MEALS),
   leftOut: z.record(z.enum(OBSTACLES), count),
   /** The readings around the logged meals, by where they came from. */
   readingCounts: z.object({ manual: count, import: count }),
-  tips: z.array(tipSchema),
-  mixed: z.array(mixedFoodsSchema),
+  tips: list(tipSchema, MAX_MEALS),
+  mixed: list(mixedFoodsSchema, MAX_MEALS),
   migraine: migraineTrendSchema,
   /** Days with a reading below 54 or from 200 mg/dL, or with a sensor's Low or High. */
   unusualDays: offScaleDaysSchema,

@@ -1,11 +1,14 @@
+import type { Meal } from "../schema/diary";
 import { toSample } from "../schema/vocabulary";
 import { assessMeals, isWaitingForReadings, readingSpan, WINDOW_MIN } from "../therapy/rating";
 import { unusualDays, USUAL_RANGE } from "../therapy/unusualGlucose";
 import { MINUTE_MS, toInstant } from "../time/calendar";
+import { dateOfMeal, spanOfDates } from "../time/places";
 import { toEntries, type Database } from "./database";
 import { allEntries, mealsBetween, readingRecordsBetween } from "./queries";
 
 const NEIGHBOURS_MS = WINDOW_MIN * MINUTE_MS;
+const LAST_DATE = "9998-12-31";
 
 /** The readings that bear on these meals. Both lists are in time order. */
 async function readingsAround(db: Database, meals: { eatenAt: string }[]) {
@@ -25,28 +28,36 @@ async function readingsAround(db: Database, meals: { eatenAt: string }[]) {
 
 /** All that it takes to assess the meals of a period: their neighbours, and the readings around them but no others. */
 export const loadEvidence = (db: Database, fromMs: number, toMs: number) =>
-  db.transaction("r", ["meal", "import", "reading"], () => readEvidence(db, fromMs, toMs));
+  db.consistently(() => readEvidence(db, fromMs, toMs, () => true));
 
-async function readEvidence(db: Database, fromMs: number, toMs: number) {
-  const [meals, imports] = await Promise.all([
+/** The same for the meals that were eaten on these dates, wherever that was. Without `to`, for all since `from`. */
+export function loadEvidenceOfDates(db: Database, phoneZone: string, from: string, to = LAST_DATE) {
+  const isOnDates = (meal: Meal) => dateOfMeal(meal, phoneZone) >= from && dateOfMeal(meal, phoneZone) <= to;
+  return db.consistently(() => readEvidence(db, ...spanOfDates(from, to), isOnDates));
+}
+
+async function readEvidence(db: Database, fromMs: number, toMs: number, isWanted: (meal: Meal) => boolean) {
+  const [near, imports] = await Promise.all([
     mealsBetween(db, fromMs - NEIGHBOURS_MS, toMs + NEIGHBOURS_MS),
     allEntries(db, "import"),
   ]);
-  const readings = await readingsAround(db, meals);
+  const [from, to] = [toInstant(fromMs), toInstant(toMs)];
+  const wanted = near.filter((meal) => meal.eatenAt >= from && meal.eatenAt <= to && isWanted(meal));
+  const readings = await readingsAround(db, wanted);
   // A file read in the wrong zone can reach into the future, but it cannot cover a meal eaten after its import.
   const imported = imports.map(({ firstAt, lastAt, importedAt }) => ({
     fromMs: Date.parse(firstAt),
     toMs: Math.min(Date.parse(lastAt), Date.parse(importedAt)),
     importedAt,
   }));
-  return { fromMs, toMs, meals, readings, imported };
+  return { wantedIds: new Set(wanted.map(({ id }) => id)), meals: near, readings, imported };
 }
 
 export type Evidence = Awaited<ReturnType<typeof loadEvidence>>;
 
-export function assessEvidence({ fromMs, toMs, meals, readings, imported }: Evidence, nowMs: number) {
+export function assessEvidence({ wantedIds, meals, readings, imported }: Evidence, nowMs: number) {
   return assessMeals(meals, readings.map(toSample), nowMs)
-    .filter(({ eatenAt }) => Date.parse(eatenAt) >= fromMs && Date.parse(eatenAt) <= toMs)
+    .filter(({ id }) => wantedIds.has(id))
     .map((meal) => ({ ...meal, isWaiting: isWaitingForReadings(meal, imported) }));
 }
 

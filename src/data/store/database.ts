@@ -1,8 +1,8 @@
 import { Dexie, type Table } from "dexie";
-import type { SingleKind } from "../schema/ids";
-import type { Kind } from "../schema/protocol";
-import type { DataOf, StoredRecord } from "../schema/records";
+import type { SingleKind } from "../schema/kinds";
+import { type DataOf, type Kind, type StoredRecord } from "../schema/records";
 import { ReadingTable } from "./readingTable";
+import { declareVersions } from "./versions";
 
 /** Marks a record that the server has not acknowledged. The record itself is what gets sent. */
 export interface OutboxEntry {
@@ -34,34 +34,22 @@ interface RecordTable<K extends Kind> {
 /** One user's records. Tombstones have no data, so the indexes hold live records only. */
 export class Database extends Dexie {
   declare outbox: Table<OutboxEntry, string>;
-  /** "cursor" is where the next pull starts. "caughtUp" exists once a pull has reached the end. */
-  declare syncState: Table<string, "cursor" | "caughtUp">;
+  /**
+   * "cursor" is where the next pull starts, and "pulledKinds" the kinds that were known on the way there. "caughtUp"
+   * exists once a pull has reached the end.
+   */
+  declare syncState: Table<string, "cursor" | "pulledKinds" | "caughtUp" | "phoneId">;
   /** Half-filled forms. They stay on this phone. */
   declare drafts: Table<unknown, string>;
 
   constructor(name: string) {
     // The cache would copy every query result, and would show a write before it has committed.
     super(name, { cache: "disabled", chromeTransactionDurability: "strict" });
-    this.version(1).stores({
-      consent: "id",
-      testStart: "id",
-      unit: "id",
-      history: "id",
-      historyDraft: "id",
-      meal: "id, data.eatenAt",
-      migraineDay: "id",
-      report: "id, [data.createdAt+data.testStart+data.testEnd]",
-      recommendation: "id",
-      import: "id",
-      reading: "date, lowestMgdl, highestMgdl",
-      outbox: "key, refusal",
-      syncState: "",
-    });
-    this.version(2).stores({ drafts: "" });
+    declareVersions(this);
   }
 
   get readings() {
-    return new ReadingTable(this.table("reading"));
+    return new ReadingTable(this.table("reading"), this.table("typedReading"));
   }
 
   /** A kind's table with its indexes. */

@@ -43,7 +43,7 @@ export async function sortOutKnown(db: Database, samples: readonly Sample[]) {
 /** Saves a file's new readings, whole or not at all, and returns their number. */
 export function storeImport(
   db: Database,
-  file: { samples: readonly Sample[]; offScaleDays: OffScaleDays },
+  file: { samples: readonly Sample[]; offScaleDays: OffScaleDays; zone?: string },
   onProgress?: (fraction: number) => void,
 ) {
   return db.atomically(async () => {
@@ -59,6 +59,7 @@ export function storeImport(
       lastAt: fresh.at(-1)!.takenAt,
       readingCount: fresh.length,
       offScaleDays: file.offScaleDays,
+      zone: file.zone,
     });
     let saved = 0;
     for (const chunk of chunksOf(fresh)) {

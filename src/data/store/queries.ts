@@ -1,5 +1,4 @@
-import { readingId } from "../schema/ids";
-import type { Kind } from "../schema/protocol";
+import type { Kind } from "../schema/records";
 import { toInstant } from "../time/calendar";
 import { toEntries, type Database } from "./database";
 
@@ -9,7 +8,7 @@ export const END_OF_TIME_MS = Date.parse("9999-12-31T00:00:00Z");
 // Every period here includes both its ends.
 
 export const readingRecordsBetween = (db: Database, fromMs: number, toMs: number) =>
-  db.readings.between(readingId(toInstant(fromMs), ""), readingId(toInstant(toMs), "\uffff"));
+  db.readings.between(toInstant(fromMs), toInstant(toMs));
 
 export const readingsBetween = async (db: Database, fromMs: number, toMs: number) =>
   toEntries<"reading">(await readingRecordsBetween(db, fromMs, toMs));

@@ -1,15 +1,21 @@
 import type { Table } from "dexie";
+import { isImportedReadingId, readingId } from "../schema/ids";
 import type { StoredRecord } from "../schema/records";
 
 type Reading = StoredRecord<"reading">;
 
-/** The readings of one UTC day, in order of id. The extremes are indexed; a day of tombstones has none. */
+/** The imported readings of one UTC day, in order of id. The extremes are indexed; a day of tombstones has none. */
 export interface ReadingDay {
   date: string;
   readings: Reading[];
   lowestMgdl?: number;
   highestMgdl?: number;
 }
+
+export const READING_STORES = {
+  reading: "date, lowestMgdl, highestMgdl",
+  typedReading: "id, data.takenAt, data.valueMgdl",
+};
 
 const dateOfId = (id: string) => id.slice(0, "2027-01-05".length);
 
@@ -24,12 +30,23 @@ function toDay(date: string, readings: Reading[]): ReadingDay {
   return { date, readings: readings.sort((a, b) => (a.id < b.id ? -1 : 1)), ...extremes };
 }
 
+const isImported = ({ id }: Reading) => isImportedReadingId(id);
+
+/** A tombstone has no data, but its id begins with an instant. */
+const timeOf = (reading: Reading) => (reading.deleted ? reading.id : reading.data.takenAt);
+
+const inTimeOrder = (imported: Reading[], typed: Reading[]) =>
+  typed.length === 0 ? imported : [...imported, ...typed].sort((a, b) => (timeOf(a) < timeOf(b) ? -1 : 1));
+
 /**
- * Readings behave as any other records, but are stored a day to a row. IndexedDB charges by the row, and a sensor takes
- * 288 readings a day.
+ * Readings behave as any other records. Imported ones are stored a day to a row: IndexedDB charges by the row, and a
+ * sensor takes 288 readings a day. Typed ones have a row each, so that they keep their id when their time is corrected.
  */
 export class ReadingTable {
-  constructor(private readonly days: Table<ReadingDay, string>) {}
+  constructor(
+    private readonly days: Table<ReadingDay, string>,
+    private readonly typed: Table<Reading, string>,
+  ) {}
 
   private async daysOf(ids: string[]) {
     const dates = [...new Set(ids.map(dateOfId))];
@@ -38,40 +55,73 @@ export class ReadingTable {
   }
 
   async bulkGet(ids: string[]) {
-    const byId = await this.daysOf(ids);
+    const [byId, typed] = await Promise.all([
+      this.daysOf(ids.filter(isImportedReadingId)),
+      this.typed.bulkGet(ids.filter((id) => !isImportedReadingId(id))),
+    ]);
+    for (const reading of typed) if (reading) byId.set(reading.id, reading);
     return ids.map((id) => byId.get(id));
   }
 
   /** Reads before it writes, so it must run within a transaction. */
   async bulkPut(readings: Reading[]) {
-    const byId = await this.daysOf(readings.map(({ id }) => id));
-    for (const reading of readings) byId.set(reading.id, reading);
+    const imported = readings.filter(isImported);
+    const byId = await this.daysOf(imported.map(({ id }) => id));
+    for (const reading of imported) byId.set(reading.id, reading);
     const byDate = new Map<string, Reading[]>();
     for (const [id, reading] of byId) {
       if (!byDate.get(dateOfId(id))?.push(reading)) byDate.set(dateOfId(id), [reading]);
     }
-    await this.days.bulkPut([...byDate].map((day) => toDay(...day)));
+    await Promise.all([
+      this.days.bulkPut([...byDate].map((day) => toDay(...day))),
+      this.typed.bulkPut(readings.filter((reading) => !isImported(reading))),
+    ]);
   }
 
   async toArray() {
-    return readingsOf(await this.days.toArray());
+    return inTimeOrder(readingsOf(await this.days.toArray()), await this.typed.toArray());
   }
 
-  async between(fromId: string, toId: string) {
-    const days = await this.days.where("date").between(dateOfId(fromId), dateOfId(toId), true, true).toArray();
-    return readingsOf(days).filter(({ id }) => id >= fromId && id <= toId);
-  }
-
-  /** All readings of the days that have one outside this range. */
-  async ofDaysOutside({ fromMgdl, belowMgdl }: { fromMgdl: number; belowMgdl: number }) {
-    return readingsOf(
-      await this.days.where("lowestMgdl").below(fromMgdl).or("highestMgdl").aboveOrEqual(belowMgdl).toArray(),
+  /** From one instant to another, both included, with the tombstones of imported readings. */
+  async between(from: string, to: string) {
+    const [days, typed] = await Promise.all([
+      this.days.where("date").between(dateOfId(from), dateOfId(to), true, true).toArray(),
+      this.typed.where("data.takenAt").between(from, to, true, true).toArray(),
+    ]);
+    const lastId = readingId(to, "\uffff");
+    return inTimeOrder(
+      readingsOf(days).filter(({ id }) => id >= from && id <= lastId),
+      typed,
     );
   }
 
-  async lastBefore(id: string) {
-    const isWanted = (reading: Reading): reading is Reading & { deleted: false } => !reading.deleted && reading.id < id;
-    const earlier = this.days.where("date").belowOrEqual(dateOfId(id));
-    return (await earlier.filter((day) => day.readings.some(isWanted)).last())?.readings.findLast(isWanted);
+  /** Every reading in time order, without ever holding more than a day of imported ones. */
+  async eachDay(visit: (readings: Reading[]) => void) {
+    const typed = await this.typed.orderBy("data.takenAt").toArray();
+    await this.days.each(({ date, readings }) => {
+      const later = typed.findIndex((reading) => dateOfId(timeOf(reading)) > date);
+      visit(inTimeOrder(readings, typed.splice(0, later < 0 ? typed.length : later)));
+    });
+    visit(typed);
+  }
+
+  /** Every reading outside this range, and some others of their days. */
+  async ofDaysOutside({ fromMgdl, belowMgdl }: { fromMgdl: number; belowMgdl: number }) {
+    const [days, typed] = await Promise.all([
+      this.days.where("lowestMgdl").below(fromMgdl).or("highestMgdl").aboveOrEqual(belowMgdl).toArray(),
+      this.typed.where("data.valueMgdl").below(fromMgdl).or("data.valueMgdl").aboveOrEqual(belowMgdl).toArray(),
+    ]);
+    return [...readingsOf(days), ...typed];
+  }
+
+  async lastBefore(instant: string) {
+    const isWanted = (one: Reading | undefined): one is Reading & { deleted: false } =>
+      one?.deleted === false && one.data.takenAt < instant;
+    const earlier = this.days.where("date").belowOrEqual(dateOfId(instant));
+    const [day, typed] = await Promise.all([
+      earlier.filter(({ readings }) => readings.some(isWanted)).last(),
+      this.typed.where("data.takenAt").below(instant).last(),
+    ]);
+    return inTimeOrder(day?.readings ?? [], typed ? [typed] : []).findLast(isWanted);
   }
 }

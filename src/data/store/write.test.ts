@@ -13,10 +13,24 @@ test("an edit is stamped by the clock, or just after the last version if the clo
   const stamps = [];
   for (const time of ["09:00", "08:00", "10:00"]) {
     clock.mockReturnValue(Date.parse(`2027-01-05T${time}Z`));
-    await save(db, "meal", "lunch", data);
+    await save(db, "meal", "lunch", meal("lunch", time).data);
     stamps.push((await db.records("meal").get("lunch")).updatedAt.slice(11));
   }
   expect(stamps).toEqual(["09:00:00.000Z", "09:00:00.001Z", "10:00:00.000Z"]);
+});
+
+test("a form writes only what was changed in it, and a save that changes nothing is not sent", async () => {
+  const db = newDatabase();
+  const withFoods = (...names) => ({ ...data, items: names.map((name) => ({ name, portion: null })) });
+  const opened = withFoods("Tea", "Toast");
+  await save(db, "meal", "lunch", { ...withFoods("Tea", "Toast", "Arrived meanwhile"), type: "snack" });
+  await db.outbox.clear();
+  await save(db, "meal", "lunch", opened, opened);
+  expect(await db.outbox.count()).toBe(0);
+
+  await save(db, "meal", "lunch", withFoods("Egg", "Tea"), opened);
+  const expected = { ...withFoods("Egg", "Tea", "Arrived meanwhile"), type: "snack" };
+  expect((await db.records("meal").get("lunch")).data).toEqual(expected);
 });
 
 test("a deleted record keeps none of its content and waits to be sent", async () => {
@@ -25,6 +39,7 @@ test("a deleted record keeps none of its content and waits to be sent", async ()
   await db.outbox.clear();
   await remove(db, "meal", "lunch");
   expect(await db.records("meal").get("lunch")).toMatchObject({ deleted: true, data: null });
+  expect(JSON.stringify(await allRecords(db))).not.toContain(data.items[0].name);
   expect(await db.outbox.toArray()).toEqual([{ key: "meal/lunch" }]);
 });
 

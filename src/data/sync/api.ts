@@ -1,16 +1,11 @@
 import type { AxiosError, AxiosRequestConfig } from "axios";
 import type { ErrorReply, HealthReply, SyncReply, VerifyReply } from "../schema/api";
-import { isDocumentKind } from "../schema/protocol";
+import { rulesOf } from "../schema/kinds";
 import { ApiError } from "./apiError";
 import type { Exchange } from "./round";
 
 const TIMEOUT_MS = 15_000;
 const UNREACHABLE = "The server cannot be reached. Check your connection and try again.";
-
-const DOCUMENT_ROUTES = {
-  history: { method: "PUT", url: "/anamnesis" },
-  report: { method: "POST", url: "/reports" },
-};
 
 function toApiError({ response }: AxiosError<Partial<ErrorReply> | null>) {
   if (!response) return new ApiError(UNREACHABLE, null, null);
@@ -51,14 +46,11 @@ export function createApi(origin: string) {
       (token: string): Exchange =>
       (changes, since) => {
         const [first] = changes;
-        if (!first || !isDocumentKind(first.kind)) {
-          return call<SyncReply>({ method: "POST", url: "/sync", data: { changes, since } }, { token, field: "now" });
-        }
-        const { id, updatedAt, data } = first;
-        return call<SyncReply>(
-          { ...DOCUMENT_ROUTES[first.kind], data: { id, updatedAt, data, since } },
-          { token, field: "now" },
-        );
+        const route = first && rulesOf(first.kind).route;
+        const request = route
+          ? { ...route, data: { ...first, since } }
+          : { method: "POST", url: "/sync", data: { changes, since } };
+        return call<SyncReply>(request, { token, field: "now" });
       },
   };
 }

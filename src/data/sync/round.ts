@@ -1,6 +1,7 @@
 import type { SyncReply } from "../schema/api";
-import { CURSOR_UNKNOWN, isDocumentKind, KINDS, MAX_SYNC_BODY_BYTES, PAGE_SIZE, type Kind } from "../schema/protocol";
-import type { Change, StoredRecord } from "../schema/records";
+import { KINDS, rulesOf } from "../schema/kinds";
+import { CURSOR_UNKNOWN, MAX_SYNC_BODY_BYTES, PAGE_SIZE } from "../schema/protocol";
+import type { Change, Kind, StoredRecord } from "../schema/records";
 import { outboxKey, parseOutboxKey, type Database } from "../store/database";
 import { readingsOutlivingUndo } from "../store/importedReadings";
 import { markPending, writeStamped } from "../store/write";
@@ -30,8 +31,9 @@ function nextBatch(db: Database, maxSize: number) {
     if (!(await db.outbox.limit(1).first())) return batch;
     let characters = 0;
     for (const kind of KINDS) {
-      for (const change of await pendingChanges(db, kind, isDocumentKind(kind) ? 1 : maxSize)) {
-        if (isDocumentKind(kind)) return batch.length > 0 ? batch : [change];
+      const { route } = rulesOf(kind);
+      for (const change of await pendingChanges(db, kind, route ? 1 : maxSize)) {
+        if (route) return batch.length > 0 ? batch : [change];
         characters += JSON.stringify(change).length;
         if (batch.push(change) === maxSize || characters > MAX_BATCH_CHARACTERS) return batch;
       }
@@ -65,14 +67,17 @@ function markRefused(db: Database, batch: Change[], rejected: SyncReply["rejecte
   });
 }
 
+const toRecord = ({ id, updatedAt, deleted, data, lineage }: Change) =>
+  ({ id, updatedAt, deleted, data, ...(lineage && { lineage }) }) as StoredRecord;
+
 async function takeServerChanges(db: Database, changes: Change[]) {
   for (const [kind, own] of byKind(changes)) {
     const ids = own.map(({ id }) => id);
     const pending = await db.outbox.bulkGet(ids.map((id) => outboxKey(kind, id)));
     const local = await db.records(kind).bulkGet(ids);
-    // A pending record stays: when it is sent and loses, the server answers with its own copy.
+    // A pending record stays: once it is sent, the server answers with what it has made of both.
     const taken = own.filter(({ updatedAt }, index) => !pending[index] && updatedAt >= (local[index]?.updatedAt ?? ""));
-    const records = taken.map(({ id, updatedAt, deleted, data }) => ({ id, updatedAt, deleted, data }) as StoredRecord);
+    const records = taken.map(toRecord);
     const outlived = kind === "reading" ? await readingsOutlivingUndo(db, records) : [];
     await db.records(kind).bulkPut(records);
     if (outlived.length > 0) await writeStamped(db, "reading", outlived);
@@ -105,6 +110,16 @@ function queueEverything(db: Database) {
   });
 }
 
+/** The cursor moves on past kinds that a release does not know, so a release that knows more starts from the beginning. */
+function rewindForNewKinds(db: Database) {
+  return db.transaction("rw", db.syncState, async () => {
+    if ((await db.syncState.get("pulledKinds")) === KINDS.join()) return false;
+    await db.syncState.put(KINDS.join(), "pulledKinds");
+    await db.syncState.delete("cursor");
+    return true;
+  });
+}
+
 const isRefusalOfBody = ({ status }: ApiError) => status === 400 || status === 413 || status === 422;
 
 /** A change that a reply passes over would be sent again at once, without end. */
@@ -117,9 +132,11 @@ function answersAll({ applied, rejected }: SyncReply, batch: Change[]) {
 export async function syncRound(db: Database, exchange: Exchange) {
   let maxSize = PAGE_SIZE;
   let more = true;
+  if (!(await db.syncState.get("cursor"))) await rewindForNewKinds(db);
   for (;;) {
     const batch = await nextBatch(db, maxSize);
-    if (!more && batch.length === 0) return;
+    // The old cursor is used up first, as only it can show that the server has lost writes.
+    if (!more && batch.length === 0 && !(await rewindForNewKinds(db))) return;
     const since = (await db.syncState.get("cursor")) ?? null;
     try {
       const reply = await exchange(batch, since);

@@ -15,6 +15,13 @@ export function exclusionsOf(answers: Answers): Exclusion[] {
 /** The start is day 1. Travelling west can put today before the start; that is still day 1. */
 export const testDayOf = (testStart: string, today: string) => Math.max(1, daysBetween(testStart, today) + 1);
 
+/** A phone that shows an earlier date than this app's first release has lost its time. */
+const FIRST_RELEASE_DATE = "2027-01-01";
+
+/** No two places are more than two dates apart, so a start further ahead was given by a clock since corrected. */
+export const isStartMisdated = (testStart: string, today: string) =>
+  today >= FIRST_RELEASE_DATE && daysBetween(today, testStart) > 2;
+
 /** The phases that follow a submitted history with no exclusion. */
 export type TestPhase = "test" | "evaluation" | "recommendation";
 

@@ -1,6 +1,6 @@
 import "fake-indexeddb/auto";
 import { randomUUID } from "node:crypto";
-import { KINDS } from "../../schema/protocol";
+import { KINDS } from "../../schema/kinds";
 import type { StoredRecord } from "../../schema/records";
 import { Database, outboxKey } from "../database";
 import { allEntries } from "../queries";

@@ -1,0 +1,63 @@
+import * as z from "zod";
+import { filledText, instant, INVALID, isStorable, withPlainMessages } from "./fields";
+import { isValidId } from "./ids";
+import { KINDS } from "./kinds";
+import { dataSchemas, lineageSchema, type Change } from "./records";
+
+const envelopeSchema = z.object({
+  kind: z.enum(KINDS),
+  id: filledText(100),
+  updatedAt: instant,
+  deleted: z.boolean(),
+  data: z.unknown().optional(),
+  lineage: lineageSchema.optional(),
+});
+
+const undoneSchema = z.object({ undone: z.literal(true) });
+
+const refusalOf = (path: PropertyKey[]) =>
+  path.length > 0 ? `The server cannot use its value for “${path.join(" ")}”.` : "This is not a record.";
+
+function describe({ issues: [issue] }: z.ZodError) {
+  return issue && issue.message !== INVALID ? issue.message : refusalOf(issue?.path ?? []);
+}
+
+const MAX_UNKNOWN_VALUES = 100;
+const MAX_UNKNOWN_CHARACTERS = 4000;
+
+/** Stops at the first value past a limit, so that neither size nor depth can cost time. */
+function isSmallAndStorable(fields: object) {
+  const values: unknown[] = [fields];
+  let characters = 0;
+  for (const value of values) {
+    if (typeof value === "string") {
+      characters += value.length;
+      if (characters > MAX_UNKNOWN_CHARACTERS || !isStorable(value)) return false;
+    } else if (typeof value === "object" && value !== null) {
+      const keys = Array.isArray(value) ? [] : Object.keys(value);
+      const length = Array.isArray(value) ? value.length : keys.length;
+      if (values.length + length > 2 * MAX_UNKNOWN_VALUES) return false;
+      values.push(...keys, ...(Object.values(value) as unknown[]));
+    }
+  }
+  return true;
+}
+
+/** Checks one change by itself, so that a bad record holds up no other. */
+export function parseChange(input: unknown): { change: Change } | { message: string } {
+  const envelope = envelopeSchema.safeParse(input, withPlainMessages);
+  if (!envelope.success) return { message: describe(envelope.error) };
+  const { deleted, data, ...name } = envelope.data;
+  if (deleted) return { change: { ...name, deleted, data: undoneSchema.safeParse(data).data ?? null } };
+
+  const parsed = dataSchemas[name.kind].safeParse(data, withPlainMessages);
+  if (!parsed.success) return { message: describe(parsed.error) };
+  if (!isValidId(name.kind, name.id, parsed.data)) return { message: refusalOf(["id"]) };
+
+  // Fields of a later release are kept as they are, for the phones that know them.
+  const sent = data as Record<string, unknown>;
+  const unknownKeys = Object.keys(sent).filter((key) => !Object.hasOwn(parsed.data, key));
+  const unknown = Object.fromEntries(unknownKeys.slice(0, MAX_UNKNOWN_VALUES + 1).map((key) => [key, sent[key]]));
+  if (!isSmallAndStorable(unknown)) return { message: "It holds more than this server can keep." };
+  return { change: { ...name, deleted, data: { ...unknown, ...parsed.data } } };
+}

@@ -1,0 +1,63 @@
+import type { DataOf, Kind } from "./records";
+
+export interface KindRules<Data> {
+  /** How messages name a record of this kind. */
+  name: string;
+  /** Its key in the JSON export. */
+  exportKey: string;
+  /** A user has one such record, whose id is the kind's name. */
+  isSingle?: true;
+  /** Its table's indexes on the phone, in Dexie's notation. */
+  indexes?: string;
+  /** It travels alone through this route, not through `POST /sync`. */
+  route?: { method: "PUT" | "POST"; url: string };
+  /** Lists that merge element by element, each with what tells its elements apart. Other fields merge whole. */
+  lists?: { [F in keyof Data]?: NonNullable<Data[F]> extends (infer E)[] ? (element: E) => string : never };
+  /** For a record whose fields make sense only together: whether `a` stands if `b` was written without seeing it. */
+  outranks?: (a: Data, b: Data) => boolean;
+}
+
+const itself = (name: string) => name;
+
+/**
+ * Tables, sync, merging and the export all follow from this, and a schema without an entry here does not compile. The
+ * phone sends the kinds in this order: a long import must not hold up anything else.
+ */
+const RULES = {
+  consent: { name: "Your consent", exportKey: "consent", isSingle: true },
+  testStart: {
+    name: "The start of your test",
+    exportKey: "testStart",
+    isSingle: true,
+    // A phone that knew nothing of the running test must not start it again.
+    outranks: (a, b) => (a.earlier.length === b.earlier.length ? a.date < b.date : a.earlier.length > b.earlier.length),
+  },
+  unit: { name: "Your glucose unit", exportKey: "unit", isSingle: true },
+  history: {
+    name: "Your history",
+    exportKey: "history",
+    isSingle: true,
+    route: { method: "PUT", url: "/anamnesis" },
+    lists: { allergies: itself, preventiveMeds: itself },
+  },
+  historyDraft: { name: "Your unfinished history", exportKey: "historyDraft", isSingle: true },
+  meal: { name: "A meal", exportKey: "meals", indexes: "data.eatenAt", lists: { items: ({ name }) => name } },
+  migraineDay: { name: "A migraine entry", exportKey: "migraineDays" },
+  report: {
+    name: "A report",
+    exportKey: "reports",
+    indexes: "[data.createdAt+data.testStart+data.testEnd]",
+    route: { method: "POST", url: "/reports" },
+  },
+  recommendation: { name: "A mark on a tip", exportKey: "recommendations" },
+  import: { name: "An import", exportKey: "imports" },
+  reading: { name: "A reading", exportKey: "readings" },
+} as const satisfies { [K in Kind]: KindRules<DataOf<K>> };
+
+export const KINDS = Object.keys(RULES) as Kind[];
+
+export const rulesOf = <K extends Kind>(kind: K) => RULES[kind] as KindRules<DataOf<K>>;
+
+export type SingleKind = { [K in Kind]: (typeof RULES)[K] extends { isSingle: true } ? K : never }[Kind];
+
+export type ExportKey<K extends Kind> = (typeof RULES)[K]["exportKey"];

@@ -1,0 +1,21 @@
+import { onDate, SAME_PLACE_MS, spanOfDates, zoneNear } from "../time/places";
+import type { Database } from "./database";
+import { allEntries, mealsBetween, readingsBetween } from "./queries";
+
+/** The readings that were taken on `date` where the patient was, each with that place's zone. */
+export async function readingsOfDate(db: Database, date: string, phoneZone: string) {
+  const [fromMs, toMs] = spanOfDates(date, date);
+  const [readings, meals, imports] = await Promise.all([
+    readingsBetween(db, fromMs, toMs),
+    mealsBetween(db, fromMs - SAME_PLACE_MS, toMs + SAME_PLACE_MS),
+    allEntries(db, "import"),
+  ]);
+  const places = meals.map(({ eatenAt, zone = phoneZone }) => ({ atMs: Date.parse(eatenAt), zone }));
+  const importZones = new Map<string | undefined, string | undefined>(imports.map(({ id, zone }) => [id, zone]));
+  const isOnDate = onDate(date);
+  return readings.flatMap((reading) => {
+    const { takenAt, importId } = reading;
+    const zone = reading.zone ?? zoneNear(Date.parse(takenAt), places) ?? importZones.get(importId) ?? phoneZone;
+    return isOnDate(takenAt, zone) ? { ...reading, zone } : [];
+  });
+}
