@@ -14,7 +14,7 @@ export function rankedOutline({ meals, unit, zone }: Report) {
 
   function describe(meal: RatedMeal) {
     const [peakMin, peakMgdl] = peakOf(meal);
-    const [date = "", time = ""] = wallClock(Date.parse(meal.eatenAt), zone).split("T");
+    const [date = "", time = ""] = wallClock(Date.parse(meal.eatenAt), meal.zone ?? zone).split("T");
     const hasRisen = peakMgdl > meal.baselineMgdl;
     return {
       rank: String(meals.indexOf(meal) + 1),
@@ -32,7 +32,7 @@ export function rankedOutline({ meals, unit, zone }: Report) {
   return {
     heading: "All meals, smallest rise first",
     note:
-      `Times are the first bite, in the zone ${zone}. All curves share one scale: ${WINDOW_MIN} minutes across, and ` +
+      `Times are the first bite, in local time. All curves share one scale: ${WINDOW_MIN} minutes across, and ` +
       `from ${bottom} to ${top} around the level before the meal, which is dotted. The shaded area is the iAUC.`,
     axes: { top, baseline: "Baseline", start: "0", end: `${WINDOW_MIN} min` },
     columns: {

@@ -3,6 +3,7 @@ import type { History } from "../schema/history";
 import type { RatedMeal, Report } from "../schema/report";
 import type { Unit } from "../schema/units";
 import { addDays, dateOf, toInstant } from "../time/calendar";
+import { dateOfMeal } from "../time/places";
 import { migraineTrend } from "./migraineTrend";
 import { TEST_DAYS } from "./phase";
 import { countObstacles, type Assessed, type CurvePoint } from "./rating";
@@ -15,11 +16,23 @@ const toHundredths = (value: number) => Math.round(value * 100) / 100;
 /** The evaluable meals, smallest rise first. */
 export function rankMeals(meals: readonly AssessedMeal[]): RatedMeal[] {
   return meals
-    .flatMap(({ id, eatenAt, type, items, assessment }) => {
+    .flatMap(({ id, eatenAt, type, items, zone, assessment }) => {
       if (!assessment.evaluable) return [];
       const { baselineMgdl, iaucMgdlMin, rating } = assessment;
       const curve = assessment.curve.map(([minute, value]): CurvePoint => [toHundredths(minute), toHundredths(value)]);
-      return [{ id, eatenAt, type, items, baselineMgdl: toHundredths(baselineMgdl), iaucMgdlMin, rating, curve }];
+      return [
+        {
+          id,
+          eatenAt,
+          type,
+          items,
+          ...(zone && { zone }),
+          baselineMgdl: toHundredths(baselineMgdl),
+          iaucMgdlMin,
+          rating,
+          curve,
+        },
+      ];
     })
     .sort((a, b) => a.iaucMgdlMin - b.iaucMgdlMin || a.eatenAt.localeCompare(b.eatenAt));
 }
@@ -43,7 +56,7 @@ export interface ReportInput {
 
 export function buildReport({ nowMs, meals, earlierMeals, migraineDays, readings, ...copied }: ReportInput): Report {
   const { zone, history, testStart } = copied;
-  const dayOf = (meal: Meal) => dateOf(Date.parse(meal.eatenAt), zone);
+  const dayOf = (meal: Meal) => dateOfMeal(meal, zone);
   const rated = rankMeals(meals);
   const manualCount = readings.filter((reading) => reading.source === "manual").length;
   const lastTestDay = addDays(testStart, TEST_DAYS - 1);
