@@ -1,6 +1,7 @@
 import type { Dexie, Transaction } from "dexie";
 import { isImportedReadingId } from "../schema/ids";
 import { KINDS, rulesOf } from "../schema/kinds";
+import type { StoredRecord } from "../schema/records";
 import { READING_STORES, ReadingTable, type ReadingDay } from "./readingTable";
 
 const kindStores = Object.fromEntries(
@@ -13,7 +14,9 @@ async function moveTypedReadings(tx: Transaction) {
   const hasTyped = ({ readings }: ReadingDay) => readings.some(({ id }) => !isImportedReadingId(id));
   const mixed = await days.filter(hasTyped).toArray();
   await days.bulkDelete(mixed.map(({ date }) => date));
-  await new ReadingTable(days, tx.table("typedReading")).bulkPut(mixed.flatMap(({ readings }) => readings));
+  await new ReadingTable(days, tx.table<StoredRecord<"reading">, string>("typedReading")).bulkPut(
+    mixed.flatMap(({ readings }) => readings),
+  );
 }
 
 /** Dexie adds the tables and indexes that an older database lacks, and then runs the upgrades above its version. */
