@@ -1,15 +1,21 @@
+import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import { sql } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import type { HealthReply } from "../src/data/schema/api";
+import type { CodeSender } from "./accounts/codes";
 import { leavingRoutes, signInRoutes } from "./accounts/routes";
-import type { CodeSender } from "./accounts/signIn";
 import type { Database } from "./database/database";
 import { ApiError, notFound, unavailable } from "./http/errors";
+import { giveUpAfter } from "./http/silence";
 import { recordRoutes } from "./sync/routes";
 
 /** For each client and server process. The largest import takes about 250 requests. */
 const REQUESTS_PER_MINUTE = 1200;
+
+/** Well within the 15 seconds that a phone waits. */
+const SILENCE_MS = 9000;
+const HEALTH_SILENCE_MS = 2000;
 
 export interface ApiOptions {
   db: Database;
@@ -34,6 +40,11 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
     done();
   });
 
+  app.addHook("onRequest", giveUpAfter(SILENCE_MS));
+
+  // A route's body limit holds for the inflated body.
+  await app.register(compress, { encodings: ["gzip", "identity"], requestEncodings: ["gzip", "identity"] });
+
   await app.register(rateLimit, {
     max: requestsPerMinute,
     timeWindow: "1 minute",
@@ -41,7 +52,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
       new ApiError(429, "too_many_requests", "The server is busy. Please try again in a minute."),
   });
 
-  app.get("/health", async (request): Promise<HealthReply> => {
+  app.get("/health", { onRequest: giveUpAfter(HEALTH_SILENCE_MS) }, async (request): Promise<HealthReply> => {
     await db.execute(sql`select 1`).catch((err: unknown) => {
       request.log.error({ err }, "the database does not answer");
       throw unavailable();

@@ -1,5 +1,6 @@
+import { spawnSync } from "node:child_process";
 import { once } from "node:events";
-import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { createServer } from "node:net";
 import { join } from "node:path";
 import { afterAll, afterEach, expect, onTestFinished, test, vi } from "vitest";
@@ -63,6 +64,56 @@ test("Ctrl-C lets a request under way finish", () => stopMidRequest(start, "SIGI
 
 test("the documented backup and restore of a trial work", () =>
   backUpAndRestore(start, "a trial", folder, { DATA_DIR: join(folder, "data") }));
+
+test("a restore repeats a deletion that only the server's log knows of", async () => {
+  const [live, backup] = [join(folder, "data"), join(folder, "backup")];
+  let server = await start();
+  const phone = await signIn(server);
+  await server.stop();
+  cpSync(live, backup, { recursive: true });
+  server = await start({ LOG_LEVEL: "silent" });
+  await phone.at(server.url).send("DELETE", "/account");
+  writeFileSync(join(folder, "server.log"), (await server.stop()).output);
+
+  await expectRefusal(run({ DATA_DIR: backup }, "after-restore", "server.log", "gone.log"), "gone.log cannot be read");
+  const { output } = await run({ DATA_DIR: backup }, "after-restore", "server.log").exited;
+  expect(output).toContain("Accounts deleted again: 1.");
+  await expect(phone.at((await start({ DATA_DIR: backup })).url).sync()).rejects.toThrow("account_deleted");
+});
+
+/** A small disk needs a mount that only the server sees, which takes root on Linux. */
+const canMount = spawnSync("unshare", ["--mount", "true"]).status === 0;
+
+test.runIf(canMount)(
+  "a trial answers 503 while its disk is full, carries on once it has room, and exits cleanly",
+  async () => {
+    const DATA_DIR = join(folder, "small");
+    mkdirSync(DATA_DIR);
+    const onSmallDisk = [
+      "unshare",
+      "--mount",
+      "sh",
+      "-c",
+      'mount -t tmpfs -o size=160m tmpfs "$DATA_DIR" && exec "$@"',
+      "sh",
+    ];
+    const server = await start({ DATA_DIR, PATH: process.env.PATH }, onSmallDisk);
+    const phone = await signIn(server);
+    const filler = `/proc/${server.pid}/root${DATA_DIR}/filler`;
+    const fillDisk = () => expect(() => writeFileSync(filler, Buffer.alloc(160 * 2 ** 20))).toThrow("ENOSPC");
+    const statuses = async () => [
+      (await phone.send("GET", "/health")).status,
+      (await phone.send("POST", "/sync", { changes: [meal("a")], since: null })).status,
+    ];
+
+    fillDisk();
+    expect(await statuses()).toEqual([503, 503]);
+    rmSync(filler);
+    expect(await statuses()).toEqual([200, 200]);
+    fillDisk();
+    expect((await server.stop()).code).toBe(0);
+  },
+);
 
 test("a wrong setting or argument gives one line", async () => {
   await expectRefusal(run({ PORT: "eighty" }), "PORT must be a number");

@@ -70,10 +70,14 @@ const environmentSchema = z.object({
 });
 
 export const HELP = [
-  "Usage: migraine-nutrition-therapy [--help]",
+  "Usage: migraine-nutrition-therapy [COMMAND]",
   "",
   "Serves the app and its API. Without DATABASE_URL and SMTP_URL it runs as a trial, which",
   "keeps its data in DATA_DIR and prints the sign-in codes here.",
+  "",
+  "Commands, which take the same settings as the server:",
+  "  deletions               Print the list of deleted accounts. It holds no address.",
+  "  after-restore FILE...   End all sessions, and repeat the deletions in those lists or logs.",
   "",
   "Settings are environment variables:",
   ...Object.entries(environmentSchema.shape).map(([name, { description }]) => `  ${name.padEnd(15)}${description}`),

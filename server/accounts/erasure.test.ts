@@ -104,6 +104,37 @@ describe("deleting an account", () => {
     expect((await fresh.pull()).changes).toEqual([meal("new")]);
   });
 
+  async function isToldOfDeletion({ email, userId }) {
+    const { askForCode, verify } = clientOf(server.url);
+    await askForCode(email);
+    return (await verify(email, server.codeFor(), userId)).body.formerAccountDeleted;
+  }
+
+  test("is told at sign-in to a phone whose session had expired, years later too", async () => {
+    const [phone, neighbour] = [await signIn(server), await signIn(server)];
+    await phone.send("DELETE", "/account");
+    await server.passTime("5 years");
+    await deleteExpired(server.db);
+    expect([await isToldOfDeletion(phone), await isToldOfDeletion(phone)]).toEqual([true, true]);
+    expect(await isToldOfDeletion(neighbour)).toBe(false);
+  });
+
+  test("is told to a phone that knew the account by the id that it had before a restore", async () => {
+    const phone = await signIn(server);
+    await server.restore({});
+    expect(await isToldOfDeletion(phone)).toBe(false);
+    await (await signIn(server, phone.email)).send("DELETE", "/account");
+    expect(await isToldOfDeletion(phone)).toBe(true);
+  });
+
+  test("marks no other patient's id, whatever the phone named", async () => {
+    const [phone, neighbour] = [await signIn(server), await signIn(server)];
+    await server.restore({});
+    await isToldOfDeletion({ email: phone.email, userId: neighbour.userId });
+    await (await signIn(server, phone.email)).send("DELETE", "/account");
+    expect(await isToldOfDeletion(neighbour)).toBe(false);
+  });
+
   test("in the midst of syncs keeps none of their records", async () => {
     const phone = await signIn(server);
     const sync = (index) => phone.send("POST", "/sync", { changes: [meal(`${index}`), ...readings(200)], since: null });

@@ -3,10 +3,12 @@ import type { FastifyInstance } from "fastify";
 import { otpRequestSchema, verifyRequestSchema } from "../../src/data/schema/api";
 import type { Database } from "../database/database";
 import { ApiError } from "../http/errors";
-import { MailError } from "./codeSenders";
+import { MailError } from "../mail";
+import { sendCode, type CodeSender } from "./codes";
 import { deleteAccount } from "./erasure";
+import { deletionLine } from "./restore";
 import { authenticate, endSession } from "./sessions";
-import { sendCode, verifyCode, type CodeSender } from "./signIn";
+import { signIn } from "./signIn";
 
 const UNKNOWN_CLIENT_WARNING =
   "A sign-in came without a trusted X-Forwarded-For header, so everyone behind that proxy shares one client's limits. " +
@@ -26,10 +28,7 @@ export function signInRoutes(app: FastifyInstance, db: Database, sender: CodeSen
     return reply.code(204).send();
   });
 
-  app.post("/auth/verify", (request) => {
-    const { email, code } = verifyRequestSchema.parse(request.body);
-    return verifyCode(db, email, code);
-  });
+  app.post("/auth/verify", (request) => signIn(db, verifyRequestSchema.parse(request.body)));
 }
 
 export function leavingRoutes(app: FastifyInstance, db: Database) {
@@ -42,9 +41,12 @@ export function leavingRoutes(app: FastifyInstance, db: Database) {
     return reply.code(204).send();
   });
 
+  // Whatever LOG_LEVEL says: once the database is lost, the log is the only record of a deletion.
+  const deletionLog = app.log.child({}, { level: "info" });
+
   app.delete("/account", async (request, reply) => {
     const userId = await authenticate(db, request.headers.authorization);
-    if (userId) await deleteAccount(db, userId);
+    if (userId) await deleteAccount(db, userId, (mark) => deletionLog.info(deletionLine(mark)));
     return reply.code(204).send();
   });
 }

@@ -1,4 +1,5 @@
 import { and, eq, isNotNull, lt } from "drizzle-orm";
+import type { FastifyInstance, FastifyRequest } from "fastify";
 import { randomBytes } from "node:crypto";
 import { ACCOUNT_DELETED } from "../../src/data/schema/protocol";
 import { isUnexpired, minutesFromNow, MINUTES_PER_DAY, type Database } from "../database/database";
@@ -13,7 +14,9 @@ const RENEWAL_INTERVAL_MIN = 60;
 
 export const accountDeleted = () => new ApiError(401, ACCOUNT_DELETED, "This account has been deleted.");
 
-const ofBearer = (authorization = "") => eq(sessions.tokenHash, hash(authorization.replace(/^Bearer +/i, "")));
+const bearerOf = (authorization = "") => authorization.replace(/^Bearer +/i, "");
+
+const ofBearer = (authorization?: string) => eq(sessions.tokenHash, hash(bearerOf(authorization)));
 
 export async function startSession(db: Database, userId: string) {
   const token = randomBytes(32).toString("base64url");
@@ -44,3 +47,15 @@ export async function authenticate(db: Database, authorization?: string) {
 export async function endSession(db: Database, authorization?: string) {
   await db.delete(sessions).where(and(ofBearer(authorization), isNotNull(sessions.userId)));
 }
+
+/** Closes a scope's routes to all but signed-in phones, before a body is read, so that no stranger can send megabytes. */
+export function requireAccount(scope: FastifyInstance, db: Database) {
+  scope.decorateRequest("userId", "");
+  scope.addHook("preParsing", async (request) => {
+    const userId = await authenticate(db, request.headers.authorization);
+    if (!userId) throw accountDeleted();
+    request.setDecorator("userId", userId);
+  });
+}
+
+export const userIdOf = (request: FastifyRequest) => request.getDecorator<string>("userId");

@@ -1,10 +1,11 @@
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { mailer } from "../mail";
 import { clientOf, newAddress, signIn, times } from "../testing/client";
 import { startMailbox } from "../testing/mailbox";
 import { logInto, shareServer } from "../testing/sharedServer";
 import { TEST_CODE } from "../testing/testServer";
+import { randomCode } from "./codes";
 import { mailSender, terminalSender } from "./codeSenders";
-import { randomCode } from "./signIn";
 
 const server = await shareServer();
 const mailbox = await startMailbox();
@@ -14,7 +15,7 @@ beforeEach(() => server.restore({}));
 const WRONG = "111111";
 const email = "patient@example.org";
 const { askForCode, verify } = clientOf(server.url);
-const byMail = mailSender(mailbox.url, "codes@example.org");
+const byMail = mailSender(mailer(mailbox.url, "codes@example.org"));
 
 const countOf = (replies, code) => replies.filter(({ status, body }) => (body?.code ?? status) === code).length;
 
@@ -25,7 +26,7 @@ async function guessWrongly(count) {
 
 describe("a code", () => {
   test("is six random digits, leading zeros included", () => {
-    const codes = times(2000, randomCode);
+    const codes = times(2000, () => randomCode(6));
     expect(codes.filter((code) => !/^\d{6}$/.test(code))).toEqual([]);
     expect(new Set(codes.map((code) => code[0])).size).toBe(10);
   });
@@ -102,25 +103,65 @@ describe("guessing", () => {
     expect((await verify(email, TEST_CODE)).status).toBe(status);
   });
 
-  test("ten times in a day closes that address alone until the day is over", async () => {
-    for (const guesses of [4, 4, 2]) await guessWrongly(guesses);
-    const refusal = await verify(email, TEST_CODE);
-    expect(refusal).toMatchObject({ status: 429, body: { message: expect.stringContaining("in 24 hours") } });
-    expect(Number(refusal.headers.get("retry-after"))).toBeGreaterThan(23 * 3600);
-    await signIn(server);
+  test("gets nine tries in a day, however many codes and servers it uses and however often the patient signs in", async () => {
+    const clients = [clientOf(server.url), clientOf((await server.another()).url)];
+    await guessWrongly(4);
+    await signIn(server, email);
+    const replies = [];
+    for (let round = 0; round < 3; round++) {
+      await askForCode(email);
+      replies.push(...(await Promise.all(times(20, (index) => clients[index % 2].verify(email, WRONG)))));
+    }
+    expect([countOf(replies, "wrong_code"), countOf(replies, "code_expired")]).toEqual([5, 55]);
+    expect((await verify(email, TEST_CODE)).status).toBe(400);
 
-    await server.passTime("23 hours");
-    expect((await askForCode(email)).body.code).toBe("too_many_failures");
-    await server.passTime("1 hour");
+    await server.passTime("24 hours");
     expect((await signIn(server, email)).email).toBe(email);
   });
+});
 
-  test("at once on two servers gets five tries and ten failures, no more", async () => {
-    const clients = [clientOf(server.url), clientOf((await server.another()).url)];
-    await askForCode(email);
-    const replies = await Promise.all(times(40, (index) => clients[index % 2].verify(email, WRONG)));
-    const counts = ["wrong_code", "code_expired", "too_many_failures"].map((code) => countOf(replies, code));
-    expect(counts).toEqual([5, 5, 30]);
+describe("a stranger cannot keep the patient out", () => {
+  let patient, stranger;
+  beforeEach(async () => {
+    const { url } = await server.another({ sender: byMail });
+    [patient, stranger] = ["192.0.2.1", "192.0.2.2"].map((ip) => clientOf(url, { "x-forwarded-for": ip }));
+  });
+  const guess = (count) =>
+    Promise.all(times(count, () => [WRONG, WRONG.padEnd(16, "1")].map((code) => stranger.verify(email, code))).flat());
+  const enterNewestCode = async () => (await patient.verify(email, mailbox.codeFor(email))).status;
+
+  test("by guessing when no code was asked for", async () => {
+    await guess(10);
+    await patient.askForCode(email);
+    expect(mailbox.codeFor(email)).toMatch(/^\d{6}$/);
+    expect(await enterNewestCode()).toBe(200);
+  });
+
+  test("by using up each code's tries, or by having it replaced", async () => {
+    await patient.askForCode(email);
+    await guess(10);
+    expect(await enterNewestCode()).toBe(400);
+
+    await patient.askForCode(email);
+    const code = mailbox.codeFor(email);
+    expect(code).toMatch(/^(\d{4}-){3}\d{4}$/);
+    await guess(20);
+    await stranger.askForCode(email);
+    expect((await patient.verify(email, code)).status).toBe(200);
+    expect(await enterNewestCode()).toBe(400);
+  });
+
+  test("by using up the address's codes, on any of the patient's phones", async () => {
+    for (let phone = 0; phone < 2; phone++) {
+      for (let round = 0; round < 8; round++) await stranger.askForCode(email);
+      await guess(10);
+      await server.passTime("59 minutes");
+      expect(await patient.askForCode(email)).toMatchObject({
+        status: 429,
+        body: { code: "too_many_codes", message: expect.stringContaining("Enter the newest one") },
+      });
+      expect(await enterNewestCode()).toBe(200);
+    }
   });
 });
 
@@ -172,15 +213,22 @@ describe("mail", () => {
     expect(message.source).not.toMatch(/migraine|glucose|therapy/i);
   });
 
-  test("that is refused gives a 503, uses up none of the address's codes, and logs no address", async () => {
+  test("that fails leaves the delivered code working, and uses up no limit", async () => {
+    const limits = { perAddressPerHour: 3, perClientPerHour: 2 };
+    const refusing = mailSender(mailer(mailbox.url.replace("app:", "other:"), "codes@example.org"));
+    const working = clientOf((await server.another({ sender: { ...byMail, ...limits } })).url);
+    const broken = clientOf((await server.another({ sender: { ...refusing, ...limits }, log: logInto([]) })).url);
+
+    await working.askForCode(email);
+    for (let round = 0; round < 4; round++) expect((await broken.askForCode(email)).body.code).toBe("mail_failed");
+    expect((await working.verify(email, mailbox.codeFor(email))).status).toBe(200);
+    expect((await working.askForCode(email)).status).toBe(204);
+  });
+
+  test("that is refused gives a 503, and logs the cause without the address", async () => {
     const lines = [];
     const client = clientOf((await server.another({ sender: byMail, log: logInto(lines) })).url);
-    for (let round = 0; round < 8; round++) {
-      expect(await client.askForCode("refused@example.org")).toMatchObject({
-        status: 503,
-        body: { code: "mail_failed" },
-      });
-    }
+    expect((await client.askForCode("refused@example.org")).status).toBe(503);
     expect(lines.join()).toContain("EENVELOPE");
     expect(lines.join()).not.toContain("refused@");
   });

@@ -22,7 +22,12 @@ export const users = pgTable("users", {
   position: bigint({ mode: "number" }).notNull().default(0),
   /** The newest checkpoint, or null before the first write. */
   checkpoint: uuid(),
+  /** The ids that this patient's phones knew the account by before a restore lost it. */
+  formerIds: uuid("former_ids").array().notNull().default([]),
 });
+
+/** Kept for good, as a phone may come back after any time. A mark cannot be traced to an address. */
+export const deletedAccounts = pgTable("deleted_accounts", { mark: text().primaryKey() });
 
 const owner = () =>
   uuid("user_id")
@@ -73,6 +78,13 @@ export const signInCodes = pgTable("sign_in_codes", {
   tries: integer().notNull(),
   expiresAt: expiresAt(),
 });
+
+/** Codes too long to be guessed. No number of tries ends one, and no later code replaces it. */
+export const longCodes = pgTable(
+  "long_codes",
+  { addressHash: text("address_hash").notNull(), codeHash: text("code_hash").notNull(), expiresAt: expiresAt() },
+  (table) => [primaryKey({ columns: [table.addressHash, table.codeHash] })],
+);
 
 /** One row for each code sent and each wrong code, for as long as it counts against a limit. */
 export const attempts = pgTable(

@@ -30,7 +30,7 @@ export async function applyBrowserPolicy(app: FastifyInstance, trial: boolean, c
   await app.register(cors, {
     origin: corsOrigins,
     methods: ["GET", "POST", "PUT", "DELETE"],
-    allowedHeaders: ["authorization", "content-type"],
+    allowedHeaders: ["authorization", "content-type", "content-encoding"],
     exposedHeaders: ["retry-after"],
     maxAge: PREFLIGHT_MAX_AGE_SEC,
     strictPreflight: false,

@@ -1,6 +1,7 @@
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { ZodError } from "zod";
 import type { ErrorReply } from "../../src/data/schema/api";
+import { codesOf } from "./logging";
 
 /** The app shows the message to the patient as it stands. */
 export class ApiError extends Error {
@@ -19,6 +20,9 @@ export const notFound = () => new ApiError(404, "not_found", "There is nothing a
 export const unavailable = () =>
   new ApiError(503, "unavailable", "The server is not available right now. Please try again in a moment.");
 
+/** PostgreSQL's classes for a lost connection, a full disk and a shutdown, and Node's codes for a failed connection. */
+const isOutage = (error: Error) => codesOf(error).some((code) => /^(08|53|57P|ECONN|ETIMEDOUT)/.test(String(code)));
+
 /** Fastify's and Drizzle's own messages may quote the request, so none of them is passed on. */
 function toApiError(error: Error & { statusCode?: number }) {
   if (error instanceof ApiError) return error;
@@ -27,12 +31,13 @@ function toApiError(error: Error & { statusCode?: number }) {
   if (statusCode === 404) return notFound();
   if (statusCode === 413) return new ApiError(413, "too_large", "This is too large to send to the server.");
   if (statusCode < 500) return new ApiError(statusCode, "invalid_request", "The server could not read this request.");
+  if (isOutage(error)) return unavailable();
   return new ApiError(500, "server_error", "Something went wrong on the server. Please try again in a moment.");
 }
 
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
   const { statusCode, code, message, retryAfterSec } = toApiError(error);
-  if (statusCode === 500) request.log.error({ err: error }, "request failed");
+  if (statusCode >= 500 && !(error instanceof ApiError)) request.log.error({ err: error }, "request failed");
   if (retryAfterSec) reply.header("retry-after", retryAfterSec);
   reply.code(statusCode).send({ code, message } satisfies ErrorReply);
 }

@@ -5,7 +5,7 @@ export interface LogOptions {
   stream?: { write: (line: string) => void };
 }
 
-const codesOf = (error: unknown): unknown[] =>
+export const codesOf = (error: unknown): unknown[] =>
   error instanceof Error ? [...("code" in error ? [error.code] : []), ...codesOf(error.cause)] : [];
 
 /** Messages stay out of the log: Drizzle's quote a query's parameters, and a mail server's quote the address. */

@@ -35,7 +35,8 @@ export function clientOf(url: string, headers: Record<string, string> = {}) {
     send,
     sync,
     askForCode: (email: string) => send("POST", "/auth/otp", { email }),
-    verify: (email: string, code: string) => send("POST", "/auth/verify", { email, code }),
+    verify: (email: string, code: string, formerUserId?: string) =>
+      send("POST", "/auth/verify", { email, code, formerUserId }),
     putHistory: (history: object, since?: string): Promise<SyncReply> =>
       succeed("PUT", "/anamnesis", { ...history, since }),
     postReport: (report: object, since?: string): Promise<SyncReply> =>

@@ -4,7 +4,7 @@ import { readFileSync } from "node:fs";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
 import { expect, vi } from "vitest";
-import { CURSOR_UNKNOWN } from "../../src/data/schema/protocol";
+import { ACCOUNT_DELETED, CURSOR_UNKNOWN } from "../../src/data/schema/protocol";
 import { meal, readings } from "./changes";
 import { clientOf, inPages, signIn } from "./client";
 import { inProject } from "./serverProcess";
@@ -58,29 +58,32 @@ export async function stopMidRequest(start: Start, signal: string) {
 function runDocumentedCommands(heading: string, cwd: string, settings: Record<string, string>) {
   const page = readFileSync(inProject("docs/deployment.md"), "utf8");
   const [, commands] = new RegExp(`# ${heading}\n[^#]*?\`\`\`sh\n([^\`]+)`).exec(page)!;
-  execFileSync("bash", ["-ec", commands], { cwd, env: { ...process.env, ...settings } });
+  execFileSync("bash", ["-ec", commands], { cwd, stdio: "pipe", env: { ...process.env, ...settings } });
 }
 
 export async function backUpAndRestore(start: Start, what: string, cwd: string, settings: Record<string, string>) {
   let server = await start();
-  const phone = await signIn(server);
+  const [phone, leaver] = [await signIn(server), await signIn(server)];
   const oldCursor = await phone.push([meal("before")]);
+  await leaver.push([meal("erased")]);
   await server.stop();
   runDocumentedCommands(`Back up ${what}`, cwd, settings);
 
   server = await start();
   const newCursor = await phone.at(server.url).push([meal("after")], oldCursor);
-  const newcomer = await signIn(server);
+  await leaver.at(server.url).send("DELETE", "/account");
   await server.stop();
   runDocumentedCommands(`Restore ${what}`, cwd, settings);
 
   server = await start();
-  const again = phone.at(server.url);
+  await expect(phone.at(server.url).sync()).rejects.toThrow("signed_out");
+  await expect(leaver.at(server.url).sync()).rejects.toThrow(ACCOUNT_DELETED);
+  expect((await (await signIn(server, leaver.email)).pull()).changes).toEqual([]);
+
+  const again = await signIn(server, phone.email);
   expect((await again.pull()).changes).toEqual([meal("before")]);
   expect((await again.sync([], oldCursor)).serverChanges).toEqual([]);
   await expect(again.sync([], newCursor)).rejects.toThrow(CURSOR_UNKNOWN);
-  await expect(newcomer.at(server.url).sync()).rejects.toThrow("signed_out");
-
   await again.push([meal("before"), meal("after")]);
   expect((await again.pull()).changes).toEqual([meal("before"), meal("after")]);
 }

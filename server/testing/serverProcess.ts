@@ -38,22 +38,28 @@ export async function buildServer() {
   const folder = await mkdtemp(join(tmpdir(), "server-"));
   await writeFile(join(folder, "package.json"), '{ "type": "module" }');
   await symlink(inProject("node_modules"), join(folder, "node_modules"), "junction");
+  // The documented commands name dist/server/main.js.
+  await symlink(folder, join(folder, "dist"), "junction");
   const outDir = join(folder, "server");
   await build({ configFile: inProject("server/vite.config.ts"), logLevel: "error", build: { outDir } });
 
   const processes: ReturnType<typeof watch>[] = [];
 
-  function run(settings: Record<string, string>, ...args: string[]) {
+  /** `wrapper` is a command that ends by becoming the server. */
+  function launch(settings: Record<string, string>, args: string[], wrapper: string[] = []) {
     const env = { PORT: "0", DATA_DIR: join(folder, "data"), ...settings };
-    const running = watch(spawn(process.execPath, [join(outDir, "main.js"), ...args], { env, cwd: folder }));
+    const [command, ...rest] = [...wrapper, process.execPath, join(outDir, "main.js"), ...args];
+    const running = watch(spawn(command, rest, { env, cwd: folder }));
     processes.push(running);
     return running;
   }
 
-  async function start(settings: Record<string, string> = {}) {
-    const running = run(settings);
+  const run = (settings: Record<string, string>, ...args: string[]) => launch(settings, args);
+
+  async function start(settings: Record<string, string> = {}, wrapper: string[] = []) {
+    const running = launch(settings, [], wrapper);
     const url = await running.printed(/running at (\S+)\n/);
-    return { ...running, url, codeFor: (email: string) => running.printed(new RegExp(`${email}.* (\\d{6})\n`)) };
+    return { ...running, url, codeFor: (email: string) => running.printed(new RegExp(`[^]*${email}: ([\\d-]+)\n`)) };
   }
 
   const killAll = () => Promise.all(processes.splice(0).map((running) => running.stop("SIGKILL")));

@@ -19,7 +19,7 @@ export async function shareServer() {
 
     /** Brings every expiry nearer by a PostgreSQL interval, such as "10 minutes". */
     async passTime(interval: string) {
-      for (const table of ["sessions", "sign_in_codes", "attempts"]) {
+      for (const table of ["sessions", "sign_in_codes", "long_codes", "attempts"]) {
         await server.db.execute(
           sql`update ${sql.identifier(table)} set expires_at = expires_at - ${interval}::text::interval`,
         );

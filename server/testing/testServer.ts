@@ -1,5 +1,5 @@
 import { fileURLToPath } from "node:url";
-import type { CodeSender } from "../accounts/signIn";
+import type { CodeSender } from "../accounts/codes";
 import { buildApp, type AppOptions } from "../app";
 import { readSettings } from "../settings";
 import { backUp, openTestDatabase, restore, type Backup } from "./testDatabase";
@@ -24,7 +24,7 @@ export async function startTestServer({ port = 0, sender, db: sharedDb, ...optio
   const app = await buildApp({
     db,
     sender: {
-      makeCode: () => TEST_CODE,
+      makeCode: (digits) => TEST_CODE.padEnd(digits, "0"),
       deliver: () => undefined,
       perAddressPerHour: NO_LIMIT,
       perClientPerHour: NO_LIMIT,
@@ -36,7 +36,8 @@ export async function startTestServer({ port = 0, sender, db: sharedDb, ...optio
     trustProxy,
     requestsPerMinute: NO_LIMIT,
     webDir: fileURLToPath(new URL("../../dist/web", import.meta.url)),
-    log: { level: "error" },
+    // Deletions are logged at any level, and would fill the tests' output.
+    log: { level: "error", stream: { write: (line) => line.includes("deleted-account:") || console.error(line) } },
     ...options,
   });
 

@@ -5,12 +5,22 @@ import { type Change, type Kind } from "./records";
 
 export const otpRequestSchema = z.object({ email: emailAddress });
 
+export const CODE_DIGITS = { short: 6, long: 16 };
+
+const CODE_FORM = new RegExp(`^(\\d{${CODE_DIGITS.short}}|\\d{${CODE_DIGITS.long}})$`);
+
 const signInCode = z
   .string()
   .transform((code) => code.replace(/[\s-]/g, ""))
-  .pipe(z.string().regex(/^\d{6}$/, "Enter the six digits of your code."));
+  .pipe(z.string().regex(CODE_FORM, "Enter all the digits of your code."));
 
-export const verifyRequestSchema = z.object({ email: emailAddress, code: signInCode });
+export const verifyRequestSchema = z.object({
+  email: emailAddress,
+  code: signInCode,
+  /** The account whose diary the phone still holds for this address. */
+  formerUserId: z.uuid().toLowerCase().optional(),
+});
+export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
 const since = z.string().max(200).nullable();
 
@@ -40,6 +50,8 @@ export interface SyncReply {
 export interface VerifyReply {
   token: string;
   user: { id: string; email: string; createdAt: string };
+  /** Whether `formerUserId` names an account that was deleted. The phone must then remove that diary. */
+  formerAccountDeleted: boolean;
 }
 
 export interface HealthReply {

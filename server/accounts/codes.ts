@@ -1,0 +1,122 @@
+import { and, eq, lt, sql } from "drizzle-orm";
+import { randomInt } from "node:crypto";
+import { CODE_DIGITS } from "../../src/data/schema/api";
+import { isUnexpired, minutesFromNow, type Database } from "../database/database";
+import { longCodes, signInCodes } from "../database/tables";
+import { ApiError } from "../http/errors";
+import { forgetAttempts, lockSubject, recentAttempts, recordAttempt, WINDOW_MIN, withdrawAttempts } from "./attempts";
+import { hash } from "./hash";
+
+/*
+ * Anyone can ask for an address's codes and guess at them, so every limit on a short code is also a way to keep the
+ * patient out. Before a limit can do that, the address is sent a long code, which needs none.
+ */
+
+const TRIES_PER_CODE = 5;
+const FAILURES_PER_DAY = 9;
+
+/** A long code lasts for as long as its sending counts: while sending is refused, the newest code works. */
+const LIFETIME_MIN = { short: 10, long: WINDOW_MIN.send };
+
+export interface CodeSender {
+  makeCode: (digits: number) => string;
+  deliver: (email: string, code: string, lifetimeMin: number) => Promise<void> | void;
+  perAddressPerHour: number;
+  perClientPerHour: number;
+}
+
+export const randomCode = (digits: number) => Array.from({ length: digits }, () => randomInt(10)).join("");
+
+const hashCode = (email: string, code: string) => hash(`${code} ${email}`);
+
+const tooManyCodes = (message: string, waitSec: number) => new ApiError(429, "too_many_codes", message, waitSec);
+
+/** Counts the sending against both limits, and decides the code's length. */
+async function admit(tx: Database, sender: CodeSender, addressHash: string, clientHash: string) {
+  await lockSubject(tx, addressHash);
+  await lockSubject(tx, clientHash);
+
+  const toAddress = await recentAttempts(tx, addressHash, "send");
+  if (toAddress.total >= sender.perAddressPerHour) {
+    const message = "Several codes have been sent to this address. Enter the newest one: it still works.";
+    throw tooManyCodes(message, toAddress.waitSec);
+  }
+  const byClient = await recentAttempts(tx, clientHash, "send");
+  if (byClient.total >= sender.perClientPerHour) {
+    const later = new Intl.RelativeTimeFormat("en").format(Math.ceil(byClient.waitSec / 60), "minute");
+    const message = `No code was sent, as many were asked for on this network. Try another network, or again ${later}.`;
+    throw tooManyCodes(message, byClient.waitSec);
+  }
+
+  const failures = await recentAttempts(tx, addressHash, "failure");
+  const isLong = toAddress.total + 1 === sender.perAddressPerHour || failures.total + TRIES_PER_CODE > FAILURES_PER_DAY;
+  const attemptIds = [await recordAttempt(tx, clientHash, "send"), await recordAttempt(tx, addressHash, "send")];
+  return { length: isLong ? "long" : "short", attemptIds } as const;
+}
+
+/** Never looks at the accounts, so known and unknown addresses cannot be told apart. */
+export async function sendCode(db: Database, sender: CodeSender, email: string, client: string) {
+  const addressHash = hash(email);
+  const { length, attemptIds } = await db.transaction((tx) => admit(tx, sender, addressHash, hash(client)));
+  const code = sender.makeCode(CODE_DIGITS[length]);
+
+  try {
+    await sender.deliver(email, code, LIFETIME_MIN[length]);
+  } catch (error) {
+    // A patient who keeps trying while mail is down must not be locked out once it is back.
+    await withdrawAttempts(db, attemptIds);
+    throw error;
+  }
+
+  // Only now, so that a code which was never delivered does not replace one that was.
+  const stored = { addressHash, codeHash: hashCode(email, code), expiresAt: minutesFromNow(LIFETIME_MIN[length]) };
+  if (length === "long") await db.insert(longCodes).values(stored).onConflictDoNothing();
+  else {
+    const fresh = { ...stored, tries: 0 };
+    await db.insert(signInCodes).values(fresh).onConflictDoUpdate({ target: signInCodes.addressHash, set: fresh });
+  }
+}
+
+const codeExpired = () => new ApiError(400, "code_expired", "This code is no longer valid. Please ask for a new one.");
+
+const wrongCode = (advice: string) => new ApiError(400, "wrong_code", `That code is not right. Please ${advice}.`);
+
+async function refusalOfShort(tx: Database, addressHash: string, codeHash: string) {
+  if ((await recentAttempts(tx, addressHash, "failure")).total >= FAILURES_PER_DAY) return codeExpired();
+  const [sent] = await tx
+    .update(signInCodes)
+    .set({ tries: sql`${signInCodes.tries} + 1` })
+    .where(
+      and(eq(signInCodes.addressHash, addressHash), isUnexpired(signInCodes), lt(signInCodes.tries, TRIES_PER_CODE)),
+    )
+    .returning();
+  if (!sent) return codeExpired();
+  if (sent.codeHash === codeHash) return null;
+  await recordAttempt(tx, addressHash, "failure");
+  return wrongCode(sent.tries < TRIES_PER_CODE ? "check the newest code and try again" : "ask for a new one");
+}
+
+async function refusalOfLong(tx: Database, addressHash: string, codeHash: string) {
+  const sent = await tx
+    .select()
+    .from(longCodes)
+    .where(and(eq(longCodes.addressHash, addressHash), isUnexpired(longCodes)));
+  if (sent.length === 0) return codeExpired();
+  return sent.some((one) => one.codeHash === codeHash) ? null : wrongCode("check the newest code and try again");
+}
+
+export async function forgetCodes(tx: Database, addressHash: string) {
+  for (const table of [signInCodes, longCodes]) await tx.delete(table).where(eq(table.addressHash, addressHash));
+  // With no code left, a new one must be had at once. Failures stay, or each sign-in would give a guesser new tries.
+  await forgetAttempts(tx, addressHash, "send");
+}
+
+/** Uses the code up. A refusal is returned, because throwing it would roll back the count of the try. */
+export async function redeemCode(tx: Database, email: string, code: string) {
+  const addressHash = hash(email);
+  await lockSubject(tx, addressHash);
+  const refusalOf = code.length === CODE_DIGITS.long ? refusalOfLong : refusalOfShort;
+  const refusal = await refusalOf(tx, addressHash, hashCode(email, code));
+  if (!refusal) await forgetCodes(tx, addressHash);
+  return refusal;
+}

@@ -1,0 +1,23 @@
+import { createTransport } from "nodemailer";
+
+/** A silent mail server must fail the request before the server gives up on that. */
+const SMTP_TIMEOUT_MS = 6000;
+
+export class MailError extends Error {}
+
+export type SendMail = (address: string, message: { subject: string; text: string }) => Promise<void>;
+
+export function mailer(smtpUrl: string, from: string): SendMail {
+  const transport = createTransport({
+    url: smtpUrl,
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return async (address, message) => {
+    await transport.sendMail({ from, to: { name: "", address }, ...message }).catch((cause: unknown) => {
+      throw new MailError("The message was not sent.", { cause });
+    });
+  };
+}
