@@ -20,6 +20,23 @@ const compileEagerly: Plugin = {
   },
 };
 
+/** Files that use only such Ionic components as share no React context with the rest. */
+const USES_STANDALONE_IONIC = /src\/(?:pages\/parts\/ui\/)?(Fields|LongField|Choices|Tick|Sheets)\.tsx$/;
+
+/**
+ * Ionic's React package is one module, so every component that any screen uses would be in the first load. These files
+ * get a copy of it each, which is shaken down to what they import and is loaded with them.
+ */
+const splitIonic: Plugin = {
+  name: "split-ionic",
+  apply: "build",
+  enforce: "pre",
+  async resolveId(source, importer) {
+    const user = source === "@ionic/react" && USES_STANDALONE_IONIC.exec(importer ?? "")?.[1];
+    return user ? `${(await this.resolve(source, importer))!.id}?${user}` : null;
+  },
+};
+
 /** `--mode phone` builds for Capacitor, whose files are on the phone already and need no cache or compression. */
 export default defineConfig(({ mode }) => ({
   define: { "import.meta.env.VITE_APP_VERSION": JSON.stringify(manifest.version) },
@@ -37,6 +54,7 @@ export default defineConfig(({ mode }) => ({
   },
   plugins: [
     react(),
+    splitIonic,
     compileEagerly,
     VitePWA({
       disable: mode === "phone",

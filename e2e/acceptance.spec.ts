@@ -71,8 +71,7 @@ test("two meals 60 minutes apart are both not evaluable, until one is deleted", 
   await expect(phone.text(/Not evaluable\. Another meal is less than two hours away/)).toHaveCount(2);
 
   await phone.openSheet(/Apple/);
-  await phone.tap("Delete meal");
-  await phone.answer("Delete");
+  await phone.closeSheet("Delete meal");
   await expect(phone.text("✓ Evaluable")).toBeVisible();
 });
 

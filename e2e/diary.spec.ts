@@ -63,7 +63,7 @@ test("a save that fails is shown, and keeps what was typed", async ({ phone, pag
     };
   });
   await phone.tap("Save");
-  await expect(page.getByRole("alert")).toContainText("could not be saved");
+  await expect(page.getByRole("alert")).toContainText("out of space");
   await phone.closeSheet("Save");
   expect((await phone.exportedData()).meals.map(({ items }) => items[0].name)).toEqual(["Soup"]);
 });
@@ -82,9 +82,7 @@ test("a sensor's day folds into one row, and a reading edited or deleted stays s
   await phone.fill("Glucose", "50");
   await phone.closeSheet("Save");
   await phone.openSheet(/^00:05/);
-  await phone.tap("Delete reading");
-  await phone.answer("Delete");
-  await expect(phone.sheet).toHaveCount(0);
+  await phone.closeSheet("Delete reading");
   await expect(phone.text("286 imported readings")).toBeVisible();
 
   await phone.pickFile(file);

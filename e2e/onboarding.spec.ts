@@ -25,7 +25,7 @@ test("a deployed server offers no sample patient", async ({ phone, page }) => {
 
 test("consent cannot be skipped by a restart, a link or an unticked box", async ({ phone, page }) => {
   await phone.signIn(newAddress());
-  await page.getByRole("checkbox", { name: "I am 18 or older." }).check();
+  await page.getByRole("checkbox", { name: "I am 18 or older." }).click();
   await phone.tap("Agree and continue");
   await expect(page.getByRole("alert")).toContainText("tick all three");
   await page.goto("/report");
@@ -97,9 +97,12 @@ test("from Welcome to a meal, a reading and a migraine day by keyboard alone", a
   await press("button", "Agree and continue");
   await press("radio", "Yes", "Space");
   await type("Migraine days per month", "4");
-  await pressAll("Tab", "Space", "Enter");
+  await pressAll("Tab", "Space");
+  await press("button", "Next");
   await expect(phone.text("Step 2 of 4")).toBeVisible();
-  await pressAll("Tab", "ArrowRight", "Tab", "ArrowRight", "Tab", "ArrowRight", "Enter");
+  await expect(page.getByRole("radio", { name: "Yes" }).last()).toHaveAttribute("tabindex", "0");
+  await pressAll("Tab", "ArrowRight", "Tab", "ArrowRight", "Tab", "ArrowRight");
+  await press("button", "Next");
   await press("radio", "Omnivore", "Space");
   await press("button", "Next");
   await type("Height in cm", "1,70");

@@ -56,7 +56,10 @@ test("a 401 loses no pending entry, and the next person sees none of them", asyn
   await expect(phone.text("Private pudding")).toBeVisible();
 });
 
-test("a session that ends under an open sheet leaves Welcome usable", async ({ phone, page }) => {
+test("a session that ends under an open sheet leaves Welcome usable, and the sheet comes back", async ({
+  phone,
+  page,
+}) => {
   const email = await phone.startTest();
   await phone.fillMeal(["Toast"]);
   await page.route(SYNC, answerWith(401, "signed_out", "Please sign in again."));
@@ -64,7 +67,8 @@ test("a session that ends under an open sheet leaves Welcome usable", async ({ p
   await expect(phone.sheet).toHaveCount(0);
   await page.unroute(SYNC);
   await phone.signIn(email);
-  await phone.logMeal(["Toast"]);
+  await expect(page.getByLabel("Food or drink")).toHaveValue("Toast");
+  await phone.closeSheet("Save");
 });
 
 test("sign-out warns of unsent entries, wipes the phone and ends the token", async ({ phone, page, request }) => {
@@ -173,7 +177,7 @@ test("a refused record stays, shows the server's message and holds up nothing", 
   await phone.logMeal(["Spoilt"], `${day(1)}T01:00`);
   await phone.logMeal(["Fine"]);
   await phone.goTo("Diary");
-  await expect(page.getByRole("button", { name: /Spoilt/ })).toContainText(/refused it: .*Name the food/);
+  await expect(page.getByRole("button", { name: /Spoilt/ })).toHaveAccessibleName(/refused it: .*Name the food/);
   await expect(phone.text("1 refused")).toBeVisible();
   await expect(phone.text(/pending/i)).toHaveCount(0);
   await page.unroute(SYNC);

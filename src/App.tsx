@@ -1,68 +1,20 @@
 import { IonApp } from "@ionic/react";
-import { useEffect, type ReactNode } from "react";
 import { useSession } from "./data/account";
-import { TestProgressContext, useLoadedTestProgress } from "./data/currentTest";
-import { PatientContext, useStoredPatient, type Patient, type StoredPatient } from "./data/patient";
-import { exclusionsOf } from "./data/therapy/phase";
 import { deferred } from "./pages/parts/shell/deferred";
 import { ErrorBoundary } from "./pages/parts/shell/ErrorBoundary";
+import { Gate } from "./pages/parts/shell/Gate";
+import { Screen } from "./pages/parts/shell/Screen";
 import { Toasts } from "./pages/parts/shell/Toasts";
-import { Sheets } from "./Sheets";
-import { Tabs } from "./Tabs";
 
+// A start needs only one of the two: Welcome's fields, or the router and Home.
 const WelcomePage = deferred(async () => (await import("./pages/Welcome/WelcomePage")).WelcomePage);
-const FirstSyncPage = deferred(async () => (await import("./pages/FirstSyncPage")).FirstSyncPage);
-const ConsentPage = deferred(async () => (await import("./pages/ConsentPage")).ConsentPage);
-const NotSuitablePage = deferred(async () => (await import("./pages/NotSuitablePage")).NotSuitablePage);
-const HistoryPage = deferred(async () => (await import("./pages/History/HistoryPage")).HistoryPage);
-
-/** Whoever gets through the gate next starts at Home, not where the last person left off. */
-function Gate({ children }: { children: ReactNode }) {
-  useEffect(() => {
-    const forgetScreen = () => history.replaceState(history.state, "", "/home");
-    forgetScreen();
-    addEventListener("popstate", forgetScreen);
-    return () => removeEventListener("popstate", forgetScreen);
-  }, []);
-  return children;
-}
-
-function Therapy({ patient }: { patient: Patient }) {
-  return (
-    <TestProgressContext value={useLoadedTestProgress(patient)}>
-      <Tabs />
-    </TestProgressContext>
-  );
-}
-
-const hasBegun = (patient: StoredPatient): patient is Patient => Boolean(patient.history && patient.testStart);
-
-/** Stored state alone decides what is shown, so neither a link nor a restart can skip a step. */
-function screenFor(patient: StoredPatient) {
-  const exclusions = patient.history ? exclusionsOf(patient.history) : [];
-  let gate = <HistoryPage />;
-  if (!patient.isCaughtUp) gate = <FirstSyncPage />;
-  else if (!patient.hasConsented) gate = <ConsentPage />;
-  else if (exclusions.length > 0) gate = <NotSuitablePage exclusions={exclusions} />;
-  else if (hasBegun(patient)) return <Therapy patient={patient} />;
-  return <Gate>{gate}</Gate>;
-}
-
-function SignedIn() {
-  const patient = useStoredPatient();
-  if (!patient) return null;
-  return (
-    <PatientContext value={hasBegun(patient) ? patient : null}>
-      <Sheets>{screenFor(patient)}</Sheets>
-    </PatientContext>
-  );
-}
+const SignedIn = deferred(async () => (await import("./SignedIn")).SignedIn);
 
 export function App() {
   const session = useSession();
   return (
     <IonApp>
-      <ErrorBoundary>
+      <ErrorBoundary frame={Screen}>
         <Toasts>
           {session ? (
             <SignedIn key={session.email} />

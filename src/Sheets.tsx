@@ -1,7 +1,11 @@
 import { IonModal } from "@ionic/react";
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { diaryDraft } from "./data/drafts";
 import { deferred } from "./pages/parts/shell/deferred";
+import { createDraft, DraftContext, type Draft } from "./pages/parts/shell/draft";
+import { ErrorBoundary } from "./pages/parts/shell/ErrorBoundary";
 import { useConfirm, useToast } from "./pages/parts/shell/feedback";
+import { Sheet } from "./pages/parts/shell/Screen";
 import { SheetsContext, sheetTitle, type SheetControls, type SheetRequest } from "./pages/parts/shell/sheets";
 import { useBackToClose } from "./pages/parts/shell/useBackToClose";
 
@@ -11,7 +15,9 @@ const Migraine = deferred(async () => (await import("./pages/Migraine/MigraineSh
 const Import = deferred(async () => (await import("./pages/Import/ImportSheet")).ImportSheet);
 const History = deferred(async () => (await import("./pages/History/HistorySheet")).HistorySheet);
 
-const DOUBLE_TAP_MS = 300;
+const SHEET_DRAFT = diaryDraft("sheet");
+
+const DISCARD = { question: "Discard what you entered?", yes: "Discard", no: "Keep editing" };
 
 function contentOf(request: SheetRequest) {
   switch (request.sheet) {
@@ -28,69 +34,76 @@ function contentOf(request: SheetRequest) {
   }
 }
 
-/** The one sheet that any screen can open over itself. However it is closed, typed text is not lost without a question. */
+/**
+ * The one sheet that any screen can open over itself. What was typed into it is not lost without a question, and after
+ * a restart the sheet opens again with it.
+ */
 export function Sheets({ children }: { children: ReactNode }) {
-  const [request, setRequest] = useState<SheetRequest | null>(null);
+  const [opened, setOpened] = useState<{ request: SheetRequest; draft: Draft } | null>(null);
   const modal = useRef<HTMLIonModalElement>(null);
-  const hasUnsaved = useRef(false);
   const confirm = useConfirm();
   const toast = useToast();
 
-  const [isShielded, setShielded] = useState(false);
+  useEffect(() => {
+    void SHEET_DRAFT.read().then((parts) => {
+      if (!parts) return;
+      setOpened((shown) => shown ?? { request: parts.request as SheetRequest, draft: createDraft(SHEET_DRAFT, parts) });
+    });
+    // An Undo that is still on offer belongs to this patient's diary.
+    return () => toast(null);
+  }, [toast]);
 
-  const shown = useRef(request);
-  useEffect(() => void (shown.current = request), [request]);
+  const shown = useRef(opened);
+  useEffect(() => void (shown.current = opened), [opened]);
 
   const controls = useMemo(
     (): SheetControls => ({
-      title: request ? sheetTitle(request) : "",
-      open(next) {
+      title: opened ? sheetTitle(opened.request) : "",
+      open(request) {
         // A message about the last entry would cover this one's buttons.
         toast(null);
-        setRequest(next);
+        const draft = createDraft(SHEET_DRAFT, null);
+        draft.keep("request", request);
+        setOpened({ request, draft });
       },
-      close() {
+      async close(message, options) {
         // A long import can finish after its sheet has gone, and must not close the next one.
-        if (!modal.current || shown.current !== request) return;
-        // A second tap or Enter must neither save again nor land on what lies beneath.
-        modal.current.inert = true;
-        setShielded(true);
-        setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
-        void modal.current.dismiss(undefined, "done");
+        if (modal.current && shown.current === opened) {
+          // A second Enter must not save again.
+          modal.current.inert = true;
+          await modal.current.dismiss(undefined, "done");
+        }
+        if (message) toast(message, options);
       },
       cancel: () => void modal.current?.dismiss(undefined, "cancel"),
-      setUnsaved: (unsaved) => (hasUnsaved.current = unsaved),
     }),
-    [request, toast],
+    [opened, toast],
   );
-  useBackToClose(request !== null, controls.cancel);
+  useBackToClose(opened !== null, controls.cancel);
 
-  useEffect(() => {
-    const askFirst = (event: Event) => hasUnsaved.current && event.preventDefault();
-    addEventListener("beforeunload", askFirst);
-    return () => removeEventListener("beforeunload", askFirst);
-  }, []);
-
-  const canDismiss = async (_data: unknown, role?: string) =>
-    role === "done" ||
-    !hasUnsaved.current ||
-    confirm({ question: "Discard what you entered?", yes: "Discard", no: "Keep editing" });
+  async function canDismiss(_data: unknown, role?: string) {
+    const mustAsk = role !== "done" && opened?.draft.isChanged();
+    if (mustAsk && !(await confirm(DISCARD))) return false;
+    await opened?.draft.end();
+    return true;
+  }
 
   return (
     <SheetsContext value={controls}>
       {children}
-      {isShielded && <div className="tap-shield" />}
-      {request && (
+      {opened && (
         <IonModal
           ref={modal}
           isOpen
           animated={false}
-          aria-label={sheetTitle(request)}
+          aria-label={controls.title}
           canDismiss={canDismiss}
-          onDidPresent={() => modal.current?.querySelector<HTMLElement>("[data-autofocus]")?.focus()}
-          onDidDismiss={() => setRequest(null)}
+          onDidPresent={() => void modal.current?.querySelector<HTMLIonInputElement>("[data-autofocus]")?.setFocus()}
+          onDidDismiss={() => setOpened(null)}
         >
-          {contentOf(request)}
+          <ErrorBoundary frame={Sheet}>
+            <DraftContext value={opened.draft}>{contentOf(opened.request)}</DraftContext>
+          </ErrorBoundary>
         </IonModal>
       )}
     </SheetsContext>

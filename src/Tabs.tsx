@@ -4,6 +4,7 @@ import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOut
 import { Navigate, Route } from "react-router-dom";
 import { HomePage } from "./pages/Home/HomePage";
 import { deferred } from "./pages/parts/shell/deferred";
+import { HardwareBack } from "./pages/parts/shell/HardwareBack";
 
 const DiaryPage = deferred(async () => (await import("./pages/Diary/DiaryPage")).DiaryPage);
 const GlucosePage = deferred(async () => (await import("./pages/Glucose/GlucosePage")).GlucosePage);
@@ -33,6 +34,7 @@ export function Tabs() {
           <Route path="/report/earlier/:reportId" element={<EarlierReportPage />} />
           <Route path="*" element={<Navigate to="/home" replace />} />
         </IonRouterOutlet>
+        <HardwareBack />
         <IonTabBar slot="bottom">
           {TABS.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>

@@ -4,6 +4,7 @@ import "./theme.css";
 import { App } from "./App";
 import { setUpShell } from "./data/device/shell";
 import { followSession } from "./data/sync/schedule";
+import { absorbDoubleTaps } from "./pages/parts/shell/doubleTap";
 import { pageFade } from "./pages/parts/shell/motion";
 
 setupIonicReact({
@@ -13,6 +14,7 @@ setupIonicReact({
   focusManagerPriority: ["heading", "content"],
 });
 setUpShell();
+absorbDoubleTaps();
 // The router would get there too, but only by drawing the tabs twice.
 if (location.pathname === "/") history.replaceState(null, "", "/home");
 

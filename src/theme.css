@@ -53,6 +53,7 @@
   --ion-color-primary-shade: var(--accent);
   --ion-color-primary-tint: var(--accent);
   --ion-border-color: var(--hairline);
+  --ion-item-background: var(--group);
   --ion-toolbar-background: var(--ground);
   --ion-overlay-background-color: var(--group);
   --ion-tab-bar-background: var(--group);
@@ -72,7 +73,7 @@ body {
   font-family: var(--ion-font-family);
   font-variant-numeric: tabular-nums;
   line-height: 1.4;
-  overflow-wrap: anywhere;
+  overflow-wrap: break-word;
   accent-color: var(--accent);
 }
 
@@ -98,12 +99,14 @@ a {
 
 :focus-visible,
 ion-button.ion-focused::part(native),
+:is(ion-item, ion-back-button)::part(native):focus-visible,
+ion-toast::part(button):focus-visible,
 ion-tab-button::part(native):focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
 
-ion-tab-button::part(native):focus-visible {
+:is(ion-item, ion-tab-button)::part(native):focus-visible {
   outline-offset: -4px;
 }
 
@@ -113,13 +116,13 @@ ion-tab-button::part(native):focus-visible {
 }
 
 .headline {
-  font-size: var(--headline);
+  font-size: min(var(--headline), 11vw);
   letter-spacing: -0.02em;
   line-height: 1.15;
 }
 
 .title {
-  font-size: var(--title);
+  font-size: min(var(--title), 10vw);
   letter-spacing: -0.01em;
 }
 
@@ -220,4 +223,45 @@ ion-toast::part(wrapper) {
 ion-toast::part(container),
 ion-toast::part(wrapper) {
   pointer-events: none;
+}
+
+ion-toast::part(button) {
+  min-height: var(--control-height);
+  color: var(--accent);
+  font-size: 1rem;
+  font-weight: 600;
+  letter-spacing: 0;
+  text-transform: none;
+  outline-offset: -4px;
+  pointer-events: auto;
+}
+
+/* The curve over its baseline. */
+.motif {
+  color: var(--accent);
+}
+
+.area {
+  fill: currentColor;
+  opacity: 0.16;
+}
+
+.line,
+.baseline {
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.75;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  vector-effect: non-scaling-stroke;
+}
+
+.baseline {
+  stroke: var(--outline);
+  stroke-width: 1.25;
+  stroke-dasharray: 0.1 4;
+}
+
+.migraine {
+  color: var(--migraine);
 }

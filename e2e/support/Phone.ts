@@ -53,10 +53,30 @@ export class Phone {
   }
 
   /** Searches the open sheet if there is one, as nothing under it can be tapped. */
-  async tap(name: string | RegExp) {
+  async #control(name: string | RegExp) {
     const scope = (await this.sheet.count()) > 0 ? this.sheet : this.page;
     const options = { name, exact: true };
-    await scope.getByRole("button", options).or(scope.getByRole("link", options)).click();
+    return scope.getByRole("button", options).or(scope.getByRole("link", options));
+  }
+
+  async tap(name: string | RegExp) {
+    await (await this.#control(name)).click();
+  }
+
+  /** The second tap lands on the same spot, whatever is there by then. */
+  async doubleTap(name: string | RegExp) {
+    const control = await this.#control(name);
+    await control.tap({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    await this.page.touchscreen.tap(x + width / 2, y + height / 2);
+    await this.page.waitForTimeout(100);
+    await this.page.touchscreen.tap(x + width / 2, y + height / 2);
+  }
+
+  /** As when the system has closed the app. A moment passes first, as it would between a key and that. */
+  async restart() {
+    await this.page.waitForTimeout(300);
+    await this.page.reload();
   }
 
   async openSheet(name: string | RegExp) {
@@ -96,7 +116,7 @@ export class Phone {
 
   async consent() {
     await expect(this.page.getByRole("checkbox")).toHaveCount(3);
-    for (const box of await this.page.getByRole("checkbox").all()) await box.check();
+    for (const box of await this.page.getByRole("checkbox").all()) await box.click();
     await this.tap("Agree and continue");
   }
 

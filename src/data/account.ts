@@ -1,3 +1,4 @@
+import { NotAllowed } from "./failure";
 import type { HealthReply } from "./schema/api";
 import { session, welcomeNotice, type Session } from "./store/session";
 import { createStoredSignal, useSignal } from "./store/signal";
@@ -35,7 +36,7 @@ export async function sendCode(email: string) {
 export async function signIn(email: string, code: string) {
   const { token, user } = await api.verify(email, code);
   if (pendingDeletions().some(({ userId }) => userId === user.id)) {
-    throw new Error("This account is still being deleted. Please ask for a new code in a few minutes.");
+    throw new NotAllowed("This account is still being deleted. Please ask for a new code in a few minutes.");
   }
   welcomeNotice.set(null);
   session.set({ email: user.email, userId: user.id, token });

@@ -1,5 +1,6 @@
 import { readClock } from "./clock";
 import { shareFile } from "./device/files";
+import { NotAllowed } from "./failure";
 import { loadPatient } from "./patient";
 import type { Outline } from "./report/outline";
 import { assessEvidence, loadEvidence, loadUnusualDays } from "./store/assessment";
@@ -14,12 +15,10 @@ import { addDays, startOfDate } from "./time/calendar";
 
 export const useReport = (id: string) => useQuery((db) => entryById(db, "report", id), [id]);
 
-export class NotReadyError extends Error {}
-
 async function gatherReport(db: Database) {
   const { nowMs, zone, today } = readClock();
   const { email, unit, history, testStart } = await loadPatient(db);
-  if (!history || !testStart) throw new NotReadyError("The test has not begun.");
+  if (!history || !testStart) throw new NotAllowed("The test has not begun.");
   const start = testStart.date;
   const startMs = startOfDate(start, zone);
   const recentFrom = addDays(today, 1 - RECENT_DAYS);
@@ -35,7 +34,7 @@ async function gatherReport(db: Database) {
     readings: evidence.readings,
   });
   if (!missingForReport(testDayOf(start, today), report.meals.length).nothing) {
-    throw new NotReadyError(`A report needs ${TEST_DAYS} days and ${MIN_EVALUABLE_MEALS} meals that can be rated.`);
+    throw new NotAllowed(`A report needs ${TEST_DAYS} days and ${MIN_EVALUABLE_MEALS} meals that can be rated.`);
   }
   return report;
 }

@@ -8,6 +8,7 @@ import { Screen } from "./parts/shell/Screen";
 import { Button } from "./parts/ui/Button";
 import { Cell, Group } from "./parts/ui/Group";
 import { Problem } from "./parts/ui/States";
+import { Tick } from "./parts/ui/Tick";
 
 // A change to the wording on this screen needs a new CONSENT_VERSION.
 const STATEMENTS = [
@@ -48,15 +49,14 @@ export function ConsentPage() {
       <div className="stack tight">
         <Group title="Your consent">
           {STATEMENTS.map((statement, index) => (
-            <label key={statement} className="tick">
-              <input
-                type="checkbox"
-                checked={ticked[index]}
-                aria-invalid={hasTried && !ticked[index]}
-                onChange={({ target }) => setTicked(ticked.with(index, target.checked))}
-              />
+            <Tick
+              key={statement}
+              checked={ticked[index]!}
+              isInvalid={hasTried && !ticked[index]}
+              onChange={(checked) => setTicked(ticked.with(index, checked))}
+            >
               {statement}
-            </label>
+            </Tick>
           ))}
         </Group>
         <Problem>{hasTried && !isComplete && "To continue, tick all three boxes."}</Problem>

@@ -1,5 +1,5 @@
 import { MIN_MIGRAINE_DAYS_PER_MONTH, type Exclusion } from "../data/therapy/phase";
-import { AccountActions, ExportActions } from "./parts/account/AccountActions";
+import { AccountActions } from "./parts/account/AccountActions";
 import { SupportLine } from "./parts/account/SupportLine";
 import { SampleFooter } from "./parts/shell/SampleFooter";
 import { Screen } from "./parts/shell/Screen";
@@ -30,8 +30,7 @@ export function NotSuitablePage({ exclusions }: { exclusions: Exclusion[] }) {
       </p>
       <Button onClick={() => open({ sheet: "history" })}>Review my answers</Button>
       <SupportLine />
-      <ExportActions />
-      <AccountActions />
+      <AccountActions withExport />
       <SampleFooter />
     </Screen>
   );

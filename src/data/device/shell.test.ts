@@ -10,16 +10,16 @@ vi.mock("@capacitor/core", async (original) => ({
   SystemBars: { setStyle: plugins.setStyle },
 }));
 
-function start(platform, { dark = false, pagesBehind = 0 } = {}) {
+function start(platform, { dark = false } = {}) {
   const scheme = Object.assign(new EventTarget(), { matches: dark });
-  const navigation = { canGoBack: pagesBehind > 0 };
+  const retraceHistory = vi.fn();
   plugins.platform = platform;
   vi.stubGlobal("matchMedia", () => scheme);
   vi.stubGlobal("document", new EventTarget());
-  vi.stubGlobal("navigation", navigation);
   setUpShell();
 
   return {
+    retraceHistory,
     turn(theme) {
       scheme.matches = theme === "dark";
       scheme.dispatchEvent(new Event("change"));
@@ -31,7 +31,7 @@ function start(platform, { dark = false, pagesBehind = 0 } = {}) {
       const next = () => handlers.shift()?.handler(next);
       if (overlay) register(100, () => undefined);
       register(0, (passOn) => {
-        navigation.canGoBack = --pagesBehind > 0;
+        retraceHistory();
         return passOn();
       });
       document.dispatchEvent(new CustomEvent("ionBackButton", { detail: { register } }));
@@ -53,12 +53,11 @@ test.each(["android", "ios"])("on %s the system bars follow the theme, also when
   expect(plugins.setStyle.mock.calls.map(([{ style }]) => style)).toEqual(["DARK", "LIGHT", "DARK"]);
 });
 
-test("back leaves the app only once there is no page to go back to", async () => {
-  const phone = start("android", { pagesBehind: 1 });
-  await phone.pressBack();
-  expect(plugins.minimizeApp).not.toHaveBeenCalled();
+test("a back press that no screen takes leaves the app, and does not retrace the history", async () => {
+  const phone = start("android");
   await phone.pressBack();
   expect(plugins.minimizeApp).toHaveBeenCalledOnce();
+  expect(phone.retraceHistory).not.toHaveBeenCalled();
 });
 
 test("back closes an overlay on the first page and stays in the app", async () => {

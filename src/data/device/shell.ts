@@ -1,8 +1,8 @@
 import { Capacitor, SystemBars, SystemBarsStyle } from "@capacitor/core";
 import type { BackButtonEvent } from "@ionic/react";
 
-/** Ionic runs the highest first: 100 closes an overlay and stops, 0 goes back a page and passes the press on. */
-const LAST_PRIORITY = -1;
+/** Ionic runs the highest only. Overlays have 100 and the tabs 2. The router's, at 0, would retrace every tab tap. */
+const LEAVE_PRIORITY = 1;
 
 /** Capacitor's default style reads Android's theme once, at start, and keeps it when the phone turns dark. */
 function followColourScheme() {
@@ -19,10 +19,9 @@ async function leaveApp() {
 }
 
 function leaveOnLastBackPress() {
-  document.addEventListener("ionBackButton", (event) => {
-    // Read before any handler runs, as the router's handler starts to go back.
-    if (!navigation.canGoBack) (event as BackButtonEvent).detail.register(LAST_PRIORITY, leaveApp);
-  });
+  document.addEventListener("ionBackButton", (event) =>
+    (event as BackButtonEvent).detail.register(LEAVE_PRIORITY, leaveApp),
+  );
 }
 
 /**

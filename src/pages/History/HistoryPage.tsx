@@ -1,11 +1,21 @@
+import { diaryDraft } from "../../data/drafts";
 import { saveHistoryDraft, useHistoryDraft } from "../../data/patient";
 import type { HistoryDraft } from "../../data/schema/history";
 import { AccountActions } from "../parts/account/AccountActions";
+import { useDraft } from "../parts/shell/draft";
+import { useToast } from "../parts/shell/feedback";
 import { Screen } from "../parts/shell/Screen";
+import { WithDraft } from "../parts/shell/WithDraft";
 import { useHistoryForm } from "./useHistoryForm";
 
+/** Finished steps go to the account, for any phone. This holds the step that is being filled in. */
+const STEP_DRAFT = diaryDraft("history");
+
 function FirstHistory({ draft }: { draft: HistoryDraft }) {
-  const { step, content, footer } = useHistoryForm(draft, { onStep: saveHistoryDraft });
+  const { end } = useDraft();
+  const toast = useToast();
+  const onSubmitted = () => end().then(() => toast("Your history is saved."));
+  const { step, content, footer } = useHistoryForm(draft, { onStep: saveHistoryDraft, onSubmitted });
   return (
     <Screen title="Your history" footer={footer}>
       {content}
@@ -16,5 +26,11 @@ function FirstHistory({ draft }: { draft: HistoryDraft }) {
 
 export function HistoryPage() {
   const draft = useHistoryDraft();
-  return draft && <FirstHistory draft={draft} />;
+  return (
+    draft && (
+      <WithDraft store={STEP_DRAFT}>
+        <FirstHistory draft={draft} />
+      </WithDraft>
+    )
+  );
 }

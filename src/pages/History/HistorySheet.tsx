@@ -1,14 +1,15 @@
 import { useStoredPatient } from "../../data/patient";
 import type { Answers } from "../../data/schema/history";
 import { Sheet } from "../parts/shell/Screen";
-import { useSheets, useUnsavedGuard } from "../parts/shell/sheets";
+import { useSheets } from "../parts/shell/sheets";
 import { useHistoryForm } from "./useHistoryForm";
 
-/** An edit keeps no draft: changes that were given up must not come back as if they counted. */
 function EditedHistory({ answers }: { answers: Answers }) {
   const { close } = useSheets();
-  const { form, content, footer } = useHistoryForm({ step: 0, answers }, { onSubmitted: close });
-  useUnsavedGuard(form.formState.isDirty);
+  const { content, footer } = useHistoryForm(
+    { step: 0, answers },
+    { onSubmitted: () => close("Your history is saved.") },
+  );
   return <Sheet footer={footer}>{content}</Sheet>;
 }
 

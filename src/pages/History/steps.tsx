@@ -2,7 +2,9 @@ import type { ReactNode } from "react";
 import type { Question } from "../../data/forms/history";
 import { DIET_TYPES } from "../../data/schema/vocabulary";
 import { labelled } from "../../data/text/words";
-import { ChoiceField, Field } from "../parts/ui/Fields";
+import { ChoiceField } from "../parts/ui/ChoiceField";
+import { Field } from "../parts/ui/Fields";
+import { LongField } from "../parts/ui/LongField";
 
 const YES_OR_NO = { yes: "Yes", no: "No" };
 
@@ -23,7 +25,7 @@ export const STEPS: { title: string; asked: Asked }[] = [
           name={name}
           label="Migraine days per month"
           hint="On average, over the last three months."
-          inputMode="numeric"
+          inputmode="numeric"
         />
       ),
       aura: yesOrNo("Do you get an aura?", "Such as flickering lines, blind spots or tingling before an attack."),
@@ -36,9 +38,8 @@ export const STEPS: { title: string; asked: Asked }[] = [
       pregnant: yesOrNo("Are you pregnant?"),
       eatingDisorder: yesOrNo("Do you have an eating disorder?"),
       preventiveMeds: (name) => (
-        <Field
+        <LongField
           name={name}
-          type="textarea"
           label="Preventive medication"
           hint="What you take regularly against migraine, with commas between. Leave it empty if there is none."
         />
@@ -57,9 +58,8 @@ export const STEPS: { title: string; asked: Asked }[] = [
         />
       ),
       allergies: (name) => (
-        <Field
+        <LongField
           name={name}
-          type="textarea"
           label="Food allergies"
           hint="With commas between, in the words that you use for meals. Leave it empty if you have none."
         />
@@ -69,13 +69,13 @@ export const STEPS: { title: string; asked: Asked }[] = [
   {
     title: "Height and weight",
     asked: {
-      heightCm: (name) => <Field name={name} label="Height in cm" inputMode="decimal" />,
+      heightCm: (name) => <Field name={name} label="Height in cm" inputmode="decimal" />,
       weightKg: (name) => (
         <Field
           name={name}
           label="Weight in kg"
           hint="Only for your doctor's report. The app sets no weight goal."
-          inputMode="decimal"
+          inputmode="decimal"
         />
       ),
     },

@@ -1,25 +1,25 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Fragment, useEffect, useRef, useState } from "react";
-import { useForm } from "react-hook-form";
+import { Fragment, useEffect, useRef } from "react";
 import { historyForm, toHistoryFields, validAnswers, type Question } from "../../data/forms/history";
 import { submitHistory } from "../../data/patient";
 import type { HistoryDraft } from "../../data/schema/history";
+import { useKept } from "../parts/shell/draft";
 import { useAttempt } from "../parts/shell/feedback";
 import { Button } from "../parts/ui/Button";
-import { Form, useSubmit } from "../parts/ui/Form";
+import { Form, useKeptForm, useSubmit } from "../parts/ui/Form";
 import { STEPS } from "./steps";
 
 interface Handlers {
   onStep?: (draft: HistoryDraft) => Promise<void>;
-  onSubmitted?: () => void;
+  onSubmitted: () => Promise<void>;
 }
 
 /** The form's content and its buttons, for a page or a sheet to frame. */
 export function useHistoryForm(draft: HistoryDraft, { onStep, onSubmitted }: Handlers) {
-  const form = useForm({ resolver: zodResolver(historyForm), defaultValues: toHistoryFields(draft.answers) });
+  const form = useKeptForm({ resolver: zodResolver(historyForm), defaultValues: toHistoryFields(draft.answers) });
   const submit = useSubmit(form);
   const attempt = useAttempt();
-  const [step, setStep] = useState(Math.min(draft.step, STEPS.length - 1));
+  const [step, setStep] = useKept("step", Math.min(draft.step, STEPS.length - 1));
   const { title, asked } = STEPS[step]!;
   const questions = Object.keys(asked) as Question[];
   const isLast = step === STEPS.length - 1;
@@ -74,5 +74,5 @@ export function useHistoryForm(draft: HistoryDraft, { onStep, onSubmitted }: Han
       <Button onClick={goOn}>{isLast ? "Submit" : "Next"}</Button>
     </>
   );
-  return { form, step, content, footer };
+  return { step, content, footer };
 }

@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useState } from "react";
 import { readClock } from "../../data/clock";
+import { describeFailure } from "../../data/failure";
 import type { ReadOptions } from "../../data/import/result";
 import { confirmImport, previewImport, type ImportStep, type Preview } from "../../data/imports";
 import { counted } from "../../data/text/words";
 import { FileHelp } from "../parts/glucose/FileHelp";
 import { ImportButton } from "../parts/glucose/ImportButton";
-import { SAVE_FAILED, useConfirm, useToast } from "../parts/shell/feedback";
+import { useConfirm } from "../parts/shell/feedback";
 import { Sheet } from "../parts/shell/Screen";
 import { useSheets } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
@@ -38,7 +39,7 @@ function useImportStep(file: File, options: ReadOptions) {
   useEffect(() => {
     let isCurrent = true;
     void previewImport(file, options, (done) => isCurrent && setFraction(done))
-      .catch((): ImportStep => ({ status: "refused", message: PREVIEW_FAILED }))
+      .catch((error): ImportStep => ({ status: "refused", message: describeFailure(error, PREVIEW_FAILED) }))
       .then((step) => isCurrent && setRead({ options, step }));
     return () => void (isCurrent = false);
   }, [file, options]);
@@ -49,23 +50,21 @@ function FileImport({ file }: { file: File }) {
   const [options, setOptions] = useState<ReadOptions>(() => ({ zone: readClock().zone }));
   const { step, isReading, fraction } = useImportStep(file, options);
   const [savedFraction, setSavedFraction] = useState<number | null>(null);
-  const [hasFailed, setFailed] = useState(false);
+  const [problem, setProblem] = useState<string>();
   const { close, cancel } = useSheets();
-  const toast = useToast();
   const confirm = useConfirm();
   const change = useCallback((changed: Partial<ReadOptions>) => setOptions((old) => ({ ...old, ...changed })), []);
 
   async function save(preview: Preview) {
     if (preview.mixesWithEarlier && !(await confirm(MIX_ANYWAY))) return;
     setSavedFraction(0);
-    setFailed(false);
+    setProblem(undefined);
     try {
       const count = await confirmImport(preview, setSavedFraction);
-      close();
-      toast(`${counted(count, "reading")} imported.`);
-    } catch {
+      await close(`${counted(count, "reading")} imported.`);
+    } catch (error) {
       setSavedFraction(null);
-      setFailed(true);
+      setProblem(describeFailure(error));
     }
   }
 
@@ -77,7 +76,7 @@ function FileImport({ file }: { file: File }) {
     if (step.newCount === 0) return <Button onClick={cancel}>Done</Button>;
     return (
       <>
-        <Problem>{hasFailed && SAVE_FAILED}</Problem>
+        <Problem>{problem}</Problem>
         <Button className="wide" onClick={() => save(step)}>
           Import {counted(step.newCount, "reading")}
         </Button>

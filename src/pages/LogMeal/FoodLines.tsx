@@ -99,10 +99,10 @@ export function FoodLines() {
         {fields.map(({ id }, index) => {
           const shared = {
             onKeyDown: (event: KeyboardEvent) => nextLineOnEnter(event, index),
-            enterKeyHint: "next",
+            enterkeyhint: "next",
+            isLabelHidden: index > 0,
           } as const;
-          const label = (text: string) =>
-            index === 0 ? text : <span className="visually-hidden">{`${text} ${index + 1}`}</span>;
+          const label = (text: string) => (index === 0 ? text : `${text} ${index + 1}`);
           return (
             <div key={id} className="stack tight" onFocus={() => setActiveId(id)}>
               <div className="food-line">
@@ -110,6 +110,7 @@ export function FoodLines() {
                   name={`items.${index}.name`}
                   label={label("Food or drink")}
                   placeholder="One food per line"
+                  autocapitalize="sentences"
                   {...shared}
                 />
                 <Field name={`items.${index}.portion`} label={label("Portion")} placeholder="Optional" {...shared} />

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useEffect } from "react";
+import { useWatch } from "react-hook-form";
 import { mealForm, toItemFields } from "../../data/forms/meal";
 import { instantOfMoment } from "../../data/forms/moment";
 import { deleteMeal, joinMeals, saveMeal, useOverlappingMeal, type SavedMeal } from "../../data/meals";
@@ -9,21 +9,22 @@ import { MEAL_TYPES } from "../../data/schema/vocabulary";
 import { formatTime } from "../../data/text/dates";
 import { labelled } from "../../data/text/words";
 import { isSameMeal, suggestMealType } from "../../data/therapy/mealTiming";
-import { useToast } from "../parts/shell/feedback";
+import { useKept } from "../parts/shell/draft";
 import { Sheet } from "../parts/shell/Screen";
-import { useSheets, useUnsavedGuard } from "../parts/shell/sheets";
+import { useSheets } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
+import { ChoiceField } from "../parts/ui/ChoiceField";
 import { DeleteButton } from "../parts/ui/DeleteButton";
-import { ChoiceField, MomentFields } from "../parts/ui/Fields";
-import { Form, useSubmit } from "../parts/ui/Form";
+import { MomentFields } from "../parts/ui/Fields";
+import { Form, useKeptForm, useSubmit } from "../parts/ui/Form";
 import { useFormClock } from "../parts/ui/useFormClock";
 import { FoodLines } from "./FoodLines";
 import "./logMeal.css";
 import { MeasuringAdvice, OverlapNotice } from "./Timing";
 
 export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMeal }) {
-  const { clock, today, when } = useFormClock(date, edited?.eatenAt);
-  const form = useForm({
+  const { clock, when } = useFormClock(date, edited?.eatenAt);
+  const form = useKeptForm({
     resolver: zodResolver(mealForm(clock)),
     defaultValues: {
       when,
@@ -33,11 +34,9 @@ export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMe
   });
   const submit = useSubmit(form);
   const { close } = useSheets();
-  const toast = useToast();
-  useUnsavedGuard(form.formState.isDirty);
 
   const atMs = instantOfMoment(useWatch({ control: form.control, name: "when" }), clock.zone, clock.shownMs);
-  const [followsClock, setFollowsClock] = useState(!edited);
+  const [followsClock, setFollowsClock] = useKept("followsClock", !edited);
   useEffect(() => {
     if (followsClock && atMs !== null) form.setValue("type", suggestMealType(atMs, clock.zone));
   }, [followsClock, atMs, clock.zone, form]);
@@ -45,18 +44,13 @@ export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMe
   const other = useOverlappingMeal(atMs, edited?.id);
   const joinable = other && atMs !== null && isSameMeal(atMs, Date.parse(other.eatenAt)) ? other : null;
 
-  function finish(message: string) {
-    close();
-    toast(message);
-  }
-
-  const save = () => submit((meal) => saveMeal(meal, edited?.id).then(() => finish("Meal saved.")));
+  const save = () => submit((meal) => saveMeal(meal, edited?.id).then(() => close("Meal saved.")));
 
   async function addTo(earlier: SavedMeal, more: Meal) {
     const joined = mealSchema.safeParse(joinMeals(earlier, more));
     if (!joined.success) return form.setError("root", { message: joined.error.issues[0]?.message });
     await saveMeal(joined.data, earlier.id, edited?.id);
-    finish(`Added to your ${earlier.type}.`);
+    await close(`Added to your ${earlier.type}.`);
   }
 
   const join = joinable && (() => submit((meal) => addTo(joinable, meal)));
@@ -76,12 +70,15 @@ export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMe
   return (
     <Sheet footer={footer}>
       <Form form={form} onSubmit={join ?? save}>
-        <MomentFields timeLabel="Time of first bite" today={today} />
+        <MomentFields timeLabel="Time of first bite" />
         {other && <OverlapNotice other={other} isJoinable={joinable !== null} />}
         <FoodLines />
-        <div onChange={() => setFollowsClock(false)}>
-          <ChoiceField name="type" label="Meal type" options={labelled(MEAL_TYPES)} />
-        </div>
+        <ChoiceField
+          name="type"
+          label="Meal type"
+          options={labelled(MEAL_TYPES)}
+          onChoose={() => setFollowsClock(false)}
+        />
         {atMs !== null && !other && <MeasuringAdvice eatenAtMs={atMs} />}
       </Form>
       {edited && <DeleteButton what="meal" remove={() => deleteMeal(edited.id)} />}

@@ -5,17 +5,12 @@
   gap: 6px 8px;
 }
 
-.food-line > .field {
-  position: relative;
-  flex: 1 1 4.5rem;
+.food-line > ion-input {
+  flex: 2 1 7.5rem;
 }
 
-.food-line > .field:first-child {
-  flex: 3 1 8rem;
-}
-
-.food-line > .field > label:has(.visually-hidden) {
-  position: absolute;
+.food-line > ion-input:first-child {
+  flex: 3 1 8.5rem;
 }
 
 .food-line > .icon-button {

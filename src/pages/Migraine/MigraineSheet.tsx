@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
 import { useClock } from "../../data/clock";
 import { migraineForm } from "../../data/forms/migraine";
 import { deleteMigraineDay, saveMigraineDay, useMigraineDay } from "../../data/migraineDays";
@@ -7,23 +6,22 @@ import type { MigraineDay } from "../../data/schema/diary";
 import { dayName } from "../../data/text/dates";
 import { URGENT_CARE } from "../../data/text/notices";
 import { Sheet } from "../parts/shell/Screen";
-import { useSheets, useUnsavedGuard } from "../parts/shell/sheets";
+import { useSheets } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { DeleteButton } from "../parts/ui/DeleteButton";
-import { Field } from "../parts/ui/Fields";
-import { Form, useSubmit } from "../parts/ui/Form";
+import { Form, useKeptForm, useSubmit } from "../parts/ui/Form";
+import { LongField } from "../parts/ui/LongField";
 import "./migraine.css";
 
 const INTENSITIES = Array.from({ length: 11 }, (_, intensity) => intensity);
 
 function MigraineForm({ date, entry }: { date: string; entry: MigraineDay | null }) {
-  const form = useForm({ resolver: zodResolver(migraineForm), defaultValues: { note: entry?.note ?? "" } });
+  const form = useKeptForm({ resolver: zodResolver(migraineForm), defaultValues: { note: entry?.note ?? "" } });
   const submit = useSubmit(form);
   const { close } = useSheets();
   const { today } = useClock();
-  useUnsavedGuard(form.formState.isDirty);
   const save = (intensity: number | null) =>
-    submit(({ note }) => saveMigraineDay({ date, intensity, note }).then(close));
+    submit(({ note }) => saveMigraineDay({ date, intensity, note }).then(() => close()));
 
   return (
     <Sheet footer={entry && <Button onClick={() => save(entry.intensity)}>Save note</Button>}>
@@ -48,7 +46,7 @@ function MigraineForm({ date, entry }: { date: string; entry: MigraineDay | null
             ))}
           </div>
         </fieldset>
-        <Field name="note" type="textarea" label="Note (optional)" />
+        <LongField name="note" label="Note (optional)" />
       </Form>
       {entry && (
         <div className="stack tight">

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { makeReport, NotReadyError } from "../../data/reports";
-import { SAVE_FAILED } from "../parts/shell/feedback";
+import { describeFailure } from "../../data/failure";
+import { makeReport } from "../../data/reports";
 
 export function useMakeReport() {
   const [{ isMaking, problem }, setState] = useState<{ isMaking: boolean; problem?: string }>({ isMaking: false });
@@ -12,7 +12,7 @@ export function useMakeReport() {
       await makeReport();
       setState({ isMaking: false });
     } catch (error) {
-      setState({ isMaking: false, problem: error instanceof NotReadyError ? error.message : SAVE_FAILED });
+      setState({ isMaking: false, problem: describeFailure(error) });
     }
   }
 

@@ -3,7 +3,7 @@ import { setUnit, usePatient } from "../../data/patient";
 import { UNIT_LABELS } from "../../data/schema/units";
 import { historyRows } from "../../data/text/findings";
 import { APP_NAME, DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../../data/text/notices";
-import { AccountActions, ExportActions } from "../parts/account/AccountActions";
+import { AccountActions } from "../parts/account/AccountActions";
 import { SupportLine } from "../parts/account/SupportLine";
 import { useAttempt } from "../parts/shell/feedback";
 import { useSheets } from "../parts/shell/sheets";
@@ -21,7 +21,8 @@ export function SettingsPage() {
       <Choices
         label="Glucose unit"
         options={UNIT_LABELS}
-        inputProps={(value) => ({ checked: value === unit, onChange: () => void attempt(setUnit(value)) })}
+        value={unit}
+        onChange={(chosen) => attempt(setUnit(chosen))}
       />
       <Group title="Medical history">
         <Disclosure label="Your answers">
@@ -32,8 +33,7 @@ export function SettingsPage() {
         </Row>
       </Group>
       {email !== null && <SyncState />}
-      <ExportActions />
-      <AccountActions />
+      <AccountActions withExport />
       <Group title="About this app" note={`${APP_NAME} ${import.meta.env.VITE_APP_VERSION}`}>
         <Cell>
           <p>{INTENDED_USE}</p>

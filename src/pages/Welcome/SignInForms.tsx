@@ -1,10 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import { useForm, type Resolver } from "react-hook-form";
 import { sendCode, signIn } from "../../data/account";
-import { useToast } from "../parts/shell/feedback";
+import { useDraft } from "../parts/shell/draft";
+import { useAttempt, useToast } from "../parts/shell/feedback";
 import { Button } from "../parts/ui/Button";
 import { Field } from "../parts/ui/Fields";
-import { Form, useSubmit } from "../parts/ui/Form";
+import { Form, useKeptForm, useSubmit } from "../parts/ui/Form";
 
 // Loaded at the first submit, which keeps zod out of a newcomer's first load.
 const schemas = () => import("../../data/schema/api");
@@ -15,11 +17,10 @@ const checkEmail: Resolver<{ email: string }> = async (...typed) =>
 const checkCode: Resolver<{ email: string; code: string }> = async (...typed) =>
   zodResolver((await schemas()).verifyRequestSchema)(...typed);
 
-export function EmailForm({ email, onSent }: { email: string; onSent: (email: string) => void }) {
-  const form = useForm({ resolver: checkEmail, defaultValues: { email } });
-  const submit = useSubmit(form);
-  const showAtField = ({ message }: Error) => form.setError("email", { message });
-  const send = () => submit((typed) => sendCode(typed.email).then(() => onSent(typed.email), showAtField));
+export function EmailForm({ onSent }: { onSent: (email: string) => void }) {
+  const form = useKeptForm({ resolver: checkEmail, defaultValues: { email: "" } });
+  const submit = useSubmit(form, "email");
+  const send = () => submit((typed) => sendCode(typed.email).then(() => onSent(typed.email)));
   return (
     <Form form={form} onSubmit={send}>
       <Field
@@ -27,8 +28,7 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (email: st
         type="email"
         label="E-mail address"
         hint="New or returning: you get a code, and need no password."
-        autoComplete="email"
-        autoCapitalize="none"
+        autocomplete="email"
       />
       <Button onClick={send}>{form.formState.isSubmitting ? "Sending…" : "Send me a code"}</Button>
     </Form>
@@ -43,11 +43,13 @@ interface CodeFormProps {
 
 export function CodeForm({ email, isTrial, onBack }: CodeFormProps) {
   const form = useForm({ resolver: checkCode, defaultValues: { email, code: "" } });
-  const submit = useSubmit(form);
+  const submit = useSubmit(form, "code");
+  const { end } = useDraft();
+  const attempt = useAttempt();
   const toast = useToast();
-  const showAtField = ({ message }: Error) => form.setError("code", { message }, { shouldFocus: true });
-  const verify = () => submit(({ code }) => signIn(email, code).catch(showAtField));
-  const resend = () => sendCode(email).then(() => toast("A new code is on its way."), showAtField);
+  useEffect(() => form.setFocus("code"), [form]);
+  const verify = () => submit(({ code }) => signIn(email, code).then(end));
+  const resend = () => attempt(sendCode(email).then(() => toast("A new code is on its way.")));
   const source = isTrial
     ? `This trial server prints the code for ${email} in its terminal.`
     : `We sent it to ${email}.`;
@@ -57,9 +59,8 @@ export function CodeForm({ email, isTrial, onBack }: CodeFormProps) {
         name="code"
         label="Six-digit code"
         hint={`${source} It works for ten minutes.`}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
+        inputmode="numeric"
+        autocomplete="one-time-code"
       />
       <Button onClick={verify}>{form.formState.isSubmitting ? "Signing in…" : "Sign in"}</Button>
       <div className="side-by-side">

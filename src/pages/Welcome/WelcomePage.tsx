@@ -1,8 +1,11 @@
 import { IonContent, IonPage } from "@ionic/react";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { refreshServerInfo, useIsDeletionPending, useServerInfo, useWelcomeNotice } from "../../data/account";
+import { welcomeDraft } from "../../data/drafts";
 import { APP_NAME, DISCLAIMER } from "../../data/text/notices";
+import { useKept } from "../parts/shell/draft";
 import { useSlowAttempt } from "../parts/shell/feedback";
+import { WithDraft } from "../parts/shell/WithDraft";
 import { Button } from "../parts/ui/Button";
 import { Motif, Notice } from "../parts/ui/States";
 import { CodeForm, EmailForm } from "./SignInForms";
@@ -26,11 +29,22 @@ function SampleButton() {
   );
 }
 
+function SignIn() {
+  const isTrial = useServerInfo()?.trial ?? false;
+  // Fetching the code from the mail app is when a phone is most likely to close this one.
+  const [sentTo, setSentTo] = useKept<string | null>("sentTo", null);
+  if (sentTo) return <CodeForm email={sentTo} isTrial={isTrial} onBack={() => setSentTo(null)} />;
+  return (
+    <div className="stack tight">
+      <EmailForm onSent={setSentTo} />
+      {isTrial && <SampleButton />}
+    </div>
+  );
+}
+
 export function WelcomePage() {
   const notice = useWelcomeNotice();
   const isDeletionPending = useIsDeletionPending();
-  const isTrial = useServerInfo()?.trial ?? false;
-  const [{ email, isCodeSent }, setStep] = useState({ email: "", isCodeSent: false });
   useEffect(() => void refreshServerInfo(), []);
 
   return (
@@ -52,14 +66,9 @@ export function WelcomePage() {
               the app until this note has gone.
             </Notice>
           )}
-          {isCodeSent ? (
-            <CodeForm email={email} isTrial={isTrial} onBack={() => setStep({ email, isCodeSent: false })} />
-          ) : (
-            <div className="stack tight">
-              <EmailForm email={email} onSent={(address) => setStep({ email: address, isCodeSent: true })} />
-              {isTrial && <SampleButton />}
-            </div>
-          )}
+          <WithDraft store={welcomeDraft}>
+            <SignIn />
+          </WithDraft>
           <p className="detail">{DISCLAIMER}</p>
         </div>
       </IonContent>

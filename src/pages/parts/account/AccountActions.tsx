@@ -2,46 +2,50 @@ import { downloadOutline, logOutOutline, trashOutline } from "ionicons/icons";
 import { useState } from "react";
 import { deleteAccount, signOut, useSession } from "../../../data/account";
 import { exportData } from "../../../data/dataExport";
-import { syncEverything } from "../../../data/syncStatus";
+import { syncEverything, useSyncStatus } from "../../../data/syncStatus";
 import { counted } from "../../../data/text/words";
-import { useAttempt, useConfirm } from "../shell/feedback";
-import { Group, Row } from "../ui/Group";
+import { useAttempt, useConfirm, useSlowAttempt } from "../shell/feedback";
+import { List, Row } from "../ui/Group";
 
 const EXPORT_FAILED = "The export could not be made. Please try again.";
 const WIPE_FAILED = "The diary could not be removed from this phone. Close the app and open it again.";
 
-export function ExportActions() {
-  const attempt = useAttempt();
+/** Enough for a working connection to send what is waiting. On one that hangs, the question must not wait. */
+const LAST_SYNC_MS = 800;
+
+const EXPORTS = { csv: "Export for a spreadsheet (CSV)", json: "Export a complete copy (JSON)" };
+
+function ExportRow({ format }: { format: keyof typeof EXPORTS }) {
+  const [isBusy, attempt] = useSlowAttempt();
   return (
-    <Group title="Export your data" note="Both files hold your health data. Share them only with people you trust.">
-      <Row icon={downloadOutline} onClick={() => void attempt(exportData("csv"), EXPORT_FAILED)}>
-        Export for a spreadsheet (CSV)
-      </Row>
-      <Row icon={downloadOutline} onClick={() => void attempt(exportData("json"), EXPORT_FAILED)}>
-        Export a complete copy (JSON)
-      </Row>
-    </Group>
+    <Row icon={downloadOutline} onClick={() => void (isBusy || attempt(exportData(format), EXPORT_FAILED))}>
+      {isBusy ? "Making the file…" : EXPORTS[format]}
+    </Row>
   );
 }
 
-function whatSignOutLoses(unsentCount: number) {
+function whatSignOutLoses(unsentCount: number, canExport: boolean) {
   if (unsentCount === 0)
     return "Your diary is removed from this phone. It stays in your account, and comes back when you sign in.";
   const entries = counted(unsentCount, "entry has", "entries have");
-  return `${entries} not reached the server and will be lost. To keep everything, cancel and connect first, or export your data.`;
+  const remedy = canExport ? "cancel and connect first, or export your data" : "cancel and connect first";
+  return `${entries} not reached the server and will be lost. To keep everything, ${remedy}.`;
 }
 
-function Account({ session }: { session: NonNullable<ReturnType<typeof useSession>> }) {
+function Account({ session, canExport }: { session: NonNullable<ReturnType<typeof useSession>>; canExport: boolean }) {
   const confirm = useConfirm();
   const attempt = useAttempt();
+  const { pendingCount } = useSyncStatus();
   const [isSyncing, setSyncing] = useState(false);
 
   async function askToSignOut() {
     if (isSyncing) return;
     setSyncing(true);
-    const unsentCount = await syncEverything().finally(() => setSyncing(false));
+    const gaveUp = new Promise<number>((resolve) => setTimeout(resolve, LAST_SYNC_MS, pendingCount));
+    const unsentCount = await Promise.race([syncEverything(), gaveUp]).finally(() => setSyncing(false));
+    const detail = whatSignOutLoses(unsentCount, canExport);
     const yes = unsentCount > 0 ? "Sign out anyway" : "Sign out";
-    if (await confirm({ question: "Sign out?", detail: whatSignOutLoses(unsentCount), yes })) await signOut(session);
+    if (await confirm({ question: "Sign out?", detail, yes })) await signOut(session);
   }
 
   async function askToDelete() {
@@ -52,18 +56,28 @@ function Account({ session }: { session: NonNullable<ReturnType<typeof useSessio
   }
 
   return (
-    <Group title="Account" note={`Signed in as ${session.email}`}>
+    <List title="Account" note={`Signed in as ${session.email}`}>
       <Row icon={logOutOutline} onClick={() => void attempt(askToSignOut(), WIPE_FAILED)}>
         {isSyncing ? "Sending your entries…" : "Sign out"}
       </Row>
       <Row icon={trashOutline} isDanger onClick={() => void attempt(askToDelete(), WIPE_FAILED)}>
         Delete account
       </Row>
-    </Group>
+    </List>
   );
 }
 
-export function AccountActions() {
+export function AccountActions({ withExport = false }: { withExport?: boolean }) {
   const session = useSession();
-  return session?.token ? <Account session={session} /> : null;
+  return (
+    <>
+      {withExport && (
+        <List title="Export your data" note="Both files hold your health data. Share them only with people you trust.">
+          <ExportRow format="csv" />
+          <ExportRow format="json" />
+        </List>
+      )}
+      {session?.token && <Account session={session} canExport={withExport} />}
+    </>
+  );
 }

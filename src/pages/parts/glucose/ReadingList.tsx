@@ -33,7 +33,7 @@ export function ReadingList({ readings }: { readings: DiaryReading[] }) {
   );
   return (
     <>
-      {readings.filter(({ source }) => source === "manual").map(toRow)}
+      <Paged items={readings.filter(({ source }) => source === "manual")}>{toRow}</Paged>
       {imported.length > 0 && (
         <Disclosure label={label}>
           <Paged items={imported}>{toRow}</Paged>

@@ -44,7 +44,7 @@ export function MigraineEntry({ date, title }: { date: string; title: string }) 
           )}
           <PendingBadge mark={entry.mark} />
         </span>
-        <span className="detail">{entry.note}</span>
+        <span className="detail typed">{entry.note}</span>
       </Row>
     </Group>
   );

@@ -39,31 +39,6 @@
   overflow: visible;
 }
 
-.motif {
-  color: var(--accent);
-}
-
-.area {
-  fill: currentColor;
-  opacity: 0.16;
-}
-
-.line,
-.baseline {
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 1.75;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-  vector-effect: non-scaling-stroke;
-}
-
-.baseline {
-  stroke: var(--outline);
-  stroke-width: 1.25;
-  stroke-dasharray: 0.1 4;
-}
-
 .rated-meal {
   display: flex;
   gap: 10px;
@@ -79,8 +54,4 @@
   padding-top: 0.1rem;
   color: var(--soft-ink);
   font-size: var(--detail);
-}
-
-.migraine {
-  color: var(--migraine);
 }

@@ -1,4 +1,4 @@
-import { IonContent, IonFooter, IonHeader, IonPage, useIonRouter } from "@ionic/react";
+import { IonBackButton, IonButtons, IonContent, IonFooter, IonHeader, IonPage, IonToolbar } from "@ionic/react";
 import { chevronBack, close } from "ionicons/icons";
 import type { ReactNode } from "react";
 import { IconButton } from "../ui/Button";
@@ -21,18 +21,22 @@ function Frame({ title, start, end, footer, scrollKey, children }: Props) {
   return (
     <>
       <IonHeader className="ion-no-border">
-        <div className="bar">
-          {start}
-          <h1 className="title">{title}</h1>
-          {end}
-        </div>
+        <IonToolbar>
+          {start && <IonButtons slot="start">{start}</IonButtons>}
+          <div className="bar">
+            <h1 className="title">{title}</h1>
+            {end}
+          </div>
+        </IonToolbar>
       </IonHeader>
       <IonContent key={scrollKey}>
         <div className="column">{children}</div>
       </IonContent>
       {footer && (
         <IonFooter className="ion-no-border">
-          <div className="footer">{footer}</div>
+          <IonToolbar>
+            <div className="footer">{footer}</div>
+          </IonToolbar>
         </IonFooter>
       )}
     </>
@@ -52,8 +56,7 @@ export function Sheet(props: Pick<Props, "footer" | "children">) {
   return <Frame title={title} end={<IconButton icon={close} label="Close" onClick={cancel} />} {...props} />;
 }
 
-export function BackButton({ to }: { to: string }) {
-  const router = useIonRouter();
-  const goBack = () => (router.canGoBack() ? router.goBack() : router.push(to, "back", "replace"));
-  return <IconButton icon={chevronBack} label="Back" onClick={goBack} />;
-}
+/** Leads to the screen before, or to `to` if the app was opened at this one. */
+export const BackButton = ({ to }: { to: string }) => (
+  <IonBackButton defaultHref={to} icon={chevronBack} text="" aria-label="Back" />
+);

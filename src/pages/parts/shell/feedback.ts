@@ -1,5 +1,6 @@
 import { useIonAlert } from "@ionic/react";
 import { createContext, useContext, useState } from "react";
+import { describeFailure } from "../../../data/failure";
 
 interface Confirmation {
   question: string;
@@ -25,25 +26,31 @@ export function useConfirm() {
     });
 }
 
+export type Undo = () => Promise<unknown>;
+
+export interface ToastOptions {
+  durationMs?: number;
+  /** Adds an Undo button, and keeps the message up for long. */
+  undo?: Undo;
+}
+
 /** Null clears the message that is showing. */
-export type ShowToast = (message: string | null, durationMs?: number) => void;
+export type ShowToast = (message: string | null, options?: ToastOptions) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 
 export const useToast = () => useContext(ToastContext)!;
 
-export const SAVE_FAILED = "This could not be saved. Your phone may be out of space: free some and try again.";
-
 const FAILURE_SHOWN_MS = 8000;
 
-/** For actions outside a form: a failure is shown, never swallowed. */
+/** For actions outside a form: a failure is shown, never swallowed. `otherwise` words one whose cause is not known. */
 export function useAttempt() {
   const toast = useToast();
-  return async (action: Promise<unknown>, failure = SAVE_FAILED) => {
+  return async (action: Promise<unknown>, otherwise?: string) => {
     try {
       await action;
-    } catch {
-      toast(failure, FAILURE_SHOWN_MS);
+    } catch (error) {
+      toast(describeFailure(error, otherwise), { durationMs: FAILURE_SHOWN_MS });
     }
   };
 }
@@ -52,9 +59,9 @@ export function useAttempt() {
 export function useSlowAttempt() {
   const attempt = useAttempt();
   const [isBusy, setBusy] = useState(false);
-  async function run(action: Promise<unknown>, failure?: string) {
+  async function run(action: Promise<unknown>, otherwise?: string) {
     setBusy(true);
-    await attempt(action, failure);
+    await attempt(action, otherwise);
     setBusy(false);
   }
   return [isBusy, run] as const;

@@ -1,9 +1,23 @@
-.bar,
-.column,
-.footer {
+ion-toolbar,
+.column {
   max-width: var(--column);
   margin-inline: auto;
   padding-inline: max(var(--gutter), var(--ion-safe-area-left, 0px)) max(var(--gutter), var(--ion-safe-area-right, 0px));
+}
+
+:root:root ion-toolbar {
+  --min-height: 0;
+  --padding-top: 0;
+  --padding-bottom: 0;
+  --padding-start: 0;
+  --padding-end: 0;
+  --border-width: 0;
+}
+
+/* Buttons at the edges reach into the gutter, and their focus rings past the toolbar. */
+ion-toolbar::part(container) {
+  overflow: visible;
+  contain: none;
 }
 
 ion-header,
@@ -12,12 +26,22 @@ ion-footer {
 }
 
 ion-header {
-  padding-top: var(--ion-safe-area-top, 0px);
   border-bottom: 1px solid var(--hairline);
 }
 
 ion-footer {
   border-top: 1px solid var(--hairline);
+}
+
+:root:root ion-back-button {
+  --color: var(--accent);
+  --min-width: var(--control-height);
+  --min-height: var(--control-height);
+  --icon-font-size: 24px;
+  --icon-margin-start: 0;
+  --icon-margin-end: 0;
+  --border-radius: var(--control-radius);
+  margin-inline: -12px 4px;
 }
 
 .bar {
@@ -37,10 +61,6 @@ ion-footer {
 
 .bar .badge {
   font-size: min(0.8125rem, 5vw);
-}
-
-.bar .icon-button:first-child {
-  margin-left: -12px;
 }
 
 .bar .icon-button:last-child {
@@ -81,7 +101,7 @@ ion-footer {
 }
 
 .footer {
-  padding-block: 10px calc(10px + var(--ion-safe-area-bottom, 0px));
+  padding-block: 10px;
 }
 
 .footer > *,
@@ -140,6 +160,10 @@ ion-footer {
 .row-text {
   flex: 1;
   gap: 2px;
+}
+
+.typed {
+  white-space: pre-line;
 }
 
 .row-text > :empty {
@@ -262,8 +286,13 @@ strong {
   flex-basis: 9rem;
 }
 
-.tap-shield {
+.tap-patch {
   position: fixed;
-  inset: 0;
-  z-index: 100;
+  z-index: 2147483647;
+  width: 56px;
+  height: 56px;
+  translate: -50% -50%;
+  border-radius: 50%;
+  cursor: pointer;
+  touch-action: manipulation;
 }

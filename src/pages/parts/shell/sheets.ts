@@ -1,6 +1,7 @@
-import { createContext, useContext, useEffect } from "react";
+import { createContext, useContext } from "react";
 import type { SavedMeal } from "../../../data/meals";
 import type { SavedReading } from "../../../data/readings";
+import type { ToastOptions } from "./feedback";
 
 /** Without a date or an instant, a new entry is for now. */
 export type SheetRequest =
@@ -19,20 +20,11 @@ export function sheetTitle(request: SheetRequest) {
 export interface SheetControls {
   title: string;
   open: (request: SheetRequest) => void;
-  /** Closes without a question, once the work is saved. */
-  close: () => void;
+  /** Closes without a question once the work is saved, and then shows the message. */
+  close: (message?: string, options?: ToastOptions) => Promise<void>;
   cancel: () => void;
-  setUnsaved: (unsaved: boolean) => void;
 }
 
 export const SheetsContext = createContext<SheetControls | null>(null);
 
 export const useSheets = () => useContext(SheetsContext)!;
-
-export function useUnsavedGuard(unsaved: boolean) {
-  const { setUnsaved } = useSheets();
-  useEffect(() => {
-    setUnsaved(unsaved);
-    return () => setUnsaved(false);
-  }, [unsaved, setUnsaved]);
-}

@@ -1,4 +1,5 @@
-import { chevronBack, chevronForward } from "ionicons/icons";
+import { IonIcon } from "@ionic/react";
+import { calendarOutline, chevronBack, chevronForward } from "ionicons/icons";
 import { useState } from "react";
 import { useClock } from "../../../data/clock";
 import { dayName } from "../../../data/text/dates";
@@ -25,9 +26,10 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
 
   return (
     <div className="day-picker">
-      <IconButton icon={chevronBack} label="Previous day" onClick={() => onChange(addDays(date, -1))} />
+      <IconButton icon={chevronBack} label="Previous day" data-repeatable onClick={() => onChange(addDays(date, -1))} />
       <div className="day-name">
         <h2 aria-live="polite">{dayName(date, today)}</h2>
+        <IonIcon icon={calendarOutline} aria-hidden="true" />
         <input
           type="date"
           aria-label="Day"
@@ -35,11 +37,18 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
           max={today}
           onChange={({ target }) => take(target.value)}
           onBlur={() => setTyped(null)}
+          onClick={({ currentTarget }) => currentTarget.showPicker()}
         />
       </div>
+      {date !== today && (
+        <button type="button" className="link" aria-label="Go to today" onClick={() => onChange(today)}>
+          Today
+        </button>
+      )}
       <IconButton
         icon={chevronForward}
         label="Next day"
+        data-repeatable
         disabled={date >= today}
         onClick={() => onChange(addDays(date, 1))}
       />

@@ -1,20 +1,17 @@
 import { trashOutline } from "ionicons/icons";
-import { useAttempt, useConfirm } from "../shell/feedback";
+import { capitalised } from "../../../data/text/words";
+import { useAttempt, type Undo } from "../shell/feedback";
 import { useSheets } from "../shell/sheets";
 import { Button } from "./Button";
 
-/** Deletes the entry that a sheet shows, after a question. */
-export function DeleteButton({ what, remove }: { what: string; remove: () => Promise<unknown> }) {
+/** Deletes the entry that a sheet shows. It asks no question, as the message that follows can undo it. */
+export function DeleteButton({ what, remove }: { what: string; remove: () => Promise<Undo> }) {
   const { close } = useSheets();
-  const confirm = useConfirm();
   const attempt = useAttempt();
-
-  async function ask() {
-    if (await confirm({ question: `Delete this ${what}?`, yes: "Delete" })) await attempt(remove().then(close));
-  }
+  const removeAndClose = async () => close(`${capitalised(what)} deleted.`, { undo: await remove() });
 
   return (
-    <Button kind="danger" icon={trashOutline} onClick={ask}>
+    <Button kind="danger" icon={trashOutline} onClick={() => attempt(removeAndClose())}>
       Delete {what}
     </Button>
   );

@@ -1,66 +1,31 @@
-import { useId, type ComponentProps, type ReactNode } from "react";
-import { useFormContext, useFormState } from "react-hook-form";
-import { Choices, type ChoicesProps } from "./Choices";
-import { Problem } from "./States";
+import { IonInput } from "@ionic/react";
+import type { ComponentProps, CSSProperties } from "react";
+import { useClock } from "../../../data/clock";
+import { dayName, formatTimeOfDay } from "../../../data/text/dates";
+import { useText, type TextProps } from "./useText";
 
-// These fields belong to the nearest Form, and find their value and their error there by name.
+type FieldProps = TextProps & Omit<ComponentProps<typeof IonInput>, keyof TextProps | "ref">;
 
-function useField(name: string, revalidates?: string) {
-  const { register, getFieldState } = useFormContext();
-  const { error } = getFieldState(name, useFormState({ name }));
-  return { registration: register(name, { deps: revalidates }), error: error?.message };
+export function Field({ name, label, hint, isLabelHidden, ...props }: FieldProps) {
+  return <IonInput {...props} {...useText({ name, label, hint, isLabelHidden })} />;
 }
 
-interface FieldProps extends Omit<ComponentProps<"input">, "ref" | "onChange" | "onBlur"> {
-  name: string;
-  label: ReactNode;
-  hint?: string;
+/** The system's date or time picker. Its own way of writing the value is covered with the app's, so that screens agree. */
+function PickerField({ type, ...props }: TextProps & { type: "date" | "time" }) {
+  const text = useText(props);
+  const { today } = useClock();
+  // While a year is being typed it can have six digits, which no formatter takes.
+  const isDate = /^\d{4}-/.test(text.value);
+  const shown = type === "date" ? isDate && dayName(text.value, today) : text.value && formatTimeOfDay(text.value);
+  const style = { "--shown": `"${shown || "Choose"}"` } as CSSProperties;
+  return <IonInput type={type} max={type === "date" ? today : undefined} data-picker="" style={style} {...text} />;
 }
 
-export function Field({ name, label, hint, type, ...props }: FieldProps) {
-  const { registration, error } = useField(name);
-  const id = useId();
-  const shared = {
-    id,
-    className: "input",
-    "aria-invalid": Boolean(error),
-    "aria-describedby": [hint && `${id}-hint`, error && `${id}-error`].filter(Boolean).join(" ") || undefined,
-    ...registration,
-  };
-  return (
-    <div className="field">
-      <label htmlFor={id}>{label}</label>
-      {hint && (
-        <p className="detail" id={`${id}-hint`}>
-          {hint}
-        </p>
-      )}
-      {type === "textarea" ? (
-        <textarea rows={2} {...shared} />
-      ) : (
-        <input type={type} autoComplete="off" {...props} {...shared} />
-      )}
-      <Problem id={`${id}-error`}>{error}</Problem>
-    </div>
-  );
-}
-
-interface ChoiceFieldProps<T extends string> extends Omit<ChoicesProps<T>, "inputProps"> {
-  name: string;
-  /** Another field, whose error this choice may mend. */
-  revalidates?: string;
-}
-
-export function ChoiceField<T extends string>({ name, revalidates, ...props }: ChoiceFieldProps<T>) {
-  const { registration, error } = useField(name, revalidates);
-  return <Choices {...props} error={error} inputProps={() => registration} />;
-}
-
-export function MomentFields({ timeLabel, today }: { timeLabel: string; today: string }) {
+export function MomentFields({ timeLabel }: { timeLabel: string }) {
   return (
     <div className="side-by-side">
-      <Field name="when.time" type="time" label={timeLabel} />
-      <Field name="when.date" type="date" label="Date" max={today} />
+      <PickerField name="when.time" type="time" label={timeLabel} />
+      <PickerField name="when.date" type="date" label="Date" />
     </div>
   );
 }

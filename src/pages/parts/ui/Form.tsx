@@ -1,18 +1,59 @@
+import { dequal } from "dequal";
 import { useEffect, useRef, type ReactNode } from "react";
-import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
-import { SAVE_FAILED } from "../shell/feedback";
+import {
+  FormProvider,
+  useForm,
+  useFormState,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormReturn,
+} from "react-hook-form";
+import { describeFailure } from "../../../data/failure";
+import { useDraft, useKept } from "../shell/draft";
 import { Problem } from "./States";
 
-/** Submits the form, and keeps what was typed if saving fails. A second tap while it saves does nothing. */
-export function useSubmit<Fields extends FieldValues, Result>(form: UseFormReturn<Fields, unknown, Result>) {
+interface KeptFormOptions<Fields extends FieldValues, Result> {
+  resolver: Resolver<Fields, unknown, Result>;
+  defaultValues: DefaultValues<Fields>;
+}
+
+/**
+ * A form that comes back after a restart, with whatever was typed, valid or not. In a sheet it also makes Close ask
+ * before it discards a change.
+ */
+export function useKeptForm<Fields extends FieldValues, Result>(options: KeptFormOptions<Fields, Result>) {
+  const draft = useDraft();
+  const [opened] = useKept("openedValues", options.defaultValues);
+  const form = useForm({ resolver: options.resolver, defaultValues: draft.recall("values", opened) });
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => draft.keep("values", values, !dequal(values, opened)),
+      }),
+    [form, draft, opened],
+  );
+  return form;
+}
+
+/**
+ * Submits the form. If saving fails, what was typed stays, and the reason shows at `failsAt` or else below the form.
+ * A second submit while it saves does nothing.
+ */
+export function useSubmit<Fields extends FieldValues, Result>(
+  form: UseFormReturn<Fields, unknown, Result>,
+  failsAt?: Path<Fields>,
+) {
   const isBusy = useRef(false);
   return async (save: (result: Result) => Promise<unknown>) => {
     if (isBusy.current) return;
     isBusy.current = true;
     try {
       await form.handleSubmit(save)();
-    } catch {
-      form.setError("root", { message: SAVE_FAILED });
+    } catch (error) {
+      form.setError(failsAt ?? "root", { message: describeFailure(error) }, { shouldFocus: true });
     } finally {
       isBusy.current = false;
     }

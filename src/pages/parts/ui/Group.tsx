@@ -1,6 +1,6 @@
-import { IonIcon } from "@ionic/react";
+import { IonIcon, IonItem, IonList } from "@ionic/react";
 import { chevronDown, chevronForward } from "ionicons/icons";
-import { useId, useState, type ReactNode } from "react";
+import { createContext, useContext, useId, useState, type ReactNode } from "react";
 import { formatNumber } from "../../../data/text/words";
 
 interface GroupProps {
@@ -10,34 +10,61 @@ interface GroupProps {
   children: ReactNode;
 }
 
-/** A titled block whose children are set apart by hairlines. */
-export function Group({ title, note, children }: GroupProps) {
+function Section({ title, note, children }: GroupProps) {
   const titleId = useId();
   return (
     <section className="section" aria-labelledby={title && titleId}>
       {title && <h2 id={titleId}>{title}</h2>}
-      <div className="group">{children}</div>
+      {children}
       {note && <p className="detail">{note}</p>}
     </section>
   );
 }
 
+/** A titled block whose children are set apart by hairlines. */
+export const Group = ({ children, ...props }: GroupProps) => (
+  <Section {...props}>
+    <div className="group">{children}</div>
+  </Section>
+);
+
+/** A Group of a few Rows and nothing else, which screen readers announce as a list. */
+export const List = ({ children, ...props }: GroupProps) => (
+  <Section {...props}>
+    <IonList className="group">{children}</IonList>
+  </Section>
+);
+
 export const Cell = ({ children }: { children: ReactNode }) => <div className="cell">{children}</div>;
 
-interface RowProps {
-  onClick: () => void;
-  icon?: string;
-  isDanger?: boolean;
-  children: ReactNode;
-}
+/** Ionic's items take three times as long to draw as plain ones, which shows from a few dozen on. */
+const InLongList = createContext(false);
 
-export function Row({ onClick, icon, isDanger, children }: RowProps) {
-  return (
-    <button type="button" className={isDanger ? "row problem" : "row"} onClick={onClick}>
-      {icon && <IonIcon icon={icon} aria-hidden="true" />}
+type RowProps = { icon?: string; isDanger?: boolean; children: ReactNode } & (
+  { onClick: () => void; to?: never } | { to: string; onClick?: never }
+);
+
+/** Does something, or with `to` leads to a route. */
+export function Row({ onClick, to, icon, isDanger, children }: RowProps) {
+  const isPlain = useContext(InLongList);
+  const content = (
+    <>
+      {icon && <IonIcon slot="start" icon={icon} aria-hidden="true" />}
       <span className="row-text">{children}</span>
-      <IonIcon icon={chevronForward} className="chevron" aria-hidden="true" />
-    </button>
+      <IonIcon slot="end" icon={chevronForward} className="chevron" aria-hidden="true" />
+    </>
+  );
+  if (isPlain && to === undefined) {
+    return (
+      <button type="button" className="row" onClick={onClick}>
+        {content}
+      </button>
+    );
+  }
+  return (
+    <IonItem button routerLink={to} onClick={onClick} detail={false} lines="none" className={isDanger ? "problem" : ""}>
+      {content}
+    </IonItem>
   );
 }
 
@@ -99,7 +126,7 @@ export function Paged<T>({ items, children }: PagedProps<T>) {
   const [shown, setShown] = useState(PAGE_LENGTH);
   return (
     <>
-      {items.slice(0, shown).map(children)}
+      <InLongList value>{items.slice(0, shown).map(children)}</InLongList>
       {items.length > shown && (
         <button type="button" className="row more" onClick={() => setShown(shown * 3)}>
           Show more ({formatNumber(items.length - shown)} left)

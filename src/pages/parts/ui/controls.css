@@ -41,7 +41,7 @@ ion-button[data-kind="danger"] {
   cursor: pointer;
 }
 
-:is(.row, .icon-button, .chip, .choices label, .tick):active {
+:is(.row, .icon-button, .chip, .tick):active {
   background: var(--accent-wash);
 }
 
@@ -56,22 +56,52 @@ ion-button[data-kind="danger"] {
   outline-offset: -3px;
 }
 
-.group > * + .row {
+.group > * + :is(.row, ion-item) {
   border-top: 1px solid var(--hairline);
 }
 
-.row > ion-icon {
+:root ion-list {
+  padding: 0;
+}
+
+ion-item {
+  --min-height: 48px;
+  --padding-start: 14px;
+  --inner-padding-end: 14px;
+  --background-activated: var(--accent-wash);
+  --background-activated-opacity: 1;
+  --background-focused-opacity: 0;
+  --background-hover-opacity: 0;
+  --transition: none;
+  font-size: 1rem;
+}
+
+ion-item > .row-text {
+  line-height: 1.4;
+  padding-block: 11px;
+}
+
+ion-item > [slot="start"] {
+  margin-inline: 0 12px;
+}
+
+ion-item > [slot="end"] {
+  margin-inline: 12px 0;
+}
+
+:is(.row, ion-item) > ion-icon {
   flex: none;
+  margin-block: 0;
   color: var(--accent);
   font-size: 21px;
 }
 
-.row.problem,
-.row.problem > ion-icon {
+ion-item.problem,
+ion-item.problem > ion-icon {
   color: var(--red);
 }
 
-.row > ion-icon.chevron {
+:is(.row, ion-item) > ion-icon.chevron {
   color: var(--outline);
   font-size: 16px;
 }
@@ -128,8 +158,7 @@ ion-button[data-kind="danger"] {
 }
 
 .input,
-.chip,
-.choices label {
+.chip {
   min-height: var(--control-height);
   padding: 8px 12px;
   border: 1px solid var(--outline);
@@ -141,16 +170,6 @@ ion-button[data-kind="danger"] {
   width: 100%;
   min-width: 0;
   outline-offset: -1px;
-  resize: vertical;
-}
-
-.input::placeholder {
-  color: var(--soft-ink);
-}
-
-.input[aria-invalid="true"] {
-  border-color: var(--red);
-  outline-color: var(--red);
 }
 
 .field-error {
@@ -159,14 +178,12 @@ ion-button[data-kind="danger"] {
   font-weight: 600;
 }
 
-.choices,
 .chips {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
 }
 
-.choices label,
 .tick {
   display: flex;
   align-items: center;
@@ -174,17 +191,6 @@ ion-button[data-kind="danger"] {
   cursor: pointer;
 }
 
-.choices label {
-  flex: 1 1 7.5rem;
-}
-
-.choices label:has(:checked) {
-  border-color: var(--accent);
-  background: var(--accent-wash);
-  font-weight: 600;
-}
-
-.choices input,
 .tick input {
   flex: none;
   width: 20px;
@@ -208,22 +214,45 @@ progress {
 }
 
 .day-name {
+  position: relative;
   display: flex;
   flex: 1;
-  flex-wrap: wrap;
   align-items: center;
   justify-content: center;
-  gap: 0 12px;
+  gap: 8px;
   min-width: 0;
+  min-height: var(--control-height);
+  border-radius: var(--control-radius);
+  font-size: min(1rem, 6vw);
 }
 
+.day-name h2 {
+  font-size: inherit;
+  text-align: center;
+}
+
+.day-name ion-icon {
+  flex: none;
+  color: var(--accent);
+  font-size: 20px;
+}
+
+/* The system's picker lies unseen over the day's name, which it would write in a way of its own. */
 .day-name input {
-  max-width: 100%;
-  min-height: 44px;
-  border: 0;
-  background: none;
-  color: var(--soft-ink);
-  font-size: min(1rem, 8vw);
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+
+.day-name:has(:focus-visible) {
+  outline: 2px solid var(--accent);
+}
+
+.day-picker .link {
+  font-size: min(1rem, 6vw);
 }
 
 .tip-actions {
