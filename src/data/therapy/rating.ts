@@ -1,10 +1,12 @@
 import type { Obstacle, Rating, Sample } from "../schema/vocabulary";
-import { MINUTE_MS } from "../time/calendar";
+import { MINUTE_MS, startOfMinute } from "../time/calendar";
 
 export const BASELINE_MIN = 30;
 export const WINDOW_MIN = 120;
 export const MAX_GAP_MIN = 30;
 export const MIN_READINGS = 4;
+/** A reading this shortly before a wanted time stands for it. */
+export const NEAR_ENOUGH_MIN = 10;
 export const AMBER_FROM_MGDL_MIN = 2000;
 export const RED_FROM_MGDL_MIN = 4000;
 
@@ -79,17 +81,40 @@ function valueAtEnd([lastMin, lastMgdl]: CurvePoint, next: CurvePoint | undefine
   return lastMgdl + ((next[1] - lastMgdl) * (WINDOW_MIN - lastMin)) / (next[0] - lastMin);
 }
 
-function assessReadings(points: CurvePoint[]): Assessment {
-  const before = points.filter(([minute]) => minute <= 0);
-  const inside = points.filter(([minute]) => minute >= 0 && minute <= WINDOW_MIN);
-  if (before.length + inside.length === 0) return { evaluable: false, obstacle: "noReadings" };
-  if (before.length === 0) return { evaluable: false, obstacle: "noBaseline" };
+const isBefore = (minute: number) => minute <= 0;
+const isInside = (minute: number) => minute >= 0 && minute <= WINDOW_MIN;
+
+/** What keeps readings at these minutes from rating their meal, if anything. The minutes are in order. */
+export function shortfallOf(minutes: readonly number[]): NoEvaluation | null {
+  const inside = minutes.filter(isInside);
+  if (!minutes.some(isBefore)) return { evaluable: false, obstacle: inside.length > 0 ? "noBaseline" : "noReadings" };
   if (inside.length < MIN_READINGS) return { evaluable: false, obstacle: "tooFewReadings" };
 
   // Both ends count as gaps, or four readings in the first 20 minutes would rate a steep meal green.
-  const gap = neighbours([0, ...inside.map(([minute]) => minute), WINDOW_MIN]).find((pair) => isGap(...pair));
-  if (gap) return { evaluable: false, obstacle: "gap", fromMin: gap[0], toMin: gap[1] };
+  const gap = neighbours([0, ...inside, WINDOW_MIN]).find((pair) => isGap(...pair));
+  return gap ? { evaluable: false, obstacle: "gap", fromMin: gap[0], toMin: gap[1] } : null;
+}
 
+/**
+ * Whether the curve lacks its end, and a reading taken now would still join it. Rated without that reading, a falling
+ * curve would be held at its last value and seem steeper than it was.
+ */
+export const takesMoreReadings = (minutes: readonly number[], nowMin: number) => {
+  const lastMin = Math.max(0, minutes.at(-1) ?? 0);
+  return lastMin < WINDOW_MIN - NEAR_ENOUGH_MIN && !isGap(lastMin, nowMin);
+};
+
+/** The minute of the meal at which a reading typed now is saved. */
+export const typedMinute = (eatenAtMs: number, nowMs: number) => (startOfMinute(nowMs) - eatenAtMs) / MINUTE_MS;
+
+function assessReadings(points: CurvePoint[], nowMin: number): Assessment {
+  const minutes = points.map(([minute]) => minute);
+  if (takesMoreReadings(minutes, nowMin)) return { evaluable: false, obstacle: "inProgress" };
+  const shortfall = shortfallOf(minutes);
+  if (shortfall) return shortfall;
+
+  const before = points.filter(([minute]) => isBefore(minute));
+  const inside = points.filter(([minute]) => isInside(minute));
   const baselineMgdl = mean(before.map(([, valueMgdl]) => valueMgdl));
   const last = inside.at(-1)!;
   const next = points.find(([minute]) => minute > WINDOW_MIN);
@@ -123,7 +148,8 @@ export function assessMeals<M extends { eatenAt: string }>(
     if (nowMs < windowEndMs(eatenAtMs)) return { evaluable: false, obstacle: "inProgress" };
     const { fromMs, toMs } = readingSpan(eatenAtMs);
     const near = series.slice(firstIndexFrom(series, fromMs), firstIndexFrom(series, toMs + 1));
-    return assessReadings(near.map(({ atMs, valueMgdl }) => [(atMs - eatenAtMs) / MINUTE_MS, valueMgdl]));
+    const points = near.map(({ atMs, valueMgdl }): CurvePoint => [(atMs - eatenAtMs) / MINUTE_MS, valueMgdl]);
+    return assessReadings(points, typedMinute(eatenAtMs, nowMs));
   }
 
   return meals.map((meal) => ({ ...meal, assessment: assess(Date.parse(meal.eatenAt)) }));

@@ -9,6 +9,8 @@ export const EARLIEST_DATE = "2000-01-01";
 /** Clocks differ a little, and a meal may be logged just before the first bite. */
 export const isInFuture = (atMs: number, nowMs: number) => atMs > nowMs + 15 * MINUTE_MS;
 
+export const startOfMinute = (atMs: number) => Math.floor(atMs / MINUTE_MS) * MINUTE_MS;
+
 export const toInstant = (atMs: number) => new Date(atMs).toISOString();
 
 /** What a clock in `zone` shows, as `2027-01-05T08:30`. */
