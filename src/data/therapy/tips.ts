@@ -1,5 +1,5 @@
 import { mayLimit, mayPrefer, type Restrictions } from "../food/foodFilter";
-import { foodKey } from "../food/foodName";
+import { plainName } from "../food/foodName";
 import type { MixedFoods, RatedMeal, Tip } from "../schema/report";
 import { countRatings, MEALS_FOR_A_TIP, MEALS_FOR_CONSISTENCY, supportOf } from "./evidence";
 
@@ -20,7 +20,7 @@ function toTip(kind: Tip["kind"], evidence: MixedFoods): Omit<Tip, "id"> {
 function groupFoods(meals: readonly RatedMeal[]): MixedFoods[] {
   const mealsByFood = new Map<string, RatedMeal[]>();
   for (const meal of meals) {
-    for (const food of new Set(meal.items.map((item) => foodKey(item.name)))) {
+    for (const food of new Set(meal.items.map((item) => plainName(item.name)))) {
       if (!mealsByFood.has(food)) mealsByFood.set(food, []);
       mealsByFood.get(food)!.push(meal);
     }
