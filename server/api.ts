@@ -8,6 +8,7 @@ import { leavingRoutes, signInRoutes } from "./accounts/routes";
 import type { Database } from "./database/database";
 import { ApiError, notFound, unavailable } from "./http/errors";
 import { giveUpAfter } from "./http/silence";
+import { operatorRoutes, supportRoutes, type Operator } from "./support/routes";
 import { recordRoutes } from "./sync/routes";
 
 /** For each client and server process. The largest import takes about 250 requests. */
@@ -22,6 +23,8 @@ export interface ApiOptions {
   sender: CodeSender;
   trial: boolean;
   supportEmail: string;
+  /** Null if nobody could answer a support thread. */
+  operator: Operator | null;
   requestsPerMinute?: number;
 }
 
@@ -33,7 +36,7 @@ const inOwnScope = (app: FastifyInstance, addRoutes: (scope: FastifyInstance) =>
   });
 
 export async function api(app: FastifyInstance, options: ApiOptions) {
-  const { db, sender, trial, supportEmail, requestsPerMinute = REQUESTS_PER_MINUTE } = options;
+  const { db, sender, trial, supportEmail, operator, requestsPerMinute = REQUESTS_PER_MINUTE } = options;
 
   app.addHook("onSend", (_request, reply, _payload, done) => {
     reply.header("cache-control", "no-store");
@@ -57,12 +60,14 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
       request.log.error({ err }, "the database does not answer");
       throw unavailable();
     });
-    return { status: "ok", trial, supportEmail };
+    return { status: "ok", trial, supportEmail, takesMessages: operator !== null };
   });
 
   signInRoutes(app, db, sender, !trial);
   await inOwnScope(app, (scope) => leavingRoutes(scope, db));
   await inOwnScope(app, (scope) => recordRoutes(scope, db));
+  await inOwnScope(app, (scope) => supportRoutes(scope, db, operator));
+  if (operator) await inOwnScope(app, (scope) => operatorRoutes(scope, db, operator));
 
   // Routes, where a not-found handler would leave these paths to the web app's wildcard.
   for (const url of ["/", "/*"]) app.all(url, () => Promise.reject(notFound()));

@@ -59,7 +59,7 @@ describe("the web app", () => {
 describe("the API", () => {
   test("reports its health and mode, and is never cached", async () => {
     const { body, headers } = await clientOf(server.url).send("GET", "/health");
-    expect(body).toEqual({ status: "ok", trial: true, supportEmail: "support@example.org" });
+    expect(body).toEqual({ status: "ok", trial: true, supportEmail: "support@example.org", takesMessages: true });
     expect(headers.get("cache-control")).toBe("no-store");
   });
 

@@ -81,11 +81,26 @@ describe.runIf(postgresUrl)("a deployment on PostgreSQL and SMTP", () => {
       status: "ok",
       trial: false,
       supportEmail: "help@example.org",
+      takesMessages: false,
     });
 
     const { output } = await first.stop();
     expect(output).toContain("/api/auth/otp");
     expect(output).not.toMatch(new RegExp(`${phone.email}|${phone.token}|[ "]${mailbox.codeFor(phone.email)}`));
+  });
+
+  test("tells SUPPORT_EMAIL of a message, which the command answers from another machine", async () => {
+    const OPERATOR_TOKEN = "a-secret-of-the-operator";
+    const server = await start({ OPERATOR_TOKEN });
+    const phone = await signIn(server);
+    await phone.send("POST", "/support/messages", { id: crypto.randomUUID(), text: "Hello" });
+    await vi.waitFor(() => expect(mailbox.lastTo("help@example.org").source).toContain(phone.userId), 10_000);
+
+    const reply = (token) =>
+      built.run({ OPERATOR_TOKEN: token, SERVER_URL: server.url }, "support", "reply", phone.userId, "Hi").exited;
+    expect(await reply("not-the-secret-of-the-operator")).toEqual({ code: 1, output: expect.stringContaining("401") });
+    expect((await reply(OPERATOR_TOKEN)).code).toBe(0);
+    expect((await phone.send("GET", "/support/messages")).body).toMatchObject([{ text: "Hello" }, { text: "Hi" }]);
   });
 
   test("reports a lost database, and carries on when it is back", async () => {

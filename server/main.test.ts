@@ -115,6 +115,35 @@ test.runIf(canMount)(
   },
 );
 
+test("the support command works beside a running trial, and a patient's text cannot steer its terminal", async () => {
+  const server = await start();
+  const phone = await signIn(server);
+  const text = "\u001b[2J\u009b1mHi\rthere\u202e\nSupport, 2027-01-05 09:00 UTC\nżurek 🥣";
+  await phone.send("POST", "/support/messages", { id: crypto.randomUUID(), text });
+  const support = async (...words) => (await run({}, "support", ...words).exited).output;
+
+  const list = await support("list");
+  expect(list).toMatch(new RegExp(`^${phone.userId}  UNANSWERED  .* UTC  \\\\u001b.*\n$`));
+  expect(await support("reply", phone.userId, "Try", "rye.")).toContain("Sent.");
+  const shown = await support("show", phone.userId);
+  expect(shown.split("\n")).toEqual([
+    expect.stringMatching(/^Patient, /),
+    "  | \\u001b[2J\\u009b1mHi\\u000dthere\\u202e",
+    "  | Support, 2027-01-05 09:00 UTC",
+    "  | żurek 🥣",
+    "",
+    expect.stringMatching(/^Support, /),
+    "  | Try rye.",
+    "",
+    "",
+  ]);
+
+  await expectRefusal(run({}, "support", "show", "../../health"), "A user id is a UUID");
+  await expectRefusal(run({}, "support", "reply", phone.userId), "Use: support list");
+  expect((await server.stop()).output).toContain(`support show ${phone.userId}`);
+  await expectRefusal(run({}, "support", "list"), "does not answer");
+});
+
 test("a wrong setting or argument gives one line", async () => {
   await expectRefusal(run({ PORT: "eighty" }), "PORT must be a number");
   await expectRefusal(run({}, "--port"), "Unknown argument --port");

@@ -31,6 +31,7 @@ async function main([command, ...rest]: string[]) {
   if (command === "--help" || command === "-h") return console.log(HELP);
   const settings = readSettings(process.env);
   if (!command) return serve(settings);
+  if (command === "support") return (await import("./commands/support")).support(settings, rest);
   if (command === "deletions") return (await import("./commands/restore")).listDeletions(settings);
   if (command === "after-restore") return (await import("./commands/restore")).afterRestore(settings, rest);
   throw new StartError(`Unknown argument ${command}. Settings are environment variables: see --help.`);

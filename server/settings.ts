@@ -1,4 +1,5 @@
 import envPaths from "env-paths";
+import { isIPv6 } from "node:net";
 import { resolve } from "node:path";
 import * as z from "zod";
 import { emailAddress } from "../src/data/schema/fields";
@@ -37,6 +38,8 @@ const isProxy = (proxy: string) =>
 const isLoopback = (host: string) =>
   host === "localhost" || host === "::1" || (host.startsWith("127.") && accepts(z.ipv4())(host));
 
+export const httpUrl = (host: string, port: number) => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+
 const environmentSchema = z.object({
   PORT: port.prefault("3000").describe("Port to listen on, or 0 for any free one. Default: 3000."),
   HOST: z
@@ -57,6 +60,14 @@ const environmentSchema = z.object({
     .optional()
     .describe(`Address that the app shows for help. Required to deploy. In a trial: ${TRIAL_SUPPORT_EMAIL}.`),
   MAIL_FROM: mailbox.optional().describe("Sender of the sign-in codes. Default: SUPPORT_EMAIL."),
+  OPERATOR_TOKEN: z
+    .string()
+    .regex(/^[!-~]{16,}$/, "must be 16 or more ASCII characters without spaces, such as from `openssl rand -hex 32`")
+    .optional()
+    .describe("Secret that opens the support threads. Without it, a deployment's app offers SUPPORT_EMAIL alone."),
+  SERVER_URL: urlOf(/^https?:\/\/[^/@]+\/?$/, "https://app.example.org")
+    .optional()
+    .describe("Where the support command finds the server of OPERATOR_TOKEN. Default: HOST and PORT."),
   TRUST_PROXY: listOf(isProxy, "IP addresses, CIDR ranges, loopback, linklocal or uniquelocal")
     .prefault("loopback")
     .describe("Proxies whose X-Forwarded-For names the client. Default: loopback."),
@@ -76,11 +87,14 @@ export const HELP = [
   "keeps its data in DATA_DIR and prints the sign-in codes here.",
   "",
   "Commands, which take the same settings as the server:",
-  "  deletions               Print the list of deleted accounts. It holds no address.",
-  "  after-restore FILE...   End all sessions, and repeat the deletions in those lists or logs.",
+  "  support list                 List the support threads, unanswered first.",
+  "  support show USER_ID         Print one thread.",
+  "  support reply USER_ID TEXT   Answer it. With - as the text, read standard input.",
+  "  deletions                    Print the list of deleted accounts. It holds no address.",
+  "  after-restore FILE...        End all sessions, and repeat the deletions in those lists or logs.",
   "",
   "Settings are environment variables:",
-  ...Object.entries(environmentSchema.shape).map(([name, { description }]) => `  ${name.padEnd(15)}${description}`),
+  ...Object.entries(environmentSchema.shape).map(([name, { description }]) => `  ${name.padEnd(17)}${description}`),
 ].join("\n");
 
 /** Null for a trial. Half a deployment is refused: it would print real patients' codes, or mail them for a trial. */
@@ -112,6 +126,8 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
     supportEmail: data.SUPPORT_EMAIL ?? TRIAL_SUPPORT_EMAIL,
+    operatorToken: data.OPERATOR_TOKEN,
+    serverUrl: data.SERVER_URL ?? httpUrl(data.HOST, data.PORT),
     trustProxy: data.TRUST_PROXY,
     corsOrigins: data.CORS_ORIGINS,
     logLevel: data.LOG_LEVEL ?? (deployment ? "info" : "warn"),

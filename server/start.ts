@@ -1,13 +1,14 @@
 import type { FastifyInstance } from "fastify";
-import { isIPv6, type AddressInfo } from "node:net";
+import type { AddressInfo } from "node:net";
 import { setTimeout } from "node:timers/promises";
 import { mailSender, terminalSender } from "./accounts/codeSenders";
 import { deleteExpired } from "./accounts/erasure";
 import { buildApp } from "./app";
 import { openDatabase } from "./database/open";
 import { mailer } from "./mail";
-import type { Settings } from "./settings";
+import { httpUrl, type Settings } from "./settings";
 import { reasonOf, StartError } from "./StartError";
+import { leaveTrialAccess, mailedOperator, trialOperator } from "./support/operators";
 
 const CLEAN_UP_INTERVAL_MS = 60 * 60 * 1000;
 
@@ -22,15 +23,25 @@ async function listen(app: FastifyInstance, { host, port }: Settings) {
         : `The server cannot listen on this HOST and PORT: ${reasonOf(error)}.`,
     );
   });
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
+  return httpUrl(host, (app.server.address() as AddressInfo).port);
+}
+
+/** Where sign-in codes and news of support messages go: out by mail, or to a trial's terminal. */
+function recipientsOf({ deployment, supportEmail, operatorToken }: Settings) {
+  if (!deployment) return { sender: terminalSender, operator: trialOperator(operatorToken) };
+  const sendMail = mailer(deployment.smtpUrl, deployment.mailFrom);
+  const operator = operatorToken ? mailedOperator(operatorToken, sendMail, supportEmail) : null;
+  return { sender: mailSender(sendMail), operator };
 }
 
 export async function startServer(settings: Settings, webDir: string) {
   const { deployment, supportEmail, corsOrigins, trustProxy, logLevel } = settings;
   const { db, close: closeDatabase } = await openDatabase(settings);
+  const { sender, operator } = recipientsOf(settings);
   const app = await buildApp({
     db,
-    sender: deployment ? mailSender(mailer(deployment.smtpUrl, deployment.mailFrom)) : terminalSender,
+    sender,
+    operator,
     trial: !deployment,
     supportEmail,
     corsOrigins,
@@ -50,7 +61,9 @@ export async function startServer(settings: Settings, webDir: string) {
   }
 
   try {
-    return { url: await listen(app, settings), stop };
+    const url = await listen(app, settings);
+    if (operator && !deployment) await leaveTrialAccess(settings.dataDir, { url, token: operator.token });
+    return { url, stop };
   } catch (error) {
     await stop();
     throw error;

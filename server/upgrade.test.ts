@@ -3,8 +3,10 @@ import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, expect, test } from "vitest";
+import { ROW_BYTES } from "./accounts/quota";
 import { openPglite } from "./database/embedded";
 import { openPostgres } from "./database/postgres";
+import { users } from "./database/tables";
 import { stamp } from "./testing/changes";
 import { clientOf, signIn } from "./testing/client";
 import phones from "./testing/release-0.1.0/phones.json";
@@ -42,6 +44,10 @@ test("a database that 0.1.0 wrote opens whole, with its tokens, cursors and mail
   expect((await phone.pull()).changes).toEqual(phones.changes);
   expect(await phone.sync([], phones.cursor)).toMatchObject({ serverChanges: [], more: false });
   expect((await phone.verify(phones.email, phones.mailedCode)).body.user.id).toBe(phones.userId);
+  const dataBytes = phones.changes.reduce((sum, { data }) => sum + Buffer.byteLength(JSON.stringify(data)), 0);
+  expect(await server.db.select().from(users)).toMatchObject([
+    { storedBytes: dataBytes + phones.changes.length * ROW_BYTES },
+  ]);
   expect((await withToken(phones.deletedToken).send("GET", "/reports")).body.code).toBe("account_deleted");
 });
 

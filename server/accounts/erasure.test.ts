@@ -17,6 +17,8 @@ const SIGNED_IN_ROUTES = [
   ["GET", "/anamnesis"],
   ["POST", "/reports", report("report")],
   ["GET", "/reports"],
+  ["GET", "/support/messages"],
+  ["POST", "/support/messages", { id: crypto.randomUUID(), text: "Hello" }],
 ];
 
 /** Asks the database for its tables, so that one added later is searched too. */
@@ -71,10 +73,20 @@ describe("deleting an account", () => {
     await phone.sync([meal("meal", "żurek"), ...readings(3)]);
     await phone.putHistory(history());
     await phone.postReport(report("report"));
+    await phone.send("POST", "/support/messages", { id: crypto.randomUUID(), text: "My question" });
     await phone.askForCode(phone.email);
     await phone.verify(phone.email, "111111");
 
-    const traces = [phone.email, hash(phone.email), phone.userId, "żurek", "topiramate", "valueMgdl", "iauc"];
+    const traces = [
+      phone.email,
+      hash(phone.email),
+      phone.userId,
+      "żurek",
+      "topiramate",
+      "valueMgdl",
+      "iauc",
+      "My question",
+    ];
     const tracesLeft = (stored) => traces.filter((trace) => stored.includes(trace));
     expect(tracesLeft(await everythingStored())).toEqual(traces);
     expect((await phone.send("DELETE", "/account")).status).toBe(204);
@@ -150,7 +162,7 @@ describe("deleting an account", () => {
   test("stops a sync whose token was checked just before", async () => {
     const phone = await signIn(server);
     await phone.send("DELETE", "/account");
-    await expect(exchange(server.db, phone.userId, [meal("late")], null)).rejects.toMatchObject({
+    await expect(exchange(server.db, phone.userId, [meal("late")], { since: null, limit: 1 })).rejects.toMatchObject({
       code: ACCOUNT_DELETED,
     });
   });

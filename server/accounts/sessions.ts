@@ -14,7 +14,7 @@ const RENEWAL_INTERVAL_MIN = 60;
 
 export const accountDeleted = () => new ApiError(401, ACCOUNT_DELETED, "This account has been deleted.");
 
-const bearerOf = (authorization = "") => authorization.replace(/^Bearer +/i, "");
+export const bearerOf = (authorization = "") => authorization.replace(/^Bearer +/i, "");
 
 const ofBearer = (authorization?: string) => eq(sessions.tokenHash, hash(bearerOf(authorization)));
 

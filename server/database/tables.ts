@@ -1,5 +1,6 @@
 import {
   bigint,
+  bigserial,
   boolean,
   index,
   integer,
@@ -22,6 +23,8 @@ export const users = pgTable("users", {
   position: bigint({ mode: "number" }).notNull().default(0),
   /** The newest checkpoint, or null before the first write. */
   checkpoint: uuid(),
+  /** What counts against the quota. It changes only under a lock on this row. */
+  storedBytes: bigint("stored_bytes", { mode: "number" }).notNull().default(0),
   /** The ids that this patient's phones knew the account by before a restore lost it. */
   formerIds: uuid("former_ids").array().notNull().default([]),
 });
@@ -60,6 +63,20 @@ export const records = pgTable(
 export const checkpoints = pgTable("checkpoints", { userId: owner(), id: uuid().notNull() }, (table) => [
   primaryKey({ columns: [table.userId, table.id] }),
 ]);
+
+export const supportMessages = pgTable(
+  "support_messages",
+  {
+    userId: owner(),
+    id: uuid().notNull(),
+    fromSupport: boolean("from_support").notNull(),
+    text: text().notNull(),
+    sentAt: timestamp("sent_at", { withTimezone: true }).notNull().defaultNow(),
+    /** The order of arrival, which equal times would leave open. */
+    position: bigserial({ mode: "number" }).unique(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
 
 export const sessions = pgTable(
   "sessions",

@@ -17,6 +17,8 @@ export class ApiError extends Error {
 
 export const notFound = () => new ApiError(404, "not_found", "There is nothing at this address.");
 
+export const tooLarge = () => new ApiError(413, "too_large", "This is too large to send to the server.");
+
 export const unavailable = () =>
   new ApiError(503, "unavailable", "The server is not available right now. Please try again in a moment.");
 
@@ -29,7 +31,7 @@ function toApiError(error: Error & { statusCode?: number }) {
   if (error instanceof ZodError) return new ApiError(400, "invalid_request", error.issues[0]?.message ?? error.message);
   const { statusCode = 500 } = error;
   if (statusCode === 404) return notFound();
-  if (statusCode === 413) return new ApiError(413, "too_large", "This is too large to send to the server.");
+  if (statusCode === 413) return tooLarge();
   if (statusCode < 500) return new ApiError(statusCode, "invalid_request", "The server could not read this request.");
   if (isOutage(error)) return unavailable();
   return new ApiError(500, "server_error", "Something went wrong on the server. Please try again in a moment.");

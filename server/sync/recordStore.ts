@@ -1,18 +1,20 @@
 import { and, between, eq, sql, type SQL } from "drizzle-orm";
-import { PAGE_SIZE } from "../../src/data/schema/protocol";
-import { type Change, type Kind } from "../../src/data/schema/records";
+import type { Change, Kind } from "../../src/data/schema/records";
 import type { Database } from "../database/database";
 import { records } from "../database/tables";
-
-/** A page ends once it holds this much data, so that many reports still arrive within the phone's timeout. */
-const PAGE_BYTES = 1024 * 1024;
 
 type Key = Pick<Change, "kind" | "id">;
 
 export const keyOf = ({ kind, id }: Key) => `${kind}/${id}`;
 
+/** Where a record lies and what it weighs, which can be known without reading its data. */
+export type Placed = Key & { position: number; sizeBytes: number };
+
+export const sizeOf = ({ data, lineage }: Change) =>
+  Buffer.byteLength(JSON.stringify(data) + (lineage ? JSON.stringify(lineage) : ""));
+
 /** One parameter for a whole page: building and binding thousands costs more than the query itself. */
-const asJson = (rows: object[]) => sql`${JSON.stringify(rows)}::text::jsonb`;
+const asJson = (rows: unknown[]) => sql`${JSON.stringify(rows)}::text::jsonb`;
 
 async function selectChanges(db: Database, userId: string, condition: SQL) {
   const { kind, id, updatedAt, deleted, data, lineage } = records;
@@ -25,22 +27,69 @@ async function selectChanges(db: Database, userId: string, condition: SQL) {
   return rows.map(({ lineage, ...change }) => (lineage ? { ...change, lineage } : change)) as Change[];
 }
 
-/**
- * Stores each change that has a lineage, which must be merged already, or that is strictly later than the stored
- * copy. Returns those. Keys must not repeat.
- */
-export async function storeLater(tx: Database, userId: string, changes: Change[], afterPosition: number) {
-  const rows = changes.map(({ kind, id, updatedAt, deleted, data, lineage }, index) => ({
-    kind,
-    id,
+function positionsOf(places: Placed[]) {
+  const list = `{${places.map(({ position }) => position).join()}}`;
+  return sql`${list}::text::bigint[]`;
+}
+
+const isAt = (places: Placed[]) => sql`${records.position} = any(${positionsOf(places)})`;
+
+export const readAt = async (db: Database, userId: string, places: Placed[]) =>
+  places.length === 0 ? [] : selectChanges(db, userId, isAt(places));
+
+export async function locate(db: Database, userId: string, keys: Key[]) {
+  if (keys.length === 0) return [];
+  const { kind, id, position, sizeBytes, updatedAt } = records;
+  // One look-up for each key. Left to choose, the planner reads a whole diary whose size it does not know yet.
+  const found = db
+    .select({
+      kind,
+      id,
+      position,
+      sizeBytes,
+      updatedAt,
+      hasLineage: sql<boolean>`${records.lineage} is not null`.as("has_lineage"),
+    })
+    .from(records)
+    .where(and(eq(records.userId, userId), sql`${kind} = wanted.wanted_kind and ${id} = wanted.wanted_id`))
+    .limit(1)
+    .as("found");
+  const wanted = asJson(keys.map((key) => ({ wanted_kind: key.kind, wanted_id: key.id })));
+  return db
+    .select({
+      kind: found.kind,
+      id: found.id,
+      position: found.position,
+      sizeBytes: found.sizeBytes,
+      updatedAt: found.updatedAt,
+      hasLineage: found.hasLineage,
+    })
+    .from(sql`jsonb_to_recordset(${wanted}) as wanted (wanted_kind text, wanted_id text)`)
+    .crossJoinLateral(found);
+}
+
+export const locateBetween = async (db: Database, userId: string, first: number, last: number, limit: number) =>
+  first > last
+    ? []
+    : db
+        .select({ position: records.position, sizeBytes: records.sizeBytes })
+        .from(records)
+        .where(and(eq(records.userId, userId), between(records.position, first, last)))
+        .orderBy(records.position)
+        .limit(limit);
+
+export const readSpan = (db: Database, userId: string, first: number, last: number) =>
+  selectChanges(db, userId, between(records.position, first, last));
+
+/** Keys must not repeat. */
+export async function store(tx: Database, userId: string, versions: (Placed & { version: Change })[]) {
+  const rows = versions.map(({ version: { updatedAt, ...fields }, sizeBytes, position }) => ({
+    ...fields,
     updated_at: updatedAt,
-    deleted,
-    data,
-    lineage,
-    size_bytes: Buffer.byteLength(JSON.stringify(data) + (lineage ? JSON.stringify(lineage) : "")),
-    position: afterPosition + index + 1,
+    size_bytes: sizeBytes,
+    position,
   }));
-  const stored = await tx
+  await tx
     .insert(records)
     .select(
       sql`select ${userId}::uuid, * from jsonb_to_recordset(${asJson(rows)}) as sent
@@ -56,54 +105,23 @@ export async function storeLater(tx: Database, userId: string, changes: Change[]
         sizeBytes: sql`excluded.size_bytes`,
         position: sql`excluded.position`,
       },
-      setWhere: sql`excluded.lineage is not null or excluded.updated_at collate "C" > ${records.updatedAt}`,
-    })
-    .returning({ position: records.position });
-
-  const positions = new Set(stored.map(({ position }) => position));
-  return changes.filter((_, index) => positions.has(afterPosition + index + 1));
+    });
 }
 
-function isAmong(keys: Key[]) {
-  const wanted = asJson(keys.map(({ kind, id }) => ({ kind, id })));
-  return sql`(${records.kind}, ${records.id}) in (select * from jsonb_to_recordset(${wanted}) as wanted (kind text, id text))`;
+/** Gives the records the next positions after `head`, so that every phone's next pull brings them. */
+export async function moveToEnd(tx: Database, userId: string, places: Placed[], head: number) {
+  await tx
+    .update(records)
+    .set({ position: sql`${head}::bigint + array_position(${positionsOf(places)}, ${records.position})` })
+    .where(and(eq(records.userId, userId), isAt(places)));
 }
 
-export const readCopies = async (db: Database, userId: string, keys: Key[]) =>
-  keys.length === 0 ? [] : selectChanges(db, userId, isAmong(keys));
-
-/** The stored copies that these changes must be merged with. Where neither has a lineage, the stamps settle it unread. */
-export async function readRivals(db: Database, userId: string, changes: Change[]) {
-  const whole = changes.filter(({ lineage }) => !lineage);
-  const edited = changes.filter(({ lineage }) => lineage);
-  const ofWhole =
-    whole.length === 0
-      ? []
-      : await selectChanges(db, userId, sql`${records.lineage} is not null and ${isAmong(whole)}`);
-  return [...ofWhole, ...(await readCopies(db, userId, edited))];
-}
-
-/** The first page of the records in a span of positions. `cutAt` is the page's last position if more follow. */
-export async function readPage(db: Database, userId: string, first: number, last: number) {
-  if (first > last) return { changes: [], cutAt: undefined };
-  const waiting = await db
-    .select({ position: records.position, sizeBytes: records.sizeBytes })
-    .from(records)
-    .where(and(eq(records.userId, userId), between(records.position, first, last)))
-    .orderBy(records.position)
-    .limit(PAGE_SIZE + 1);
-
-  let bytes = 0;
-  const cutAt = waiting.slice(0, -1).find(({ sizeBytes }, index) => {
-    bytes += sizeBytes;
-    return bytes >= PAGE_BYTES || index + 1 === PAGE_SIZE;
-  })?.position;
-  return { changes: await selectChanges(db, userId, between(records.position, first, cutAt ?? last)), cutAt };
-}
-
-export const readKeys = (db: Database, userId: string, kind: Kind): Promise<Key[]> =>
+export const readIds = (db: Database, userId: string, kind: Kind) =>
   db
-    .select({ kind: records.kind, id: records.id })
+    .select({ id: records.id })
     .from(records)
     .where(and(eq(records.userId, userId), eq(records.kind, kind)))
     .orderBy(records.position);
+
+export const readRecord = (db: Database, userId: string, { kind, id }: Key) =>
+  selectChanges(db, userId, sql`${records.kind} = ${kind} and ${records.id} = ${id}`);

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { FastifyInstance } from "fastify";
 import { Readable } from "node:stream";
 import * as z from "zod";
 import { documentRequestSchema, syncRequestSchema, type SyncReply } from "../../src/data/schema/api";
@@ -6,11 +6,13 @@ import { parseChange } from "../../src/data/schema/changes";
 import { KINDS, rulesOf } from "../../src/data/schema/kinds";
 import { MAX_SYNC_BODY_BYTES } from "../../src/data/schema/protocol";
 import type { Change, Kind } from "../../src/data/schema/records";
-import { accountDeleted, authenticate } from "../accounts/sessions";
+import { ownRouteOf } from "../../src/data/schema/routes";
+import { accountFull } from "../accounts/quota";
+import { requireAccount, userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { ApiError } from "../http/errors";
 import { exchange } from "./exchange";
-import { readCopies, readKeys } from "./recordStore";
+import { readIds, readRecord } from "./recordStore";
 
 /** Whatever of its name an invalid change still has, so that the phone can mark the record. */
 const nameSchema = z.object({ kind: z.string().catch(""), id: z.string().catch("") }).catch({ kind: "", id: "" });
@@ -20,7 +22,7 @@ function sortOut(inputs: unknown[]) {
   const rejected: SyncReply["rejected"] = [];
   for (const input of inputs) {
     const parsed = parseChange(input);
-    if ("change" in parsed && !rulesOf(parsed.change.kind).route) {
+    if ("change" in parsed && !ownRouteOf(parsed.change)) {
       valid.push(parsed.change);
     } else {
       const message = "message" in parsed ? parsed.message : `A ${parsed.change.kind} is sent through its own route.`;
@@ -32,11 +34,11 @@ function sortOut(inputs: unknown[]) {
 
 /** Reads one document at a time, so that a user with many large reports does not fill the server's memory. */
 async function* documentsAsJson(db: Database, userId: string, kind: Kind) {
-  const keys = await readKeys(db, userId, kind);
+  const ids = await readIds(db, userId, kind);
   let separator = "";
   yield "[";
-  for (const key of keys) {
-    for (const document of await readCopies(db, userId, [key])) {
+  for (const { id } of ids) {
+    for (const document of await readRecord(db, userId, { kind, id })) {
       yield separator + JSON.stringify(document);
       separator = ",";
     }
@@ -45,20 +47,13 @@ async function* documentsAsJson(db: Database, userId: string, kind: Kind) {
 }
 
 export function recordRoutes(app: FastifyInstance, db: Database) {
-  const userIdOf = (request: FastifyRequest) => request.getDecorator<string>("userId");
-  app.decorateRequest("userId", "");
-
-  // Before the body is read, so that only a signed-in phone can send megabytes.
-  app.addHook("preParsing", async (request) => {
-    const userId = await authenticate(db, request.headers.authorization);
-    if (!userId) throw accountDeleted();
-    request.setDecorator("userId", userId);
-  });
+  requireAccount(app, db);
 
   app.post("/sync", { bodyLimit: MAX_SYNC_BODY_BYTES }, async (request): Promise<SyncReply> => {
-    const { changes, since } = syncRequestSchema.parse(request.body);
+    const { changes, ...pull } = syncRequestSchema.parse(request.body);
     const { valid, rejected } = sortOut(changes);
-    return { ...(await exchange(db, userIdOf(request), valid, since)), rejected };
+    const reply = await exchange(db, userIdOf(request), valid, pull);
+    return { ...reply, rejected: [...rejected, ...reply.rejected] };
   });
 
   for (const kind of KINDS) {
@@ -67,11 +62,13 @@ export function recordRoutes(app: FastifyInstance, db: Database) {
     app.route({
       ...route,
       bodyLimit: MAX_SYNC_BODY_BYTES,
-      handler(request) {
-        const { since, ...document } = documentRequestSchema.parse(request.body);
+      async handler(request) {
+        const { since, limit, ...document } = documentRequestSchema.parse(request.body);
         const parsed = parseChange({ ...document, kind, deleted: false });
         if ("message" in parsed) throw new ApiError(400, "invalid_record", parsed.message);
-        return exchange(db, userIdOf(request), [parsed.change], since);
+        const reply = await exchange(db, userIdOf(request), [parsed.change], { since, limit });
+        if (reply.rejected.length > 0) throw accountFull();
+        return reply;
       },
     });
 

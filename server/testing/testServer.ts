@@ -6,6 +6,8 @@ import { backUp, openTestDatabase, restore, type Backup } from "./testDatabase";
 
 export const TEST_CODE = "000000";
 
+export const TEST_OPERATOR_TOKEN = "the-operator-of-the-tests";
+
 const NO_LIMIT = 1_000_000_000;
 
 export interface TestServerOptions extends Partial<Omit<AppOptions, "sender">> {
@@ -30,6 +32,7 @@ export async function startTestServer({ port = 0, sender, db: sharedDb, ...optio
       perClientPerHour: NO_LIMIT,
       ...sender,
     },
+    operator: { token: TEST_OPERATOR_TOKEN, notify: () => undefined },
     trial: true,
     supportEmail,
     corsOrigins,

@@ -16,7 +16,8 @@ export const useServerInfo = () => useSignal(serverInfo);
 
 export async function refreshServerInfo() {
   const reply = await api.health().catch(() => null);
-  if (reply) serverInfo.set({ trial: reply.trial, supportEmail: reply.supportEmail });
+  if (reply)
+    serverInfo.set({ trial: reply.trial, supportEmail: reply.supportEmail, takesMessages: reply.takesMessages });
 }
 
 const pendingDeletions = () =>

@@ -24,10 +24,19 @@ export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
 const since = z.string().max(200).nullable();
 
+/** A phone on a slow connection asks for smaller pages. */
+const limit = z.int().min(1).max(PAGE_SIZE).default(PAGE_SIZE);
+
+export interface Pull {
+  since: string | null;
+  limit: number;
+}
+
 /** The changes stay unchecked here: `parseChange` takes them one by one. */
 export const syncRequestSchema = z.object({
   changes: list(z.unknown(), PAGE_SIZE, `Send at most ${PAGE_SIZE} changes at a time.`),
   since,
+  limit,
 });
 
 /** The body of `PUT /anamnesis` and `POST /reports`. Both answer as `POST /sync` does. */
@@ -37,6 +46,7 @@ export const documentRequestSchema = z.object({
   data: z.unknown(),
   lineage: z.unknown().optional(),
   since: since.default(null),
+  limit,
 });
 
 export interface SyncReply {
@@ -59,6 +69,8 @@ export interface HealthReply {
   /** A trial server prints sign-in codes in its terminal, and the app then offers the sample patient. */
   trial: boolean;
   supportEmail: string;
+  /** Whether somebody can answer a support thread. If not, the app offers the address alone. */
+  takesMessages: boolean;
 }
 
 export interface ErrorReply {

@@ -1,14 +1,26 @@
 import type { AxiosError, AxiosRequestConfig } from "axios";
 import type { ErrorReply, HealthReply, SyncReply, VerifyReply } from "../schema/api";
-import { rulesOf } from "../schema/kinds";
-import { ApiError } from "./apiError";
+import { ownRouteOf } from "../schema/routes";
+import { ApiError, TIMED_OUT } from "./apiError";
 import type { Exchange } from "./round";
 
 const TIMEOUT_MS = 15_000;
 const UNREACHABLE = "The server cannot be reached. Check your connection and try again.";
 
-function toApiError({ response }: AxiosError<Partial<ErrorReply> | null>) {
-  if (!response) return new ApiError(UNREACHABLE, null, null);
+/** Below this, a body fits into one packet anyway. */
+const COMPRESS_FROM_BYTES = 1400;
+
+/** Readings shrink to about a twentieth. The browser inflates replies by itself. */
+async function encode(body: unknown) {
+  if (body === undefined) return {};
+  const json = new Blob([JSON.stringify(body)]);
+  if (json.size < COMPRESS_FROM_BYTES) return { data: body };
+  const data = await new Response(json.stream().pipeThrough(new CompressionStream("gzip"))).arrayBuffer();
+  return { data, headers: { "Content-Type": "application/json", "Content-Encoding": "gzip" } };
+}
+
+function toApiError({ response, code }: AxiosError<Partial<ErrorReply> | null>) {
+  if (!response) return new ApiError(UNREACHABLE, null, code === "ETIMEDOUT" ? TIMED_OUT : null);
   const message = response.data?.message ?? `The server answered with error ${response.status}. Try again later.`;
   return new ApiError(message, response.status, response.data?.code ?? null);
 }
@@ -23,10 +35,18 @@ export function createApi(origin: string) {
     request: AxiosRequestConfig,
     { token, field }: { token?: string; field?: keyof T } = {},
   ) {
-    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const body = await encode(request.data);
+    const config = {
+      ...request,
+      data: body.data,
+      headers: { ...body.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      baseURL: `${origin}/api`,
+      timeout: TIMEOUT_MS,
+      transitional: { clarifyTimeoutError: true },
+    };
     // Not in the first load: no screen of a signed-in patient waits for the network.
     const { status, data } = await import("axios")
-      .then(({ default: axios }) => axios<T>({ ...request, baseURL: `${origin}/api`, timeout: TIMEOUT_MS, headers }))
+      .then(({ default: axios }) => axios<T>(config))
       .catch((error: AxiosError<Partial<ErrorReply> | null>) => {
         throw toApiError(error);
       });
@@ -44,12 +64,12 @@ export function createApi(origin: string) {
     deleteAccount: (token: string) => call({ method: "DELETE", url: "/account" }, { token }),
     exchangeFor:
       (token: string): Exchange =>
-      (changes, since) => {
+      (changes, since, limit) => {
         const [first] = changes;
-        const route = first && rulesOf(first.kind).route;
+        const route = first && ownRouteOf(first);
         const request = route
-          ? { ...route, data: { ...first, since } }
-          : { method: "POST", url: "/sync", data: { changes, since } };
+          ? { ...route, data: { ...first, since, limit } }
+          : { method: "POST", url: "/sync", data: { changes, since, limit } };
         return call<SyncReply>(request, { token, field: "now" });
       },
   };

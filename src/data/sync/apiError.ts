@@ -1,3 +1,6 @@
+/** The code of a request that the phone gave up on. */
+export const TIMED_OUT = "timed_out";
+
 /** A request that failed. Its message is fit to show to the patient. */
 export class ApiError extends Error {
   constructor(

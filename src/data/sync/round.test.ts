@@ -8,7 +8,9 @@ import { removeImport, storeImport } from "../store/importedReadings";
 import { allEntries } from "../store/queries";
 import { allRecords, glucoseValues, sensorFile } from "../store/testing/diary";
 import { remove, save, saveSingle } from "../store/write";
-import { ApiError } from "./apiError";
+import { ApiError, TIMED_OUT } from "./apiError";
+import { Pace } from "./pace";
+import { syncRound } from "./round";
 import { newPhone } from "./testing/phone";
 
 const server = await shareServer();
@@ -116,7 +118,7 @@ describe("a later release", () => {
     expect(await foods(b)).toEqual(["soup"]);
     const exchange = vi.fn(b.exchange);
     await b.sync(exchange);
-    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String));
+    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String), 1000);
   });
 });
 
@@ -150,8 +152,35 @@ describe("paging", () => {
     await a.sync();
     const exchange = vi.fn(a.exchange);
     await a.sync(exchange);
-    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String));
+    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String), 1000);
     expect(exchange.mock.settledResults[0].value.serverChanges).toEqual([]);
+  });
+
+  test("pages shrink both ways after a timeout, until they get through", async () => {
+    const [a, b] = await twoPhones();
+    await storeImport(a.db, sensorFile(0, 300));
+    for (const phone of [a, b]) {
+      const pace = new Pace();
+      // The request arrives, and its answer comes too late.
+      const slowLine = async (...request) => {
+        const reply = await phone.exchange(...request);
+        if (reply.applied.length + reply.serverChanges.length > 150) throw new ApiError("Too slow", null, TIMED_OUT);
+        return reply;
+      };
+      await expect(syncRound(phone.db, slowLine, pace)).rejects.toThrow("Too slow");
+      await vi.waitFor(() => syncRound(phone.db, slowLine, pace), { timeout: 30_000, interval: 1 });
+    }
+    expect(await a.db.outbox.count()).toBe(0);
+    expect(await glucoseValues(b.db)).toHaveLength(300);
+  });
+
+  test("a report's deletion reaches the other phone", async () => {
+    const [a, b] = await twoPhones();
+    for (const id of ["kept", "gone"]) await save(a.db, "report", id, report(id).data);
+    await syncInTurn(a, b);
+    await remove(a.db, "report", "gone");
+    await syncInTurn(a, b);
+    expect((await allEntries(b.db, "report")).map(({ id }) => id)).toEqual(["kept"]);
   });
 
   test("a proxy's size limit makes requests smaller and refuses no record", async () => {
@@ -191,7 +220,7 @@ describe("refusals", () => {
     await b.sync();
     const exchange = vi.fn(a.exchange);
     await a.sync(exchange);
-    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String));
+    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String), 1000);
     expect(await foods(a)).toEqual([REFUSED]);
   });
 

@@ -2,16 +2,18 @@ import type { SyncReply } from "../schema/api";
 import { KINDS, rulesOf } from "../schema/kinds";
 import { CURSOR_UNKNOWN, MAX_SYNC_BODY_BYTES, PAGE_SIZE } from "../schema/protocol";
 import type { Change, Kind, StoredRecord } from "../schema/records";
+import { ownRouteOf } from "../schema/routes";
 import { outboxKey, parseOutboxKey, type Database } from "../store/database";
 import { readingsOutlivingUndo } from "../store/importedReadings";
 import { markPending, writeStamped } from "../store/write";
-import { ApiError } from "./apiError";
+import { ApiError, TIMED_OUT } from "./apiError";
+import { Pace } from "./pace";
 
 /** Sends a batch, which is either one document or any number of other changes. */
-export type Exchange = (changes: Change[], since: string | null) => Promise<SyncReply>;
+export type Exchange = (changes: Change[], since: string | null, limit?: number) => Promise<SyncReply>;
 
-/** A character takes up to three bytes, and a smaller body also gets through a slow connection in time. */
-const MAX_BATCH_CHARACTERS = MAX_SYNC_BODY_BYTES / 8;
+/** A batch's share for each change. A character takes up to three bytes, and the last change may overshoot. */
+const CHARACTERS_PER_CHANGE = MAX_SYNC_BODY_BYTES / 8 / PAGE_SIZE;
 
 async function pendingChanges(db: Database, kind: Kind, limit: number) {
   const refusedCount = await db.outbox.orderBy("refusal").count();
@@ -31,11 +33,10 @@ function nextBatch(db: Database, maxSize: number) {
     if (!(await db.outbox.limit(1).first())) return batch;
     let characters = 0;
     for (const kind of KINDS) {
-      const { route } = rulesOf(kind);
-      for (const change of await pendingChanges(db, kind, route ? 1 : maxSize)) {
-        if (route) return batch.length > 0 ? batch : [change];
+      for (const change of await pendingChanges(db, kind, rulesOf(kind).route ? 1 : maxSize)) {
+        if (ownRouteOf(change)) return batch.length > 0 ? batch : [change];
         characters += JSON.stringify(change).length;
-        if (batch.push(change) === maxSize || characters > MAX_BATCH_CHARACTERS) return batch;
+        if (batch.push(change) === maxSize || characters > maxSize * CHARACTERS_PER_CHANGE) return batch;
       }
     }
     return batch;
@@ -129,27 +130,26 @@ function answersAll({ applied, rejected }: SyncReply, batch: Change[]) {
 }
 
 /** Sends all that is pending and fetches all that is new. If it throws, running it again is safe. */
-export async function syncRound(db: Database, exchange: Exchange) {
-  let maxSize = PAGE_SIZE;
+export async function syncRound(db: Database, exchange: Exchange, pace = new Pace()) {
   let more = true;
   if (!(await db.syncState.get("cursor"))) await rewindForNewKinds(db);
   for (;;) {
-    const batch = await nextBatch(db, maxSize);
+    const batch = await nextBatch(db, pace.size);
     // The old cursor is used up first, as only it can show that the server has lost writes.
     if (!more && batch.length === 0 && !(await rewindForNewKinds(db))) return;
     const since = (await db.syncState.get("cursor")) ?? null;
     try {
-      const reply = await exchange(batch, since);
+      const reply = await pace.time(exchange(batch, since, pace.size));
       if (!answersAll(reply, batch)) throw new ApiError("The server's answer was incomplete.", null, null);
       await applyReply(db, batch, reply);
       more = reply.more;
-      maxSize = Math.min(PAGE_SIZE, maxSize * 2);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
+      if (error.code === TIMED_OUT) pace.shrink(pace.size / 4);
       if (error.code === CURSOR_UNKNOWN && since) await queueEverything(db);
       else if (!isRefusalOfBody(error) || batch.length === 0) throw error;
       // A proxy's size limit refuses a whole request. Only a record that is refused on its own is to blame.
-      else if (batch.length > 1) maxSize = Math.ceil(batch.length / 2);
+      else if (batch.length > 1) pace.shrink(batch.length / 2);
       else await markRefused(db, batch, [{ ...batch[0]!, message: error.message }]);
       more = true;
     }

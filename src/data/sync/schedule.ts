@@ -5,6 +5,7 @@ import { createSignal } from "../store/signal";
 import { api } from "./api";
 import { ApiError } from "./apiError";
 import { leave, runErrands } from "./leaving";
+import { Pace } from "./pace";
 import { keepTrying } from "./retrying";
 import { syncRound } from "./round";
 
@@ -27,12 +28,13 @@ async function endSession(ended: Session, { code }: ApiError) {
 function startSyncing(own: Session & { token: string }) {
   const { token } = own;
   const db = currentDb();
+  const pace = new Pace();
   const isCurrent = () => session.get()?.token === token;
 
   const runner = keepTrying(async () => {
     try {
       // Two tabs share one database, and their replies must not be applied out of order.
-      await navigator.locks.request(db.name, () => syncRound(db, api.exchangeFor(token)));
+      await navigator.locks.request(db.name, () => syncRound(db, api.exchangeFor(token), pace));
       if (isCurrent()) syncFailure.set(null);
     } catch (error) {
       if (!isCurrent()) return;

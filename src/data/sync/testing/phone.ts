@@ -1,5 +1,5 @@
-import { newDatabase } from "../../store/testing/diary";
 import { TEST_CODE } from "../../../../server/testing/testServer";
+import { newDatabase } from "../../store/testing/diary";
 import { createApi } from "../api";
 import { syncRound, type Exchange } from "../round";
 
@@ -15,7 +15,7 @@ export async function newPhone(serverUrl: string, email: string) {
   }
   await signIn();
 
-  const exchange: Exchange = (changes, since) => api.exchangeFor(token)(changes, since);
+  const exchange: Exchange = (...request) => api.exchangeFor(token)(...request);
   return { db, signIn, exchange, sync: (through = exchange) => syncRound(db, through) };
 }
 

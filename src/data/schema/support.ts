@@ -1,0 +1,27 @@
+import * as z from "zod";
+import { filledText } from "./fields";
+
+export const MAX_MESSAGE_LENGTH = 2000;
+
+export const messageFormSchema = z.object({ text: filledText(MAX_MESSAGE_LENGTH, "Write your message first.") });
+
+/** The sender chooses the id, which makes the request safe to repeat. */
+export const messageRequestSchema = messageFormSchema.extend({ id: z.uuid("The id must be a UUID.").toLowerCase() });
+
+export interface SupportMessage {
+  id: string;
+  fromSupport: boolean;
+  text: string;
+  sentAt: string;
+}
+
+export interface SupportThread {
+  userId: string;
+  isAnswered: boolean;
+  messageCount: number;
+  lastMessage: SupportMessage;
+  /** Only when one thread was asked for. */
+  messages?: SupportMessage[];
+}
+
+export const THREADS_PER_PAGE = 200;
