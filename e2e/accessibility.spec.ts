@@ -2,6 +2,9 @@ import axe from "axe-core";
 import { expect, test } from "./support/fixtures";
 import { tour } from "./support/tour";
 
+/** DejaVu Sans is among the widest fonts that a system may have as its own. */
+const WIDE_AND_LARGE = `html { font-size: 200% !important; --ion-font-family: "DejaVu Sans", Verdana !important }`;
+
 const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
 /** With SCREENSHOTS set to a folder, every stop of the tour is saved there, from top to bottom. */
@@ -26,6 +29,24 @@ async function settled(page) {
   });
 }
 
+/** The app's own words that run over two lines. Addresses and file names may. */
+const brokenWords = (page) =>
+  page.evaluate(() => {
+    const broken = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) {
+      const text = texts.currentNode;
+      if (!text.parentElement.checkVisibility()) continue;
+      for (const { 0: word, index } of text.data.matchAll(/(?<=^|\s)\p{L}+(?=[.,:?]?(\s|$))/gu)) {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word);
+      }
+    }
+    return broken;
+  });
+
 for (const colorScheme of ["light", "dark"] as const) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme });
@@ -37,6 +58,7 @@ for (const colorScheme of ["light", "dark"] as const) {
         const { violations } = await page.evaluate((tags) => window.axe.run({ runOnly: tags }), WCAG_22_AA);
         const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
         expect.soft(found, name).toEqual([]);
+        expect.soft(await brokenWords(page), name).toEqual([]);
         await saveScreenshot(page, `${colorScheme}-${name}`);
       });
     });
@@ -46,8 +68,11 @@ for (const colorScheme of ["light", "dark"] as const) {
 test.describe("320 px wide with text at 200%", () => {
   test.use({ viewport: { width: 320, height: 640 } });
 
-  test("a whole test can be done, and nothing reaches past the screen's edge", async ({ phone, page }) => {
-    await page.addStyleTag({ content: "html { font-size: 200% !important }" });
+  test("a whole test can be done, nothing reaches past the screen's edge, and no word is broken", async ({
+    phone,
+    page,
+  }) => {
+    await page.addStyleTag({ content: WIDE_AND_LARGE });
     await tour(phone, async (name) => {
       await settled(page);
       const cutOff = await page.evaluate(() =>
@@ -60,6 +85,7 @@ test.describe("320 px wide with text at 200%", () => {
           .map((element) => element.outerHTML.slice(0, 120)),
       );
       expect.soft(cutOff, name).toEqual([]);
+      expect.soft(await brokenWords(page), name).toEqual([]);
       await saveScreenshot(page, `large-${name}`);
     });
   });

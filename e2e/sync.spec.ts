@@ -138,6 +138,7 @@ test("a deletion on one phone wipes the other", async ({ phone, anotherPhone }) 
   const erased = phone.page.waitForResponse("**/api/account");
   await phone.answer("Delete everything");
   await erased;
+  await expect(phone.text("Your account is deleted.")).toBeVisible();
   await other.tap("Sync now");
   await expect(other.text("deleted on another device")).toBeVisible();
   await expect.poll(() => other.databaseNames()).toEqual([]);
@@ -176,6 +177,7 @@ test("a refused record stays, shows the server's message and holds up nothing", 
   await page.route(SYNC, (route) => route.continue({ postData: route.request().postData().replace("Spoilt", " ") }));
   await phone.logMeal(["Spoilt"], `${day(1)}T01:00`);
   await phone.logMeal(["Fine"]);
+  await expect(page.getByRole("note")).toHaveText(/^A meal of Mon 1 Mar at 01:00 is only on this phone.*open it there/);
   await phone.goTo("Diary");
   await expect(page.getByRole("button", { name: /Spoilt/ })).toHaveAccessibleName(/refused it: .*Name the food/);
   await expect(phone.text("1 refused")).toBeVisible();

@@ -1,4 +1,3 @@
-import { IonModal } from "@ionic/react";
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { diaryDraft } from "./data/drafts";
 import { deferred } from "./pages/parts/shell/deferred";
@@ -9,6 +8,7 @@ import { Sheet } from "./pages/parts/shell/Screen";
 import { SheetsContext, sheetTitle, type SheetControls, type SheetRequest } from "./pages/parts/shell/sheets";
 import { useBackToClose } from "./pages/parts/shell/useBackToClose";
 
+const Modal = deferred(async () => (await import("./pages/parts/shell/Modal")).Modal);
 const LogMeal = deferred(async () => (await import("./pages/LogMeal/LogMealSheet")).LogMealSheet);
 const Reading = deferred(async () => (await import("./pages/ReadingSheet")).ReadingSheet);
 const Migraine = deferred(async () => (await import("./pages/Migraine/MigraineSheet")).MigraineSheet);
@@ -92,10 +92,8 @@ export function Sheets({ children }: { children: ReactNode }) {
     <SheetsContext value={controls}>
       {children}
       {opened && (
-        <IonModal
+        <Modal
           ref={modal}
-          isOpen
-          animated={false}
           aria-label={controls.title}
           canDismiss={canDismiss}
           onDidPresent={() => void modal.current?.querySelector<HTMLIonInputElement>("[data-autofocus]")?.setFocus()}
@@ -104,7 +102,7 @@ export function Sheets({ children }: { children: ReactNode }) {
           <ErrorBoundary frame={Sheet}>
             <DraftContext value={opened.draft}>{contentOf(opened.request)}</DraftContext>
           </ErrorBoundary>
-        </IonModal>
+        </Modal>
       )}
     </SheetsContext>
   );

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { emailAddress, list } from "./fields";
 import { PAGE_SIZE } from "./protocol";
-import { type Change, type Kind } from "./records";
+import type { Change, Kind } from "./records";
 
 export const otpRequestSchema = z.object({ email: emailAddress });
 

@@ -1,6 +1,6 @@
 import { Dexie, type Table } from "dexie";
 import type { SingleKind } from "../schema/kinds";
-import { type DataOf, type Kind, type StoredRecord } from "../schema/records";
+import type { DataOf, Kind, StoredRecord } from "../schema/records";
 import { ReadingTable } from "./readingTable";
 import { declareVersions } from "./versions";
 

@@ -8,7 +8,9 @@ export type Session = { email: string; userId: string; token: string } | { email
 export const session = createStoredSignal<Session>("session");
 
 /** What Welcome has to say about the end of the last session. */
-export const welcomeNotice = createStoredSignal<"expired" | "deletedElsewhere" | "deletionRefused">("notice");
+export const welcomeNotice = createStoredSignal<"expired" | "deleted" | "deletedElsewhere" | "deletionRefused">(
+  "notice",
+);
 
 /** By address, not by user id: a server restored from an older backup gives the same person a new id. */
 export const databaseName = (email: string | null) => (email === null ? "sample" : `diary:${email}`);

@@ -37,6 +37,7 @@ async function tellServer() {
     const { action, token } = errand.request;
     try {
       await api[action](token);
+      if (action === "deleteAccount" && !session.get()) welcomeNotice.set("deleted");
     } catch (error) {
       // Only a dead token is final. Anything else is tried again, until the server has confirmed.
       if (!(error instanceof ApiError) || error.status !== 401) throw new Error("Not confirmed yet.", { cause: error });

@@ -1,7 +1,6 @@
 import { useClock } from "../../data/clock";
 import { useUnusualDays, usePhase, useTestProgress } from "../../data/currentTest";
 import { usePatient } from "../../data/patient";
-import { useSyncStatus } from "../../data/syncStatus";
 import { followUpText } from "../../data/text/followUps";
 import { followUpsOf } from "../../data/therapy/followUps";
 import { MigraineEntry } from "../parts/headache/MigraineEntry";
@@ -9,6 +8,7 @@ import { TabScreen } from "../parts/shell/TabScreen";
 import { Loading, Notice } from "../parts/ui/States";
 import "./home.css";
 import { NextInTest, NextWithReport } from "./NextStep";
+import { RefusalNote } from "./RefusalNote";
 import { Standing } from "./Standing";
 
 function DoctorNote() {
@@ -21,19 +21,6 @@ function DoctorNote() {
       {lines.map((line) => (
         <p key={line}>{line}</p>
       ))}
-    </Notice>
-  );
-}
-
-/** Being offline is normal and needs no note. A server that says no does. */
-function RefusalNote() {
-  const { failure, refused } = useSyncStatus();
-  const message = failure && !failure.isPassing ? failure.message : refused[0]?.refusal;
-  if (!message) return null;
-  return (
-    <Notice title="Some entries are only on this phone">
-      <p>{message}</p>
-      <p className="detail">Settings has the details, and can send them again.</p>
     </Notice>
   );
 }

@@ -1,23 +1,19 @@
 import { syncOutline } from "ionicons/icons";
-import type { Kind } from "../../data/schema/protocol";
+import { useEntryName } from "../../data/refusals";
+import type { Kind } from "../../data/schema/records";
 import { syncEverything, useSyncStatus } from "../../data/syncStatus";
 import { counted } from "../../data/text/words";
 import { useSlowAttempt } from "../parts/shell/feedback";
 import { Cell, Group, Paged, Row } from "../parts/ui/Group";
 
-const KIND_NAMES: Record<Kind, string> = {
-  consent: "Your consent",
-  testStart: "The start of your test",
-  unit: "Your glucose unit",
-  history: "Your history",
-  historyDraft: "Your unfinished history",
-  meal: "A meal",
-  migraineDay: "A migraine entry",
-  report: "A report",
-  recommendation: "A mark on a tip",
-  import: "An import",
-  reading: "A reading",
-};
+function Refused({ refusal, ...record }: { kind: Kind; id: string; refusal?: string }) {
+  const entry = useEntryName(record);
+  return (
+    <Cell>
+      <p className="field-error">{entry && `${entry.name} was refused: ${refusal}`}</p>
+    </Cell>
+  );
+}
 
 export function SyncState() {
   const { pendingCount, refused, failure } = useSyncStatus();
@@ -35,15 +31,7 @@ export function SyncState() {
           {failure && <p className="detail">{failure.message}</p>}
         </div>
       </Cell>
-      <Paged items={refused}>
-        {({ kind, id, refusal }) => (
-          <Cell key={kind + id}>
-            <p className="field-error">
-              {KIND_NAMES[kind]} was refused: {refusal}
-            </p>
-          </Cell>
-        )}
-      </Paged>
+      <Paged items={refused}>{(record) => <Refused key={record.kind + record.id} {...record} />}</Paged>
       <Row icon={syncOutline} onClick={() => void attempt(syncEverything())}>
         {isSyncing ? "Syncing…" : "Sync now"}
       </Row>

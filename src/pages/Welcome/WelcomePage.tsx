@@ -13,6 +13,7 @@ import "./welcome.css";
 
 const NOTICES = {
   expired: "Please sign in again. Your entries are still on this phone, and are sent once you have.",
+  deleted: "Your account is deleted. Its data has been erased from this phone and from the server.",
   deletedElsewhere: "This account was deleted on another device, so its data has been removed from this phone too.",
   deletionRefused:
     "The server did not accept the deletion, because the sign-in had expired. Sign in and delete the account again.",

@@ -265,3 +265,14 @@ progress {
 .row + .tip-actions {
   margin-top: -8px;
 }
+
+/* With very large text a row needs its whole width for the words. */
+.group {
+  container-type: inline-size;
+}
+
+@container (max-width: 12rem) {
+  :is(.row, ion-item) > [slot="start"] {
+    display: none;
+  }
+}
