@@ -40,6 +40,9 @@ function* rowsOf(all: Everything, local: (instant: string, zone?: string) => str
   for (const { eatenAt, type, items, zone } of all.meals) {
     yield [local(eatenAt, zone), "Meal", null, foodsWithPortions(items), mealTypeLabel(type)];
   }
+  for (const { name, meaning } of all.foodCorrections) {
+    yield [local(all.exportedAt), "Food correction", null, name, meaning.is === "food" ? meaning.food : meaning.is];
+  }
   for (const { date, intensity, note } of all.migraineDays) {
     if (intensity === null) yield [date, "No migraine", null, "", note ?? ""];
     else yield [date, "Migraine day", null, `Intensity ${intensity} of 10`, note ?? ""];

@@ -1,10 +1,11 @@
+import type { Meaning } from "../schema/foodCorrection";
 import { foodKey } from "./foodName";
 import { commaSeparated, isFamiliar, spelt, termsOf } from "./lexicon";
 import { gramsOf, isAmountWord, plausibleWeight, weightOf } from "./portions";
 import { readName, type Dish } from "./readName";
 import { foodById } from "./table";
 import { ABOUT_MEDICINES } from "./table/medicines";
-import type { Food, FoodContext, FoodPart, IdentifiedItem, Meaning, Nutrients } from "./types";
+import type { Food, FoodContext, FoodPart, IdentifiedItem, Nutrients } from "./types";
 
 /** What an unknown food is taken for. It may have raised glucose, so it is never taken for nothing. */
 const UNKNOWN: Nutrients = { carbG: 18, fibreG: 0, kcal: 150 };

@@ -1,3 +1,4 @@
+import type { FoodCorrection } from "../schema/foodCorrection";
 import type { DietType } from "../schema/vocabulary";
 
 export interface Nutrients {
@@ -63,16 +64,14 @@ export interface IdentifiedItem extends Nutrients {
   medicine: boolean;
 }
 
-/** What a patient said that a name stands for. `food` is an id of the table. */
-export type Meaning = { is: "food"; food: string } | { is: "medicine" } | { is: "unlisted" };
-
 /** All that is personal about foods. Plain data; results are remembered for as long as the same object is passed. */
 export interface FoodContext {
   dietType: DietType;
   allergies: readonly string[];
   /** As typed in the history, doses and all. */
   medicines: readonly string[];
-  corrections: readonly { name: string; meaning: Meaning }[];
+  /** Oldest first: of two for one name, the later holds. */
+  corrections: readonly FoodCorrection[];
 }
 
 /** Why something may not be suggested. */

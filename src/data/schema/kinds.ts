@@ -42,6 +42,7 @@ const RULES = {
   },
   historyDraft: { name: "Your unfinished history", exportKey: "historyDraft", isSingle: true },
   meal: { name: "A meal", exportKey: "meals", indexes: "data.eatenAt", lists: { items: ({ name }) => name } },
+  foodCorrection: { name: "A correction of a food's name", exportKey: "foodCorrections" },
   migraineDay: { name: "A migraine entry", exportKey: "migraineDays" },
   report: {
     name: "A report",

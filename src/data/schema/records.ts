@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { importSchema, mealSchema, migraineDaySchema, readingSchema } from "./diary";
 import { calendarDate, filledText, instant, list, text } from "./fields";
+import { foodCorrectionSchema } from "./foodCorrection";
 import { historyDraftSchema, historySchema } from "./history";
 import { reportSchema } from "./report";
 import { UNITS } from "./units";
@@ -14,6 +15,7 @@ export const dataSchemas = {
   history: historySchema,
   historyDraft: historyDraftSchema,
   meal: mealSchema,
+  foodCorrection: foodCorrectionSchema,
   migraineDay: migraineDaySchema,
   report: reportSchema,
   recommendation: z.object({ tried: z.boolean(), dismissed: z.boolean() }),

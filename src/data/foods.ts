@@ -1,0 +1,21 @@
+import { dequal } from "dequal/lite";
+import type { FoodContext } from "./food/types";
+import { toEntries, type Database } from "./store/database";
+import { useQuery } from "./store/session";
+
+const latestByDb = new WeakMap<Database, FoodContext>();
+
+/** The same object for as long as nothing in it has changed, since what was matched is remembered by that object. */
+export async function loadFoodContext(db: Database): Promise<FoodContext> {
+  const [history, records] = await Promise.all([db.single("history"), db.records("foodCorrection").toArray()]);
+  const context = {
+    dietType: history?.dietType ?? "omnivore",
+    allergies: history?.allergies ?? [],
+    medicines: history?.preventiveMeds ?? [],
+    corrections: toEntries<"foodCorrection">(records.sort((a, b) => a.updatedAt.localeCompare(b.updatedAt))),
+  };
+  if (!dequal(context, latestByDb.get(db))) latestByDb.set(db, context);
+  return latestByDb.get(db)!;
+}
+
+export const useFoodContext = () => useQuery(loadFoodContext, []);
