@@ -5,7 +5,7 @@ pluralize.addUncountableRule(/^(sweets|greens|mints|crisps|meds)$/i);
 
 /** The same for singular and plural, also where the library guesses wrong: "daiquiris", "quiches", "cookies". */
 const stemOf = (word: string) =>
-  (word.endsWith("s") ? pluralize.singular(word) : word)
+  (/.s$/.test(word) ? pluralize.singular(word) : word)
     .replace(/(..[aiu])s$|(ch|ss)e$/, "$1$2")
     .replace(/(.)(ie|y)$/, "$1i");
 

@@ -113,6 +113,8 @@ function countedG({ portionsG: { piece }, servingG }: Food, count: number) {
   return count <= 2 && piece < servingG / MOST_SERVINGS ? servingG : piece;
 }
 
+const isCut = (words: readonly string[]) => words.includes("slice") || words.includes("piece");
+
 /** How much of a food the words stand for, or undefined if they say nothing of an amount. */
 export function gramsOf(food: Food, words: readonly string[]) {
   const weightG = weightOf(words);
@@ -122,5 +124,7 @@ export function gramsOf(food: Food, words: readonly string[]) {
   const size = words.map((word) => SIZES.get(word)).find(Boolean);
   if (count === undefined && !measure && !size) return undefined;
   const eachG = measure?.(food) ?? (count === undefined ? food.servingG : countedG(food, count));
+  // "Apple slices" and "ham slices" are a serving, but "pizza slice" is one slice.
+  if (count === undefined && isCut(words) && eachG < food.servingG / 3) return food.servingG;
   return Math.min((count ?? 1) * (size ?? 1) * eachG, MOST_SERVINGS * food.servingG);
 }

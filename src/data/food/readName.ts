@@ -8,7 +8,7 @@ import type { Food } from "./types";
 export interface Dish {
   /** Missing for a medicine, and for words that match nothing. */
   main?: Food;
-  /** Named before the main food: its filling or flavour. */
+  /** Named beside the main food: its filling or flavour. */
   extras: Food[];
   amount: string[];
   medicine: boolean;
@@ -82,9 +82,15 @@ const dietVersionOf = (food: Food) =>
     ? foodById(food.traits.includes("caffeine") ? "diet-cola" : "diet-soft-drink")!
     : food;
 
-/** "Cheerios cereal" and "stilton cheese" name one food twice. */
+/** "Stilton cheese" and "minestrone soup" name one food twice. */
 const isKindOf = (food: Food, general: Food) =>
-  food.family === general.family && (general.traits.includes("base") || usualContents(food.id).has(general.id));
+  food.family === general.family && (general.traits.includes("varied") || usualContents(food.id).has(general.id));
+
+/** A base comes last, after its filling. Other foods side by side are ordered by size: "steak teriyaki". */
+function mainOf(foods: readonly Food[]) {
+  const last = foods.at(-1);
+  return last?.traits.includes("base") ? last : foods.toSorted((a, b) => a.servingG - b.servingG).at(-1);
+}
 
 /** A second try for words that matched nothing: in another order, and then without their typos. */
 function reread(terms: Term[]) {
@@ -108,7 +114,7 @@ function toDish(run: Term[], ownMedicines: ReadonlySet<string>): Dish {
   const foods = named
     .map(({ food }) => food)
     .filter((food, index, all) => index === 0 || !isKindOf(all[index - 1]!, food));
-  const main = foods.pop();
+  const main = mainOf(foods);
   const extras = foods.filter((food) => main && !usualContents(main.id).has(food.id));
   const amount = wordsIn(terms.filter((term) => term.is === "amount" || term.words[0] === "x"));
   // The words beside a medicine's name are its brand, salt or strength.

@@ -1,15 +1,15 @@
 // The columns are explained in ../table.ts.
 export default `
 # egg
-egg | egg, boiled egg, hard-boiled egg, soft-boiled egg, poached egg | 31103010 | 1 0 143 | 100 cup=135 slice=5 piece=50
-fried-egg | fried egg | 31105030 | 0.9 0 192 | 55 cup=135 piece=55 | egg ? butter
-scrambled-eggs | scrambled eggs, eggs scrambled, egg scramble | 32130070 | 1 0 143 | 120 cup=135 piece=60 | egg milk ? butter | base
+egg | egg, boiled egg, hard-boiled egg, soft-boiled egg, poached egg, eier, huevos, pickled egg, 🥚 | 31103010 | 1 0 143 | 100 cup=135 slice=5 piece=50
+fried-egg | fried egg, 🍳 | 31105030 | 0.9 0 192 | 55 cup=135 piece=55 | egg ? butter
+scrambled-eggs | scrambled eggs, eggs scrambled, egg scramble, ruhrei | 32130070 | 1 0 143 | 120 cup=135 piece=60 | egg milk ? butter | base
 omelette | omelette, omelet | 32130070 | 1 0 143 | 130 cup=135 | egg ? milk butter | base
-cheese-omelette | cheese omelette | 32130170 | 1.5 0 171 | 150 cup=135 | omelette cheese
+cheese-omelette | cheese omelette, ~souffle | 32130170 | 1.5 0 171 | 150 cup=135 | omelette cheese
 vegetable-omelette | vegetable omelette, veggie omelette, frittata, egg muffins, egg bites | 32130700 | 2 0.2 155 | 180 cup=135 | omelette cheese mixed-vegetables ? ham potato | base
 spanish-omelette | Spanish omelette, tortilla espanola, Spanish tortilla | 32131210 | 3.1 0.3 134 | 170 cup=135 | egg potato onion ? milk
 egg-whites | egg whites | 31108110 | 2.4 0 52 | 66 cup=135 piece=33 | egg
-egg-yolk | egg yolk | 31111010 | 1 0 327 | 17 cup=135 | egg
+egg-yolk | egg yolk, yolk | 31111010 | 1 0 327 | 17 cup=135 | egg
 devilled-eggs | devilled eggs, deviled eggs | 32102000 | 1.1 0 198 | 60 piece=30 | egg mayonnaise ? spices
 eggs-benedict | eggs Benedict, eggs royale, eggs Florentine | 32101500 | 8.5 0.6 288 | 260 | egg english-muffin hollandaise ham ? salmon spinach
 shakshuka | shakshuka | ~32130410 | 1.6 0.2 127 | 280 cup=135 | egg sugo bell-pepper spices ? feta
@@ -20,7 +20,7 @@ vegetable-quiche | vegetable quiche, spinach quiche, cheese quiche | 58125120 | 
 egg-foo-yung | egg foo yung | 32105200 | 5.2 0.3 125 | 131 cup=175 | egg wok ? prawns chicken pork bean-sprouts
 
 # milk
-milk | milk, semi-skimmed milk, 2% milk, reduced fat milk, semi-skimmed, cow's milk, ~milky | 11112110 | 4.9 0 50 | 200 cup=244
+milk | milk, semi-skimmed milk, 2% milk, reduced fat milk, semi-skimmed, cow's milk, ~milky, milch, leche, 🥛 | 11112110 | 4.9 0 50 | 200 cup=244
 whole-milk | whole milk, full fat milk, full cream milk | 11111000 | 4.6 0 61 | 200 cup=244 | milk
 skimmed-milk | skimmed milk, skim milk, fat-free milk, nonfat milk, 1% milk, low fat milk, skim | 11113000 | 4.9 0 34 | 200 cup=244 | milk
 lactose-free-milk | lactose-free milk, ~lactose-free, Lactaid, Fairlife, Lactaid milk | 11114330 | 4.9 0 50 | 200 cup=244 | milk
@@ -37,7 +37,7 @@ evaporated-milk | evaporated milk | 11211050 | 10 0 134 | 16 cup=252 | milk
 milk-powder | milk powder, dried milk | 11810000 | 52 0 362 | 15 cup=128 | milk ? soy
 
 # cream
-cream | cream, ~creamy, ~creamed, single cream, light cream | 12110100 | 3.7 0 195 | 20 cup=240 | milk
+cream | cream, ~creamy, ~creamed, single cream, light cream, ~creme | 12110100 | 3.7 0 195 | 20 cup=240 | milk
 double-cream | double cream, heavy cream, whipping cream, clotted cream, heavy whipping cream | 12130100 | 3.8 0 343 | 20 cup=240 | milk
 half-and-half | half and half | 12120100 | 4.3 0 131 | 20 cup=240 | milk
 whipped-cream | whipped cream, squirty cream, Cool Whip | 12140000 | 9.5 0 346 | 20 cup=40 | cream sugar
@@ -48,20 +48,20 @@ coconut-cream | coconut cream | 42401010 | 5.5 2.2 230 | 30 | coconut
 # yoghurt
 greek-yoghurt | Greek yoghurt, plain Greek yoghurt, Greek style yoghurt, Fage, skyr, natural Greek yoghurt | 11411390 | 3.6 0 67 | 150 cup=245 | milk | gentle base
 plain-yoghurt | plain yoghurt, natural yoghurt, dahi, unsweetened yoghurt | 11411010 | 7 0 63 | 150 cup=245 | milk | gentle base
-yoghurt | yoghurt, live yoghurt | 11400000 | 10 0.1 94 | 150 cup=245 | milk ? sugar mixed-fruit gelatine | base
+yoghurt | yoghurt, live yoghurt | 11400000 | 10 0.1 94 | 150 cup=245 | milk ? sugar mixed-fruit | base
 fruit-yoghurt | fruit yoghurt, Activia, Yoplait, Muller Corner, Mullerlight, flavoured yoghurt, fromage frais, Danone, Petits Filous | 11430000 | 16 0.2 93 | 150 cup=245 | milk sugar mixed-fruit ? gelatine wheat tree-nuts
 vanilla-yoghurt | vanilla yoghurt | 11434090 | 13 0 82 | 150 cup=245 | milk sugar
 fruit-greek-yoghurt | fruit Greek yoghurt, Chobani, Oikos | 11433990 | 11 0.1 91 | 150 cup=245 | fruit-yoghurt | base
 yoghurt-drink | yoghurt drink, drinking yoghurt, Actimel, Yakult | 11436000 | 13 0.1 74 | 100 cup=245 | fruit-yoghurt | sugary
-yoghurt-parfait | yoghurt parfait, parfait | 11446000 | 16 1.3 104 | 150 | yoghurt granola berries
-soya-yoghurt | soya yoghurt, soy yoghurt, Alpro, Alpro yoghurt | 41420380 | 12 0.9 90 | 150 cup=245 | soy ? mixed-fruit tree-nuts | base
+yoghurt-parfait | yoghurt parfait, parfait | 11446000 | 16 1.3 104 | 150 | plain-yoghurt granola berries
+soya-yoghurt | soya yoghurt, soy yoghurt, Alpro, Alpro soya yoghurt | 41420380 | 12 0.9 90 | 150 cup=245 | soy ? mixed-fruit tree-nuts | base
 coconut-yoghurt | coconut yoghurt, coconut milk yoghurt | 42401100 | 13 1.2 108 | 150 cup=226 | coconut ? soy tree-nuts milk | base
 vegan-yoghurt | vegan yoghurt, dairy-free yoghurt, plant yoghurt, almond yoghurt, oat yoghurt | 42401200 | 13 1.5 128 | 150 cup=226 | ? soy almonds cashews coconut oats mixed-fruit | base
 quark | quark | ~11411420 | 3.6 0 59 | 150 cup=245 | milk | base
 raita | raita | ~11440060 | 4.1 0.2 91 | 60 cup=240 | plain-yoghurt cucumber herbs ? onion spices
 
 # cheese
-cheese | cheese, cheese curds, hard cheese, kase, ~cheesy | 14010000 | 4.3 0 381 | 30 cup=113 slice=21 | milk
+cheese | cheese, cheese curds, hard cheese, kase, ~cheesy, ~gratin, ~curd, 🧀 | 14010000 | 4.3 0 381 | 30 cup=113 slice=21 | milk
 cheddar | cheddar, cheddar cheese, mature cheddar, sharp cheddar, red Leicester, double Gloucester, Wensleydale, Cheshire cheese | 14104100 | 2.4 0 409 | 30 cup=113 slice=21 | cheese
 mozzarella | mozzarella, mozzarella cheese, burrata, bocconcini | 14107010 | 4.4 0 296 | 45 cup=113 slice=21 | cheese
 string-cheese | string cheese, cheese stick, cheese string, Babybel | 14107030 | 4.4 0 296 | 24 cup=132 slice=21 | cheese
@@ -90,9 +90,9 @@ mozzarella-sticks | mozzarella sticks | 14660200 | 25 2 325 | 85 cup=115 piece=2
 cheese-fondue | cheese fondue, fondue | 14630100 | 1.9 0 276 | 150 cup=208 | cheese wine ? wheat garlic
 
 # meat
-mixed-meat | mixed meat, meat, cold meat | 20000000 | 0 0 215 | 100 cup=135 | beef pork meat ? chicken lamb turkey
+mixed-meat | mixed meat, meat, cold meat, carne, fleisch, ~cutlet, ~tenderloin, 🍖 | 20000000 | 0 0 215 | 100 cup=135 | beef pork meat ? chicken lamb turkey
 beef | beef, roast beef, beef joint, topside | 21401000 | 0 0 206 | 100 cup=135 slice=30 | red-meat meat
-steak | steak, beef steak, sirloin, sirloin steak, rump steak, ribeye, ribeye steak, fillet steak, filet mignon, flank steak, T-bone, prime rib | 21101000 | 0 0 229 | 180 cup=135 | beef meat ? butter
+steak | steak, beef steak, sirloin, sirloin steak, rump steak, ribeye, ribeye steak, fillet steak, filet mignon, flank steak, T-bone, prime rib, carne asada, flat iron steak, 🥩 | 21101000 | 0 0 229 | 180 cup=135 | beef meat ? butter
 minced-beef | minced beef, mince, ground beef, beef mince, hamburger meat | 21500100 | 0 0 261 | 110 cup=125 | beef meat
 burger-patty | burger patty, beef patty, hamburger patty, bunless burger | 21500310 | 0 0 272 | 100 cup=125 | beef meat ? onion wheat egg soy sulphites
 brisket | brisket, beef brisket, pot roast, short ribs, oxtail | 21417100 | 0 0 231 | 120 cup=135 | beef meat ? stock
@@ -110,27 +110,27 @@ pork-knuckle | pork knuckle, schweinshaxe, ham hock, eisbein | 22708010 | 1.1 0 
 ham | ham, deli ham, honey roast ham | 25230210 | 0.3 0 101 | 56 cup=140 slice=23 | pork cured meat ? honey
 gammon | gammon, gammon steak, Canadian bacon | 22311000 | 1.6 0 117 | 120 cup=135 | pork cured meat
 prosciutto | prosciutto, Parma ham, serrano ham, jamon, speck | 22311450 | 0.3 0 195 | 30 cup=56 slice=12 | pork meat
-bacon | bacon, streaky bacon, back bacon, pancetta, lardons, bacon bits | 22600200 | 1.9 0 484 | 30 cup=80 piece=12 slice=12 | pork meat ? sulphites celery
+bacon | bacon, streaky bacon, back bacon, pancetta, lardons, bacon bits, 🥓 | 22600200 | 1.9 0 484 | 30 cup=80 piece=12 slice=12 | pork meat ? sulphites celery
 sausage | sausage, pork sausage, bangers, chipolata, sausage link, sausage patty, breakfast sausage, Cumberland sausage | 25221400 | 1.4 0 325 | 90 cup=138 slice=15 piece=45 | pork cured meat ? beef egg onion
 bratwurst | bratwurst, brat, wurst, weisswurst, kielbasa, Polish sausage, Italian sausage, smoked sausage | 25220350 | 2.9 0 333 | 100 | sausage meat
 currywurst | currywurst | ~27120110 | 2.6 0.4 234 | 200 cup=248 | bratwurst ketchup spices meat
 chicken-sausage | chicken sausage, turkey sausage | 25221830 | 1.1 0 193 | 90 cup=138 slice=15 piece=45 | chicken turkey cured meat ? pork
-frankfurter | frankfurter, wiener, Vienna sausage, saveloy | 25210110 | 2.9 0 310 | 57 cup=150 | sausage meat ? chicken turkey
+frankfurter | frankfurter, wiener, Vienna sausage, saveloy, cocktail sausage | 25210110 | 2.9 0 310 | 57 cup=150 | sausage meat ? chicken turkey
 chorizo | chorizo | 25220710 | 2.6 0 341 | 40 cup=140 slice=15 | pork cured chilli-pepper bell-pepper meat
 salami | salami | 25221500 | 0.7 0 378 | 30 cup=140 slice=8 | pork cured meat ? beef tree-nuts
 pepperoni | pepperoni | 25221250 | 1.2 0 504 | 28 cup=140 slice=2 piece=2 | salami chilli-pepper meat
 mortadella | mortadella, bologna, leberkase | 25220410 | 6.3 0 281 | 57 cup=140 slice=28 | sausage meat ? pistachios chicken
 luncheon-meat | luncheon meat, deli meat, cold cuts, lunch meat, Spam, charcuterie | 25230110 | 0.3 0 101 | 56 cup=140 slice=28 | mixed-meat cured meat ? pistachios
 black-pudding | black pudding, blood sausage, haggis, white pudding | 25220210 | 1.3 0 379 | 60 cup=138 | pork oats cured meat ? lamb beef barley
-pate | pate, liver pate, liverwurst, leberwurst | 25112200 | 6.5 0 201 | 35 cup=210 | liver pork cured meat ? egg butter onion tree-nuts
-liver | liver, liver and onions, kidneys, chicken liver | 25110140 | 5.1 0 174 | 85 cup=125 | beef meat ? lamb chicken pork onion wheat
+pate | pate, liver pate, liverwurst, leberwurst, foie gras | 25112200 | 6.5 0 201 | 35 cup=210 | liver pork cured meat ? egg butter onion tree-nuts
+liver | liver, liver and onions, kidneys, chicken liver, tripe, offal | 25110140 | 5.1 0 174 | 85 cup=125 | beef meat ? lamb chicken pork onion wheat
 pork-scratchings | pork scratchings, pork rinds, crackling | 22709010 | 0 0 544 | 30 cup=30 | pork meat ? wheat soy msg
 lamb | lamb, roast lamb, mutton, lamb shank, leg of lamb, lamb mince | 23000100 | 0 0 292 | 110 cup=135 | red-meat meat
 lamb-chop | lamb chop, lamb cutlet | 23101000 | 0 0 264 | 140 cup=135 piece=70 | lamb meat
 goat-meat | goat meat | 23150100 | 0 0 142 | 85 cup=135 | red-meat meat
 venison | venison, bison, elk | 23321000 | 0 0 167 | 120 cup=135 | red-meat meat
 rabbit | rabbit | 23310000 | 0 0 204 | 120 cup=135 | meat
-chicken | chicken, roast chicken, rotisserie chicken, chicken meat | 24102000 | 0 0 165 | 120 cup=135 slice=60 | poultry meat
+chicken | chicken, roast chicken, rotisserie chicken, chicken meat, poultry, pollo, hahnchen, 🍗 | 24102000 | 0 0 165 | 120 cup=135 slice=60 | poultry meat
 chicken-breast | chicken breast, chicken fillet, grilled chicken | 24123300 | 0 0 206 | 130 cup=135 slice=60 | chicken meat
 chicken-thigh | chicken thigh | 24152230 | 0 0 231 | 130 cup=135 piece=80 | chicken meat
 chicken-leg | chicken leg, drumstick, chicken drumstick | 24142300 | 0 0 190 | 120 cup=135 piece=60 | chicken meat
@@ -147,15 +147,15 @@ minced-turkey | minced turkey, ground turkey, turkey mince | 24207000 | 0 0 211 
 turkey-bacon | turkey bacon | 24208500 | 4.2 0 368 | 22 cup=82 piece=11 slice=11 | turkey cured meat
 duck | duck, duck breast, goose | 24301010 | 0 0 336 | 120 cup=140 | poultry meat
 pheasant | pheasant, quail, partridge, guinea fowl | 24404100 | 0 0 238 | 120 cup=135 | poultry meat
-meatballs | meatballs, Swedish meatballs, frikadelle, rissoles | 27260050 | 6.3 0.4 143 | 150 cup=235 piece=28 | beef pork breadcrumbs onion meat ? sugo cream
+meatballs | meatballs, Swedish meatballs, frikadelle, rissoles, turkey meatballs | 27260050 | 6.3 0.4 143 | 150 cup=235 piece=28 | beef pork breadcrumbs onion meat ? turkey chicken lamb sugo cream
 meatloaf | meatloaf | 27260010 | 7.2 0.4 202 | 140 cup=140 slice=108 | beef breadcrumbs onion meat ? pork ketchup celery worcestershire-sauce
-schnitzel | schnitzel, Wiener schnitzel, escalope, pork schnitzel, chicken schnitzel, country fried steak, tonkatsu | 22201400 | 7.2 0.4 275 | 170 cup=135 | pork breadcrumbs meat ? veal chicken lemon
+schnitzel | schnitzel, Wiener schnitzel, escalope, pork schnitzel, chicken schnitzel, country fried steak, tonkatsu, chicken fried steak | 22201400 | 7.2 0.4 275 | 170 cup=135 | pork breadcrumbs meat ? veal chicken lemon
 chicken-kiev | chicken Kiev, chicken Kyiv, cordon bleu, chicken cordon bleu | 27146400 | 5.5 0.1 280 | 160 | fried-chicken butter garlic meat ? ham cheese
-chicken-parmesan | chicken parmesan, chicken parmigiana, chicken parm | 27146300 | 8.3 0.8 174 | 209 cup=209 | fried-chicken sugo cheese meat
+chicken-parmesan | chicken parmesan, chicken parmigiana, chicken parm, chicken parma | 27146300 | 8.3 0.8 174 | 209 cup=209 | fried-chicken sugo cheese meat
 
 # fish
-fish | fish, white fish, fish fillet | 26100120 | 0 0 208 | 130 cup=135
-salmon | salmon, salmon fillet | 26137110 | 0 0 274 | 140 cup=135 | fish
+fish | fish, white fish, fish fillet, pike, whitebait, saltfish, fisch, 🐟 | 26100120 | 0 0 208 | 130 cup=135
+salmon | salmon, salmon fillet, lachs | 26137110 | 0 0 274 | 140 cup=135 | fish
 smoked-salmon | smoked salmon, lox, gravlax | 26137190 | 0 0 117 | 60 cup=135 slice=20 | salmon ? mustard
 tuna | tuna, tuna fish, tinned tuna, canned tuna | 26155110 | 0.1 0 85 | 85 cup=135 | fish ? soy
 tuna-steak | tuna steak, ahi tuna, ahi | 26153120 | 0 0 176 | 130 cup=135 | tuna
@@ -164,7 +164,7 @@ haddock | haddock, smoked haddock | 26117120 | 0 0 126 | 140 cup=135 | fish
 plaice | plaice, sole, flounder, lemon sole | 26115110 | 0 0 128 | 130 cup=135 | fish
 halibut | halibut, turbot, monkfish | ~26109120 | 0 0 126 | 140 cup=135 | fish
 sea-bass | sea bass, bass, sea bream, bream, branzino, barramundi | 26141110 | 0 0 161 | 130 cup=135 | fish
-snapper | snapper, mahi mahi, grouper, red snapper | ~26141120 | 0 0 161 | 130 cup=135 | fish
+snapper | snapper, mahi mahi, grouper, red snapper, mahi | ~26141120 | 0 0 161 | 130 cup=135 | fish
 tilapia | tilapia, basa, perch, carp | 26158000 | 0 0 160 | 120 cup=135 | fish
 catfish | catfish | 26107120 | 0 0 189 | 120 cup=135 | fish
 trout | trout, rainbow trout | 26151120 | 0 0 216 | 130 cup=135 | fish
@@ -176,11 +176,11 @@ swordfish | swordfish | ~26153120 | 0 0 176 | 90 cup=135 | fish
 eel | eel, unagi | 26113110 | 7.8 0.3 273 | 85 cup=135 | fish ? soy-sauce
 caviar | caviar, roe, fish roe | 26211100 | 4 0 264 | 16 cup=256 | fish
 sashimi | sashimi | 26137100 | 0 0 188 | 100 cup=135 piece=18 | fish salmon tuna ? seafood soy-sauce
-battered-fish | battered fish, fried fish, breaded fish, battered cod, breaded cod | 26109140 | 12 0.5 217 | 160 cup=135 | fish breadcrumbs ? barley mustard
+battered-fish | battered fish, fried fish, breaded fish, battered cod, breaded cod, beer battered fish, beer battered cod | 26109140 | 12 0.5 217 | 160 cup=135 | fish breadcrumbs ? barley mustard
 fish-fingers | fish fingers, fish sticks | 26100270 | 22 1.5 277 | 110 piece=28 | fish breadcrumbs ? mustard
 fishcake | fishcake, salmon cake, salmon patty, tuna patty | 27250050 | 10 1.2 212 | 85 | fish potato breadcrumbs ? onion mustard
 seafood | seafood, shellfish, mixed seafood, frutti di mare | ~26319130 | 1.1 0 90 | 120 cup=135 | crustaceans molluscs prawns mussels squid ? fish crab clams
-prawns | prawns, shrimp, king prawns, tiger prawns | 26319130 | 1.1 0 90 | 100 cup=135 piece=9 | crustaceans ? sulphites
+prawns | prawns, shrimp, king prawns, tiger prawns, gambas, 🦐, 🍤 | 26319130 | 1.1 0 90 | 100 cup=135 piece=9 | crustaceans ? sulphites
 scampi | scampi, fried shrimp, breaded shrimp, tempura prawns, popcorn shrimp, coconut shrimp | 26319140 | 12 0.5 218 | 130 cup=135 piece=15 | prawns breadcrumbs ? coconut garlic fish
 crab | crab, crabmeat, crab legs | 26305160 | 0 0 83 | 85 cup=135 | crustaceans ? fish sulphites
 crab-cakes | crab cakes | 27250040 | 4.5 0.3 214 | 85 | crab breadcrumbs mayonnaise ? celery fish bell-pepper
@@ -191,7 +191,7 @@ mussels | mussels, moules | 26313110 | 4.7 0 109 | 120 cup=135 piece=8 | mollusc
 clams | clams, cockles, whelks | 26303160 | 4.5 0 109 | 85 cup=135 | molluscs ? crustaceans
 oysters | oysters | 26315100 | 2.7 0 51 | 85 cup=225 piece=14 | molluscs
 scallops | scallops | 26317121 | 4 0 108 | 85 cup=135 piece=17 | molluscs ? butter
-squid | squid | 26213120 | 3.8 0 155 | 85 cup=135 | molluscs
+squid | squid, cuttlefish | 26213120 | 3.8 0 155 | 85 cup=135 | molluscs
 calamari | calamari, fried squid, squid rings | 26213140 | 14 0.5 234 | 120 cup=135 | squid batter
 octopus | octopus | ~26213120 | 3.8 0 155 | 85 cup=135 | molluscs
 snails | snails, escargot | 26321110 | 2.5 0 158 | 85 | molluscs butter garlic
@@ -208,7 +208,7 @@ soya-mince | soya mince, vegan mince, veggie mince, TVP, meatless crumbles, soya
 vegan-chicken | vegan chicken, meatless chicken, plant-based chicken, veggie chicken | 41810600 | 3.6 3.6 224 | 84 cup=168 | meat-free
 vegan-nuggets | vegan nuggets, veggie nuggets, plant-based nuggets | 41810610 | 8.5 4.3 234 | 84 cup=168 piece=18 | meat-free
 vegan-sausage | vegan sausage, veggie sausage, vegetarian sausage, plant-based sausage, Linda McCartney sausage | 41810400 | 8.1 2.8 255 | 90 slice=28 piece=45 | meat-free
-vegan-bacon | vegan bacon, veggie bacon, facon | 41810200 | 5.3 2.6 309 | 30 piece=10 | meat-free
+vegan-bacon | vegan bacon, veggie bacon, facon, tempeh bacon | 41810200 | 5.3 2.6 309 | 30 piece=10 | meat-free
 vegan-meatballs | vegan meatballs, veggie meatballs, veggie balls | 41811800 | 8 4.6 197 | 120 cup=144 piece=20 | meat-free
 vegan-ham | vegan ham, vegan deli slices, Tofurky | 41811600 | 4.4 1.1 189 | 56 | meat-free
 veggie-patty | veggie patty, vegan patty, bean patty | 41811890 | 14 4.9 177 | 100 cup=125 | meat-free beans

@@ -21,7 +21,7 @@ carrot-soup | carrot soup, carrot and coriander soup | ~73502000 | 6.9 1.5 72 | 
 broccoli-soup | broccoli soup, broccoli cheddar soup, broccoli and stilton soup, broccoli cheese soup | 72302100 | 6.1 1.3 82 | 300 cup=255 | broccoli cheese cream stock
 french-onion-soup | French onion soup, onion soup | 75608100 | 12 1.1 108 | 300 cup=245 | onion beef stock cheese bread ? wine
 beef-soup | beef soup, oxtail soup, Scotch broth, vegetable beef soup | 75652010 | 4 0.8 47 | 300 cup=245 | beef stock mixed-vegetables ? pearl-barley lamb potato
-clam-chowder | clam chowder, chowder | 28355110 | 9.2 1 93 | 300 cup=255 | clams potato cream stock ? bacon seafood sweetcorn
+clam-chowder | clam chowder, chowder, Manhattan clam chowder, New England clam chowder | 28355110 | 9.2 1 93 | 300 cup=255 | clams potato cream stock ? bacon seafood sweetcorn
 corn-chowder | corn chowder, sweetcorn soup | ~75611010 | 7.8 1.1 78 | 300 cup=255 | sweetcorn potato cream stock ? bacon chicken egg
 fish-soup | fish soup, bouillabaisse, Cullen skink, fish stew | 27350110 | 1.6 0.3 67 | 300 cup=255 | fish seafood stock ? tomato cream potato wine
 lobster-bisque | lobster bisque, bisque | 28355250 | 5.9 0.9 75 | 255 cup=255 | seafood lobster cream stock ? tomato wine
@@ -44,7 +44,7 @@ mulligatawny | mulligatawny | 41603030 | 7 1.8 48 | 300 cup=245 | lentils chicke
 # sandwich
 sandwich | sandwich, sarnie, butty, sub, hoagie, panini, Subway, sub sandwich | 27500050 | 34 1.9 287 | 170 | bread | varied base
 wrap | wrap | 27500300 | 23 1.5 232 | 190 | tortilla | varied base
-cheese-sandwich | cheese sandwich, cheese roll, cheese and pickle sandwich | 14640008 | 30 1.4 325 | 125 | bread cheese butter ? chutney tomato onion mayonnaise
+cheese-sandwich | cheese sandwich, cheese roll, cheese and pickle sandwich, kasebrot | 14640008 | 30 1.4 325 | 125 | bread cheese butter ? chutney tomato onion mayonnaise
 cheese-toastie | cheese toastie, grilled cheese, grilled cheese sandwich, toastie, toasted cheese sandwich, cheese on toast, Welsh rarebit | 14640100 | 28 1.2 343 | 130 | bread cheese butter ? mustard worcestershire-sauce | base
 ham-sandwich | ham sandwich, ham roll | 27520210 | 26 1.2 187 | 135 | bread ham fillings
 ham-and-cheese-sandwich | ham and cheese sandwich, ham and cheese toastie, croque monsieur | 27520220 | 22 1 213 | 160 | ham-sandwich cheese
@@ -58,7 +58,7 @@ prawn-sandwich | prawn sandwich, prawn mayo sandwich, lobster roll | 27550800 | 
 blt | BLT, BLT sandwich | 27520610 | 30 1.7 231 | 150 | bread bacon lettuce tomato mayonnaise
 bacon-sandwich | bacon sandwich, bacon roll, bacon butty, bacon bap | ~27520610 | 30 1.7 231 | 130 | bread bacon ? butter ketchup brown-sauce
 sausage-sandwich | sausage sandwich, sausage bap, sausage biscuit | 27560710 | 24 0.8 300 | 160 | bread sausage ? butter ketchup
-club-sandwich | club sandwich | 27540123 | 23 1 222 | 230 | blt chicken turkey ? cheese ham
+club-sandwich | club sandwich, turkey club, chicken club | 27540123 | 23 1 222 | 230 | blt chicken turkey ? cheese ham
 roast-beef-sandwich | roast beef sandwich, beef sandwich, steak sandwich | 27513010 | 26 1.2 194 | 170 | bread beef fillings ? horseradish
 cheesesteak | cheesesteak, Philly cheesesteak | 27514030 | 22 1 270 | 260 | bread-roll beef cheese onion ? bell-pepper mushrooms
 reuben | Reuben, Reuben sandwich, pastrami sandwich | 27510950 | 16 2.2 282 | 215 | rye-bread corned-beef cheese sauerkraut thousand-island-dressing
@@ -72,24 +72,27 @@ peanut-butter-sandwich | peanut butter sandwich | 42301010 | 40 3.2 382 | 92 | b
 peanut-butter-and-jelly-sandwich | peanut butter and jelly sandwich, PB&J, PBJ, peanut butter and jelly, peanut butter and jam sandwich, PB&J sandwich | 42302010 | 45 2.8 361 | 112 | bread peanut-butter jam
 jam-sandwich | jam sandwich, jelly sandwich | 58201000 | 58 1.8 267 | 100 | bread jam ? butter | sweet
 breakfast-sandwich | breakfast sandwich, Egg McMuffin, McMuffin, sausage McMuffin, bacon and egg sandwich, egg and cheese sandwich, bacon egg and cheese biscuit | 34001330 | 19 1.4 222 | 145 | english-muffin egg cheese bacon ? sausage ham
+beans-on-toast | beans on toast | ~41201020 | 21 4.1 94 | 330 cup=260 | toast baked-beans ? butter
 avocado-toast | avocado toast, avocado on toast, avo toast | ~58200230 | 20 2.7 119 | 150 | bread avocado ? lemon lime chilli-pepper tomato mixed-seeds
-chicken-wrap | chicken wrap, chicken Caesar wrap, turkey wrap | 27540070 | 23 1.5 232 | 210 | tortilla chicken fillings ? turkey caesar-dressing
+chicken-wrap | chicken wrap, chicken Caesar wrap, turkey wrap, buffalo chicken wrap | 27540070 | 23 1.5 232 | 210 | tortilla chicken fillings ? turkey caesar-dressing
 veggie-wrap | veggie wrap, vegetable wrap, hummus wrap | 58200250 | 20 1.8 160 | 200 | tortilla salad ? hummus fillings avocado
 lettuce-wrap | lettuce wrap | ~27446310 | 2.6 0.8 66 | 180 cup=90 | lettuce | varied base
-falafel-wrap | falafel wrap, falafel sandwich, falafel pitta | 41901030 | 27 2.5 265 | 215 | pitta falafel salad tahini ? yoghurt
-doner-kebab | doner kebab, ~kebab, doner, gyro, shawarma, chicken shawarma | 27516010 | 19 1 184 | 300 | pitta lamb salad garlic yoghurt spices ? beef chicken tahini soy egg
-hamburger | hamburger, burger, beef burger, Whopper, slider | 27510521 | 21 0.7 288 | 190 | burger-bun burger-patty fillings ? ketchup gherkins | base
+ploughmans-lunch | ploughman's lunch, ploughman's, cheese board | ~14640008 | 30 1.4 325 | 220 | bread cheese chutney ? ham apple celery grapes gherkins butter
+coronation-chicken | coronation chicken | ~27446205 | 6.1 1 235 | 130 cup=226 | chicken mayonnaise spices raisins ? almonds dried-apricots cream
+falafel-wrap | falafel wrap, falafel sandwich, falafel pitta | 41901030 | 27 2.5 265 | 215 | pitta falafel salad tahini ? plain-yoghurt
+doner-kebab | doner kebab, ~kebab, doner, gyro, shawarma, chicken shawarma | 27516010 | 19 1 184 | 300 | pitta lamb salad garlic plain-yoghurt spices ? beef chicken tahini soy egg
+hamburger | hamburger, burger, beef burger, Whopper, slider, 🍔 | 27510521 | 21 0.7 288 | 190 | burger-bun burger-patty fillings ? ketchup gherkins | base
 cheeseburger | cheeseburger, Quarter Pounder, bacon cheeseburger | 27510155 | 19 0.6 296 | 200 | hamburger cheese ? bacon | base
 big-mac | Big Mac, double cheeseburger, McDouble | 27510389 | 22 1.4 261 | 205 | cheeseburger
 chicken-burger | chicken burger, McChicken, chicken biscuit, fried chicken sandwich, Chick-fil-A sandwich, Zinger burger | 27540175 | 28 1.7 269 | 190 | burger-bun fried-chicken fillings
 turkey-burger | turkey burger | 27545100 | 21 0.7 234 | 180 | burger-bun turkey fillings
-veggie-burger | veggie burger, vegan burger, bean burger, black bean burger, Beyond burger, Impossible burger, plant-based burger, vegetarian burger | 41901010 | 31 3.5 224 | 190 | burger-bun veggie-patty ? fillings
-hot-dog | hot dog, chilli dog | 27564000 | 24 0.8 296 | 102 | burger-bun frankfurter ? ketchup mustard onion
+veggie-burger | veggie burger, vegan burger, bean burger, black bean burger, Beyond burger, Impossible burger, plant-based burger, vegetarian burger, Beyond Meat burger | 41901010 | 31 3.5 224 | 190 | burger-bun veggie-patty ? fillings
+hot-dog | hot dog, chilli dog, 🌭 | 27564000 | 24 0.8 296 | 102 | burger-bun frankfurter ? ketchup mustard onion
 corn-dog | corn dog | 27560300 | 27 1 250 | 88 | frankfurter sweetcorn batter
 
 # pizza
-pizza | pizza, Domino's, Pizza Hut | 58106210 | 33 2.3 266 | 280 slice=105 piece=105 | dough sugo mozzarella ? salami ham mushrooms bell-pepper olives egg anchovies pineapple pesto | base
-cheese-pizza | cheese pizza, margherita, margherita pizza | 58106225 | 33 2.3 266 | 280 slice=105 piece=105 | dough sugo mozzarella ? egg pesto
+pizza | pizza, Domino's, Pizza Hut, 🍕 | 58106210 | 33 2.3 266 | 280 slice=105 piece=105 | dough sugo mozzarella ? salami ham mushrooms bell-pepper olives egg anchovies pineapple pesto | base
+cheese-pizza | cheese pizza, margherita, margherita pizza, margarita pizza, four cheese pizza, quattro formaggi | 58106225 | 33 2.3 266 | 280 slice=105 piece=105 | dough sugo mozzarella ? egg pesto
 pepperoni-pizza | pepperoni pizza, salami pizza | 58106540 | 32 2.3 282 | 280 slice=110 piece=110 | pizza pepperoni
 meat-pizza | meat pizza, sausage pizza, ham pizza, Hawaiian pizza, supreme pizza, meat feast pizza | 58106610 | 31 2.3 280 | 300 slice=120 piece=120 | pizza sausage ham ? beef chicken
 vegetable-pizza | vegetable pizza, veggie pizza, vegetarian pizza, mushroom pizza | 58106325 | 31 2.2 242 | 300 slice=120 piece=120 | cheese-pizza mixed-vegetables ? olives
@@ -99,7 +102,8 @@ calzone | calzone, stromboli, Hot Pocket, pizza rolls | 58108010 | 31 1.4 343 | 
 flammkuchen | flammkuchen, tarte flambee | ~58107222 | 23 0.9 304 | 220 | dough sour-cream bacon onion
 
 # pie
-meat-pie | meat pie, ~pie, steak pie, steak and kidney pie, steak and ale pie, beef pie, steak bake | 27317010 | 24 2 271 | 220 cup=200 | pastry beef gravy ? liver mushrooms beer
+pie | pie | 53300100 | 38 1.8 296 | 150 cup=250 slice=150 | pastry | varied base sweet
+meat-pie | meat pie, steak pie, steak and kidney pie, steak and ale pie, beef pie, steak bake | 27317010 | 24 2 271 | 220 cup=200 | pastry beef gravy ? liver mushrooms beer
 chicken-pie | chicken pie, chicken pot pie, pot pie, chicken and mushroom pie, chicken bake | 27347100 | 24 2 255 | 230 cup=200 | pastry chicken cream stock ? mushrooms peas leek ham
 vegetable-pie | vegetable pie, cheese and onion pie, cheese and onion pasty | 41812400 | 28 3.5 242 | 200 cup=200 | pastry mixed-vegetables cheese ? potato
 pork-pie | pork pie | ~58124230 | 31 1.1 341 | 120 | pastry pork cured gelatine
@@ -142,8 +146,8 @@ aubergine-parmigiana | aubergine parmigiana, eggplant parmesan, melanzane | 7541
 stuffed-peppers | stuffed peppers | 58162110 | 9.9 0.7 178 | 260 cup=198 | bell-pepper white-rice beef sugo ? cheese pork egg
 cabbage-rolls | cabbage rolls, stuffed cabbage | 27315250 | 8.8 1.3 114 | 202 cup=162 | cabbage white-rice beef sugo ? pork egg
 stuffed-vine-leaves | stuffed vine leaves, dolma, dolmades, stuffed grape leaves | 58161510 | 14 3.1 168 | 110 piece=28 | white-rice grapes onion herbs lemon ? pine-nuts lamb
-kofta | kofta, kofte, shish kebab, lamb kebab, seekh kebab | 27430610 | 5.1 0.8 162 | 170 cup=154 | lamb onion garlic spices ? beef wheat egg yoghurt bell-pepper pine-nuts
-chicken-kebab | chicken kebab, chicken skewers, souvlaki, chicken shish, yakitori | 27440130 | 5.1 0.8 104 | 170 cup=154 | chicken onion garlic spices ? pork yoghurt bell-pepper lemon soy-sauce
+kofta | kofta, kofte, shish kebab, lamb kebab, seekh kebab | 27430610 | 5.1 0.8 162 | 170 cup=154 | lamb onion garlic spices ? beef wheat egg plain-yoghurt bell-pepper pine-nuts
+chicken-kebab | chicken kebab, chicken skewers, souvlaki, chicken shish, yakitori | 27440130 | 5.1 0.8 104 | 170 cup=154 | chicken onion garlic spices ? pork plain-yoghurt bell-pepper lemon soy-sauce
 ful-medames | ful medames, ful | ~41202505 | 19 6.4 101 | 220 cup=255 | broad-beans garlic lemon spices ? tomato onion tahini
 paella | paella | 27360090 | 16 0.6 169 | 350 cup=240 | white-rice seafood chicken bell-pepper sugo stock ? chorizo peas
 jambalaya | jambalaya | 27363100 | 8.7 0.7 161 | 305 cup=244 | white-rice chicken sausage prawns celery texmex
@@ -160,8 +164,8 @@ curry | curry, Indian curry, madras, vindaloo, balti, bhuna, jalfrezi, dopiaza, 
 chicken-curry | chicken curry, chicken madras, chicken jalfrezi, chicken balti, chicken vindaloo, chicken bhuna, chicken saag | 27146150 | 6.5 1.4 107 | 300 cup=240 | chicken curry-base ? bell-pepper spinach
 chicken-tikka-masala | chicken tikka masala, tikka masala, butter chicken, murgh makhani | ~27146150 | 6.5 1.4 107 | 300 cup=240 | chicken curry-base cream cashews
 chicken-korma | chicken korma, korma, pasanda | ~27146150 | 6.5 1.4 107 | 300 cup=240 | chicken curry-base cream almonds cashews coconut
-tandoori-chicken | tandoori chicken, chicken tikka | ~24122160 | 0.3 0 204 | 180 cup=135 | chicken yoghurt spices garlic ginger lemon
-lamb-curry | lamb curry, rogan josh, lamb rogan josh, keema, goat curry, curry goat, mutton curry | ~27116100 | 6.5 1.4 113 | 300 cup=240 | lamb curry-base ? peas goat-meat
+tandoori-chicken | tandoori chicken, chicken tikka | ~24122160 | 0.3 0 204 | 180 cup=135 | chicken plain-yoghurt spices garlic ginger lemon
+lamb-curry | lamb curry, rogan josh, lamb rogan josh, keema, goat curry, curry goat, mutton curry, saag gosht | ~27116100 | 6.5 1.4 113 | 300 cup=240 | lamb curry-base ? peas goat-meat
 beef-curry | beef curry, rendang, beef rendang | 27116100 | 6.5 1.4 113 | 300 cup=240 | beef curry-base ? thai-paste
 fish-curry | fish curry | 27150320 | 6.7 1.4 93 | 300 cup=240 | fish curry-base ? crustaceans
 prawn-curry | prawn curry, shrimp curry | ~27150320 | 6.7 1.4 93 | 300 cup=240 | prawns curry-base ? fish
@@ -174,11 +178,11 @@ saag-paneer | saag paneer, palak paneer | 72125310 | 4.3 0.9 101 | 240 cup=200 |
 paneer-curry | paneer curry, paneer tikka, matar paneer, paneer masala, paneer tikka masala, paneer butter masala | ~72125310 | 4.3 0.9 101 | 240 cup=200 | paneer curry-base cream ? peas bell-pepper
 aloo-gobi | aloo gobi, saag aloo, Bombay potatoes, Bombay aloo, potato curry | ~75440600 | 8.8 1.8 86 | 200 cup=240 | potato curry-base ? cauliflower spinach
 tofu-curry | tofu curry | ~75440600 | 8.8 1.8 86 | 300 cup=240 | tofu curry-base ? mixed-vegetables thai-paste
-thai-curry | Thai curry, green curry, red curry, Thai green curry, Thai red curry, massaman curry, massaman, panang curry | ~27146150 | 6.5 1.4 107 | 300 cup=240 | coconut thai-paste chicken ? beef prawns mixed-vegetables potato | base
+thai-curry | Thai curry, green curry, red curry, Thai green curry, Thai red curry, massaman curry, massaman, panang curry, Thai green chicken curry, green chicken curry | ~27146150 | 6.5 1.4 107 | 300 cup=240 | coconut thai-paste chicken ? beef prawns mixed-vegetables potato | base
 katsu-curry | katsu curry, chicken katsu, chicken katsu curry, Japanese curry | ~27146155 | 15 1 116 | 450 cup=200 | white-rice fried-chicken curry-base soy-sauce ? apple honey
-biryani | biryani, chicken biryani | 27243100 | 14 1.1 104 | 350 cup=196 | white-rice chicken curry-base yoghurt ? egg raisins
-lamb-biryani | lamb biryani, mutton biryani | 27213010 | 12 1 145 | 350 cup=196 | white-rice lamb curry-base yoghurt ? egg raisins
-vegetable-biryani | vegetable biryani, veg biryani | 58160000 | 18 1.2 109 | 330 cup=172 | white-rice mixed-vegetables curry-base yoghurt ? raisins
+biryani | biryani, chicken biryani | 27243100 | 14 1.1 104 | 350 cup=196 | white-rice chicken curry-base plain-yoghurt ? egg raisins
+lamb-biryani | lamb biryani, mutton biryani | 27213010 | 12 1 145 | 350 cup=196 | white-rice lamb curry-base plain-yoghurt ? egg raisins
+vegetable-biryani | vegetable biryani, veg biryani | 58160000 | 18 1.2 109 | 330 cup=172 | white-rice mixed-vegetables curry-base plain-yoghurt ? raisins
 samosa | samosa | 58124500 | 33 1.8 310 | 75 | wheat potato peas curry-base ? lamb chicken | base
 pakora | pakora, bhaji, onion bhaji, bhajia | 75440400 | 16 3.2 125 | 90 piece=40 | chickpeas onion spices ? wheat egg potato spinach peanuts milk
 vada | vada, medu vada | 58175000 | 33 5.8 266 | 60 | lentils spices onion ? potato wheat peanuts
@@ -197,6 +201,7 @@ orange-chicken | orange chicken, lemon chicken, General Tso's chicken, sesame ch
 kung-pao-chicken | kung pao chicken, kung pao, cashew chicken | 27445220 | 6.9 1.5 129 | 250 cup=162 | chicken peanuts cashews bell-pepper wok ? celery
 teriyaki-chicken | teriyaki chicken | 27145000 | 1.6 0 163 | 183 cup=244 | chicken teriyaki-sauce
 crispy-duck | crispy duck, Peking duck, duck pancakes | 24302010 | 6.5 0.3 154 | 170 cup=140 | duck hoisin-sauce wheat cucumber spring-onion
+teriyaki-salmon | teriyaki salmon, salmon teriyaki | ~27150410 | 3.3 0 120 | 160 cup=201 | salmon teriyaki-sauce
 satay | satay, chicken satay | ~24103070 | 7.3 0.2 180 | 130 cup=165 piece=30 | chicken peanut-sauce spices
 bulgogi | bulgogi, Korean barbecue | ~27115000 | 3.4 0.5 187 | 183 cup=244 | beef wok sesame ? pear
 bibimbap | bibimbap | 58150100 | 8.1 1.1 76 | 420 cup=162 | white-rice beef egg mixed-vegetables wok sesame
@@ -210,7 +215,7 @@ summer-roll | summer roll, rice paper roll | 58110200 | 17 1.9 112 | 100 cup=83 
 prawn-toast | prawn toast, sesame prawn toast | 27250450 | 12 0.8 222 | 48 | bread prawns sesame egg ? soy-sauce
 crab-rangoon | crab rangoon | 58111200 | 35 1.2 314 | 100 cup=77 piece=25 | wheat crab-sticks cream-cheese
 tempura | tempura, vegetable tempura | 75440200 | 20 1.6 239 | 120 cup=63 | mixed-vegetables batter ? seafood soy-sauce
-sushi | sushi, maki, sushi roll, nigiri | 58151100 | 18 1 94 | 220 cup=150 piece=30 | sticky-rice fish seaweed soy-sauce vinegar ? seafood sesame egg avocado cucumber mayonnaise | base
+sushi | sushi, maki, sushi roll, nigiri, 🍣 | 58151100 | 18 1 94 | 220 cup=150 piece=30 | sticky-rice fish seaweed soy-sauce vinegar ? seafood sesame egg avocado cucumber mayonnaise | base
 california-roll | California roll | 58151180 | 18 1 94 | 220 cup=150 piece=28 | sushi crab-sticks avocado
 vegetable-sushi | vegetable sushi, avocado roll, cucumber roll, avocado maki, veggie sushi, vegan sushi | 58151230 | 18 1.4 93 | 180 cup=132 piece=22 | sticky-rice seaweed soy-sauce vinegar avocado cucumber ? sesame fish carrot
 onigiri | onigiri, rice ball | ~58151230 | 18 1.4 93 | 110 cup=132 | sticky-rice seaweed fish ? sesame soy-sauce mayonnaise

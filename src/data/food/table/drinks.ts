@@ -1,8 +1,8 @@
 // The columns are explained in ../table.ts.
 export default `
 # water
-water | water, tap water, still water, mineral water, bottled water, ice water, H2O, Evian, Volvic, spring water, ice, ice cubes, wasser | 94000100 | 0 0 0 | 300 cup=240
-sparkling-water | sparkling water, fizzy water, soda water, club soda, seltzer, carbonated water, Perrier, San Pellegrino, seltzer water | 92410210 | 0 0 0 | 300
+water | water, tap water, still water, mineral water, bottled water, ice water, H2O, Evian, Volvic, spring water, ice, ice cubes, wasser, agua, eau, acqua, Dasani, Aquafina, Smartwater, leitungswasser, 💧 | 94000100 | 0 0 0 | 300 cup=240
+sparkling-water | sparkling water, fizzy water, soda water, club soda, seltzer, carbonated water, Perrier, San Pellegrino, seltzer water, Pellegrino, Topo Chico, mineralwasser, sprudel | 92410210 | 0 0 0 | 300
 flavoured-water | flavoured water, LaCroix, Bubly, infused water | 92410250 | 0 0 0 | 330 | ? mixed-citrus berries sweetener
 lemon-water | lemon water, lime water, cucumber water | ~94000100 | 0 0 0 | 300 cup=240 | lemon ? lime cucumber
 
@@ -32,13 +32,13 @@ chicory-coffee | chicory coffee, barley coffee | 92201010 | 1.3 0.4 6 | 250 cup=
 # soft-drink
 cola | cola, Coke, Coca-Cola, Pepsi, Dr Pepper, cherry Coke | 92410310 | 10 0 42 | 330 | sugar | sugary caffeine
 diet-cola | diet cola, Diet Coke, Coke Zero, Pepsi Max, Diet Pepsi, Diet Dr Pepper, Diet Mountain Dew, Coca-Cola Zero, Pepsi Zero, Coke Zero Sugar | 92410320 | 0.3 0 2 | 330 | sweetener | caffeine
-soft-drink | soft drink, soda, fizzy drink, ~pop, Sprite, 7 Up, Fanta, orangeade, Tango, Lilt, cream soda, root beer, Sierra Mist, orange soda, Orangina | 92400000 | 10 0 42 | 330 | sugar ? mixed-citrus | sugary
+soft-drink | soft drink, soda, fizzy drink, ~pop, Sprite, 7 Up, Fanta, orangeade, Tango, Lilt, cream soda, root beer, Sierra Mist, orange soda, Orangina, Schweppes, 🥤 | 92400000 | 10 0 42 | 330 | sugar ? mixed-citrus | sugary
 diet-soft-drink | diet soft drink, diet soda, Sprite Zero, diet lemonade, Fanta Zero, diet tonic, slimline tonic, Fresca, diet ginger ale, diet Sprite | 92410520 | 0 0 0 | 330 | sweetener ? mixed-citrus
-mountain-dew | Mountain Dew, Irn-Bru, Mello Yello, Sunkist | 92410550 | 13 0 49 | 355 | sugar mixed-citrus | sugary caffeine
+mountain-dew | Mountain Dew, Irn-Bru, Mello Yello, Sunkist, Mtn Dew | 92410550 | 13 0 49 | 355 | sugar mixed-citrus | sugary caffeine
 lemonade | lemonade, limeade, pink lemonade | 92510955 | 12 0 46 | 300 | sugar lemon ? lime | sugary
 ginger-ale | ginger ale, ginger beer | 92410610 | 8.8 0 34 | 330 | sugar ginger | sugary
 tonic-water | tonic water, tonic, bitter lemon | 92410110 | 8.8 0 34 | 200 | sugar ? mixed-citrus | sugary
-cordial | cordial, orange squash, Ribena, fruit drink, Kool-Aid, fruit punch, Capri-Sun, Sunny D, Hi-C, elderflower cordial, Robinsons, J2O, Vimto | 92511015 | 16 0 64 | 248 | sugar mixed-fruit ? sulphites | sugary
+cordial | cordial, orange squash, Ribena, fruit drink, Kool-Aid, fruit punch, Capri-Sun, Sunny D, Hi-C, elderflower cordial, Robinsons, J2O, Vimto, ~punch | 92511015 | 16 0 64 | 248 | sugar mixed-fruit ? sulphites | sugary
 sugar-free-squash | sugar-free squash, no added sugar squash, Crystal Light, diet squash | 92550620 | 1.4 0 4 | 240 | sweetener ? mixed-fruit sulphites barley
 sweet-tea | sweet tea, ~iced tea, ice tea, Snapple, Arnold Palmer, Lipton ice tea, sweet iced tea | 92308000 | 7.9 0 32 | 350 | tea sugar ? lemon peach | sugary caffeine
 unsweetened-iced-tea | unsweetened iced tea, unsweet tea, unsweetened tea, diet iced tea | 92308020 | 0.3 0 1 | 360 | tea ? lemon sweetener | caffeine
@@ -55,9 +55,9 @@ alcohol-free-beer | alcohol-free beer, non-alcoholic beer, zero beer, alcohol-fr
 alcohol-free-wine | alcohol-free wine, non-alcoholic wine, mocktail | 92801000 | 1.1 0 6 | 180 | grapes sulphites ? mixed-fruit | sugary
 
 # juice
-orange-juice | orange juice, OJ, Tropicana | 61210000 | 10 0.3 47 | 220 | orange | sugary
-apple-juice | apple juice, apfelschorle, Appletiser | 64104010 | 11 0.2 48 | 220 | apple | sugary
-juice | juice, fruit juice, nectar, tropical juice | 64100100 | 12 0.2 51 | 220 | mixed-fruit | sugary base
+orange-juice | orange juice, OJ, Tropicana, orangensaft | 61210000 | 10 0.3 47 | 220 | orange | sugary
+apple-juice | apple juice, apfelschorle, Appletiser, apfelsaft | 64104010 | 11 0.2 48 | 220 | apple | sugary
+juice | juice, fruit juice, nectar, tropical juice, saft, Minute Maid, 🧃 | 64100100 | 12 0.2 51 | 220 | mixed-fruit | sugary base
 cranberry-juice | cranberry juice | 92530510 | 14 0 54 | 220 | cranberries sugar ? apple grapes | sugary
 grape-juice | grape juice | 64116020 | 16 0.2 66 | 220 | grapes ? sulphites | sugary
 grapefruit-juice | grapefruit juice | 61201020 | 8.3 0.2 40 | 220 | grapefruit | sugary
@@ -72,7 +72,7 @@ green-juice | green juice, celery juice | 75132000 | 6.3 1.2 28 | 240 cup=246 | 
 smoothie | smoothie, fruit smoothie, Innocent smoothie | 11553100 | 12 1.1 66 | 300 cup=216 | mixed-fruit ? milk soy almonds peanuts oats honey | sugary base
 green-smoothie | green smoothie, vegetable smoothie | 78101125 | 14 1 63 | 300 cup=216 | mixed-fruit spinach kale ? milk soy almonds celery ginger mixed-seeds avocado | sugary base
 acai-bowl | acai bowl, smoothie bowl, acai | ~64134015 | 13 1.5 54 | 330 cup=216 | berries banana granola | sugary
-milkshake | milkshake, ~shake, Frosty, thick shake | 11542200 | 20 0.9 148 | 350 cup=224 | ice-cream milk ? banana berries | sugary base
+milkshake | milkshake, ~shake, thick shake | 11542200 | 20 0.9 148 | 350 cup=224 | ice-cream milk ? banana berries | sugary base
 chocolate-milk | chocolate milk, Nesquik, strawberry milk, flavoured milk | 11511000 | 11 0.1 65 | 248 cup=248 | milk sugar cocoa ? strawberries soy | sugary
 lassi | lassi, mango lassi | ~11436000 | 13 0.1 74 | 280 cup=245 | plain-yoghurt sugar ? mango pistachios | sugary
 horchata | horchata | 92610020 | 20 0.5 88 | 248 cup=248 | white-rice sugar cinnamon ? milk almonds | sugary
@@ -85,32 +85,32 @@ vegan-protein-powder | vegan protein powder, pea protein, soy protein, plant pro
 meal-replacement | meal replacement, Huel, Ensure, Boost, SlimFast, Soylent, Complan, Glucerna, Fortisip, Carnation Instant Breakfast, meal replacement shake | 95120000 | 17 0 105 | 300 cup=248 | milk soy sugar ? oats peas cocoa sweetcorn | supplement base
 
 # alcohol
-beer | beer, lager, ale, IPA, pilsner, pale ale, stout, Guinness, ~bitter, porter, Heineken, Budweiser, Corona, Stella, Stella Artois, Peroni, wheat beer, craft beer, bier, 🍺, Carlsberg | 93101000 | 3.5 0 43 | 400 | pearl-barley yeast ? wheat sulphites | alcohol
+beer | beer, lager, ale, IPA, pilsner, pale ale, stout, Guinness, ~bitter, porter, Heineken, Budweiser, Corona, Stella, Stella Artois, Peroni, wheat beer, craft beer, bier, 🍺, Carlsberg, pils, Coors, Michelob, Modelo, Becks, Amstel, Blue Moon, Sam Adams, Yuengling, cerveza, birra, weissbier, piwo, mead, 🍻 | 93101000 | 3.5 0 43 | 400 | pearl-barley yeast ? wheat sulphites | alcohol
 light-beer | light beer, Bud Light, Coors Light, Miller Lite, Michelob Ultra | 93102000 | 1.6 0 29 | 360 | beer | alcohol
 shandy | shandy, radler | ~93106000 | 10 0 68 | 360 | beer lemonade | alcohol
 cider | ~cider, hard cider, Strongbow, Magners, perry | 93106500 | 5.9 0 56 | 450 | apple sulphites ? pear | alcohol
 hard-seltzer | hard seltzer, White Claw | 93106600 | 0.6 0 24 | 360 | ? mixed-fruit barley | alcohol
 alcopop | alcopop, wine cooler, Smirnoff Ice, WKD | 93106000 | 10 0 68 | 275 | sugar ? barley sulphites mixed-citrus | alcohol
-wine | wine, vino, wein, 🍷 | 93401010 | 2.6 0 85 | 175 | grapes sulphites | alcohol
-red-wine | red wine, merlot, cabernet, cabernet sauvignon, pinot noir, shiraz, malbec, rioja, chianti, zinfandel | 93401010 | 2.6 0 85 | 175 | wine | alcohol
-white-wine | white wine, chardonnay, sauvignon blanc, pinot grigio, riesling, moscato | 93401020 | 2.6 0 82 | 175 | wine | alcohol
+wine | wine, vino, wein, 🍷, vin, wino, glass of red, glass of white | 93401010 | 2.6 0 85 | 175 | grapes sulphites | alcohol
+red-wine | red wine, merlot, cabernet, cabernet sauvignon, pinot noir, shiraz, malbec, rioja, chianti, zinfandel, syrah, claret, Bordeaux, Burgundy, tempranillo, ~pinot, rotwein | 93401010 | 2.6 0 85 | 175 | wine | alcohol
+white-wine | white wine, chardonnay, sauvignon blanc, pinot grigio, riesling, moscato, sauvignon, Chablis, weisswein | 93401020 | 2.6 0 82 | 175 | wine | alcohol
 rose-wine | rose wine, rosé | 93401030 | 3.8 0 83 | 175 | wine | alcohol
-sparkling-wine | sparkling wine, prosecco, champagne, cava, sekt | 93401005 | 2.3 0 75 | 125 | wine | alcohol
+sparkling-wine | sparkling wine, prosecco, champagne, cava, sekt, Bellini, 🥂, 🍾 | 93401005 | 2.3 0 75 | 125 | wine | alcohol
 port | port, sherry, dessert wine, vermouth, Madeira wine | 93402000 | 14 0 160 | 60 | wine | alcohol
 mulled-wine | mulled wine, gluhwein | 93406000 | 6.2 0.1 96 | 150 | wine sugar spices orange | alcohol
 sangria | sangria, Pimm's, spritzer, Aperol spritz, spritz, mimosa, Buck's fizz | 93404550 | 7.2 0 85 | 228 | wine mixed-fruit | alcohol
 sake | sake, soju, rice wine | 93401100 | 5 0 134 | 100 | white-rice | alcohol
-whisky | whisky, whiskey, Scotch, bourbon, Jack Daniel's | 93502000 | 0 0 231 | 42 | ? barley wheat rye sweetcorn | alcohol
-vodka | vodka, spirits, liquor, schnapps, alcohol, booze | 93505000 | 0 0 231 | 42 | ? wheat potato | alcohol
+whisky | whisky, whiskey, Scotch, bourbon, Jack Daniel's, Jim Beam, Jameson, hot toddy, highball, 🥃 | 93502000 | 0 0 231 | 42 | ? barley wheat rye sweetcorn | alcohol
+vodka | vodka, spirits, liquor, schnapps, alcohol, booze, Smirnoff, Absolut, Grey Goose, absinthe, alcoholic | 93505000 | 0 0 231 | 42 | ? wheat potato | alcohol
 gin | gin | 93503000 | 0 0 231 | 42 | ? wheat almonds mixed-citrus | alcohol
-rum | rum, Bacardi | 93504000 | 0 0 231 | 42 | | alcohol
-brandy | brandy, cognac, grappa | 93501000 | 0 0 231 | 42 | grapes | alcohol
+rum | rum, Bacardi, Malibu | 93504000 | 0 0 231 | 42 | | alcohol
+brandy | brandy, cognac, grappa, Hennessy | 93501000 | 0 0 231 | 42 | grapes | alcohol
 tequila | tequila, mezcal | 93505100 | 0 0 231 | 42 | | alcohol
 liqueur | liqueur, amaretto, Kahlua, limoncello, Jagermeister, Cointreau, sambuca, ouzo, Aperol, Campari | 93201000 | 33 0 279 | 45 | sugar ? almonds coffee mixed-citrus | alcohol
 baileys | Baileys, Irish cream, Irish coffee | 93201010 | 34 0 296 | 68 | cream whisky sugar ? coffee | alcohol
 gin-and-tonic | gin and tonic, G&T, vodka tonic | 93301060 | 6.6 0 84 | 225 | gin tonic-water | alcohol
 rum-and-coke | rum and Coke, whisky and Coke, vodka and Coke, Jack and Coke, Cuba libre | 93301190 | 7.8 0 89 | 225 | rum cola ? whisky | alcohol caffeine
-cocktail | cocktail, mixed drink, mojito, daiquiri, cosmopolitan, pina colada, Moscow mule, Long Island iced tea, mai tai, whisky sour, caipirinha | 93301000 | 7.8 0 89 | 225 | sugar | alcohol varied
+cocktail | cocktail, mixed drink, mojito, daiquiri, cosmopolitan, pina colada, Moscow mule, Long Island iced tea, mai tai, whisky sour, caipirinha, 🍸, 🍹 | 93301000 | 7.8 0 89 | 225 | sugar | alcohol varied
 margarita | margarita | 93301100 | 16 0 122 | 225 | tequila lime orange sugar | alcohol
 martini | martini, negroni, Manhattan, ~old fashioned, espresso martini | 93301110 | 0.1 0 201 | 90 | gin port ? whisky olives coffee | alcohol
 bloody-mary | Bloody Mary | 93301030 | 3.8 0.4 73 | 225 | vodka tomato-juice | alcohol

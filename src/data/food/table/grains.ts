@@ -2,9 +2,9 @@
 export default `
 # bread
 pumpernickel | pumpernickel, pumpernickel bread, vollkornbrot, schwarzbrot | 51404010 | 48 6.5 250 | 50 slice=40 piece=40 | rye dough ? mixed-seeds | gentle
-multigrain-bread | multigrain bread, granary bread, seeded bread, wholegrain bread, multigrain toast, granary toast, seeded toast, wholegrain toast, multiseed bread | 51601020 | 43 7.4 265 | 72 slice=36 piece=36 | dough rye oats mixed-seeds | gentle
+multigrain-bread | multigrain bread, granary bread, seeded bread, wholegrain bread, multigrain toast, granary toast, seeded toast, wholegrain toast, multiseed bread | 51601020 | 43 7.4 265 | 72 slice=36 piece=36 | dough rye oats mixed-seeds ? tree-nuts | gentle
 rye-bread | rye bread, rye toast, rye | 51401010 | 48 5.8 259 | 64 slice=32 piece=32 | rye dough ? mixed-seeds | gentle
-bread | bread, loaf | 51000100 | 49 2.3 267 | 60 slice=30 piece=30 | dough | base
+bread | bread, loaf, brot, soldiers | 51000100 | 49 2.3 267 | 60 slice=30 piece=30 | dough | base
 white-bread | white bread | 51101000 | 49 2.3 267 | 60 cup=40 slice=30 piece=30 | dough
 toast | toast, white toast | 51000110 | 54 2.5 293 | 54 slice=27 piece=27 | dough | base
 wholemeal-bread | wholemeal bread, whole wheat bread, brown bread, wheat bread, spelt bread | 51300110 | 43 6 254 | 72 slice=36 piece=36 | dough ? oats honey
@@ -16,7 +16,7 @@ baguette | baguette, French bread, French stick, crusty bread | 51107010 | 52 2.
 ciabatta | ciabatta, Italian bread | 51109010 | 48 2.1 259 | 70 slice=31 | dough
 focaccia | focaccia | 51108010 | 36 1.8 249 | 57 slice=57 | dough herbs ? olives tomato garlic onion cheese
 soda-bread | soda bread, Irish soda bread | 52408000 | 51 2.3 301 | 74 slice=45 | wheat milk ? egg oats raisins
-garlic-bread | garlic bread | 51121015 | 42 2.5 349 | 79 slice=35 piece=35 | dough garlic butter ? herbs cheese
+garlic-bread | garlic bread, garlic knots, dough balls | 51121015 | 42 2.5 349 | 79 slice=35 piece=35 | dough garlic butter ? herbs cheese
 raisin-bread | raisin bread, fruit loaf, malt loaf, raisin toast, cinnamon raisin bread, teacake | 51129010 | 52 2.5 270 | 60 slice=32 piece=32 | dough dried-fruit ? cinnamon egg butter
 brioche | brioche, challah, brioche bun | 51167000 | 36 1.5 427 | 50 | dough egg butter
 bread-roll | bread roll, roll, bap, dinner roll, white roll, brotchen, barm, ~bun | 51000200 | 50 1.8 279 | 55 | dough ? egg | base
@@ -30,8 +30,8 @@ english-muffin | English muffin | 51186010 | 44 3.5 227 | 58 | dough milk ? swee
 crumpet | crumpet, pikelet | ~51186010 | 44 3.5 227 | 55 | wheat yeast ? milk soy
 pitta | pitta, pita, pitta bread, pita bread | 51109100 | 56 2.2 275 | 57 | dough
 wholemeal-pitta | wholemeal pitta, whole wheat pita | 51301600 | 56 6.1 262 | 57 | dough
-flatbread | flatbread, lavash, khubz | ~51109100 | 56 2.2 275 | 70 | dough ? yoghurt
-naan | naan, naan bread, garlic naan, nan bread | 51108100 | 50 5.2 311 | 120 | dough yoghurt butter ? egg garlic tree-nuts coconut
+flatbread | flatbread, lavash, khubz | ~51109100 | 56 2.2 275 | 70 | dough ? plain-yoghurt
+naan | naan, naan bread, garlic naan, nan bread, peshwari naan | 51108100 | 50 5.2 311 | 120 | dough plain-yoghurt butter ? egg garlic almonds coconut raisins
 chapati | chapati, roti, chapatti, phulka | 51300175 | 46 9.7 299 | 80 piece=40 | wheat ? butter
 paratha | paratha, aloo paratha | 51300185 | 45 9.6 326 | 70 | wheat butter ? potato spices
 puri | puri, poori, bhatura | 51300180 | 39 3.5 409 | 36 | wheat ? milk
@@ -41,7 +41,7 @@ corn-tortilla | corn tortilla, taco shell, tostada | 52215100 | 45 6.3 218 | 56 
 cornbread | cornbread, corn muffin, hush puppies | 52201000 | 54 2.3 330 | 60 cup=89 | sweetcorn batter ? pork
 buttermilk-biscuit | buttermilk biscuit, American biscuit | 52101000 | 43 2.5 370 | 45 | wheat milk butter ? egg soy pork
 biscuits-and-gravy | biscuits and gravy | 58128000 | 17 0.8 224 | 220 | buttermilk-biscuit sausage milk
-soft-pretzel | soft pretzel, brezel, pretzel roll | 54408400 | 69 1.7 345 | 90 cup=147 | dough ? butter pork
+soft-pretzel | soft pretzel, brezel, pretzel roll, laugenbrezel, brezn | 54408400 | 69 1.7 345 | 90 cup=147 | dough ? butter pork
 breadsticks | breadsticks, grissini | 51184000 | 68 3 412 | 20 cup=46 piece=6 | dough
 bruschetta | bruschetta | 51136000 | 21 1.5 171 | 90 slice=43 piece=43 | baguette tomato garlic herbs ? cheese onion
 croutons | croutons | 51185000 | 64 5 465 | 10 cup=40 | dough ? garlic cheese herbs
@@ -69,11 +69,11 @@ poppadom | poppadom, papadum, papad, poppadum | 41311000 | 60 19 371 | 18 piece=
 
 # cereal
 porridge | porridge, oatmeal, steel cut oats, steel cut oatmeal, oat porridge | 56202960 | 11 1.7 76 | 240 cup=240 | oats ? milk | gentle base
-muesli | muesli, Alpen | ~57301600 | 74 15 373 | 50 cup=50 | oats wheat dried-fruit mixed-nuts ? milk barley mixed-seeds | gentle
+muesli | muesli, Alpen, musli | ~57301600 | 74 15 373 | 50 cup=50 | oats wheat dried-fruit mixed-nuts ? milk barley mixed-seeds | gentle
 bran-cereal | bran cereal, All-Bran, Fiber One, bran | ~57207000 | 75 20 361 | 40 cup=50 | wheat barley | gentle
 oats | oats, old fashioned oats, rolled oats, porridge oats, Quaker oats, jumbo oats, oat flakes, oat bran | 57602100 | 68 10 379 | 40 cup=80 | gluten ? wheat barley
 instant-oatmeal | instant oatmeal, instant porridge, Oat So Simple, Ready Brek, instant oats, porridge pot | 56203130 | 20 1.9 102 | 240 cup=240 | oats sugar ? milk soy cinnamon apple tree-nuts
-overnight-oats | overnight oats, bircher muesli, bircher | ~56203066 | 16 1.7 116 | 240 cup=240 | oats milk ? yoghurt apple mixed-nuts chia-seeds berries honey | base
+overnight-oats | overnight oats, bircher muesli, bircher | ~56203066 | 16 1.7 116 | 240 cup=240 | oats milk ? plain-yoghurt apple mixed-nuts chia-seeds berries honey | base
 chia-pudding | chia pudding, chia seed pudding | ~42401200 | 13 1.5 128 | 170 cup=226 | chia-seeds ? milk coconut almonds soy honey
 granola | granola, granola clusters | 57227000 | 67 7.4 420 | 50 cup=110 | oats sugar ? honey mixed-nuts dried-fruit mixed-seeds wheat milk soy coconut | base
 cereal | cereal, breakfast cereal | 57100100 | 78 6.6 379 | 40 cup=35 | wheat sugar ? sweetcorn white-rice oats barley milk soy mixed-nuts honey dried-fruit | base
@@ -91,7 +91,7 @@ honey-nut-cheerios | Honey Nut Cheerios | 57241000 | 76 7.6 385 | 40 cup=40 | ch
 rice-krispies | Rice Krispies, puffed rice, Rice Chex, rice pops | 57151000 | 80 0.4 358 | 30 cup=25 | white-rice barley sugar
 coco-pops | Coco Pops, Cocoa Puffs, Cocoa Krispies, chocolate cereal, Krave | 57126000 | 82 1.4 380 | 40 cup=40 | rice-krispies chocolate ? wheat sweetcorn | sweet
 special-k | Special K | 57344000 | 68 3.2 356 | 35 cup=35 | white-rice wheat barley sugar ? milk berries tree-nuts soy
-froot-loops | Froot Loops, Lucky Charms, Cap'n Crunch, Apple Jacks, Sugar Puffs, fruit loops | 57221700 | 82 5.4 383 | 30 cup=30 | cereal gelatine | sweet
+froot-loops | Froot Loops, Lucky Charms, Cap'n Crunch, Apple Jacks, Sugar Puffs, fruit loops, Fruity Pebbles | 57221700 | 82 5.4 383 | 30 cup=30 | cereal gelatine | sweet
 cinnamon-toast-crunch | Cinnamon Toast Crunch, Curiously Cinnamon, Golden Grahams | 57125000 | 75 5.1 414 | 40 cup=40 | cereal cinnamon | sweet
 honey-bunches-of-oats | Honey Bunches of Oats, Kashi, Life cereal | 57237100 | 76 4.6 392 | 45 cup=45 | cereal honey
 corn-chex | Corn Chex, Chex, Kix, Corn Pops | 57132000 | 77 5.4 369 | 30 cup=30 | sweetcorn sugar ? barley white-rice
@@ -146,7 +146,7 @@ glass-noodles | glass noodles | 56116990 | 21 0.1 84 | 190 cup=190 | mung-beans 
 instant-noodles | instant noodles, Pot Noodle, ramen noodles, instant ramen, cup noodles, Super Noodles, Maggi | 58407030 | 9 0.4 66 | 350 cup=245 | noodles stock wok ? milk
 spaetzle | spaetzle, spatzle, kasespatzle | ~56112000 | 25 1.2 137 | 220 cup=160 | noodles ? cheese onion
 gnocchi | gnocchi | 58122220 | 17 1 135 | 188 cup=188 | potato wheat ? egg milk sulphites | base
-pasta-with-tomato-sauce | pasta with tomato sauce, tomato pasta, spaghetti with tomato sauce, pasta pomodoro, pasta marinara, spaghetti marinara, arrabbiata, penne arrabbiata, pasta arrabbiata | 58146221 | 18 1.7 160 | 320 cup=250 | pasta sugo ? chilli-pepper seafood
+pasta-with-tomato-sauce | pasta with tomato sauce, tomato pasta, spaghetti with tomato sauce, pasta pomodoro, pasta marinara, spaghetti marinara, arrabbiata, penne arrabbiata, pasta arrabbiata, penne alla vodka, pasta puttanesca | 58146221 | 18 1.7 160 | 320 cup=250 | pasta sugo ? olives chilli-pepper seafood
 spaghetti-bolognese | spaghetti bolognese, spag bol, pasta bolognese, spaghetti with meat sauce, pasta with meat sauce | 58146321 | 18 1.5 178 | 350 cup=250 | pasta bolognese-sauce
 spaghetti-and-meatballs | spaghetti and meatballs, pasta and meatballs | 58304010 | 15 1.5 113 | 354 | pasta meatballs sugo
 carbonara | carbonara, spaghetti carbonara, pasta carbonara | ~58146401 | 15 0.9 213 | 320 cup=250 | pasta egg bacon parmesan ? cream garlic
@@ -164,7 +164,7 @@ ravioli | ravioli | 58131110 | 15 0.9 138 | 250 cup=250 | pasta egg cheese sugo 
 tortellini | tortellini, tortelloni | 58134620 | 23 1.6 149 | 250 cup=250 | pasta egg cheese ? ham spinach sugo tree-nuts | base
 cannelloni | cannelloni, manicotti, stuffed shells | 58133120 | 16 0.9 153 | 280 cup=235 | pasta cheese sugo ? spinach beef
 pasta-salad | pasta salad, macaroni salad | 58148110 | 25 1.4 221 | 180 cup=204 | pasta mayonnaise ? salad cheese olives pesto
-chow-mein | chow mein, lo mein, stir-fried noodles, fried noodles, yakisoba, Singapore noodles, vegetable chow mein | 58136110 | 20 1.3 121 | 300 cup=200 | noodles mixed-vegetables wok ? chicken pork prawns | base
+chow-mein | chow mein, lo mein, stir-fried noodles, fried noodles, yakisoba, Singapore noodles, vegetable chow mein, char kway teow, mee goreng | 58136110 | 20 1.3 121 | 300 cup=200 | noodles mixed-vegetables wok ? chicken pork prawns | base
 chicken-chow-mein | chicken chow mein, chicken lo mein, chicken noodles | 58136160 | 16 1 130 | 320 cup=200 | chow-mein chicken
 pad-thai | pad thai, pad see ew | 58137210 | 14 1.2 154 | 320 cup=200 | rice-noodles egg peanuts fish-sauce wok bean-sprouts ? prawns chicken tofu lime | base
 `;

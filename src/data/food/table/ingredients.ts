@@ -27,12 +27,12 @@ batter | wheat egg milk ? soy lupin
 breadcrumbs | wheat egg ? dough sweetcorn
 pastry | wheat butter ? egg soy lupin lard
 cake-mix | wheat egg butter sugar ? soy lupin tree-nuts peanuts sweetcorn
-stock | onion ? celery carrot garlic leek herbs chicken beef wheat barley soy yeast msg
+stock | onion ? celery carrot garlic leek herbs chicken beef wheat barley soy milk yeast msg
 sugo | tomato onion garlic herbs ? celery carrot bell-pepper wine milk
 cured | nitrites ? sulphites garlic spices milk soy wheat
 fillings | ? butter mayonnaise mustard cheese lettuce tomato cucumber onion
 flavouring | ? milk wheat barley soy onion garlic tomato spices yeast msg peanuts
-curry-base | onion garlic ginger tomato chilli-pepper spices ? butter yoghurt cashews almonds peanuts coconut wheat sesame
+curry-base | onion garlic ginger tomato chilli-pepper spices ? butter plain-yoghurt cashews almonds peanuts coconut wheat sesame
 thai-paste | chilli-pepper garlic onion ginger fish-sauce prawns lime coriander ? peanuts cashews soy-sauce spices
 wok | soy-sauce garlic ginger onion ? sesame peanuts cashews oyster-sauce fish-sauce chilli-pepper sweetcorn msg
 texmex | tomato onion garlic chilli-pepper bell-pepper spices ? sweetcorn wheat soy lime

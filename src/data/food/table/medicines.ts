@@ -27,7 +27,7 @@ olanzapine, Xanax, Valium, Ativan, Klonopin, zolpidem, Ambien, zopiclone, Nytol,
 Vyvanse, Elvanse, methylphenidate, modafinil, cetirizine, Zyrtec, loratadine, Claritin, Clarityn, fexofenadine, Allegra,
 diphenhydramine, Benadryl, Piriton, hydroxyzine, montelukast, Singulair, salbutamol, albuterol, Ventolin, Flonase,
 Sudafed, pseudoephedrine, Mucinex, NyQuil, DayQuil, Lemsip, Beechams, Strepsils, Prilosec, Nexium, famotidine, Pepcid,
-Zantac, Gaviscon, Rennie, Tums, Pepto-Bismol, Alka-Seltzer, loperamide, Imodium, Miralax, Movicol, Laxido, senna,
+Zantac, Gaviscon, Rennie, Tums, Pepto, Pepto-Bismol, Alka-Seltzer, loperamide, Imodium, Miralax, Movicol, Laxido, senna,
 lactulose, prednisone, prednisolone, dexamethasone, hydrocortisone, methotrexate, hydroxychloroquine, allopurinol,
 tamoxifen, trimethoprim, nitrofurantoin, aciclovir, acyclovir, Valtrex, isotretinoin, finasteride, sildenafil, estradiol,
 oestrogen, estrogen, progesterone, desogestrel, Cerazette, Microgynon, Yasmin, HRT, birth control, nicotine, Nicorette,
@@ -47,7 +47,7 @@ export const MEDICINES = [FOR_MIGRAINE, FOR_PAIN, OTHER_MEDICINES, SUPPLEMENTS].
 export const MEDICINE_FORMS = `
 tablet, tab, pill, capsule, caplet, softgel, lozenge, injection, inhaler, nasal spray, suppository, supplement, medicine,
 medication, meds, drug, dose, painkiller, pain relief, antibiotic, antihistamine, antacid, antidepressant, laxative,
-beta blocker, contraceptive, preventive, preventative, prescription, vitamin gummies, 💊`;
+beta blocker, statin, NSAID, contraceptive, preventive, preventative, prescription, vitamin gummies, 💊`;
 
 export const DOSE_UNITS = `mg, mcg, ug, μg, iu, milligram, microgram`;
 

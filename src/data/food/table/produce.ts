@@ -22,7 +22,7 @@ apricot | apricot | 63103010 | 11 2 48 | 70 cup=155 piece=35 | stone-fruit fruit
 peach | peach | 63135010 | 10 1.5 46 | 150 cup=155 | stone-fruit fruit
 nectarine | nectarine | 63131010 | 9.2 1.5 43 | 140 cup=155 | peach fruit
 plum | plum, damson, greengage | 63143010 | 11 1.4 46 | 75 cup=155 | stone-fruit fruit
-cherries | cherries | 63115010 | 16 2.1 71 | 75 cup=150 piece=8 | stone-fruit fruit
+cherries | cherries, tart cherries | 63115010 | 16 2.1 71 | 75 cup=150 piece=8 | stone-fruit fruit
 grapes | grapes, red grapes, green grapes | 63123000 | 19 0.9 83 | 90 cup=150 piece=5 | fruit
 kiwi | kiwi, kiwi fruit | 63126500 | 14 3 64 | 75 cup=180 slice=7 | fruit
 mango | mango | 63129010 | 15 1.6 60 | 83 cup=165 | fruit
@@ -61,7 +61,7 @@ banana-chips | banana chips | 62107200 | 58 7.7 519 | 40 cup=72 slice=2 | banana
 mixed-vegetables | mixed vegetables, vegetables, veg, veggies, mixed veg, mixed veggies, vegetable medley | 75311020 | 13 4.3 86 | 93 cup=185 | carrot peas green-beans sweetcorn vegetable ? broccoli cauliflower bell-pepper onion courgette tomato mushrooms cabbage celery spinach aubergine
 roasted-vegetables | roasted vegetables, roast veg, roasted veg, roasted veggies, grilled vegetables, root vegetables | 75317020 | 16 2.1 69 | 130 cup=160 | mixed-vegetables vegetable ? parsnips potato garlic butternut-squash beetroot herbs
 raw-vegetables | raw vegetables, crudites, vegetable sticks, veggie sticks | 75100250 | 5.8 2 30 | 60 cup=120 | carrot cucumber bell-pepper celery vegetable ? broccoli cauliflower tomato radish
-stir-fried-vegetables | stir-fried vegetables, vegetable stir-fry, veggie stir-fry, veg stir-fry | 75340010 | 9.9 2.9 50 | 150 cup=127 | mixed-vegetables wok vegetable
+stir-fried-vegetables | stir-fried vegetables, vegetable stir-fry, veggie stir-fry, veg stir-fry, stir-fried veg, stir-fried veggies | 75340010 | 9.9 2.9 50 | 150 cup=127 | mixed-vegetables wok vegetable
 avocado | avocado, avo | 63105010 | 8.5 6.7 160 | 75 cup=150 slice=15 piece=150 | fruit vegetable
 artichoke | artichoke, artichoke hearts | 75100750 | 12 5.7 53 | 75 cup=150 | vegetable
 asparagus | asparagus | 75202011 | 4.2 2.3 21 | 90 cup=180 piece=15 | vegetable
@@ -84,7 +84,7 @@ cauliflower-mash | cauliflower mash, mashed cauliflower | ~75214020 | 5 2 49 | 1
 celery | celery, celery sticks | 75109000 | 3.3 1.6 17 | 60 cup=120 | vegetable
 celeriac | celeriac | ~75234021 | 6.7 1.9 54 | 80 cup=160 | celery vegetable
 chard | chard, Swiss chard | 72104220 | 3.9 1.7 44 | 75 cup=150 | vegetable
-chilli-pepper | chilli pepper, chillies, jalapeno, hot pepper, green chilli, red chilli, chilli flakes | 75121000 | 7.7 2.2 34 | 10 cup=150 slice=5 | nightshade vegetable
+chilli-pepper | chilli pepper, jalapeno, hot pepper, green chilli, red chilli, chilli flakes, Scotch bonnet, habanero | 75121000 | 7.7 2.2 34 | 10 cup=150 slice=5 | nightshade vegetable
 collard-greens | collard greens, collards, spring greens, ~greens, turnip greens, mustard greens | 72107211 | 5.8 4.3 34 | 65 cup=130 | brassica vegetable ? mustard pork
 courgette | courgette, zucchini, summer squash, yellow squash, marrow, courgetti, zoodles, zucchini noodles | 75233011 | 4.1 1.2 21 | 90 cup=180 slice=10 | vegetable
 cucumber | cucumber | 75111000 | 3 0.5 16 | 60 cup=120 slice=7 | vegetable
@@ -114,7 +114,7 @@ rocket | rocket, arugula | 75113080 | 3.6 1.6 25 | 20 cup=20 | brassica vegetabl
 seaweed | seaweed, nori, seaweed snack | 75232000 | 52 5.6 298 | 5 cup=15 | vegetable ? sesame crustaceans fish
 spinach | spinach, baby spinach | 72125100 | 2.4 1.6 27 | 50 cup=25 | vegetable
 swede | swede, rutabaga, neeps | 75228020 | 9 2.4 63 | 88 cup=175 | brassica vegetable
-sweetcorn | sweetcorn, corn, corn on the cob, baby corn, maize, corn kernels | 75216111 | 19 2 86 | 83 cup=165 | vegetable
+sweetcorn | sweetcorn, corn, corn on the cob, baby corn, maize, corn kernels, elote | 75216111 | 19 2 86 | 83 cup=165 | vegetable
 tomato | tomato, plum tomato, vine tomato | 74101000 | 4 1.2 20 | 90 cup=180 slice=20 | nightshade vegetable
 cherry-tomatoes | cherry tomatoes, grape tomatoes | 74101000 | 4 1.2 20 | 90 cup=180 slice=20 piece=15 | tomato vegetable
 sun-dried-tomatoes | sun-dried tomatoes | 74206000 | 56 12 258 | 28 cup=55 | tomato vegetable ? sulphites garlic
@@ -138,7 +138,7 @@ fried-okra | fried okra | 75414500 | 22 1.6 219 | 45 cup=90 | okra batter sweetc
 # salad
 salad | salad, green salad, side salad, garden salad, mixed salad, house salad, tossed salad, vegetable salad | 75143000 | 4.6 1.5 24 | 100 cup=73 | salad-leaves tomato cucumber vegetable ? carrot onion bell-pepper celery radish sweetcorn vinaigrette | base
 greek-salad | Greek salad | 75146000 | 4.3 1.5 48 | 200 cup=105 | tomato cucumber feta olives onion vegetable ? bell-pepper lettuce vinaigrette
-caesar-salad | Caesar salad | 72116150 | 7.5 1.8 77 | 150 cup=79 | lettuce parmesan croutons caesar-dressing vegetable
+caesar-salad | Caesar salad, ~Caesar | 72116150 | 7.5 1.8 77 | 150 cup=79 | lettuce parmesan croutons caesar-dressing vegetable
 chicken-caesar-salad | chicken Caesar salad, chicken Caesar | 27446360 | 3 1 63 | 311 cup=90 | chicken caesar-salad vegetable
 cobb-salad | Cobb salad, chef salad | 75148010 | 2.6 1.2 93 | 280 cup=105 | chicken salad bacon egg avocado blue-cheese vegetable ? ham
 spinach-salad | spinach salad | 75147000 | 2.1 1.2 84 | 74 cup=74 | spinach vegetable ? salad egg bacon mushrooms tree-nuts cheese
@@ -158,7 +158,7 @@ fattoush | fattoush | ~75143100 | 5.5 2.7 54 | 180 cup=87 | salad pitta lemon ga
 chicken-salad | chicken salad | 27446200 | 2.9 0.4 235 | 150 cup=226 | chicken mayonnaise celery vegetable ? salad tree-nuts grapes apple
 grilled-chicken-salad | grilled chicken salad | 27446300 | 3 1 64 | 344 cup=90 | chicken salad vegetable ? cheese croutons
 tuna-salad | tuna salad, tuna mayo, tuna mayonnaise | 27450060 | 2.9 0.4 194 | 119 cup=238 | tuna mayonnaise vegetable ? celery salad
-salade-nicoise | salade nicoise, nicoise salad, tuna nicoise | ~27450210 | 2.8 0.8 62 | 332 cup=95 | tuna egg green-beans potato olives salad vegetable ? anchovies
+salade-nicoise | salade nicoise, nicoise salad, tuna nicoise, nicoise | ~27450210 | 2.8 0.8 62 | 332 cup=95 | tuna egg green-beans potato olives salad vegetable ? anchovies
 egg-salad | egg salad, egg mayo, egg mayonnaise | 32103000 | 1 0 257 | 111 cup=222 | egg mayonnaise vegetable ? celery onion
 prawn-cocktail | prawn cocktail, shrimp cocktail, prawn salad, shrimp salad | 27450070 | 1.3 0.4 196 | 91 cup=182 | prawns mayonnaise vegetable ? ketchup lettuce celery worcestershire-sauce lemon
 seafood-salad | seafood salad, crab salad | 27450080 | 1.2 0.4 190 | 104 cup=208 | seafood mayonnaise vegetable ? celery crab-sticks
@@ -168,10 +168,10 @@ taco-salad | taco salad | 58101930 | 16 2.9 179 | 300 cup=122 | beef texmex lett
 new-potatoes | new potatoes, baby potatoes, salad potatoes | 71103125 | 21 2.2 93 | 150 cup=160 piece=40 | potato | gentle
 sweet-potato | sweet potato, yam, kumara | 73401000 | 17 3 115 | 150 cup=250 | vegetable | gentle
 potato | potato, boiled potatoes, spuds, white potato, red potatoes | 71103010 | 22 1.5 93 | 170 cup=160 | nightshade
-baked-potato | baked potato, jacket potato | 71508001 | 21 2.2 93 | 250 cup=130 | potato ? butter
+baked-potato | baked potato, jacket potato, ~jacket | 71508001 | 21 2.2 93 | 250 cup=130 | potato ? butter
 roast-potatoes | roast potatoes, roasted potatoes, roasties | 71104030 | 20 1.4 126 | 170 cup=160 piece=50 | potato ? wheat garlic herbs duck beef
 mashed-potato | mashed potato, mash, creamed potatoes | 71501000 | 18 1.2 114 | 180 cup=250 | potato milk butter ? sulphites
-fries | fries, French fries, ~chips, oven chips, steak fries, chunky chips, frites, curly fries, waffle fries, pommes | 71400990 | 23 1.8 225 | 130 cup=60 piece=5 | potato ? wheat soy peanuts sulphites milk
+fries | fries, French fries, ~chips, oven chips, steak fries, chunky chips, frites, curly fries, waffle fries | 71400990 | 23 1.8 225 | 130 cup=60 piece=5 | potato ? wheat soy peanuts sulphites milk
 cheesy-chips | cheesy chips, cheese fries, poutine, loaded fries | 71402500 | 30 2.6 260 | 220 cup=92 | fries cheese ? gravy bacon
 potato-wedges | potato wedges, wedges | ~71401020 | 26 2 158 | 150 cup=60 piece=20 | potato ? wheat spices
 fried-potatoes | fried potatoes, home fries, sauteed potatoes, bratkartoffeln, breakfast potatoes, patatas bravas | 71403020 | 18 1.6 197 | 150 cup=200 | potato ? onion butter bacon bell-pepper tomato garlic
@@ -191,7 +191,7 @@ taro | taro | 71962040 | 28 4.3 141 | 130 cup=160
 fufu | fufu, pounded yam | 71970200 | 34 3.1 166 | 240 cup=240 | cassava ? plantain sweet-potato
 
 # pulse
-lentils | lentils, red lentils, green lentils, puy lentils, split peas | 41304970 | 19 7.3 166 | 130 cup=185 | legume ? wheat | gentle
+lentils | lentils, red lentils, green lentils, puy lentils, split peas | 41304970 | 19 7.3 166 | 130 cup=185 | legume | gentle
 chickpeas | chickpeas, garbanzo beans, garbanzos, chana | 41301990 | 26 7.1 211 | 120 cup=185 | legume | gentle
 beans | beans, mixed beans | 41100990 | 24 8.3 189 | 120 cup=185 | legume ? soy
 black-beans | black beans | 41101990 | 22 8.1 181 | 120 cup=185 | beans legume
@@ -206,7 +206,7 @@ edamame | edamame, soya beans, soybeans, edamame beans | 41420020 | 8.6 5 140 | 
 baked-beans | baked beans, Heinz beans | 41201020 | 21 4.1 94 | 200 cup=260 | white-beans tomato sugar legume ? mustard onion pork wheat sweetcorn
 refried-beans | refried beans | 41205010 | 14 3.7 90 | 130 cup=260 | pinto-beans legume ? pork onion garlic milk
 pork-and-beans | pork and beans, beans and sausages | 41208030 | 22 4.4 105 | 200 cup=260 | baked-beans pork legume ? sausage
-hummus | hummus, houmous, humous, hommus | 41205070 | 15 5.4 243 | 60 cup=240 | chickpeas tahini garlic lemon legume ? bell-pepper pine-nuts spices
+hummus | hummus, houmous, humous, hommus | 41205070 | 15 5.4 243 | 60 cup=240 | chickpeas tahini garlic lemon legume ? bell-pepper spices
 falafel | falafel | 41209000 | 29 4.8 514 | 100 piece=20 | chickpeas onion garlic spices herbs legume ? broad-beans wheat sesame
 roasted-chickpeas | roasted chickpeas, wasabi peas | 41304000 | 62 3.8 432 | 30 cup=120 | chickpeas legume ? peas spices wheat soy peanuts
 lupini-beans | lupini beans, lupini | ~41107010 | 7.8 5.6 218 | 60 cup=185 | lupin legume
@@ -229,12 +229,12 @@ trail-mix | trail mix, fruit and nuts, fruit and nut mix, student mix | 42500000
 peanut-butter | peanut butter, pb, crunchy peanut butter, Jif, Skippy | 42202000 | 22 5 598 | 32 cup=258 | peanuts ? soy
 almond-butter | almond butter | 42200500 | 21 9.6 641 | 32 cup=256 | almonds
 nut-butter | nut butter, cashew butter | 42201000 | 30 3 609 | 32 cup=256 | cashews ? mixed-nuts
-mixed-seeds | mixed seeds, seed mix | 43107000 | 22 10 580 | 15 cup=145 | seeds pumpkin-seeds sunflower-seeds flaxseed ? sesame chia-seeds tree-nuts
+mixed-seeds | mixed seeds, seed mix | 43107000 | 22 10 580 | 15 cup=145 | seeds pumpkin-seeds sunflower-seeds flaxseed ? sesame chia-seeds
 pumpkin-seeds | pumpkin seeds, pepitas | 43101050 | 15 6.5 574 | 15 cup=144 | seeds ? sesame
 sunflower-seeds | sunflower seeds, sunflower seed butter, sunbutter | 43102400 | 24 11 582 | 15 cup=144 | seeds ? sesame
 sesame | sesame, sesame seeds | 43103000 | 12 12 631 | 9 cup=128 | seeds
 flaxseed | flaxseed, linseed, flax, flax seeds | 43104000 | 34 23 545 | 9 cup=168 | seeds
 chia-seeds | chia seeds, chia | 43108010 | 42 34 486 | 12 cup=168 | seeds
 hemp-seeds | hemp seeds, hemp hearts, poppy seeds | ~43107000 | 22 10 580 | 10 cup=145 | seeds
-tahini | tahini | 43103300 | 14 8.4 697 | 15 cup=240 | sesame ? tree-nuts peanuts
+tahini | tahini | 43103300 | 14 8.4 697 | 15 cup=240 | sesame
 `;

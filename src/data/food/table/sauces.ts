@@ -7,7 +7,7 @@ margarine | margarine, ~spread, Flora, sunflower spread, olive spread | 81102000
 vegan-butter | vegan butter, vegan spread, plant butter, dairy-free spread | ~81102000 | 0.8 0 579 | 10 cup=224 | ? soy coconut cashews almonds mixed-seeds
 olive-oil | olive oil, extra virgin olive oil, evoo | 82104000 | 0 0 900 | 14 cup=224 | olives
 oil | oil, vegetable oil, rapeseed oil, canola oil, sunflower oil, cooking oil, avocado oil | 82101000 | 0 0 900 | 14 cup=224 | ? soy peanuts sweetcorn mixed-seeds
-coconut-oil | coconut oil, MCT oil | 82101500 | 0.8 0 895 | 14 cup=224 | coconut
+coconut-oil | coconut oil, MCT oil, MCT | 82101500 | 0.8 0 895 | 14 cup=224 | coconut
 sesame-oil | sesame oil | 82107000 | 0 0 884 | 14 cup=224 | sesame
 peanut-oil | peanut oil, groundnut oil | 82105000 | 0 0 900 | 14 cup=224 | peanuts
 lard | lard, dripping, suet | 81202000 | 0 0 902 | 12 cup=192 | pork beef
@@ -17,13 +17,15 @@ sauce | sauce | 81308200 | 13 0.2 109 | 40 cup=240 | | varied base
 ketchup | ketchup, tomato ketchup, catsup | 74401010 | 27 0.3 109 | 17 cup=272 | tomato sugar vinegar ? celery onion garlic spices
 brown-sauce | brown sauce, HP sauce, steak sauce, A1 sauce | 74406100 | 22 1.5 95 | 17 cup=272 | tomato vinegar dates barley ? rye soy spices raisins orange
 barbecue-sauce | barbecue sauce | 74406010 | 41 0.9 172 | 34 cup=272 | ketchup ? mustard worcestershire-sauce soy honey
-mustard | mustard, Dijon, Dijon mustard, English mustard, wholegrain mustard, yellow mustard | 75506010 | 5.3 4.3 69 | 5 cup=240 | ? wheat vinegar
+mustard | mustard, Dijon, Dijon mustard, wholegrain mustard, yellow mustard | 75506010 | 5.3 4.3 69 | 5 cup=240 | ? vinegar
+english-mustard | English mustard | 75506010 | 5.3 4.3 69 | 5 cup=240 | mustard wheat
 honey-mustard | honey mustard, honey mustard dressing | 83105500 | 23 0.4 464 | 31 cup=250 | mustard honey ? mayonnaise
 mayonnaise | mayonnaise, mayo, Hellmann's, Miracle Whip, salad cream | 83107000 | 0.6 0 680 | 14 cup=220 | egg vinegar ? mustard soy lemon
 vegan-mayonnaise | vegan mayonnaise, vegan mayo | 83108000 | 16 0 232 | 14 cup=225 | vinegar ? mustard soy peas chickpeas lemon
 aioli | aioli, garlic mayo, garlic sauce | 81301000 | 2.9 0.3 683 | 20 cup=256 | mayonnaise garlic ? milk
 tartare-sauce | tartare sauce, tartar sauce, remoulade | 81302050 | 13 0.5 211 | 28 cup=224 | mayonnaise gherkins
 hot-sauce | hot sauce, Tabasco, sriracha, chilli sauce, harissa, sambal, buffalo sauce, chilli oil, gochujang | 75511010 | 0.8 0.6 12 | 8 cup=256 | chilli-pepper vinegar garlic ? soy wheat crustaceans fish milk
+cocktail-sauce | cocktail sauce | 74406500 | 28 1.8 128 | 34 cup=272 | ketchup horseradish ? worcestershire-sauce
 sweet-chilli-sauce | sweet chilli sauce | ~91361010 | 38 0.1 154 | 20 cup=256 | chilli-pepper sugar garlic vinegar ? fish
 sweet-and-sour-sauce | sweet and sour sauce, plum sauce, duck sauce | 91361010 | 38 0.1 154 | 32 cup=256 | sugar vinegar ? pineapple tomato plum bell-pepper soy-sauce
 soy-sauce | soy sauce, soya sauce, tamari, shoyu | 41420300 | 4.9 0.8 53 | 10 cup=256 | soy wheat
@@ -46,7 +48,7 @@ vegetarian-gravy | vegetarian gravy, vegan gravy, mushroom gravy | 42204100 | 9.
 salsa | salsa, pico de gallo, salsa verde, taco sauce | 74402100 | 6.7 1.8 34 | 40 cup=256 | tomato onion chilli-pepper coriander ? garlic lime bell-pepper
 guacamole | guacamole, guac | 63409010 | 8.4 6.5 155 | 60 cup=240 | avocado lime onion ? tomato chilli-pepper coriander garlic milk
 tzatziki | tzatziki | 11440060 | 4.1 0.2 91 | 40 cup=240 | plain-yoghurt cucumber garlic herbs
-baba-ganoush | baba ganoush, moutabal, aubergine dip | 75412030 | 8.2 3.9 183 | 60 cup=240 | aubergine tahini garlic lemon ? yoghurt
+baba-ganoush | baba ganoush, moutabal, aubergine dip | 75412030 | 8.2 3.9 183 | 60 cup=240 | aubergine tahini garlic lemon ? plain-yoghurt
 dip | dip, sour cream dip, onion dip, spinach dip, artichoke dip | 12350010 | 3.9 0.3 432 | 40 cup=240 | sour-cream mayonnaise onion garlic | varied base
 taramasalata | taramasalata | ~14620130 | 4.2 0.2 337 | 40 cup=240 | caviar bread lemon ? onion egg
 tapenade | tapenade | 75510050 | 4.2 1.8 282 | 20 cup=256 | olives garlic anchovies
@@ -54,7 +56,7 @@ chutney | chutney, mango chutney, Branston pickle, piccalilli, relish, lime pick
 cranberry-sauce | cranberry sauce | 63207110 | 40 1.1 159 | 30 cup=280 slice=50 | cranberries sugar ? orange
 mint-sauce | mint sauce, chimichurri | ~75503020 | 35 1.1 130 | 10 cup=240 | herbs vinegar ? garlic chilli-pepper
 horseradish | horseradish, wasabi, horseradish sauce | 75503090 | 11 3.3 48 | 5 cup=240 | brassica ? mustard milk egg sulphites
-vinegar | vinegar, balsamic vinegar, balsamic, apple cider vinegar, wine vinegar, red wine vinegar | 64401000 | 0.9 0 21 | 10 cup=240 | ? sulphites grapes apple
+vinegar | vinegar, balsamic vinegar, balsamic, apple cider vinegar, wine vinegar, red wine vinegar, cider vinegar, sherry vinegar, white wine vinegar, rice vinegar | 64401000 | 0.9 0 21 | 10 cup=240 | ? sulphites grapes apple
 malt-vinegar | malt vinegar | 64401000 | 0.9 0 21 | 10 cup=240 | vinegar barley
 vinaigrette | vinaigrette, French dressing, Italian dressing, balsamic dressing, balsamic vinaigrette, oil and vinegar | 83106000 | 12 0 240 | 25 cup=235 | vinegar olive-oil ? mustard garlic herbs honey lemon | base
 salad-dressing | salad dressing, dressing | 83100100 | 5.9 0 430 | 25 cup=250 | vinaigrette ? mayonnaise milk anchovies sesame tree-nuts | base
@@ -74,7 +76,7 @@ mixed-spices | mixed spices, seasoning, paprika, cumin, turmeric, nutmeg, curry 
 lemon-juice | lemon juice | 61204000 | 6.9 0.3 22 | 8 | lemon ? sulphites
 lime-juice | lime juice | 61207000 | 8.4 0.4 25 | 8 | lime ? sulphites
 cocoa-powder | cocoa powder, cacao, cacao nibs, cacao powder | 11830150 | 58 37 228 | 5 cup=80 | cocoa ? milk soy tree-nuts
-sweetener | sweetener, stevia, Splenda, sucralose, Canderel, Sweet'N Low, Truvia, erythritol, xylitol, monk fruit, saccharin, aspartame, artificial sweetener | 91200000 | 90 0 349 | 0.8 | ? sweetcorn
+sweetener | sweetener, stevia, Splenda, sucralose, Canderel, Sweet'N Low, Truvia, erythritol, xylitol, monk fruit, saccharin, aspartame, artificial sweetener | 91200000 | 90 0 349 | 1 cup=160 | ? sweetcorn
 
 # sugar
 sugar | sugar, white sugar, brown sugar, cane sugar, sugar cube, demerara, jaggery, ~sweetened, ~candied | 91101000 | 100 0 401 | 8 cup=200 piece=4 | | sweet
@@ -89,5 +91,5 @@ biscoff-spread | Biscoff spread, cookie butter | ~91304090 | 62 5.4 539 | 20 cup
 chocolate-sauce | chocolate sauce, chocolate syrup, hot fudge | 91301080 | 67 0 269 | 30 cup=320 | chocolate | sweet
 caramel-sauce | caramel sauce, toffee sauce, dulce de leche, caramel syrup | 91304010 | 57 0 216 | 30 cup=320 | sugar milk | sweet
 condensed-milk | condensed milk | 11220000 | 54 0 321 | 19 cup=304 | milk sugar | sweet
-icing | icing, frosting, buttercream, sprinkles | 91305020 | 68 0 418 | 36 cup=290 | sugar butter ? egg soy | sweet
+icing | icing, frosting, buttercream, sprinkles, ~frosted, ~glazed | 91305020 | 68 0 418 | 36 cup=290 | sugar butter ? egg soy | sweet
 `;

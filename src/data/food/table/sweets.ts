@@ -28,7 +28,7 @@ energy-bar | energy bar, Clif bar, PowerBar, Luna bar, nutrition bar | 53720200 
 flapjack | ~flapjack | ~53712000 | 76 4.6 389 | 70 | oats butter sugar ? wheat dried-fruit mixed-nuts | sweet
 
 # biscuit
-cookie | cookie, ~biscuit | 53201000 | 65 2 492 | 30 piece=18 | cake-mix | sweet base
+cookie | cookie, ~biscuit, keks, 🍪 | 53201000 | 65 2 492 | 30 piece=18 | cake-mix | sweet base
 chocolate-chip-cookie | chocolate chip cookie, Chips Ahoy, Maryland cookie | 53206000 | 65 2 492 | 40 cup=81 piece=25 | cake-mix chocolate | sweet
 digestive | digestive, digestive biscuit, Hobnob, Rich Tea, Rich Tea biscuit, Marie biscuit, malted milk biscuit, Nice biscuit | 53241510 | 70 3.5 406 | 28 piece=13 | wheat sugar ? milk oats barley soy coconut | sweet
 chocolate-digestive | chocolate digestive, chocolate biscuit, chocolate Hobnob, Penguin bar, Tim Tam | 53209005 | 68 2.3 507 | 34 piece=17 | digestive chocolate | sweet
@@ -53,8 +53,8 @@ millionaires-shortbread | millionaire's shortbread, caramel slice, rocky road, t
 meringue | meringue, pavlova, Eton mess | 32401000 | 75 0 324 | 40 | egg sugar ? cream berries kiwi tree-nuts | sweet
 
 # cake
-cake | cake, birthday cake, gateau, layer cake, kuchen, 🍰, torte | 53100100 | 54 1 352 | 95 cup=100 slice=95 | cake-mix ? chocolate jam | sweet base
-sponge-cake | sponge cake, Victoria sponge, Swiss roll, angel food cake, Battenberg | 53118100 | 61 0.5 290 | 70 cup=50 slice=70 | cake-mix ? jam | sweet
+cake | cake, birthday cake, gateau, layer cake, kuchen, 🍰, torte, 🎂 | 53100100 | 54 1 352 | 95 cup=100 slice=95 | cake-mix ? chocolate jam | sweet base
+sponge-cake | sponge cake, Victoria sponge, Swiss roll, angel food cake, Battenberg, lamington, shortcake | 53118100 | 61 0.5 290 | 70 cup=50 slice=70 | cake-mix ? jam | sweet
 chocolate-cake | chocolate cake, Black Forest gateau, fudge cake, red velvet cake, Black Forest cake | 53105270 | 52 1.6 345 | 100 cup=100 slice=100 | cake-mix chocolate ? cherries | sweet
 carrot-cake | carrot cake | 53104260 | 52 1.1 374 | 100 cup=120 slice=100 | cake-mix carrot walnuts cinnamon ? raisins cream-cheese | sweet
 lemon-cake | lemon cake, lemon drizzle, lemon drizzle cake, lemon bar | 53114100 | 52 0.4 339 | 80 cup=100 slice=80 | cake-mix lemon | sweet
@@ -64,27 +64,27 @@ coffee-cake | coffee cake, crumb cake, coffee and walnut cake | 53610100 | 51 1.
 apple-cake | apple cake | 53102200 | 52 0.9 376 | 100 cup=120 slice=100 | cake-mix apple cinnamon | sweet
 banana-bread | banana bread, banana cake, banana loaf | 52405010 | 47 1.2 374 | 65 slice=65 | cake-mix banana ? walnuts | sweet
 pumpkin-bread | pumpkin bread, zucchini bread | 52404060 | 43 1.4 305 | 60 slice=60 | cake-mix pumpkin courgette spices | sweet
-cupcake | cupcake, fairy cake | 53120270 | 55 0.4 359 | 60 cup=100 | cake-mix ? chocolate | sweet base
+cupcake | cupcake, fairy cake, 🧁 | 53120270 | 55 0.4 359 | 60 cup=100 | cake-mix ? chocolate | sweet base
 snack-cake | snack cake, Twinkie, Little Debbie, mini roll, Mr Kipling | 53109200 | 64 1 374 | 45 | cake-mix ? chocolate beef | sweet
 cheesecake | cheesecake | 53104500 | 35 0.5 399 | 120 cup=180 slice=120 | cream-cheese cake-mix ? gelatine berries lemon | sweet base
 muffin | muffin | 52301000 | 53 1.1 375 | 105 | cake-mix ? chocolate berries | sweet base
 blueberry-muffin | blueberry muffin | 52302010 | 53 1.1 375 | 105 | cake-mix blueberries | sweet
 bran-muffin | bran muffin | 52304010 | 39 2.2 208 | 105 | cake-mix ? raisins | sweet
 scone | scone, fruit scone | 52105100 | 48 1.2 382 | 70 | cake-mix ? raisins | sweet base
-doughnut | doughnut, donut, Krispy Kreme, glazed doughnut, jam doughnut, beignet | 53520000 | 50 1.8 426 | 65 cup=60 | cake-mix yeast ? chocolate jam | sweet base
+doughnut | doughnut, donut, Krispy Kreme, glazed doughnut, jam doughnut, beignet, 🍩 | 53520000 | 50 1.8 426 | 65 cup=60 | cake-mix yeast ? chocolate jam | sweet base
 doughnut-holes | doughnut holes, Munchkins, Timbits | 53520170 | 50 1.8 426 | 60 piece=15 | doughnut | sweet
 churros | churros | 53520200 | 49 2.6 419 | 80 piece=26 | cake-mix cinnamon ? chocolate | sweet
-cinnamon-roll | cinnamon roll, cinnamon bun, cinnamon swirl, iced bun, Chelsea bun, sticky bun, honey bun | 51160110 | 49 1.2 452 | 90 | cake-mix yeast cinnamon ? raisins pecans | sweet
+cinnamon-roll | cinnamon roll, cinnamon bun, cinnamon swirl, iced bun, Chelsea bun, sticky bun, honey bun, Cinnabon, sweet roll | 51160110 | 49 1.2 452 | 90 | cake-mix yeast cinnamon ? raisins pecans | sweet
 hot-cross-bun | hot cross bun | ~51160000 | 54 3.1 321 | 70 | dough dried-fruit spices mixed-citrus ? egg butter | sweet
-danish-pastry | Danish pastry, Danish, pastry, pain aux raisins, turnover, pan dulce | 53510000 | 45 1.3 403 | 90 | cake-mix ? dried-fruit jam apple | sweet base
+danish-pastry | Danish pastry, Danish, pastry, pain aux raisins, turnover, pan dulce, pain au raisin | 53510000 | 45 1.3 403 | 90 | cake-mix ? dried-fruit jam apple | sweet base
 croissant | croissant | 51166000 | 46 2.6 406 | 60 | pastry yeast ? tree-nuts | sweet base
 pain-au-chocolat | pain au chocolat, chocolate croissant | 51166200 | 49 3.3 421 | 70 | croissant chocolate | sweet
-eclair | eclair, profiteroles, cream puff, cannoli, custard slice | 53420200 | 37 0.9 334 | 70 | cake-mix cream chocolate | sweet
+eclair | eclair, profiteroles, cream puff, cannoli, custard slice, vanilla slice | 53420200 | 37 0.9 334 | 70 | cake-mix cream chocolate | sweet
 pop-tart | Pop-Tart, toaster pastry | 53530000 | 72 1.8 385 | 100 piece=50 | wheat sugar soy gelatine ? jam milk sweetcorn | sweet
 apple-pie | apple pie | 53301000 | 38 1.8 296 | 125 cup=250 slice=125 | pastry apple sugar ? cinnamon | sweet
 fruit-pie | fruit pie, cherry pie, blueberry pie, fruit tart, ~tart, jam tart | 53303500 | 40 3.6 306 | 125 cup=250 slice=125 | pastry mixed-fruit sugar ? almonds | sweet
 pumpkin-pie | pumpkin pie, sweet potato pie | 53347000 | 36 1.7 249 | 130 cup=250 slice=130 | pastry pumpkin egg sugar spices ? sweet-potato | sweet
-pecan-pie | pecan pie, treacle tart | 53385000 | 50 1.9 449 | 115 cup=250 slice=115 | pastry pecans egg sugar | sweet
+pecan-pie | pecan pie, treacle tart, butter tart | 53385000 | 50 1.9 449 | 115 cup=250 slice=115 | pastry pecans egg sugar | sweet
 lemon-meringue-pie | lemon meringue pie, key lime pie, lemon tart | 53381000 | 44 1.1 294 | 125 cup=250 slice=125 | pastry lemon lime egg sugar | sweet
 banoffee-pie | banoffee pie, cream pie | 53341000 | 32 0.7 284 | 125 cup=250 slice=125 | pastry cream sugar ? banana chocolate coconut | sweet
 custard-tart | custard tart, egg tart, pastel de nata | 53344000 | 21 1.6 210 | 80 cup=250 | pastry custard | sweet
@@ -95,7 +95,7 @@ strudel | strudel, apple strudel, apfelstrudel | 53440000 | 37 0.8 281 | 125 | p
 baklava | baklava, kunafa | 53441110 | 38 2.5 440 | 55 | pastry pistachios walnuts honey ? peanuts sesame | sweet
 
 # dessert
-ice-cream | ice cream, gelato, vanilla ice cream, Ben & Jerry's, Haagen-Dazs, soft serve | 13110000 | 26 0.8 221 | 110 cup=135 slice=66 piece=65 | cream sugar ? egg mixed-nuts chocolate wheat | sweet base
+ice-cream | ice cream, gelato, vanilla ice cream, Ben & Jerry's, Haagen-Dazs, soft serve, 🍦, 🍨 | 13110000 | 26 0.8 221 | 110 cup=135 slice=66 piece=65 | cream sugar ? egg mixed-nuts chocolate wheat | sweet base
 ice-cream-cone | ice cream cone, Cornetto, ice cream sandwich | 13120740 | 28 0.9 229 | 100 | ice-cream wheat | sweet
 ice-cream-bar | ice cream bar, Magnum, choc ice, Klondike bar | 13120100 | 24 0.8 331 | 85 | ice-cream chocolate | sweet
 sundae | sundae, McFlurry, Blizzard, banana split, ice cream sundae | 13121000 | 32 1.1 243 | 180 cup=140 | ice-cream chocolate-sauce ? banana berries | sweet
@@ -113,31 +113,31 @@ sticky-toffee-pudding | sticky toffee pudding, sponge pudding, spotted dick | ~5
 creme-brulee | creme brulee, creme caramel, flan, panna cotta | 13210370 | 18 0 113 | 130 cup=260 | cream egg sugar ? gelatine | sweet
 tiramisu | tiramisu | 13252600 | 29 0.6 353 | 130 cup=145 | cake-mix mascarpone coffee cocoa ? wine | sweet caffeine
 trifle | trifle | 13252590 | 23 0.4 169 | 150 cup=145 | cake-mix custard cream berries gelatine ? wine | sweet
-jell-o | Jell-O, jelly pot, gelatin dessert, fruit jelly | 91501010 | 14 0 60 | 120 cup=240 | gelatine sugar ? mixed-fruit | sweet
+jell-o | Jell-O, jelly pot, gelatin dessert, fruit jelly, ~gelatine, ~gelatin | 91501010 | 14 0 60 | 120 cup=240 | gelatine sugar ? mixed-fruit | sweet
 sugar-free-jelly | sugar-free jelly, sugar-free Jell-O | 91511010 | 4.2 0 20 | 120 cup=240 | gelatine sweetener | sweet
 gulab-jamun | gulab jamun, jalebi, barfi, ladoo, laddu, rasgulla, mithai | 91718300 | 47 4 411 | 60 | milk sugar ? wheat chickpeas mixed-nuts coconut | sweet
 halva | halva, halwa | ~91728000 | 73 3.6 444 | 35 cup=160 | sesame sugar ? mixed-nuts wheat milk egg | sweet
 mochi | mochi | 55701000 | 54 0.7 279 | 45 | white-rice sugar ? beans milk soy sesame peanuts | sweet
 
 # confectionery
-chocolate | chocolate, milk chocolate, chocolate bar, ~Dairy Milk, 🍫, Cadbury, Galaxy, Hershey's, Milka, candy bar, chocolate buttons, Hershey's Kisses, Aero, Easter egg | 91705010 | 59 3.4 535 | 40 cup=160 piece=7 | cocoa milk sugar ? soy tree-nuts peanuts wheat | sweet base
+chocolate | chocolate, milk chocolate, chocolate bar, ~Dairy Milk, 🍫, Cadbury, Galaxy, Hershey's, Milka, candy bar, chocolate buttons, Hershey's Kisses, Aero, Easter egg, choco, schokolade, chocolat, Ghirardelli, Godiva, Ritter Sport, Rolo | 91705010 | 59 3.4 535 | 40 cup=160 piece=7 | cocoa milk sugar ? soy tree-nuts peanuts wheat | sweet base
 dark-chocolate | dark chocolate, plain chocolate, bitter chocolate | 91705300 | 60 7.2 550 | 25 cup=160 piece=10 | cocoa sugar ? milk soy tree-nuts peanuts | sweet base
 white-chocolate | white chocolate, Milkybar | 91705400 | 59 0.2 539 | 35 cup=160 piece=7 | chocolate | sweet
 chocolate-chips | chocolate chips, dark chocolate chips | 91705200 | 64 5.9 480 | 15 cup=225 | chocolate | sweet
-chocolate-truffles | chocolate truffles, truffles, Lindor, Lindt, pralines, Ferrero Rocher, Quality Street, Celebrations | 91705480 | 80 2.1 366 | 36 cup=160 piece=12 | chocolate cream ? hazelnuts egg | sweet
+chocolate-truffles | chocolate truffles, truffles, Lindor, Lindt, pralines, Ferrero Rocher, Quality Street, Celebrations, Ferrero, bonbon | 91705480 | 80 2.1 366 | 36 cup=160 piece=12 | chocolate cream ? hazelnuts egg | sweet
 nut-chocolate | nut chocolate, Toblerone, chocolate almonds, chocolate peanuts, chocolate covered almonds | 91705015 | 52 4.4 545 | 40 cup=160 | chocolate mixed-nuts ? honey egg raisins | sweet
 chocolate-raisins | chocolate raisins, Raisinets, yoghurt raisins | 91705550 | 68 3.1 390 | 35 cup=160 | chocolate raisins | sweet
 snickers | Snickers, Snickers bar, Baby Ruth, Butterfinger | 91705520 | 63 2.2 483 | 50 cup=160 | chocolate peanuts egg | sweet
-mars-bar | Mars bar, Milky Way, 3 Musketeers, Creme Egg, Crunchie | 91705510 | 74 1.2 446 | 48 cup=160 | chocolate egg barley | sweet
+mars-bar | Mars bar, Milky Way, 3 Musketeers, Creme Egg, Crunchie bar | 91705510 | 74 1.2 446 | 48 cup=160 | chocolate egg barley | sweet
 kitkat | KitKat, Twix, Kinder Bueno, Kinder | 91705080 | 65 1 510 | 45 cup=160 | chocolate wheat ? hazelnuts barley | sweet
 bounty | Bounty, Almond Joy, Mounds | 91705470 | 57 4.1 500 | 55 cup=160 | chocolate coconut ? almonds | sweet
 maltesers | Maltesers, Crunch bar | 91705020 | 60 3.3 511 | 37 cup=160 piece=2 | chocolate barley wheat | sweet
 m-ms | M&M's, Smarties, Minstrels, M&M | 91746100 | 71 2.8 492 | 45 cup=160 piece=1 | chocolate | sweet
 peanut-m-ms | peanut M&M's | 91746110 | 60 3.4 506 | 45 cup=160 piece=2.5 | chocolate peanuts | sweet
 reeses | Reese's, peanut butter cup, Reese's cup, Reese's peanut butter cup | 91705530 | 64 2.8 487 | 42 cup=160 piece=21 | chocolate peanut-butter | sweet
-sweets | sweets, candy, pick and mix, Skittles, Starburst, jelly beans, candy corn | 91700010 | 87 0.9 429 | 40 cup=160 piece=4 | sugar ? gelatine milk wheat soy sweetcorn | sweet base
+sweets | sweets, candy, pick and mix, Skittles, Starburst, jelly beans, candy corn, Swedish Fish, 🍬 | 91700010 | 87 0.9 429 | 40 cup=160 piece=4 | sugar ? gelatine milk wheat soy sweetcorn | sweet base
 gummy-bears | gummy bears, Haribo, wine gums, gummies, jelly babies, fruit pastilles, gummy worms, fruit snacks, Sour Patch Kids | 91745010 | 99 0.1 396 | 40 cup=160 piece=3 | sugar gelatine ? wheat mixed-fruit sweetcorn | sweet
-boiled-sweets | boiled sweets, hard candy, lollipop, Werther's, Jolly Rancher, Life Savers | 91745025 | 98 0 394 | 12 cup=160 piece=6 | sugar ? milk soy | sweet
+boiled-sweets | boiled sweets, hard candy, lollipop, Werther's, Jolly Rancher, Life Savers, lolly, 🍭 | 91745025 | 98 0 394 | 12 cup=160 piece=6 | sugar ? milk soy | sweet
 mints | mints, ~peppermint, Polo, Tic Tac, Mentos, Altoids, breath mint | 91745000 | 98 0 394 | 4 piece=2 | sugar ? gelatine | sweet
 toffee | toffee, Tootsie Roll, caramel, fudge, butterscotch, taffy | 91723030 | 82 0 384 | 30 cup=160 piece=9 | sugar butter ? tree-nuts peanuts soy | sweet
 liquorice | liquorice, licorice, Twizzlers, liquorice allsorts | 91721000 | 99 0.1 396 | 40 cup=160 piece=10 | sugar wheat ? gelatine coconut | sweet

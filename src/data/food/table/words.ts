@@ -11,8 +11,8 @@ microwaved, blanched, wilted, smoked, melted, warm, hot, cold, iced, chilled, sl
 shredded, crushed, crumbled, ground, mashed, peeled, unpeeled, shelled, pitted, seedless, skinless, boneless, skin,
 drained, whole, lean, thin, thick, soft, firm, smooth, chunky, crunchy, mild, mature, sharp, aged, strong, weak, salted,
 unsalted, lightly, low salt, low sodium, reduced sodium, low-fat, reduced-fat, fat-free, non-fat, full-fat, half-fat,
-part-skim, fat, mixed, assorted, baby, red, green, yellow, white, black, purple, dark, spicy, seasoned, air-popped, fillet, filet, floret, chunk, strip,
-cube, leaf, leaves, stalk, spear, halves, segment, kernel, side, topping, topped, breakfast, lunch, dinner, supper,
+part-skim, fat, mixed, assorted, baby, red, green, yellow, white, black, purple, dark, spicy, skinny, mum's, mom's, seasoned, air-popped, fillet, filet, floret, chunk, strip,
+cube, leaf, leaves, stalk, spear, segment, kernel, side, topping, topped, breakfast, lunch, dinner, supper,
 snack, takeaway, takeout, restaurant, deli, flavour, flavoured, drink,
 Tesco, Sainsbury's, Asda, Aldi, Lidl, Waitrose, Morrisons, M&S, Co-op, Kroger, Costco, Kirkland, Walmart, Great Value,
 Trader Joe's, Whole Foods, Publix, Woolworths, Coles, Starbucks, Costa, Pret, Greggs, Dunkin, Tim Hortons, Panera,
@@ -29,7 +29,7 @@ decaff decaf, expresso espresso, kabob kebab, kebap kebab, ceasar caesar, brocol
 sandwhich sandwich, tomatoe tomato, potatoe potato, wholewheat wholemeal, ww wholemeal, n and, pt pint, percent %, w with, plus and
 `;
 
-export const JOINERS = `and, with, +, on, in, over, or, then, topped with, served with, followed by`;
+export const JOINERS = `and, with, +, on, in, over, or, mit, und, con, then, topped with, served with, followed by`;
 
 /** They take out the food that follows. */
 export const NEGATIONS = `no, not, non, without, minus, hold the, instead of`;
