@@ -22,9 +22,9 @@ const DISCARD = { question: "Discard what you entered?", yes: "Discard", no: "Ke
 function contentOf(request: SheetRequest) {
   switch (request.sheet) {
     case "meal":
-      return <LogMeal date={request.date} edited={request.edited} />;
+      return <LogMeal day={request.day} edited={request.edited} />;
     case "reading":
-      return <Reading date={request.date} at={request.at} edited={request.edited} />;
+      return <Reading day={request.day} at={request.at} edited={request.edited} />;
     case "migraine":
       return <Migraine date={request.date} />;
     case "import":

@@ -5,7 +5,7 @@ import { Phone } from "./Phone";
 interface Fixtures {
   /** A new phone at Welcome, on the morning of 1 March 2027. */
   phone: Phone;
-  anotherPhone: () => Promise<Phone>;
+  anotherPhone: (zone?: string) => Promise<Phone>;
 }
 
 export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof startTestServer>> }>({
@@ -26,9 +26,9 @@ export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof st
   },
   anotherPhone: async ({ browser, timezoneId }, use) => {
     const contexts = [];
-    await use(async () => {
-      contexts.push(await browser.newContext());
-      return Phone.switchOn(await contexts.at(-1).newPage(), timezoneId);
+    await use(async (zone = timezoneId) => {
+      contexts.push(await browser.newContext({ timezoneId: zone }));
+      return Phone.switchOn(await contexts.at(-1).newPage(), zone);
     });
     await Promise.all(contexts.map((context) => context.close()));
   },

@@ -8,6 +8,14 @@ import { withSyncMarks } from "./syncStatus";
 import { isRatingShown } from "./therapy/phase";
 import { dateOf, startOfDate, toInstant } from "./time/calendar";
 
+/** What a form needs to know of the day on whose page it was opened. */
+export interface DayInView {
+  date: string;
+  /** Where the day began. */
+  zone: string;
+  mealTimesMs: number[];
+}
+
 /** One day's meals and readings, each with the zone in which its time is shown. Undefined while loading. */
 export function useDiaryDay(date: string) {
   const { nowMs, zone } = useClock();
@@ -35,7 +43,9 @@ export function useDiaryDay(date: string) {
       isBeforeTest: starts.every((start) => date < start),
       showsRating: isRatingShown({ date, eatenAt: meal.eatenAt }, starts, reports),
     }));
-    return { date, meals, readings };
+    const dayZone = (meals[0] ?? readings[0])?.zone ?? zone;
+    const place: DayInView = { date, zone: dayZone, mealTimesMs: meals.map(({ eatenAt }) => Date.parse(eatenAt)) };
+    return { date, place, meals, readings };
   }, [loaded, nowMs, zone, testStart, reports]);
 }
 

@@ -10,10 +10,10 @@ import { MINUTE_MS } from "./time/calendar";
 export type SavedMeal = Entry<"meal">;
 
 /** `edited` is the meal as it was when the form opened. `absorbedId` names one whose foods have moved into it. */
-export function saveMeal({ eatenAt, type, items, zone }: Meal, id?: string, absorbedId?: string, edited?: SavedMeal) {
+export function saveMeal({ eatenAt, type, items, zone }: Meal, edited?: SavedMeal, absorbedId?: string) {
   const db = currentDb();
   return db.atomically(async () => {
-    await save(db, "meal", id ?? crypto.randomUUID(), { eatenAt, type, items, zone }, edited);
+    await save(db, "meal", edited?.id ?? crypto.randomUUID(), { eatenAt, type, items, zone }, edited);
     if (absorbedId) await remove(db, "meal", absorbedId);
   });
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import type { DayInView } from "../data/diary";
 import { readingForm } from "../data/forms/reading";
 import { usePatient } from "../data/patient";
 import { deleteReading, saveReading, type SavedReading } from "../data/readings";
@@ -12,9 +13,9 @@ import { Field, MomentFields } from "./parts/ui/Fields";
 import { Form, useKeptForm, useSubmit } from "./parts/ui/Form";
 import { useFormClock } from "./parts/ui/useFormClock";
 
-export function ReadingSheet({ date, at, edited }: { date?: string; at?: string; edited?: SavedReading }) {
+export function ReadingSheet({ day, at, edited }: { day?: DayInView; at?: string; edited?: SavedReading }) {
   const { unit } = usePatient();
-  const { clock, when } = useFormClock(date, edited?.takenAt ?? at);
+  const { clock, when, dateFor, confirmDate } = useFormClock(day, edited?.takenAt ?? at, edited?.zone);
   const form = useKeptForm({
     resolver: zodResolver(readingForm(clock, edited)),
     defaultValues: { when, glucose: { value: edited ? formatGlucose(edited.valueMgdl, unit) : "", unit } },
@@ -24,6 +25,7 @@ export function ReadingSheet({ date, at, edited }: { date?: string; at?: string;
 
   const save = () =>
     submit(async (reading) => {
+      if (!(await confirmDate(reading.takenAt))) return;
       await saveReading(reading, edited);
       await close("Reading saved.");
     });
@@ -33,7 +35,7 @@ export function ReadingSheet({ date, at, edited }: { date?: string; at?: string;
       <Form form={form} onSubmit={save}>
         <Field name="glucose.value" label="Glucose" inputmode="decimal" data-autofocus={edited ? undefined : ""} />
         <ChoiceField name="glucose.unit" label="Unit" options={UNIT_LABELS} revalidates="glucose.value" />
-        <MomentFields timeLabel="Time" />
+        <MomentFields timeLabel="Time" dateFor={dateFor} />
       </Form>
       {edited && <DeleteButton what="reading" remove={() => deleteReading(edited.id)} />}
     </Sheet>

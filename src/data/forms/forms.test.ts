@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { historyForm } from "./history";
 import { mealForm } from "./meal";
+import { dateMeant } from "./moment";
 import { readingForm } from "./reading";
 
 const NOW_MS = Date.parse("2027-11-01T12:00:00Z");
@@ -90,4 +91,20 @@ describe("typed history answers", () => {
   });
 
   test.each(["None", "no", "n/a", "-"])("%j is no allergy", (value) => expect(typed("allergies", value)).toEqual([]));
+});
+
+describe("a typed time", () => {
+  const berlin = (clock) => Date.parse(`2027-03-${clock}+01:00`);
+
+  test.each([
+    ["after midnight on a late dinner's page is that night", "01", "00:10", "01T23:00", "05T09:00", "02"],
+    ["after midnight in a form opened before it is the new day", "01", "00:05", "01T23:58", "02T00:05", "02"],
+    ["before midnight in a form opened after it is last night", "02", "23:30", "02T00:10", "02T00:10", "01"],
+    ["that has not come yet stays on its day", "01", "00:30", "01T23:00", "01T23:00", "01"],
+    ["far from anything in view stays on its day", "01", "00:10", "01T19:00", "05T09:00", "01"],
+    ["that is still empty changes nothing", "01", "", "01T23:00", "05T09:00", "01"],
+  ])("%s", (_, day, time, inView, now, meant) => {
+    const ownClock = { ...clock, now: () => berlin(now) };
+    expect(dateMeant({ date: `2027-03-${day}`, time }, ownClock, [berlin(inView)])).toBe(`2027-03-${meant}`);
+  });
 });

@@ -18,7 +18,7 @@ export const mealForm = (clock: FormClock) =>
         return items.data ?? refuse(context, items.error.issues[0]!.message, 0, "name");
       }),
     })
-    .transform(({ when, type, items }) => ({ eatenAt: when, type, items }));
+    .transform(({ when, type, items }) => ({ eatenAt: when, type, items, zone: clock.zone }));
 
 export type MealFields = z.input<ReturnType<typeof mealForm>>;
 

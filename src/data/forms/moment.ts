@@ -1,6 +1,14 @@
 import * as z from "zod";
 import { calendarDate } from "../schema/fields";
-import { EARLIEST_DATE, instantOfWallClock, isInFuture, toInstant, wallClock } from "../time/calendar";
+import {
+  addDays,
+  EARLIEST_DATE,
+  instantOfWallClock,
+  isInFuture,
+  MINUTE_MS,
+  toInstant,
+  wallClock,
+} from "../time/calendar";
 import { refuse } from "./typed";
 
 export interface Moment {
@@ -30,6 +38,22 @@ export interface FormClock {
   now: () => number;
   /** The instant that the form opened with. */
   shownMs: number;
+}
+
+/** A meal's readings, and a meal that is logged late, lie within this of it. */
+const SAME_NIGHT_MS = 180 * MINUTE_MS;
+
+/**
+ * The date that a typed time means: the form's own, unless the other side of midnight is close to something that the
+ * patient has in view, such as a late dinner or the present moment.
+ */
+export function dateMeant({ date, time }: Moment, { zone, now, shownMs }: FormClock, inViewMs: readonly number[]) {
+  function distanceOn(day: string) {
+    const atMs = instantOfMoment({ date: day, time }, zone, shownMs);
+    return atMs === null || isInFuture(atMs, now()) ? Infinity : Math.min(...inViewMs.map((ms) => Math.abs(ms - atMs)));
+  }
+  const limitMs = Math.min(SAME_NIGHT_MS, distanceOn(date));
+  return [addDays(date, -1), addDays(date, 1)].find((day) => distanceOn(day) < limitMs) ?? date;
 }
 
 export const momentField = ({ zone, now, shownMs }: FormClock) =>

@@ -25,4 +25,4 @@ export const readingForm = (clock: FormClock, edited?: Reading) =>
         return isInRange(valueMgdl) ? { valueMgdl, unit } : refuse(context, rangeMessage(number, unit), "value");
       }),
     })
-    .transform(({ when, glucose }) => ({ takenAt: when, ...glucose }));
+    .transform(({ when, glucose }) => ({ takenAt: when, zone: clock.zone, ...glucose }));

@@ -11,7 +11,7 @@ import { Group, Row } from "../parts/ui/Group";
 import { EmptyState, Loading } from "../parts/ui/States";
 import { MealRow } from "./MealRow";
 
-function Day({ day: { date, meals, readings } }: { day: DiaryDay }) {
+function Day({ day: { date, place, meals, readings } }: { day: DiaryDay }) {
   const { open } = useSheets();
   const scale = sharedScale(meals.flatMap(({ assessment }) => (assessment.evaluable ? [assessment] : [])));
   const isInTest = date >= usePatient().testStart.date;
@@ -30,14 +30,14 @@ function Day({ day: { date, meals, readings } }: { day: DiaryDay }) {
         {meals.map((meal) => (
           <MealRow key={meal.id} meal={meal} scale={scale} />
         ))}
-        <Row icon={restaurantOutline} onClick={() => open({ sheet: "meal", date })}>
+        <Row icon={restaurantOutline} onClick={() => open({ sheet: "meal", day: place })}>
           Log meal
         </Row>
       </Group>
       <MigraineEntry key={date} date={date} title="Migraine" />
       <Group title="Readings">
         <ReadingList key={date} readings={readings} />
-        <Row icon={addOutline} onClick={() => open({ sheet: "reading", date })}>
+        <Row icon={addOutline} onClick={() => open({ sheet: "reading", day: place })}>
           Add reading
         </Row>
       </Group>

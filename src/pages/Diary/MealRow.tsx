@@ -1,4 +1,3 @@
-import { useClock } from "../../data/clock";
 import type { DiaryMeal } from "../../data/diary";
 import { usePatient } from "../../data/patient";
 import type { CurveScale } from "../../data/report/curveScale";
@@ -31,7 +30,6 @@ function explain(assessment: NoEvaluation, at: (minute: number) => string) {
 }
 
 function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
-  const { zone } = useClock();
   const { unit } = usePatient();
   const { assessment } = meal;
   if (meal.isBeforeTest) return <span className="detail">From before your test, so it does not count.</span>;
@@ -39,7 +37,7 @@ function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
     if (meal.showsRating) return <MealResult meal={assessment} scale={scale} unit={unit} />;
     return <strong className="detail">✓ Evaluable</strong>;
   }
-  const at = (minute: number) => formatTime(Date.parse(meal.eatenAt) + minute * MINUTE_MS, zone);
+  const at = (minute: number) => formatTime(Date.parse(meal.eatenAt) + minute * MINUTE_MS, meal.zone);
   return (
     <span className="detail">
       <strong>{meal.isWaiting ? "Waiting for readings." : "Not evaluable."}</strong> {explain(assessment, at)}
@@ -49,12 +47,11 @@ function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
 
 export function MealRow({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
   const { open } = useSheets();
-  const { zone } = useClock();
   return (
     <Row onClick={() => open({ sheet: "meal", edited: meal })}>
       <span className="spread">
         <strong>
-          {formatTime(meal.eatenAt, zone)} · {mealTypeLabel(meal.type)}
+          {formatTime(meal.eatenAt, meal.zone)} · {mealTypeLabel(meal.type)}
         </strong>
         <PendingBadge mark={meal.mark} />
       </span>

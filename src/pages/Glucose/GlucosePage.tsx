@@ -1,9 +1,8 @@
 import { addOutline } from "ionicons/icons";
-import { useClock } from "../../data/clock";
 import { useDiaryDay, useLastDayWithReadings, type DiaryDay } from "../../data/diary";
 import { usePatient } from "../../data/patient";
 import { toSample } from "../../data/schema/vocabulary";
-import { formatTime, formatTimeOfDay, weekdayAndDate } from "../../data/text/dates";
+import { formatTime, weekdayAndDate } from "../../data/text/dates";
 import { capitalised, listed } from "../../data/text/words";
 import { addDays, instantOfWallClock, startOfDate } from "../../data/time/calendar";
 import { ChartFigure } from "../parts/glucose/ChartFigure";
@@ -18,18 +17,21 @@ import { Group, Row } from "../parts/ui/Group";
 import { EmptyState, Loading } from "../parts/ui/States";
 import { ImportList } from "./ImportList";
 
-function DayChart({ day: { date, readings, meals } }: { day: DiaryDay }) {
-  const { zone } = useClock();
-  const tick = (atMs: number, time: string) => ({ atMs, label: formatTimeOfDay(time).replace(":00\u00a0", " ") });
+/** A day of travel can be longer than 24 hours. It is drawn whole, on the clock of the place where it began. */
+function DayChart({ day: { date, place, readings, meals } }: { day: DiaryDay }) {
+  const { zone, mealTimesMs } = place;
+  const samples = readings.map(toSample);
+  const timesMs = [...mealTimesMs, samples[0]!.atMs, samples.at(-1)!.atMs];
   const ticks = [
-    ...["00:00", "06:00", "12:00", "18:00"].map((time) => tick(instantOfWallClock(`${date}T${time}`, zone), time)),
-    tick(startOfDate(addDays(date, 1), zone), "00:00"),
-  ];
+    Math.min(startOfDate(date, zone), ...timesMs),
+    ...["06:00", "12:00", "18:00"].map((time) => instantOfWallClock(`${date}T${time}`, zone)),
+    Math.max(startOfDate(addDays(date, 1), zone), ...timesMs),
+  ].map((atMs) => ({ atMs, label: formatTime(atMs, zone).replace(":00\u00a0", " ") }));
   return (
     <ChartFigure
-      samples={readings.map(toSample)}
-      mealTimesMs={meals.map(({ eatenAt }) => Date.parse(eatenAt))}
-      mealsText={capitalised(listed(meals.map(({ type, eatenAt }) => `${type} at ${formatTime(eatenAt, zone)}`)))}
+      samples={samples}
+      mealTimesMs={mealTimesMs}
+      mealsText={capitalised(listed(meals.map((meal) => `${meal.type} at ${formatTime(meal.eatenAt, meal.zone)}`)))}
       ticks={ticks}
       unit={usePatient().unit}
     />
@@ -63,7 +65,7 @@ export function GlucosePage() {
         <Loading />
       )}
       <div className="side-by-side">
-        <Button icon={addOutline} onClick={() => open({ sheet: "reading", date })}>
+        <Button icon={addOutline} onClick={() => open({ sheet: "reading", day: day?.place })}>
           Add reading
         </Button>
         <ImportButton kind="secondary" />

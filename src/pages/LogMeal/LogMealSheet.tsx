@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
+import type { DayInView } from "../../data/diary";
 import { mealForm, toItemFields } from "../../data/forms/meal";
 import { instantOfMoment } from "../../data/forms/moment";
 import { deleteMeal, joinMeals, saveMeal, useOverlappingMeal, type SavedMeal } from "../../data/meals";
@@ -22,8 +23,8 @@ import { FoodLines } from "./FoodLines";
 import "./logMeal.css";
 import { MeasuringAdvice, OverlapNotice } from "./Timing";
 
-export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMeal }) {
-  const { clock, when } = useFormClock(date, edited?.eatenAt);
+export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedMeal }) {
+  const { clock, when, dateFor, confirmDate } = useFormClock(day, edited?.eatenAt, edited?.zone);
   const form = useKeptForm({
     resolver: zodResolver(mealForm(clock)),
     defaultValues: {
@@ -44,12 +45,17 @@ export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMe
   const other = useOverlappingMeal(atMs, edited?.id);
   const joinable = other && atMs !== null && isSameMeal(atMs, Date.parse(other.eatenAt)) ? other : null;
 
-  const save = () => submit((meal) => saveMeal(meal, edited?.id).then(() => close("Meal saved.")));
+  const save = () =>
+    submit(async (meal) => {
+      if (!(await confirmDate(meal.eatenAt))) return;
+      await saveMeal(meal, edited);
+      await close("Meal saved.");
+    });
 
   async function addTo(earlier: SavedMeal, more: Meal) {
     const joined = mealSchema.safeParse(joinMeals(earlier, more));
     if (!joined.success) return form.setError("root", { message: joined.error.issues[0]?.message });
-    await saveMeal(joined.data, earlier.id, edited?.id);
+    await saveMeal(joined.data, earlier, edited?.id);
     await close(`Added to your ${earlier.type}.`);
   }
 
@@ -70,7 +76,7 @@ export function LogMealSheet({ date, edited }: { date?: string; edited?: SavedMe
   return (
     <Sheet footer={footer}>
       <Form form={form} onSubmit={join ?? save}>
-        <MomentFields timeLabel="Time of first bite" />
+        <MomentFields timeLabel="Time of first bite" dateFor={dateFor} />
         {other && <OverlapNotice other={other} isJoinable={joinable !== null} />}
         <FoodLines />
         <ChoiceField

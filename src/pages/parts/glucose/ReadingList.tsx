@@ -1,4 +1,3 @@
-import { useClock } from "../../../data/clock";
 import type { DiaryReading } from "../../../data/diary";
 import { usePatient } from "../../../data/patient";
 import { formatGlucoseWithUnit } from "../../../data/schema/units";
@@ -13,7 +12,7 @@ function ReadingRow({ reading }: { reading: DiaryReading }) {
   return (
     <Row onClick={() => open({ sheet: "reading", edited: reading })}>
       <span className="spread">
-        <span className="detail">{formatTime(reading.takenAt, useClock().zone)}</span>
+        <span className="detail">{formatTime(reading.takenAt, reading.zone)}</span>
         <PendingBadge mark={reading.mark} />
         <span>{formatGlucoseWithUnit(reading.valueMgdl, usePatient().unit)}</span>
       </span>

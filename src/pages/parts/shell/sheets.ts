@@ -1,12 +1,13 @@
 import { createContext, useContext } from "react";
+import type { DayInView } from "../../../data/diary";
 import type { SavedMeal } from "../../../data/meals";
 import type { SavedReading } from "../../../data/readings";
 import type { ToastOptions } from "./feedback";
 
-/** Without a date or an instant, a new entry is for now. */
+/** Without a day or an instant, a new entry is for now. */
 export type SheetRequest =
-  | { sheet: "meal"; date?: string; edited?: SavedMeal }
-  | { sheet: "reading"; date?: string; at?: string; edited?: SavedReading }
+  | { sheet: "meal"; day?: DayInView; edited?: SavedMeal }
+  | { sheet: "reading"; day?: DayInView; at?: string; edited?: SavedReading }
   | { sheet: "migraine"; date: string }
   | { sheet: "import"; file: File }
   | { sheet: "history" };

@@ -1,7 +1,10 @@
 import { IonInput } from "@ionic/react";
-import type { ComponentProps, CSSProperties } from "react";
+import { useEffect, useEffectEvent, type ComponentProps, type CSSProperties } from "react";
+import { useFormContext } from "react-hook-form";
 import { useClock } from "../../../data/clock";
+import type { Moment } from "../../../data/forms/moment";
 import { dayName, formatTimeOfDay } from "../../../data/text/dates";
+import { useKept } from "../shell/draft";
 import { useText, type TextProps } from "./useText";
 
 type FieldProps = TextProps & Omit<ComponentProps<typeof IonInput>, keyof TextProps | "ref">;
@@ -21,7 +24,19 @@ function PickerField({ type, ...props }: TextProps & { type: "date" | "time" }) 
   return <IonInput type={type} max={type === "date" ? today : undefined} data-picker="" style={style} {...text} />;
 }
 
-export function MomentFields({ timeLabel }: { timeLabel: string }) {
+/** Until the patient picks a date, it follows the time across midnight. */
+export function MomentFields({ timeLabel, dateFor }: { timeLabel: string; dateFor: (time: string) => string }) {
+  const { subscribe, setValue } = useFormContext<{ when: Moment }>();
+  const [isDatePicked, setDatePicked] = useKept("isDatePicked", false);
+  const follow = useEffectEvent((name: string | undefined, { date, time }: Moment) => {
+    if (isDatePicked || date === dateFor(time)) return;
+    if (name === "when.date") setDatePicked(true);
+    if (name === "when.time") setValue("when.date", dateFor(time));
+  });
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ name, values }) => follow(name, values.when) }),
+    [subscribe],
+  );
   return (
     <div className="side-by-side">
       <PickerField name="when.time" type="time" label={timeLabel} />

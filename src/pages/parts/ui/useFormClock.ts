@@ -1,13 +1,38 @@
 import { readClock } from "../../../data/clock";
-import { toMoment, type FormClock } from "../../../data/forms/moment";
-import { MINUTE_MS } from "../../../data/time/calendar";
+import type { DayInView } from "../../../data/diary";
+import { dateMeant, toMoment, type FormClock } from "../../../data/forms/moment";
+import { fullDate } from "../../../data/text/dates";
+import { dateOf, daysBetween, startOfMinute } from "../../../data/time/calendar";
 import { useKept } from "../shell/draft";
+import { useConfirm } from "../shell/feedback";
 
-/** The time that an entry's form opens with. For an earlier day it is left empty, as any guess would be wrong. */
-export function useFormClock(date: string | undefined, at: string | undefined) {
-  const [{ nowMs, zone, today }] = useKept("openedAt", readClock());
+/** Further back than this, a date is more likely a slip in the picker than a late entry. */
+const UNQUESTIONED_DAYS = 31;
+
+/**
+ * The time and the place of an entry's form: those of the entry at `at`, of the day in view, or else here and now. For
+ * an earlier day the time is left empty, as any guess would be wrong.
+ */
+export function useFormClock(day: DayInView | undefined, at: string | undefined, zoneOfEntry: string | undefined) {
+  const [opened] = useKept("openedAt", readClock());
+  const confirm = useConfirm();
+  const earlierDay = day?.date === opened.today ? undefined : day;
+  const zone = zoneOfEntry ?? earlierDay?.zone ?? opened.zone;
   // Whole minutes, so that a reading and a first bite entered in the same minute count as simultaneous.
-  const shownMs = at ? Date.parse(at) : nowMs - (nowMs % MINUTE_MS);
+  const shownMs = at ? Date.parse(at) : startOfMinute(opened.nowMs);
   const clock: FormClock = { zone, now: Date.now, shownMs };
-  return { clock, when: date && date !== today ? { date, time: "" } : toMoment(shownMs, zone) };
+  const when = earlierDay ? { date: earlierDay.date, time: "" } : toMoment(shownMs, zone);
+
+  return {
+    clock,
+    when,
+    dateFor: (time: string) =>
+      dateMeant({ date: when.date, time }, clock, earlierDay?.mealTimesMs ?? (at ? [shownMs] : [shownMs, Date.now()])),
+    confirmDate: async (instant: string) => {
+      const date = dateOf(Date.parse(instant), zone);
+      if (daysBetween(date, when.date) <= UNQUESTIONED_DAYS) return true;
+      const detail = `That is ${daysBetween(date, opened.today)} days ago.`;
+      return confirm({ question: `Was this on ${fullDate(date)}?`, detail, yes: "Yes, save", no: "Change the date" });
+    },
+  };
 }

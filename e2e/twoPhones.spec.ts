@@ -1,0 +1,120 @@
+import { writePlain } from "../src/data/import/testing/writers";
+import { expect, test } from "./support/fixtures";
+import { day, newAddress } from "./support/Phone";
+
+const SYNC = "**/api/{sync,anamnesis}";
+
+/** Lets `edit` happen on both phones without a connection, and then syncs them. */
+async function apart(phones, edit) {
+  for (const { page } of phones) await page.route(SYNC, (route) => route.abort());
+  await edit();
+  for (const { page } of phones) await page.unroute(SYNC);
+  for (const phone of [...phones, phones[0]]) await phone.syncNow();
+}
+
+async function secondPhone(phone, anotherPhone, email) {
+  await phone.syncNow();
+  const other = await anotherPhone();
+  await other.setClock(`${day(1)}T12:00`);
+  await other.signIn(email);
+  await expect(other.text("day 1 of 14")).toBeVisible();
+  return other;
+}
+
+async function editHistory(phone, answers) {
+  await phone.goTo("Settings");
+  await phone.openSheet("Edit history");
+  await phone.giveHistory(answers);
+  await expect(phone.sheet).toHaveCount(0);
+}
+
+test("an offline phone drops neither an allergy nor an attack that it had not seen", async ({
+  phone,
+  anotherPhone,
+}) => {
+  const other = await secondPhone(phone, anotherPhone, await phone.startTest());
+  await apart([phone, other], async () => {
+    await editHistory(phone, { allergies: "Kiwi" });
+    await phone.goTo("Home");
+    await phone.openSheet("Migraine today");
+    await phone.closeSheet("8");
+    await other.tap(/^No (migraine|headache)/);
+    await editHistory(other, { migraineDays: "7" });
+  });
+  for (const one of [phone, other]) {
+    const { history, migraineDays } = await one.exportedData();
+    expect(history).toMatchObject({ allergies: ["Kiwi"], migraineDaysPerMonth: 7 });
+    expect(migraineDays).toMatchObject([{ intensity: 8 }]);
+  }
+});
+
+test("a form that was open while a food arrived keeps that food", async ({ phone, anotherPhone }) => {
+  const email = await phone.startTest();
+  await phone.logMeal(["Toast"]);
+  const other = await secondPhone(phone, anotherPhone, email);
+  for (const one of [phone, other]) {
+    await one.goTo("Diary");
+    await one.openSheet(/Toast/);
+  }
+  await other.tap("Add another food");
+  await other.fill("Food or drink 2", "Cheese");
+  await other.closeSheet("Save");
+  await other.syncNow();
+
+  await phone.setClock(`${day(1)}T12:05`);
+  await expect(phone.page.getByText("Toast, Cheese").first()).toBeAttached();
+  await phone.fill("Portion", "2 slices");
+  await phone.closeSheet("Save");
+  await expect(phone.text("Toast (2 slices), Cheese")).toBeVisible();
+});
+
+test("a history finished offline does not take the test back to day 1", async ({ phone, anotherPhone }) => {
+  const email = newAddress();
+  await phone.signIn(email);
+  const consentSent = phone.page.waitForResponse((response) => /consentAt/.test(response.request().postData()));
+  await phone.consent();
+  await consentSent;
+  const other = await anotherPhone();
+  await other.signIn(email);
+  await expect(other.text(/^Step 1 of/)).toBeVisible();
+
+  await apart([phone, other], async () => {
+    await phone.giveHistory();
+    for (const one of [phone, other]) await one.setClock(`${day(8)}T09:00`);
+    await other.giveHistory();
+  });
+  for (const one of [phone, other]) {
+    await one.goTo("Home");
+    await expect(one.text("day 8 of 14")).toBeVisible();
+  }
+});
+
+test("a reading whose time is corrected on both phones stays one reading", async ({ phone, anotherPhone }) => {
+  const email = await phone.startTest();
+  await phone.goTo("Glucose");
+  await phone.addReading("91", `${day(1)}T05:00`);
+  await phone.importFile(writePlain([{ atMs: Date.parse(`${day(1)}T05:00Z`), valueMgdl: 92 }], { zone: phone.zone }));
+  const other = await secondPhone(phone, anotherPhone, email);
+
+  await apart([phone, other], async () => {
+    for (const [one, minute] of [
+      [phone, "10"],
+      [other, "20"],
+    ]) {
+      await one.goTo("Glucose");
+      await one.tap(/^1 imported reading/);
+      for (const hour of ["05", "06"]) {
+        await one.openSheet(new RegExp(`^${hour}:00`));
+        await one.fill("Time", `${hour}:${minute}`);
+        await one.closeSheet("Save");
+      }
+    }
+  });
+  for (const one of [phone, other]) {
+    const { readings } = await one.exportedData();
+    expect(readings.map(({ takenAt, valueMgdl }) => `${takenAt.slice(11, 16)} ${valueMgdl}`)).toEqual([
+      "04:20 91",
+      "05:20 92",
+    ]);
+  }
+});
