@@ -1,4 +1,4 @@
-import type { MigraineDay } from "./schema/diary";
+import type { HeadacheDay } from "./schema/headache";
 import { migraineDaysBetween } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { remove, save } from "./store/write";
@@ -15,7 +15,7 @@ export const useMigraineDay = (date: string) =>
   );
 
 /** `opened` is the entry that the patient saw, if any. An attack that she has not seen stays. */
-export const saveMigraineDay = ({ date, intensity, note }: MigraineDay, opened?: MigraineDay | null) =>
+export const saveMigraineDay = ({ date, intensity, note }: HeadacheDay, opened?: HeadacheDay | null) =>
   save(currentDb(), "migraineDay", date, { date, intensity, note }, opened === null ? {} : opened);
 
 export const deleteMigraineDay = (date: string) => remove(currentDb(), "migraineDay", date);

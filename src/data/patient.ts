@@ -70,7 +70,10 @@ export function submitHistory(answers: Answers, opened?: Partial<Answers>) {
   const db = currentDb();
   const { nowMs, today } = readClock();
   return db.atomically(async () => {
-    await saveSingle(db, "history", { ...answers, completedAt: toInstant(nowMs) }, opened);
+    const before = await db.single("history");
+    const isSameBaseline = before && (opened ?? before).migraineDaysPerMonth === answers.migraineDaysPerMonth;
+    const completedAt = isSameBaseline ? before.completedAt : toInstant(nowMs);
+    await saveSingle(db, "history", { ...answers, completedAt }, opened);
     if (await db.single("historyDraft")) await remove(db, "historyDraft", "historyDraft");
     if (exclusionsOf(answers).length === 0 && !(await db.single("testStart"))) {
       await saveSingle(db, "testStart", { date: today, earlier: [] });

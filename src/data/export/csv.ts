@@ -5,7 +5,9 @@ import { formatGlucose, UNIT_LABELS } from "../schema/units";
 import type { Database } from "../store/database";
 import { STRENGTH_LABELS, TIP_HEADINGS, tipEvidence, tipTitle } from "../text/advice";
 import { historyRows } from "../text/findings";
+import { dayDetails, dayTitle } from "../text/headache";
 import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../text/meals";
+import { MEDICINE_GROUP_LABELS, RELIEF_LABELS } from "../text/medicines";
 import { withMarks } from "../therapy/tipMarks";
 import { MINUTE_MS, toInstant } from "../time/calendar";
 import { writeReadings, type Everything } from "./everything";
@@ -43,9 +45,22 @@ function* rowsOf(all: Everything, local: (instant: string, zone?: string) => str
   for (const { name, meaning } of all.foodCorrections) {
     yield [local(all.exportedAt), "Food correction", null, name, meaning.is === "food" ? meaning.food : meaning.is];
   }
-  for (const { date, intensity, note } of all.migraineDays) {
-    if (intensity === null) yield [date, "No migraine", null, "", note ?? ""];
-    else yield [date, "Migraine day", null, `Intensity ${intensity} of 10`, note ?? ""];
+  for (const day of all.migraineDays) {
+    const [entry, ...strength] =
+      day.intensity === null ? [dayTitle(day)] : ["Migraine day", `Intensity ${day.intensity} of 10`];
+    yield [day.date, entry, null, [...strength, ...dayDetails(day)].join(", "), day.note ?? ""];
+  }
+  for (const { date, name, medicineClass, helped } of all.intakes) {
+    yield [
+      date,
+      "Medicine",
+      null,
+      `${name} (${MEDICINE_GROUP_LABELS[medicineClass]})`,
+      helped ? RELIEF_LABELS[helped] : "",
+    ];
+  }
+  for (const { id, facts } of all.acknowledgements) {
+    if (facts.length > 0) yield ["", "Acknowledged", null, id, facts.join(", ")];
   }
   for (const { createdAt, testStart, testEnd, meals, tips } of all.reports) {
     yield [local(createdAt), "Report", null, `Test from ${testStart} to ${testEnd}`];

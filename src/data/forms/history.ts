@@ -37,7 +37,7 @@ export const historyForm = z.object({
 });
 
 export type HistoryFields = z.input<typeof historyForm>;
-export type Question = keyof Answers;
+export type Question = keyof HistoryFields;
 
 const QUESTIONS = historyForm.keyof().options;
 

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { migraineDaySchema } from "../schema/diary";
+import { headacheDaySchema } from "../schema/headache";
 import { trimmedOrNull } from "./typed";
 
-export const migraineForm = z.object({ note: trimmedOrNull.pipe(migraineDaySchema.shape.note) });
+export const migraineForm = z.object({ note: trimmedOrNull.pipe(headacheDaySchema.shape.note) });

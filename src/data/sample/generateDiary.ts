@@ -1,4 +1,5 @@
-import type { Meal, MigraineDay } from "../schema/diary";
+import type { Meal } from "../schema/diary";
+import type { HeadacheDay } from "../schema/headache";
 import type { Answers } from "../schema/history";
 import type { MealType, Sample } from "../schema/vocabulary";
 import { datesBetween, instantOfWallClock, MINUTE_MS, startOfDate, addDays, toInstant } from "../time/calendar";
@@ -97,7 +98,7 @@ export function generateDiary(from: string, to: string, zone: string) {
     if (day % 6 === 3) eat(date, "13:50", "snack", [15, "Apple"]);
   });
 
-  const migraineDays = dates.map((date, day): MigraineDay => {
+  const migraineDays = dates.map((date, day): HeadacheDay => {
     const hurts = day % 5 === 2;
     return { date, intensity: hurts ? 4 + (day % 4) : null, note: null };
   });

@@ -1,13 +1,16 @@
 import * as z from "zod";
-import { migraineDaySchema } from "./diary";
-import { calendarDate, filledText } from "./fields";
-import { DURATIONS, MEDICINE_CLASSES, RELIEFS } from "./headacheVocabulary";
+import { calendarDate, filledText, list, text } from "./fields";
+import { DURATIONS, MAX_FACTS, MEDICINE_CLASSES, RELIEFS } from "./headacheVocabulary";
 
 /** Set or empty, never false: in a merge a value beats an empty field, so no phone clears what it had not seen. */
 const flag = z.literal(true).nullish();
 
 /** Each answer has a field of its own. Where two phones answered differently, the worse answer counts. */
-export const headacheDaySchema = migraineDaySchema.extend({
+export const headacheDaySchema = z.object({
+  date: calendarDate,
+  /** Null is no migraine. Zero is a migraine day without pain, such as aura alone. */
+  intensity: z.int().min(0).max(10).nullable(),
+  note: text(2000).nullable(),
   otherHeadache: flag,
   headacheFree: flag,
   duration: z.enum(DURATIONS).nullish(),
@@ -27,3 +30,6 @@ export const intakeSchema = z.object({
   helped: z.enum(RELIEFS).nullable(),
 });
 export type Intake = z.infer<typeof intakeSchema>;
+
+/** What the patient has seen of a note or a question on Home. Its id is the topic. */
+export const acknowledgementSchema = z.object({ facts: list(text(40), MAX_FACTS) });

@@ -21,3 +21,12 @@ export type MedicineClass = (typeof MEDICINE_CLASSES)[number];
 
 export const RELIEFS = ["yes", "partly", "no"] as const;
 export type Relief = (typeof RELIEFS)[number];
+
+/** The most that one acknowledgement holds. */
+export const MAX_FACTS = 400;
+
+export const SEXES = ["female", "male", "other"] as const;
+
+/** "combined" holds oestrogen: the combined pill, the patch and the ring. */
+export const CONTRACEPTIONS = ["none", "combined", "progestogen", "unsure"] as const;
+export type Contraception = (typeof CONTRACEPTIONS)[number];

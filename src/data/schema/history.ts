@@ -1,5 +1,6 @@
 import * as z from "zod";
-import { filledText, instant, list } from "./fields";
+import { calendarDate, filledText, instant, list } from "./fields";
+import { CONTRACEPTIONS, SEXES } from "./headacheVocabulary";
 import { DIET_TYPES } from "./vocabulary";
 
 const yesOrNo = z.boolean("Choose yes or no.");
@@ -8,10 +9,13 @@ const names = list(filledText(100), 30);
 const daysMessage = "Enter a whole number from 0 to 31.";
 const heightMessage = "Enter your height in centimetres, from 100 to 250.";
 const weightMessage = "Enter your weight in kilograms, from 25 to 350.";
+const drinksMessage = "Enter a whole number from 0 to 30.";
+
+const daysPerMonth = z.int(daysMessage).min(0, daysMessage).max(31, daysMessage);
 
 export const answersSchema = z.object({
   doctorDiagnosis: yesOrNo,
-  migraineDaysPerMonth: z.int(daysMessage).min(0, daysMessage).max(31, daysMessage),
+  migraineDaysPerMonth: daysPerMonth,
   aura: yesOrNo,
   preventiveMeds: names,
   diabetes: yesOrNo,
@@ -21,10 +25,19 @@ export const answersSchema = z.object({
   allergies: names,
   heightCm: z.int(heightMessage).min(100, heightMessage).max(250, heightMessage),
   weightKg: z.number(weightMessage).min(25, weightMessage).max(350, weightMessage),
+  // The rest is optional. Null is a question that was left blank, and a missing field one that was never asked.
+  otherHeadacheDaysPerMonth: daysPerMonth.nullish(),
+  acuteMeds: names.optional(),
+  earlierPreventives: names.optional(),
+  contraception: z.enum(CONTRACEPTIONS).nullish(),
+  caffeineDrinksPerDay: z.int(drinksMessage).min(0, drinksMessage).max(30, drinksMessage).nullish(),
+  name: filledText(100).nullish(),
+  birthDate: calendarDate.nullish(),
+  sex: z.enum(SEXES).nullish(),
 });
 export type Answers = z.infer<typeof answersSchema>;
 
-/** The submitted answers. */
+/** The submitted answers. `completedAt` dates the baseline, so only a change of the migraine days moves it. */
 export const historySchema = answersSchema.extend({ completedAt: instant });
 export type History = z.infer<typeof historySchema>;
 

@@ -1,7 +1,8 @@
 import * as z from "zod";
-import { importSchema, mealSchema, migraineDaySchema, readingSchema } from "./diary";
+import { importSchema, mealSchema, readingSchema } from "./diary";
 import { calendarDate, filledText, instant, list, text } from "./fields";
 import { foodCorrectionSchema } from "./foodCorrection";
+import { acknowledgementSchema, headacheDaySchema, intakeSchema } from "./headache";
 import { historyDraftSchema, historySchema } from "./history";
 import { reportSchema } from "./report";
 import { UNITS } from "./units";
@@ -16,7 +17,9 @@ export const dataSchemas = {
   historyDraft: historyDraftSchema,
   meal: mealSchema,
   foodCorrection: foodCorrectionSchema,
-  migraineDay: migraineDaySchema,
+  migraineDay: headacheDaySchema,
+  intake: intakeSchema,
+  acknowledgement: acknowledgementSchema,
   report: reportSchema,
   recommendation: z.object({ tried: z.boolean(), dismissed: z.boolean() }),
   import: importSchema,

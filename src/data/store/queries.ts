@@ -21,6 +21,14 @@ export async function mealsBetween(db: Database, fromMs: number, toMs: number) {
 export const migraineDaysBetween = async (db: Database, from: string, to: string) =>
   toEntries<"migraineDay">(await db.indexed("migraineDay").where("id").between(from, to, true, true).toArray());
 
+export const intakesBetween = async (db: Database, from: string, to: string) =>
+  toEntries<"intake">(await db.indexed("intake").where("data.date").between(from, to, true, true).toArray());
+
+export async function loadHeadacheDiary(db: Database, { from, to }: { from: string; to: string }) {
+  const [days, intakes] = await Promise.all([migraineDaysBetween(db, from, to), intakesBetween(db, from, to)]);
+  return { days, intakes };
+}
+
 export const allEntries = async <K extends Kind>(db: Database, kind: K) =>
   toEntries<K>(await db.records(kind).toArray());
 

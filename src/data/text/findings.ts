@@ -6,6 +6,7 @@ import { MIN_OBSERVED_RECENT_DAYS, RECENT_DAYS } from "../therapy/migraineTrend"
 import { AMBER_FROM_MGDL_MIN, MAX_GAP_MIN, MIN_READINGS, RED_FROM_MGDL_MIN } from "../therapy/rating";
 import { dateOf } from "../time/calendar";
 import { fullDate } from "./dates";
+import { CONTRACEPTION_LABELS } from "./medicines";
 import { capitalised, counted, listed } from "./words";
 
 export const iaucUnit = (unit: Unit) => `${UNIT_LABELS[unit]}·min`;
@@ -61,15 +62,28 @@ export function baselineComparison({ history, migraine, zone }: Report) {
 
 const yesOrNo = (answer: boolean) => (answer ? "Yes" : "No");
 
-export const historyRows = (answers: Answers): [label: string, answer: string][] => [
-  ["Diagnosis confirmed by a doctor", yesOrNo(answers.doctorDiagnosis)],
-  ["Migraine days a month, as recalled", String(answers.migraineDaysPerMonth)],
-  ["Aura", yesOrNo(answers.aura)],
-  ["Preventive medication", answers.preventiveMeds.join(", ") || "None"],
-  ["Diabetes", yesOrNo(answers.diabetes)],
-  ["Pregnant", yesOrNo(answers.pregnant)],
-  ["Eating disorder", yesOrNo(answers.eatingDisorder)],
-  ["Diet", capitalised(answers.dietType)],
-  ["Allergies", answers.allergies.join(", ") || "None"],
-  ["Height and weight", `${answers.heightCm} cm, ${answers.weightKg} kg`],
-];
+/** An optional question that was left blank has no row. */
+export function historyRows(answers: Answers) {
+  const { birthDate, sex, contraception } = answers;
+  const rows: [label: string, answer: string | null | undefined][] = [
+    ["Name", answers.name],
+    ["Date of birth", birthDate && fullDate(birthDate)],
+    ["Sex", sex && capitalised(sex)],
+    ["Diagnosis confirmed by a doctor", yesOrNo(answers.doctorDiagnosis)],
+    ["Migraine days a month, as recalled", String(answers.migraineDaysPerMonth)],
+    ["Other headache days a month, as recalled", answers.otherHeadacheDaysPerMonth?.toString()],
+    ["Aura", yesOrNo(answers.aura)],
+    ["Medicines for attacks", answers.acuteMeds?.join(", ")],
+    ["Preventive medication", answers.preventiveMeds.join(", ") || "None"],
+    ["Earlier preventives", answers.earlierPreventives?.join(", ")],
+    ["Hormonal contraception", contraception && CONTRACEPTION_LABELS[contraception]],
+    ["Diabetes", yesOrNo(answers.diabetes)],
+    ["Pregnant", yesOrNo(answers.pregnant)],
+    ["Eating disorder", yesOrNo(answers.eatingDisorder)],
+    ["Diet", capitalised(answers.dietType)],
+    ["Allergies", answers.allergies.join(", ") || "None"],
+    ["Drinks with caffeine a day", answers.caffeineDrinksPerDay?.toString()],
+    ["Height and weight", `${answers.heightCm} cm, ${answers.weightKg} kg`],
+  ];
+  return rows.filter((row): row is [label: string, answer: string] => Boolean(row[1]));
+}

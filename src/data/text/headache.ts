@@ -69,3 +69,27 @@ export function comparedWithBaseline({ comparison, answered }: Summary, { migrai
 
 export const CHANGE_CAVEAT =
   "Migraine varies by itself from month to month, and memory is rough. A change need not be due to what you eat.";
+
+/** A period's row of the chart in words. */
+export function periodCounts({ migraine, otherHeadache, free, unknown, medicine, lost, length }: DayCounts) {
+  const counts = Object.entries({ migraine, "other headache": otherHeadache, "headache-free": free, unknown });
+  const named = counts.filter(([, count]) => count > 0).map(([kind, count]) => `${count} ${kind}`);
+  return [
+    `${counted(length, "day")}: ${named.join(", ")}.`,
+    medicine > 0 && `Medicine on ${medicine}.`,
+    lost > 0 && `${counted(lost, "day")} lost.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
+
+export function baselineCounts({ migraineDaysPerMonth, headacheDaysPerMonth }: Baseline) {
+  const others = (headacheDaysPerMonth ?? 0) - migraineDaysPerMonth;
+  return `${counted(migraineDaysPerMonth, "migraine day")} a month${others > 0 ? `, and ${others} with another headache` : ""}.`;
+}
+
+export const COUNTING_EXPLAINED = [
+  "A day counts only if you answered for it. A meal or a medicine answers nothing.",
+  `A period is ${PERIOD_DAYS} days. Periods begin anew with your first report, and a later test does not move them.`,
+  `With at least ${MIN_ANSWERED_DAYS} answered days, a period is compared with what you recalled. A difference of less than a day is no clear change, and neither is a rise that rests on unknown days.`,
+];

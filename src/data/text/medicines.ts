@@ -1,4 +1,4 @@
-import type { Relief } from "../schema/headacheVocabulary";
+import type { Contraception, MedicineClass, Relief } from "../schema/headacheVocabulary";
 import { MEDICINE_WINDOW_DAYS, type MedicineUse } from "../therapy/headache/medicineDays";
 
 export const MEDICINE_GROUP_LABELS: Record<MedicineUse["group"], string> = {
@@ -28,7 +28,28 @@ export function medicineUseText(use: MedicineUse) {
   return `${medicineDaysText(use)}, ${standing} ${limit}.`;
 }
 
+export const OVERUSE_EXPLAINED = "Over several months, that much medicine can itself keep headaches going.";
+
 export const LIMITS_EXPLAINED =
-  "Taken this often for more than three months, medicine for attacks can itself keep headaches going. " +
-  "The limits are those of the international headache classification (ICHD-3), and count days, not doses. " +
+  "The limits come from the international headache classification (ICHD-3), and count days, not doses. " +
   "What to take is for you and your doctor to decide.";
+
+/** The classes as a patient can tell them apart. */
+export const MEDICINE_CLASS_CHOICES: Record<MedicineClass, string> = {
+  triptan: "Triptan, such as sumatriptan",
+  simple: "Simple painkiller, such as ibuprofen, aspirin or paracetamol",
+  combination: "Painkiller with caffeine or a second painkiller in it",
+  opioid: "Opioid, such as tramadol",
+  ergot: "Ergot, such as ergotamine",
+  gepant: "Gepant, such as rimegepant",
+  ditan: "Lasmiditan",
+  other: "None of these, such as a medicine for nausea",
+  unknown: "I am not sure",
+};
+
+export const CONTRACEPTION_LABELS: Record<Contraception, string> = {
+  none: "None",
+  combined: "Combined pill, patch or ring",
+  progestogen: "Progestogen only: mini-pill, coil, implant or injection",
+  unsure: "Yes, but not sure which",
+};

@@ -1,20 +1,85 @@
 import type { OffScaleDays } from "../schema/diary";
+import { MAX_FACTS } from "../schema/headacheVocabulary";
 import type { Answers } from "../schema/history";
+import { datesOf, hasHeadache, lastDays, within, type HeadacheDiary } from "./headache/days";
+import { MEDICINE_WINDOW_DAYS, medicineUse, type MedicineUse } from "./headache/medicineDays";
+import { baselineOf } from "./headache/progress";
 
 const FREQUENT_FROM_DAYS_PER_MONTH = 15;
 
+/** How much of the diary the notes look at. An aura stays a reason for longer than the month that the counts cover. */
+export const NOTE_WINDOW_DAYS = 365;
+
 /** Something that excludes nobody, but that a doctor should hear of. */
 export type FollowUp =
+  | { code: "auraWithContraception"; isSurelyCombined: boolean }
   | { code: "noDiagnosis" }
   | { code: "frequentMigraine"; daysPerMonth: number }
+  | { code: "frequentHeadache"; daysPerMonth: number }
+  | { code: "frequentInDiary"; dates: string[] }
+  | { code: "medicineLimit"; use: MedicineUse }
   | { code: "unusualGlucose"; days: OffScaleDays };
 
-export function followUpsOf(answers: Answers, unusualDays: OffScaleDays) {
+interface Recent {
+  diary: HeadacheDiary;
+  today: string;
+}
+
+function fromHistory(answers: Answers, hasLoggedAura: boolean) {
   const found: FollowUp[] = [];
-  if (!answers.doctorDiagnosis) found.push({ code: "noDiagnosis" });
-  if (answers.migraineDaysPerMonth >= FREQUENT_FROM_DAYS_PER_MONTH) {
-    found.push({ code: "frequentMigraine", daysPerMonth: answers.migraineDaysPerMonth });
+  const { contraception } = answers;
+  if ((answers.aura || hasLoggedAura) && (contraception === "combined" || contraception === "unsure")) {
+    found.push({ code: "auraWithContraception", isSurelyCombined: contraception === "combined" });
   }
+  if (!answers.doctorDiagnosis) found.push({ code: "noDiagnosis" });
+  const { migraineDaysPerMonth, headacheDaysPerMonth } = baselineOf(answers);
+  if (migraineDaysPerMonth >= FREQUENT_FROM_DAYS_PER_MONTH) {
+    found.push({ code: "frequentMigraine", daysPerMonth: migraineDaysPerMonth });
+  } else if (headacheDaysPerMonth !== null && headacheDaysPerMonth >= FREQUENT_FROM_DAYS_PER_MONTH) {
+    found.push({ code: "frequentHeadache", daysPerMonth: headacheDaysPerMonth });
+  }
+  return found;
+}
+
+/** From days that were really logged, never from a rate. */
+function fromDiary({ diary, today }: Recent) {
+  const dates = datesOf(within(diary.days, lastDays(MEDICINE_WINDOW_DAYS, today)).filter(hasHeadache));
+  const found: FollowUp[] = dates.length >= FREQUENT_FROM_DAYS_PER_MONTH ? [{ code: "frequentInDiary", dates }] : [];
+  const reached = medicineUse(diary.intakes, today).filter(({ level }) => level === "reached");
+  return [...found, ...reached.map((use): FollowUp => ({ code: "medicineLimit", use }))];
+}
+
+export function followUpsOf(answers: Answers, unusualDays: OffScaleDays, recent?: Recent) {
+  const hasLoggedAura = recent?.diary.days.some((day) => hasHeadache(day) && day.aura) ?? false;
+  const found = [...fromHistory(answers, hasLoggedAura), ...(recent ? fromDiary(recent) : [])];
   if (unusualDays.low.length + unusualDays.high.length > 0) found.push({ code: "unusualGlucose", days: unusualDays });
   return found;
+}
+
+/** The facts that a note rests on, and how many of them it takes to raise it. */
+export function groundsOf(note: FollowUp): { topic: string; facts: string[]; needed: number } {
+  const grounds = (facts: string[], needed = 1) => ({ topic: note.code, facts: facts.slice(-MAX_FACTS), needed });
+  switch (note.code) {
+    case "auraWithContraception":
+      return grounds([note.isSurelyCombined ? "combined" : "unsure"]);
+    case "noDiagnosis":
+      return grounds(["unconfirmed"]);
+    case "frequentMigraine":
+    case "frequentHeadache":
+      return grounds([String(note.daysPerMonth)]);
+    case "frequentInDiary":
+      return grounds(note.dates, FREQUENT_FROM_DAYS_PER_MONTH);
+    case "medicineLimit":
+      return { ...grounds(note.use.dates, note.use.limitDays!), topic: `${note.code}_${note.use.group}` };
+    case "unusualGlucose":
+      return grounds(
+        [...note.days.low.map((date) => `${date} low`), ...note.days.high.map((date) => `${date} high`)].sort(),
+      );
+  }
+}
+
+/** An acknowledged note comes back once the facts that the patient has not seen would raise it by themselves. */
+export function isNew(note: FollowUp, acknowledged: readonly string[]) {
+  const { facts, needed } = groundsOf(note);
+  return facts.filter((fact) => !acknowledged.includes(fact)).length >= needed;
 }

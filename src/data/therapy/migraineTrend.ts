@@ -1,4 +1,4 @@
-import type { MigraineDay } from "../schema/diary";
+import type { HeadacheDay } from "../schema/headache";
 import type { MigraineTrend, Observed } from "../schema/report";
 import { addDays, datesBetween } from "../time/calendar";
 
@@ -7,7 +7,7 @@ export const MIN_OBSERVED_RECENT_DAYS = 24;
 
 /** A day counts only if the patient entered something for it. Otherwise an abandoned diary would look like a cure. */
 export function migraineTrend(
-  entries: readonly MigraineDay[],
+  entries: readonly HeadacheDay[],
   mealDates: readonly string[],
   testStart: string,
   today: string,

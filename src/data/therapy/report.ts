@@ -1,4 +1,5 @@
-import type { Meal, MigraineDay, OffScaleDays, Reading } from "../schema/diary";
+import type { Meal, OffScaleDays, Reading } from "../schema/diary";
+import type { HeadacheDay } from "../schema/headache";
 import type { History } from "../schema/history";
 import type { RatedMeal, Report } from "../schema/report";
 import type { Unit } from "../schema/units";
@@ -48,7 +49,7 @@ export interface ReportInput {
   meals: readonly AssessedMeal[];
   /** Meals of the last 28 days from before `testStart`: they mark days as observed, and nothing more. */
   earlierMeals: readonly Meal[];
-  migraineDays: readonly MigraineDay[];
+  migraineDays: readonly HeadacheDay[];
   /** The readings around those meals. */
   readings: readonly Reading[];
   unusualDays: OffScaleDays;

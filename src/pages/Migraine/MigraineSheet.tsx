@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useClock } from "../../data/clock";
 import { migraineForm } from "../../data/forms/migraine";
 import { deleteMigraineDay, saveMigraineDay, useMigraineDay } from "../../data/migraineDays";
-import type { MigraineDay } from "../../data/schema/diary";
+import type { HeadacheDay } from "../../data/schema/headache";
 import { dayName } from "../../data/text/dates";
 import { URGENT_CARE } from "../../data/text/notices";
 import { Sheet } from "../parts/shell/Screen";
@@ -15,7 +15,7 @@ import "./migraine.css";
 
 const INTENSITIES = Array.from({ length: 11 }, (_, intensity) => intensity);
 
-function MigraineForm({ date, entry }: { date: string; entry: MigraineDay | null }) {
+function MigraineForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
   const form = useKeptForm({ resolver: zodResolver(migraineForm), defaultValues: { note: entry?.note ?? "" } });
   const submit = useSubmit(form);
   const { close } = useSheets();

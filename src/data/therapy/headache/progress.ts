@@ -19,7 +19,10 @@ export function baselineOf(history: {
   otherHeadacheDaysPerMonth?: number | null;
 }): Baseline {
   const { migraineDaysPerMonth, otherHeadacheDaysPerMonth: other = null } = history;
-  return { migraineDaysPerMonth, headacheDaysPerMonth: other === null ? null : migraineDaysPerMonth + other };
+  return {
+    migraineDaysPerMonth,
+    headacheDaysPerMonth: other === null ? null : Math.min(31, migraineDaysPerMonth + other),
+  };
 }
 
 export const perPeriod = (daysPerMonth: number) => Math.min(PERIOD_DAYS, (daysPerMonth * PERIOD_DAYS) / MONTH_DAYS);

@@ -1,0 +1,34 @@
+import { useClock } from "./clock";
+import { usePatient, type Patient } from "./patient";
+import { loadHeadacheDiary } from "./store/queries";
+import { useQuery } from "./store/session";
+import { medicinesTaken, medicineUse } from "./therapy/headache/medicineDays";
+import { baselineOf, PERIOD_DAYS, periodsOf } from "./therapy/headache/progress";
+import { addDays, dateOf } from "./time/calendar";
+
+/** Counting begins with the first test and the first report, whatever tests follow. */
+export function timelineOf({ testStart, reports }: Patient, { today, zone }: { today: string; zone: string }) {
+  const first = reports.at(-1);
+  return {
+    start: testStart.earlier[0] ?? testStart.date,
+    adviceFrom: first ? dateOf(Date.parse(first.createdAt), zone) : null,
+    today,
+  };
+}
+
+/** At least the latest `periodCount` periods, oldest first. */
+export function useProgress(periodCount: number) {
+  const patient = usePatient();
+  const { start, adviceFrom, today } = timelineOf(patient, useClock());
+  return useQuery(
+    async (db) => {
+      const from = addDays(today, -periodCount * PERIOD_DAYS);
+      const diary = await loadHeadacheDiary(db, { from, to: today });
+      const baseline = baselineOf(patient.history);
+      const periods = periodsOf(diary, { start, adviceFrom, today }, baseline).filter((period) => period.from >= from);
+      const medicines = medicinesTaken(diary.intakes.filter(({ date }) => date >= (periods[0]?.from ?? from)));
+      return { baseline, periods, hasEarlier: start < from, uses: medicineUse(diary.intakes, today), medicines };
+    },
+    [start, adviceFrom, today, periodCount, patient.history],
+  );
+}
