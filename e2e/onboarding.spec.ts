@@ -97,7 +97,7 @@ test("from Welcome to a meal, a reading and a migraine day by keyboard alone", a
   await press("button", "Agree and continue");
   await press("radio", "Yes", "Space");
   await type("Migraine days per month", "4");
-  await pressAll("Tab", "Space");
+  await pressAll("Tab", "Tab", "Space");
   await press("button", "Next");
   await expect(phone.text("Step 2 of 4")).toBeVisible();
   await expect(page.getByRole("radio", { name: "Yes" }).last()).toHaveAttribute("tabindex", "0");
@@ -117,7 +117,8 @@ test("from Welcome to a meal, a reading and a migraine day by keyboard alone", a
   await type("Glucose", "91\n");
   await expect(phone.sheet).toHaveCount(0);
   await press("button", /^Migraine today/);
-  await press("button", "4");
+  await press("button", /^4$/);
+  await press("button", "Done");
   await expect(phone.sheet).toHaveCount(0);
   await press("tab", "Diary");
   await press("button", /Eggs, Tea/);

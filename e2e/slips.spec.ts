@@ -49,7 +49,8 @@ test.describe("a restart", () => {
   test("reopens a reading, a note and an edited history, until they are discarded", async ({ phone, page }) => {
     await phone.startTest();
     await phone.openSheet("Migraine today");
-    await phone.closeSheet("5");
+    await phone.tap("5");
+    await phone.closeSheet("Done");
     for (const [tab, opener, label, typed, nextTaps] of [
       ["Glucose", "Add reading", "Glucose", "9,", 0],
       ["Home", /intensity 5/, "Note (optional)", "Woke with", 0],
@@ -100,6 +101,7 @@ test.describe("a double tap", () => {
     await phone.startTest();
     await phone.doubleTap("Migraine today");
     await phone.doubleTap("8");
+    await phone.doubleTap("Done");
     await phone.doubleTap(/intensity 8 of 10/);
     await phone.closeSheet("Close");
 
@@ -139,8 +141,9 @@ test.describe("a double tap", () => {
 test("a deleted meal, reading or migraine day is brought back by Undo, also by keyboard", async ({ phone, page }) => {
   await phone.startTest();
   await phone.openSheet("Migraine today");
+  await phone.tap("6");
   await phone.fill("Note (optional)", "Woke with it\nBetter by noon");
-  await phone.closeSheet("6");
+  await phone.closeSheet("Done");
   await phone.logMeal(["Toast"]);
   await phone.goTo("Diary");
   await phone.addReading("97");

@@ -7,7 +7,7 @@ const answerWith = (status, code, message) => (route) => route.fulfill({ status,
 
 test("a second phone gets the whole diary, history, phase and reports", async ({ phone, anotherPhone }) => {
   const email = await phone.startTest({ allergies: "Kiwi" });
-  await phone.tap("No migraine today");
+  await phone.tap("No headache");
   await enterMeals(phone, EIGHT_MEALS);
   await phone.makeReport();
   await phone.tap("Recommendations");

@@ -37,7 +37,8 @@ test("an offline phone drops neither an allergy nor an attack that it had not se
     await editHistory(phone, { allergies: "Kiwi" });
     await phone.goTo("Home");
     await phone.openSheet("Migraine today");
-    await phone.closeSheet("8");
+    await phone.tap("8");
+    await phone.closeSheet("Done");
     await other.tap(/^No (migraine|headache)/);
     await editHistory(other, { migraineDays: "7" });
   });

@@ -12,6 +12,7 @@ const Modal = deferred(async () => (await import("./pages/parts/shell/Modal")).M
 const LogMeal = deferred(async () => (await import("./pages/LogMeal/LogMealSheet")).LogMealSheet);
 const Reading = deferred(async () => (await import("./pages/ReadingSheet")).ReadingSheet);
 const Migraine = deferred(async () => (await import("./pages/Migraine/MigraineSheet")).MigraineSheet);
+const Medicine = deferred(async () => (await import("./pages/MedicineSheet")).MedicineSheet);
 const Import = deferred(async () => (await import("./pages/Import/ImportSheet")).ImportSheet);
 const History = deferred(async () => (await import("./pages/History/HistorySheet")).HistorySheet);
 
@@ -27,10 +28,12 @@ function contentOf(request: SheetRequest) {
       return <Reading day={request.day} at={request.at} edited={request.edited} />;
     case "migraine":
       return <Migraine date={request.date} />;
+    case "medicine":
+      return <Medicine date={request.date} />;
     case "import":
       return <Import file={request.file} />;
     case "history":
-      return <History />;
+      return <History onlyOptional={request.onlyOptional} />;
   }
 }
 

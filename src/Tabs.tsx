@@ -7,6 +7,8 @@ import { deferred } from "./pages/parts/shell/deferred";
 import { HardwareBack } from "./pages/parts/shell/HardwareBack";
 
 const DiaryPage = deferred(async () => (await import("./pages/Diary/DiaryPage")).DiaryPage);
+const CalendarPage = deferred(async () => (await import("./pages/Calendar/CalendarPage")).CalendarPage);
+const ProgressPage = deferred(async () => (await import("./pages/ProgressPage")).ProgressPage);
 const GlucosePage = deferred(async () => (await import("./pages/Glucose/GlucosePage")).GlucosePage);
 const ReportPage = deferred(async () => (await import("./pages/Report/ReportPage")).ReportPage);
 const EarlierReportPage = deferred(async () => (await import("./pages/Report/EarlierReportPage")).EarlierReportPage);
@@ -31,6 +33,8 @@ export function Tabs() {
           ))}
           <Route path="/home/tips/:reportId" element={<RecommendationsPage backTo="/home" />} />
           <Route path="/report/tips/:reportId" element={<RecommendationsPage backTo="/report" />} />
+          <Route path="/home/progress" element={<ProgressPage />} />
+          <Route path="/diary/calendar" element={<CalendarPage />} />
           <Route path="/report/earlier/:reportId" element={<EarlierReportPage />} />
           <Route path="*" element={<Navigate to="/home" replace />} />
         </IonRouterOutlet>

@@ -54,7 +54,16 @@ async function firstDay(phone: Phone, look: Look) {
   }
   await phone.openSheet("Migraine today");
   await look("migraine");
-  await phone.closeSheet("6");
+  await phone.tap("6");
+  await phone.tap("Nausea");
+  await phone.tap(/Emergency signs/);
+  await look("migraine-details");
+  await phone.tap("Log a medicine");
+  await phone.fill("Medicine", "Migraleve");
+  await phone.tap("Add medicine");
+  await expect(phone.text("What kind of medicine")).toBeVisible();
+  await look("medicine");
+  await phone.closeSheet("Done");
   await phone.setClock(`${day(1)}T12:30`);
   await phone.fillMeal(["Lentil soup", "Rye bread"]);
   await look("log-meal");
@@ -93,6 +102,15 @@ async function importing(phone: Phone, look: Look) {
   await phone.fill("Day", day(1));
   await expect(phone.text("Lentil soup")).toBeVisible();
   await look("diary");
+  await phone.tap("Calendar");
+  await expect(phone.text("Days with a headache")).toBeVisible();
+  await look("calendar");
+  await phone.tap("Back");
+  await phone.goTo("Home");
+  await phone.tap("Progress");
+  await expect(phone.text("Before the diary")).toBeVisible();
+  await look("progress");
+  await phone.tap("Back");
 }
 
 async function results(phone: Phone, look: Look) {

@@ -11,7 +11,7 @@ export async function loadFoodContext(db: Database): Promise<FoodContext> {
   const context = {
     dietType: history?.dietType ?? "omnivore",
     allergies: history?.allergies ?? [],
-    medicines: history?.preventiveMeds ?? [],
+    medicines: [history?.preventiveMeds, history?.acuteMeds].flatMap((names) => names ?? []),
     corrections: toEntries<"foodCorrection">(records.sort((a, b) => a.updatedAt.localeCompare(b.updatedAt))),
   };
   if (!dequal(context, latestByDb.get(db))) latestByDb.set(db, context);

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { answersSchema, type Answers } from "../schema/history";
-import { refuse, splitList, typedNumber } from "./typed";
+import { refuse, splitList, trimmedOrNull, typedNumber } from "./typed";
 
 const yesOrNo = z.preprocess((choice: string | null) => (choice ? choice === "yes" : null), answersSchema.shape.aura);
 
@@ -15,6 +15,14 @@ const typedNames = z
   });
 
 const numberIn = (unitLabel: string) => z.string().transform((typed) => typedNumber(typed, unitLabel));
+
+const optionalNumberIn = (unitLabel: string) =>
+  trimmedOrNull.transform((typed) => (typed === null ? null : typedNumber(typed, unitLabel)));
+
+const optionalChoice = <Choice extends z.ZodType>(choice: Choice) =>
+  z.preprocess((chosen: string) => chosen || null, choice);
+
+const BIRTH_DATE_MESSAGE = "Enter the date on which you were born, or leave this empty.";
 
 /** Nobody is under 3 cm tall, so such a number is in metres. */
 function typedHeightCm(typed: string) {
@@ -34,7 +42,23 @@ export const historyForm = z.object({
   allergies: typedNames,
   heightCm: z.string().transform(typedHeightCm).pipe(answersSchema.shape.heightCm),
   weightKg: numberIn("kg").pipe(answersSchema.shape.weightKg),
+  otherHeadacheDaysPerMonth: optionalNumberIn("days").pipe(answersSchema.shape.otherHeadacheDaysPerMonth.unwrap()),
+  acuteMeds: typedNames,
+  earlierPreventives: typedNames,
+  contraception: optionalChoice(answersSchema.shape.contraception),
+  caffeineDrinksPerDay: optionalNumberIn("cups").pipe(answersSchema.shape.caffeineDrinksPerDay.unwrap()),
+  name: trimmedOrNull.pipe(answersSchema.shape.name.unwrap()),
+  birthDate: trimmedOrNull.pipe(z.iso.date(BIRTH_DATE_MESSAGE).nullable()),
+  sex: optionalChoice(answersSchema.shape.sex),
 });
+
+export const historyFormOn = (today: string) =>
+  historyForm.extend({
+    birthDate: historyForm.shape.birthDate.refine(
+      (date) => !date || (date >= "1900" && date < today),
+      BIRTH_DATE_MESSAGE,
+    ),
+  });
 
 export type HistoryFields = z.input<typeof historyForm>;
 export type Question = keyof HistoryFields;

@@ -12,6 +12,8 @@ export const dayAndMonth = formatter({ day: "numeric", month: "short" });
 
 export const fullDate = formatter({ day: "numeric", month: "short", year: "numeric" });
 
+export const monthAndYear = formatter({ month: "long", year: "numeric" });
+
 const weekday = formatter({ weekday: "short" });
 
 export const weekdayAndDate = (date: string) => `${weekday(date)} ${dayAndMonth(date)}`;

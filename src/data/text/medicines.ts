@@ -1,5 +1,6 @@
-import type { Contraception, MedicineClass, Relief } from "../schema/headacheVocabulary";
+import { RELIEFS, type Contraception, type MedicineClass, type Relief } from "../schema/headacheVocabulary";
 import { MEDICINE_WINDOW_DAYS, type MedicineUse } from "../therapy/headache/medicineDays";
+import { counted } from "./words";
 
 export const MEDICINE_GROUP_LABELS: Record<MedicineUse["group"], string> = {
   triptan: "Triptans",
@@ -53,3 +54,10 @@ export const CONTRACEPTION_LABELS: Record<Contraception, string> = {
   progestogen: "Progestogen only: mini-pill, coil, implant or injection",
   unsure: "Yes, but not sure which",
 };
+
+/** Such as "6 days: helped on 4, did not help on 1". */
+export function medicineSummary({ days, helped }: { days: number; helped: Record<Relief, number> }) {
+  const answers = RELIEFS.filter((relief) => helped[relief] > 0);
+  const effects = answers.map((relief) => `${RELIEF_LABELS[relief].toLowerCase()} on ${helped[relief]}`);
+  return [counted(days, "day"), effects.join(", ")].filter(Boolean).join(": ");
+}

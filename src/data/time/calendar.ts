@@ -35,3 +35,9 @@ export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.
 
 export const datesBetween = (from: string, to: string) =>
   Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, day) => addDays(from, day));
+
+/** The first and last date of the month that holds `date`. */
+export function monthOf(date: string) {
+  const from = `${date.slice(0, 8)}01`;
+  return { from, to: addDays(`${addDays(from, 31).slice(0, 8)}01`, -1) };
+}

@@ -1,9 +1,9 @@
-import { addOutline, restaurantOutline } from "ionicons/icons";
+import { addOutline, calendarOutline, restaurantOutline } from "ionicons/icons";
 import { useDiaryDay, type DiaryDay } from "../../data/diary";
 import { usePatient } from "../../data/patient";
 import { sharedScale } from "../../data/report/curveScale";
 import { ReadingList } from "../parts/glucose/ReadingList";
-import { MigraineEntry } from "../parts/headache/MigraineEntry";
+import { HeadacheBlock } from "../parts/headache/HeadacheBlock";
 import { useSheets } from "../parts/shell/sheets";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { DayPicker, useChosenDay } from "../parts/ui/DayPicker";
@@ -34,7 +34,11 @@ function Day({ day: { date, place, meals, readings } }: { day: DiaryDay }) {
           Log meal
         </Row>
       </Group>
-      <MigraineEntry key={date} date={date} title="Migraine" />
+      <HeadacheBlock key={date} date={date} title="Your head">
+        <Row icon={calendarOutline} to="/diary/calendar">
+          Calendar
+        </Row>
+      </HeadacheBlock>
       <Group title="Readings">
         <ReadingList key={date} readings={readings} />
         <Row icon={addOutline} onClick={() => open({ sheet: "reading", day: place })}>

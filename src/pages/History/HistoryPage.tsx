@@ -15,7 +15,7 @@ function FirstHistory({ draft }: { draft: HistoryDraft }) {
   const { end } = useDraft();
   const toast = useToast();
   const onSubmitted = () => end().then(() => toast("Your history is saved."));
-  const { step, content, footer } = useHistoryForm(draft, { onStep: saveHistoryDraft, onSubmitted });
+  const { step, content, footer } = useHistoryForm(draft, { occasion: "first", onStep: saveHistoryDraft, onSubmitted });
   return (
     <Screen title="Your history" footer={footer}>
       {content}

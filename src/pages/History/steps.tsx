@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import type { Question } from "../../data/forms/history";
+import { SEXES } from "../../data/schema/headacheVocabulary";
 import { DIET_TYPES } from "../../data/schema/vocabulary";
+import { CONTRACEPTION_LABELS } from "../../data/text/medicines";
 import { labelled } from "../../data/text/words";
 import { ChoiceField } from "../parts/ui/ChoiceField";
 import { Field } from "../parts/ui/Fields";
@@ -15,7 +17,60 @@ const yesOrNo = (label: string, hint?: string) =>
     return <ChoiceField name={name} label={label} hint={hint} options={YES_OR_NO} />;
   };
 
-export const STEPS: { title: string; asked: Asked }[] = [
+const OPTIONAL = {
+  name: (name) => (
+    <Field name={name} label="Name (optional)" hint="For the top of your doctor's PDF." autocomplete="name" />
+  ),
+  birthDate: (name) => <Field name={name} type="date" label="Date of birth (optional)" autocomplete="bday" />,
+  sex: (name) => <ChoiceField name={name} label="Sex (optional)" options={labelled(SEXES)} />,
+  otherHeadacheDaysPerMonth: (name) => (
+    <Field
+      name={name}
+      label="Days with another headache (optional)"
+      hint="Per month, on top of the migraine days."
+      inputmode="numeric"
+    />
+  ),
+  acuteMeds: (name) => (
+    <LongField
+      name={name}
+      label="Medicines for attacks (optional)"
+      hint="With commas between, and the usual one first. You can then log it with one tap."
+    />
+  ),
+  earlierPreventives: (name) => (
+    <LongField name={name} label="Preventives that you tried before (optional)" hint="With commas between." />
+  ),
+  contraception: (name) => (
+    <ChoiceField
+      name={name}
+      label="Hormonal contraception (optional)"
+      hint="Some kinds do not go with an aura."
+      options={CONTRACEPTION_LABELS}
+    />
+  ),
+  caffeineDrinksPerDay: (name) => (
+    <Field
+      name={name}
+      label="Drinks with caffeine a day (optional)"
+      hint="Coffee, black or green tea, cola and energy drinks."
+      inputmode="numeric"
+    />
+  ),
+} satisfies Asked;
+
+const { otherHeadacheDaysPerMonth, acuteMeds, contraception, ...personal } = OPTIONAL;
+
+interface Step {
+  title: string;
+  asked: Asked;
+}
+
+/** For a history that was given before these questions existed. */
+export const OPTIONAL_STEPS: Step[] = [{ title: "More for your doctor", asked: OPTIONAL }];
+
+/** Contraception matters for safety only with an aura, and is then asked beside it. */
+export const allSteps = (hasAura: boolean, showsMore: boolean): Step[] => [
   {
     title: "Your migraine",
     asked: {
@@ -24,11 +79,13 @@ export const STEPS: { title: string; asked: Asked }[] = [
         <Field
           name={name}
           label="Migraine days per month"
-          hint="On average, over the last three months."
+          hint="On average, in the three months before you first used this app."
           inputmode="numeric"
         />
       ),
+      otherHeadacheDaysPerMonth,
       aura: yesOrNo("Do you get an aura?", "Such as flickering lines, blind spots or tingling before an attack."),
+      ...(hasAura && { contraception }),
     },
   },
   {
@@ -44,6 +101,7 @@ export const STEPS: { title: string; asked: Asked }[] = [
           hint="What you take regularly against migraine, with commas between. Leave it empty if there is none."
         />
       ),
+      acuteMeds,
     },
   },
   {
@@ -67,7 +125,7 @@ export const STEPS: { title: string; asked: Asked }[] = [
     },
   },
   {
-    title: "Height and weight",
+    title: "About you",
     asked: {
       heightCm: (name) => <Field name={name} label="Height in cm" inputmode="decimal" />,
       weightKg: (name) => (
@@ -78,6 +136,8 @@ export const STEPS: { title: string; asked: Asked }[] = [
           inputmode="decimal"
         />
       ),
+      ...(showsMore && personal),
+      ...(showsMore && !hasAura && { contraception }),
     },
   },
 ];

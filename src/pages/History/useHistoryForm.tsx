@@ -1,28 +1,37 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Fragment, useEffect, useRef } from "react";
-import { historyForm, toHistoryFields, validAnswers, type Question } from "../../data/forms/history";
+import { useWatch } from "react-hook-form";
+import { useClock } from "../../data/clock";
+import { historyFormOn, toHistoryFields, validAnswers, type Question } from "../../data/forms/history";
 import { submitHistory } from "../../data/patient";
 import type { HistoryDraft } from "../../data/schema/history";
 import { useKept } from "../parts/shell/draft";
 import { useAttempt } from "../parts/shell/feedback";
 import { Button } from "../parts/ui/Button";
 import { Form, useKeptForm, useSubmit } from "../parts/ui/Form";
-import { STEPS } from "./steps";
+import { allSteps, OPTIONAL_STEPS } from "./steps";
 
-interface Handlers {
+interface Options {
+  /** The first run folds most optional questions away, and an invitation asks only those. */
+  occasion: "first" | "edit" | "invitation";
   onStep?: (draft: HistoryDraft) => Promise<void>;
   onSubmitted: () => Promise<void>;
 }
 
 /** The form's content and its buttons, for a page or a sheet to frame. */
-export function useHistoryForm(draft: HistoryDraft, { onStep, onSubmitted }: Handlers) {
-  const form = useKeptForm({ resolver: zodResolver(historyForm), defaultValues: toHistoryFields(draft.answers) });
+export function useHistoryForm(draft: HistoryDraft, { occasion, onStep, onSubmitted }: Options) {
+  const [opened] = useKept("openedAnswers", occasion === "first" ? undefined : draft.answers);
+  const resolver = zodResolver(historyFormOn(useClock().today));
+  const form = useKeptForm({ resolver, defaultValues: toHistoryFields(draft.answers) });
   const submit = useSubmit(form);
   const attempt = useAttempt();
-  const [step, setStep] = useKept("step", Math.min(draft.step, STEPS.length - 1));
-  const { title, asked } = STEPS[step]!;
+  const [showsMore, setShowsMore] = useKept("showsMore", occasion !== "first");
+  const hasAura = useWatch({ control: form.control, name: "aura" }) === "yes";
+  const steps = occasion === "invitation" ? OPTIONAL_STEPS : allSteps(hasAura, showsMore);
+  const [step, setStep] = useKept("step", Math.min(draft.step, steps.length - 1));
+  const { title, asked } = steps[step]!;
   const questions = Object.keys(asked) as Question[];
-  const isLast = step === STEPS.length - 1;
+  const isLast = step === steps.length - 1;
 
   const heading = useRef<HTMLHeadingElement>(null);
   useEffect(() => heading.current?.focus(), [step]);
@@ -45,16 +54,18 @@ export function useHistoryForm(draft: HistoryDraft, { onStep, onSubmitted }: Han
 
   async function goOn() {
     if (!(await form.trigger(questions, { shouldFocus: true }))) return;
-    if (isLast) await submit((answers) => submitHistory(answers).then(onSubmitted));
+    if (isLast) await submit((answers) => submitHistory(answers, opened).then(onSubmitted));
     else await attempt(goTo(step + 1));
   }
 
   const content = (
     <Form form={form} onSubmit={goOn}>
       <div>
-        <p className="detail">
-          Step {step + 1} of {STEPS.length}
-        </p>
+        {steps.length > 1 && (
+          <p className="detail">
+            Step {step + 1} of {steps.length}
+          </p>
+        )}
         <h2 className="headline" ref={heading} tabIndex={-1}>
           {title}
         </h2>
@@ -62,6 +73,11 @@ export function useHistoryForm(draft: HistoryDraft, { onStep, onSubmitted }: Han
       {questions.map((name) => (
         <Fragment key={name}>{asked[name]?.(name)}</Fragment>
       ))}
+      {isLast && !showsMore && (
+        <Button kind="quiet" onClick={() => setShowsMore(true)}>
+          Add more for your doctor (optional)
+        </Button>
+      )}
     </Form>
   );
   const footer = (

@@ -1,29 +1,16 @@
+import { statsChartOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
-import { useUnusualDays, usePhase, useTestProgress } from "../../data/currentTest";
-import { usePatient } from "../../data/patient";
-import { followUpText } from "../../data/text/followUps";
-import { followUpsOf } from "../../data/therapy/followUps";
-import { MigraineEntry } from "../parts/headache/MigraineEntry";
+import { usePhase, useTestProgress } from "../../data/currentTest";
+import { HeadacheBlock } from "../parts/headache/HeadacheBlock";
 import { TabScreen } from "../parts/shell/TabScreen";
-import { Loading, Notice } from "../parts/ui/States";
+import { List, Row } from "../parts/ui/Group";
+import { Loading } from "../parts/ui/States";
+import { DoctorNotes } from "./DoctorNotes";
 import "./home.css";
 import { NextInTest, NextWithReport } from "./NextStep";
 import { RefusalNote } from "./RefusalNote";
 import { Standing } from "./Standing";
-
-function DoctorNote() {
-  const { history, unit } = usePatient();
-  const unusualDays = useUnusualDays();
-  const lines = followUpsOf(history, unusualDays ?? { low: [], high: [] }).map((one) => followUpText(one, unit));
-  if (lines.length === 0) return null;
-  return (
-    <Notice title="Please see your doctor about this">
-      {lines.map((line) => (
-        <p key={line}>{line}</p>
-      ))}
-    </Notice>
-  );
-}
+import { WeekQuestion } from "./WeekQuestion";
 
 export function HomePage() {
   const { report } = usePhase();
@@ -36,8 +23,15 @@ export function HomePage() {
       {!report && (progress ? <NextInTest progress={progress} /> : <Loading />)}
       {(report ?? progress) && (
         <>
-          <MigraineEntry date={today} title="How is your head?" />
-          <DoctorNote />
+          <HeadacheBlock date={today} title="How is your head?">
+            <WeekQuestion />
+          </HeadacheBlock>
+          <List>
+            <Row icon={statsChartOutline} to="/home/progress">
+              Progress
+            </Row>
+          </List>
+          <DoctorNotes />
           <RefusalNote />
         </>
       )}

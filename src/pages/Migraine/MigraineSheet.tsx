@@ -1,69 +1,109 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useClock } from "../../data/clock";
 import { migraineForm } from "../../data/forms/migraine";
-import { deleteMigraineDay, saveMigraineDay, useMigraineDay } from "../../data/migraineDays";
+import { changeDay, deleteDay, fieldsOf, useHeadacheDay, type DayAnswer } from "../../data/migraineDays";
 import type { HeadacheDay } from "../../data/schema/headache";
+import { DAY_DETAILS, DURATIONS } from "../../data/schema/headacheVocabulary";
 import { dayName } from "../../data/text/dates";
-import { URGENT_CARE } from "../../data/text/notices";
+import { DAY_KIND_LABELS, DETAIL_LABELS, DURATION_LABELS } from "../../data/text/headache";
+import { hasHeadache, kindOf } from "../../data/therapy/headache/days";
+import { Chip } from "../parts/headache/Chip";
+import { EmergencySigns } from "../parts/headache/EmergencySigns";
+import { MedicineRow } from "../parts/headache/MedicineRow";
+import { useKept } from "../parts/shell/draft";
+import { useAttempt } from "../parts/shell/feedback";
 import { Sheet } from "../parts/shell/Screen";
 import { useSheets } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { DeleteButton } from "../parts/ui/DeleteButton";
 import { Form, useKeptForm, useSubmit } from "../parts/ui/Form";
+import { Group } from "../parts/ui/Group";
 import { LongField } from "../parts/ui/LongField";
 import "./migraine.css";
 
 const INTENSITIES = Array.from({ length: 11 }, (_, intensity) => intensity);
 
-function MigraineForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
-  const form = useKeptForm({ resolver: zodResolver(migraineForm), defaultValues: { note: entry?.note ?? "" } });
+function Details({ entry, change }: { entry: HeadacheDay; change: (changes: Partial<HeadacheDay>) => unknown }) {
+  return (
+    <fieldset className="field">
+      <legend>Saved. Add more if you like</legend>
+      <div className="chips">
+        {DURATIONS.map((duration) => (
+          <Chip
+            key={duration}
+            isOn={entry.duration === duration}
+            onChange={(isOn) => change({ duration: isOn ? duration : null })}
+          >
+            {DURATION_LABELS[duration]}
+          </Chip>
+        ))}
+      </div>
+      <div className="chips symptoms">
+        {DAY_DETAILS.map((detail) => (
+          <Chip key={detail} isOn={entry[detail] === true} onChange={(isOn) => change({ [detail]: isOn || null })}>
+            {DETAIL_LABELS[detail]}
+          </Chip>
+        ))}
+      </div>
+    </fieldset>
+  );
+}
+
+/** Every tap is saved at once, so the phone can be put down at any point. Only the note waits for Done. */
+function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
+  const [openedNote] = useKept("openedNote", entry?.note ?? null);
+  const form = useKeptForm({ resolver: zodResolver(migraineForm), defaultValues: { note: openedNote ?? "" } });
   const submit = useSubmit(form);
-  const { close } = useSheets();
+  const attempt = useAttempt();
+  const { open, close } = useSheets();
   const { today } = useClock();
-  const save = (intensity: number | null) =>
-    submit(({ note }) => saveMigraineDay({ date, intensity, note }).then(() => close()));
+
+  const change = (changes: Partial<HeadacheDay>) => attempt(changeDay(date, entry, changes));
+  const answer = (given: DayAnswer) => change(fieldsOf(given));
+  const leave = (next: () => unknown) =>
+    submit(async ({ note }) => {
+      if (entry && note !== openedNote) await changeDay(date, entry, { note });
+      await next();
+    });
 
   return (
-    <Sheet footer={entry && <Button onClick={() => save(entry.intensity)}>Save note</Button>}>
-      <Form form={form} onSubmit={() => entry && save(entry.intensity)}>
+    <Sheet footer={entry && <Button onClick={() => leave(close)}>Done</Button>}>
+      <Group>
+        <EmergencySigns />
+      </Group>
+      <Form form={form} onSubmit={() => leave(close)}>
         <fieldset className="field">
-          <legend>{dayName(date, today)}: how strong is the pain at its worst?</legend>
-          <p className="detail">
-            0 is no pain, such as aura alone, and 10 the worst. A tap on a number saves the day, with the note if you
-            have written one.
-          </p>
+          <legend>{dayName(date, today)}: how strong was the migraine at its worst?</legend>
+          <p className="detail">0 is no pain, such as aura alone, and 10 the worst. One tap saves the day.</p>
           <div className="intensities">
             {INTENSITIES.map((intensity) => (
-              <button
-                key={intensity}
-                type="button"
-                className="chip"
-                aria-pressed={entry?.intensity === intensity}
-                onClick={() => save(intensity)}
-              >
+              <Chip key={intensity} isOn={entry?.intensity === intensity} onChange={() => answer(intensity)}>
                 {intensity}
-              </button>
+              </Chip>
+            ))}
+          </div>
+          <div className="side-by-side">
+            {(["otherHeadache", "free"] as const).map((kind) => (
+              <Chip key={kind} isOn={kindOf(entry) === kind} onChange={() => answer(kind)}>
+                {DAY_KIND_LABELS[kind]}
+              </Chip>
             ))}
           </div>
         </fieldset>
-        <LongField name="note" label="Note (optional)" />
-      </Form>
-      {entry && (
-        <div className="stack tight">
-          {entry.intensity !== null && (
-            <Button kind="secondary" onClick={() => save(null)}>
-              Change to no migraine
-            </Button>
-          )}
-          <DeleteButton what="entry" remove={() => deleteMigraineDay(date)} />
+        <div aria-live="polite" className="day-details">
+          {entry && hasHeadache(entry) && <Details entry={entry} change={change} />}
         </div>
-      )}
-      <p className="detail">{URGENT_CARE}</p>
+        <Group>
+          <MedicineRow date={date} onOpen={() => leave(() => open({ sheet: "medicine", date }))} />
+        </Group>
+        {entry && <LongField name="note" label="Note (optional)" />}
+      </Form>
+      {entry && <DeleteButton what="entry" remove={() => deleteDay(date)} />}
     </Sheet>
   );
 }
 
 export function MigraineSheet({ date }: { date: string }) {
-  const entry = useMigraineDay(date);
-  return entry !== undefined && <MigraineForm date={date} entry={entry} />;
+  const entry = useHeadacheDay(date);
+  return entry !== undefined && <DayForm date={date} entry={entry} />;
 }

@@ -1,20 +1,27 @@
 .intensities {
   display: grid;
-  grid-template-columns: repeat(4, 1fr);
+  grid-template-columns: repeat(auto-fill, minmax(max(3rem, 14%), 1fr));
   gap: 8px;
-  margin-top: 8px;
+  margin-block: 6px 3px;
 }
 
 .intensities .chip {
-  min-height: 64px;
+  min-height: 56px;
   padding: 0;
   color: var(--migraine);
   font-size: var(--title);
   font-weight: 600;
 }
 
-.intensities .chip[aria-pressed="true"] {
+.intensities .chip.toggle[aria-pressed="true"] {
   border-color: var(--migraine);
   background: var(--migraine);
-  color: var(--on-accent);
+}
+
+.chips.symptoms {
+  margin-top: 10px;
+}
+
+.day-details:empty {
+  position: absolute;
 }

@@ -8,14 +8,16 @@ import type { ToastOptions } from "./feedback";
 export type SheetRequest =
   | { sheet: "meal"; day?: DayInView; edited?: SavedMeal }
   | { sheet: "reading"; day?: DayInView; at?: string; edited?: SavedReading }
-  | { sheet: "migraine"; date: string }
+  | { sheet: "migraine" | "medicine"; date: string }
   | { sheet: "import"; file: File }
-  | { sheet: "history" };
+  | { sheet: "history"; onlyOptional?: boolean };
 
 export function sheetTitle(request: SheetRequest) {
   if (request.sheet === "meal") return request.edited ? "Edit meal" : "Log meal";
   if (request.sheet === "reading") return request.edited ? "Edit reading" : "Add reading";
-  return { migraine: "Migraine day", import: "Import readings", history: "Your history" }[request.sheet];
+  return { migraine: "Your head", medicine: "Medicines", import: "Import readings", history: "Your history" }[
+    request.sheet
+  ];
 }
 
 export interface SheetControls {

@@ -122,6 +122,7 @@
   --color: var(--outline);
   flex: 1 1 7.5rem;
   width: auto;
+  min-width: fit-content;
   min-height: var(--control-height);
   padding: 0 12px;
   border: 1px solid var(--outline);

@@ -1,0 +1,72 @@
+import { usePatient } from "./patient";
+import type { Intake } from "./schema/headache";
+import type { MedicineClass, Relief } from "./schema/headacheVocabulary";
+import { toEntries, type Database } from "./store/database";
+import { intakesBetween } from "./store/queries";
+import { currentDb, useQuery } from "./store/session";
+import { remove, save } from "./store/write";
+import { lastDays } from "./therapy/headache/days";
+import { MEDICINE_WINDOW_DAYS, medicineKey, medicinesTaken, medicineUse } from "./therapy/headache/medicineDays";
+import { recogniseMedicine } from "./therapy/headache/medicineNames";
+
+/** Enough to tell which medicine is the usual one, and few enough for a new one to take over. */
+const RECENT_INTAKES = 40;
+
+/** The same on every phone, so that a medicine entered twice on one day is stored once. */
+const intakeId = ({ date, name }: Pick<Intake, "date" | "name">) =>
+  `${date}_${[...medicineKey(name)].slice(0, 44).join("")}`;
+
+const isNamed = (name: string) => (other: { name: string }) => medicineKey(other.name) === medicineKey(name);
+
+async function recentIntakes(db: Database) {
+  const live = db.indexed("intake").orderBy("data.date").reverse();
+  return toEntries<"intake">(await live.limit(RECENT_INTAKES).toArray());
+}
+
+/** A day's medicines, the patient's own with the usual one first, and their use in the 30 days up to that day. */
+export function useMedicines(date: string) {
+  const { acuteMeds } = usePatient().history;
+  return useQuery(
+    async (db) => {
+      const { from, to } = lastDays(MEDICINE_WINDOW_DAYS, date);
+      const [inWindow, recent] = await Promise.all([intakesBetween(db, from, to), recentIntakes(db)]);
+      const taken = inWindow.filter((intake) => intake.date === date);
+      const named = [...medicinesTaken(recent), ...(acuteMeds ?? []).map((name) => ({ name }))];
+      const untaken = named.filter(
+        ({ name }, at) => named.findIndex(isNamed(name)) === at && !taken.some(isNamed(name)),
+      );
+      return { taken, others: untaken.map(({ name }) => name), uses: medicineUse(inWindow, date) };
+    },
+    [date, acuteMeds],
+  );
+}
+
+/** A medicine that is neither known nor recognised is saved all the same, and its kind is asked afterwards. */
+export function takeMedicine(date: string, name: string) {
+  const db = currentDb();
+  return db.atomically(async () => {
+    const earlier = (await recentIntakes(db)).find(isNamed(name));
+    const medicineClass = earlier?.medicineClass ?? recogniseMedicine(name);
+    const intake = { date, name, medicineClass: medicineClass ?? "unknown", helped: null };
+    await save(db, "intake", intakeId(intake), intake, {});
+    return { needsClass: medicineClass === null };
+  });
+}
+
+export const setRelief = ({ id, ...intake }: Intake & { id: string }, helped: Relief | null) =>
+  save(currentDb(), "intake", id, { ...intake, helped }, intake);
+
+/** The kind belongs to the medicine, so its other days change with it. */
+export function setMedicineClass(name: string, medicineClass: MedicineClass) {
+  const db = currentDb();
+  return db.atomically(async () => {
+    const all = await db
+      .indexed("intake")
+      .filter((record) => !record.deleted && isNamed(name)(record.data))
+      .toArray();
+    for (const { id, ...intake } of toEntries<"intake">(all))
+      await save(db, "intake", id, { ...intake, medicineClass });
+  });
+}
+
+export const deleteIntake = (id: string) => remove(currentDb(), "intake", id);

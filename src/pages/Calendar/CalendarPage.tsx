@@ -1,0 +1,87 @@
+import { chevronBack, chevronForward } from "ionicons/icons";
+import { useState } from "react";
+import { useClock } from "../../data/clock";
+import { useCalendar } from "../../data/migraineDays";
+import { monthAndYear, weekdayAndDate } from "../../data/text/dates";
+import { dayDetails, dayTitle, migraineCount, periodCounts } from "../../data/text/headache";
+import { hasHeadache } from "../../data/therapy/headache/days";
+import { addDays, monthOf } from "../../data/time/calendar";
+import { DayMark, MarkLegend } from "../parts/headache/DayMark";
+import { BackButton } from "../parts/shell/Screen";
+import { useSheets } from "../parts/shell/sheets";
+import { TabScreen } from "../parts/shell/TabScreen";
+import { IconButton } from "../parts/ui/Button";
+import { Cell, Group, Paged, Row } from "../parts/ui/Group";
+import { Loading } from "../parts/ui/States";
+import "./calendar.css";
+import { MonthGrid } from "./MonthGrid";
+
+function Month({ month, today }: { month: ReturnType<typeof monthOf>; today: string }) {
+  const calendar = useCalendar(month, today);
+  const { open } = useSheets();
+  if (!calendar) return <Loading />;
+
+  const { days, counts } = calendar;
+  const pick = (date: string) => open({ sheet: "migraine", date });
+  const withHeadache = days.flatMap(({ entry }) => (entry && hasHeadache(entry) ? [entry] : []));
+  return (
+    <>
+      <Group note={`${periodCounts(counts)} Tap a day to fill it in or correct it.`}>
+        <Cell>
+          <strong aria-live="polite">{migraineCount(counts)}</strong>
+        </Cell>
+        <MonthGrid days={days} today={today} onPick={pick} />
+        <Cell>
+          <MarkLegend>
+            {withHeadache.some(({ period }) => period) && (
+              <li>
+                <DayMark kind="period" /> Period
+              </li>
+            )}
+          </MarkLegend>
+        </Cell>
+      </Group>
+      {withHeadache.length > 0 && (
+        <Group title="Days with a headache">
+          <Paged items={withHeadache}>
+            {(entry) => (
+              <Row key={entry.date} onClick={() => pick(entry.date)}>
+                <span className="detail">{weekdayAndDate(entry.date)}</span>
+                <span>{dayTitle(entry)}</span>
+                <span className="detail">{dayDetails(entry).join(" · ")}</span>
+                <span className="detail typed">{entry.note}</span>
+              </Row>
+            )}
+          </Paged>
+        </Group>
+      )}
+    </>
+  );
+}
+
+export function CalendarPage() {
+  const { today } = useClock();
+  const [chosen, setChosen] = useState<string | null>(null);
+  const month = monthOf(chosen ?? today);
+  return (
+    <TabScreen title="Calendar" start={<BackButton to="/diary" />}>
+      <div className="month-picker">
+        <IconButton
+          icon={chevronBack}
+          label="Previous month"
+          data-repeatable
+          onClick={() => setChosen(addDays(month.from, -1))}
+        />
+        <h2>{monthAndYear(month.from)}</h2>
+        <IconButton
+          icon={chevronForward}
+          label="Next month"
+          data-repeatable
+          disabled={month.to >= today}
+          onClick={() => setChosen(addDays(month.to, 1))}
+        />
+      </div>
+      <Month month={month} today={today} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { weekdayAndDate } from "../../data/text/dates";
+import { dayDetails, dayTitle } from "../../data/text/headache";
+import { hasHeadache, type CalendarDay } from "../../data/therapy/headache/days";
+import { DayMark } from "../parts/headache/DayMark";
+
+/** Monday is 1. */
+const columnOf = (date: string) => new Date(date).getUTCDay() || 7;
+
+function describe({ date, entry, tookMedicine }: CalendarDay) {
+  const facts = [dayTitle(entry), ...(entry ? dayDetails(entry) : []), ...(tookMedicine ? ["Medicine"] : [])];
+  return `${weekdayAndDate(date)}: ${facts.join(", ")}`;
+}
+
+interface Props {
+  days: CalendarDay[];
+  today: string;
+  onPick: (date: string) => void;
+}
+
+export function MonthGrid({ days, today, onPick }: Props) {
+  const firstWeek = days.slice(0, 7).toSorted((a, b) => columnOf(a.date) - columnOf(b.date));
+  return (
+    <div className="month-grid">
+      {firstWeek.map(({ date }) => (
+        <span key={`heading${date}`} className="detail" aria-hidden="true">
+          {weekdayAndDate(date).slice(0, 2)}
+        </span>
+      ))}
+      {days.map((day) => {
+        const { date, kind, entry, tookMedicine } = day;
+        const isAhead = date > today && !entry;
+        return (
+          <button
+            key={date}
+            type="button"
+            style={{ gridColumn: columnOf(date) }}
+            disabled={isAhead}
+            aria-label={isAhead ? weekdayAndDate(date) : describe(day)}
+            aria-current={date === today ? "date" : undefined}
+            onClick={() => onPick(date)}
+          >
+            {Number(date.slice(8))}
+            {!isAhead && <DayMark kind={kind}>{entry?.intensity}</DayMark>}
+            <span className="day-extras">
+              {tookMedicine && <DayMark kind="medicine" />}
+              {hasHeadache(entry) && entry?.period && <DayMark kind="period" />}
+            </span>
+          </button>
+        );
+      })}
+    </div>
+  );
+}

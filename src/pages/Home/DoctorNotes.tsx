@@ -1,0 +1,50 @@
+import { acknowledgeNotes, declineInvitation, useDoctorNotes, useIsInvitedToHistory } from "../../data/doctorNotes";
+import { usePatient } from "../../data/patient";
+import { followUpText } from "../../data/text/followUps";
+import { useAttempt, useToast } from "../parts/shell/feedback";
+import { useSheets } from "../parts/shell/sheets";
+import { Button } from "../parts/ui/Button";
+import { Notice } from "../parts/ui/States";
+
+function Invitation() {
+  const { open } = useSheets();
+  const attempt = useAttempt();
+  return (
+    <Notice title="A few more questions for your doctor">
+      <p>Medicines, contraception and other headaches make your report more useful. All are optional.</p>
+      <div className="side-by-side">
+        <Button kind="secondary" onClick={() => open({ sheet: "history", onlyOptional: true })}>
+          Add them
+        </Button>
+        <Button kind="quiet" onClick={() => attempt(declineInvitation())}>
+          No thanks
+        </Button>
+      </div>
+    </Notice>
+  );
+}
+
+/** At most one notice: the invitation waits while there is something to tell the doctor. */
+export function DoctorNotes() {
+  const { unit } = usePatient();
+  const notes = useDoctorNotes();
+  const isInvited = useIsInvitedToHistory();
+  const attempt = useAttempt();
+  const toast = useToast();
+  if (!notes) return null;
+  if (notes.length === 0) return isInvited && <Invitation />;
+
+  const putAway = async () => toast("Put away. Your report still says it.", { undo: await acknowledgeNotes(notes) });
+  return (
+    <Notice title="Please see your doctor about this">
+      {notes
+        .map((note) => followUpText(note, unit))
+        .map((line) => (
+          <p key={line}>{line}</p>
+        ))}
+      <Button kind="secondary" onClick={() => attempt(putAway())}>
+        Got it
+      </Button>
+    </Notice>
+  );
+}

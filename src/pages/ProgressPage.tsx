@@ -1,0 +1,86 @@
+import { calendarOutline } from "ionicons/icons";
+import { useState } from "react";
+import { useProgress } from "../data/progress";
+import { dateRange } from "../data/text/dates";
+import {
+  CHANGE_CAVEAT,
+  comparedWithBaseline,
+  COUNTING_EXPLAINED,
+  migraineCount,
+  unknownDays,
+} from "../data/text/headache";
+import { medicineSummary } from "../data/text/medicines";
+import { leadingPeriod, type Baseline, type Period } from "../data/therapy/headache/progress";
+import { MedicineDays } from "./parts/headache/MedicineDays";
+import { PeriodChart } from "./parts/headache/PeriodChart";
+import { BackButton } from "./parts/shell/Screen";
+import { TabScreen } from "./parts/shell/TabScreen";
+import { Cell, Disclosure, Facts, Group, Row } from "./parts/ui/Group";
+import { EmptyState, Loading } from "./parts/ui/States";
+
+const FIRST_PERIODS = 5;
+
+function Finding({ period, baseline }: { period: Period; baseline: Baseline }) {
+  return (
+    <div className="stack tight">
+      <div>
+        <p className="detail">{dateRange(period.from, period.to)}</p>
+        <h2 className="headline">{migraineCount(period)}</h2>
+      </div>
+      <p>
+        {unknownDays(period)} {comparedWithBaseline(period, baseline)}
+      </p>
+    </div>
+  );
+}
+
+function Progress() {
+  const [periodCount, setPeriodCount] = useState(FIRST_PERIODS);
+  const progress = useProgress(periodCount);
+  if (!progress) return <Loading />;
+
+  const { baseline, periods, hasEarlier, uses, medicines } = progress;
+  const leading = leadingPeriod(periods);
+  const isCompared = periods.some(({ comparison }) => comparison);
+  return (
+    <>
+      {leading ? (
+        <>
+          <Finding period={leading} baseline={baseline} />
+          <Group note={isCompared && CHANGE_CAVEAT}>
+            <PeriodChart periods={periods} baseline={baseline} />
+            {hasEarlier && <Row onClick={() => setPeriodCount(periodCount * 3)}>Show earlier periods</Row>}
+          </Group>
+        </>
+      ) : (
+        <EmptyState title="Nothing to count yet">
+          Answer “How is your head?” on Home, on good days too. Your days will add up here.
+        </EmptyState>
+      )}
+      <MedicineDays uses={uses} />
+      <Group>
+        <Row icon={calendarOutline} to="/diary/calendar">
+          Fill in days on the calendar
+        </Row>
+        {medicines.length > 0 && (
+          <Disclosure label="Your medicines in these periods">
+            <Facts rows={medicines.map((medicine) => [medicine.name, medicineSummary(medicine)])} />
+          </Disclosure>
+        )}
+        <Disclosure label="How days are counted">
+          <Cell>
+            {COUNTING_EXPLAINED.map((line) => (
+              <p key={line}>{line}</p>
+            ))}
+          </Cell>
+        </Disclosure>
+      </Group>
+    </>
+  );
+}
+
+export const ProgressPage = () => (
+  <TabScreen title="Progress" start={<BackButton to="/home" />}>
+    <Progress />
+  </TabScreen>
+);

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { DAY_KIND_LABELS } from "../../../data/text/headache";
+import { DAY_KINDS, type DayKind } from "../../../data/therapy/headache/days";
+import "./headache.css";
+
+/** Told apart by shape alone: a full square, a half-filled one, a dash, a dotted outline, a capsule and a dot. */
+export const DayMark = ({ kind, children }: { kind: DayKind | "medicine" | "period"; children?: ReactNode }) => (
+  <span className="day-mark" data-mark={kind} aria-hidden="true">
+    {children}
+  </span>
+);
+
+export function MarkLegend({ children }: { children?: ReactNode }) {
+  return (
+    <ul className="mark-legend detail" aria-hidden="true">
+      {DAY_KINDS.map((kind) => (
+        <li key={kind}>
+          <DayMark kind={kind} /> {DAY_KIND_LABELS[kind]}
+        </li>
+      ))}
+      <li>
+        <DayMark kind="medicine" /> Medicine
+      </li>
+      {children}
+    </ul>
+  );
+}

@@ -1,0 +1,17 @@
+import { EMERGENCY_SIGNS } from "../../../data/text/emergency";
+import { Cell, Disclosure } from "../ui/Group";
+
+export const EmergencySigns = () => (
+  <Disclosure label="Sudden or extreme? Emergency signs">
+    {EMERGENCY_SIGNS.map(({ title, signs }) => (
+      <Cell key={title}>
+        <strong>{title}</strong>
+        <ul className="bullets">
+          {signs.map((sign) => (
+            <li key={sign}>{sign}</li>
+          ))}
+        </ul>
+      </Cell>
+    ))}
+  </Disclosure>
+);

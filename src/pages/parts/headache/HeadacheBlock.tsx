@@ -1,0 +1,55 @@
+import { checkmarkOutline, moonOutline } from "ionicons/icons";
+import type { ReactNode } from "react";
+import { useClock } from "../../../data/clock";
+import { changeDay, fieldsOf, useHeadacheDay, type DayAnswer } from "../../../data/migraineDays";
+import { DAY_KIND_LABELS, dayDetails, dayTitle } from "../../../data/text/headache";
+import { hasHeadache, kindOf } from "../../../data/therapy/headache/days";
+import { useAttempt } from "../shell/feedback";
+import { useSheets } from "../shell/sheets";
+import { Group, Row } from "../ui/Group";
+import { PendingBadge } from "../ui/States";
+import "./headache.css";
+import { MedicineRow } from "./MedicineRow";
+
+/** A day's answer and medicines, or the taps that give them. */
+export function HeadacheBlock({ date, title, children }: { date: string; title: string; children?: ReactNode }) {
+  const entry = useHeadacheDay(date);
+  const isToday = useClock().today === date;
+  const { open } = useSheets();
+  const attempt = useAttempt();
+  const edit = () => open({ sheet: "migraine", date });
+  const answer = (given: DayAnswer) => attempt(changeDay(date, null, fieldsOf(given)));
+
+  if (entry === undefined) return null;
+  return (
+    <Group title={title}>
+      {entry ? (
+        <Row icon={hasHeadache(entry) ? moonOutline : checkmarkOutline} onClick={edit}>
+          <span className="spread">
+            {kindOf(entry) === "migraine" ? (
+              <strong className="migraine">{dayTitle(entry)}</strong>
+            ) : (
+              <span>{dayTitle(entry)}</span>
+            )}
+            <PendingBadge mark={entry.mark} />
+          </span>
+          <span className="detail">{dayDetails(entry).join(" · ")}</span>
+          <span className="detail typed">{entry.note}</span>
+        </Row>
+      ) : (
+        <div className="head-answers">
+          <button type="button" onClick={edit}>
+            {isToday ? "Migraine today" : "Migraine day"}
+          </button>
+          {(["otherHeadache", "free"] as const).map((kind) => (
+            <button key={kind} type="button" onClick={() => answer(kind)}>
+              {DAY_KIND_LABELS[kind]}
+            </button>
+          ))}
+        </div>
+      )}
+      <MedicineRow date={date} onOpen={() => open({ sheet: "medicine", date })} />
+      {children}
+    </Group>
+  );
+}

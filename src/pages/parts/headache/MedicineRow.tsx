@@ -1,0 +1,46 @@
+import { IonIcon } from "@ionic/react";
+import { addOutline, ellipsisHorizontal, medkitOutline } from "ionicons/icons";
+import { takeMedicine, useMedicines } from "../../../data/medicines";
+import { medicineUseText } from "../../../data/text/medicines";
+import { listed } from "../../../data/text/words";
+import { mostPressing } from "../../../data/therapy/headache/medicineDays";
+import { useAttempt } from "../shell/feedback";
+import { IconButton } from "../ui/Button";
+import { Row } from "../ui/Group";
+import "./headache.css";
+
+/** A day's medicines in one line, or one tap for the usual one. `onOpen` leads to the rest. */
+export function MedicineRow({ date, onOpen }: { date: string; onOpen: () => unknown }) {
+  const medicines = useMedicines(date);
+  const attempt = useAttempt();
+  if (!medicines) return null;
+
+  const { taken, others, uses } = medicines;
+  const [usual] = others;
+  const pressing = mostPressing(uses);
+  if (taken.length > 0) {
+    return (
+      <Row icon={medkitOutline} onClick={onOpen}>
+        <span>Took {listed(taken.map(({ name }) => name))}</span>
+        {pressing && <span className="detail">{medicineUseText(pressing)}</span>}
+      </Row>
+    );
+  }
+  if (usual === undefined) {
+    return (
+      <Row icon={medkitOutline} onClick={onOpen}>
+        Log a medicine
+      </Row>
+    );
+  }
+  const take = async () => (await takeMedicine(date, usual)).needsClass && onOpen();
+  return (
+    <div className="usual-medicine">
+      <button type="button" className="row" onClick={() => attempt(take())}>
+        <IonIcon icon={addOutline} aria-hidden="true" />
+        <span className="row-text">Log {usual}</span>
+      </button>
+      <IconButton icon={ellipsisHorizontal} label="Other medicines" onClick={onOpen} />
+    </div>
+  );
+}

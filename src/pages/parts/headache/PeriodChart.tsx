@@ -1,0 +1,55 @@
+import type { CSSProperties } from "react";
+import { dateRange } from "../../../data/text/dates";
+import { baselineCounts, periodCounts } from "../../../data/text/headache";
+import { DAY_KINDS } from "../../../data/therapy/headache/days";
+import { PERIOD_DAYS, perPeriod, type Baseline, type Period } from "../../../data/therapy/headache/progress";
+import { Cell } from "../ui/Group";
+import { DayMark, MarkLegend } from "./DayMark";
+import "./periodChart.css";
+
+const share = (daysPerMonth: number) => `${(100 * perPeriod(daysPerMonth)) / PERIOD_DAYS}%`;
+
+const marks = (kind: Parameters<typeof DayMark>[0]["kind"], count: number) =>
+  Array.from({ length: count }, (_, index) => <DayMark key={`${kind}${index}`} kind={kind} />);
+
+/** One mark a day, sorted by kind, so that a short or patchy period shows as what it is. */
+function PeriodRow({ period }: { period: Period }) {
+  return (
+    <li>
+      <span className="spread">
+        <strong>{dateRange(period.from, period.to)}</strong>
+        {period.isBeforeAdvice && <span className="detail">Before advice</span>}
+      </span>
+      <span className="day-tally" data-compared={period.comparison !== null}>
+        {DAY_KINDS.flatMap((kind) => marks(kind, period[kind]))}
+      </span>
+      {period.medicine > 0 && <span className="day-tally">{marks("medicine", period.medicine)}</span>}
+      <span className="detail">{periodCounts(period)}</span>
+    </li>
+  );
+}
+
+export function PeriodChart({ periods, baseline }: { periods: Period[]; baseline: Baseline }) {
+  const { migraineDaysPerMonth, headacheDaysPerMonth } = baseline;
+  return (
+    <Cell>
+      <ol className="period-chart" style={{ "--baseline": share(migraineDaysPerMonth) } as CSSProperties}>
+        <li>
+          <strong>Before the diary, as you recalled</strong>
+          <span className="recalled" aria-hidden="true">
+            <span style={{ width: share(headacheDaysPerMonth ?? migraineDaysPerMonth) }} />
+          </span>
+          <span className="detail">{baselineCounts(baseline)}</span>
+        </li>
+        {periods.map((period) => (
+          <PeriodRow key={period.from} period={period} />
+        ))}
+      </ol>
+      <MarkLegend>
+        <li>
+          <span className="baseline-key" /> Recalled migraine days
+        </li>
+      </MarkLegend>
+    </Cell>
+  );
+}

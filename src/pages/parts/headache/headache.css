@@ -1,0 +1,136 @@
+.day-mark {
+  display: inline-grid;
+  flex: none;
+  place-items: center;
+  width: var(--mark, 14px);
+  height: var(--mark, 14px);
+  border-radius: 2px;
+  print-color-adjust: exact;
+  forced-color-adjust: none;
+}
+
+.day-mark[data-mark="migraine"] {
+  background: var(--migraine);
+  color: var(--on-accent);
+}
+
+.day-mark[data-mark="otherHeadache"] {
+  border: 1px solid var(--migraine);
+  background: linear-gradient(transparent 50%, var(--migraine) 50%);
+}
+
+.day-mark[data-mark="free"] {
+  background: linear-gradient(var(--soft-ink) 0 0) center / min(100%, 12px) 2px no-repeat;
+}
+
+.day-mark[data-mark="unknown"] {
+  border: 1px dotted var(--outline);
+}
+
+.day-mark[data-mark="medicine"] {
+  width: 12px;
+  height: 6px;
+  border-radius: 3px;
+  background: var(--accent);
+}
+
+.day-mark[data-mark="period"] {
+  width: 7px;
+  height: 7px;
+  border: 1.5px solid var(--ink);
+  border-radius: 50%;
+}
+
+.mark-legend {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 14px;
+  list-style: none;
+}
+
+.mark-legend li {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+}
+
+.head-answers {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(5.5rem, 1fr));
+  gap: 1px;
+  background: var(--hairline);
+}
+
+.head-answers button {
+  min-height: 60px;
+  padding: 8px 10px;
+  border: 0;
+  background: var(--group);
+  color: var(--accent);
+  font-weight: 600;
+  line-height: 1.2;
+  overflow-wrap: normal;
+  outline-offset: -3px;
+  cursor: pointer;
+}
+
+.head-answers button:active {
+  background: var(--accent-wash);
+}
+
+.chip.toggle[aria-pressed="true"] {
+  border-color: var(--accent);
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
+.usual-medicine {
+  display: flex;
+  align-items: center;
+  padding-right: 2px;
+}
+
+.usual-medicine .row {
+  min-width: 0;
+}
+
+.medicine-meter {
+  display: grid;
+  grid-template-columns: repeat(30, 1fr);
+  gap: 2px;
+  margin-top: 4px;
+}
+
+.medicine-meter span {
+  position: relative;
+  height: 6px;
+  border-radius: 3px;
+  background: var(--hairline);
+}
+
+.medicine-meter [data-taken="true"] {
+  background: var(--accent);
+}
+
+.medicine-meter [data-limit="true"]::after {
+  content: "";
+  position: absolute;
+  inset: -4px -2px -4px auto;
+  border-left: 2px solid var(--ink);
+}
+
+.taken-medicine {
+  display: flex;
+  align-items: flex-start;
+  margin: 0 -10px -6px 0;
+}
+
+.taken-medicine .link {
+  margin-top: -8px;
+  padding: 0;
+  text-align: start;
+}
+
+.taken-medicine .icon-button {
+  margin-top: -10px;
+}
