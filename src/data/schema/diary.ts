@@ -39,10 +39,15 @@ export const MAX_DAYS = 10_000;
 export const offScaleDaysSchema = z.object({ low: list(calendarDate, MAX_DAYS), high: list(calendarDate, MAX_DAYS) });
 export type OffScaleDays = z.infer<typeof offScaleDaysSchema>;
 
+export const MAX_SPANS = 100;
+
 export const importSchema = z.object({
   importedAt: instant,
   firstAt: instant,
   lastAt: instant,
+  /** The stretches between the two in which it added readings. */
+  spans: list(z.object({ firstAt: instant, lastAt: instant }), MAX_SPANS).optional(),
+  /** Zero if its only news was a day off the scale. */
   readingCount: count,
   offScaleDays: offScaleDaysSchema,
   zone,

@@ -45,11 +45,13 @@ async function readEvidence(db: Database, fromMs: number, toMs: number, isWanted
   const wanted = near.filter((meal) => meal.eatenAt >= from && meal.eatenAt <= to && isWanted(meal));
   const readings = await readingsAround(db, wanted);
   // A file read in the wrong zone can reach into the future, but it cannot cover a meal eaten after its import.
-  const imported = imports.map(({ firstAt, lastAt, importedAt }) => ({
-    fromMs: Date.parse(firstAt),
-    toMs: Math.min(Date.parse(lastAt), Date.parse(importedAt)),
-    importedAt,
-  }));
+  const imported = imports
+    .filter(({ readingCount }) => readingCount > 0)
+    .map(({ firstAt, lastAt, importedAt }) => ({
+      fromMs: Date.parse(firstAt),
+      toMs: Math.min(Date.parse(lastAt), Date.parse(importedAt)),
+      importedAt,
+    }));
   return { wantedIds: new Set(wanted.map(({ id }) => id)), meals: near, readings, imported };
 }
 
@@ -64,5 +66,5 @@ export function assessEvidence({ wantedIds, meals, readings, imported }: Evidenc
 export async function loadUnusualDays(db: Database, from: string, zone: string) {
   const [readings, imports] = await Promise.all([db.readings.ofDaysOutside(USUAL_RANGE), allEntries(db, "import")]);
   const offScale = imports.map((one) => one.offScaleDays);
-  return unusualDays(toEntries<"reading">(readings).map(toSample), offScale, from, zone);
+  return unusualDays(toEntries<"reading">(readings).map(toSample), offScale, from, zone, Date.now());
 }
