@@ -39,9 +39,10 @@ test("food within 30 minutes joins the last meal, and earlier foods are suggeste
   await phone.fillMeal(["yog"]);
   await phone.tap("Greek yogurt");
   await phone.fill("Portion", "a second pot");
-  await phone.closeSheet("Add to the meal of 07:00");
+  await phone.closeSheet("Save");
   await phone.goTo("Diary");
-  await expect(phone.text("Greek yogurt, Greek yogurt (a second pot)")).toBeVisible();
+  await expect(phone.text("Greek yogurt (a second pot)")).toBeVisible();
+  await expect(phone.text("Part of your breakfast of 07:00")).toBeVisible();
   await expect(phone.text("Its two hours run until 09:00")).toBeVisible();
 });
 

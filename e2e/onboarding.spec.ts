@@ -7,7 +7,7 @@ test("a newcomer reaches a finished report in two taps, marked as a sample", asy
   await phone.tap("Look around with a sample patient");
   await phone.tap("Open your report");
   await expect(phone.text(/^Sample patient$/)).toBeVisible();
-  await expect(phone.text("Foods to limit")).toBeVisible();
+  await expect(phone.text("Food advice")).toBeVisible();
   expect(await pdfText(await phone.download("Export PDF"))).toMatch(/sample/i);
   await phone.tap("Leave the sample");
   await expect.poll(() => phone.databaseNames()).toEqual([]);

@@ -123,9 +123,10 @@ test.describe("a double tap", () => {
     await phone.startTest();
     await enterMeals(phone, EIGHT_MEALS);
     await phone.makeReport();
-    await phone.tap("Recommendations");
-    await phone.doubleTap("Dismiss: Salmon");
-    await expect(page.getByRole("button", { name: /^Bring back/ })).toHaveCount(1);
+    await phone.tap("My diet");
+    await phone.tap(/^Cornflakes Large/);
+    await phone.doubleTap("Dismiss");
+    await expect(page.getByRole("button", { name: "Dismissed (1)" })).toBeVisible();
   });
 
   test("on Previous day goes back two days, and Today leads back", async ({ phone, page }) => {
@@ -202,7 +203,7 @@ test("Android's Back leads from a screen to its tab and then to Home, whatever w
     });
   await phone.tap("Look around with a sample patient");
   for (const tab of ["Diary", "Settings", "Glucose", "Report"]) await phone.goTo(tab);
-  await phone.tap("Recommendations");
+  await phone.tap("My diet");
   await expect(page.getByRole("button", { name: "Back" })).toBeVisible();
   for (const screen of ["Report", "Home"]) {
     expect(await pressBack()).toBe("taken");

@@ -10,8 +10,9 @@ test("a second phone gets the whole diary, history, phase and reports", async ({
   await phone.tap("No headache");
   await enterMeals(phone, EIGHT_MEALS);
   await phone.makeReport();
-  await phone.tap("Recommendations");
-  await phone.page.getByRole("checkbox", { name: "Tried: Salmon" }).click();
+  await phone.tap("My diet");
+  await phone.tap(/^Cornflakes Large/);
+  await phone.tap("Mark as tried");
   await phone.syncNow();
 
   const other = await anotherPhone();

@@ -37,12 +37,29 @@ describe.concurrent("the evaluate command", () => {
       duplicates: 0,
       skipped: 0,
       meals: [
-        { iaucMgdlMin: null, rating: "not_evaluable" },
+        { iaucMgdlMin: null, rating: "not_evaluable", countedAs: "meal", forecast: { low: expect.any(Number) } },
         { iaucMgdlMin: 1875, rating: "green" },
         { iaucMgdlMin: 1875, rating: "green" },
       ],
-      tips: { prefer: ["eggs"], limit: [], mixed: [], breakfastPattern: false },
+      tips: { prefer: ["eggs"], limit: [], mixed: [], breakfastPattern: false, backed: ["eggs"] },
+      advice: { steady: [], swaps: [] },
     });
+  });
+
+  it("says what each entry counts as, and points to a steady meal by its place in the file", async () => {
+    const entries = [
+      ["07:20", "Bacon"],
+      ["06:30", "Water"],
+      ["07:00", "Omelette"],
+    ].map(([time, name]) => ({ eatenAt: `2026-03-13T${time}Z`, type: "breakfast", items: [{ name }] }));
+    const file = save("entries.json", JSON.stringify(entries));
+    const { meals, advice } = JSON.parse((await evaluate(glucose, "--zone", "Europe/Berlin", "--meals", file)).stdout);
+    expect(meals.map(({ countedAs, rating }) => `${countedAs} ${rating}`)).toEqual([
+      "part not_evaluable",
+      "nothing not_evaluable",
+      "meal green",
+    ]);
+    expect(advice.steady).toEqual([2]);
   });
 
   it.each([

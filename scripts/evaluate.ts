@@ -7,10 +7,8 @@ import { sizeRefusal } from "../src/data/import/sizeLimit";
 import { mealItemSchema, mealSchema } from "../src/data/schema/diary";
 import { UNITS } from "../src/data/schema/units";
 import type { Sample } from "../src/data/schema/vocabulary";
-import { assessMeals } from "../src/data/therapy/rating";
-import { rankMeals } from "../src/data/therapy/report";
-import { deriveTips } from "../src/data/therapy/tips";
 import { instantOfWallClock, MINUTE_MS, toInstant } from "../src/data/time/calendar";
+import { evaluateDiary } from "./evaluateDiary";
 
 const USAGE = `Usage: npm run -s evaluate -- GLUCOSE.csv [--meals MEALS.json] [--zone IANA_ZONE]
          [--date-order dmy|mdy] [--unit mgdl|mmol] [--allergy NAME]...`;
@@ -74,22 +72,7 @@ function evaluateMeals(path: string, samples: Sample[], zone: string, allergies:
     id: String(index),
     eatenAt: toInstant(instantOf(meal.eatenAt, zone)),
   }));
-  const assessed = assessMeals(meals, samples, Infinity);
-  const { tips, mixed } = deriveTips(rankMeals(assessed), { allergies, dietType: "omnivore" });
-  const foodsOf = (kind: string) => tips.filter((tip) => tip.kind === kind).flatMap((tip) => tip.foods);
-  return {
-    meals: assessed.map(({ eatenAt, assessment }) =>
-      assessment.evaluable
-        ? { eatenAt, iaucMgdlMin: assessment.iaucMgdlMin, rating: assessment.rating }
-        : { eatenAt, iaucMgdlMin: null, rating: "not_evaluable", obstacle: assessment.obstacle },
-    ),
-    tips: {
-      prefer: foodsOf("prefer"),
-      limit: foodsOf("limit"),
-      mixed: mixed.flatMap((group) => group.foods),
-      breakfastPattern: tips.some((tip) => tip.kind === "pattern"),
-    },
-  };
+  return evaluateDiary(meals, samples, allergies);
 }
 
 function evaluate() {

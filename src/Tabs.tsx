@@ -12,7 +12,8 @@ const ProgressPage = deferred(async () => (await import("./pages/ProgressPage"))
 const GlucosePage = deferred(async () => (await import("./pages/Glucose/GlucosePage")).GlucosePage);
 const ReportPage = deferred(async () => (await import("./pages/Report/ReportPage")).ReportPage);
 const EarlierReportPage = deferred(async () => (await import("./pages/Report/EarlierReportPage")).EarlierReportPage);
-const RecommendationsPage = deferred(async () => (await import("./pages/RecommendationsPage")).RecommendationsPage);
+const DietPage = deferred(async () => (await import("./pages/Diet/DietPage")).DietPage);
+const EvidencePage = deferred(async () => (await import("./pages/Diet/EvidencePage")).EvidencePage);
 const SettingsPage = deferred(async () => (await import("./pages/Settings/SettingsPage")).SettingsPage);
 
 const TABS = [
@@ -31,8 +32,10 @@ export function Tabs() {
           {TABS.map(({ tab, page }) => (
             <Route key={tab} path={`/${tab}`} element={page} />
           ))}
-          <Route path="/home/tips/:reportId" element={<RecommendationsPage backTo="/home" />} />
-          <Route path="/report/tips/:reportId" element={<RecommendationsPage backTo="/report" />} />
+          <Route path="/home/diet" element={<DietPage tab="/home" />} />
+          <Route path="/home/diet/:slug" element={<EvidencePage tab="/home" />} />
+          <Route path="/report/diet" element={<DietPage tab="/report" />} />
+          <Route path="/report/diet/:slug" element={<EvidencePage tab="/report" />} />
           <Route path="/home/progress" element={<ProgressPage />} />
           <Route path="/diary/calendar" element={<CalendarPage />} />
           <Route path="/report/earlier/:reportId" element={<EarlierReportPage />} />

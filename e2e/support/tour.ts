@@ -118,10 +118,12 @@ async function results(phone: Phone, look: Look) {
   await look("report-ready");
   await phone.makeReport();
   await look("report");
-  await phone.tap("Recommendations");
-  await phone.tap("Dismiss: Salmon");
-  await phone.tap(/^Cornflakes/);
-  await look("recommendations");
+  await phone.tap("My diet");
+  await look("my-diet");
+  await phone.tap(/^Cornflakes Large/);
+  await look("diet-evidence");
+  await phone.tap("Dismiss");
+  await phone.tap("Dismissed (1)");
   await phone.tap("Back");
   await phone.setClock(`${day(15)}T11:00`);
   await phone.tap(/^Make a new report/);
@@ -132,4 +134,9 @@ async function results(phone: Phone, look: Look) {
     await phone.goTo(tab);
     await look(`${tab.toLowerCase()}-after`);
   }
+  await phone.goTo("Diary");
+  await phone.fillMeal(["Cornflakes"]);
+  await expect(phone.text(/^Probably/)).toBeVisible();
+  await look("forecast");
+  await phone.closeSheet("Save");
 }

@@ -1,9 +1,10 @@
 import { createContext, useContext, useEffect, useMemo } from "react";
 import { readClock, useClock } from "./clock";
 import { usePatient, type Patient } from "./patient";
-import { assessEvidence, loadEvidenceOfDates, loadUnusualDays, type Evidence } from "./store/assessment";
+import { loadEvidenceOfDates, loadUnusualDays, type Evidence } from "./store/assessment";
 import { currentDb, useQuery } from "./store/session";
 import { saveSingle } from "./store/write";
+import type { assessEvidence } from "./therapy/assessDiary";
 import { nextStep } from "./therapy/nextStep";
 import { isStartMisdated, missingForReport, phaseOf, testDayOf } from "./therapy/phase";
 import { countObstacles } from "./therapy/rating";
@@ -19,8 +20,14 @@ export function usePhase() {
   return { testDay, report, phase: phaseOf(testDay, report !== undefined) };
 }
 
-function progressOf(evidence: Evidence, testDay: number, { nowMs, zone, today }: ReturnType<typeof readClock>) {
-  const meals = assessEvidence(evidence, nowMs);
+type Loaded = { evidence: Evidence; assess: typeof assessEvidence };
+
+function progressOf(
+  { evidence, assess }: Loaded,
+  testDay: number,
+  { nowMs, zone, today }: ReturnType<typeof readClock>,
+) {
+  const meals = assess(evidence, nowMs);
   const evaluableMeals = meals.filter(({ assessment }) => assessment.evaluable).length;
   const running = meals.filter(({ assessment }) => !assessment.evaluable && assessment.obstacle === "inProgress");
   const waiting = meals.filter((meal) => meal.isWaiting);
@@ -65,7 +72,12 @@ export function useLoadedTestProgress(patient: Patient) {
   const start = patient.testStart.date;
   const hasReport = currentReport(patient) !== undefined;
   const loaded = useQuery(
-    async (db) => (hasReport ? null : { start, evidence: await loadEvidenceOfDates(db, clock.zone, start) }),
+    async (db) => {
+      if (hasReport) return null;
+      const evidence = await loadEvidenceOfDates(db, clock.zone, start);
+      // The food table comes with it. Last, because Dexie stops watching what a query reads after such a wait.
+      return { start, evidence, assess: (await import("./therapy/assessDiary")).assessEvidence };
+    },
     [start, clock.zone, hasReport],
   );
   const isMisdated = !hasReport && isStartMisdated(start, clock.today);
@@ -73,7 +85,7 @@ export function useLoadedTestProgress(patient: Patient) {
     if (isMisdated) void redateStart();
   }, [isMisdated]);
   return useMemo(
-    () => (loaded?.start === start ? progressOf(loaded.evidence, testDayOf(start, clock.today), clock) : null),
+    () => (loaded?.start === start ? progressOf(loaded, testDayOf(start, clock.today), clock) : null),
     [loaded, start, clock],
   );
 }

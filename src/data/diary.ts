@@ -1,10 +1,11 @@
 import { useMemo } from "react";
 import { useClock } from "./clock";
 import { usePatient } from "./patient";
-import { assessEvidence, loadEvidenceOfDates } from "./store/assessment";
+import { loadEvidenceOfDates } from "./store/assessment";
 import { readingsOfDate } from "./store/dayReadings";
 import { useQuery } from "./store/session";
 import { withSyncMarks } from "./syncStatus";
+import { assessEvidence, formDiary } from "./therapy/assessDiary";
 import { isRatingShown } from "./therapy/phase";
 import { dateOf, startOfDate, toInstant } from "./time/calendar";
 
@@ -16,7 +17,7 @@ export interface DayInView {
   mealTimesMs: number[];
 }
 
-/** One day's meals and readings, each with the zone in which its time is shown. Undefined while loading. */
+/** One day's entries, their meals and its readings, each with the zone of its times. Undefined while loading. */
 export function useDiaryDay(date: string) {
   const { nowMs, zone } = useClock();
   const { testStart, reports } = usePatient();
@@ -39,18 +40,28 @@ export function useDiaryDay(date: string) {
     const meals = assessEvidence(evidence, nowMs).map((meal) => ({
       ...meal,
       zone: meal.zone ?? zone,
-      mark: marks.get(meal.id) ?? null,
       isBeforeTest: starts.every((start) => date < start),
       showsRating: isRatingShown({ date, eatenAt: meal.eatenAt }, starts, reports),
     }));
-    const dayZone = (meals[0] ?? readings[0])?.zone ?? zone;
+    const { roles } = formDiary(evidence.meals, evidence.foods);
+    const entries = evidence.meals
+      .filter(({ id }) => evidence.wantedIds.has(id))
+      .map((entry) => ({
+        entry,
+        zone: entry.zone ?? zone,
+        mark: marks.get(entry.id) ?? null,
+        role: roles.get(entry.id)!,
+        begins: meals.find(({ id }) => id === entry.id),
+      }));
+    const dayZone = (entries[0] ?? readings[0])?.zone ?? zone;
     const place: DayInView = { date, zone: dayZone, mealTimesMs: meals.map(({ eatenAt }) => Date.parse(eatenAt)) };
-    return { date, place, meals, readings };
+    return { date, place, entries, meals, readings };
   }, [loaded, nowMs, zone, testStart, reports]);
 }
 
 export type DiaryDay = NonNullable<ReturnType<typeof useDiaryDay>>;
 export type DiaryMeal = DiaryDay["meals"][number];
+export type DiaryRow = DiaryDay["entries"][number];
 export type DiaryReading = DiaryDay["readings"][number];
 
 /** The day of the latest reading before `date`, for a day that has none. */

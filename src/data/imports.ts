@@ -4,10 +4,11 @@ import type { ReadFile, ReadOptions, ReadResult } from "./import/result";
 import { sizeRefusal } from "./import/sizeLimit";
 import { adoptUnit } from "./patient";
 import { toSample } from "./schema/vocabulary";
-import { assessEvidence, loadEvidence } from "./store/assessment";
+import { loadEvidence } from "./store/assessment";
 import { removeImport, sortOutKnown, storeImport } from "./store/importedReadings";
 import { allEntries } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
+import { assessEvidence, formDiary } from "./therapy/assessDiary";
 import { assessMeals, WINDOW_MIN } from "./therapy/rating";
 import { isInFuture, MINUTE_MS } from "./time/calendar";
 
@@ -23,7 +24,8 @@ async function previewOf(file: ReadFile, zone: string) {
   const evidence = await loadEvidence(db, firstMs - WINDOW_MIN * MINUTE_MS, lastMs);
   const covered = assessEvidence(evidence, nowMs);
   const unrated = new Set(covered.filter(({ assessment }) => !assessment.evaluable).map(({ id }) => id));
-  const after = assessMeals(evidence.meals, [...evidence.readings.map(toSample), ...fresh], nowMs);
+  const { meals } = formDiary(evidence.meals, evidence.foods);
+  const after = assessMeals(meals, [...evidence.readings.map(toSample), ...fresh], nowMs);
   const inEarlierImport = fresh.filter(({ atMs }) =>
     evidence.imported.some(({ fromMs, toMs }) => atMs > fromMs && atMs < toMs),
   );

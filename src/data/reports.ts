@@ -3,11 +3,12 @@ import { shareFile } from "./device/files";
 import { NotAllowed } from "./failure";
 import { loadPatient } from "./patient";
 import type { Outline } from "./report/outline";
-import { assessEvidence, loadEvidence, loadUnusualDays } from "./store/assessment";
+import { loadEvidence, loadUnusualDays } from "./store/assessment";
 import type { Database } from "./store/database";
 import { END_OF_TIME_MS, entryById, mealsBetween, migraineDaysBetween } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { save } from "./store/write";
+import { assessEvidence } from "./therapy/assessDiary";
 import { RECENT_DAYS } from "./therapy/migraineTrend";
 import { MIN_EVALUABLE_MEALS, missingForReport, TEST_DAYS, testDayOf } from "./therapy/phase";
 import { buildReport } from "./therapy/report";
@@ -31,6 +32,7 @@ async function gatherReport(db: Database) {
   const report = buildReport({
     ...{ nowMs, zone, unit, email, history, testStart: start, earlierMeals, migraineDays, unusualDays },
     meals: assessEvidence(evidence, nowMs),
+    foods: evidence.foods,
     readings: evidence.readings,
   });
   if (!missingForReport(testDayOf(start, today), report.meals.length).nothing) {

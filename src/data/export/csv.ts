@@ -1,14 +1,15 @@
 import { tzOffset } from "@date-fns/tz";
 import Papa from "papaparse";
+import type { FoodContext } from "../food/types";
+import { loadFoodContext } from "../foods";
+import { myDiet } from "../report/myDiet";
 import type { Reading } from "../schema/diary";
 import { formatGlucose, UNIT_LABELS } from "../schema/units";
 import type { Database } from "../store/database";
-import { STRENGTH_LABELS, TIP_HEADINGS, tipEvidence, tipTitle } from "../text/advice";
 import { historyRows } from "../text/findings";
 import { dayDetails, dayTitle } from "../text/headache";
 import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../text/meals";
 import { MEDICINE_GROUP_LABELS, RELIEF_LABELS } from "../text/medicines";
-import { withMarks } from "../therapy/tipMarks";
 import { MINUTE_MS, toInstant } from "../time/calendar";
 import { writeReadings, type Everything } from "./everything";
 
@@ -30,7 +31,11 @@ function localTime(instant: string, zone: string) {
   return `${toInstant(at.getTime() + offsetMin * MINUTE_MS).slice(0, 19)}${offsetMin < 0 ? "-" : "+"}${offset}`;
 }
 
-function* rowsOf(all: Everything, local: (instant: string, zone?: string) => string): Generator<Row> {
+function* rowsOf(
+  all: Everything,
+  foods: FoodContext,
+  local: (instant: string, zone?: string) => string,
+): Generator<Row> {
   const { email, consent, history, testStart } = all;
   yield [local(all.exportedAt), "Export", null, email ?? "Sample patient: generated data"];
   if (consent) yield [local(consent.consentAt), "Consent", null, `Wording version ${consent.wordingVersion}`];
@@ -62,20 +67,20 @@ function* rowsOf(all: Everything, local: (instant: string, zone?: string) => str
   for (const { id, facts } of all.acknowledgements) {
     if (facts.length > 0) yield ["", "Acknowledged", null, id, facts.join(", ")];
   }
-  for (const { createdAt, testStart, testEnd, meals, tips } of all.reports) {
+  for (const report of all.reports) {
+    const { createdAt, testStart, testEnd, meals } = report;
     yield [local(createdAt), "Report", null, `Test from ${testStart} to ${testEnd}`];
     for (const { eatenAt, items, rating, iaucMgdlMin, zone } of meals) {
       const result = `${RATING_LABELS[rating]}, iAUC ${iaucMgdlMin} mg/dL·min`;
       yield [local(eatenAt, zone), "Rated meal", null, foodsWithPortions(items), result];
     }
-    for (const tip of tips.map((one) => withMarks(one, all.recommendations))) {
-      const notes = [
-        STRENGTH_LABELS[tip.strength],
-        tipEvidence(tip),
-        tip.tried && "Tried",
-        tip.dismissed && "Dismissed",
-      ];
-      yield [local(createdAt), TIP_HEADINGS[tip.kind], null, tipTitle(tip), notes.filter(Boolean).join(". ")];
+    const diet = myDiet(report, foods, all.recommendations);
+    if (diet.withheld) yield [local(createdAt), "Advice withheld", null, diet.withheld];
+    for (const { heading, items } of diet.all) {
+      for (const { title, evidence, tried, dismissed } of items) {
+        const notes = [evidence, tried && "Tried", dismissed && "Dismissed"];
+        yield [local(createdAt), heading, null, title, notes.filter(Boolean).join(". ")];
+      }
     }
   }
   for (const { importedAt, readingCount, offScaleDays } of all.imports) {
@@ -105,7 +110,7 @@ export async function csvParts(db: Database, all: Everything, phoneZone: string)
   return [
     // Without a byte-order mark, Excel reads the file in the system's code page.
     Papa.BYTE_ORDER_MARK + Papa.unparse([[...COLUMNS, ...ownUnits.map((unit) => `Glucose (${UNIT_LABELS[unit]})`)]]),
-    lines(rowsOf(all, local)),
+    lines(rowsOf(all, await loadFoodContext(db), local)),
     ...(await writeReadings(db, (readings) => lines(readings.map(readingRow)))),
   ];
 }

@@ -23,3 +23,6 @@ export const mealForm = (clock: FormClock) =>
 export type MealFields = z.input<ReturnType<typeof mealForm>>;
 
 export const toItemFields = (items: MealItem[]) => items.map(({ name, portion }) => ({ name, portion: portion ?? "" }));
+
+/** The lines that name a food so far, while the form is still being filled. */
+export const itemsSoFar = (lines: MealFields["items"]) => lines.flatMap((line) => typedItem.safeParse(line).data ?? []);

@@ -1,27 +1,20 @@
-import type { Restrictions } from "../food/foodFilter";
-import type { RatedMeal, Report } from "../schema/report";
-import type { Rating } from "../schema/vocabulary";
+import { unclearAllergies } from "../food/allergies";
+import { dishKey } from "../food/foodName";
+import type { FoodContext } from "../food/types";
+import type { Dish } from "../schema/advice";
+import type { Report, Tip } from "../schema/report";
 import * as text from "../text/advice";
-import { foodNames, RATING_LABELS } from "../text/meals";
-import { capitalised } from "../text/words";
-import { highlightsOf } from "../therapy/highlights";
-import { restrictTips } from "../therapy/tips";
+import { limitedFoods } from "../therapy/diet/advice";
+import { slotOf, type Slot } from "../therapy/diet/choices";
+import { safeToday, type SafeAdvice } from "../therapy/diet/safeToday";
+import { startersFor } from "../therapy/diet/starters";
+import { itemsAmong, type AdviceItem } from "./adviceItems";
 
-export interface AdviceItem {
-  id: string;
-  title: string;
-  /** The rise that the item is about, if it is about one. */
-  rating?: Rating;
-  evidence: string;
-  note?: string;
-  /** The rated meals behind it. */
-  meals: RatedMeal[];
-}
-
-interface AdviceList {
+export interface AdviceList<Item = AdviceItem> {
+  kind: text.ListKind;
   heading: string;
   note?: string;
-  items: AdviceItem[];
+  items: Item[];
 }
 
 export interface AdviceOutline {
@@ -29,73 +22,77 @@ export interface AdviceOutline {
   /** The main advice: at most four points, and at least one. */
   summary: { label: string; text: string }[];
   caveat: string;
-  /** Says so if some of the stored advice must not be given today. */
+  /** Says so if advice is held back that would be unsafe today. */
   withheld: string | null;
+  /** None is empty. */
   lists: AdviceList[];
 }
 
-const POINTS_IN_SUMMARY = 4;
-const ITEMS_IN_A_POINT = 3;
+function listsOf(report: Report, safe: SafeAdvice, foods: FoodContext): AdviceList[] {
+  const item = itemsAmong(report.meals);
+  const limited = [...limitedFoods(safe.tips), ...safe.ideas.map(({ food }) => food)];
+  function mealsOf(slot: Slot) {
+    const inSlot = (dishes: Dish[]) => dishes.filter(({ type }) => slotOf(type) === slot);
+    const isMeasured = (dish: Dish) => dish.ratedIds.length > 0;
+    const measured = [
+      ...inSlot(safe.steady.filter(isMeasured)).map((dish) => item.meal(dish)),
+      ...inSlot(safe.light).map((dish) => item.meal(dish, slot === "snack" ? undefined : text.LIGHT_NOTE)),
+      ...inSlot(safe.gentlest).map((dish) => item.meal(dish, text.GENTLEST_NOTE)),
+    ];
+    const forecast = inSlot(safe.steady.filter((dish) => !isMeasured(dish))).map((dish) => item.meal(dish));
+    const own = [...measured, ...forecast];
+    const starters = startersFor(slot, own.length, limited, foods).map(item.starter);
+    return [...own, ...starters];
+  }
+  const tipsOf = (kind: Tip["kind"]) => safe.tips.filter((tip) => tip.kind === kind);
+  const isBacked = ({ id }: Tip) => safe.backed.includes(id);
+  // A food that is a steady meal by itself would be advised above and doubted below.
+  const steadyKeys = [...safe.steady, ...safe.light].map(dishKey);
+  const isSteadyMeal = (tip: Tip) => steadyKeys.includes(dishKey({ items: tip.foods.map((name) => ({ name })) }));
+  const unbacked = tipsOf("prefer").filter((tip) => !isBacked(tip) && !isSteadyMeal(tip));
 
-const mealItem = (meal: RatedMeal): AdviceItem => ({
-  id: meal.id,
-  title: capitalised(foodNames(meal.items)),
-  rating: meal.rating,
-  evidence: RATING_LABELS[meal.rating],
-  meals: [meal],
-});
+  const items: Record<text.ListKind, AdviceItem[]> = {
+    breakfast: mealsOf("breakfast"),
+    main: mealsOf("main"),
+    snack: mealsOf("snack"),
+    swaps: safe.swaps.map(item.swap),
+    ideas: safe.ideas.map(item.idea),
+    portions: safe.portions.map(item.portion),
+    prefer: tipsOf("prefer").filter(isBacked).map(item.tip),
+    limit: tipsOf("limit").map(item.tip),
+    pattern: tipsOf("pattern").map(item.tip),
+    unconfirmed: [...unbacked.map((tip) => ({ ...item.tip(tip), change: undefined })), ...safe.mixed.map(item.mixed)],
+  };
+  return (Object.keys(items) as text.ListKind[])
+    .map((kind) => ({ kind, heading: text.LIST_HEADINGS[kind], note: text.LIST_NOTES[kind], items: items[kind] }))
+    .filter((list) => list.items.length > 0);
+}
 
-/** A report's advice, less whatever is against the patient's allergies or diet as they are today. */
-export function adviceOutline(report: Report, today: Restrictions): AdviceOutline {
-  const tips = restrictTips(report.tips, today);
-  const mealsOf = (ids: string[]) => report.meals.filter(({ id }) => ids.includes(id));
-  const lacks = (kind: string) => !tips.some((tip) => tip.kind === kind);
-  const foodCount = (list: typeof tips) => list.flatMap((tip) => tip.foods).length;
-  const { gentlest, steepest, toRepeat } = highlightsOf(report.meals, today);
+export const itemsOf = <Item>(lists: readonly AdviceList<Item>[], ...kinds: text.ListKind[]) =>
+  kinds.flatMap((kind) => lists.find((list) => list.kind === kind)?.items ?? []);
 
-  const lists: AdviceList[] = [
-    ...(["prefer", "limit", "pattern"] as const).map((kind) => ({
-      heading: text.TIP_HEADINGS[kind],
-      items: tips
-        .filter((tip) => tip.kind === kind)
-        .map((tip) => ({
-          id: tip.id,
-          title: text.tipTitle(tip),
-          rating: kind === "prefer" ? ("green" as const) : ("red" as const),
-          evidence: `${text.STRENGTH_LABELS[tip.strength]}. ${text.tipEvidence(tip)}`,
-          note: text.tipNotes(tip).join(" "),
-          meals: mealsOf(tip.mealIds),
-        })),
-    })),
-    { heading: text.HIGHLIGHT_HEADINGS.gentlest, items: lacks("prefer") ? gentlest.map(mealItem) : [] },
-    { heading: text.HIGHLIGHT_HEADINGS.steepest, items: lacks("limit") ? steepest.map(mealItem) : [] },
-    {
-      heading: text.HIGHLIGHT_HEADINGS.toRepeat,
-      note: text.REPEAT_ADVICE,
-      items: lacks("prefer") || lacks("limit") ? toRepeat.map(mealItem) : [],
-    },
-    {
-      heading: text.MIXED_HEADING,
-      items: report.mixed.map((mixed) => ({
-        id: mixed.foods.join(),
-        title: text.foodsTitle(mixed.foods),
-        evidence: text.mixedEvidence(mixed),
-        meals: mealsOf(mixed.mealIds),
-      })),
-    },
+function summaryOf(lists: AdviceList[]) {
+  const measured = (kind: text.ListKind) => itemsOf(lists, kind).filter(({ sides }) => sides[0]?.meals.length);
+  const points = [
+    { label: "Steady meals", items: [...measured("breakfast").slice(0, 1), ...measured("main").slice(0, 2)] },
+    { label: "Swap", items: itemsOf(lists, "swaps").slice(0, 1) },
+    { label: "Limit", items: itemsOf(lists, "portions", "limit").slice(0, 4) },
+    { label: "Also", items: itemsOf(lists, "pattern", "ideas").slice(0, 1) },
   ].filter(({ items }) => items.length > 0);
+  if (points.length === 0) return [{ label: "Findings", text: text.NO_ADVICE }];
+  return points.map(({ label, items }) => ({ label, text: items.map(({ title }) => title).join("; ") }));
+}
 
+/** A report's advice as it may be given today. My diet, the report's screen, the PDF and the CSV all draw this. */
+export function adviceOutline(report: Report, foods: FoodContext): AdviceOutline {
+  const safe = safeToday(report, foods);
+  const lists = listsOf(report, safe, foods);
+  const unclear = unclearAllergies(foods.allergies);
   return {
     heading: "Food advice",
-    summary: lists.slice(0, POINTS_IN_SUMMARY).map(({ heading, items }) => ({
-      label: heading,
-      text: items
-        .slice(0, ITEMS_IN_A_POINT)
-        .map(({ title }) => title)
-        .join("; "),
-    })),
-    caveat: lacks("prefer") && lacks("limit") ? text.NO_FOOD_TIPS : text.EVIDENCE_CAVEAT,
-    withheld: foodCount(tips) < foodCount(report.tips) ? text.WITHHELD : null,
+    summary: summaryOf(lists),
+    caveat: text.CAVEAT,
+    withheld: unclear.length > 0 ? text.unclearAllergiesText(unclear) : safe.isWithheld ? text.WITHHELD : null,
     lists,
   };
 }

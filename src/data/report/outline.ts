@@ -1,3 +1,4 @@
+import type { FoodContext } from "../food/types";
 import type { History } from "../schema/history";
 import type { Report } from "../schema/report";
 import { RATINGS } from "../schema/vocabulary";
@@ -69,9 +70,9 @@ function overviewOutline(report: Report) {
 
 /**
  * Every section, list and sentence of a report. The screen and the PDF only draw it.
- * All comes from the stored copy, except that `today`'s answers withhold advice that has become unsafe.
+ * All comes from the stored copy, except that what is known of `foods` today withholds advice that has become unsafe.
  */
-export function reportOutline(report: Report, today: History) {
+export function reportOutline(report: Report, today: History, foods: FoodContext) {
   const { email, unit } = report;
   const madeOn = dateOf(Date.parse(report.createdAt), report.zone);
   return {
@@ -93,7 +94,7 @@ export function reportOutline(report: Report, today: History) {
     history: historyOutline(report, today),
     migraine: migraineOutline(report),
     overview: overviewOutline(report),
-    advice: adviceOutline(report, today),
+    advice: adviceOutline(report, foods),
     ranked: rankedOutline(report),
     method: {
       heading: "Method",

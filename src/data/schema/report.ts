@@ -1,11 +1,11 @@
 import * as z from "zod";
-import { MAX_DAYS, mealSchema, offScaleDaysSchema } from "./diary";
+import { adviceSchema, FOODS_IN_A_MEAL, MAX_MEALS } from "./advice";
+import { MAX_DAYS, mealItemSchema, mealSchema, offScaleDaysSchema } from "./diary";
 import { calendarDate, count, instant, list, text } from "./fields";
 import { historySchema } from "./history";
 import { UNITS } from "./units";
 import { OBSTACLES, RATINGS } from "./vocabulary";
 
-const MAX_MEALS = 20_000;
 /** A reading every second. */
 const MAX_CURVE_POINTS = 7201;
 
@@ -14,6 +14,7 @@ const foods = list(text(1000), 1000);
 
 const ratedMealSchema = mealSchema.extend({
   id,
+  items: list(mealItemSchema, FOODS_IN_A_MEAL),
   baselineMgdl: z.number(),
   iaucMgdlMin: count,
   rating: z.enum(RATINGS),
@@ -69,6 +70,8 @@ export const reportSchema = z.object({
   readingCounts: z.object({ manual: count, import: count }),
   tips: list(tipSchema, MAX_MEALS),
   mixed: list(mixedFoodsSchema, MAX_MEALS),
+  /** Absent from the reports of 0.1.0. */
+  advice: adviceSchema.optional(),
   migraine: migraineTrendSchema,
   /** Days with a reading below 54 or from 200 mg/dL, or with a sensor's Low or High. */
   unusualDays: offScaleDaysSchema,

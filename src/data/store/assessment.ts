@@ -1,14 +1,18 @@
+import { loadFoodContext } from "../foods";
 import type { Meal } from "../schema/diary";
 import { toSample } from "../schema/vocabulary";
-import { assessMeals, isWaitingForReadings, readingSpan, WINDOW_MIN } from "../therapy/rating";
+import { readingSpan, WINDOW_MIN } from "../therapy/rating";
 import { unusualDays, USUAL_RANGE } from "../therapy/unusualGlucose";
-import { MINUTE_MS, toInstant } from "../time/calendar";
+import { DAY_MS, MINUTE_MS, toInstant } from "../time/calendar";
 import { dateOfMeal, spanOfDates } from "../time/places";
 import { toEntries, type Database } from "./database";
 import { allEntries, mealsBetween, readingRecordsBetween } from "./queries";
 
-const NEIGHBOURS_MS = WINDOW_MIN * MINUTE_MS;
 const LAST_DATE = "9998-12-31";
+
+/** From a day before: whether an entry begins a meal depends on the one before it, and so on back to a pause. */
+export const entriesAround = (db: Database, fromMs: number, toMs: number) =>
+  mealsBetween(db, fromMs - DAY_MS, toMs + WINDOW_MIN * MINUTE_MS);
 
 /** The readings that bear on these meals. Both lists are in time order. */
 async function readingsAround(db: Database, meals: { eatenAt: string }[]) {
@@ -37,9 +41,10 @@ export function loadEvidenceOfDates(db: Database, phoneZone: string, from: strin
 }
 
 async function readEvidence(db: Database, fromMs: number, toMs: number, isWanted: (meal: Meal) => boolean) {
-  const [near, imports] = await Promise.all([
-    mealsBetween(db, fromMs - NEIGHBOURS_MS, toMs + NEIGHBOURS_MS),
+  const [near, imports, foods] = await Promise.all([
+    entriesAround(db, fromMs, toMs),
     allEntries(db, "import"),
+    loadFoodContext(db),
   ]);
   const [from, to] = [toInstant(fromMs), toInstant(toMs)];
   const wanted = near.filter((meal) => meal.eatenAt >= from && meal.eatenAt <= to && isWanted(meal));
@@ -52,16 +57,10 @@ async function readEvidence(db: Database, fromMs: number, toMs: number, isWanted
       toMs: Math.min(Date.parse(lastAt), Date.parse(importedAt)),
       importedAt,
     }));
-  return { wantedIds: new Set(wanted.map(({ id }) => id)), meals: near, readings, imported };
+  return { wantedIds: new Set(wanted.map(({ id }) => id)), meals: near, foods, readings, imported };
 }
 
 export type Evidence = Awaited<ReturnType<typeof loadEvidence>>;
-
-export function assessEvidence({ wantedIds, meals, readings, imported }: Evidence, nowMs: number) {
-  return assessMeals(meals, readings.map(toSample), nowMs)
-    .filter(({ id }) => wantedIds.has(id))
-    .map((meal) => ({ ...meal, isWaiting: isWaitingForReadings(meal, imported) }));
-}
 
 export async function loadUnusualDays(db: Database, from: string, zone: string) {
   const [readings, imports] = await Promise.all([db.readings.ofDaysOutside(USUAL_RANGE), allEntries(db, "import")]);

@@ -1,20 +1,57 @@
-import type { MixedFoods, Tip } from "../schema/report";
-import { RATINGS } from "../schema/vocabulary";
-import { MEALS_FOR_A_TIP, MEALS_FOR_CONSISTENCY, supportOf } from "../therapy/evidence";
+import type { Idea, PortionFinding } from "../schema/advice";
+import type { MealItem } from "../schema/diary";
+import type { Tip } from "../schema/report";
+import { RATINGS, type Rating } from "../schema/vocabulary";
+import { MEALS_FOR_A_TIP, supportOf } from "../therapy/evidence";
 import { RATING_LABELS } from "./meals";
-import { capitalised, listed } from "./words";
+import { capitalised, listed, LOCALE, once } from "./words";
 
-export const TIP_HEADINGS: Record<Tip["kind"], string> = {
+export const LIST_HEADINGS = {
+  breakfast: "Steady breakfasts",
+  main: "Steady main meals",
+  snack: "Steady snacks",
+  swaps: "Swaps",
+  ideas: "Ideas for steep meals",
+  portions: "Foods to keep small",
   prefer: "Foods to prefer",
   limit: "Foods to limit",
   pattern: "Meal patterns",
+  unconfirmed: "Not confirmed",
+};
+export type ListKind = keyof typeof LIST_HEADINGS;
+
+export const LIST_NOTES: Partial<Record<ListKind, string>> = {
+  swaps: "A swap like these gives the smaller rise about 3 times in 4.",
+  ideas: "General advice, not measured.",
+  unconfirmed: "These went both ways, or may owe their small rises to luck or to small meals.",
 };
 
-export const STRENGTH_LABELS: Record<Tip["strength"], string> = { consistent: "Consistent", hint: "Early hint" };
+const NAMES_IN_A_TITLE = 4;
+
+/** "Eggs" loses its capital inside a sentence, while "Big Mac" and "M&Ms" keep theirs. */
+function inSentence(name: string) {
+  const tidy = name.trim().replace(/\s+/g, " ");
+  return /^\p{Lu}\P{Lu}*$/u.test(tidy) ? tidy.toLowerCase() : tidy;
+}
+
+/** Such as "eggs, bacon and toast". */
+export function dishName(items: readonly Pick<MealItem, "name">[]) {
+  const names = [...new Set(items.map(({ name }) => inSentence(name)))];
+  const more = names.length - NAMES_IN_A_TITLE;
+  const shown = more > 1 ? [...names.slice(0, NAMES_IN_A_TITLE), `${more} more`] : names;
+  return shown.some((name) => /,| and /.test(name)) ? shown.join(" + ") : listed(shown);
+}
 
 export const foodsTitle = (foods: readonly string[]) => capitalised(listed(foods));
 
 export const tipTitle = (tip: Tip) => (tip.kind === "pattern" ? "Try a different breakfast" : foodsTitle(tip.foods));
+
+export const tipChange = ({ kind, foods }: Tip) =>
+  ({
+    prefer: `Have a meal with ${listed(foods)}`,
+    limit: `Have ${listed(foods)} less often`,
+    pattern: "Try a different breakfast",
+  })[kind];
 
 /** Such as "Small rise in 3 of 4 meals". Meals that point the other way are named too. */
 export function tipEvidence(tip: Tip) {
@@ -27,46 +64,68 @@ export function tipEvidence(tip: Tip) {
 const BREAKFAST_ADVICE =
   "A breakfast with less sugar and white flour, and more protein or fibre, usually raises glucose less.";
 
-/** What to make of a tip, one sentence each. */
-export function tipNotes(tip: Tip) {
-  return [
+export const tipNote = (tip: Tip) =>
+  [
     tip.kind === "pattern" && BREAKFAST_ADVICE,
     tip.foods.length > 1 && "Always eaten together, so the test cannot tell them apart.",
-    tip.strength === "hint" && "If you repeat the meal, measure again to see whether this holds.",
-  ].filter((note) => note !== false);
-}
+    tip.strength === "hint" && "An early hint, from few meals.",
+  ]
+    .filter((sentence) => sentence !== false)
+    .join(" ");
 
-export const MIXED_HEADING = "Mixed results";
+const timesOf = (count: number) => ["once", "twice"][count - 1] ?? `${count} times`;
 
-export function mixedEvidence({ counts, mealIds }: MixedFoods) {
+/** Such as "Small rise twice, medium rise once". */
+export function risesSeen(counts: Record<Rating, number>) {
   const rises = RATINGS.filter((rating) => counts[rating] > 0).map(
-    (rating) => `${RATING_LABELS[rating].toLowerCase()} in ${counts[rating]}`,
+    (rating) => `${RATING_LABELS[rating].toLowerCase()} ${timesOf(counts[rating])}`,
   );
-  return `Of ${mealIds.length} meals: ${rises.join(", ")}`;
+  return rises.length > 0 ? capitalised(rises.join(", ")) : "Not measured, but its foods suggest a gentle rise";
 }
 
-export const HIGHLIGHT_HEADINGS = {
-  gentlest: "Gentlest meals",
-  steepest: "Steepest meals",
-  toRepeat: "Worth measuring again",
-};
+export const LIGHT_NOTE = "It is light, so add vegetables or protein rather than go hungry.";
+export const GENTLEST_NOTE = "The gentlest of its kind so far, though it can still rise steeply.";
+export const STARTER_EVIDENCE = "General advice, not measured";
+export const STARTER_NOTE = "Too few of your own meals at this time of day were gentle and fit your diet.";
 
-export const NO_FOOD_TIPS =
-  "No food earned a tip yet. That takes two small rises, or two large ones, with the same food. Sweets, sugary " +
-  "drinks, alcohol, medicines and foods against an allergy or diet are left out. The gentlest and steepest meals show where to start.";
+export const swapEvidence = (instead: string, option: string) =>
+  `${option}. The meal that it replaces: ${instead.toLowerCase()}`;
 
-export const REPEAT_ADVICE = "Rated only once so far. Repeat the meal with readings to see whether the result holds.";
+export const swapTitle = (instead: string, option: string) => `${capitalised(option)} instead of ${instead}`;
 
-export const EVIDENCE_CAVEAT =
-  "The same meal does not always get the same rating, so treat each tip as something to try, not as a rule.";
+const alternatives = once(() => new Intl.ListFormat(LOCALE, { type: "disjunction" }));
 
-export const ADVICE_METHOD =
-  `A food in ${MEALS_FOR_A_TIP} or more green meals is one to prefer, in ${MEALS_FOR_A_TIP} or more red meals one to ` +
-  `limit, and mixed if both hold. The breakfast tip takes ${MEALS_FOR_A_TIP} or more red breakfasts. ` +
-  `“${STRENGTH_LABELS.consistent}” takes ${MEALS_FOR_CONSISTENCY} or more supporting meals and a clear majority: to ` +
-  "prefer, two thirds green and none red; to limit, half red and more red than green. English word lists keep " +
-  "listed allergies, foods against the diet, alcohol, sweets, sugary drinks, medicines and supplements out of the " +
-  "foods to prefer and the gentlest meals. They can miss a name.";
+export function ideaText({ food, gentler }: Pick<Idea, "food" | "gentler">) {
+  const less = `Have a smaller portion of ${inSentence(food)}`;
+  return gentler.length > 0 ? `${less}, or try ${alternatives().format(gentler)}` : less;
+}
+
+export const portionTitle = ({ food }: PortionFinding) => `Keep the portion of ${food} small`;
+
+export function portionEvidence({ small, large }: PortionFinding) {
+  const gentle = small.portion ? `up to ${small.portion}` : "in small portions";
+  return `Mostly gentle ${gentle}, mostly steep ${large.portion ? `from ${large.portion}` : "in large portions"}`;
+}
+
+export const NO_ADVICE = "Nothing stood out in the rated meals. More meals with readings would help.";
+
+export const CAVEAT =
+  "The same meal can rise differently from day to day, so these are things to try, not rules. The app knows foods " +
+  "only by their names: check each one against your allergies.";
 
 export const WITHHELD =
-  "Some advice is left out, because it does not fit the allergies, diet or medicines listed today.";
+  "Some advice is left out. It does not fit the allergies, diet or medicines listed today, or what the app now knows " +
+  "of these foods. A new report works the advice out afresh.";
+
+export const unclearAllergiesText = (allergies: readonly string[]) =>
+  `No food is suggested, because the app does not recognise the allergy ${listed(allergies.map((one) => `“${one}”`))}. ` +
+  "Explain it in the medical history, then make a new report.";
+
+export const ADVICE_METHOD =
+  "Entries within 30 minutes of a first bite are one meal; water, black coffee and medicines are none. A model " +
+  "forecasts a meal's rise from its estimated carbohydrate and the patient's rated meals. A steady meal has a chance " +
+  "of a large rise of at most 10%, and a swap a chance of 70% or more of rising less. A food in " +
+  `${MEALS_FOR_A_TIP} or more green meals is one to prefer if the model agrees; one that brought much of the ` +
+  `carbohydrate to ${MEALS_FOR_A_TIP} or more red meals is one to limit. Allergens, foods against the diet, alcohol, ` +
+  "sweets, sugary drinks, caffeine and medicines are never suggested. The food table's names and allergens are " +
+  "model-labelled and can be wrong; its nutrients are from USDA.";

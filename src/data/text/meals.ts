@@ -10,3 +10,5 @@ export const foodNames = (items: readonly MealItem[]) => items.map((item) => ite
 
 export const foodsWithPortions = (items: readonly MealItem[]) =>
   items.map(({ name, portion }) => (portion ? `${name} (${portion})` : name)).join(", ");
+
+export const NO_MEAL = "Too slight to count as a meal, so it spoils no rating.";

@@ -6,11 +6,6 @@ const MEASURE_AT_MIN = [20, 45, 70, 95, 120];
 
 export const measuringTimesMs = (eatenAtMs: number) => MEASURE_AT_MIN.map((minute) => eatenAtMs + minute * MINUTE_MS);
 
-const SAME_MEAL_MIN = 30;
-
-/** Food eaten this close to a meal is better added to it: as two meals, neither could be rated. */
-export const isSameMeal = (aMs: number, bMs: number) => Math.abs(aMs - bMs) <= SAME_MEAL_MIN * MINUTE_MS;
-
 export function suggestMealType(atMs: number, zone: string): MealType {
   const time = wallClock(atMs, zone).slice(11);
   if (time >= "04:00" && time < "10:30") return "breakfast";

@@ -5,9 +5,19 @@ import { reportSchema } from "../schema/report";
 import { MEAL_TYPES } from "../schema/vocabulary";
 import { completeness } from "../text/findings";
 import { instantOfWallClock, MINUTE_MS } from "../time/calendar";
-import { diaryOf, HISTORY, mealAt, reportOn, sampleReport, samplesAfter, SEEDED, ZONE } from "./testing/diaries";
+import {
+  diaryOf,
+  foodsOf,
+  HISTORY,
+  mealAt,
+  reportOn,
+  sampleReport,
+  samplesAfter,
+  SEEDED,
+  ZONE,
+} from "./testing/diaries";
 
-const followUps = (report) => reportOutline(report, report.history).followUps.points;
+const followUps = (report) => reportOutline(report, report.history, foodsOf()).followUps.points;
 
 const at = (clock) => instantOfWallClock(clock, ZONE);
 const FLAT = [0, 30, 60, 90, 120].map((minute) => [minute, 100]);

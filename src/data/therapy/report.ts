@@ -1,3 +1,5 @@
+import type { FoodContext } from "../food/types";
+import { FOODS_IN_A_MEAL } from "../schema/advice";
 import type { Meal, OffScaleDays, Reading } from "../schema/diary";
 import type { HeadacheDay } from "../schema/headache";
 import type { History } from "../schema/history";
@@ -5,10 +7,10 @@ import type { RatedMeal, Report } from "../schema/report";
 import type { Unit } from "../schema/units";
 import { addDays, dateOf, toInstant } from "../time/calendar";
 import { dateOfMeal } from "../time/places";
+import { deriveDiet } from "./diet/advice";
 import { migraineTrend } from "./migraineTrend";
 import { TEST_DAYS } from "./phase";
 import { countObstacles, type Assessed, type CurvePoint } from "./rating";
-import { deriveTips } from "./tips";
 
 type AssessedMeal = Assessed<Meal & { id: string }>;
 
@@ -26,7 +28,7 @@ export function rankMeals(meals: readonly AssessedMeal[]): RatedMeal[] {
           id,
           eatenAt,
           type,
-          items,
+          items: items.slice(0, FOODS_IN_A_MEAL),
           ...(zone && { zone }),
           baselineMgdl: toHundredths(baselineMgdl),
           iaucMgdlMin,
@@ -44,6 +46,7 @@ export interface ReportInput {
   unit: Unit;
   email: string | null;
   history: History;
+  foods: FoodContext;
   testStart: string;
   /** The meals since `testStart`. */
   meals: readonly AssessedMeal[];
@@ -55,8 +58,16 @@ export interface ReportInput {
   unusualDays: OffScaleDays;
 }
 
-export function buildReport({ nowMs, meals, earlierMeals, migraineDays, readings, ...copied }: ReportInput): Report {
-  const { zone, history, testStart } = copied;
+export function buildReport({
+  nowMs,
+  meals,
+  earlierMeals,
+  migraineDays,
+  readings,
+  foods,
+  ...copied
+}: ReportInput): Report {
+  const { zone, testStart } = copied;
   const dayOf = (meal: Meal) => dateOfMeal(meal, zone);
   const rated = rankMeals(meals);
   const manualCount = readings.filter((reading) => reading.source === "manual").length;
@@ -68,7 +79,7 @@ export function buildReport({ nowMs, meals, earlierMeals, migraineDays, readings
     meals: rated,
     leftOut: countObstacles(meals),
     readingCounts: { manual: manualCount, import: readings.length - manualCount },
-    ...deriveTips(rated, history),
+    ...deriveDiet(meals, rated, foods),
     migraine: migraineTrend(migraineDays, [...earlierMeals, ...meals].map(dayOf), testStart, dateOf(nowMs, zone)),
   };
 }

@@ -11,7 +11,7 @@ import { Group, Row } from "../parts/ui/Group";
 import { EmptyState, Loading } from "../parts/ui/States";
 import { MealRow } from "./MealRow";
 
-function Day({ day: { date, place, meals, readings } }: { day: DiaryDay }) {
+function Day({ day: { date, place, entries, meals, readings } }: { day: DiaryDay }) {
   const { open } = useSheets();
   const scale = sharedScale(meals.flatMap(({ assessment }) => (assessment.evaluable ? [assessment] : [])));
   const isInTest = date >= usePatient().testStart.date;
@@ -24,11 +24,11 @@ function Day({ day: { date, place, meals, readings } }: { day: DiaryDay }) {
           hidesRatings && "Ratings appear with your report, so that they do not change what you eat during the test."
         }
       >
-        {meals.length === 0 && (
+        {entries.length === 0 && (
           <EmptyState title="No meals on this day">Log everything that you eat and drink, except water.</EmptyState>
         )}
-        {meals.map((meal) => (
-          <MealRow key={meal.id} meal={meal} scale={scale} />
+        {entries.map((row) => (
+          <MealRow key={row.entry.id} row={row} scale={scale} />
         ))}
         <Row icon={restaurantOutline} onClick={() => open({ sheet: "meal", day: place })}>
           Log meal

@@ -1,8 +1,8 @@
-import type { DiaryMeal } from "../../data/diary";
+import type { DiaryMeal, DiaryRow } from "../../data/diary";
 import { usePatient } from "../../data/patient";
 import type { CurveScale } from "../../data/report/curveScale";
 import { formatTime } from "../../data/text/dates";
-import { foodsWithPortions, mealTypeLabel } from "../../data/text/meals";
+import { foodsWithPortions, mealTypeLabel, NO_MEAL } from "../../data/text/meals";
 import { BASELINE_MIN, MAX_GAP_MIN, MIN_READINGS, WINDOW_MIN, type NoEvaluation } from "../../data/therapy/rating";
 import { MINUTE_MS } from "../../data/time/calendar";
 import { MealResult } from "../parts/meals/Rating";
@@ -15,7 +15,7 @@ function explain(assessment: NoEvaluation, at: (minute: number) => string) {
   const supply = "Import your sensor's file, or add readings from your meter.";
   switch (assessment.obstacle) {
     case "overlap":
-      return "Another meal is less than two hours away, so their rises mix. If it was one sitting, put the foods in one meal.";
+      return "Another meal is less than two hours away, so their rises mix.";
     case "inProgress":
       return `Its two hours run until ${at(WINDOW_MIN)}.`;
     case "noReadings":
@@ -45,18 +45,25 @@ function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
   );
 }
 
-export function MealRow({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
+export function MealRow({ row: { entry, zone, mark, role, begins }, scale }: { row: DiaryRow; scale: CurveScale }) {
   const { open } = useSheets();
   return (
-    <Row onClick={() => open({ sheet: "meal", edited: meal })}>
+    <Row onClick={() => open({ sheet: "meal", edited: entry })}>
       <span className="spread">
         <strong>
-          {formatTime(meal.eatenAt, meal.zone)} · {mealTypeLabel(meal.type)}
+          {formatTime(entry.eatenAt, zone)}
+          {role.countedAs !== "nothing" && ` · ${mealTypeLabel(entry.type)}`}
         </strong>
-        <PendingBadge mark={meal.mark} />
+        <PendingBadge mark={mark} />
       </span>
-      <span>{foodsWithPortions(meal.items)}</span>
-      <Status meal={meal} scale={scale} />
+      <span>{foodsWithPortions(entry.items)}</span>
+      {begins && <Status meal={begins} scale={scale} />}
+      {role.countedAs === "part" && (
+        <span className="detail">
+          Part of your {role.meal.type} of {formatTime(role.meal.eatenAt, zone)}.
+        </span>
+      )}
+      {role.countedAs === "nothing" && <span className="detail">{NO_MEAL}</span>}
     </Row>
   );
 }

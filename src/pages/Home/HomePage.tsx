@@ -19,7 +19,7 @@ export function HomePage() {
   return (
     <TabScreen title="Home">
       <Standing />
-      {report && <NextWithReport reportId={report.id} />}
+      {report && <NextWithReport />}
       {!report && (progress ? <NextInTest progress={progress} /> : <Loading />)}
       {(report ?? progress) && (
         <>

@@ -2,10 +2,9 @@ import { addOutline, restaurantOutline } from "ionicons/icons";
 import type { ReactNode } from "react";
 import { useClock } from "../../data/clock";
 import type { TestProgress } from "../../data/currentTest";
-import { useRecommendations } from "../../data/recommendations";
-import { tipEvidence, tipTitle } from "../../data/text/advice";
+import { useDiet } from "../../data/diet";
 import { formatTime } from "../../data/text/dates";
-import { counted, listed } from "../../data/text/words";
+import { counted } from "../../data/text/words";
 import type { StepDuringMeal } from "../../data/therapy/nextStep";
 import { windowEndMs } from "../../data/therapy/rating";
 import { toInstant } from "../../data/time/calendar";
@@ -123,18 +122,18 @@ export function NextInTest({ progress: { next, missing, mealsForImport } }: { pr
   }
 }
 
-export function NextWithReport({ reportId }: { reportId: string }) {
-  const tips = useRecommendations(reportId)?.tips;
-  if (!tips) return <Loading />;
-  const tip = tips.find(({ tried, dismissed }) => !tried && !dismissed);
+export function NextWithReport() {
+  const diet = useDiet();
+  if (!diet) return <Loading />;
+  const tip = diet.changes.find(({ tried }) => !tried);
   const toReport = (
     <TabLink tab="report" kind={tip ? "quiet" : "primary"}>
       Open your report
     </TabLink>
   );
   const toTips = (
-    <Button kind={tip ? "primary" : "quiet"} routerLink={`/home/tips/${reportId}`}>
-      See your recommendations
+    <Button kind={tip ? "primary" : "quiet"} routerLink="/home/diet">
+      See my diet
     </Button>
   );
 
@@ -153,14 +152,9 @@ export function NextWithReport({ reportId }: { reportId: string }) {
       </Card>
     );
   }
-  const title = {
-    prefer: `Try a meal with ${listed(tip.foods)}`,
-    limit: `Try a meal without ${listed(tip.foods)}`,
-    pattern: tipTitle(tip),
-  };
   return (
     <Card
-      title={title[tip.kind]}
+      title={tip.sentence}
       action={
         <>
           {toTips}
@@ -168,10 +162,7 @@ export function NextWithReport({ reportId }: { reportId: string }) {
         </>
       }
     >
-      <p>
-        {tipEvidence(tip)}
-        {tip.strength === "hint" && ", so this is an early hint"}.
-      </p>
+      <p>{tip.evidence}.</p>
     </Card>
   );
 }

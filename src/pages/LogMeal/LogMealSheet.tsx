@@ -2,14 +2,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import type { DayInView } from "../../data/diary";
-import { mealForm, toItemFields } from "../../data/forms/meal";
+import { itemsSoFar, mealForm, toItemFields } from "../../data/forms/meal";
 import { instantOfMoment } from "../../data/forms/moment";
-import { deleteMeal, joinMeals, saveMeal, useOverlappingMeal, type SavedMeal } from "../../data/meals";
-import { mealSchema, type Meal } from "../../data/schema/diary";
+import { usePlacement } from "../../data/mealPlacement";
+import { deleteMeal, saveMeal, type SavedMeal } from "../../data/meals";
 import { MEAL_TYPES } from "../../data/schema/vocabulary";
 import { formatTime } from "../../data/text/dates";
 import { labelled } from "../../data/text/words";
-import { isSameMeal, suggestMealType } from "../../data/therapy/mealTiming";
+import { suggestMealType } from "../../data/therapy/mealTiming";
 import { useKept } from "../parts/shell/draft";
 import { Sheet } from "../parts/shell/Screen";
 import { useSheets } from "../parts/shell/sheets";
@@ -20,8 +20,10 @@ import { MomentFields } from "../parts/ui/Fields";
 import { Form, useKeptForm, useSubmit } from "../parts/ui/Form";
 import { useFormClock } from "../parts/ui/useFormClock";
 import { FoodLines } from "./FoodLines";
+import { Forecast } from "./Forecast";
 import "./logMeal.css";
-import { MeasuringAdvice, OverlapNotice } from "./Timing";
+import { PlacementNotice } from "./PlacementNotice";
+import { MeasuringAdvice } from "./Timing";
 
 export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedMeal }) {
   const { clock, when, dateFor, confirmDate } = useFormClock(day, edited?.eatenAt, edited?.zone);
@@ -42,31 +44,27 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
     if (followsClock && atMs !== null) form.setValue("type", suggestMealType(atMs, clock.zone));
   }, [followsClock, atMs, clock.zone, form]);
 
-  const other = useOverlappingMeal(atMs, edited?.id);
-  const joinable = other && atMs !== null && isSameMeal(atMs, Date.parse(other.eatenAt)) ? other : null;
+  const [type, lines] = useWatch({ control: form.control, name: ["type", "items"] });
+  const placement = usePlacement(atMs, { type, items: itemsSoFar(lines) }, edited?.id);
 
-  const save = () =>
+  const saveAt = (eatenAt?: string) =>
     submit(async (meal) => {
       if (!(await confirmDate(meal.eatenAt))) return;
-      await saveMeal(meal, edited);
+      await saveMeal({ ...meal, eatenAt: eatenAt ?? meal.eatenAt }, edited);
       await close("Meal saved.");
     });
+  const save = () => saveAt();
 
-  async function addTo(earlier: SavedMeal, more: Meal) {
-    const joined = mealSchema.safeParse(joinMeals(earlier, more));
-    if (!joined.success) return form.setError("root", { message: joined.error.issues[0]?.message });
-    await saveMeal(joined.data, earlier, edited?.id);
-    await close(`Added to your ${earlier.type}.`);
-  }
-
-  const join = joinable && (() => submit((meal) => addTo(joinable, meal)));
+  // An entry just before a meal would move that meal's first bite, so the patient chooses. Enter leaves it where it is.
+  const moving = placement?.kind === "movesStart" ? placement : null;
+  const join = moving && (() => saveAt(moving.other.eatenAt));
   const footer = join ? (
     <>
       <Button className="wide" onClick={join}>
-        Add to the meal of {formatTime(joinable.eatenAt, clock.zone)}
+        Add it at {formatTime(moving.other.eatenAt, clock.zone)}
       </Button>
       <Button className="wide" kind="quiet" onClick={save}>
-        Save as a separate meal
+        Start the meal at {formatTime(moving.whole.eatenAt, clock.zone)}
       </Button>
     </>
   ) : (
@@ -77,15 +75,16 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
     <Sheet footer={footer}>
       <Form form={form} onSubmit={join ?? save}>
         <MomentFields timeLabel="Time of first bite" dateFor={dateFor} />
-        {other && <OverlapNotice other={other} isJoinable={joinable !== null} />}
         <FoodLines />
+        {placement && <PlacementNotice placement={placement} />}
         <ChoiceField
           name="type"
           label="Meal type"
           options={labelled(MEAL_TYPES)}
           onChoose={() => setFollowsClock(false)}
         />
-        {atMs !== null && !other && <MeasuringAdvice eatenAtMs={atMs} />}
+        {placement && placement.kind !== "nothing" && <Forecast meal={placement.whole} />}
+        {atMs !== null && placement?.kind === "alone" && <MeasuringAdvice eatenAtMs={atMs} />}
       </Form>
       {edited && <DeleteButton what="meal" remove={() => deleteMeal(edited.id)} />}
     </Sheet>

@@ -1,5 +1,6 @@
 import { shareOutline } from "ionicons/icons";
 import { useDeferredValue, useEffect, useMemo } from "react";
+import { useFoodContext } from "../../data/foods";
 import { usePatient } from "../../data/patient";
 import { reportOutline, type Outline } from "../../data/report/outline";
 import { preparePdf, sharePdf, useReport } from "../../data/reports";
@@ -86,8 +87,9 @@ function Background({ outline: { purpose, history, method } }: { outline: Outlin
 /** Draws the report's outline, as the PDF does. */
 export function ReportView({ id }: { id: string }) {
   const report = useReport(id);
-  const { history } = usePatient();
-  const outline = useMemo(() => report && reportOutline(report, history), [report, history]);
+  const { history, reports } = usePatient();
+  const foods = useFoodContext();
+  const outline = useMemo(() => report && foods && reportOutline(report, history, foods), [report, history, foods]);
   // The long list lies below the fold, so it is drawn after the rest.
   const ranked = useDeferredValue(outline)?.ranked;
   if (outline === undefined) return <Loading />;
@@ -105,13 +107,15 @@ export function ReportView({ id }: { id: string }) {
       )}
       <div className="side-by-side">
         <ExportPdfButton outline={outline} />
-        <Button kind="secondary" routerLink={`/report/tips/${id}`}>
-          Recommendations
-        </Button>
+        {id === reports[0]?.id && (
+          <Button kind="secondary" routerLink="/report/diet">
+            My diet
+          </Button>
+        )}
       </div>
       <FollowUps {...outline.followUps} />
       <Overview {...outline.overview} />
-      <Advice advice={outline.advice} ranked={outline.ranked} />
+      <Advice advice={outline.advice} />
       <MigraineTrend {...outline.migraine} />
       <Background outline={outline} />
       <Group title={outline.ranked.heading} note={outline.ranked.note}>

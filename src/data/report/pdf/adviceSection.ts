@@ -1,4 +1,5 @@
-import type { AdviceItem, AdviceOutline } from "../advice";
+import type { AdviceOutline } from "../advice";
+import type { AdviceItem } from "../adviceItems";
 import { SHAPE_WIDTH, withShape } from "./figures";
 import { paragraph, row, section, space, wideParagraph, type Block } from "./layout";
 import type { Pen } from "./pen";
@@ -17,7 +18,11 @@ export function adviceSummary(pen: Pen, { heading, summary, withheld }: AdviceOu
       { text, x: LABEL_WIDTH, maxLines: LINES_FOR_A_POINT },
     ),
   );
-  return section(pen, heading, withheld ? [...points, paragraph(pen, withheld, TEXT.note)] : points);
+  return section(
+    pen,
+    heading,
+    withheld ? [...points, row(pen, { text: withheld, style: TEXT.note, maxLines: LINES_FOR_A_POINT })] : points,
+  );
 }
 
 function itemBlock(pen: Pen, { title, rating, evidence, note }: AdviceItem): Block {

@@ -6,7 +6,12 @@ import { buildReport } from "../report";
 export const START = "2026-03-02";
 export const ZONE = "Europe/Berlin";
 export const HISTORY = { ...SAMPLE_ANSWERS, allergies: [], completedAt: "2026-03-02T06:00:00.000Z" };
-export const UNRESTRICTED = { allergies: [], dietType: "omnivore" };
+
+/** What is personal about foods for a patient with these answers. */
+export function foodsOf(answers = {}) {
+  const { dietType, allergies, preventiveMeds } = { ...HISTORY, ...answers };
+  return { dietType, allergies, medicines: preventiveMeds, corrections: [] };
+}
 
 /** Every property test draws the same cases on every run. */
 export const SEEDED = { seed: 20260302, numRuns: 200 };
@@ -43,6 +48,7 @@ export function reportOn({ meals, samples, migraineDays = [] }, changes = {}) {
     unit: "mgdl",
     email: "patient@example.org",
     history: HISTORY,
+    foods: foodsOf(changes.history),
     testStart: START,
     meals: assessMeals(meals, samples, nowMs),
     earlierMeals: [],

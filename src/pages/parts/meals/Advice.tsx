@@ -1,44 +1,42 @@
-import type { ReactNode } from "react";
-import type { AdviceItem, AdviceOutline } from "../../../data/report/advice";
-import type { RankedOutline } from "../../../data/report/rankedMeals";
-import { Disclosure, Group } from "../ui/Group";
+import type { AdviceOutline } from "../../../data/report/advice";
+import { Cell, Disclosure, Group } from "../ui/Group";
 import { Notice } from "../ui/States";
-import { RatedMeals } from "./RatedMeals";
 
-interface Props {
-  advice: AdviceOutline;
-  ranked: RankedOutline;
-  actions?: (item: AdviceItem) => ReactNode;
-}
-
-/** A report's advice. Each item opens to the meals behind it. */
-export function Advice({ advice, ranked, actions }: Props) {
+/** A report's advice as its PDF has it: the main points, and every list folded below. My diet has the evidence. */
+export function Advice({ advice: { heading, summary, withheld, lists, caveat } }: { advice: AdviceOutline }) {
   return (
     <>
-      {advice.withheld && <Notice>{advice.withheld}</Notice>}
-      {advice.lists.map(({ heading, note, items }) => (
-        <Group key={heading} title={heading} note={note}>
-          {items.map((item) => (
-            <div key={item.id}>
-              <Disclosure
-                label={
-                  <>
-                    <strong>{item.title}</strong>
-                    <span>{item.evidence}</span>
-                    <span className="detail">{item.note}</span>
-                  </>
-                }
-              >
-                <div className="inset">
-                  <RatedMeals ranked={ranked} meals={item.meals} />
-                </div>
-              </Disclosure>
-              {actions?.(item)}
+      {withheld && <Notice>{withheld}</Notice>}
+      <Group title={heading} note={caveat}>
+        <Cell>
+          {summary.map(({ label, text }) => (
+            <div key={label}>
+              <p className="detail">{label}</p>
+              <p>{text}</p>
             </div>
           ))}
-        </Group>
-      ))}
-      <p className="detail">{advice.caveat}</p>
+        </Cell>
+        {lists.length > 0 && (
+          <Disclosure label="All the advice">
+            <div className="inset">
+              {lists.map((list) => (
+                <Cell key={list.kind}>
+                  <h3>{list.heading}</h3>
+                  {list.items.map(({ id, title, evidence, note }) => (
+                    <div key={id}>
+                      <p>{title}</p>
+                      <p className="detail">
+                        {evidence}. {note}
+                      </p>
+                    </div>
+                  ))}
+                  {list.note && <p className="detail">{list.note}</p>}
+                </Cell>
+              ))}
+            </div>
+          </Disclosure>
+        )}
+      </Group>
     </>
   );
 }

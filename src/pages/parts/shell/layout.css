@@ -203,13 +203,6 @@ strong {
   font-size: 0.8125rem;
 }
 
-.badge.consistent {
-  border-color: var(--accent-wash);
-  background: var(--accent-wash);
-  color: var(--accent);
-  font-weight: 600;
-}
-
 .badge.problem {
   border-color: currentColor;
   color: var(--red);

@@ -255,17 +255,6 @@ progress {
   font-size: min(1rem, 6vw);
 }
 
-.tip-actions {
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: space-between;
-  padding-right: 10px;
-}
-
-.row + .tip-actions {
-  margin-top: -8px;
-}
-
 /* With very large text a row needs its whole width for the words. */
 .group {
   container-type: inline-size;

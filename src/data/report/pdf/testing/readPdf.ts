@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { getDocumentProxy } from "unpdf";
+import { foodsOf } from "../../../therapy/testing/diaries";
 import { reportOutline } from "../../outline";
 import { reportPdf } from "../reportPdf";
 
@@ -11,7 +12,7 @@ const FONTS = { normal: roboto("400Regular"), bold: roboto("700Bold") };
 
 /** Writes the real PDF and reads it back: each page's text on one line, and where each piece of it stands. */
 export async function readPdf(report, today = report.history) {
-  const pdf = await getDocumentProxy(new Uint8Array(reportPdf(reportOutline(report, today), FONTS)));
+  const pdf = await getDocumentProxy(new Uint8Array(reportPdf(reportOutline(report, today, foodsOf(today)), FONTS)));
   const pages = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);

@@ -1,0 +1,118 @@
+import { CURVES, enterMeals, pdfText, type TestMeal } from "./support/diaries";
+import { expect, test } from "./support/fixtures";
+import { day } from "./support/Phone";
+
+const twice = (firstDay: number, time: string, foods: string[], curve: number[]): TestMeal[] =>
+  [0, 1].map((later) => ({ at: `${day(firstDay + later)}T${time}`, foods, curve }));
+
+const MEALS = [
+  ...twice(1, "08:00", ["Omelette", "Bacon"], CURVES.green),
+  ...twice(3, "08:00", ["Cornflakes", "Propranolol"], CURVES.red),
+  ...twice(1, "19:00", ["Salmon"], CURVES.green),
+  ...twice(3, "19:00", ["White rice", "Tofu"], CURVES.red),
+];
+
+const region = (page, name: string) => page.getByRole("region", { name, exact: true });
+
+test("My diet opens its evidence, keeps marks, and follows a later allergy into the report and its files", async ({
+  phone,
+  page,
+}) => {
+  await phone.startTest();
+  await enterMeals(phone, MEALS);
+  await phone.makeReport();
+  await phone.tap("My diet");
+  const menu = region(page, "Meals for tomorrow");
+  await expect(menu.getByRole("link", { name: /^Breakfast Omelette and bacon Small rise twice/ })).toBeVisible();
+  await expect(menu.getByRole("link", { name: /Salmon Small rise twice/ })).toBeVisible();
+  await expect(phone.text(/propranolol/i)).toHaveCount(0);
+
+  await phone.tap(/^Salmon instead of white rice and tofu/);
+  await expect(page.getByRole("figure").locator("polyline")).toHaveCount(4);
+  await phone.tap("Mark as tried");
+  await expect(page.getByRole("button", { name: "Tried", exact: true })).toBeVisible();
+  await phone.tap("Back");
+  await phone.tap(/^Cornflakes Large rise in 2 of 2/);
+  await phone.tap("Dismiss");
+  await expect(phone.text("Dismissed (1)")).toBeVisible();
+  await phone.restart();
+  await expect(region(page, "Swaps").getByRole("link", { name: /^Salmon instead of .* Tried/ })).toBeVisible();
+  await expect(region(page, "Foods to limit").getByRole("link")).toHaveAccessibleName(/^White rice Large/);
+
+  await phone.goTo("Settings");
+  await phone.openSheet("Edit history");
+  await phone.giveHistory({ allergies: "fish" });
+  const csv = String(await phone.download(/CSV/)).split("\r\n");
+  expect(csv.filter((line) => /salmon/i.test(line) && !/,(Rated meal|Meal),/.test(line))).toEqual([]);
+  expect(csv.join()).toContain("Advice withheld");
+
+  await phone.goTo("Report", "My diet");
+  await expect(phone.text("Some advice is left out")).toBeVisible();
+  await expect(phone.text(/salmon/i)).toHaveCount(0);
+  await phone.tap("Back");
+  const pdf = await pdfText(await phone.download("Export PDF"));
+  expect(pdf).toContain("Some advice is left out");
+  expect(pdf.slice(0, pdf.indexOf("All meals, smallest"))).not.toMatch(/salmon/i);
+});
+
+test("a forecast comes only after the test, and learns from later readings", async ({ phone, page }) => {
+  const forecast = region(page, "Forecast");
+  async function type(food: string) {
+    await phone.fill("Food or drink", food);
+    return forecast;
+  }
+  await phone.startTest();
+  await enterMeals(phone, MEALS);
+  await phone.goTo("Home");
+  await phone.fillMeal(["Salmon"], `${day(14)}T19:00`);
+  await phone.closeSheet("Save");
+  await phone.goTo("Diary");
+  await phone.fillMeal(["Water"]);
+  await expect(phone.text("Too slight to count as a meal")).toBeVisible();
+  await type("Salmon");
+  await expect(phone.text("When to measure")).toBeVisible();
+  await expect(forecast).toHaveCount(0);
+  await type("Water");
+  await phone.closeSheet("Save");
+
+  await phone.makeReport();
+  await phone.goTo("Diary");
+  await phone.fillMeal(["Salmon"], `${day(14)}T13:00`);
+  await expect(forecast).toContainText(/Probably a small rise.*You measured this meal 2 times.*8 times in 10/);
+  await expect(forecast.locator("polyline")).toHaveCount(2);
+  await expect(await type("White rice")).toContainText(/large rise.*You could have salmon/);
+  await expect(await type("Zorblat")).toContainText("The app does not know “Zorblat”");
+  await type("Water");
+  await phone.closeSheet("Save");
+
+  await enterMeals(phone, [{ at: `${day(16)}T13:00`, foods: ["Zorblat"], curve: CURVES.red }], 17);
+  await phone.goTo("Diary");
+  await phone.fillMeal(["Zorblat"]);
+  await expect(forecast).toContainText("You measured this meal once");
+});
+
+test("water spoils no meal, a pudding is part of one, and an entry before it moves it only if asked", async ({
+  phone,
+  page,
+}) => {
+  await phone.startTest();
+  await enterMeals(phone, [{ at: `${day(1)}T12:00`, foods: ["Lentil soup"], curve: CURVES.green }], 2);
+  await phone.goTo("Diary");
+  await phone.tap("Previous day");
+  await phone.logMeal(["Black coffee"], `${day(1)}T11:00`);
+  await phone.fillMeal(["Cake"], `${day(1)}T12:25`);
+  await expect(phone.text("the two count as one meal")).toBeVisible();
+  await phone.closeSheet("Save");
+  await phone.fillMeal(["Apple"], `${day(1)}T11:45`);
+  await phone.closeSheet("Add it at 12:00");
+
+  const entries = page.getByRole("region", { name: "Meals" });
+  await expect(entries.getByRole("button", { name: /^11:00 Black coffee Too slight/ })).toBeVisible();
+  await expect(entries.getByRole("button", { name: /Part of your lunch of 12:00/ })).toHaveCount(2);
+  await expect(entries.getByRole("button", { name: /^12:00 .*✓/ })).toHaveCount(1);
+
+  await phone.fillMeal(["Crisps"], `${day(1)}T11:58`);
+  await expect(phone.text("needs a reading from before then")).toBeVisible();
+  await phone.closeSheet("Start the meal at 11:58");
+  await expect(entries.getByRole("button", { name: /Part of your lunch of 11:58/ })).toHaveCount(3);
+});

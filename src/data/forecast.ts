@@ -1,0 +1,52 @@
+import { usePhase } from "./currentTest";
+import { loadDietSources } from "./diet";
+import type { Meal } from "./schema/diary";
+import type { RatedMeal } from "./schema/report";
+import { loadEvidence } from "./store/assessment";
+import type { Database } from "./store/database";
+import { useQuery } from "./store/session";
+import { assessEvidence } from "./therapy/assessDiary";
+import { limitedFoods } from "./therapy/diet/advice";
+import { learn } from "./therapy/diet/dishes";
+import { dishMarkId, marksAmong } from "./therapy/diet/marks";
+import { MEALS_LEARNT_FROM } from "./therapy/diet/model";
+import { outlookOf, type Unwanted } from "./therapy/diet/outlook";
+import { rankMeals } from "./therapy/report";
+import { DAY_MS, toInstant } from "./time/calendar";
+
+const DAYS_AT_A_TIME = 28;
+
+/** Goes back from one stretch of readings to the one before, so the months without a sensor cost nothing. */
+async function latestRatedMeals(db: Database, nowMs: number) {
+  const rated: RatedMeal[] = [];
+  for (let beforeMs = nowMs; rated.length < MEALS_LEARNT_FROM;) {
+    const last = await db.readings.lastBefore(toInstant(beforeMs));
+    if (!last) break;
+    const toMs = Date.parse(last.data.takenAt);
+    beforeMs = toMs - DAYS_AT_A_TIME * DAY_MS;
+    rated.push(...rankMeals(assessEvidence(await loadEvidence(db, beforeMs, toMs), nowMs)));
+  }
+  return rated;
+}
+
+/**
+ * Forecasts meals from all that the diary has rated, since the report too. The learning is done once, so that each key
+ * costs one prediction. Null during a test: a forecast would change what is eaten.
+ */
+export function useForecaster() {
+  const reportId = usePhase().report?.id;
+  return useQuery(
+    async (db) => {
+      if (reportId === undefined) return null;
+      const { report, foods, marks } = await loadDietSources(db, reportId);
+      const learnt = learn([], await latestRatedMeals(db, Date.now()), foods);
+      const marksOf = marksAmong(marks);
+      const unwanted: Unwanted = {
+        limited: limitedFoods(report?.tips ?? []),
+        isDismissed: (items) => marksOf([dishMarkId("meal", items)]).dismissed,
+      };
+      return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, unwanted) };
+    },
+    [reportId],
+  );
+}

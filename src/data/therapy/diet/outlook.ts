@@ -1,0 +1,68 @@
+import { sum } from "simple-statistics";
+import type { Forecast } from "../../schema/advice";
+import type { Meal, MealItem } from "../../schema/diary";
+import { MIN_EVALUABLE_MEALS } from "../phase";
+import { holdsAny } from "./advice";
+import { asSuggested, bestSwapFirst, ideaFor, maySuggest, swapsFor } from "./choices";
+import { keyOf, type Learnt } from "./dishes";
+import { isNoMeal, plateOf } from "./plate";
+
+const PROBABLE_FROM_CHANCE = 0.6;
+const UNLIKELY_UP_TO_CHANCE = 0.25;
+const UNKNOWN_UP_TO_SHARE = 1 / 3;
+const CURVES_SHOWN = 4;
+
+export type Verdict = "small" | "smallToMedium" | "medium" | "mediumToLarge" | "large" | "open";
+
+function verdictOf({ chanceSmall, chanceLarge }: Forecast): Verdict {
+  if (chanceSmall >= PROBABLE_FROM_CHANCE) return "small";
+  if (chanceLarge >= PROBABLE_FROM_CHANCE) return "large";
+  if (1 - chanceSmall - chanceLarge >= PROBABLE_FROM_CHANCE) return "medium";
+  if (Math.min(chanceSmall, chanceLarge) > UNLIKELY_UP_TO_CHANCE) return "open";
+  return chanceSmall > chanceLarge ? "smallToMedium" : "mediumToLarge";
+}
+
+/** What the patient's diet rules out as a swap. */
+export interface Unwanted {
+  limited: readonly string[];
+  isDismissed: (suggested: readonly MealItem[]) => boolean;
+}
+
+/** What to expect of a meal that is being logged. Null if it is no meal. */
+export function outlookOf({ type, items }: Pick<Meal, "type" | "items">, learnt: Learnt, unwanted: Unwanted) {
+  const { model, dishes, foods, ratedCount } = learnt;
+  if (isNoMeal(items, foods)) return null;
+  if (ratedCount < MIN_EVALUABLE_MEALS) return { cannotTell: "fewMeals" as const };
+
+  const plate = plateOf(items, foods);
+  const key = keyOf(items, foods);
+  const rated = dishes.find((dish) => dish.key === key)?.rated ?? [];
+  const unknown = plate.lines.filter(({ certainty }) => certainty === "unknown");
+  if (rated.length === 0 && sum(unknown.map((line) => line.netCarbG)) > UNKNOWN_UP_TO_SHARE * plate.netCarbG) {
+    return { cannotTell: "unknownFood" as const, names: unknown.map(({ item }) => item.name) };
+  }
+
+  const prediction = model.predict(plate);
+  const verdict = verdictOf(prediction.forecast);
+  const isSteep = verdict === "large" || verdict === "mediumToLarge";
+  const options = dishes.filter(
+    (dish) =>
+      isSteep &&
+      dish.key !== key &&
+      maySuggest(dish, foods) &&
+      !holdsAny(unwanted.limited, dish) &&
+      !unwanted.isDismissed(asSuggested(dish.meal.items, foods)!),
+  );
+  const [best] = swapsFor({ meal: { type }, plate, prediction, rated }, options, learnt).sort(bestSwapFirst);
+  return {
+    cannotTell: null,
+    forecast: prediction.forecast,
+    verdict,
+    ratedCount: rated.length,
+    earlier: rated.slice(0, CURVES_SHOWN),
+    swap: best ? asSuggested(best.option.meal.items, foods) : null,
+    idea: isSteep && !best ? ideaFor(plate, learnt) : null,
+  };
+}
+
+export type Outlook = NonNullable<ReturnType<typeof outlookOf>>;

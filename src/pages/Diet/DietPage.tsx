@@ -1,0 +1,124 @@
+import { useClock } from "../../data/clock";
+import { useDiet } from "../../data/diet";
+import { itemsOf } from "../../data/report/advice";
+import { menuFor, type DietItem, type MyDiet } from "../../data/report/myDiet";
+import { LIST_HEADINGS, LIST_NOTES, NO_ADVICE, type ListKind } from "../../data/text/advice";
+import { dateRange } from "../../data/text/dates";
+import { mealTypeLabel } from "../../data/text/meals";
+import { counted } from "../../data/text/words";
+import { addDays } from "../../data/time/calendar";
+import { BackButton } from "../parts/shell/Screen";
+import { TabScreen } from "../parts/shell/TabScreen";
+import { Cell, Disclosure, FirstFew, Group } from "../parts/ui/Group";
+import { EmptyState, Loading, Notice } from "../parts/ui/States";
+import "./diet.css";
+import { ItemRow, SwapRow } from "./rows";
+
+const OPEN_LISTS: ListKind[] = ["swaps", "portions", "ideas", "prefer", "limit", "pattern"];
+const STEADY_LISTS: ListKind[] = ["breakfast", "main", "snack"];
+const ITEMS_SHOWN = 3;
+
+interface Props {
+  diet: MyDiet;
+  path: string;
+}
+
+function Tomorrow({ diet, path }: Props) {
+  const menu = menuFor(addDays(useClock().today, 1), diet);
+  const steady = diet.lists.filter(({ kind }) => STEADY_LISTS.includes(kind));
+  const count = itemsOf(steady, ...STEADY_LISTS).length;
+  if (count === 0) return null;
+  return (
+    <section className="group menu" aria-label="Meals for tomorrow">
+      {menu.map(({ type, item }) => (
+        <ItemRow key={type} item={item} path={path} above={mealTypeLabel(type)} />
+      ))}
+      {count > menu.length && (
+        <Disclosure label={`All ${count} steady meals`}>
+          <div className="inset">
+            {steady.flatMap(({ heading, items }) => [
+              <h3 key={heading} className="eyebrow">
+                {heading}
+              </h3>,
+              ...items.map((item) => <ItemRow key={item.id} item={item} path={path} />),
+            ])}
+          </div>
+        </Disclosure>
+      )}
+    </section>
+  );
+}
+
+function Folded({ label, note, items, path }: { label: string; note?: string; items: DietItem[]; path: string }) {
+  if (items.length === 0) return null;
+  return (
+    <Disclosure label={`${label} (${items.length})`}>
+      <div className="inset">
+        {note && (
+          <Cell>
+            <p className="detail">{note}</p>
+          </Cell>
+        )}
+        {items.map((item) => (
+          <ItemRow key={item.id} item={item} path={path} />
+        ))}
+      </div>
+    </Disclosure>
+  );
+}
+
+function Diet({ diet, path }: Props) {
+  const { report, lists, dismissed, withheld, caveat } = diet;
+  const unconfirmed = itemsOf(lists, "unconfirmed");
+  const hasMenu = itemsOf(lists, ...STEADY_LISTS).length > 0;
+  return (
+    <>
+      <div className="stack tight">
+        <div>
+          <h2 className="headline">{hasMenu ? "What to eat tomorrow" : "What your test found"}</h2>
+          <p className="detail">
+            From {counted(report.meals.length, "rated meal")}, {dateRange(report.testStart, report.testEnd)}
+          </p>
+        </div>
+        {withheld && <Notice>{withheld}</Notice>}
+        {!withheld && diet.all.length === 0 && <p>{NO_ADVICE}</p>}
+        <Tomorrow diet={diet} path={path} />
+      </div>
+      {lists
+        .filter(({ kind }) => OPEN_LISTS.includes(kind))
+        .map(({ kind, heading, note, items }) => {
+          const RowOfKind = kind === "swaps" ? SwapRow : ItemRow;
+          return (
+            <Group key={kind} title={heading} note={note}>
+              <FirstFew items={items} count={ITEMS_SHOWN} moreLabel={`${items.length - ITEMS_SHOWN} more`}>
+                {(item) => <RowOfKind key={item.id} item={item} path={path} />}
+              </FirstFew>
+            </Group>
+          );
+        })}
+      {unconfirmed.length + dismissed.length > 0 && (
+        <Group>
+          <Folded label={LIST_HEADINGS.unconfirmed} note={LIST_NOTES.unconfirmed} items={unconfirmed} path={path} />
+          <Folded label="Dismissed" items={dismissed} path={path} />
+        </Group>
+      )}
+      <p className="detail">{caveat}</p>
+    </>
+  );
+}
+
+/** `tab` is the address of the tab that it is opened in. */
+export function DietPage({ tab }: { tab: string }) {
+  const diet = useDiet();
+  return (
+    <TabScreen title="My diet" start={<BackButton to={tab} />}>
+      {diet === undefined && <Loading />}
+      {diet === null && (
+        <EmptyState title="Your diet comes with your report">
+          Finish the test, and this shows which of your own meals keep your glucose steady.
+        </EmptyState>
+      )}
+      {diet && <Diet diet={diet} path={`${tab}/diet`} />}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useIonRouter } from "@ionic/react";
+import { checkmark } from "ionicons/icons";
+import { useMemo } from "react";
+import { useParams } from "react-router-dom";
+import { saveMarks, useDiet } from "../../data/diet";
+import { usePatient } from "../../data/patient";
+import type { DietItem } from "../../data/report/myDiet";
+import { rankedOutline } from "../../data/report/rankedMeals";
+import type { Report } from "../../data/schema/report";
+import { Curves } from "../parts/meals/Curves";
+import { RangeBar } from "../parts/meals/RangeBar";
+import { RatedMeals } from "../parts/meals/RatedMeals";
+import { useAttempt, useToast } from "../parts/shell/feedback";
+import { BackButton } from "../parts/shell/Screen";
+import { TabScreen } from "../parts/shell/TabScreen";
+import { Button } from "../parts/ui/Button";
+import { Cell, Group } from "../parts/ui/Group";
+import { EmptyState, Loading } from "../parts/ui/States";
+import "./diet.css";
+
+function Actions({ item, backTo }: { item: DietItem; backTo: string }) {
+  const attempt = useAttempt();
+  const toast = useToast();
+  const router = useIonRouter();
+
+  async function dismiss() {
+    await saveMarks(item, { dismissed: true });
+    if (router.canGoBack()) router.goBack();
+    else router.push(backTo, "back", "replace");
+    toast("Dismissed.", { undo: () => saveMarks(item, { dismissed: false }) });
+  }
+
+  if (item.dismissed) return <Button onClick={() => attempt(saveMarks(item, { dismissed: false }))}>Bring back</Button>;
+  return (
+    <>
+      <Button kind="quiet" onClick={() => attempt(dismiss())}>
+        Dismiss
+      </Button>
+      <Button
+        kind={item.tried ? "secondary" : "primary"}
+        icon={item.tried ? checkmark : undefined}
+        onClick={() => attempt(saveMarks(item, { tried: !item.tried }))}
+      >
+        {item.tried ? "Tried" : "Mark as tried"}
+      </Button>
+    </>
+  );
+}
+
+function Evidence({ item, listNote, report }: { item: DietItem; listNote?: string; report: Report }) {
+  const { unit } = usePatient();
+  const ranked = useMemo(() => rankedOutline({ ...report, unit }), [report, unit]);
+  const sides = item.sides.filter(({ meals }) => meals.length > 0);
+  return (
+    <>
+      <div className="stack tight">
+        <h2 className="title">{item.title}</h2>
+        <p>
+          {item.evidence}. {item.note} {listNote}
+        </p>
+      </div>
+      {sides.length > 0 && (
+        <Group note="Glucose after each meal. The dotted line is the level before it.">
+          <Cell>
+            <Curves sides={sides} unit={unit} />
+          </Cell>
+        </Group>
+      )}
+      {item.meal?.forecast && (
+        <Group title="Next time">
+          <Cell>
+            <p>{item.meal.portions}</p>
+            <RangeBar forecast={item.meal.forecast} unit={unit} />
+          </Cell>
+        </Group>
+      )}
+      {sides.map(({ label, meals }) => (
+        <Group key={label} title={sides.length > 1 ? label : "The meals behind this"}>
+          <RatedMeals ranked={ranked} meals={meals} />
+        </Group>
+      ))}
+    </>
+  );
+}
+
+/** One piece of advice, with the curves that it rests on. */
+export function EvidencePage({ tab }: { tab: string }) {
+  const { slug } = useParams();
+  const diet = useDiet();
+  const list = diet?.all.find(({ items }) => items.some((one) => one.slug === slug));
+  const item = list?.items.find((one) => one.slug === slug);
+  const backTo = `${tab}/diet`;
+  return (
+    <TabScreen
+      title={list?.heading ?? "My diet"}
+      start={<BackButton to={backTo} />}
+      footer={item && item.markIds.length > 0 && <Actions item={item} backTo={backTo} />}
+    >
+      {diet === undefined && <Loading />}
+      {diet && item && <Evidence item={item} listNote={list?.note} report={diet.report} />}
+      {diet !== undefined && !item && (
+        <EmptyState title="This is no longer part of your diet">Go back to see what is.</EmptyState>
+      )}
+    </TabScreen>
+  );
+}

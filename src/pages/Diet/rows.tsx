@@ -1,0 +1,42 @@
+import type { DietItem } from "../../data/report/myDiet";
+import { Overlay } from "../parts/meals/Curves";
+import { Row } from "../parts/ui/Group";
+
+export interface RowProps {
+  item: DietItem;
+  /** The address of My diet in the tab that it was opened from. */
+  path: string;
+}
+
+const Tried = ({ item }: { item: DietItem }) => item.tried && <span className="badge">✓ Tried</span>;
+
+export function ItemRow({ item, path, above }: RowProps & { above?: string }) {
+  return (
+    <Row to={`${path}/${item.slug}`}>
+      {above && <span className="eyebrow">{above}</span>}
+      <span className="spread">
+        <strong>{item.title}</strong>
+        <Tried item={item} />
+      </span>
+      <span className="detail">{item.evidence}</span>
+    </Row>
+  );
+}
+
+export function SwapRow({ item, path }: RowProps) {
+  const [, option] = item.sides;
+  return (
+    <Row to={`${path}/${item.slug}`}>
+      <span className="swap">
+        <span className="row-text">
+          <strong>{option?.label}</strong>
+          <span className="detail">instead of {item.replaces}</span>
+          <Tried item={item} />
+        </span>
+        <span className="swap-curves">
+          <Overlay sides={item.sides} />
+        </span>
+      </span>
+    </Row>
+  );
+}

@@ -1,0 +1,57 @@
+import { useForecaster } from "../../data/forecast";
+import { usePatient } from "../../data/patient";
+import type { Meal } from "../../data/schema/diary";
+import { dishName, ideaText } from "../../data/text/advice";
+import { basisText, cannotTellText, VERDICTS } from "../../data/text/forecast";
+import type { Outlook } from "../../data/therapy/diet/outlook";
+import { Curves } from "../parts/meals/Curves";
+import { RangeBar } from "../parts/meals/RangeBar";
+import { Cell, Group } from "../parts/ui/Group";
+
+function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }> }) {
+  const { verdict, forecast, ratedCount, earlier, swap, idea } = outlook;
+  const { unit } = usePatient();
+  return (
+    <>
+      <Cell>
+        <div>
+          <p className="title" role="status">
+            <strong>{VERDICTS[verdict]}</strong>
+          </p>
+          <p className="detail">{basisText(ratedCount)}</p>
+        </div>
+        <RangeBar forecast={forecast} unit={unit} />
+        {earlier.length > 0 && <Curves sides={[{ label: "Your earlier curves", meals: earlier }]} unit={unit} />}
+      </Cell>
+      {(swap ?? idea) && (
+        <Cell>
+          <div>
+            <p className="detail">For a gentler rise another time{idea && " (general advice, not measured)"}</p>
+            <p>{idea ? `${ideaText(idea)}.` : swap && `You could have ${dishName(swap)}.`}</p>
+          </div>
+        </Cell>
+      )}
+    </>
+  );
+}
+
+/** What to expect of the meal being typed. It describes, and never judges: the meal may well be eaten already. */
+export function Forecast({ meal }: { meal: Pick<Meal, "type" | "items"> }) {
+  const forecaster = useForecaster();
+  const outlook = meal.items.length > 0 && forecaster?.outlookOf(meal);
+  if (!outlook) return null;
+  return (
+    <Group title="Forecast">
+      {outlook.cannotTell === null ? (
+        <Expected outlook={outlook} />
+      ) : (
+        <Cell>
+          <div>
+            <strong role="status">No forecast for this one</strong>
+            <p className="detail">{cannotTellText(outlook)}</p>
+          </div>
+        </Cell>
+      )}
+    </Group>
+  );
+}

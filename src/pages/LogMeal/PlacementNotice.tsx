@@ -1,0 +1,28 @@
+import { useClock } from "../../data/clock";
+import type { Meal } from "../../data/schema/diary";
+import { formatTime } from "../../data/text/dates";
+import { foodNames, NO_MEAL } from "../../data/text/meals";
+import type { Placement } from "../../data/therapy/placement";
+import { Notice } from "../parts/ui/States";
+
+const CONSEQUENCES = {
+  part: "This is within half an hour of it, so the two count as one meal.",
+  movesStart:
+    "The two count as one meal. If it starts earlier, its rating starts earlier too, and needs a reading from before then.",
+  overlaps:
+    "That is less than two hours away, so neither can be rated. Log it anyway, or the other meal would get a wrong rating.",
+};
+
+/** What the entry will count as, if that is anything but a meal on its own. */
+export function PlacementNotice({ placement }: { placement: Placement<Meal> }) {
+  const { zone } = useClock();
+  if (placement.kind === "alone") return null;
+  if (placement.kind === "nothing") return <p className="detail">{NO_MEAL}</p>;
+  const { kind, other } = placement;
+  return (
+    <Notice title={`You logged ${other.type} at ${formatTime(other.eatenAt, other.zone ?? zone)}`}>
+      <p className="detail">{foodNames(other.items)}</p>
+      <p>{CONSEQUENCES[kind]}</p>
+    </Notice>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Side } from "../../../data/report/adviceItems";
+import { fitCurve, peakOf, sharedScale } from "../../../data/report/curveScale";
+import { formatGlucoseWithUnit, type Unit } from "../../../data/schema/units";
+import "./curves.css";
+import "./rating.css";
+
+const WIDTH = 300;
+const HEIGHT = 120;
+/** More lines than this are a tangle. */
+const CURVES_OF_A_SIDE = 6;
+
+const latest = ({ meals }: Side) =>
+  [...meals].sort((a, b) => b.eatenAt.localeCompare(a.eatenAt)).slice(0, CURVES_OF_A_SIDE);
+
+/** Of two sides, the one to leave is dashed. */
+const strokeOf = (sides: readonly Side[], index: number) => (index < sides.length - 1 ? "line dashed" : "line");
+
+const scaleOf = (sides: readonly Side[]) => sharedScale(sides.flatMap(latest));
+
+/** Meals' curves over each other, each from its own level before the meal and in the colour of its rating. */
+export function Overlay({ sides }: { sides: readonly Side[] }) {
+  const scale = scaleOf(sides);
+  const { baselineY } = fitCurve({ curve: [], baselineMgdl: 0 }, scale, WIDTH, HEIGHT);
+  return (
+    <svg className="overlay" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none" aria-hidden="true">
+      <path className="baseline" d={`M0 ${baselineY}H${WIDTH}`} />
+      {sides.map((side, index) =>
+        latest(side).map((meal) => (
+          <polyline
+            key={meal.id}
+            className={`${strokeOf(sides, index)} ${meal.rating}`}
+            points={fitCurve(meal, scale, WIDTH, HEIGHT)
+              .points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
+              .join(" ")}
+          />
+        )),
+      )}
+    </svg>
+  );
+}
+
+const highestRiseMgdl = (side: Side) => Math.max(0, ...latest(side).map((meal) => peakOf(meal)[1] - meal.baselineMgdl));
+
+/** The overlay with its axis, and a key that says in words what it shows. */
+export function Curves({ sides, unit }: { sides: readonly Side[]; unit: Unit }) {
+  return (
+    <figure className="curves">
+      <Overlay sides={sides} />
+      <div className="axis detail" aria-hidden="true">
+        <span>First bite</span>
+        <span>2 hours</span>
+      </div>
+      <figcaption>
+        {sides.map((side, index) => (
+          <span key={side.label} className="key">
+            <svg viewBox="0 0 24 8" aria-hidden="true">
+              <path className={strokeOf(sides, index)} d="M1 4h22" />
+            </svg>
+            <span>
+              {side.label}{" "}
+              <span className="detail">· up by at most {formatGlucoseWithUnit(highestRiseMgdl(side), unit)}</span>
+            </span>
+          </span>
+        ))}
+      </figcaption>
+    </figure>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Forecast } from "../../../data/schema/advice";
+import type { Unit } from "../../../data/schema/units";
+import { RATINGS } from "../../../data/schema/vocabulary";
+import { rangeText } from "../../../data/text/forecast";
+import { AMBER_FROM_MGDL_MIN } from "../../../data/therapy/rating";
+import "./curves.css";
+import { RatingLabel } from "./Rating";
+
+/** Each rating has a third of the width, which makes the scale even: the limits are one and two steps from zero. */
+const shareOf = (iaucMgdlMin: number) => Math.min(1, iaucMgdlMin / (RATINGS.length * AMBER_FROM_MGDL_MIN));
+const percent = (share: number) => `${(100 * share).toFixed(1)}%`;
+
+/** Where the next rise will probably lie, across the three ratings. */
+export function RangeBar({ forecast, unit }: { forecast: Forecast; unit: Unit }) {
+  const { low, typical, high } = forecast;
+  return (
+    <div className="range">
+      <div className="range-track" aria-hidden="true">
+        <span className="likely" style={{ left: percent(shareOf(low)), right: percent(1 - shareOf(high)) }} />
+        <span className="typical" style={{ left: percent(shareOf(typical)) }} />
+      </div>
+      <div className="range-names" aria-hidden="true">
+        {RATINGS.map((rating) => (
+          <RatingLabel key={rating} rating={rating} />
+        ))}
+      </div>
+      <p className="detail">{rangeText(forecast, unit)}</p>
+    </div>
+  );
+}
