@@ -1,4 +1,4 @@
-import { statsChartOutline } from "ionicons/icons";
+import { nutritionOutline, statsChartOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { usePhase, useTestProgress } from "../../data/currentTest";
 import { HeadacheBlock } from "../parts/headache/HeadacheBlock";
@@ -27,6 +27,11 @@ export function HomePage() {
             <WeekQuestion />
           </HeadacheBlock>
           <List>
+            {report && (
+              <Row icon={nutritionOutline} to="/home/diet">
+                My diet
+              </Row>
+            )}
             <Row icon={statsChartOutline} to="/home/progress">
               Progress
             </Row>

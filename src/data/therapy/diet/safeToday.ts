@@ -21,7 +21,9 @@ function storedAdvice(report: Report, foods: FoodContext): Advice {
 
 /** A medicine that has been stopped since is still no food. */
 function withMedicinesOf({ history }: Report, foods: FoodContext) {
-  const stopped = history.preventiveMeds.filter((name) => !foods.medicines.includes(name));
+  const stopped = [...history.preventiveMeds, ...(history.acuteMeds ?? [])].filter(
+    (name) => !foods.medicines.includes(name),
+  );
   return stopped.length === 0 ? foods : { ...foods, medicines: [...foods.medicines, ...stopped] };
 }
 
