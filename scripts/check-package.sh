@@ -38,6 +38,7 @@ check() {
   [ -n "$url" ] || fail "the command did not start: $(cat "$place/log")"
 
   [[ $(get "$url/api/health") == *'"status":"ok"'* ]] || fail "the API does not answer"
+  [[ $(get "$url/api/lessons") == *'"order":28'* ]] || fail "the lessons are missing"
   page=$(get "$url/")
   script=$(grep -om 1 '/assets/[^"]*\.js' <<<"$page") || fail "the page loads no script"
   for path in "$script" /manifest.webmanifest /icon-192.png /sw.js; do get "$url$path" >/dev/null; done

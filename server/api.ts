@@ -8,6 +8,7 @@ import { leavingRoutes, signInRoutes } from "./accounts/routes";
 import type { Database } from "./database/database";
 import { ApiError, notFound, unavailable } from "./http/errors";
 import { giveUpAfter } from "./http/silence";
+import { lessonRoutes } from "./lessons/routes";
 import { operatorRoutes, supportRoutes, type Operator } from "./support/routes";
 import { recordRoutes } from "./sync/routes";
 
@@ -64,6 +65,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
   });
 
   signInRoutes(app, db, sender, !trial);
+  await lessonRoutes(app, requestsPerMinute);
   await inOwnScope(app, (scope) => leavingRoutes(scope, db));
   await inOwnScope(app, (scope) => recordRoutes(scope, db));
   await inOwnScope(app, (scope) => supportRoutes(scope, db, operator));

@@ -1,5 +1,5 @@
 import { cp } from "node:fs/promises";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vite";
 
@@ -13,14 +13,16 @@ export default defineConfig({
     target: "node20",
     outDir: "../dist/server",
     emptyOutDir: true,
-    // Every chunk lies beside the migrations, which are found relative to the code.
+    // Every chunk lies beside the migrations and the lessons' texts, which are found relative to the code.
     rolldownOptions: { output: { chunkFileNames: "[name].js" } },
   },
   plugins: [
     {
-      name: "copy-migrations",
+      name: "copy-folders",
       async writeBundle({ dir }) {
-        if (dir) await cp(join(root, "migrations"), join(dir, "migrations"), { recursive: true });
+        for (const folder of ["migrations", "lessons/texts"]) {
+          if (dir) await cp(join(root, folder), join(dir, basename(folder)), { recursive: true });
+        }
       },
     },
   ],

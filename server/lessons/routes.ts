@@ -1,0 +1,12 @@
+import type { FastifyInstance } from "fastify";
+import { readLessons } from "./catalogue";
+
+/** The reply is about 100 kB, and a phone asks once a day, so this route gets a small part of a client's requests. */
+const SHARE_OF_REQUESTS = 0.1;
+
+/** The lessons are the same for everyone and need no token, which the sample patient does not have. */
+export async function lessonRoutes(app: FastifyInstance, requestsPerMinute: number) {
+  const lessons = await readLessons();
+  const rateLimit = { max: Math.ceil(requestsPerMinute * SHARE_OF_REQUESTS) };
+  app.get("/lessons", { config: { rateLimit } }, () => lessons);
+}
