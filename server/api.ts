@@ -2,7 +2,7 @@ import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import { sql } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
-import type { HealthReply } from "../src/data/schema/api";
+import type { CrashCollector, HealthReply } from "../src/data/schema/api";
 import type { CodeSender } from "./accounts/codes";
 import { leavingRoutes, signInRoutes } from "./accounts/routes";
 import type { Database } from "./database/database";
@@ -26,6 +26,7 @@ export interface ApiOptions {
   supportEmail: string;
   /** Null if nobody could answer a support thread. */
   operator: Operator | null;
+  crashCollector?: CrashCollector;
   requestsPerMinute?: number;
 }
 
@@ -37,7 +38,15 @@ const inOwnScope = (app: FastifyInstance, addRoutes: (scope: FastifyInstance) =>
   });
 
 export async function api(app: FastifyInstance, options: ApiOptions) {
-  const { db, sender, trial, supportEmail, operator, requestsPerMinute = REQUESTS_PER_MINUTE } = options;
+  const {
+    db,
+    sender,
+    trial,
+    supportEmail,
+    operator,
+    crashCollector,
+    requestsPerMinute = REQUESTS_PER_MINUTE,
+  } = options;
 
   app.addHook("onSend", (_request, reply, _payload, done) => {
     reply.header("cache-control", "no-store");
@@ -61,7 +70,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
       request.log.error({ err }, "the database does not answer");
       throw unavailable();
     });
-    return { status: "ok", trial, supportEmail, takesMessages: operator !== null };
+    return { status: "ok", trial, supportEmail, takesMessages: operator !== null, crashCollector };
   });
 
   signInRoutes(app, db, sender, !trial);

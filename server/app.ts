@@ -31,7 +31,7 @@ export async function buildApp({ corsOrigins, trustProxy, webDir, log, ...apiOpt
   });
   app.setErrorHandler(sendError);
   app.addHook("onResponse", logResponse);
-  await applyBrowserPolicy(app, apiOptions.trial, corsOrigins);
+  await applyBrowserPolicy(app, apiOptions.trial, corsOrigins, apiOptions.crashCollector?.endpoint);
   finishRequestsOnClose(app);
 
   await app.register(api, { prefix: "/api", ...apiOptions });

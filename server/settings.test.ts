@@ -58,3 +58,16 @@ test("the manual lists the same settings as the help", () => {
   const manual = readFileSync(inProject("docs/deployment.md"), "utf8");
   expect(manual.match(/(?<=^\| `)[A-Z_]+/gm)).toEqual(HELP.match(/(?<=^ {2})[A-Z_]+(?= +\w)/gm));
 });
+
+test("crash reports need a key, and go where the operator says", () => {
+  const [apiKey, endpoint] = ["0123456789abcdef0123456789abcdef", "http://127.0.0.1:9000/events"];
+  expect(readSettings({ BUGSNAG_ENDPOINT: endpoint }).crashCollector).toBeUndefined();
+  expect(readSettings({ BUGSNAG_API_KEY: apiKey, BUGSNAG_ENDPOINT: endpoint }).crashCollector).toEqual({
+    apiKey,
+    endpoint,
+  });
+  expect(() => readSettings({ BUGSNAG_API_KEY: "secret" })).toThrow("BUGSNAG_API_KEY must be");
+  expect(() => readSettings({ BUGSNAG_API_KEY: apiKey, BUGSNAG_ENDPOINT: "collector" })).toThrow(
+    "BUGSNAG_ENDPOINT must be",
+  );
+});

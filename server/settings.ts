@@ -68,6 +68,14 @@ const environmentSchema = z.object({
   SERVER_URL: urlOf(/^https?:\/\/[^/@]+\/?$/, "https://app.example.org")
     .optional()
     .describe("Where the support command finds the server of OPERATOR_TOKEN. Default: HOST and PORT."),
+  BUGSNAG_API_KEY: z
+    .string()
+    .regex(/^[\da-f]{32}$/i, "must be a project's notifier key of 32 hexadecimal digits")
+    .optional()
+    .describe("Lets patients opt in to crash reports. Without it, none is offered or sent."),
+  BUGSNAG_ENDPOINT: urlOf(/^https?:\/\/[\w.:[\]-]+(\/|$)/, "https://bugsnag.example.org")
+    .optional()
+    .describe("Where crash reports go. Default: Bugsnag's own service."),
   TRUST_PROXY: listOf(isProxy, "IP addresses, CIDR ranges, loopback, linklocal or uniquelocal")
     .prefault("loopback")
     .describe("Proxies whose X-Forwarded-For names the client. Default: loopback."),
@@ -113,6 +121,13 @@ function deploymentOf({ DATABASE_URL, SMTP_URL, SUPPORT_EMAIL, MAIL_FROM, HOST }
   );
 }
 
+/** Bugsnag has two services, and its own library tells them apart by the start of the key. */
+function crashCollectorOf({ BUGSNAG_API_KEY: apiKey, BUGSNAG_ENDPOINT }: z.infer<typeof environmentSchema>) {
+  if (!apiKey) return undefined;
+  const service = apiKey.startsWith("00000") ? "https://notify.bugsnag.smartbear.com" : "https://notify.bugsnag.com";
+  return { apiKey, endpoint: BUGSNAG_ENDPOINT ?? service };
+}
+
 /** A message names a wrong setting but never quotes a URL, which may hold a password. */
 export function readSettings(environment: NodeJS.ProcessEnv) {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
@@ -128,6 +143,7 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     supportEmail: data.SUPPORT_EMAIL ?? TRIAL_SUPPORT_EMAIL,
     operatorToken: data.OPERATOR_TOKEN,
     serverUrl: data.SERVER_URL ?? httpUrl(data.HOST, data.PORT),
+    crashCollector: crashCollectorOf(data),
     trustProxy: data.TRUST_PROXY,
     corsOrigins: data.CORS_ORIGINS,
     logLevel: data.LOG_LEVEL ?? (deployment ? "info" : "warn"),

@@ -35,7 +35,7 @@ function recipientsOf({ deployment, supportEmail, operatorToken }: Settings) {
 }
 
 export async function startServer(settings: Settings, webDir: string) {
-  const { deployment, supportEmail, corsOrigins, trustProxy, logLevel } = settings;
+  const { deployment, supportEmail, crashCollector, corsOrigins, trustProxy, logLevel } = settings;
   const { db, close: closeDatabase } = await openDatabase(settings);
   const { sender, operator } = recipientsOf(settings);
   const app = await buildApp({
@@ -44,6 +44,7 @@ export async function startServer(settings: Settings, webDir: string) {
     operator,
     trial: !deployment,
     supportEmail,
+    crashCollector,
     corsOrigins,
     trustProxy,
     webDir,

@@ -4,7 +4,12 @@ import type { FastifyInstance } from "fastify";
 
 const PREFLIGHT_MAX_AGE_SEC = 2 * 60 * 60;
 
-export async function applyBrowserPolicy(app: FastifyInstance, trial: boolean, corsOrigins: string[]) {
+export async function applyBrowserPolicy(
+  app: FastifyInstance,
+  trial: boolean,
+  corsOrigins: string[],
+  crashUrl?: string,
+) {
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -14,7 +19,7 @@ export async function applyBrowserPolicy(app: FastifyInstance, trial: boolean, c
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "data:", "blob:"],
         fontSrc: ["'self'", "data:"],
-        connectSrc: ["'self'", "data:", "blob:"],
+        connectSrc: ["'self'", "data:", "blob:", ...(crashUrl ? [new URL(crashUrl).origin] : [])],
         objectSrc: ["'none'"],
         baseUri: ["'self'"],
         formAction: ["'self'"],

@@ -64,6 +64,12 @@ export interface VerifyReply {
   formerAccountDeleted: boolean;
 }
 
+/** Where the app sends the crash reports of patients who opt in. Bugsnag's key for that is public by design. */
+export interface CrashCollector {
+  apiKey: string;
+  endpoint: string;
+}
+
 export interface HealthReply {
   status: "ok";
   /** A trial server prints sign-in codes in its terminal, and the app then offers the sample patient. */
@@ -71,6 +77,7 @@ export interface HealthReply {
   supportEmail: string;
   /** Whether somebody can answer a support thread. If not, the app offers the address alone. */
   takesMessages: boolean;
+  crashCollector?: CrashCollector;
 }
 
 export interface ErrorReply {
