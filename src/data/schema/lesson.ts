@@ -1,11 +1,14 @@
 import * as z from "zod";
+import { list } from "./fields";
+
+const atLeast = (count: number) => (items: unknown[]) => items.length >= count;
 
 const sentence = z.string().trim().min(1).max(400);
 
 const questionSchema = z
   .strictObject({
     q: sentence,
-    options: z.array(sentence).min(2).max(4),
+    options: list(sentence, 4).refine(atLeast(2)),
     /** The index of the right option. */
     answer: z.int().min(0),
     why: sentence,
@@ -13,18 +16,14 @@ const questionSchema = z
   .refine(({ options, answer }) => answer < options.length, "The answer must be one of the options.");
 
 const barsSchema = z.strictObject({
-  bars: z
-    .array(z.strictObject({ label: sentence, value: z.number().positive(), shown: sentence }))
-    .min(2)
-    .max(4),
+  bars: list(z.strictObject({ label: sentence, value: z.number().positive(), shown: sentence }), 4).refine(atLeast(2)),
 });
 
 const curvesSchema = z.strictObject({
   /** Sketches: the rise above the starting level, at even steps over two hours. */
-  curves: z
-    .array(z.strictObject({ label: sentence, riseMgdl: z.array(z.number()).min(2).max(25) }))
-    .min(1)
-    .max(3),
+  curves: list(z.strictObject({ label: sentence, riseMgdl: list(z.number(), 25).refine(atLeast(2)) }), 3).refine(
+    atLeast(1),
+  ),
   /** Which of the patient's own meals take the sketches' place, once there are such meals. */
   own: z.enum(["latestMeal", "repeatedMeal"]).optional(),
 });
@@ -37,10 +36,10 @@ export type ExampleKind = NonNullable<Curves["own"]>;
 export const lessonHeadSchema = z.strictObject({
   title: sentence,
   action: sentence,
-  sources: z.array(sentence).min(1).max(6),
+  sources: list(sentence, 6).refine(atLeast(1)),
   /** Drawn where the text has the image `![caption](#figure)`. */
   figure: z.union([barsSchema, curvesSchema]).optional(),
-  quiz: z.array(questionSchema).min(2).max(3),
+  quiz: list(questionSchema, 3).refine(atLeast(2)),
 });
 
 export interface Lesson extends z.infer<typeof lessonHeadSchema> {
