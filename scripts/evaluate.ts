@@ -1,23 +1,15 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding.js";
-import { readFileSync, statSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 import * as z from "zod";
-import { readExport } from "../src/data/import/readExport";
-import { sizeRefusal } from "../src/data/import/sizeLimit";
 import { mealItemSchema, mealSchema } from "../src/data/schema/diary";
-import { UNITS } from "../src/data/schema/units";
 import type { Sample } from "../src/data/schema/vocabulary";
 import { instantOfWallClock, MINUTE_MS, toInstant } from "../src/data/time/calendar";
 import { evaluateDiary } from "./evaluateDiary";
+import { ANSWER_OPTIONS, ANSWER_USAGE, existingFile, readGlucoseFile } from "./glucoseFile";
 
-const USAGE = `Usage: npm run -s evaluate -- GLUCOSE.csv [--meals MEALS.json] [--zone IANA_ZONE]
-         [--date-order dmy|mdy] [--unit mgdl|mmol] [--allergy NAME]...`;
-
-const ANSWER_WITH = {
-  askUnit: " Add --unit mgdl or mmol.",
-  askDateOrder: " Add --date-order dmy or mdy.",
-  refused: "",
-};
+const USAGE = `Usage: npm run -s evaluate -- GLUCOSE_FILE [--meals MEALS.json] [--zone IANA_ZONE]
+         ${ANSWER_USAGE} [--allergy NAME]...`;
 
 const mealsSchema = z.array(
   mealSchema.extend({
@@ -28,12 +20,6 @@ const mealsSchema = z.array(
   }),
 );
 
-function oneOf<T extends string>(option: string, value: string | undefined, choices: readonly T[]) {
-  const choice = choices.find((choice) => choice === value);
-  if (value !== undefined && !choice) throw new Error(`${option} is ${choices.join(" or ")}, not "${value}".`);
-  return choice;
-}
-
 function checkedZone(zone: string) {
   try {
     return new Intl.DateTimeFormat("en", { timeZone: zone }).resolvedOptions().timeZone;
@@ -42,14 +28,7 @@ function checkedZone(zone: string) {
   }
 }
 
-function readText(path: string) {
-  const file = statSync(path, { throwIfNoEntry: false });
-  if (!file || file.isDirectory()) throw new Error(`There is no file at ${path}.`);
-  const refusal = sizeRefusal(file.size);
-  if (refusal) throw new Error(refusal);
-  // The algorithm of the browser's FileReader, so both read a file alike.
-  return legacyHookDecode(readFileSync(path), "utf-8");
-}
+const readText = (path: string) => legacyHookDecode(readFileSync(existingFile(path)), "utf-8");
 
 function readMeals(path: string) {
   try {
@@ -75,14 +54,13 @@ function evaluateMeals(path: string, samples: Sample[], zone: string, allergies:
   return evaluateDiary(meals, samples, allergies);
 }
 
-function evaluate() {
+async function evaluate() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       meals: { type: "string" },
       zone: { type: "string", default: "UTC" },
-      "date-order": { type: "string" },
-      unit: { type: "string" },
+      ...ANSWER_OPTIONS,
       allergy: { type: "string", multiple: true, default: [] },
       help: { type: "boolean", short: "h" },
     },
@@ -91,12 +69,7 @@ function evaluate() {
   const [path] = positionals;
   if (path === undefined || positionals.length > 1) throw new Error(USAGE);
   const zone = checkedZone(values.zone);
-  const dateOrder = oneOf("--date-order", values["date-order"], ["dmy", "mdy"]);
-  const unit = oneOf("--unit", values.unit, UNITS);
-
-  const file = readExport(readText(path), { zone, dateOrder, unit });
-  if (file.status !== "read") throw new Error(file.message + ANSWER_WITH[file.status]);
-  const { samples, duplicates, skipped } = file;
+  const { samples, duplicates, skipped } = await readGlucoseFile(path, zone, values);
   const readings = {
     count: samples.length,
     first: toInstant(samples[0]!.atMs),
@@ -108,7 +81,7 @@ function evaluate() {
 }
 
 try {
-  console.log(evaluate());
+  console.log(await evaluate());
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;

@@ -1,68 +1,75 @@
 import { readClock } from "./clock";
-import { readFile } from "./device/readFile";
-import type { ReadFile, ReadOptions, ReadResult } from "./import/result";
-import { sizeRefusal } from "./import/sizeLimit";
+import { openInWorker } from "./device/readFile";
+import { takePeriod, type Period } from "./import/period";
+import type { OnProgress, ReadFile } from "./import/result";
 import { adoptUnit } from "./patient";
-import { toSample } from "./schema/vocabulary";
+import type { Reading } from "./schema/diary";
 import { loadEvidence } from "./store/assessment";
-import { removeImport, sortOutKnown, storeImport } from "./store/importedReadings";
+import type { Database } from "./store/database";
+import { newOffScaleDays, removeImport, sortOutKnown, storeImport, type FreshReading } from "./store/importedReadings";
 import { allEntries } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
-import { assessEvidence, formDiary } from "./therapy/assessDiary";
-import { assessMeals, WINDOW_MIN } from "./therapy/rating";
-import { isInFuture, MINUTE_MS } from "./time/calendar";
+import { assessEvidence } from "./therapy/assessDiary";
+import { readingSpan, WINDOW_MIN } from "./therapy/rating";
+import { MINUTE_MS } from "./time/calendar";
 
-/** An hour of a sensor's readings. Fewer within an earlier file's period are a gap being filled. */
+/** An hour of a sensor's readings. Fewer beside an earlier file's are the edges of a gap being filled. */
 const OVERLAP_FROM_READINGS = 12;
 
-async function previewOf(file: ReadFile, zone: string) {
-  const db = currentDb();
-  const nowMs = Date.now();
-  const [firstMs, lastMs] = [file.samples[0]!.atMs, file.samples.at(-1)!.atMs];
-  const { fresh, alreadyStored, deletedEarlier } = await sortOutKnown(db, file.samples);
+export const openGlucoseFile = (file: Blob) => openInWorker(file);
 
-  const evidence = await loadEvidence(db, firstMs - WINDOW_MIN * MINUTE_MS, lastMs);
-  const covered = assessEvidence(evidence, nowMs);
-  const unrated = new Set(covered.filter(({ assessment }) => !assessment.evaluable).map(({ id }) => id));
-  const { meals } = formDiary(evidence.meals, evidence.foods);
-  const after = assessMeals(meals, [...evidence.readings.map(toSample), ...fresh], nowMs);
-  const inEarlierImport = fresh.filter(({ atMs }) =>
-    evidence.imported.some(({ fromMs, toMs }) => atMs > fromMs && atMs < toMs),
-  );
+async function effectOnMeals(
+  db: Database,
+  { samples }: Pick<ReadFile, "samples">,
+  fresh: FreshReading[],
+  nowMs: number,
+) {
+  const [first, last] = [samples[0], samples.at(-1)];
+  if (!first || !last) return { mealsCovered: 0, mealsGained: 0 };
+  const evidence = await loadEvidence(db, first.atMs - WINDOW_MIN * MINUTE_MS, last.atMs);
+  const before = assessEvidence(evidence, nowMs);
+  const unrated = new Set(before.filter(({ assessment }) => !assessment.evaluable).map(({ id }) => id));
+
+  const { fromMs } = readingSpan(Date.parse(before[0]?.eatenAt ?? ""));
+  const added = fresh
+    .filter(({ atMs }) => atMs >= fromMs)
+    .map(({ id, takenAt, valueMgdl }): Reading & { id: string } => ({ id, takenAt, valueMgdl, source: "import" }));
+  const after = assessEvidence({ ...evidence, readings: [...evidence.readings, ...added] }, nowMs);
   return {
-    ...file,
-    // Nobody lives in UTC: a file that is written in it says nothing of where its sensor was worn.
-    zone: zone === "UTC" ? readClock().zone : zone,
-    // The same readings in another zone are no duplicates, and two series in one would flatten every curve.
-    mixesWithEarlier: inEarlierImport.length >= Math.max(OVERLAP_FROM_READINGS, alreadyStored),
-    firstMs,
-    lastMs,
-    newCount: fresh.length,
-    duplicateCount: file.duplicates + alreadyStored,
-    deletedEarlier,
-    futureCount: file.samples.filter(({ atMs }) => isInFuture(atMs, nowMs)).length,
-    mealsCovered: covered.length,
+    mealsCovered: before.length,
     mealsGained: after.filter(({ id, assessment }) => assessment.evaluable && unrated.has(id)).length,
   };
 }
 
-export type Preview = Awaited<ReturnType<typeof previewOf>>;
-export type ImportStep = Exclude<ReadResult, ReadFile> | Preview;
-
-/** Saves nothing. */
-export async function previewImport(
-  file: Blob,
-  options: ReadOptions,
-  onProgress: (fraction: number) => void,
-): Promise<ImportStep> {
-  const tooLarge = sizeRefusal(file.size);
-  if (tooLarge) return { status: "refused", message: tooLarge };
-  const result = await readFile(file, options, onProgress);
-  return result.status === "read" ? previewOf(result, options.zone) : result;
+/** What importing a file that was read in `fileZone` would change. Saves nothing. */
+export async function previewImport(file: ReadFile, fileZone: string, period: Period) {
+  const db = currentDb();
+  const { nowMs, zone, today } = readClock();
+  const testStart = (await db.single("testStart"))?.date ?? today;
+  const taken = takePeriod(file, period, { testStart, nowMs, zone });
+  const { fresh, alreadyStored, deletedEarlier, besideImported } = await sortOutKnown(db, taken.samples);
+  const newDays = await newOffScaleDays(db, taken.offScaleDays);
+  return {
+    ...file,
+    ...taken,
+    ...(await effectOnMeals(db, taken, fresh, nowMs)),
+    /** If all readings lie in the future, the patient must still see when. */
+    shownSamples: taken.samples.length > 0 ? taken.samples : file.samples,
+    // Nobody lives in UTC: a file that is written in it says nothing of where its sensor was worn.
+    zone: fileZone === "UTC" ? zone : fileZone,
+    // The same readings in another zone are no duplicates, and two series in one would flatten every curve.
+    mixesWithEarlier: besideImported >= Math.max(OVERLAP_FROM_READINGS, alreadyStored),
+    newCount: fresh.length,
+    newOffScaleDayCount: new Set(newDays.map(({ date }) => date)).size,
+    duplicateCount: file.duplicates + alreadyStored,
+    deletedEarlier,
+  };
 }
 
+export type Preview = Awaited<ReturnType<typeof previewImport>>;
+
 /** Returns the number of readings added. */
-export function confirmImport(preview: Preview, onProgress: (fraction: number) => void) {
+export function confirmImport(preview: Preview, onProgress: OnProgress) {
   const db = currentDb();
   return db.atomically(async () => {
     await adoptUnit(db, preview.unit);

@@ -1,17 +1,38 @@
-import type { ReadOptions, ReadResult } from "../import/result";
-import type { WorkerReply } from "./readFile.worker";
+import type { OnProgress, ReadOptions, ReadResult } from "../import/result";
+import type { WorkerReply, WorkerRequest } from "./readFile.worker";
 
-/** Reads a glucose file in a worker, so that the screen stays responsive. */
-export function readFile(file: Blob, options: ReadOptions, onProgress: (fraction: number) => void) {
+const NOT_OPENED: ReadResult = {
+  status: "refused",
+  message: "This file could not be opened. Save it to this phone, then pick it again.",
+};
+
+function unpack({ result }: Extract<WorkerReply, { result: unknown }>): ReadResult {
+  if (result.status !== "read") return result;
+  const { timesMs, valuesMgdl, ...rest } = result;
+  return { ...rest, samples: Array.from(timesMs, (atMs, index) => ({ atMs, valueMgdl: valuesMgdl[index]! })) };
+}
+
+/** Reads a glucose file in a worker, so that the screen stays responsive. The file stays open there until `close`. */
+export function openInWorker(file: Blob) {
   const worker = new Worker(new URL("./readFile.worker.ts", import.meta.url), { type: "module" });
-  return new Promise<ReadResult>((resolve) => {
-    worker.onmessage = ({ data }: MessageEvent<WorkerReply>) =>
-      "result" in data ? resolve(data.result) : onProgress(data.progress);
-    worker.onerror = () =>
-      resolve({
-        status: "refused",
-        message: "This file could not be opened. Save it to this phone, then pick it again.",
-      });
-    worker.postMessage({ file, options });
-  }).finally(() => worker.terminate());
+  let latestId = 0;
+  return {
+    /** A later call takes the place of an unfinished one, which then never settles. */
+    read: (options: ReadOptions, onProgress: OnProgress) =>
+      new Promise<ReadResult>((resolve) => {
+        const id = (latestId += 1);
+        worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => {
+          if (data.id !== id) return;
+          if ("result" in data) resolve(unpack(data));
+          else onProgress(data.progress);
+        };
+        worker.onerror = (event) => {
+          // Else it would also count as a crash of the page.
+          event.preventDefault();
+          resolve(NOT_OPENED);
+        };
+        worker.postMessage({ id, file, options } satisfies WorkerRequest);
+      }),
+    close: () => worker.terminate(),
+  };
 }

@@ -1,13 +1,37 @@
-import { readExport } from "../import/readExport";
-import type { ReadOptions, ReadResult } from "../import/result";
+import { glucoseFileReader } from "../import/glucoseFile";
+import type { ReadFile, ReadOptions, ReadResult } from "../import/result";
 
-export type WorkerReply = { progress: number } | { result: ReadResult };
+export interface WorkerRequest {
+  id: number;
+  file: Blob;
+  options: ReadOptions;
+}
 
-declare const FileReaderSync: new () => { readAsText: (file: Blob) => string };
+/** Cloning a million small objects would freeze the screen for seconds. Their numbers are handed over at no cost. */
+type PackedFile = Omit<ReadFile, "samples"> & { timesMs: Float64Array; valuesMgdl: Float64Array };
 
-const reply = (message: WorkerReply) => postMessage(message);
+export type WorkerReply = { id: number } & (
+  { progress: number } | { result: Exclude<ReadResult, ReadFile> | PackedFile }
+);
 
-onmessage = ({ data: { file, options } }: MessageEvent<{ file: Blob; options: ReadOptions }>) => {
-  const text = new FileReaderSync().readAsText(file);
-  reply({ result: readExport(text, options, (progress) => reply({ progress })) });
-};
+const reply = (message: WorkerReply, transfer: Transferable[] = []) => postMessage(message, { transfer });
+
+/** A worker serves one file. */
+let read: ReturnType<typeof glucoseFileReader> | undefined;
+
+async function answer({ id, file, options }: WorkerRequest) {
+  let reportedPercent = 0;
+  const result = await (read ??= glucoseFileReader(file))(options, (progress) => {
+    const percent = Math.floor(progress * 100);
+    if (percent > reportedPercent) reply({ id, progress });
+    reportedPercent = percent;
+  });
+  if (result.status !== "read") return reply({ id, result });
+  const { samples, ...rest } = result;
+  const timesMs = Float64Array.from(samples, ({ atMs }) => atMs);
+  const valuesMgdl = Float64Array.from(samples, ({ valueMgdl }) => valueMgdl);
+  reply({ id, result: { ...rest, timesMs, valuesMgdl } }, [timesMs.buffer, valuesMgdl.buffer]);
+}
+
+// A rejected promise alone would not reach the page's `onerror`.
+onmessage = ({ data }: MessageEvent<WorkerRequest>) => answer(data).catch(reportError);

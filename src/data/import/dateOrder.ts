@@ -28,19 +28,24 @@ const readAs = (rows: DatedRow[], order: DateOrder) => rows.map(({ date }) => da
 
 export function dateRange(rows: DatedRow[], order: DateOrder) {
   const { from, to } = extent(readAs(rows, order));
-  return { from: toInstant(from).slice(0, 10), to: toInstant(to).slice(0, 10) };
+  return { order, from: toInstant(from).slice(0, 10), to: toInstant(to).slice(0, 10) };
 }
 
-/** The one order of all dates in a file, or undefined if the file leaves it open. */
-export function settleDateOrder(rows: DatedRow[]): DateOrder | undefined {
+/** The orders in which all dates of a file can be read. With more than one, the file leaves it open. */
+export function possibleDateOrders(rows: DatedRow[]): DateOrder[] {
   const open = rows.filter(({ date }) => !date.isCertain);
-  if (open.length === 0 || startsWithShortYear(open)) return "ymd";
+  if (open.length === 0) return ["ymd"];
+  if (startsWithShortYear(open)) return ["ymd"];
+  const yearLast = yearLastOrders(rows, open);
+  return mayStartWithShortYear(open, yearLast) ? [...yearLast, "ymd"] : yearLast;
+}
 
+function yearLastOrders(rows: DatedRow[], open: DatedRow[]): DateOrder[] {
   const dayFirst = open.filter(({ date }) => !Number.isNaN(date.dmy) && (date.isDotted || Number.isNaN(date.mdy)));
   const monthFirst = open.filter(({ date }) => !Number.isNaN(date.mdy) && Number.isNaN(date.dmy));
   const fewer = Math.min(dayFirst.length, monthFirst.length);
   if (fewer === 0 && dayFirst.length === monthFirst.length) {
-    return open.every(({ date }) => Object.is(date.dmy, date.mdy)) ? "dmy" : undefined;
+    return open.every(({ date }) => Object.is(date.dmy, date.mdy)) ? ["dmy"] : ["dmy", "mdy"];
   }
   if (dayFirst.length === monthFirst.length || fewer > Math.ceil(open.length / ROWS_PER_MISTAKE)) {
     throw new Refusal(
@@ -49,7 +54,16 @@ export function settleDateOrder(rows: DatedRow[]): DateOrder | undefined {
   }
   const order = dayFirst.length > monthFirst.length ? "dmy" : "mdy";
   if (open.length < rows.length) refuseHalfConverted(rows, readAs(open, order));
-  return order;
+  return [order];
+}
+
+/** 26-03-13 alone is a day of 2026 or of 2013. Dotted dates are day first, unless the other reading is more recent. */
+function mayStartWithShortYear(rows: DatedRow[], yearLast: DateOrder[]) {
+  const yearFirst = readAs(rows, "ymd");
+  if (yearFirst.some(Number.isNaN)) return false;
+  if (yearLast.some((order) => rows.every(({ date }) => date[order] === date.ymd))) return false;
+  if (rows.every(({ date }) => date.isDotted && date.dmy > date.ymd)) return false;
+  return yearLast.every((order) => spanMs(yearFirst) <= spanMs(readAs(rows, order)) + YEAR_MS / 2);
 }
 
 /** 26-03-13, 26-03-14 and 26-03-15 are three days in a row, not one day in each of three years. */

@@ -1,4 +1,5 @@
-export type DateOrder = "dmy" | "mdy" | "ymd";
+export const DATE_ORDERS = ["dmy", "mdy", "ymd"] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** A date as written. Its readings are midnights on a UTC clock, NaN where there is no such day. */
 export interface WrittenDate extends Record<DateOrder, number> {

@@ -1,15 +1,21 @@
 import type { Unit } from "../schema/units";
+import { looksLikeHeader } from "./frame";
+import { refuseTooManySources } from "./limits";
 import { quote, Refusal } from "./refusal";
-import type { SkippedRow } from "./result";
+import { remember } from "./remember";
+import type { OnProgress, SkippedRow } from "./result";
 import { cellAt, looksLikeRow, type Row } from "./rows";
-import { looksLikeHeader, type Table } from "./table";
+import type { Table } from "./table";
 import type { Timestamp } from "./timestamps";
 import { parseValue, unitIn } from "./values";
+import type { RowZone } from "./zoneColumn";
 
 /** A row that is meant as a reading, before its date order, zone and unit are applied. */
 export interface Entry extends Timestamp {
   line: number;
   timeText: string;
+  /** From a column of zones. */
+  zone?: RowZone;
   valueText: string;
   /** Undefined if the value is not a number. */
   amount: number | undefined;
@@ -21,17 +27,36 @@ export const unreadableTime = (text: string) =>
 
 const namesOf = (cells: string[]) => cells.join("").replace(/[\s"]/g, "").toLowerCase();
 
-export function collectEntries(table: Table) {
-  const { header, body, layout, time } = table;
-  const entries: Entry[] = [];
-  const skipped: SkippedRow[] = [];
+const ROWS_PER_PROGRESS = 5000;
+
+export interface Series {
+  entries: Entry[];
+  skipped: SkippedRow[];
+}
+
+/** The rows that are meant as readings, by the name of their source. That is empty if the table has no column for it. */
+export function collectEntries(table: Table, onProgress?: OnProgress) {
+  const { header, body, layout, time, zone } = table;
+  const sources = new Map<string, Series>();
+  const seriesNamed = remember((name: string) => {
+    const series: Series = { entries: [], skipped: [] };
+    refuseTooManySources(sources.set(name, series).size);
+    return series;
+  });
+  const seriesOf = (cells: string[]) =>
+    seriesNamed(layout.sourceColumn === undefined ? "" : cellAt(cells, layout.sourceColumn));
   const headerNames = namesOf(header);
   let otherHeaderLine: number | undefined;
 
-  for (const row of body) {
+  for (let index = 0; index < body.count; index += 1) {
+    if (index % ROWS_PER_PROGRESS === 0) onProgress?.(index / body.count);
+    const row = body.at(index);
     const { line, cells } = row;
     if (cells.length === 1 && looksLikeRow(cellAt(cells, 0))) {
-      skipped.push({ line, reason: `${quote(cellAt(cells, 0))} has other separators than the header.` });
+      seriesOf(cells).skipped.push({
+        line,
+        reason: `${quote(cellAt(cells, 0))} has other separators than the header.`,
+      });
       continue;
     }
     const column = layout.valueColumn(cells);
@@ -50,29 +75,45 @@ export function collectEntries(table: Table) {
         `A second table with other columns starts in line ${otherHeaderLine}. Save each table as a file of its own.`,
       );
     }
+    const { entries, skipped } = seriesOf(cells);
     const valueText = wholeValue(table, row, column);
     if (!timestamp) skipped.push({ line, reason: unreadableTime(timeText) });
-    else if (valueText === null) skipped.push({ line, reason: splitByComma(cells, column) });
+    else if (valueText === undefined) skipped.push({ line, reason: splitByComma(cells, column) });
     else {
       const value = parseValue(valueText);
       const { date, clockMs, offsetMin } = timestamp;
       const unit = value?.unit ?? layout.unitOf(cells);
-      entries.push({ line, timeText, date, clockMs, offsetMin, valueText, amount: value?.amount, unit });
+      const amount = value ? value.amount * (value.unit ? 1 : (layout.factorOf?.(cells) ?? 1)) : undefined;
+      entries.push({ line, timeText, date, clockMs, offsetMin, zone: zone?.zoneOf(cells), valueText, amount, unit });
     }
   }
-  return { entries, skipped };
+  return sources;
 }
 
-/** Between commas, 5,4 without quotes falls into two cells. Joins them again, or returns null where that is a guess. */
-function wholeValue({ delimiter, header, layout }: Table, { cells, width }: Row, column: number) {
+const maySplitAt = (cells: string[], column: number) =>
+  /^\d{1,3}$/.test(cellAt(cells, column)) && /^\d+$/.test(cellAt(cells, column + 1));
+
+/** A number that fell into two cells moves all later ones, so the columns before the value count too. */
+const firstSplit = (cells: string[], column: number) =>
+  cells.findIndex((_, at) => at <= column && maySplitAt(cells, at));
+
+/** Between commas, 5,4 without quotes falls into two cells. Joins them again, or returns nothing where that is a guess. */
+function wholeValue({ body, header, layout }: Table, { cells, width }: Row, column: number) {
   const value = cellAt(cells, column);
-  const next = cellAt(cells, column + 1);
-  if (delimiter !== "," || !/^\d+$/.test(next) || !/^\d+$/.test(value)) return value;
-  if (layout.nextCellIsEmpty || column === header.length - 1) return `${value},${next}`;
-  // An empty last cell may be a mere trailing comma. In mg/dL, where decimals hardly matter, it is taken for one.
-  const isTooLong = layout.unitOf(cells) === "mgdl" ? cellAt(cells, header.length) !== "" : width > header.length;
-  return isTooLong ? null : value;
+  if (body.delimiter !== "," || header.length === 0) return value;
+  const joined = () => `${value},${cellAt(cells, column + 1)}`;
+  if (layout.nextCellIsEmpty) return maySplitAt(cells, column) ? joined() : value;
+  if (width <= header.length) return value;
+
+  const split = firstSplit(cells, column);
+  if (split === column && column === header.length - 1) return joined();
+  // An empty last cell may be a mere trailing comma. It is taken for one, unless a value in mmol/L would lose its decimals.
+  const isTooLong =
+    cellAt(cells, header.length) !== "" || (maySplitAt(cells, column) && layout.unitOf(cells) !== "mgdl");
+  return split >= 0 && isTooLong ? undefined : value;
 }
 
-const splitByComma = (cells: string[], column: number) =>
-  `The row has more cells than the header, so ${quote(cells.slice(column, column + 2).join(","))} may be one number or two.`;
+function splitByComma(cells: string[], column: number) {
+  const split = firstSplit(cells, column);
+  return `The row has more cells than the header, so ${quote(cells.slice(split, split + 2).join(","))} may be one number or two.`;
+}

@@ -36,8 +36,9 @@ describe("a Libre file", () => {
     expect(readings(file(english, rows[0], "08:20,6,,,,,slices,4"))).toEqual(["2026-03-13T08:00 90.1"]);
   });
 
-  it("is refused if it has only notes", () => {
-    expect(refusal(file(english, rows[4]))).toMatch(/no glucose readings/);
+  it("is refused for having no readings if it has only notes, or only its header", () => {
+    expect(refusal(file(english, rows[4]))).toMatch(/has no glucose readings in it/);
+    expect(refusal(writeLibreView([]))).toMatch(/has no glucose readings in it/);
   });
 
   it("is read after a spreadsheet put each row into one quoted cell", () => {
@@ -55,13 +56,13 @@ describe("a Libre file", () => {
 
 describe("a Clarity file", () => {
   const file = (...values: (number | string)[]) => {
-    const samples = values.map((_, index) => ({ atMs: Date.UTC(2026, 2, 13 + index), valueMgdl: 1000 + index }));
+    const samples = values.map((_, index) => ({ atMs: Date.UTC(2026, 2, 13 + index, 8), valueMgdl: 1000 + index }));
     return writeClarity(samples).replace(/,G7,10(\d\d)/g, (_, index) => `,G7,${values[Number(index)]}`);
   };
 
   it("leaves out alerts and calibrations, also where EGV is translated", () => {
     for (const type of ["EGV", "egv", "Niveles estimados de glucosa"]) {
-      expect(readings(file(95, 99).replaceAll("EGV", type))).toEqual(["2026-03-13T00:00 95", "2026-03-14T00:00 99"]);
+      expect(readings(file(95, 99).replaceAll("EGV", type))).toEqual(["2026-03-13T08:00 95", "2026-03-14T08:00 99"]);
     }
   });
 
@@ -82,6 +83,45 @@ describe("a Clarity file", () => {
   });
 });
 
+describe("a Nightscout file", () => {
+  const row = (minute: number, value: number, device: string) =>
+    `"2026-03-13T09:0${minute}:00.000+0100",${Date.UTC(2026, 2, 13, 8, minute)},${value},"Flat","${device}"`;
+
+  it("needs no header or unit, keeps its uploaders together, and takes no error code for a low", () => {
+    const lines = [row(0, 95, "xDrip-DexcomG5"), row(1, 5, "xDrip-DexcomG5"), row(5, 99, "xDrip-DexcomG5 Backfill")];
+    expect(readings(lines)).toEqual(["2026-03-13T08:00 95", "2026-03-13T08:05 99"]);
+    expect(read(lines)).toMatchObject({ layoutName: "Nightscout", skipped: [{ line: 2 }], offScaleDays: { low: [] } });
+  });
+});
+
+describe("a Samsung Health file", () => {
+  const names = ["meal_time", "start_time", "glucose", "meal_type", "time_offset", "update_time", "pkg_name"];
+  const row = (value: string, app: string) =>
+    `,2026-03-13 08:00:00.000,${value},80001,UTC+0900,2026-03-14 11:00:00.000,${app},`;
+
+  it.each(["", "com.samsung.health.blood_glucose."])(
+    "has times in UTC and values in mmol/L, under names like “%sglucose”",
+    (prefix) => {
+      const lines = [
+        "com.samsung.health.blood_glucose,6300000,3",
+        names.map((name) => prefix + name).join(),
+        row("5.3", "a"),
+      ];
+      expect(readings(lines, { zone: "Europe/Berlin" })).toEqual(["2026-03-13T08:00 95.5"]);
+      expect(read(lines)).toMatchObject({ layoutName: "Samsung Health", usesZone: false });
+    },
+  );
+
+  it("keeps apart what two apps wrote", () => {
+    const lines = [names.join(), row("5.3", "org.sensor"), row("6.0", "org.meter")];
+    expect(attempt(lines)).toMatchObject({
+      status: "askSource",
+      sources: [{ name: "org.sensor" }, { name: "org.meter" }],
+    });
+    expect(readings(lines, { source: "org.meter" })).toEqual(["2026-03-13T08:00 108.1"]);
+  });
+});
+
 describe("a plain file", () => {
   it.each([
     [
@@ -94,7 +134,7 @@ describe("a plain file", () => {
     [
       "a unit column and a control test",
       "Serial number;Download date;Download time",
-      "U1;20.03.2026;17:04",
+      "92345678;20.03.2026;17:04",
       "Date;Time;Result;Unit;Control test",
       "13.03.2026;08:00;95;mg/dl; ;",
       "13.03.2026;08:05;140;mg/dl;X;",
@@ -119,6 +159,8 @@ describe("a plain file", () => {
       "time,Target (mg/dL),Ketones (mmol/L),Glucose change (mg/dL),Reading (mg/dL)",
       "2026-03-13 08:00,110,1.5,25,95",
     ],
+    ["g/L in the header", "Date;Heure;Glycémie (g/L)", "13/03/2026;08:00;0,95"],
+    ["g/L in a column", "Date,Valeur,Unité", "13/03/2026 08:00,0.95,g/L", "13/03/2026 08:05,45,g"],
     ["both units", "time,glucose mg/dL,glucose mmol/L", "2026-03-13 08:00,95,5.3"],
     ["the unit in the value", "when,what", "2026-03-13 08:00,95\u00A0mg/dL"],
     ["a row of units", "time,glucose", ",mg/dL", "2026-03-13 08:00,95"],
@@ -130,6 +172,31 @@ describe("a plain file", () => {
       "",
       "Zeit;Wert, mg/dl",
       "13.03.2026 08:00;95",
+    ],
+    [
+      "a line with the patient's name, as Glooko writes it",
+      "Name:Sample Person,Date Range:2026-03-01 - 2026-03-14",
+      "Timestamp,CGM Glucose Value (mg/dl),Serial Number",
+      "2026-03-13 08:00,95.0,1234",
+    ],
+    [
+      "a start, a finish and everything else that a phone measures",
+      "Start,Finish,Blood Alcohol Content (%),Blood Glucose (mg/dL),Dietary Sugar (g),Steps (count)",
+      "13-Mar-2026 07:00,13-Mar-2026 08:00,,,21,412",
+      "13-Mar-2026 08:00,13-Mar-2026 09:00,0,95,30,100",
+    ],
+    [
+      "steps and distances in the same column",
+      "class,value,unit,occurred_at,updated_at",
+      "GlucoseMeasurement,95,mg/dL,3/13/26 8:00,3/14/26 9:41",
+      "StepCountMeasurement,412,,3/13/26 23:59,",
+    ],
+    [
+      "an alert and a calibration among the readings",
+      "Date,Time,Event type,Glucose (mg/dL)",
+      "13-Mar-2026,08:00 AM,Sensor,95",
+      "13-Mar-2026,08:02 AM,Calibration,120",
+      "13-Mar-2026,08:03 AM,High alert,180",
     ],
     ["spaces before quotes", '"time", "glucose (mg/dL)"', '"2026-03-13 08:00", "95"'],
     ["full-width digits", "时间,血糖 mg/dL", "２０２６年３月１３日 ８：００,９５"],
@@ -144,10 +211,6 @@ describe("a plain file", () => {
     expect(read(lines, { unit: "mgdl" }).samples.map(({ valueMgdl }) => valueMgdl)).toEqual(Array(6).fill(95));
   });
 
-  it("is refused if two columns could be the readings", () => {
-    expect(refusal(["time,Before (mg/dL),After (mg/dL)", "2026-03-13 08:00,95,140"])).toMatch(/“Before.*“After/);
-  });
-
   it("asks for a missing unit, and lets the header overrule the answer", () => {
     const lines = ["time,glucose", "2026-03-13 08:00,25"];
     expect(attempt(lines)).toMatchObject({ status: "askUnit", exampleValues: ["25"] });
@@ -157,6 +220,5 @@ describe("a plain file", () => {
 
   it("is refused without a glucose column", () => {
     expect(refusal(["time,Heart rate", "2026-03-13 08:00,72"])).toMatch(/no column is headed as glucose/);
-    expect(refusal("2026-03-13 08:00,72")).toMatch(/header row/);
   });
 });

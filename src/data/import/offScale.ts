@@ -1,7 +1,10 @@
 import { MAX_MGDL, MIN_MGDL } from "../schema/units";
 import type { Entry } from "./entries";
+import type { Layout } from "./layouts";
 
 export type Side = "low" | "high";
+
+export type Scale = Pick<Layout, "wordsAreOffScale" | "hasErrorCodes">;
 
 /** Sensors measure from between 40 and 70 mg/dL to between 200 and 500. */
 const MID_SCALE_MGDL = 160;
@@ -17,7 +20,7 @@ const NO_VALUE = /^(#|err|(n\/?an?|null|none)$)/i;
 export function offScaleSides(
   entries: Entry[],
   mgdlOf: (entry: Entry | undefined) => number | undefined,
-  wordsAreOffScale = false,
+  { wordsAreOffScale, hasErrorCodes }: Scale,
 ) {
   const neighbours = new Map<string, { sumMgdl: number; count: number }>();
   entries.forEach(({ valueText, amount }, index) => {
@@ -34,7 +37,8 @@ export function offScaleSides(
     const { valueText } = entry;
     const valueMgdl = mgdlOf(entry);
     // Apps write 0 or -1 for "no reading".
-    if (valueMgdl !== undefined) return valueMgdl > 0 ? sideOf(valueMgdl, MIN_MGDL, MAX_MGDL) : undefined;
+    const highestCodeMgdl = hasErrorCodes ? MIN_MGDL : 0;
+    if (valueMgdl !== undefined) return valueMgdl > highestCodeMgdl ? sideOf(valueMgdl, MIN_MGDL, MAX_MGDL) : undefined;
     if (/^(low?$|[<≤])/i.test(valueText)) return "low";
     if (/^(hi(gh)?$|[>≥])/i.test(valueText)) return "high";
     const { sumMgdl = 0, count = 0 } = neighbours.get(valueText) ?? {};

@@ -6,12 +6,12 @@ const EXPORT_CSV = "Export the readings from your sensor or meter app as a CSV f
 /** How each format starts once decoded as UTF-8, which turns a stray byte into U+FFFD. The first match counts. */
 const OTHER_FORMATS: [RegExp, string][] = [
   [
-    /^PK\x03\x04[^]*(Content_Types|xl\/|docProps|_rels|opendocument|\.iwa)|^\uFFFD\uFFFD\x11/,
-    "This is a spreadsheet or an office document. Open it and save it as CSV, or export a CSV file from your app.",
+    /^\uFFFD\uFFFD\x11/,
+    "This is a spreadsheet in Excel's old format, or one with a password. Open it and save it as CSV or as .xlsx.",
   ],
   [
-    /^(PK[\x03\x05]|\x1f\uFFFD|Rar!|7z\uFFFD)/,
-    "This is an archive, such as a ZIP file. Unpack it and choose the CSV file with the glucose readings.",
+    /^(\x1f\uFFFD|Rar!|7z\uFFFD)/,
+    "This is an archive other than a ZIP file. Unpack it and choose the file with the glucose readings.",
   ],
   [/^%PDF/, `This is a PDF. ${EXPORT_CSV}`],
   [/^(\uFFFDPNG|\uFFFD{3,4}\0|GIF8|RIFF.{1,4}WEBP|\0...ftyp)/s, `This is a picture. ${EXPORT_CSV}`],

@@ -1,19 +1,24 @@
-import type { Sample } from "../schema/vocabulary";
 import type { Entry } from "./entries";
 import { EXPORT_AGAIN, Refusal } from "./refusal";
-import type { SkippedRow } from "./result";
+import type { ReadFile } from "./result";
 
 const HOUR_MS = 3_600_000;
 /** Fewer rows than this are not a pattern. */
 const PATTERN_ROWS = 10;
 const SAMPLES_PER_INSTANT = 3;
+/** Enough for a pattern that a true file hardly ever shows. */
+const TELLING_ROWS = 3;
+const SENSOR_FLOOR_MGDL = 39;
 
 /** Refuses a file whose rows, taken together, show that it was not understood. */
-export function refuseImplausible(entries: Entry[], samples: Sample[], skipped: SkippedRow[]) {
-  // Words and zeros mark a sensor's gaps, and say nothing against the rest.
-  const gapLines = new Set(entries.filter(({ valueText }) => !/[1-9]/.test(valueText)).map(({ line }) => line));
+export function refuseImplausible(entries: Entry[], { samples, skipped, offScaleDays, unit }: ReadFile) {
+  // Words, bounds and zeros mark a sensor's gaps, and say nothing against the rest.
+  const gapLines = new Set(
+    entries.filter(({ valueText }) => !/^[^<>≤≥]*[1-9]/.test(valueText)).map(({ line }) => line),
+  );
   const misfits = skipped.filter(({ line }) => !gapLines.has(line));
-  if (samples.length === 0 || misfits.length > Math.max(PATTERN_ROWS, samples.length)) {
+  const isOnlyOffScale = misfits.length === 0 && offScaleDays.low.length + offScaleDays.high.length > 0;
+  if ((samples.length === 0 && !isOnlyOffScale) || misfits.length > Math.max(PATTERN_ROWS, samples.length)) {
     const example = misfits[0] ?? skipped[0];
     const verdict =
       samples.length === 0 ? "This file has no usable glucose readings" : "Most rows of this file cannot be used";
@@ -25,6 +30,18 @@ export function refuseImplausible(entries: Entry[], samples: Sample[], skipped: 
   const instants = samples.filter(({ atMs }, index) => atMs !== samples[index - 1]?.atMs).length;
   if (samples.length > PATTERN_ROWS && samples.length > instants * SAMPLES_PER_INSTANT) {
     throw new Refusal(`Many different readings share one time, so the times of day seem to be lost. ${EXPORT_AGAIN}`);
+  }
+
+  if (entries.length >= TELLING_ROWS && entries.every(({ clockMs }) => clockMs === 0)) {
+    throw new Refusal(
+      "All times are midnight, so these are daily averages, or the times of day are lost. Export single readings, not grouped by day.",
+    );
+  }
+
+  // Ketones in mmol/L and glucose in g/L lie here.
+  const veryLow = samples.filter(({ valueMgdl }) => valueMgdl < SENSOR_FLOOR_MGDL).length;
+  if (unit === "mmol" && veryLow >= TELLING_ROWS && veryLow > samples.length / 2) {
+    throw new Refusal("Most values in this file are too low to be glucose readings. Check the column and the unit.");
   }
 
   if (lacksHalfOfDay(entries)) {

@@ -1,12 +1,20 @@
 /** Ends the reading of a file. The message is for the patient: the cause, then what to do. */
 export class Refusal extends Error {}
 
-const MAX_QUOTED_LENGTH = 40;
-
-/** A cell as a message shows it. */
-export function quote(cell: string) {
-  const text = cell.trim().replace(/\s+/g, " ");
-  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+/** For a `catch`: turns a refusal into a result, and lets every other error pass. */
+export function refused(error: unknown) {
+  if (error instanceof Refusal) return { status: "refused", message: error.message } as const;
+  throw error;
 }
+
+const MAX_SHOWN_LENGTH = 40;
+
+/** A cell as the patient is shown it: on one short line, without characters that steer a terminal or the text's direction. */
+export function shown(cell: string, maxLength = MAX_SHOWN_LENGTH) {
+  const text = cell.replace(/[\s\p{Cc}\p{Cf}]+/gu, " ").trim();
+  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+}
+
+export const quote = (cell: string) => `“${shown(cell)}”`;
 
 export const EXPORT_AGAIN = "Export the file again and import it without opening it in another program.";

@@ -1,15 +1,29 @@
 import type { OffScaleDays } from "../schema/diary";
 import type { Unit } from "../schema/units";
 import type { Sample } from "../schema/vocabulary";
+import type { DateOrder } from "./dates";
 
-export interface ReadOptions {
-  /** The IANA zone of times that carry no offset. */
-  zone: string;
-  /** The answer to `askDateOrder`. What the file itself settles wins. */
-  dateOrder?: "dmy" | "mdy";
-  /** The answer to `askUnit`. What the file itself settles wins. */
+/** The patient's answers to the questions of a `ReadResult`. Columns are counted from 0. */
+export interface Answers {
+  source?: string;
+  glucoseColumn?: number;
+  /** One column, or a date's and a time of day's. */
+  timeColumns?: number[];
+  /** What the file itself settles wins over this and the two below. */
   unit?: Unit;
+  dateOrder?: DateOrder;
+  clock?: Clock;
 }
+
+export interface ReadOptions extends Answers {
+  /** The IANA zone of times for which the file gives none. */
+  zone: string;
+}
+
+/** What times without an offset are in: the time of the place where they were taken, or UTC. */
+export type Clock = "local" | "utc";
+
+export type OnProgress = (fraction: number) => void;
 
 export interface SkippedRow {
   /** Counted from 1 as an editor does, so a line break inside a quoted note counts. */
@@ -21,10 +35,9 @@ export interface ReadFile {
   status: "read";
   layoutName: string;
   unit: Unit;
-  dateOrder: "dmy" | "mdy" | "ymd";
-  /** Some time had no offset, so another zone gives other instants. */
+  /** The file gives no zone for some time, so another zone gives other instants. */
   usesZone: boolean;
-  /** At least one; sorted by time, without duplicates, unrounded. */
+  /** Sorted by time, without duplicates, unrounded. Empty only if the file has nothing but Low and High. */
   samples: Sample[];
   duplicates: number;
   skipped: SkippedRow[];
@@ -33,8 +46,35 @@ export interface ReadFile {
   offScaleDays: OffScaleDays;
 }
 
-export type ReadResult =
-  | ReadFile
-  | { status: "askUnit"; message: string; exampleValues: string[] }
-  | { status: "askDateOrder"; message: string; ranges: Record<"dmy" | "mdy", { from: string; to: string }> }
-  | { status: "refused"; message: string };
+export interface ColumnQuestion {
+  status: "askGlucoseColumn" | "askTimeColumn";
+  message: string;
+  /** Whether the file marks any column as glucose. If not, it may be about something else altogether. */
+  isHeadedAsGlucose: boolean;
+  /** The start of the table, without its empty columns. */
+  firstRows: { names: string[]; rows: string[][] };
+  choices: { columns: number[]; name: string; examples: string[] }[];
+}
+
+export interface SourceQuestion {
+  status: "askSource";
+  message: string;
+  /** `readings` is missing where a source has a question of its own, or nothing but Low and High. */
+  sources: { name: string; readings?: { count: number; firstMs: number; lastMs: number } }[];
+}
+
+export type Question =
+  | SourceQuestion
+  | ColumnQuestion
+  | { status: "askUnit"; message: string; columnName: string; exampleValues: string[] }
+  | { status: "askDateOrder"; message: string; ranges: { order: DateOrder; from: string; to: string }[] }
+  | { status: "askClock"; message: string; firstMs: Record<Clock, number> };
+
+export type ReadResult = ReadFile | Question | { status: "refused"; message: string };
+
+/** One of the series in a file: a sheet, a file in an archive, or what one app wrote to a health store. */
+export interface Source {
+  /** Empty if there can be only one. */
+  name: string;
+  result: ReadResult;
+}

@@ -3,36 +3,52 @@ import type { Sample } from "../schema/vocabulary";
 import { dateOf, MINUTE_MS } from "../time/calendar";
 import type { DateOrder } from "./dates";
 import { unreadableTime, type Entry } from "./entries";
-import { offScaleSides, type Side } from "./offScale";
+import { offScaleSides, type Scale, type Side } from "./offScale";
 import { quote } from "./refusal";
-import type { SkippedRow } from "./result";
+import { remember } from "./remember";
+import type { Clock, SkippedRow } from "./result";
 import { zoneClock } from "./zoneClock";
 
-interface Settings {
+export interface Timing {
+  /** For entries that have neither an offset nor a zone. */
   zone: string;
   dateOrder: DateOrder;
-  /** For entries that name none. */
-  unit: Unit;
-  wordsAreOffScale?: boolean;
+  clock: Clock;
 }
 
-export function toSamples(entries: Entry[], { zone, dateOrder, unit, wordsAreOffScale }: Settings) {
+/** Returns a function from an entry to its instants: one as a rule, two or none at a clock change. */
+export function instantFinder({ zone, dateOrder, clock }: Timing) {
+  const clockIn = remember(zoneClock);
+  return (entry: Entry) => {
+    const wallMs = entry.date[dateOrder] + entry.clockMs;
+    const place = entry.offsetMin ?? (clock === "utc" ? 0 : (entry.zone ?? zone));
+    return typeof place === "number" ? [wallMs - place * MINUTE_MS] : clockIn(place)(wallMs);
+  };
+}
+
+interface Settings extends Timing, Scale {
+  /** For entries that name none. */
+  unit: Unit;
+}
+
+export function toSamples(entries: Entry[], settings: Settings) {
+  const { zone, dateOrder, unit } = settings;
   const mgdlOf = (entry: Entry | undefined) =>
     entry?.amount === undefined ? undefined : toMgdl(entry.amount, entry.unit ?? unit);
-  const sideOf = offScaleSides(entries, mgdlOf, wordsAreOffScale);
-  const instantsOf = zoneClock(zone);
+  const sideOf = offScaleSides(entries, mgdlOf, settings);
+  const instantsOf = instantFinder(settings);
   const found: Sample[] = [];
   const skipped: SkippedRow[] = [];
   const days = { low: new Set<string>(), high: new Set<string>() };
 
   for (const entry of entries) {
-    const { line, timeText, date, clockMs, offsetMin } = entry;
+    const { line, timeText, date, clockMs } = entry;
     const wallMs = date[dateOrder] + clockMs;
     if (Number.isNaN(wallMs)) {
       skipped.push({ line, reason: unreadableTime(timeText) });
       continue;
     }
-    const instants = offsetMin === undefined ? instantsOf(wallMs) : [wallMs - offsetMin * MINUTE_MS];
+    const instants = instantsOf(entry);
     const atMs = instants[0] ?? wallMs;
     const valueMgdl = mgdlOf(entry);
 
@@ -58,7 +74,8 @@ function unusableValue({ valueText, amount }: Entry, side: Side | undefined, uni
   return valueText ? `${quote(valueText)} is not a glucose value.` : "The value is missing.";
 }
 
-function withoutDuplicates(samples: Sample[]) {
+/** Sorts in place. */
+export function withoutDuplicates(samples: Sample[]) {
   const compare = (a: Sample, b: Sample) => a.atMs - b.atMs || toTenthsMgdl(a.valueMgdl) - toTenthsMgdl(b.valueMgdl);
   return samples.sort(compare).filter((sample, index) => {
     const previous = samples[index - 1];

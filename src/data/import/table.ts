@@ -1,107 +1,138 @@
-import { recogniseLayout, type Layout } from "./layouts";
-import { quote, Refusal } from "./refusal";
-import { cellAt, splitRows, type Row } from "./rows";
-import { findTimeColumns, type TimeColumns } from "./timeColumns";
-import { isDate, parseNumericTime, parseTimestamp } from "./timestamps";
-import { isUnit, parseValue } from "./values";
+import { columnsOf, filledCells, findFrame, type Column, type Frame } from "./frame";
+import { headedColumns, markedColumns, possibleColumns, settleColumn } from "./glucoseColumn";
+import { makersLayout, type Layout } from "./layouts";
+import { plainLayout } from "./plainLayout";
+import { quote, Refusal, shown } from "./refusal";
+import type { Answers, ColumnQuestion } from "./result";
+import { cellAt, findRow, firstRows, rowsFrom, type Row, type Rows } from "./rows";
+import { settleTime, timeCandidates, type TimeColumns } from "./timeColumns";
+import { findZoneColumn, zoneInTitles, type ZoneColumn } from "./zoneColumn";
 
-export interface Table {
-  delimiter: string;
-  header: string[];
-  /** The rows below the header. */
-  body: Row[];
-  /** All rows of the file, empty ones included. */
-  rowCount: number;
-  time: TimeColumns;
+export interface Table extends Frame {
   layout: Layout;
+  valueName: string;
+  time: TimeColumns;
+  zone: ZoneColumn | undefined;
 }
 
-const DELIMITERS = ["\t", ";", ",", "|"];
-const START_CHARACTERS = 30_000;
-const START_ROWS = 100;
-const EXAMPLE_ROWS = 200;
-const MAX_COLUMNS = 100;
-const MAX_HEADERS_TRIED = 10;
+const SHOWN_ROWS = 3;
+const SHOWN_COLUMNS = 30;
+const ROWS_NEAR_RARE_READING = 1000;
 
-const holdsDate = (cell: string) => parseTimestamp(cell) !== null || isDate(cell) || parseNumericTime(cell) !== null;
-const filledCells = (cells: string[]) =>
-  cells
-    .slice(0, MAX_COLUMNS)
-    .map((_, column) => cellAt(cells, column))
-    .filter(Boolean);
+const nameOf = ({ name, index }: Column) => shown(name) || `Column ${index + 1}`;
 
-/** Two or more names, and no date or number. */
-export function looksLikeHeader(cells: string[]) {
-  const filled = filledCells(cells);
-  return filled.length > 1 && !filled.some((cell) => parseValue(cell) ?? holdsDate(cell));
+function startOfTable(header: string[], rows: string[][]) {
+  const start = rows.slice(0, SHOWN_ROWS);
+  const columns = columnsOf(header, start)
+    .filter(({ cells }) => cells.length > 0)
+    .slice(0, SHOWN_COLUMNS);
+  return {
+    names: columns.map(nameOf),
+    rows: start.map((cells) => columns.map(({ index }) => shown(cellAt(cells, index)))),
+  };
 }
 
-const looksLikeData = ({ cells, width }: Row) => width > 1 && filledCells(cells).some(holdsDate);
-
-/** Titles and decimal commas mislead a count of separators. The right one is that which sets the dates free. */
-function chooseDelimiter(text: string) {
-  const start = text.slice(0, START_CHARACTERS);
-  const scores = DELIMITERS.map((delimiter) => {
-    const rows = start.includes(delimiter) ? splitRows(start, delimiter).rows.slice(0, START_ROWS) : [];
-    return rows.filter(looksLikeData).length + rows.filter(({ width }) => width > 1).length / 1000;
-  });
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
+function askGlucoseColumn({ header, examples }: Frame, columns: Column[], marked: Column[]): ColumnQuestion {
+  const unmarked =
+    header.length > 0 ? "No column is headed as single glucose readings." : "This file has no header row.";
+  const cause = marked.length > 1 ? "This file has several glucose columns." : unmarked;
+  const choices = columns.slice(0, SHOWN_COLUMNS);
+  const valued = examples.filter((cells) => choices.some(({ index }) => /\d/.test(cellAt(cells, index))));
+  return {
+    status: "askGlucoseColumn",
+    message: `${cause} Which column holds the glucose readings?`,
+    isHeadedAsGlucose: marked.length > 0,
+    firstRows: startOfTable(header, valued),
+    choices: choices.map((column) => ({
+      columns: [column.index],
+      name: nameOf(column),
+      examples: column.cells.slice(0, SHOWN_ROWS).map((cell) => shown(cell)),
+    })),
+  };
 }
 
-function examplesOf(body: Row[]) {
-  const step = Math.ceil(body.length / EXAMPLE_ROWS);
-  // The first rows always count, so that a step cannot miss a kind of row that alternates with others.
-  return body.filter((_, index) => index < 20 || index % step === 0).map(({ cells }) => cells);
-}
+const askTimeColumn = (header: string[], rows: string[][], candidates: TimeColumns[]): ColumnQuestion => ({
+  status: "askTimeColumn",
+  message: "The dates and times in a row of this file differ. Which column says when a reading was taken?",
+  isHeadedAsGlucose: true,
+  firstRows: startOfTable(header, rows),
+  choices: candidates.map((time) => ({
+    columns: time.columns.map(({ index }) => index),
+    name: time.columns.map(nameOf).join(" and "),
+    examples: rows
+      .map((cells) => shown(time.textOf(cells)))
+      .filter(Boolean)
+      .slice(0, SHOWN_ROWS),
+  })),
+});
 
-/** Finds the header, below any titles, and what its columns hold. */
-export function findTable(fileText: string, onProgress?: (fraction: number) => void): Table {
-  const text = fileText
-    .replace(/^\uFEFF+/, "")
-    .replaceAll("\r\n", "\n")
-    .replaceAll("\r", "\n");
-  const delimiter = chooseDelimiter(text);
-  const { rows, emptyLines } = splitRows(text, delimiter, onProgress);
-
-  let refusal: string | undefined;
-  for (const index of likelyHeaders(rows.slice(0, START_ROWS)).slice(0, MAX_HEADERS_TRIED)) {
-    const { header, body } = splitAtHeader(rows, index);
-    const layout = recogniseLayout({ header, body, examples: examplesOf(body) });
-    if (!layout) continue;
-    const readings = body.filter(({ cells }) => layout.valueColumn(cells) !== undefined);
-    const time = findTimeColumns(header, examplesOf(readings));
-    if (time) return { delimiter, header, body, rowCount: rows.length + emptyLines, time, layout };
-    refusal ??= readings[0] ? noTimes(readings[0]) : NO_READINGS;
+function findLayout(frame: Frame, { glucoseColumn }: Answers): Layout | ColumnQuestion {
+  if (glucoseColumn !== undefined) {
+    const picked = frame.columns[glucoseColumn];
+    if (!picked) throw new Refusal(`This file has no column ${glucoseColumn + 1}.`);
+    return plainLayout(frame, picked);
   }
-  throw new Refusal(refusal ?? (rows.length === 0 ? EMPTY : NO_GLUCOSE_COLUMN));
+  const makers = makersLayout(frame);
+  if (makers) return makers;
+
+  const marked = markedColumns(frame);
+  const settled = settleColumn(frame, marked);
+  if (settled) return plainLayout(frame, settled);
+
+  const choices = marked.length > 0 ? marked.filter(({ cells }) => cells.length > 0) : possibleColumns(frame.columns);
+  if (choices.length === 0) throw new Refusal(marked.length > 0 ? NO_READINGS : NO_GLUCOSE_COLUMN);
+  if (timeCandidates(frame.columns).length === 0)
+    throw new Refusal(marked.length > 0 ? noTimes(frame.body.at(0)) : NO_GLUCOSE_COLUMN);
+  return askGlucoseColumn(frame, choices, marked);
 }
 
-/** A row of units right below the names is part of the header. */
-function splitAtHeader(rows: Row[], index: number) {
-  const { cells = [], width = 0 } = rows[index] ?? {};
-  const names = Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, column) => cellAt(cells, column));
-  const below = rows[index + 1]?.cells ?? [];
-  if (!filledCells(below).some(isUnit) || /\d/.test(below.join()))
-    return { header: names, body: rows.slice(index + 1) };
-  return { header: names.map((name, column) => `${name} ${cellAt(below, column)}`), body: rows.slice(index + 2) };
-}
+/** Finds the header, below any titles, and what its columns hold, or asks. */
+export function findTable(rows: Rows, answers: Answers): Table | ColumnQuestion {
+  if (findRow(rows, (cells) => cells.some((cell) => cell.trim())) === undefined) throw new Refusal(EMPTY);
+  const frame = findFrame(
+    rows,
+    (frame) => makersLayout(frame) !== undefined || headedColumns(frame.columns).length > 0,
+  );
+  const layout = findLayout(frame, answers);
+  if ("status" in layout) return layout;
 
-/** The rows that look like a header. Titles can too, so those that dated numbers follow come first. */
-function likelyHeaders(rows: Row[]) {
-  const headers: { index: number; hasData: boolean }[] = [];
-  rows.forEach((row, index) => {
-    const latest = headers.at(-1);
-    if (looksLikeHeader(row.cells)) headers.push({ index, hasData: false });
-    else if (latest) latest.hasData ||= looksLikeData(row) && filledCells(row.cells).some(parseValue);
-  });
-  return headers.sort((a, b) => Number(b.hasData) - Number(a.hasData)).map(({ index }) => index);
+  const { header, body, examples } = frame;
+  const isReading = (cells: string[]) => layout.valueColumn(cells) !== undefined;
+  const firstIndex = findRow(body, isReading);
+  if (firstIndex === undefined) throw new Refusal(NO_READINGS);
+  const first = body.at(firstIndex);
+  // The examples can miss every reading of a meter among the steps and heartbeats of a health app's export.
+  const candidateRows = examples.some(isReading)
+    ? examples
+    : firstRows(rowsFrom(body, firstIndex), ROWS_NEAR_RARE_READING).map(({ cells }) => cells);
+  const readingRows = candidateRows.filter(isReading);
+
+  const value = layout.valueColumn(first.cells);
+  const columns = columnsOf(header, readingRows).filter(({ index }) => index !== value);
+  const candidates = timeCandidates(columns);
+  if (candidates.length === 0) throw new Refusal(noTimes(first));
+  const picked = answers.timeColumns?.join();
+  const time =
+    picked === undefined
+      ? settleTime(candidates, columns, readingRows)
+      : candidates.find((candidate) => candidate.columns.map(({ index }) => index).join() === picked);
+  if (!time) return askTimeColumn(header, readingRows, candidates);
+
+  const valueName = nameOf({ index: value ?? 0, name: cellAt(header, value ?? 0), cells: [] });
+  return {
+    ...frame,
+    layout,
+    valueName,
+    time,
+    zone: findZoneColumn(columns, time.columns) ?? zoneInTitles(frame.titles),
+  };
 }
 
 const EMPTY = "This file is empty, so it has no glucose readings. Export it again.";
 const NO_GLUCOSE_COLUMN =
-  "Found no glucose readings: no column is headed as glucose. Choose the CSV export of your sensor or meter app, or give your own file a header row such as “Time,Glucose (mg/dL)”.";
+  "Found no glucose readings: no column is headed as glucose or looks like it. Choose the export of your sensor or meter app, or give your own file a header row such as “Time,Glucose (mg/dL)”.";
 
-const NO_READINGS = "This file has no glucose readings in it. Export a period in which you measured.";
+export const NO_READINGS = "This file has no glucose readings in it. Export a period in which you measured.";
 
 const noTimes = ({ line, cells }: Row) =>
   `Found no glucose readings with a date and a time of day. Line ${line} reads ${quote(filledCells(cells).join(", "))}. Write times like 2026-03-13 08:15, or export the file again.`;

@@ -110,7 +110,10 @@ describe("the order of day and month", () => {
   it("is asked for, with both periods, if no day is above 12", () => {
     expect(attempt(on("03/04/2026", "05/04/2026"))).toMatchObject({
       status: "askDateOrder",
-      ranges: { dmy: { from: "2026-04-03", to: "2026-04-05" }, mdy: { from: "2026-03-04", to: "2026-05-04" } },
+      ranges: [
+        { order: "dmy", from: "2026-04-03", to: "2026-04-05" },
+        { order: "mdy", from: "2026-03-04", to: "2026-05-04" },
+      ],
     });
     expect(datesOf(on("03/04/2026"), { dateOrder: "mdy" })).toEqual(["2026-03-04"]);
   });
@@ -128,7 +131,19 @@ describe("the order of day and month", () => {
     expect(datesOf(on("26-03-13", "26-03-14"))).toEqual(["2026-03-13", "2026-03-14"]);
     expect(datesOf(on("26. 3. 9.", "26. 3. 10."))).toEqual(["2026-03-09", "2026-03-10"]);
     expect(datesOf(on("13-03-26", "31-02-26"))).toEqual(["2026-03-13"]);
-    expect(datesOf(on("13-02-24", "13-03-24"))).toEqual(["2024-02-13", "2024-03-13"]);
+    expect(datesOf(on("13-03-26", "14-03-26"))).toEqual(["2026-03-13", "2026-03-14"]);
+  });
+
+  it.each(["26-03-13", "26/03/13", "26.03.13"])("is asked for if %s alone may start with the year", (date) => {
+    expect(attempt(on(date))).toMatchObject({
+      status: "askDateOrder",
+      ranges: [
+        { order: "dmy", from: "2013-03-26" },
+        { order: "ymd", from: "2026-03-13" },
+      ],
+    });
+    expect(datesOf(on(date), { dateOrder: "ymd" })).toEqual(["2026-03-13"]);
+    expect(datesOf(on(date), { dateOrder: "dmy" })).toEqual(["2013-03-26"]);
   });
 
   it("survives one mistyped date, but not a mix of both orders", () => {

@@ -34,15 +34,17 @@ function tidy(cell: string) {
   return plain.replace(/\s+/g, " ").trim().toLowerCase();
 }
 
+const withMinutes = (text: string) => text.replace(/(^| )(\d\d?) ?([ap]m)$/, "$1$2:00 $3");
+
 export const isDate = (cell: string) => parseDate(tidy(cell)) !== null;
 
-export const isClock = (cell: string) => CLOCK_ALONE.test(tidy(cell));
+export const isClock = (cell: string) => CLOCK_ALONE.test(withMinutes(tidy(cell)));
 
 export const isHalfOfDay = (cell: string) => HALF_ALONE.test(tidy(cell));
 
 /** Reads a date with a time of day. */
 export function parseTimestamp(cell: string): Timestamp | null {
-  const text = tidy(cell);
+  const text = withMinutes(tidy(cell));
   const match =
     DATE_THEN_CLOCK.exec(text) ??
     DATE_THEN_CLOCK.exec(text.replace(CLOCK_THEN_DATE, "$2 $1").replace(COMPACT_CLOCK, "$1 $2:$3:$4"));
@@ -61,6 +63,13 @@ export function parseTimestamp(cell: string): Timestamp | null {
   const offsetMin = Number(offsetHours) * 60 + Number(offsetMinutes);
   return offsetMin > 14 * 60 ? null : { date, clockMs, offsetMin: sign === "-" ? -offsetMin : offsetMin };
 }
+
+/** The date of a cell that has a time of day after it. */
+export const dateTextOf = (cell: string) => (isDate(cell) ? undefined : DATE_THEN_CLOCK.exec(tidy(cell))?.[1]);
+
+/** Reads `UTC`, `GMT+2` and `-05:00`. */
+export const parseOffsetMin = (cell: string) =>
+  /^(z|utc|gmt|[+-])/i.test(cell) ? parseTimestamp(`2000-01-01 00:00 ${cell}`)?.offsetMin : undefined;
 
 /** A quicker `parseTimestamp` for the rows of one file, which repeat few dates and few times of day. */
 export function timestampParser() {

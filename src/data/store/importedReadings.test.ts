@@ -64,3 +64,31 @@ test("an import that runs out of space halfway leaves nothing behind", async () 
   expect(await allRecords(db)).toEqual({});
   expect(await db.outbox.count()).toBe(0);
 });
+
+test("an import around an undone one claims none of its days, and its file is no second series", async () => {
+  const db = newDatabase();
+  const inner = sensorFile(288, 3 * 288);
+  await storeImport(db, inner);
+  await storeImport(db, sensorFile(0, 5 * 288));
+  await removeImport(db, (await idsOf(db, "import"))[1]);
+
+  expect((await allEntries(db, "import"))[0].spans).toEqual([
+    { firstAt: "2027-01-05T00:00:00.000Z", lastAt: "2027-01-05T23:55:00.000Z" },
+    { firstAt: "2027-01-09T00:00:00.000Z", lastAt: "2027-01-09T23:55:00.000Z" },
+  ]);
+  expect(await sortOutKnown(db, inner.samples)).toMatchObject({ besideImported: 0, alreadyStored: 0 });
+  const shifted = sensorFile(0, 100).samples.map(({ atMs, valueMgdl }) => ({ atMs: atMs + 3_600_000, valueMgdl }));
+  expect((await sortOutKnown(db, shifted)).besideImported).toBe(100);
+});
+
+test("a file whose only news is a Low is kept once, and can be undone", async () => {
+  const db = newDatabase();
+  await storeImport(db, sensorFile(0, 3));
+  const withLow = { ...sensorFile(0, 3), offScaleDays: { low: ["2027-01-06"], high: [] } };
+  const lowDays = async () => (await allEntries(db, "import")).flatMap(({ offScaleDays }) => offScaleDays.low);
+  for (let turn = 0; turn < 2; turn++) await storeImport(db, withLow);
+  expect(await lowDays()).toEqual(["2027-01-06"]);
+
+  await removeImport(db, (await idsOf(db, "import"))[1]);
+  expect([await lowDays(), await glucoseValues(db)]).toEqual([[], [80, 81, 82]]);
+});

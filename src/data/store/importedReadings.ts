@@ -1,9 +1,9 @@
-import type { OffScaleDays } from "../schema/diary";
+import { MAX_SPANS, type OffScaleDays } from "../schema/diary";
 import { importedReadingId } from "../schema/ids";
 import { LOWEST_STAMP } from "../schema/protocol";
 import type { StoredRecord } from "../schema/records";
 import type { Sample } from "../schema/vocabulary";
-import { toInstant } from "../time/calendar";
+import { DAY_MS, MINUTE_MS, startOfDate, toInstant } from "../time/calendar";
 import type { Database } from "./database";
 import { allEntries, readingRecordsBetween } from "./queries";
 import { nextStamp, remove, save, writeStamped } from "./write";
@@ -15,9 +15,24 @@ function* chunksOf<T>(list: readonly T[]) {
   for (let start = 0; start < list.length; start += CHUNK_SIZE) yield list.slice(start, start + CHUNK_SIZE);
 }
 
+/** Just over half of the longest step between a sensor's readings. */
+const BESIDE_MS = 8 * MINUTE_MS;
+
+export type FreshReading = Sample & { id: string; takenAt: string; updatedAt: string };
+
+/** How many of the samples lie close to one of the times. Both lists are in time order. */
+function countBeside(samples: readonly Sample[], timesMs: number[]) {
+  let next = 0;
+  return samples.filter(({ atMs }) => {
+    while ((timesMs[next] ?? Infinity) < atMs - BESIDE_MS) next += 1;
+    return (timesMs[next] ?? Infinity) <= atMs + BESIDE_MS;
+  }).length;
+}
+
 /** Splits a file's samples, which are in time order, into those to add and those that the diary already knows. */
 export async function sortOutKnown(db: Database, samples: readonly Sample[]) {
-  const fresh: (Sample & { id: string; takenAt: string; updatedAt: string })[] = [];
+  const fresh: FreshReading[] = [];
+  const importedTimesMs: number[] = [];
   let deletedEarlier = 0;
   for (const chunk of chunksOf(samples)) {
     // A typed reading has a random id, so it is looked up by the id that an import would give it.
@@ -25,6 +40,7 @@ export async function sortOutKnown(db: Database, samples: readonly Sample[]) {
     for (const record of await readingRecordsBetween(db, chunk[0]!.atMs, chunk.at(-1)!.atMs)) {
       if (!record.deleted) stored.set(importedReadingId(record.data.takenAt, record.data.valueMgdl), record);
       else if (!stored.has(record.id)) stored.set(record.id, record);
+      if (!record.deleted && record.data.source === "import") importedTimesMs.push(Date.parse(record.data.takenAt));
     }
     for (const { atMs, valueMgdl } of chunk) {
       const takenAt = toInstant(atMs);
@@ -37,10 +53,57 @@ export async function sortOutKnown(db: Database, samples: readonly Sample[]) {
       } else if (known.deleted) deletedEarlier += 1;
     }
   }
-  return { fresh, deletedEarlier, alreadyStored: samples.length - fresh.length - deletedEarlier };
+  return {
+    fresh,
+    deletedEarlier,
+    alreadyStored: samples.length - fresh.length - deletedEarlier,
+    /** New readings at times for which an earlier import has others. */
+    besideImported: countBeside(
+      fresh,
+      importedTimesMs.sort((a, b) => a - b),
+    ),
+  };
 }
 
-/** Saves a file's new readings, whole or not at all, and returns their number. */
+/** A file's days with a Low or a High that no import has yet, earliest first. */
+export async function newOffScaleDays(db: Database, days: OffScaleDays) {
+  const imports = await allEntries(db, "import");
+  return (["low", "high"] as const)
+    .flatMap((side) => {
+      const known = new Set(imports.flatMap(({ offScaleDays }) => offScaleDays[side]));
+      return days[side].filter((date) => !known.has(date)).map((date) => ({ side, date }));
+    })
+    .sort((a, b) => a.date.localeCompare(b.date));
+}
+
+/** The stretches without a gap of a day. What lies in a gap may belong to another import, and go when that is undone. */
+function spansOf(fresh: FreshReading[]) {
+  const spans: { firstAt: string; lastAt: string }[] = [];
+  fresh.forEach(({ atMs, takenAt }, index) => {
+    const span = spans.at(-1);
+    if (span && (atMs - fresh[index - 1]!.atMs <= DAY_MS || spans.length === MAX_SPANS)) span.lastAt = takenAt;
+    else spans.push({ firstAt: takenAt, lastAt: takenAt });
+  });
+  return spans;
+}
+
+/**
+ * An import's id and period, or null if it adds nothing. The id follows from what it adds, so that one file imported on
+ * two phones is one import.
+ */
+async function newsOf(db: Database, fresh: FreshReading[], offScaleDays: OffScaleDays, zone = "UTC") {
+  const [first, last] = [fresh[0], fresh.at(-1)];
+  if (first && last) {
+    return { id: `${first.id}_${fresh.length}`, firstAt: first.takenAt, lastAt: last.takenAt, spans: spansOf(fresh) };
+  }
+  const days = await newOffScaleDays(db, offScaleDays);
+  const [firstDay, lastDay] = [days[0], days.at(-1)];
+  if (!firstDay || !lastDay) return null;
+  const noonOf = (date: string) => toInstant(startOfDate(date, zone) + DAY_MS / 2);
+  return { id: `${firstDay.date}_${firstDay.side}`, firstAt: noonOf(firstDay.date), lastAt: noonOf(lastDay.date) };
+}
+
+/** Saves a file's new readings and its days off the scale, whole or not at all. Returns the number of readings. */
 export function storeImport(
   db: Database,
   file: { samples: readonly Sample[]; offScaleDays: OffScaleDays; zone?: string },
@@ -48,15 +111,13 @@ export function storeImport(
 ) {
   return db.atomically(async () => {
     const { fresh } = await sortOutKnown(db, file.samples);
-    const first = fresh[0];
-    if (!first) return 0;
+    const news = await newsOf(db, fresh, file.offScaleDays, file.zone);
+    if (!news) return 0;
 
-    // Derived from what it adds, so that one file imported on two phones is one import.
-    const importId = `${first.id}_${fresh.length}`;
+    const { id: importId, ...period } = news;
     await save(db, "import", importId, {
       importedAt: toInstant(Date.now()),
-      firstAt: first.takenAt,
-      lastAt: fresh.at(-1)!.takenAt,
+      ...period,
       readingCount: fresh.length,
       offScaleDays: file.offScaleDays,
       zone: file.zone,

@@ -2,10 +2,12 @@ import { useState } from "react";
 import { useClock } from "../../data/clock";
 import { undoImport, useImports } from "../../data/imports";
 import { dateRange, dayAndMonth, formatTime } from "../../data/text/dates";
-import { counted } from "../../data/text/words";
+import { counted, listed } from "../../data/text/words";
 import { dateOf } from "../../data/time/calendar";
 import { useAttempt, useConfirm, useToast } from "../parts/shell/feedback";
 import { Group } from "../parts/ui/Group";
+
+const SPANS_NAMED = 3;
 
 export function ImportList() {
   const imports = useImports();
@@ -17,25 +19,30 @@ export function ImportList() {
   const day = (instant: string) => dateOf(Date.parse(instant), zone);
 
   async function askToUndo(id: string) {
-    const detail = "The readings that it added are removed. You can import the file again afterwards.";
+    const detail = "What it added is removed. You can import the file again afterwards.";
     if (!(await confirm({ question: "Undo this import?", detail, yes: "Undo import" }))) return;
     setUndoing(id);
-    await attempt(undoImport(id).then((count) => toast(`${counted(count, "reading")} removed.`)));
+    await attempt(
+      undoImport(id).then((count) => toast(count > 0 ? `${counted(count, "reading")} removed.` : "Import undone.")),
+    );
     setUndoing(null);
   }
 
   if (!imports?.length) return null;
   return (
     <Group title="Imported files">
-      {imports.map(({ id, importedAt, firstAt, lastAt, readingCount }) => {
-        const period = dateRange(day(firstAt), day(lastAt));
+      {imports.map(({ id, importedAt, firstAt, lastAt, spans = [{ firstAt, lastAt }], readingCount }) => {
+        const period =
+          spans.length <= SPANS_NAMED
+            ? listed(spans.map((span) => dateRange(day(span.firstAt), day(span.lastAt))))
+            : `${dateRange(day(firstAt), day(lastAt))}, with gaps`;
         return (
           <div key={id} className="with-action">
             <div className="row-text">
               <p>{period}</p>
               <p className="detail">
-                {counted(readingCount, "reading")}, imported {dayAndMonth(day(importedAt))} at{" "}
-                {formatTime(importedAt, zone)}
+                {readingCount > 0 ? counted(readingCount, "reading") : "Only “Low” or “High”"}, imported{" "}
+                {dayAndMonth(day(importedAt))} at {formatTime(importedAt, zone)}
               </p>
             </div>
             <button

@@ -1,11 +1,13 @@
-import { memo, useId } from "react";
+import { memo, useId, useState } from "react";
 import { useClock } from "../../data/clock";
+import type { Period } from "../../data/import/period";
 import type { Preview } from "../../data/imports";
 import { UNIT_LABELS } from "../../data/schema/units";
-import { dateRange, dayAndMonth, formatTime } from "../../data/text/dates";
+import { dateRange, dayAndMonth, formatTime, fullDate } from "../../data/text/dates";
 import { counted, formatNumber } from "../../data/text/words";
 import { dateOf } from "../../data/time/calendar";
 import { ChartFigure } from "../parts/glucose/ChartFigure";
+import { Choices } from "../parts/ui/Choices";
 import { Cell, Facts, Group, Paged } from "../parts/ui/Group";
 import { Notice } from "../parts/ui/States";
 
@@ -27,78 +29,122 @@ function ZoneField({ zone, onChange }: Pick<Props, "zone" | "onChange">) {
   );
 }
 
-function Warnings({ preview: { newCount, futureCount, mealsCovered, mixesWithEarlier } }: { preview: Preview }) {
-  if (newCount === 0) return <Notice title="Nothing new">Your diary already knows every reading in this file.</Notice>;
+function Warnings({ preview }: { preview: Preview }) {
+  const { newCount, newOffScaleDayCount, futureCount, mealsCovered, mixesWithEarlier, endsBeforeTest } = preview;
   return (
     <>
-      {mixesWithEarlier && (
-        <Notice title="An earlier import has other readings for this time">
-          Together they would give wrong ratings. Choose the time zone that you used then, or undo the earlier import
-          first.
-        </Notice>
-      )}
       {futureCount > 0 && (
         <Notice title={`${counted(futureCount, "reading lies", "readings lie")} in the future`}>
-          Check the dates and the time zone before you import.
+          Such readings are left out. Check the dates and the time zone before you import.
         </Notice>
       )}
-      {mealsCovered === 0 && (
-        <Notice title="These readings cover none of your meals">
-          If you logged meals while you wore the sensor, check that this is the right file and period.
+      {newCount === 0 && newOffScaleDayCount > 0 && (
+        <Notice title={`Your sensor read “Low” or “High” on ${counted(newOffScaleDayCount, "day")}`}>
+          There are no new readings. Import the file to put this in the notes for your doctor.
+        </Notice>
+      )}
+      {newCount + newOffScaleDayCount + futureCount === 0 && (
+        <Notice title="Nothing new">Your diary already knows every reading of these days.</Notice>
+      )}
+      {mixesWithEarlier && (
+        <Notice title="An earlier import has other readings for this time">
+          Together they would give wrong ratings. Choose the time zone and source that you used then, or undo the
+          earlier import first.
+        </Notice>
+      )}
+      {newCount > 0 && mealsCovered === 0 && (
+        <Notice
+          title={
+            endsBeforeTest ? "These readings are all from before your test" : "These readings cover none of your meals"
+          }
+        >
+          You can import them. If you logged meals while you wore the sensor, check that this is the right file and
+          period.
         </Notice>
       )}
     </>
   );
 }
 
+function PeriodChoice({ choice, onChange }: { choice: NonNullable<Preview["choice"]> } & Pick<Props, "onChange">) {
+  const { period, testStart, testCount, allCount, firstMs } = choice;
+  const [picked, setPicked] = useState(period);
+  const firstDay = dateOf(firstMs, useClock().zone);
+  return (
+    <Choices
+      label="Which days do you want?"
+      hint={`The file also has ${counted(allCount - testCount, "reading")} from before your test, back to ${fullDate(firstDay)}. ${picked === "test" ? "They are left out unless you choose the whole file." : "Your test does not need them."}`}
+      options={{ test: `Since my test began on ${dayAndMonth(testStart)}`, all: "The whole file" }}
+      value={picked}
+      onChange={(period) => {
+        setPicked(period);
+        onChange({ period });
+      }}
+    />
+  );
+}
+
+function Curve({ preview: { shownSamples, unit } }: { preview: Preview }) {
+  // Times are shown as the diary will show them, so a wrong zone is seen to move them.
+  const { zone } = useClock();
+  const [firstMs, lastMs] = [shownSamples[0]!.atMs, shownSamples.at(-1)!.atMs];
+  const moment = (atMs: number) => `${dayAndMonth(dateOf(atMs, zone))}, ${formatTime(atMs, zone)}`;
+  return (
+    <Group>
+      <ChartFigure
+        samples={shownSamples}
+        mealTimesMs={[]}
+        ticks={[firstMs, lastMs].map((atMs) => ({ atMs, label: moment(atMs) }))}
+        unit={unit}
+      />
+      <Facts
+        rows={[
+          ["First reading", moment(firstMs)],
+          ["Last reading", moment(lastMs)],
+        ]}
+      />
+    </Group>
+  );
+}
+
 interface Props {
   preview: Preview;
   zone: string;
-  onChange: (options: { zone: string }) => void;
+  onChange: (changed: { zone: string } | { period: Period }) => void;
 }
 
 /** Memoised, or its chart would be drawn again at each step of the progress bar. */
 export const ImportPreview = memo(function ImportPreview({ preview, zone, onChange }: Props) {
-  const { firstMs, lastMs, skipped, deletedEarlier } = preview;
-  // Times are shown as the diary will show them, so a wrong zone is seen to move them.
+  const { shownSamples, skipped, deletedEarlier, otherRows, choice } = preview;
   const ownZone = useClock().zone;
-  const [firstDay, lastDay] = [dateOf(firstMs, ownZone), dateOf(lastMs, ownZone)];
-  const moment = (atMs: number) => `${dayAndMonth(dateOf(atMs, ownZone))}, ${formatTime(atMs, ownZone)}`;
+  const [firstDay, lastDay] = [shownSamples[0], shownSamples.at(-1)].map((one) => one && dateOf(one.atMs, ownZone));
 
   const counts: [string, string][] = [
     ["New readings", formatNumber(preview.newCount)],
     ["Duplicates skipped", formatNumber(preview.duplicateCount)],
     ["Rows skipped", formatNumber(skipped.length)],
-    ["Meals that become evaluable", formatNumber(preview.mealsGained)],
+    ["Meals that can now be rated", formatNumber(preview.mealsGained)],
   ];
   if (deletedEarlier > 0) counts.push(["Left out, as you deleted them", formatNumber(deletedEarlier)]);
 
   return (
     <>
       <div>
-        <h2 className="title">{dateRange(firstDay, lastDay)}</h2>
+        <h2 className="title">{firstDay && lastDay ? dateRange(firstDay, lastDay) : "No readings with a number"}</h2>
         <p>
           {preview.layoutName}, in {UNIT_LABELS[preview.unit]}
         </p>
       </div>
       <Warnings preview={preview} />
-      <Group note={`Not counted: ${counted(preview.otherRows, "other row")}, such as titles, events and unused scans.`}>
+      {choice && <PeriodChoice choice={choice} onChange={onChange} />}
+      <Group
+        note={
+          otherRows > 0 && `Not counted: ${counted(otherRows, "other row")}, such as titles, events and unused scans.`
+        }
+      >
         <Facts rows={counts} />
       </Group>
-      <Group>
-        <ChartFigure
-          samples={preview.samples}
-          mealTimesMs={[]}
-          ticks={[firstMs, lastMs].map((atMs) => ({ atMs, label: moment(atMs) }))}
-          unit={preview.unit}
-        />
-        <Facts
-          rows={[
-            ["First reading", moment(firstMs)],
-            ["Last reading", moment(lastMs)],
-          ]}
-        />
-      </Group>
+      {firstDay && <Curve preview={preview} />}
       {preview.usesZone ? (
         <ZoneField zone={zone} onChange={onChange} />
       ) : (

@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useState } from "react";
 import { readClock } from "../../data/clock";
 import { describeFailure } from "../../data/failure";
-import type { ReadOptions } from "../../data/import/result";
-import { confirmImport, previewImport, type ImportStep, type Preview } from "../../data/imports";
+import type { Period } from "../../data/import/period";
+import type { Answers } from "../../data/import/result";
+import { confirmImport, type Preview } from "../../data/imports";
 import { counted } from "../../data/text/words";
 import { FileHelp } from "../parts/glucose/FileHelp";
 import { ImportButton } from "../parts/glucose/ImportButton";
@@ -12,9 +13,8 @@ import { useSheets } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { Problem } from "../parts/ui/States";
 import { ImportPreview } from "./ImportPreview";
-import { DateOrderQuestion, UnitQuestion } from "./Questions";
-
-const PREVIEW_FAILED = "The file could not be compared with your diary. Please try again.";
+import { FileQuestion } from "./Questions";
+import { useImportStep } from "./useImportStep";
 
 const MIX_ANYWAY = {
   question: "Mix two sets of readings?",
@@ -23,7 +23,7 @@ const MIX_ANYWAY = {
   yes: "Import anyway",
 };
 
-function Progress({ label, fraction }: { label: string; fraction: number }) {
+function Progress({ label, fraction }: { label: string; fraction: number | undefined }) {
   return (
     <label className="field">
       {label}
@@ -32,28 +32,21 @@ function Progress({ label, fraction }: { label: string; fraction: number }) {
   );
 }
 
-/** The step for the options last read. While others are being read, the old one stays in view, marked as stale. */
-function useImportStep(file: File, options: ReadOptions) {
-  const [read, setRead] = useState<{ options: ReadOptions; step: ImportStep }>();
-  const [fraction, setFraction] = useState(0);
-  useEffect(() => {
-    let isCurrent = true;
-    void previewImport(file, options, (done) => isCurrent && setFraction(done))
-      .catch((error): ImportStep => ({ status: "refused", message: describeFailure(error, PREVIEW_FAILED) }))
-      .then((step) => isCurrent && setRead({ options, step }));
-    return () => void (isCurrent = false);
-  }, [file, options]);
-  return { step: read?.step, isReading: read?.options !== options, fraction };
-}
-
 function FileImport({ file }: { file: File }) {
-  const [options, setOptions] = useState<ReadOptions>(() => ({ zone: readClock().zone }));
-  const { step, isReading, fraction } = useImportStep(file, options);
+  const [zone, setZone] = useState(() => readClock().zone);
+  const [period, setPeriod] = useState<Period>("test");
+  // In the order given, so that the last can be taken back.
+  const [answers, setAnswers] = useState<Answers[]>([]);
+  const { step, isReading, fraction } = useImportStep(file, zone, answers, period);
   const [savedFraction, setSavedFraction] = useState<number | null>(null);
   const [problem, setProblem] = useState<string>();
   const { close, cancel } = useSheets();
   const confirm = useConfirm();
-  const change = useCallback((changed: Partial<ReadOptions>) => setOptions((old) => ({ ...old, ...changed })), []);
+  const change = useCallback(
+    (changed: { zone: string } | { period: Period }) =>
+      "zone" in changed ? setZone(changed.zone) : setPeriod(changed.period),
+    [],
+  );
 
   async function save(preview: Preview) {
     if (preview.mixesWithEarlier && !(await confirm(MIX_ANYWAY))) return;
@@ -61,7 +54,7 @@ function FileImport({ file }: { file: File }) {
     setProblem(undefined);
     try {
       const count = await confirmImport(preview, setSavedFraction);
-      await close(`${counted(count, "reading")} imported.`);
+      await close(count > 0 ? `${counted(count, "reading")} imported.` : "Noted for your doctor.");
     } catch (error) {
       setSavedFraction(null);
       setProblem(describeFailure(error));
@@ -72,22 +65,23 @@ function FileImport({ file }: { file: File }) {
     if (isReading) return <Progress label="Reading the file…" fraction={fraction} />;
     if (savedFraction !== null) return <Progress label="Saving the readings…" fraction={savedFraction} />;
     if (step?.status === "refused") return <ImportButton>Pick another file</ImportButton>;
+    if (step && "choices" in step) return <ImportButton kind="secondary">None: pick another file</ImportButton>;
     if (step?.status !== "read") return null;
-    if (step.newCount === 0) return <Button onClick={cancel}>Done</Button>;
+    if (step.newCount + step.newOffScaleDayCount === 0) return <Button onClick={cancel}>Done</Button>;
     return (
       <>
         <Problem>{problem}</Problem>
         <Button className="wide" onClick={() => save(step)}>
-          Import {counted(step.newCount, "reading")}
+          {step.newCount > 0 ? `Import ${counted(step.newCount, "reading")}` : "Import"}
         </Button>
       </>
     );
   }
 
-  return (
-    <Sheet footer={footer()}>
-      <p className="detail">{file.name}</p>
-      {step?.status === "refused" && (
+  function content() {
+    if (step?.status === "read") return <ImportPreview preview={step} zone={zone} onChange={change} />;
+    if (step?.status === "refused") {
+      return (
         <>
           <div className="stack tight" role="alert">
             <h2 className="title">This file was not imported</h2>
@@ -95,17 +89,20 @@ function FileImport({ file }: { file: File }) {
           </div>
           <FileHelp />
         </>
-      )}
-      {step?.status === "askUnit" && (
-        <UnitQuestion exampleValues={step.exampleValues} onAnswer={(unit) => change({ unit })} />
-      )}
-      {step?.status === "askDateOrder" && (
-        <DateOrderQuestion ranges={step.ranges} onAnswer={(dateOrder) => change({ dateOrder })} />
-      )}
-      {step?.status === "read" && <ImportPreview preview={step} zone={options.zone} onChange={change} />}
-      {(step?.status === "read" || step?.status === "refused") && (options.unit ?? options.dateOrder) && (
-        <Button kind="quiet" onClick={() => setOptions({ zone: options.zone })}>
-          Change my answer
+      );
+    }
+    // An answered question goes at once, so that it cannot be answered twice.
+    if (!step || isReading) return <p>A long history can take a minute. Nothing is saved until you have seen it.</p>;
+    return <FileQuestion question={step} onAnswer={(answer) => setAnswers([...answers, answer])} />;
+  }
+
+  return (
+    <Sheet footer={footer()}>
+      <p className="detail">{file.name}</p>
+      {content()}
+      {answers.length > 0 && !isReading && savedFraction === null && (
+        <Button kind="quiet" onClick={() => setAnswers(answers.slice(0, -1))}>
+          Change my last answer
         </Button>
       )}
     </Sheet>

@@ -1,22 +1,37 @@
-import { readExport } from "../readExport";
-import type { ReadOptions } from "../result";
+import { glucoseFileReader } from "../glucoseFile";
+import { readText } from "../readTable";
+import { refused } from "../refusal";
+import type { ReadOptions, ReadResult } from "../result";
+import { pickSource } from "../sources";
 
 export const HEADER = "time,glucose (mg/dL)";
 
-export const attempt = (lines: string | string[], options: Partial<ReadOptions> = {}) =>
-  readExport([lines].flat().join("\n"), { zone: "UTC", ...options });
+export function attempt(lines: string | string[], options: Partial<ReadOptions> = {}): ReadResult {
+  try {
+    return pickSource(readText([lines].flat().join("\n"), { zone: "UTC", ...options }), options.source);
+  } catch (error) {
+    return refused(error);
+  }
+}
 
-export function read(lines: string | string[], options: Partial<ReadOptions> = {}) {
-  const result = attempt(lines, options);
+export const attemptFile = (content: BlobPart, options: Partial<ReadOptions> = {}) =>
+  glucoseFileReader(new Blob([content]))({ zone: "UTC", ...options });
+
+function asRead(result: ReadResult) {
   if (result.status !== "read") throw new Error(`${result.status}: ${result.message}`);
   return result;
 }
 
+export const read = (lines: string | string[], options: Partial<ReadOptions> = {}) => asRead(attempt(lines, options));
+
 /** Each reading as `2026-03-13T08:00 95`: UTC, and mg/dL to one decimal. */
-export const readings = (lines: string | string[], options: Partial<ReadOptions> = {}) =>
-  read(lines, options).samples.map(
+export const readingsOf = (result: ReadResult) =>
+  asRead(result).samples.map(
     ({ atMs, valueMgdl }) => `${new Date(atMs).toISOString().slice(0, 16)} ${Number(valueMgdl.toFixed(1))}`,
   );
+
+export const readings = (lines: string | string[], options: Partial<ReadOptions> = {}) =>
+  readingsOf(attempt(lines, options));
 
 export function refusal(lines: string | string[], options: Partial<ReadOptions> = {}) {
   const result = attempt(lines, options);

@@ -9,7 +9,7 @@ interface Props {
 }
 
 /** Phones give CSV files all kinds of types, so this keeps out only media, and with them iOS's offer of the camera. */
-const NOT_MEDIA = "text/*,application/*,.csv,.tsv,.txt";
+const NOT_MEDIA = "text/*,application/*,.csv,.tsv,.txt,.xlsx,.xls,.zip,.xml";
 
 /** Opens the system's file picker. */
 export function ImportButton({ kind, children = "Import a file" }: Props) {

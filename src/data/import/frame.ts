@@ -1,0 +1,160 @@
+import { MAX_COLUMNS } from "./limits";
+import { cellAt, firstRows, rowsFrom, splitRows, type Row, type Rows } from "./rows";
+import { isDate, parseNumericTime, parseTimestamp } from "./timestamps";
+import { isUnit, parseValue } from "./values";
+
+export interface Column {
+  index: number;
+  /** Empty if the header gives none. */
+  name: string;
+  /** The filled cells among the examples. */
+  cells: string[];
+}
+
+/** A header and the rows below it, before anything is known of what they hold. */
+export interface Frame {
+  /** Empty if the file has none. */
+  header: string[];
+  /** The cells above the header, without rows that have a date. */
+  titles: string[];
+  body: Rows;
+  /** Rows from all over the body. */
+  examples: string[][];
+  columns: Column[];
+}
+
+const DELIMITERS = ["\t", ";", ",", "|"];
+const START_CHARACTERS = 30_000;
+const START_ROWS = 100;
+const EXAMPLE_ROWS = 1000;
+const CELLS_TESTED = 100;
+const MAX_HEADERS_TRIED = 10;
+/** A title may have a date and a number. More such rows above a header are a table of their own. */
+const MAX_DATED_TITLES = 3;
+
+/** The first twenty indexes, so that the step cannot miss a kind of row that alternates with others, then about `count` more. */
+export function spread(length: number, count: number) {
+  const step = Math.ceil(length / count);
+  const indexes: number[] = [];
+  for (let index = 0; index < length; index += index < 20 ? 1 : step) indexes.push(index);
+  return indexes;
+}
+
+/** Whether a third of a column's filled cells pass the test. That leaves room for many bad rows. */
+export function holds({ cells }: Column, test: (cell: string) => unknown) {
+  const tested = spread(cells.length, CELLS_TESTED);
+  return tested.length > 0 && tested.filter((index) => test(cells[index] ?? "")).length >= tested.length / 3;
+}
+
+export function columnsOf(header: string[], examples: string[][]): Column[] {
+  const width = Math.min(MAX_COLUMNS, Math.max(header.length, ...examples.map((cells) => cells.length)));
+  return Array.from({ length: width }, (_, index) => ({
+    index,
+    name: header[index] ?? "",
+    cells: examples.map((cells) => cellAt(cells, index)).filter(Boolean),
+  }));
+}
+
+const examplesOf = (body: Rows) => spread(body.count, EXAMPLE_ROWS).map((index) => body.at(index).cells);
+
+const holdsDate = (cell: string) => parseTimestamp(cell) !== null || isDate(cell) || parseNumericTime(cell) !== null;
+
+export const filledCells = (cells: string[]) =>
+  cells
+    .slice(0, MAX_COLUMNS)
+    .map((_, column) => cellAt(cells, column))
+    .filter(Boolean);
+
+/** Two or more names, and no date or number. */
+export function looksLikeHeader(cells: string[]) {
+  const filled = filledCells(cells);
+  return filled.length > 1 && !filled.some((cell) => parseValue(cell) ?? holdsDate(cell));
+}
+
+const isDated = ({ cells, width }: Row) => width > 1 && filledCells(cells).some(holdsDate);
+
+const isDatedNumber = (row: Row) => isDated(row) && filledCells(row.cells).some(parseValue);
+
+/** Titles and decimal commas mislead a count of separators. The right one is that which sets the dates free. */
+export function splitText(text: string) {
+  const start = text.slice(0, START_CHARACTERS);
+  const scores = DELIMITERS.map((delimiter) => {
+    const rows = start.includes(delimiter) ? firstRows(splitRows(start, delimiter), START_ROWS) : [];
+    return rows.filter(isDated).length + rows.filter(({ width }) => width > 1).length / 1000;
+  });
+  return splitRows(text, DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",");
+}
+
+const DECIMALS_WITH_UNIT = /^\d\d?\s*mmol/i;
+
+/**
+ * Between commas, `5,3mmol/L` without quotes falls into two cells and moves all later ones, and a spreadsheet saves it so.
+ * The sign is that no value with a unit has decimals, and that a small number stands before it.
+ */
+function withDecimalsJoined(body: Rows): Rows {
+  const hasDecimalsAfter = (cells: string[], at: number) => DECIMALS_WITH_UNIT.test(cellAt(cells, at + 1));
+  const start = firstRows(body, START_ROWS).map(({ cells }) => cells);
+  const at = start
+    .map((cells) => cells.findIndex((_, at) => hasDecimalsAfter(cells, at) && Number(cellAt(cells, at) || NaN) < 100))
+    .find((at) => at >= 0);
+  if (at === undefined || start.flat().some((cell) => /\d[.,]\d{1,20}\s?mmol/i.test(cell))) return body;
+  return {
+    ...body,
+    at(index) {
+      const { line, cells, width } = body.at(index);
+      if (!hasDecimalsAfter(cells, at)) return { line, cells, width };
+      cells.splice(at, 2, `${cellAt(cells, at)},${cellAt(cells, at + 1)}`);
+      return { line, cells, width: width - 1 };
+    },
+  };
+}
+
+function frameOf(header: string[], rows: Rows, titles: string[] = []): Frame {
+  const body = withDecimalsJoined(rows);
+  const examples = examplesOf(body);
+  return { header, titles, body, examples, columns: columnsOf(header, examples) };
+}
+
+/** Samsung Health puts the name of the table before each column's. */
+const TABLE_PREFIX = /^com\.samsung\.[\w.]+\./;
+
+/** A row of units right below the names is part of the header. */
+function frameBelow(rows: Rows, index: number) {
+  const { cells, width } = rows.at(index);
+  const names = Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, column) =>
+    cellAt(cells, column).replace(TABLE_PREFIX, ""),
+  );
+  const titles = firstRows(rows, index).flatMap((row) =>
+    filledCells(row.cells).some(holdsDate) ? [] : filledCells(row.cells),
+  );
+  const below = index + 1 < rows.count ? rows.at(index + 1).cells : [];
+  if (!filledCells(below).some(isUnit) || /\d/.test(below.join()))
+    return frameOf(names, rowsFrom(rows, index + 1), titles);
+  const withUnits = names.map((name, column) => `${name} ${cellAt(below, column)}`.trim());
+  return frameOf(withUnits, rowsFrom(rows, index + 2), titles);
+}
+
+/**
+ * Finds the header below any titles. Titles can look like one too, so it is the first that `namesGlucose`, else the
+ * nearest above the dated numbers. Without either, the file has none.
+ */
+export function findFrame(rows: Rows, namesGlucose: (frame: Frame) => boolean): Frame {
+  const headers: { index: number; hasData: boolean; datedAbove: number }[] = [];
+  let datedAbove = 0;
+  firstRows(rows, START_ROWS).forEach((row, index) => {
+    const latest = headers.at(-1);
+    if (looksLikeHeader(row.cells)) headers.push({ index, hasData: false, datedAbove });
+    else if (isDatedNumber(row)) {
+      datedAbove += 1;
+      if (latest) latest.hasData = true;
+    }
+  });
+  headers.sort((a, b) => Number(b.hasData) - Number(a.hasData));
+
+  for (const { index } of headers.slice(0, MAX_HEADERS_TRIED)) {
+    const frame = frameBelow(rows, index);
+    if (namesGlucose(frame)) return frame;
+  }
+  const unknown = headers.findLast(({ hasData, datedAbove }) => hasData && datedAbove <= MAX_DATED_TITLES);
+  return unknown ? frameBelow(rows, unknown.index) : frameOf([], rows);
+}

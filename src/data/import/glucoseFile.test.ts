@@ -1,0 +1,221 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { appleHealthReader } from "./appleHealth";
+import { glucoseFileReader } from "./glucoseFile";
+import {
+  APPLE_END,
+  APPLE_START,
+  appleRecords,
+  workbookFiles,
+  writeAppleXml,
+  writeAppleZip,
+  writeWorkbook,
+  writeZip,
+} from "./testing/packages";
+import { attemptFile, readingsOf } from "./testing/read";
+import { sensorSeries, writePlain } from "./testing/writers";
+
+const START_MS = Date.UTC(2026, 2, 13, 8);
+const series = sensorSeries(START_MS, 100, 5);
+const HEADER = ["Time", "Glucose (mg/dL)"];
+const sheetOf = (samples) => [HEADER, ...samples.map(({ atMs, valueMgdl }) => [new Date(atMs), valueMgdl])];
+
+async function refusal(content: BlobPart) {
+  const { status, message } = await attemptFile(content);
+  expect(status).toBe("refused");
+  return message;
+}
+
+/** Overwrites the unpacked size that the archive gives for its only file. */
+function claiming(bytes: number, zip: Uint8Array) {
+  const buffer = Buffer.from(zip);
+  buffer.writeUInt32LE(bytes, 22);
+  buffer.writeUInt32LE(bytes, buffer.lastIndexOf("PK\x01\x02") + 24);
+  return buffer;
+}
+
+describe("a workbook", () => {
+  it("gives its dates to the second, as times in the patient's zone", async () => {
+    const file = await attemptFile(writeWorkbook({ Glucose: sheetOf(series) }), { zone: "Europe/Berlin" });
+    expect(file.samples).toEqual(series.map(({ atMs, valueMgdl }) => ({ atMs: atMs - 3_600_000, valueMgdl })));
+  });
+
+  it.each([
+    [
+      ["Date", "Time", "Reading (mg/dL)"],
+      [new Date("2026-03-13"), new Date("1899-12-30T08:00Z"), 95],
+    ],
+    [
+      ["Time", "Sensor Reading(mg/dL)"],
+      ["13-03-2026 09:00 GMT+1", "95"],
+    ],
+  ])("is read under %j", async (...rows) => {
+    expect(readingsOf(await attemptFile(writeWorkbook({ Sheet1: [["Report"], [], ...rows] })))).toEqual([
+      "2026-03-13T08:00 95",
+    ]);
+  });
+
+  it("gives the one sheet with readings, or the one picked", async () => {
+    const sheets = {
+      Notes: [["Hello"]],
+      Meals: [
+        ["Time", "Amount"],
+        [new Date(START_MS), 50],
+      ],
+      Sensor: sheetOf(series),
+    };
+    expect((await attemptFile(writeWorkbook(sheets))).samples).toEqual(series);
+
+    const both = writeWorkbook({ ...sheets, Meter: sheetOf(series.slice(0, 2)) });
+    expect((await attemptFile(both)).sources).toEqual([
+      { name: "Sensor", readings: { count: 100, firstMs: START_MS, lastMs: series[99].atMs } },
+      { name: "Meter", readings: { count: 2, firstMs: START_MS, lastMs: series[1].atMs } },
+    ]);
+    expect((await attemptFile(both, { source: "Meter" })).samples).toHaveLength(2);
+  });
+
+  it("is refused with a stray cell in its last row and column", async () => {
+    const files = workbookFiles({ Sheet1: sheetOf(series) });
+    const path = "xl/worksheets/sheet1.xml";
+    files[path] = files[path].replace("</sheetData>", '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>$&');
+    expect(await refusal(writeZip(files))).toMatch(/too many cells/);
+  });
+
+  it("is refused if it is damaged", async () => {
+    expect(await refusal(writeWorkbook({ Sheet1: sheetOf(series) }).slice(0, 900))).toMatch(/damaged/);
+    expect(await refusal(writeZip({ "xl/workbook.xml": "<workbook" }))).toMatch(/damaged/);
+  });
+});
+
+describe("Apple Health's export", () => {
+  it.each([writeAppleXml, writeAppleZip])("gives glucose at its start time, and nothing else", async (write) => {
+    expect(await attemptFile(write(appleRecords("Lingo", series)), { zone: "Asia/Tokyo" })).toMatchObject({
+      layoutName: "Apple Health, from Lingo",
+      samples: series,
+      usesZone: false,
+    });
+  });
+
+  it("asks which app's readings to take, and is not opened again for the answer", async () => {
+    const blob = new Blob([
+      writeAppleZip(appleRecords("Sensor", series), appleRecords("Ann&apos;s meter", series.slice(0, 1), "mmol")),
+    ]);
+    const read = glucoseFileReader(blob);
+    expect((await read({ zone: "UTC" })).sources).toMatchObject([{ name: "Sensor" }, { name: "Ann's meter" }]);
+
+    const progress = [];
+    const file = await read({ zone: "UTC", source: "Ann's meter" }, (fraction) => progress.push(fraction));
+    expect(readingsOf(file)).toEqual(["2026-03-13T08:00 104.5"]);
+    expect({ unit: file.unit, progress }).toEqual({ unit: "mmol", progress: [1] });
+  });
+
+  it("lists a value off the scale with its line, and notes its day", async () => {
+    const file = await attemptFile(writeAppleXml(appleRecords("A", [series[0], { atMs: START_MS, valueMgdl: 700 }])));
+    expect(file).toMatchObject({ skipped: [{ line: 14 }], offScaleDays: { low: [], high: ["2026-03-13"] } });
+  });
+
+  it("gives the same however its text is cut into chunks", () => {
+    const workouts = ' <Workout duration="30"/>\n'.repeat(1000);
+    const xml = writeAppleXml(
+      appleRecords("A", series),
+      workouts,
+      appleRecords("A", [{ atMs: START_MS, valueMgdl: 9 }]),
+      workouts,
+    );
+    const property = fc.property(fc.array(fc.nat(xml.length), { maxLength: 200, size: "max" }), (cuts) => {
+      const reader = appleHealthReader();
+      [0, ...cuts.sort((a, b) => a - b)].forEach((cut, index) => reader.push(xml.slice(cut, cuts[index])));
+      expect(reader.finish()({ zone: "UTC" })[0].result).toMatchObject({
+        samples: series,
+        duplicates: 0,
+        skipped: [{ line: 1608 }],
+      });
+    });
+    fc.assert(property, { seed: 5, numRuns: 60 });
+  });
+
+  it("is refused without glucose, or if it is cut short", async () => {
+    expect(await refusal(APPLE_START + APPLE_END)).toMatch(/no glucose readings/);
+    expect(await refusal(APPLE_START + appleRecords("A", series))).toMatch(/not a complete/);
+  });
+});
+
+describe("a ZIP file", () => {
+  it("gives its one table of readings, or the one picked", async () => {
+    const files = {
+      "export/readme.txt": "Hello",
+      "export/2026.csv": writePlain(series),
+      "__MACOSX/._2026.csv": "\0\0",
+    };
+    expect((await attemptFile(writeZip(files))).samples).toEqual(series);
+
+    const two = writeZip({ ...files, "cgm_data_1.csv": writePlain(series), "bg_data_1.csv": writePlain([series[0]]) });
+    expect((await attemptFile(two)).sources).toMatchObject([{ name: "cgm_data_1.csv" }, { name: "bg_data_1.csv" }]);
+    expect((await attemptFile(two, { source: "bg_data_1.csv" })).samples).toEqual([series[0]]);
+  });
+
+  it.each([
+    ["no CSV file", { "photo.jpg": "" }],
+    ["no CSV file", {}],
+    ["a spreadsheet of another kind", { mimetype: "application/vnd.oasis.opendocument.spreadsheet" }],
+    ["not a complete Apple Health export", { "settings.xml": "<settings/>" }],
+  ])("is refused as “%s”", async (cause, files) => {
+    expect(await refusal(writeZip(files))).toContain(cause);
+  });
+
+  it.each([
+    ["100 MB", "glucose.csv", 101 * 2 ** 20],
+    ["100 MB", "xl/workbook.xml", 101 * 2 ** 20],
+    ["2 GB", "apple_health_export/export.xml", 2049 * 2 ** 20],
+  ])("is refused before unpacking if it holds more than %s in %s", async (limit, path, bytes) => {
+    expect(await refusal(claiming(bytes, writeZip({ [path]: "small" })))).toContain(limit);
+  });
+
+  it("is refused if it holds more than it says", async () => {
+    expect(await refusal(claiming(100, writeZip({ "glucose.csv": writePlain(series) })))).toMatch(/damaged/);
+  });
+
+  it("gives its readings or a message with any byte changed", async () => {
+    const archives = [
+      writeZip({ "a.csv": writePlain(series) }),
+      writeWorkbook({ A: sheetOf(series) }),
+      writeAppleZip(appleRecords("A", series)),
+    ];
+    const property = fc.asyncProperty(
+      fc.constantFrom(...archives),
+      fc.nat(),
+      fc.nat(255),
+      async (archive, at, byte) => {
+        const result = await attemptFile(archive.with(at % archive.length, byte));
+        if (result.status === "read") expect(result.samples).toEqual(series);
+        else expect(result.message).toMatch(/\w+ \w+/);
+      },
+    );
+    await fc.assert(property, { seed: 6, numRuns: 150 });
+  });
+});
+
+describe("a text file", () => {
+  it("is refused above 100 MB", async () => {
+    const megabyte = new Blob([" ".repeat(2 ** 20)]);
+    expect(await refusal(new Blob([writePlain(series), ...Array(100).fill(megabyte)]))).toMatch(/100 MB/);
+  });
+
+  it.each([
+    ["UTF-16", (text) => Buffer.from(`\uFEFF${text}`, "utf16le")],
+    ["Windows-1252", (text) => Buffer.from(text.replace("glucose", "glycémie"), "latin1")],
+  ])("is read in %s", async (_, encode) => {
+    expect((await attemptFile(encode(writePlain(series)))).samples).toEqual(series);
+  });
+});
+
+it.each([
+  ["text", () => writePlain(sensorSeries(START_MS, 20_000))],
+  ["Apple's export", () => writeAppleZip(appleRecords("A", sensorSeries(START_MS, 2000)))],
+])("progress through %s rises to 1 in several steps", async (_, write) => {
+  const fractions = [];
+  await glucoseFileReader(new Blob([write()]))({ zone: "UTC" }, (fraction) => fractions.push(fraction));
+  expect(new Set(fractions).size).toBeGreaterThan(4);
+  expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
+  expect(fractions.at(-1)).toBe(1);
+});
