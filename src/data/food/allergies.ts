@@ -1,7 +1,7 @@
 import { explained, NOT_A_FOOD, UNLISTED_FOOD } from "./allergens";
 import { recipeOf } from "./contents";
-import { commaSeparated, phraseKey, spelt, termsOf } from "./lexicon";
-import { FOODS, rowsOf, spaced } from "./table";
+import { commaSeparated, FOOD_NAMES, phraseKey, spelt, termsOf } from "./lexicon";
+import { rowsOf, spaced } from "./table";
 import { ALLERGY_FILLERS, ALLERGY_WORDS, NOT_FOODS } from "./table/allergyWords";
 import { nearestWord } from "./typos";
 
@@ -31,7 +31,7 @@ const keyOf = (phrase: string) => phraseKey(spelt(phrase));
 
 function buildMeanings() {
   return new Map<string, readonly string[]>([
-    ...FOODS.flatMap((food) => food.names.map((name) => [keyOf(name), withMainIngredients(food.id)] as const)),
+    ...FOOD_NAMES.map(({ words, food }) => [phraseKey(words), withMainIngredients(food.id)] as const),
     ...commaSeparated(`${NOT_FOODS},${ALLERGY_FILLERS}`).map((phrase) => [keyOf(phrase), []] as const),
     ...rowsOf(ALLERGY_WORDS).flatMap(([ids = "", phrases = ""]) =>
       commaSeparated(phrases).map((phrase) => [keyOf(phrase), spaced(ids)] as const),

@@ -41,6 +41,11 @@ function knowledgeFrom({ medicines, corrections }: FoodContext) {
 
 const knowledgeByContext = new WeakMap<FoodContext, ReturnType<typeof knowledgeFrom>>();
 
+function knowledgeOf(context: FoodContext) {
+  if (!knowledgeByContext.has(context)) knowledgeByContext.set(context, knowledgeFrom(context));
+  return knowledgeByContext.get(context)!;
+}
+
 function correctedDish(meaning: Meaning, name: string): Dish {
   // A newer version's table may have a food that this one lacks.
   const main = meaning.is === "food" ? foodById(meaning.food) : undefined;
@@ -105,8 +110,7 @@ function withPortion(dishes: Dish[], portion: string, ownMedicines: ReadonlySet<
 }
 
 function read({ name, portion }: TypedItem, context: FoodContext) {
-  if (!knowledgeByContext.has(context)) knowledgeByContext.set(context, knowledgeFrom(context));
-  const { ownMedicines, meanings, read } = knowledgeByContext.get(context)!;
+  const { ownMedicines, meanings, read } = knowledgeOf(context);
   const key = `${name}\0${portion ?? ""}`;
   if (!read.has(key)) {
     const meaning = meanings.size > 0 ? meanings.get(correctionKey(name)) : undefined;
@@ -121,3 +125,7 @@ function read({ name, portion }: TypedItem, context: FoodContext) {
 export const identify = (item: TypedItem, context: FoodContext) => read(item, context).item;
 
 export const dishesOf = (item: TypedItem, context: FoodContext): readonly Dish[] => read(item, context).dishes;
+
+/** Whether the patient has said what this name stands for. */
+export const isCorrected = (name: string, context: FoodContext) =>
+  knowledgeOf(context).meanings.has(correctionKey(name));

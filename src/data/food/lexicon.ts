@@ -40,19 +40,20 @@ const foodsInAnyOrder = new Map<string, Sense>();
 const vocabulary = new Set<string>();
 let longestPhrase = 1;
 
-function learn(phrase: string, sense: Sense) {
-  const words = spelt(phrase);
+function learn(words: readonly string[], sense: Sense) {
   phrases.set(phraseKey(words), sense);
   if (sense.is === "food") foodsInAnyOrder.set(anyOrderKey(words), sense);
   for (const word of words) vocabulary.add(word);
   longestPhrase = Math.max(longestPhrase, words.length);
 }
 
-for (const food of FOODS) {
-  for (const name of food.names) learn(name, { is: "food", food, ambiguous: food.ambiguousNames.includes(name) });
+export const FOOD_NAMES = FOODS.flatMap((food) => food.names.map((name) => ({ name, words: spelt(name), food })));
+
+for (const { name, words, food } of FOOD_NAMES) {
+  learn(words, { is: "food", food, ambiguous: food.ambiguousNames.includes(name) });
 }
 for (const [is, list] of Object.entries(LISTS)) {
-  for (const phrase of commaSeparated(list)) learn(phrase, { is: is as keyof typeof LISTS });
+  for (const phrase of commaSeparated(list)) learn(spelt(phrase), { is: is as keyof typeof LISTS });
 }
 
 function senseOf(words: readonly string[]): Sense | undefined {

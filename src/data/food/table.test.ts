@@ -8,6 +8,7 @@ import { FOODS, rowsOf, spaced } from "./table";
 import { ALLERGY_WORDS } from "./table/allergyWords";
 import { GROUPS, INGREDIENTS } from "./table/ingredients";
 import { MEDICINES } from "./table/medicines";
+import { OTHER_MEANINGS } from "./table/words";
 import { contextOf } from "./testing/contexts";
 
 const context = contextOf();
@@ -31,9 +32,12 @@ describe("the food table", () => {
     expect(strays).toEqual([]);
   });
 
-  test("recipes and allergy words name only foods, ingredients and groups", () => {
+  test("recipes and word lists name only foods, ingredients and groups", () => {
     const used = [...FOODS.map((food) => food.id), ...ingredientIds].flatMap((id) => [...possibleContents(id)]);
-    const meant = rowsOf(ALLERGY_WORDS).flatMap(([ids]) => spaced(ids));
+    const meant = [
+      ...rowsOf(ALLERGY_WORDS).map(([ids]) => ids),
+      ...rowsOf(OTHER_MEANINGS).map(([, ids]) => ids),
+    ].flatMap(spaced);
     expect([...new Set([...used, ...meant])].filter((id) => !recipeOf(id)).sort()).toEqual(spaced(GROUPS).sort());
   });
 

@@ -1,45 +1,18 @@
 import { addOutline, closeOutline, repeatOutline } from "ionicons/icons";
-import { useState, type KeyboardEvent } from "react";
+import { useMemo, useState, type KeyboardEvent } from "react";
 import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
-import { foodKey } from "../../data/food/foodName";
+import { searchable } from "../../data/food/search";
+import { useFoodContext } from "../../data/foods";
 import { toItemFields, type MealFields } from "../../data/forms/meal";
-import { splitList } from "../../data/forms/typed";
 import { useEatenBefore } from "../../data/meals";
 import type { Meal } from "../../data/schema/diary";
 import { foodsWithPortions } from "../../data/text/meals";
 import { Button, IconButton } from "../parts/ui/Button";
 import { Field } from "../parts/ui/Fields";
 import { FirstFew, Group, Row } from "../parts/ui/Group";
+import { LineHelp } from "./LineHelp";
 
-const SUGGESTIONS_SHOWN = 4;
 const DISHES_SHOWN = 4;
-
-/** Earlier spellings of what is being typed. Choosing one lets the tips see that it is the same food. */
-function Suggestions({ typed, foods, onPick }: { typed: string; foods: string[]; onPick: (food: string) => void }) {
-  const key = foodKey(typed);
-  const matching = foods.filter((food) => key && foodKey(food) !== key && foodKey(food).includes(key));
-  if (matching.length === 0) return null;
-  return (
-    <div className="chips" role="group" aria-label="Your earlier foods">
-      {matching.slice(0, SUGGESTIONS_SHOWN).map((food) => (
-        <button key={food} type="button" className="chip" onClick={() => onPick(food)}>
-          {food}
-        </button>
-      ))}
-    </div>
-  );
-}
-
-/** Tips compare whole lines. It is only an offer, as "bread, wholemeal" is one food. */
-function SplitOffer({ typed, onSplit }: { typed: string; onSplit: (names: string[]) => void }) {
-  const names = splitList(typed.replace(/ (\+|and|with) /gi, ","));
-  if (names.length < 2) return null;
-  return (
-    <button type="button" className="chip" onClick={() => onSplit(names)}>
-      Split into {names.length} foods, so that each can get a tip
-    </button>
-  );
-}
 
 function EarlierDishes({ dishes, onPick }: { dishes: Meal[]; onPick: (dish: Meal) => void }) {
   const type = useWatch<MealFields, "type">({ name: "type" });
@@ -61,7 +34,9 @@ export function FoodLines() {
   const { setValue, setFocus, clearErrors } = useFormContext<MealFields>();
   const { fields, append, insert, remove, replace } = useFieldArray<MealFields, "items">({ name: "items" });
   const typed = useWatch<MealFields, "items">({ name: "items" });
-  const { dishes = [], foods = [] } = useEatenBefore() ?? {};
+  const { dishes = [], foods } = useEatenBefore() ?? {};
+  const ownFoods = useMemo(() => searchable(foods ?? []), [foods]);
+  const context = useFoodContext();
   const [activeId, setActiveId] = useState<string | null>(null);
   const isEmpty = typed.every(({ name, portion }) => !name && !portion);
   const addLine = () => append({ name: "", portion: "" }, { focusName: `items.${fields.length}.name` });
@@ -118,9 +93,15 @@ export function FoodLines() {
                   <IconButton icon={closeOutline} label={`Remove line ${index + 1}`} onClick={() => remove(index)} />
                 )}
               </div>
-              <SplitOffer typed={typed[index]?.name ?? ""} onSplit={(names) => split(index, names)} />
-              {activeId === id && (
-                <Suggestions typed={typed[index]?.name ?? ""} foods={foods} onPick={(food) => pickFood(index, food)} />
+              {context && (
+                <LineHelp
+                  name={typed[index]?.name ?? ""}
+                  portion={typed[index]?.portion ?? ""}
+                  context={context}
+                  ownFoods={activeId === id ? ownFoods : null}
+                  onPick={(food) => pickFood(index, food)}
+                  onSplit={(names) => split(index, names)}
+                />
               )}
             </div>
           );

@@ -21,3 +21,24 @@
 .stack:first-child > .food-line > .icon-button {
   margin-top: calc(1.4rem + 5px);
 }
+
+/* A line of small print to the eye, and a full-height target to the thumb. */
+.taken-as {
+  align-self: flex-start;
+  min-height: var(--control-height);
+  margin-block: -8px;
+  padding: 0 2px;
+  border: 0;
+  background: none;
+  text-align: start;
+  cursor: pointer;
+}
+
+.taken-as span {
+  color: var(--accent);
+  text-decoration: underline;
+}
+
+.taken-as:active span {
+  background: var(--accent-wash);
+}

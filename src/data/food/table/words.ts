@@ -39,3 +39,21 @@ export const WITHOUT_SUGAR = `sugar-free, sugarless, unsweetened, unsweet, no ad
 export const VEGAN = `vegan, plant-based`;
 
 export const VEGETARIAN = `vegetarian, meatless, meat-free`;
+
+/** What else an ambiguous name may mean, as `name | ids`. They are offered first when the patient corrects it. */
+export const OTHER_MEANINGS = `
+chips | crisps tortilla-chips
+biscuit | buttermilk-biscuit digestive crackers
+jelly | jell-o
+pudding | chocolate-pudding sticky-toffee-pudding rice-pudding
+squash | cordial courgette sugar-free-squash
+cider | apple-juice
+pepper | salt chilli-pepper
+flapjack | pancakes
+bar | protein-bar chocolate nut-bar
+kebab | kofta chicken-kebab
+iced tea | unsweetened-iced-tea
+shake | protein-shake meal-replacement
+bun | cinnamon-roll burger-bun
+pop | ice-lolly diet-soft-drink
+`;
