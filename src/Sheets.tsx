@@ -33,7 +33,7 @@ function contentOf(request: SheetRequest) {
     case "import":
       return <Import file={request.file} />;
     case "history":
-      return <History onlyOptional={request.onlyOptional} />;
+      return <History part={request.part} />;
   }
 }
 

@@ -19,3 +19,10 @@ export async function loadFoodContext(db: Database): Promise<FoodContext> {
 }
 
 export const useFoodContext = () => useQuery(loadFoodContext, []);
+
+/** The food table is fetched only for a patient who has an allergy, and after the screen has been drawn. */
+export const useUnclearAllergies = () =>
+  useQuery(async (db) => {
+    const allergies = (await db.single("history"))?.allergies ?? [];
+    return allergies.length > 0 ? (await import("./food/allergies")).unclearAllergies(allergies) : [];
+  }, []);

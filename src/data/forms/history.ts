@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { unclearAllergies } from "../food/allergies";
 import { answersSchema, type Answers } from "../schema/history";
 import { refuse, splitList, trimmedOrNull, typedNumber } from "./typed";
 
@@ -52,8 +53,15 @@ export const historyForm = z.object({
   sex: optionalChoice(answersSchema.shape.sex),
 });
 
-export const historyFormOn = (today: string) =>
+const clearAllergies = typedNames.transform((allergies, context) => {
+  const [unclear] = unclearAllergies(allergies);
+  return unclear ? refuse(context, `The app does not recognise “${unclear}”. Say below what it is.`) : allergies;
+});
+
+/** A form that does not show the allergies must not be held up by one. */
+export const historyFormOn = (today: string, showsAllergies = true) =>
   historyForm.extend({
+    allergies: showsAllergies ? clearAllergies : typedNames,
     birthDate: historyForm.shape.birthDate.refine(
       (date) => !date || (date >= "1900" && date < today),
       BIRTH_DATE_MESSAGE,

@@ -1,19 +1,19 @@
 import { useStoredPatient } from "../../data/patient";
 import type { Answers } from "../../data/schema/history";
 import { Sheet } from "../parts/shell/Screen";
-import { useSheets } from "../parts/shell/sheets";
+import { useSheets, type HistoryPart } from "../parts/shell/sheets";
 import { useHistoryForm } from "./useHistoryForm";
 
-function EditedHistory({ answers, onlyOptional }: { answers: Answers; onlyOptional?: boolean }) {
+function EditedHistory({ answers, part }: { answers: Answers; part?: HistoryPart }) {
   const { close } = useSheets();
   const { content, footer } = useHistoryForm(
     { step: 0, answers },
-    { occasion: onlyOptional ? "invitation" : "edit", onSubmitted: () => close("Your history is saved.") },
+    { occasion: part ?? "edit", onSubmitted: () => close("Your history is saved.") },
   );
   return <Sheet footer={footer}>{content}</Sheet>;
 }
 
-export function HistorySheet({ onlyOptional }: { onlyOptional?: boolean }) {
+export function HistorySheet({ part }: { part?: HistoryPart }) {
   const history = useStoredPatient()?.history;
-  return history && <EditedHistory answers={history} onlyOptional={onlyOptional} />;
+  return history && <EditedHistory answers={history} part={part} />;
 }

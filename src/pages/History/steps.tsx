@@ -4,9 +4,11 @@ import { SEXES } from "../../data/schema/headacheVocabulary";
 import { DIET_TYPES } from "../../data/schema/vocabulary";
 import { CONTRACEPTION_LABELS } from "../../data/text/medicines";
 import { labelled } from "../../data/text/words";
+import type { HistoryPart } from "../parts/shell/sheets";
 import { ChoiceField } from "../parts/ui/ChoiceField";
 import { Field } from "../parts/ui/Fields";
 import { LongField } from "../parts/ui/LongField";
+import { AllergyField } from "./AllergyField";
 
 const YES_OR_NO = { yes: "Yes", no: "No" };
 
@@ -66,8 +68,13 @@ interface Step {
   asked: Asked;
 }
 
-/** For a history that was given before these questions existed. */
-export const OPTIONAL_STEPS: Step[] = [{ title: "More for your doctor", asked: OPTIONAL }];
+const allergies = (name: Question) => <AllergyField name={name} />;
+
+/** For a history that was given before these questions were asked as they are now. */
+export const PARTS: Record<HistoryPart, Step> = {
+  optional: { title: "More for your doctor", asked: OPTIONAL },
+  allergies: { title: "Your allergies", asked: { allergies } },
+};
 
 /** Contraception matters for safety only with an aura, and is then asked beside it. */
 export const allSteps = (hasAura: boolean, showsMore: boolean): Step[] => [
@@ -115,13 +122,7 @@ export const allSteps = (hasAura: boolean, showsMore: boolean): Step[] => [
           options={labelled(DIET_TYPES)}
         />
       ),
-      allergies: (name) => (
-        <LongField
-          name={name}
-          label="Food allergies"
-          hint="With commas between, in the words that you use for meals. Leave it empty if you have none."
-        />
-      ),
+      allergies,
     },
   },
   {

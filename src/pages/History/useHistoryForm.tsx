@@ -7,13 +7,14 @@ import { submitHistory } from "../../data/patient";
 import type { HistoryDraft } from "../../data/schema/history";
 import { useKept } from "../parts/shell/draft";
 import { useAttempt } from "../parts/shell/feedback";
+import type { HistoryPart } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { Form, useKeptForm, useSubmit } from "../parts/ui/Form";
-import { allSteps, OPTIONAL_STEPS } from "./steps";
+import { allSteps, PARTS } from "./steps";
 
 interface Options {
-  /** The first run folds most optional questions away, and an invitation asks only those. */
-  occasion: "first" | "edit" | "invitation";
+  /** The first run folds most optional questions away. */
+  occasion: "first" | "edit" | HistoryPart;
   onStep?: (draft: HistoryDraft) => Promise<void>;
   onSubmitted: () => Promise<void>;
 }
@@ -21,13 +22,13 @@ interface Options {
 /** The form's content and its buttons, for a page or a sheet to frame. */
 export function useHistoryForm(draft: HistoryDraft, { occasion, onStep, onSubmitted }: Options) {
   const [opened] = useKept("openedAnswers", occasion === "first" ? undefined : draft.answers);
-  const resolver = zodResolver(historyFormOn(useClock().today));
+  const resolver = zodResolver(historyFormOn(useClock().today, occasion !== "optional"));
   const form = useKeptForm({ resolver, defaultValues: toHistoryFields(draft.answers) });
   const submit = useSubmit(form);
   const attempt = useAttempt();
   const [showsMore, setShowsMore] = useKept("showsMore", occasion !== "first");
   const hasAura = useWatch({ control: form.control, name: "aura" }) === "yes";
-  const steps = occasion === "invitation" ? OPTIONAL_STEPS : allSteps(hasAura, showsMore);
+  const steps = occasion === "first" || occasion === "edit" ? allSteps(hasAura, showsMore) : [PARTS[occasion]];
   const [step, setStep] = useKept("step", Math.min(draft.step, steps.length - 1));
   const { title, asked } = steps[step]!;
   const questions = Object.keys(asked) as Question[];

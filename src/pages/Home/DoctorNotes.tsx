@@ -13,7 +13,7 @@ function Invitation() {
     <Notice title="A few more questions for your doctor">
       <p>Medicines, contraception and other headaches make your report more useful. All are optional.</p>
       <div className="side-by-side">
-        <Button kind="secondary" onClick={() => open({ sheet: "history", onlyOptional: true })}>
+        <Button kind="secondary" onClick={() => open({ sheet: "history", part: "optional" })}>
           Add them
         </Button>
         <Button kind="quiet" onClick={() => attempt(declineInvitation())}>

@@ -5,6 +5,7 @@ import { HeadacheBlock } from "../parts/headache/HeadacheBlock";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { List, Row } from "../parts/ui/Group";
 import { Loading } from "../parts/ui/States";
+import { AllergyNote } from "./AllergyNote";
 import { DoctorNotes } from "./DoctorNotes";
 import "./home.css";
 import { NextInTest, NextWithReport } from "./NextStep";
@@ -36,6 +37,7 @@ export function HomePage() {
               Progress
             </Row>
           </List>
+          <AllergyNote />
           <DoctorNotes />
           <RefusalNote />
         </>

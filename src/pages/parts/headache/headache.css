@@ -78,12 +78,6 @@
   background: var(--accent-wash);
 }
 
-.chip.toggle[aria-pressed="true"] {
-  border-color: var(--accent);
-  background: var(--accent);
-  color: var(--on-accent);
-}
-
 .usual-medicine {
   display: flex;
   align-items: center;

@@ -4,13 +4,16 @@ import type { SavedMeal } from "../../../data/meals";
 import type { SavedReading } from "../../../data/readings";
 import type { ToastOptions } from "./feedback";
 
+/** Some of the history's questions, asked by themselves. */
+export type HistoryPart = "optional" | "allergies";
+
 /** Without a day or an instant, a new entry is for now. */
 export type SheetRequest =
   | { sheet: "meal"; day?: DayInView; edited?: SavedMeal }
   | { sheet: "reading"; day?: DayInView; at?: string; edited?: SavedReading }
   | { sheet: "migraine" | "medicine"; date: string }
   | { sheet: "import"; file: File }
-  | { sheet: "history"; onlyOptional?: boolean };
+  | { sheet: "history"; part?: HistoryPart };
 
 export function sheetTitle(request: SheetRequest) {
   if (request.sheet === "meal") return request.edited ? "Edit meal" : "Log meal";

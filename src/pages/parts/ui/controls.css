@@ -178,6 +178,12 @@ ion-item.problem > ion-icon {
   font-weight: 600;
 }
 
+.chip.toggle[aria-pressed="true"] {
+  border-color: var(--accent);
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
 .chips {
   display: flex;
   flex-wrap: wrap;

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import "./headache.css";
+import "./controls.css";
 
 interface Props {
   isOn: boolean;
