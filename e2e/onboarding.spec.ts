@@ -92,7 +92,7 @@ test("from Welcome to a meal, a reading and a migraine day by keyboard alone", a
   };
 
   await type("E-mail address", `${newAddress()}\n`);
-  await type("Six-digit code", "000000\n");
+  await type("Sign-in code", "000000\n");
   for (const name of [/18 or older/, /I have read/, /I agree/]) await press("checkbox", name, "Space");
   await press("button", "Agree and continue");
   await press("radio", "Yes", "Space");

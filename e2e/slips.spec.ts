@@ -10,9 +10,9 @@ test.describe("a restart", () => {
     const email = newAddress();
     await phone.fill("E-mail address", email);
     await phone.tap("Send me a code");
-    await expect(page.getByLabel("Six-digit code")).toBeFocused();
+    await expect(page.getByLabel("Sign-in code")).toBeFocused();
     await phone.restart();
-    await phone.fill("Six-digit code", "000000");
+    await phone.fill("Sign-in code", "000000");
     await phone.tap("Sign in");
     await phone.tap("Sign out");
     await phone.answer("Sign out");

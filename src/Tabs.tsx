@@ -5,6 +5,7 @@ import { Navigate, Route } from "react-router-dom";
 import { HomePage } from "./pages/Home/HomePage";
 import { deferred } from "./pages/parts/shell/deferred";
 import { HardwareBack } from "./pages/parts/shell/HardwareBack";
+import { UnreadDot } from "./pages/parts/support/UnreadDot";
 
 const DiaryPage = deferred(async () => (await import("./pages/Diary/DiaryPage")).DiaryPage);
 const CalendarPage = deferred(async () => (await import("./pages/Calendar/CalendarPage")).CalendarPage);
@@ -15,6 +16,7 @@ const EarlierReportPage = deferred(async () => (await import("./pages/Report/Ear
 const DietPage = deferred(async () => (await import("./pages/Diet/DietPage")).DietPage);
 const EvidencePage = deferred(async () => (await import("./pages/Diet/EvidencePage")).EvidencePage);
 const SettingsPage = deferred(async () => (await import("./pages/Settings/SettingsPage")).SettingsPage);
+const SupportPage = deferred(async () => (await import("./pages/SupportPage")).SupportPage);
 
 const TABS = [
   { tab: "home", label: "Home", icon: homeOutline, page: <HomePage /> },
@@ -39,6 +41,7 @@ export function Tabs() {
           <Route path="/home/progress" element={<ProgressPage />} />
           <Route path="/diary/calendar" element={<CalendarPage />} />
           <Route path="/report/earlier/:reportId" element={<EarlierReportPage />} />
+          <Route path="/settings/support" element={<SupportPage />} />
           <Route path="*" element={<Navigate to="/home" replace />} />
         </IonRouterOutlet>
         <HardwareBack />
@@ -47,6 +50,7 @@ export function Tabs() {
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>
               <IonIcon icon={icon} aria-hidden="true" />
               <span>{label}</span>
+              {tab === "settings" && <UnreadDot />}
             </IonTabButton>
           ))}
         </IonTabBar>

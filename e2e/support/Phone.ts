@@ -110,7 +110,7 @@ export class Phone {
   async signIn(email: string) {
     await this.fill("E-mail address", email);
     await this.tap("Send me a code");
-    await this.fill("Six-digit code", TEST_CODE);
+    await this.fill("Sign-in code", TEST_CODE);
     await this.tap("Sign in");
   }
 

@@ -18,7 +18,7 @@ async function onboarding(phone: Phone, look: Look) {
   await look("welcome");
   await phone.fill("E-mail address", newAddress());
   await phone.tap("Send me a code");
-  await phone.fill("Six-digit code", "123456");
+  await phone.fill("Sign-in code", "123456");
   await phone.tap("Sign in");
   await expect(phone.page.getByRole("alert")).toBeVisible();
   await look("code");

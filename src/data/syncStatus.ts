@@ -24,11 +24,14 @@ export async function withSyncMarks<T extends { id: string }>(db: Database, kind
 
 const refusedEntries = (db: Database) => db.outbox.orderBy("refusal").toArray();
 
+const countUnsent = async (db: Database) =>
+  (await db.outbox.count()) + (await db.supportMessages.filter(({ unsent }) => unsent !== undefined).count());
+
 export function useSyncStatus() {
   const failure = useSignal(syncFailure);
   const outbox = useQuery(async (db) => {
     const refused = (await refusedEntries(db)).map(({ key, refusal }) => ({ ...parseOutboxKey(key), refusal }));
-    return { pendingCount: hasAccount() ? await db.outbox.count() : 0, refused };
+    return { pendingCount: hasAccount() ? await countUnsent(db) : 0, refused };
   }, []);
   return { failure, pendingCount: 0, refused: [], ...outbox };
 }
@@ -37,8 +40,8 @@ export function useSyncStatus() {
 export async function syncEverything() {
   const db = currentDb();
   await db.atomically(async () => db.outbox.bulkPut((await refusedEntries(db)).map(({ key }) => ({ key }))));
-  const pendingBefore = await db.outbox.count();
+  const pendingBefore = await countUnsent(db);
   await syncNow();
   // A 401 closes the database, having sent nothing.
-  return db.isOpen() ? db.outbox.count() : pendingBefore;
+  return db.isOpen() ? countUnsent(db) : pendingBefore;
 }

@@ -1,10 +1,14 @@
+import { close } from "ionicons/icons";
+import { useState } from "react";
 import { MIN_MIGRAINE_DAYS_PER_MONTH, type Exclusion } from "../data/therapy/phase";
 import { AccountActions } from "./parts/account/AccountActions";
-import { SupportLine } from "./parts/account/SupportLine";
 import { SampleFooter } from "./parts/shell/SampleFooter";
 import { Screen } from "./parts/shell/Screen";
 import { useSheets } from "./parts/shell/sheets";
-import { Button } from "./parts/ui/Button";
+import { useBackToClose } from "./parts/shell/useBackToClose";
+import { SupportEntry } from "./parts/support/SupportEntry";
+import { Thread } from "./parts/support/Thread";
+import { Button, IconButton } from "./parts/ui/Button";
 import { Cell, Group } from "./parts/ui/Group";
 
 const REASONS: Record<Exclusion, string> = {
@@ -16,6 +20,17 @@ const REASONS: Record<Exclusion, string> = {
 
 export function NotSuitablePage({ exclusions }: { exclusions: Exclusion[] }) {
   const { open } = useSheets();
+  // This screen stands before the tabs and their router, so it shows the thread itself.
+  const [isWriting, setWriting] = useState(false);
+  const closeThread = () => setWriting(false);
+  useBackToClose(isWriting, closeThread);
+  if (isWriting) {
+    return (
+      <Screen title="Support" scrollKey="support" end={<IconButton icon={close} label="Close" onClick={closeThread} />}>
+        <Thread isInView />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Not suitable">
       <h2 className="headline">This app is not right for you at the moment</h2>
@@ -29,7 +44,7 @@ export function NotSuitablePage({ exclusions }: { exclusions: Exclusion[] }) {
         it.
       </p>
       <Button onClick={() => open({ sheet: "history" })}>Review my answers</Button>
-      <SupportLine />
+      <SupportEntry onClick={() => setWriting(true)} />
       <AccountActions withExport />
       <SampleFooter />
     </Screen>

@@ -27,6 +27,7 @@ export async function loadEverything(db: Database, email: string | null, nowMs: 
     exportedAt: toInstant(nowMs),
     email,
     ...records,
+    supportMessages: await db.supportMessages.orderBy("sentAt").toArray(),
     unit: records.unit?.unit ?? null,
     meals: records.meals.sort((a, b) => a.eatenAt.localeCompare(b.eatenAt)),
   };

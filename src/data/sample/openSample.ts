@@ -8,6 +8,7 @@ import { CONSENT_VERSION } from "../text/notices";
 import { TEST_DAYS } from "../therapy/phase";
 import { addDays, startOfDate, toInstant } from "../time/calendar";
 import { generateDiary, SAMPLE_ANSWERS } from "./generateDiary";
+import { storeSampleThread } from "./sampleThread";
 
 /** Opens an invented patient whose test ended yesterday. Its report comes from the same code as anyone's. */
 export async function openSample() {
@@ -24,6 +25,7 @@ export async function openSample() {
     await saveSingle(db, "testStart", { date: start, earlier: [] });
     for (const meal of meals) await save(db, "meal", crypto.randomUUID(), meal);
     for (const day of migraineDays) await save(db, "migraineDay", day.date, day);
+    await storeSampleThread(db, start, zone);
     await storeImport(db, { samples, offScaleDays: { low: [], high: [] } });
   });
   await makeReport(db);

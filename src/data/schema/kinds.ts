@@ -53,6 +53,12 @@ const RULES = {
     route: { method: "POST", url: "/reports" },
   },
   recommendation: { name: "A mark on a tip", exportKey: "recommendations" },
+  supportRead: {
+    name: "Which replies you have read",
+    exportKey: "supportRead",
+    isSingle: true,
+    outranks: (a, b) => a.upTo > b.upTo,
+  },
   import: { name: "An import", exportKey: "imports" },
   reading: { name: "A reading", exportKey: "readings" },
 } as const satisfies { [K in Kind]: KindRules<DataOf<K>> };

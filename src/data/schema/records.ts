@@ -22,6 +22,8 @@ export const dataSchemas = {
   acknowledgement: acknowledgementSchema,
   report: reportSchema,
   recommendation: z.object({ tried: z.boolean(), dismissed: z.boolean() }),
+  /** The time of the newest reply that the patient has seen. */
+  supportRead: z.object({ upTo: instant }),
   import: importSchema,
   reading: readingSchema,
 };

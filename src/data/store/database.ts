@@ -1,6 +1,7 @@
 import { Dexie, type Table } from "dexie";
 import type { SingleKind } from "../schema/kinds";
 import type { DataOf, Kind, StoredRecord } from "../schema/records";
+import type { SupportMessage } from "../schema/support";
 import { ReadingTable } from "./readingTable";
 import { declareVersions } from "./versions";
 
@@ -10,6 +11,9 @@ export interface OutboxEntry {
   /** The server's message, if it refused the record. A refused record is not sent again until it changes. */
   refusal?: string;
 }
+
+/** `unsent` is set until the server has the message, and holds its reason if it refused. */
+export type StoredMessage = SupportMessage & { unsent?: { refusal?: string } };
 
 export const outboxKey = (kind: Kind, id: string) => `${kind}/${id}`;
 
@@ -36,11 +40,12 @@ export class Database extends Dexie {
   declare outbox: Table<OutboxEntry, string>;
   /**
    * "cursor" is where the next pull starts, and "pulledKinds" the kinds that were known on the way there. "caughtUp"
-   * exists once a pull has reached the end.
+   * exists once a pull has reached the end. "owner" is the id of the account that the diary was last synced with.
    */
-  declare syncState: Table<string, "cursor" | "pulledKinds" | "caughtUp" | "phoneId">;
+  declare syncState: Table<string, "cursor" | "pulledKinds" | "caughtUp" | "phoneId" | "owner">;
   /** Half-filled forms. They stay on this phone. */
   declare drafts: Table<unknown, string>;
+  declare supportMessages: Table<StoredMessage, string>;
 
   constructor(name: string) {
     // The cache would copy every query result, and would show a write before it has committed.

@@ -12,8 +12,15 @@ export const welcomeNotice = createStoredSignal<"expired" | "deleted" | "deleted
   "notice",
 );
 
+const DIARY_PREFIX = "diary:";
+
 /** By address, not by user id: a server restored from an older backup gives the same person a new id. */
-export const databaseName = (email: string | null) => (email === null ? "sample" : `diary:${email}`);
+export const databaseName = (email: string | null) => (email === null ? "sample" : DIARY_PREFIX + email);
+
+export const addressesWithDiary = async () =>
+  (await Database.getDatabaseNames()).flatMap((name) =>
+    name.startsWith(DIARY_PREFIX) ? name.slice(DIARY_PREFIX.length) : [],
+  );
 
 let open: Database | undefined;
 

@@ -22,6 +22,13 @@ async function moveTypedReadings(tx: Transaction) {
 /** Dexie adds the tables and indexes that an older database lacks, and then runs the upgrades above its version. */
 export function declareVersions(db: Dexie) {
   db.version(2)
-    .stores({ ...kindStores, ...READING_STORES, outbox: "key, refusal", syncState: "", drafts: "" })
+    .stores({
+      ...kindStores,
+      ...READING_STORES,
+      outbox: "key, refusal",
+      syncState: "",
+      drafts: "",
+      supportMessages: "id, sentAt",
+    })
     .upgrade(moveTypedReadings);
 }

@@ -1,8 +1,10 @@
 import type { AxiosError, AxiosRequestConfig } from "axios";
 import type { ErrorReply, HealthReply, SyncReply, VerifyReply } from "../schema/api";
 import { ownRouteOf } from "../schema/routes";
+import type { SupportMessage } from "../schema/support";
 import { ApiError, TIMED_OUT } from "./apiError";
 import type { Exchange } from "./round";
+import type { ThreadCalls } from "./thread";
 
 const TIMEOUT_MS = 15_000;
 const UNREACHABLE = "The server cannot be reached. Check your connection and try again.";
@@ -58,10 +60,17 @@ export function createApi(origin: string) {
   return {
     health: () => call<HealthReply>({ url: "/health" }, { field: "trial" }),
     sendCode: (email: string) => call({ method: "POST", url: "/auth/otp", data: { email } }),
-    verify: (email: string, code: string) =>
-      call<VerifyReply>({ method: "POST", url: "/auth/verify", data: { email, code } }, { field: "token" }),
+    verify: (email: string, code: string, formerUserId?: string) =>
+      call<VerifyReply>(
+        { method: "POST", url: "/auth/verify", data: { email, code, formerUserId } },
+        { field: "token" },
+      ),
     logout: (token: string) => call({ method: "POST", url: "/auth/logout", data: {} }, { token }),
     deleteAccount: (token: string) => call({ method: "DELETE", url: "/account" }, { token }),
+    threadFor: (token: string): ThreadCalls => ({
+      fetch: () => call<SupportMessage[]>({ url: "/support/messages" }, { token, field: "map" }),
+      send: ({ id, text }) => call({ method: "POST", url: "/support/messages", data: { id, text } }, { token }),
+    }),
     exchangeFor:
       (token: string): Exchange =>
       (changes, since, limit) => {

@@ -54,13 +54,22 @@ export function runErrands() {
   return runner.run();
 }
 
+function addErrand(email: string | null, request: Errand["request"]) {
+  errands.set([...(errands.get() ?? []), { id: crypto.randomUUID(), database: databaseName(email), request }]);
+}
+
+/** For a diary whose session has ended already. */
+export function removeDiary(email: string) {
+  addErrand(email, null);
+  return wipeDatabases();
+}
+
 /**
  * Ends a session and wipes its data at once, even if a 401 ended it while the patient was being asked. The server hears
  * of it as soon as it can be reached.
  */
 export async function leave({ email, token, userId }: Session, action: "logout" | "deleteAccount" | null) {
-  const request = action && token !== null ? { action, token, userId } : null;
-  errands.set([...(errands.get() ?? []), { id: crypto.randomUUID(), database: databaseName(email), request }]);
+  addErrand(email, action && token !== null ? { action, token, userId } : null);
   if (session.get()?.email === email) session.set(null);
   if (action) welcomeNotice.set(null);
   await wipeDatabases();

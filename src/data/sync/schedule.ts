@@ -8,6 +8,7 @@ import { leave, runErrands } from "./leaving";
 import { Pace } from "./pace";
 import { keepTrying } from "./retrying";
 import { syncRound } from "./round";
+import { syncThread } from "./thread";
 
 /** Lets a form finish closing first, and gathers the writes of a few quick taps into one request. */
 const AFTER_SAVE_MS = 400;
@@ -33,6 +34,8 @@ function startSyncing(own: Session & { token: string }) {
 
   const runner = keepTrying(async () => {
     try {
+      // Once the session is gone, only this tells whose diary it is, and so whether that account was deleted.
+      if ((await db.syncState.get("owner")) !== own.userId) await db.syncState.put(own.userId, "owner");
       // Two tabs share one database, and their replies must not be applied out of order.
       await navigator.locks.request(db.name, () => syncRound(db, api.exchangeFor(token), pace));
       if (isCurrent()) syncFailure.set(null);
@@ -49,17 +52,29 @@ function startSyncing(own: Session & { token: string }) {
     }
   });
 
+  // On its own, so that a long import does not hold up a question. The diary's rounds deal with a dead token.
+  const thread = keepTrying(() =>
+    navigator.locks.request(`${db.name} thread`, () => syncThread(db, api.threadFor(token))),
+  );
+
+  async function pull() {
+    runner.runIfVisible();
+    if ((await db.supportMessages.count()) > 0) thread.runIfVisible();
+  }
+
   let afterSave: ReturnType<typeof setTimeout> | undefined;
   const outbox = liveQuery(() => db.outbox.filter((entry) => entry.refusal === undefined).first()).subscribe((next) => {
     clearTimeout(afterSave);
     if (next) afterSave = setTimeout(() => void runner.run(), AFTER_SAVE_MS);
   });
-  const pulling = setInterval(runner.runIfVisible, PULL_EVERY_MS);
+  const pulling = setInterval(() => void pull(), PULL_EVERY_MS);
 
   return {
-    run: runner.run,
+    run: () => Promise.all([runner.run(), thread.run()]),
+    runThread: thread.run,
     stop() {
       runner.stop();
+      thread.stop();
       outbox.unsubscribe();
       clearInterval(pulling);
       syncFailure.set(null);
@@ -71,6 +86,8 @@ let syncing: ReturnType<typeof startSyncing> | undefined;
 
 /** Resolves when a round that began after this call has ended, well or badly. */
 export const syncNow = async () => syncing?.run();
+
+export const syncThreadNow = async () => syncing?.runThread();
 
 export function followSession() {
   function restart() {

@@ -4,10 +4,10 @@ import { UNIT_LABELS } from "../../data/schema/units";
 import { historyRows } from "../../data/text/findings";
 import { APP_NAME, DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../../data/text/notices";
 import { AccountActions } from "../parts/account/AccountActions";
-import { SupportLine } from "../parts/account/SupportLine";
 import { useAttempt } from "../parts/shell/feedback";
 import { useSheets } from "../parts/shell/sheets";
 import { TabScreen } from "../parts/shell/TabScreen";
+import { SupportEntry } from "../parts/support/SupportEntry";
 import { Choices } from "../parts/ui/Choices";
 import { Cell, Disclosure, Facts, Group, Row } from "../parts/ui/Group";
 import { SyncState } from "./SyncState";
@@ -24,6 +24,7 @@ export function SettingsPage() {
         value={unit}
         onChange={(chosen) => attempt(setUnit(chosen))}
       />
+      <SupportEntry to="/settings/support" />
       <Group title="Medical history">
         <Disclosure label="Your answers">
           <Facts rows={historyRows(history)} />
@@ -39,7 +40,6 @@ export function SettingsPage() {
           <p>{INTENDED_USE}</p>
           <p>{DISCLAIMER}</p>
           <p>{URGENT_CARE}</p>
-          <SupportLine />
         </Cell>
       </Group>
     </TabScreen>

@@ -17,10 +17,10 @@ const checkEmail: Resolver<{ email: string }> = async (...typed) =>
 const checkCode: Resolver<{ email: string; code: string }> = async (...typed) =>
   zodResolver((await schemas()).verifyRequestSchema)(...typed);
 
-export function EmailForm({ onSent }: { onSent: (email: string) => void }) {
+export function EmailForm({ onSent }: { onSent: (email: string, refusal: string | null) => void }) {
   const form = useKeptForm({ resolver: checkEmail, defaultValues: { email: "" } });
   const submit = useSubmit(form, "email");
-  const send = () => submit((typed) => sendCode(typed.email).then(() => onSent(typed.email)));
+  const send = () => submit((typed) => sendCode(typed.email).then((refusal) => onSent(typed.email, refusal)));
   return (
     <Form form={form} onSubmit={send}>
       <Field
@@ -35,21 +35,36 @@ export function EmailForm({ onSent }: { onSent: (email: string) => void }) {
   );
 }
 
+const STARTING_AFRESH =
+  "Your account had been deleted on another device, so its diary was removed from this phone. You are starting afresh.";
+
 interface CodeFormProps {
   email: string;
+  /** Why no new code was sent, if none was. */
+  refusal: string | null;
   isTrial: boolean;
+  onResent: (refusal: string | null) => void;
   onBack: () => void;
 }
 
-export function CodeForm({ email, isTrial, onBack }: CodeFormProps) {
+export function CodeForm({ email, refusal, isTrial, onResent, onBack }: CodeFormProps) {
   const form = useForm({ resolver: checkCode, defaultValues: { email, code: "" } });
   const submit = useSubmit(form, "code");
   const { end } = useDraft();
   const attempt = useAttempt();
   const toast = useToast();
   useEffect(() => form.setFocus("code"), [form]);
-  const verify = () => submit(({ code }) => signIn(email, code).then(end));
-  const resend = () => attempt(sendCode(email).then(() => toast("A new code is on its way.")));
+  const verify = () =>
+    submit(async ({ code }) => {
+      const wasDeleted = await signIn(email, code);
+      await end();
+      if (wasDeleted) toast(STARTING_AFRESH, { durationMs: 12_000 });
+    });
+  async function resend() {
+    const reason = await sendCode(email);
+    onResent(reason);
+    toast(reason ? "No new code was sent." : "A new code is on its way.");
+  }
   const source = isTrial
     ? `This trial server prints the code for ${email} in its terminal.`
     : `We sent it to ${email}.`;
@@ -57,14 +72,14 @@ export function CodeForm({ email, isTrial, onBack }: CodeFormProps) {
     <Form form={form} onSubmit={verify}>
       <Field
         name="code"
-        label="Six-digit code"
-        hint={`${source} It works for ten minutes.`}
+        label="Sign-in code"
+        hint={refusal ?? source}
         inputmode="numeric"
         autocomplete="one-time-code"
       />
       <Button onClick={verify}>{form.formState.isSubmitting ? "Signing in…" : "Sign in"}</Button>
       <div className="side-by-side">
-        <Button kind="quiet" onClick={resend}>
+        <Button kind="quiet" onClick={() => attempt(resend())}>
           Send a new code
         </Button>
         <Button kind="quiet" onClick={onBack}>

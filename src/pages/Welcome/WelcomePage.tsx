@@ -8,6 +8,7 @@ import { useSlowAttempt } from "../parts/shell/feedback";
 import { WithDraft } from "../parts/shell/WithDraft";
 import { Button } from "../parts/ui/Button";
 import { Motif, Notice } from "../parts/ui/States";
+import { DiariesLeftBehind } from "./DiariesLeftBehind";
 import { CodeForm, EmailForm } from "./SignInForms";
 import "./welcome.css";
 
@@ -34,10 +35,25 @@ function SignIn() {
   const isTrial = useServerInfo()?.trial ?? false;
   // Fetching the code from the mail app is when a phone is most likely to close this one.
   const [sentTo, setSentTo] = useKept<string | null>("sentTo", null);
-  if (sentTo) return <CodeForm email={sentTo} isTrial={isTrial} onBack={() => setSentTo(null)} />;
+  const [refusal, setRefusal] = useKept<string | null>("refusal", null);
+  function askForCode(email: string, reason: string | null) {
+    setSentTo(email);
+    setRefusal(reason);
+  }
+  if (sentTo) {
+    return (
+      <CodeForm
+        email={sentTo}
+        refusal={refusal}
+        isTrial={isTrial}
+        onResent={setRefusal}
+        onBack={() => setSentTo(null)}
+      />
+    );
+  }
   return (
     <div className="stack tight">
-      <EmailForm onSent={setSentTo} />
+      <EmailForm onSent={askForCode} />
       {isTrial && <SampleButton />}
     </div>
   );
@@ -70,6 +86,7 @@ export function WelcomePage() {
           <WithDraft store={welcomeDraft}>
             <SignIn />
           </WithDraft>
+          <DiariesLeftBehind />
           <p className="detail">{DISCLAIMER}</p>
         </div>
       </IonContent>

@@ -1,0 +1,45 @@
+import { useClock } from "../../../data/clock";
+import { removeRefused, sendAgain, type StoredMessage } from "../../../data/support";
+import { dayName, formatTime } from "../../../data/text/dates";
+import { dateOf } from "../../../data/time/calendar";
+import { useAttempt, useToast } from "../shell/feedback";
+import { Button } from "../ui/Button";
+import { Problem } from "../ui/States";
+
+function Refusal({ id, reason }: { id: string; reason: string }) {
+  const attempt = useAttempt();
+  const toast = useToast();
+  const remove = () => attempt(removeRefused(id).then((undo) => toast("Message deleted.", { undo })));
+  return (
+    <>
+      <Problem>{reason}</Problem>
+      <div className="side-by-side">
+        <Button kind="quiet" onClick={() => attempt(sendAgain(id))}>
+          Try again
+        </Button>
+        <Button kind="danger" onClick={remove}>
+          Delete
+        </Button>
+      </div>
+    </>
+  );
+}
+
+export function Message({ id, fromSupport, text, sentAt, unsent, isNew }: StoredMessage & { isNew: boolean }) {
+  const { zone, today } = useClock();
+  const when = `${dayName(dateOf(Date.parse(sentAt), zone), today)}, ${formatTime(sentAt, zone)}`;
+  const waiting = unsent?.refusal === undefined ? "Waiting to be sent" : "Not sent";
+  return (
+    <li className={fromSupport ? "message" : "message own"}>
+      <div className="spread">
+        <strong>{fromSupport ? "Support" : "You"}</strong>
+        {isNew && <span className="badge consistent">New</span>}
+        {unsent ? <span className="badge">{waiting}</span> : <span className="detail">{when}</span>}
+      </div>
+      <p className="typed" dir="auto">
+        {text}
+      </p>
+      {unsent?.refusal !== undefined && <Refusal id={id} reason={unsent.refusal} />}
+    </li>
+  );
+}

@@ -1,0 +1,37 @@
+import { chatbubbleOutline } from "ionicons/icons";
+import { useEffect } from "react";
+import { refreshServerInfo, useServerInfo } from "../../../data/account";
+import { useHasThread, useUnreadReplyCount } from "../../../data/support";
+import { counted } from "../../../data/text/words";
+import { List, Row } from "../ui/Group";
+
+export function SupportAddress() {
+  const address = useServerInfo()?.supportEmail;
+  if (!address) return null;
+  return (
+    <p>
+      Questions? Write to <a href={`mailto:${address}`}>{address}</a>.
+    </p>
+  );
+}
+
+/** Leads to the thread, or gives the address alone where nobody could answer one. */
+export function SupportEntry(way: { to: string } | { onClick: () => void }) {
+  const takesMessages = useServerInfo()?.takesMessages;
+  const hasThread = useHasThread();
+  const unreadCount = useUnreadReplyCount();
+  useEffect(() => void refreshServerInfo(), []);
+  if (!takesMessages && !hasThread) return <SupportAddress />;
+  return (
+    <List>
+      <Row icon={chatbubbleOutline} {...way}>
+        <span className="spread">
+          <span>Support</span>
+          {unreadCount > 0 && (
+            <span className="badge consistent">{counted(unreadCount, "new reply", "new replies")}</span>
+          )}
+        </span>
+      </Row>
+    </List>
+  );
+}

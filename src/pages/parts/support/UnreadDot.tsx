@@ -1,0 +1,6 @@
+import { useUnreadReplyCount } from "../../../data/support";
+import "./support.css";
+
+/** On the tab that leads to the thread, as a reply would otherwise wait unseen. */
+export const UnreadDot = () =>
+  useUnreadReplyCount() > 0 && <span className="unread-dot" role="img" aria-label="New reply from support" />;
