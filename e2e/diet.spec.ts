@@ -78,7 +78,7 @@ test("a forecast comes only after the test, and learns from later readings", asy
   await phone.makeReport();
   await phone.goTo("Diary");
   await phone.fillMeal(["Salmon"], `${day(14)}T13:00`);
-  await expect(forecast).toContainText(/Probably a small rise.*You measured this meal 2 times.*8 times in 10/);
+  await expect(forecast).toContainText(/Probably a small rise.*You measured this meal twice.*8 times in 10/);
   await expect(forecast.locator("polyline")).toHaveCount(2);
   await expect(await type("White rice")).toContainText(/large rise.*You could have salmon/);
   await expect(await type("Zorblat")).toContainText("The app does not know “Zorblat”");

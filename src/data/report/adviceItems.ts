@@ -35,6 +35,12 @@ export interface AdviceItem {
   meal?: { type?: MealType; portions?: string; forecast?: Forecast };
 }
 
+/** A side with only its most typical meal. Its meals are in the order of their rises. */
+export const middleOf = ({ label, meals }: Side): Side => ({
+  label,
+  meals: meals.filter((_, index) => index === meals.length >> 1),
+});
+
 const namesOf = ({ items }: Dish) => items.map(({ name }) => name);
 
 const marked = (...markIds: string[]) => ({ id: markIds[0]!, markIds });
@@ -49,6 +55,7 @@ export function itemsAmong(meals: readonly RatedMeal[]) {
     meal: (dish: Dish, note?: string): AdviceItem => ({
       ...marked(dishMarkId("meal", dish.items)),
       title: sideOf(dish).label,
+      rating: middleOf(sideOf(dish)).meals[0]?.rating,
       evidence: seen(dish),
       note,
       change: `Have ${text.dishName(dish.items)} ${dish.type === "snack" ? "as a snack" : `for ${dish.type}`}`,

@@ -21,7 +21,7 @@ export const LIST_HEADINGS = {
 export type ListKind = keyof typeof LIST_HEADINGS;
 
 export const LIST_NOTES: Partial<Record<ListKind, string>> = {
-  swaps: "A swap like these gives the smaller rise about 3 times in 4.",
+  swaps: "Such a swap gives the smaller rise about 3 times in 4.",
   ideas: "General advice, not measured.",
   unconfirmed: "These went both ways, or may owe their small rises to luck or to small meals.",
 };
@@ -73,14 +73,14 @@ export const tipNote = (tip: Tip) =>
     .filter((sentence) => sentence !== false)
     .join(" ");
 
-const timesOf = (count: number) => ["once", "twice"][count - 1] ?? `${count} times`;
+export const timesOf = (count: number) => ["once", "twice"][count - 1] ?? `${count} times`;
 
 /** Such as "Small rise twice, medium rise once". */
 export function risesSeen(counts: Record<Rating, number>) {
   const rises = RATINGS.filter((rating) => counts[rating] > 0).map(
     (rating) => `${RATING_LABELS[rating].toLowerCase()} ${timesOf(counts[rating])}`,
   );
-  return rises.length > 0 ? capitalised(rises.join(", ")) : "Not measured, but its foods suggest a gentle rise";
+  return rises.length > 0 ? capitalised(rises.join(", ")) : "Not measured, but probably gentle";
 }
 
 export const LIGHT_NOTE = "It is light, so add vegetables or protein rather than go hungry.";

@@ -1,9 +1,10 @@
 import type { Forecast } from "../schema/advice";
-import type { Unit } from "../schema/units";
+import type { Rating } from "../schema/vocabulary";
 import type { Outlook, Verdict } from "../therapy/diet/outlook";
 import { MIN_EVALUABLE_MEALS } from "../therapy/phase";
-import { formatIauc, iaucUnit } from "./findings";
-import { counted, listed } from "./words";
+import { ratingOf } from "../therapy/rating";
+import { timesOf } from "./advice";
+import { listed } from "./words";
 
 export const VERDICTS: Record<Verdict, string> = {
   small: "Probably a small rise",
@@ -11,21 +12,20 @@ export const VERDICTS: Record<Verdict, string> = {
   medium: "Probably a medium rise",
   mediumToLarge: "Probably a medium or large rise",
   large: "Probably a large rise",
-  open: "Hard to tell: this could go either way",
+  open: "Hard to tell",
 };
 
-/** Finer figures would claim more than a forecast knows. */
-const ROUNDED_TO_MGDL_MIN = 100;
+const SIZES: Record<Rating, string> = { green: "small", amber: "medium", red: "large" };
 
-export function rangeText({ low, high }: Forecast, unit: Unit) {
-  const about = (iauc: number) => formatIauc(Math.round(iauc / ROUNDED_TO_MGDL_MIN) * ROUNDED_TO_MGDL_MIN, unit);
-  return `Expected 8 times in 10: iAUC ${about(low)} to ${about(high)} ${iaucUnit(unit)}`;
+export function rangeText({ low, high }: Forecast) {
+  const sizes = new Set([low, high].map((iaucMgdlMin) => SIZES[ratingOf(iaucMgdlMin)]));
+  return `8 times in 10 the rise is in this range: ${[...sizes].join(" to ")}.`;
 }
 
 export const basisText = (ratedCount: number) =>
   ratedCount === 0
     ? "Estimated from its foods and your other meals."
-    : `You measured this meal ${ratedCount === 1 ? "once" : counted(ratedCount, "time")}.`;
+    : `You measured this meal ${timesOf(ratedCount)}.`;
 
 export function cannotTellText(outlook: Exclude<Outlook, { cannotTell: null }>) {
   return outlook.cannotTell === "fewMeals"

@@ -68,7 +68,7 @@ function areaAbove(baselineMgdl: number, curve: CurvePoint[]) {
   return area;
 }
 
-function ratingOf(iaucMgdlMin: number): Rating {
+export function ratingOf(iaucMgdlMin: number): Rating {
   if (iaucMgdlMin < AMBER_FROM_MGDL_MIN) return "green";
   return iaucMgdlMin < RED_FROM_MGDL_MIN ? "amber" : "red";
 }

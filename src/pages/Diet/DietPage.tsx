@@ -1,3 +1,4 @@
+import { moonOutline, nutritionOutline, partlySunnyOutline, sunnyOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { useDiet } from "../../data/diet";
 import { itemsOf } from "../../data/report/advice";
@@ -9,7 +10,7 @@ import { counted } from "../../data/text/words";
 import { addDays } from "../../data/time/calendar";
 import { BackButton } from "../parts/shell/Screen";
 import { TabScreen } from "../parts/shell/TabScreen";
-import { Cell, Disclosure, FirstFew, Group } from "../parts/ui/Group";
+import { Cell, Disclosure, FirstFew, Group, Paged } from "../parts/ui/Group";
 import { EmptyState, Loading, Notice } from "../parts/ui/States";
 import "./diet.css";
 import { ItemRow, SwapRow } from "./rows";
@@ -17,6 +18,7 @@ import { ItemRow, SwapRow } from "./rows";
 const OPEN_LISTS: ListKind[] = ["swaps", "portions", "ideas", "prefer", "limit", "pattern"];
 const STEADY_LISTS: ListKind[] = ["breakfast", "main", "snack"];
 const ITEMS_SHOWN = 3;
+const ICONS = { breakfast: partlySunnyOutline, lunch: sunnyOutline, dinner: moonOutline, snack: nutritionOutline };
 
 interface Props {
   diet: MyDiet;
@@ -31,7 +33,7 @@ function Tomorrow({ diet, path }: Props) {
   return (
     <section className="group menu" aria-label="Meals for tomorrow">
       {menu.map(({ type, item }) => (
-        <ItemRow key={type} item={item} path={path} above={mealTypeLabel(type)} />
+        <ItemRow key={type} item={item} path={path} above={mealTypeLabel(type)} icon={ICONS[type]} />
       ))}
       {count > menu.length && (
         <Disclosure label={`All ${count} steady meals`}>
@@ -59,9 +61,7 @@ function Folded({ label, note, items, path }: { label: string; note?: string; it
             <p className="detail">{note}</p>
           </Cell>
         )}
-        {items.map((item) => (
-          <ItemRow key={item.id} item={item} path={path} />
-        ))}
+        <Paged items={items}>{(item) => <ItemRow key={item.id} item={item} path={path} />}</Paged>
       </div>
     </Disclosure>
   );

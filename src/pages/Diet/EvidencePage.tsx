@@ -51,6 +51,9 @@ function Evidence({ item, listNote, report }: { item: DietItem; listNote?: strin
   const { unit } = usePatient();
   const ranked = useMemo(() => rankedOutline({ ...report, unit }), [report, unit]);
   const sides = item.sides.filter(({ meals }) => meals.length > 0);
+  // On its own, a flat line says little.
+  const steepest = report.meals.slice(-1).filter(({ rating }) => item.rating === "green" && rating !== "green");
+  const forScale = steepest.map((meal) => ({ label: "Your steepest meal, to compare", meals: [meal] }));
   return (
     <>
       <div className="stack tight">
@@ -62,7 +65,7 @@ function Evidence({ item, listNote, report }: { item: DietItem; listNote?: strin
       {sides.length > 0 && (
         <Group note="Glucose after each meal. The dotted line is the level before it.">
           <Cell>
-            <Curves sides={sides} unit={unit} />
+            <Curves sides={[...forScale, ...sides]} unit={unit} />
           </Cell>
         </Group>
       )}
@@ -70,7 +73,7 @@ function Evidence({ item, listNote, report }: { item: DietItem; listNote?: strin
         <Group title="Next time">
           <Cell>
             <p>{item.meal.portions}</p>
-            <RangeBar forecast={item.meal.forecast} unit={unit} />
+            <RangeBar forecast={item.meal.forecast} />
           </Cell>
         </Group>
       )}

@@ -1,8 +1,10 @@
+import { middleOf } from "../../data/report/adviceItems";
 import type { DietItem } from "../../data/report/myDiet";
 import { Overlay } from "../parts/meals/Curves";
+import { RatingShape } from "../parts/meals/Rating";
 import { Row } from "../parts/ui/Group";
 
-export interface RowProps {
+interface RowProps {
   item: DietItem;
   /** The address of My diet in the tab that it was opened from. */
   path: string;
@@ -10,15 +12,18 @@ export interface RowProps {
 
 const Tried = ({ item }: { item: DietItem }) => item.tried && <span className="badge">✓ Tried</span>;
 
-export function ItemRow({ item, path, above }: RowProps & { above?: string }) {
+export function ItemRow({ item, path, above, icon }: RowProps & { above?: string; icon?: string }) {
   return (
-    <Row to={`${path}/${item.slug}`}>
+    <Row to={`${path}/${item.slug}`} icon={icon}>
       {above && <span className="eyebrow">{above}</span>}
       <span className="spread">
         <strong>{item.title}</strong>
         <Tried item={item} />
       </span>
-      <span className="detail">{item.evidence}</span>
+      <span className="detail">
+        {item.rating && <RatingShape rating={item.rating} />}
+        {item.evidence}
+      </span>
     </Row>
   );
 }
@@ -34,7 +39,7 @@ export function SwapRow({ item, path }: RowProps) {
           <Tried item={item} />
         </span>
         <span className="swap-curves">
-          <Overlay sides={item.sides} />
+          <Overlay sides={item.sides.map(middleOf)} />
         </span>
       </span>
     </Row>

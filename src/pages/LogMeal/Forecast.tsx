@@ -20,8 +20,7 @@ function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }>
           </p>
           <p className="detail">{basisText(ratedCount)}</p>
         </div>
-        <RangeBar forecast={forecast} unit={unit} />
-        {earlier.length > 0 && <Curves sides={[{ label: "Your earlier curves", meals: earlier }]} unit={unit} />}
+        <RangeBar forecast={forecast} />
       </Cell>
       {(swap ?? idea) && (
         <Cell>
@@ -29,6 +28,11 @@ function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }>
             <p className="detail">For a gentler rise another time{idea && " (general advice, not measured)"}</p>
             <p>{idea ? `${ideaText(idea)}.` : swap && `You could have ${dishName(swap)}.`}</p>
           </div>
+        </Cell>
+      )}
+      {earlier.length > 0 && (
+        <Cell>
+          <Curves sides={[{ label: "When you had it before", meals: earlier }]} unit={unit} />
         </Cell>
       )}
     </>

@@ -3,9 +3,9 @@ import { identify } from "../../food/identify";
 import { gentlerFoods, suggestibleItems } from "../../food/safety";
 import type { FoodContext } from "../../food/types";
 import type { MealItem } from "../../schema/diary";
-import type { MealType } from "../../schema/vocabulary";
+import { RATINGS, type MealType } from "../../schema/vocabulary";
 import { countRatings } from "../evidence";
-import { AMBER_FROM_MGDL_MIN, RED_FROM_MGDL_MIN } from "../rating";
+import { ratingOf } from "../rating";
 import { culpritsOf, mayCutDown } from "./blame";
 import type { Learnt, OwnDish } from "./dishes";
 import { isNoMeal, netCarbOf, plateOf, type Plate } from "./plate";
@@ -59,10 +59,7 @@ export const maySuggest = (dish: OwnDish, foods: FoodContext) => suggestedKcal(d
 type Compared = Pick<OwnDish, "plate" | "prediction" | "rated"> & { meal: { type: MealType } };
 
 /** 0, 1 or 2 for a dish whose measured rises were on average small, medium or large. */
-function usualRise({ rated }: Compared) {
-  const iaucMgdlMin = mean(rated.map((meal) => meal.iaucMgdlMin));
-  return [AMBER_FROM_MGDL_MIN, RED_FROM_MGDL_MIN].filter((limit) => iaucMgdlMin >= limit).length;
-}
+const usualRise = ({ rated }: Compared) => RATINGS.indexOf(ratingOf(mean(rated.map((meal) => meal.iaucMgdlMin))));
 
 interface SwapOption {
   instead: Compared;

@@ -44,3 +44,8 @@ test("it cannot tell for an unknown food until that was measured, nor from too f
 test("water has no forecast", () => {
   expect(outlook(["Water"])).toBeNull();
 });
+
+test("a meal that was steep is never forecast as gentle, however little carbohydrate it has", () => {
+  const diary = [...DIARY, ...eaten(["Steak"], "red")];
+  expect(outlook(["Steak"], { diary }).verdict).toBe("open");
+});

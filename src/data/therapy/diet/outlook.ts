@@ -3,9 +3,10 @@ import type { Forecast } from "../../schema/advice";
 import type { Meal, MealItem } from "../../schema/diary";
 import { MIN_EVALUABLE_MEALS } from "../phase";
 import { holdsAny } from "./advice";
-import { asSuggested, bestSwapFirst, ideaFor, maySuggest, swapsFor } from "./choices";
+import { asSuggested, bestSwapFirst, ideaFor, maySuggest, swapsFor, wasMostly } from "./choices";
 import { keyOf, type Learnt } from "./dishes";
 import { isNoMeal, plateOf } from "./plate";
+import { LARGER_FROM_RATIO } from "./portions";
 
 const PROBABLE_FROM_CHANCE = 0.6;
 const UNLIKELY_UP_TO_CHANCE = 0.25;
@@ -43,8 +44,13 @@ export function outlookOf({ type, items }: Pick<Meal, "type" | "items">, learnt:
   }
 
   const prediction = model.predict(plate);
-  const verdict = verdictOf(prediction.forecast);
-  const isSteep = verdict === "large" || verdict === "mediumToLarge";
+  const noLarger = rated.filter((meal) => plateOf(meal.items, foods).netCarbG < LARGER_FROM_RATIO * plate.netCarbG);
+  const wasSteep = wasMostly("red", { rated: noLarger });
+  const expected = verdictOf(prediction.forecast);
+  const looksSteep = expected === "large" || expected === "mediumToLarge";
+  // A reassuring headline must not stand above the patient's own steep curves.
+  const verdict = wasSteep && !looksSteep ? "open" : expected;
+  const isSteep = looksSteep || wasSteep;
   const options = dishes.filter(
     (dish) =>
       isSteep &&

@@ -8,7 +8,7 @@ import { MEALS_FOR_A_TIP } from "../evidence";
 import { isCulprit, mayCutDown } from "./blame";
 
 /** Typed portions are rough, so a smaller difference is none. */
-const LARGER_FROM_RATIO = 1.5;
+export const LARGER_FROM_RATIO = 1.5;
 
 function helpingOf(food: string, meal: RatedMeal, foods: FoodContext) {
   const own = meal.items.filter(({ name }) => foodKey(name) === foodKey(food));

@@ -27,7 +27,7 @@ export function Overlay({ sides }: { sides: readonly Side[] }) {
       {sides.map((side, index) =>
         latest(side).map((meal) => (
           <polyline
-            key={meal.id}
+            key={`${index} ${meal.id}`}
             className={`${strokeOf(sides, index)} ${meal.rating}`}
             points={fitCurve(meal, scale, WIDTH, HEIGHT)
               .points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
@@ -39,7 +39,12 @@ export function Overlay({ sides }: { sides: readonly Side[] }) {
   );
 }
 
-const highestRiseMgdl = (side: Side) => Math.max(0, ...latest(side).map((meal) => peakOf(meal)[1] - meal.baselineMgdl));
+function riseText(side: Side, unit: Unit) {
+  const riseMgdl = Math.max(...latest(side).map((meal) => peakOf(meal)[1] - meal.baselineMgdl));
+  return riseMgdl < 1
+    ? "No rise"
+    : `Up by ${side.meals.length > 1 ? "at most " : ""}${formatGlucoseWithUnit(riseMgdl, unit)}`;
+}
 
 /** The overlay with its axis, and a key that says in words what it shows. */
 export function Curves({ sides, unit }: { sides: readonly Side[]; unit: Unit }) {
@@ -56,9 +61,9 @@ export function Curves({ sides, unit }: { sides: readonly Side[]; unit: Unit }) 
             <svg viewBox="0 0 24 8" aria-hidden="true">
               <path className={strokeOf(sides, index)} d="M1 4h22" />
             </svg>
-            <span>
-              {side.label}{" "}
-              <span className="detail">· up by at most {formatGlucoseWithUnit(highestRiseMgdl(side), unit)}</span>
+            <span className="row-text">
+              <span>{side.label}</span>
+              <span className="detail">{riseText(side, unit)}</span>
             </span>
           </span>
         ))}

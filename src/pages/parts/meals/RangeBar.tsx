@@ -1,5 +1,4 @@
 import type { Forecast } from "../../../data/schema/advice";
-import type { Unit } from "../../../data/schema/units";
 import { RATINGS } from "../../../data/schema/vocabulary";
 import { rangeText } from "../../../data/text/forecast";
 import { AMBER_FROM_MGDL_MIN } from "../../../data/therapy/rating";
@@ -11,7 +10,7 @@ const shareOf = (iaucMgdlMin: number) => Math.min(1, iaucMgdlMin / (RATINGS.leng
 const percent = (share: number) => `${(100 * share).toFixed(1)}%`;
 
 /** Where the next rise will probably lie, across the three ratings. */
-export function RangeBar({ forecast, unit }: { forecast: Forecast; unit: Unit }) {
+export function RangeBar({ forecast }: { forecast: Forecast }) {
   const { low, typical, high } = forecast;
   return (
     <div className="range">
@@ -24,7 +23,7 @@ export function RangeBar({ forecast, unit }: { forecast: Forecast; unit: Unit })
           <RatingLabel key={rating} rating={rating} />
         ))}
       </div>
-      <p className="detail">{rangeText(forecast, unit)}</p>
+      <p className="detail">{rangeText(forecast)}</p>
     </div>
   );
 }

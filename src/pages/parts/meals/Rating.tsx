@@ -12,16 +12,18 @@ const SHAPES: Record<Rating, string> = {
   red: "M6 .5 12 11H0z",
 };
 
-export function RatingLabel({ rating }: { rating: Rating }) {
-  return (
-    <span className={`rating ${rating}`}>
-      <svg viewBox="0 0 12 12" aria-hidden="true">
-        <path d={SHAPES[rating]} />
-      </svg>
-      {RATING_LABELS[rating]}
-    </span>
-  );
-}
+export const RatingShape = ({ rating }: { rating: Rating }) => (
+  <svg className={`shape ${rating}`} viewBox="0 0 12 12" aria-hidden="true">
+    <path d={SHAPES[rating]} />
+  </svg>
+);
+
+export const RatingLabel = ({ rating }: { rating: Rating }) => (
+  <span className={`rating ${rating}`}>
+    <RatingShape rating={rating} />
+    {RATING_LABELS[rating]}
+  </span>
+);
 
 const WIDTH = 96;
 const HEIGHT = 44;

@@ -11,7 +11,7 @@
 
 .curves {
   display: grid;
-  grid-template-rows: 150px auto auto;
+  grid-template-rows: 130px auto auto;
   grid-template-columns: minmax(0, 1fr);
   gap: 6px;
 }

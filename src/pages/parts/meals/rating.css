@@ -14,7 +14,7 @@
   font-weight: 600;
 }
 
-.rating svg {
+.shape {
   width: 0.75em;
   height: 0.75em;
   margin-right: 0.4em;
