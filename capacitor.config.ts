@@ -6,6 +6,9 @@ const config: CapacitorConfig = {
   webDir: "dist/phone",
   // A debug build would otherwise write every plugin call to the system log, with the shared report in it.
   loggingBehavior: "none",
+  // The oldest that the build targets. Without a page to show, Capacitor would only log that a web view is older.
+  android: { minWebViewVersion: 111 },
+  server: { errorPath: "cannot-start.html" },
   plugins: { SystemBars: { initialViewportFitValueHint: "cover" } },
 };
 

@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
+import capacitor from "../capacitor.config";
 import { version } from "../package.json";
 
 // The native projects repeat these values, and no build of theirs runs here to show a difference.
@@ -21,4 +22,11 @@ test("the launch screens have the page's own ground colours, light and dark", ()
   expect(grounds).toHaveLength(2);
   expect(onAndroid).toEqual(grounds);
   expect(onIos.join("").toLowerCase()).toBe(grounds.join(""));
+});
+
+test("Android refuses a web view older than the manual names, with a page that says what to do", () => {
+  expect(valuesIn("docs/phone-apps.md", /WebView (\d+) or later/g)).toEqual([
+    String(capacitor.android.minWebViewVersion),
+  ]);
+  expect(valuesIn(`public/${capacitor.server.errorPath}`, /update “(.*)”/g)).toEqual(["Android System WebView"]);
 });

@@ -3,6 +3,7 @@ import { createRoot } from "react-dom/client";
 import "./theme.css";
 import { App } from "./App";
 import { setUpShell } from "./data/device/shell";
+import { lastingSignalsLoaded } from "./data/store/lastingSignal";
 import { followSession } from "./data/sync/schedule";
 import { absorbDoubleTaps } from "./pages/parts/shell/doubleTap";
 import { pageFade } from "./pages/parts/shell/motion";
@@ -18,5 +19,7 @@ absorbDoubleTaps();
 // The router would get there too, but only by drawing the tabs twice.
 if (location.pathname === "/") history.replaceState(null, "", "/home");
 
-createRoot(document.getElementById("root")!).render(<App />);
-followSession();
+void lastingSignalsLoaded().then(() => {
+  createRoot(document.getElementById("root")!).render(<App />);
+  followSession();
+});

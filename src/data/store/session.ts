@@ -1,11 +1,12 @@
 import { useLiveQuery } from "dexie-react-hooks";
 import { Database } from "./database";
+import { createLastingSignal } from "./lastingSignal";
 import { createStoredSignal } from "./signal";
 
 /** The sample patient has no account, and lives on this phone only. */
 export type Session = { email: string; userId: string; token: string } | { email: null; userId: null; token: null };
 
-export const session = createStoredSignal<Session>("session");
+export const session = createLastingSignal<Session>("session");
 
 /** What Welcome has to say about the end of the last session. */
 export const welcomeNotice = createStoredSignal<"expired" | "deleted" | "deletedElsewhere" | "deletionRefused">(

@@ -1,7 +1,7 @@
 import { Dexie } from "dexie";
 import { removeSharedFiles } from "../device/files";
+import { createLastingSignal } from "../store/lastingSignal";
 import { databaseName, session, welcomeNotice, type Session } from "../store/session";
-import { createStoredSignal } from "../store/signal";
 import { api } from "./api";
 import { ApiError } from "./apiError";
 import { keepTrying } from "./retrying";
@@ -13,7 +13,7 @@ interface Errand {
   request: { action: "logout" | "deleteAccount"; token: string; userId: string } | null;
 }
 
-export const errands = createStoredSignal<Errand[]>("errands");
+export const errands = createLastingSignal<Errand[]>("errands");
 
 function update({ id }: Errand, done: Partial<Errand>) {
   const left = (errands.get() ?? [])
