@@ -1,7 +1,7 @@
 import { readClock } from "./clock";
 import { openInWorker } from "./device/readFile";
-import { takePeriod, type Period } from "./import/period";
-import type { OnProgress, ReadFile } from "./import/result";
+import type { Period, TakenFile } from "./import/period";
+import type { OnProgress, ReadOptions } from "./import/result";
 import { adoptUnit } from "./patient";
 import type { Reading } from "./schema/diary";
 import { loadEvidence } from "./store/assessment";
@@ -16,14 +16,7 @@ import { MINUTE_MS } from "./time/calendar";
 /** An hour of a sensor's readings. Fewer beside an earlier file's are the edges of a gap being filled. */
 const OVERLAP_FROM_READINGS = 12;
 
-export const openGlucoseFile = (file: Blob) => openInWorker(file);
-
-async function effectOnMeals(
-  db: Database,
-  { samples }: Pick<ReadFile, "samples">,
-  fresh: FreshReading[],
-  nowMs: number,
-) {
+async function effectOnMeals(db: Database, { samples }: TakenFile, fresh: FreshReading[], nowMs: number) {
   const [first, last] = [samples[0], samples.at(-1)];
   if (!first || !last) return { mealsCovered: 0, mealsGained: 0 };
   const evidence = await loadEvidence(db, first.atMs - WINDOW_MIN * MINUTE_MS, last.atMs);
@@ -41,20 +34,16 @@ async function effectOnMeals(
   };
 }
 
-/** What importing a file that was read in `fileZone` would change. Saves nothing. */
-export async function previewImport(file: ReadFile, fileZone: string, period: Period) {
-  const db = currentDb();
-  const { nowMs, zone, today } = readClock();
-  const testStart = (await db.single("testStart"))?.date ?? today;
-  const taken = takePeriod(file, period, { testStart, nowMs, zone });
-  const { fresh, alreadyStored, deletedEarlier, besideImported } = await sortOutKnown(db, taken.samples);
-  const newDays = await newOffScaleDays(db, taken.offScaleDays);
+/** What importing a file that was read in `fileZone` would change. */
+async function previewOf(db: Database, file: TakenFile, fileZone: string) {
+  const { nowMs, zone } = readClock();
+  const { fresh, alreadyStored, deletedEarlier, besideImported } = await sortOutKnown(db, file.samples);
+  const newDays = await newOffScaleDays(db, file.offScaleDays);
   return {
     ...file,
-    ...taken,
-    ...(await effectOnMeals(db, taken, fresh, nowMs)),
+    ...(await effectOnMeals(db, file, fresh, nowMs)),
     /** If all readings lie in the future, the patient must still see when. */
-    shownSamples: taken.samples.length > 0 ? taken.samples : file.samples,
+    shownSamples: file.samples.length > 0 ? file.samples : file.futureSamples,
     // Nobody lives in UTC: a file that is written in it says nothing of where its sensor was worn.
     zone: fileZone === "UTC" ? zone : fileZone,
     // The same readings in another zone are no duplicates, and two series in one would flatten every curve.
@@ -66,7 +55,23 @@ export async function previewImport(file: ReadFile, fileZone: string, period: Pe
   };
 }
 
-export type Preview = Awaited<ReturnType<typeof previewImport>>;
+export type Preview = Awaited<ReturnType<typeof previewOf>>;
+
+/** Keeps a file open until `close`, so that an answer or another period does not start all over. Saves nothing. */
+export function openGlucoseFile(file: Blob) {
+  const { read, close } = openInWorker(file);
+  async function preview(options: ReadOptions, period: Period, onProgress: OnProgress) {
+    const db = currentDb();
+    const { nowMs, zone, today } = readClock();
+    const testStart = (await db.single("testStart"))?.date ?? today;
+    const result = await read(options, { period, testStart, nowMs, zone }, onProgress);
+    return result.status === "read" ? previewOf(db, result, options.zone) : result;
+  }
+  return { preview, close };
+}
+
+export type OpenFile = ReturnType<typeof openGlucoseFile>;
+export type ImportStep = Awaited<ReturnType<OpenFile["preview"]>>;
 
 /** Returns the number of readings added. */
 export function confirmImport(preview: Preview, onProgress: OnProgress) {

@@ -1,12 +1,15 @@
-import type { OnProgress, ReadOptions, ReadResult } from "../import/result";
+import type { TakenFile, Wanted } from "../import/period";
+import type { OnProgress, ReadFile, ReadOptions, ReadResult } from "../import/result";
 import type { WorkerReply, WorkerRequest } from "./readFile.worker";
 
-const NOT_OPENED: ReadResult = {
+type Outcome = Exclude<ReadResult, ReadFile> | TakenFile;
+
+const NOT_OPENED: Outcome = {
   status: "refused",
   message: "This file could not be opened. Save it to this phone, then pick it again.",
 };
 
-function unpack({ result }: Extract<WorkerReply, { result: unknown }>): ReadResult {
+function unpack({ result }: Extract<WorkerReply, { result: unknown }>): Outcome {
   if (result.status !== "read") return result;
   const { timesMs, valuesMgdl, ...rest } = result;
   return { ...rest, samples: Array.from(timesMs, (atMs, index) => ({ atMs, valueMgdl: valuesMgdl[index]! })) };
@@ -18,8 +21,8 @@ export function openInWorker(file: Blob) {
   let latestId = 0;
   return {
     /** A later call takes the place of an unfinished one, which then never settles. */
-    read: (options: ReadOptions, onProgress: OnProgress) =>
-      new Promise<ReadResult>((resolve) => {
+    read: (options: ReadOptions, wanted: Wanted, onProgress: OnProgress) =>
+      new Promise<Outcome>((resolve) => {
         const id = (latestId += 1);
         worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => {
           if (data.id !== id) return;
@@ -31,7 +34,7 @@ export function openInWorker(file: Blob) {
           event.preventDefault();
           resolve(NOT_OPENED);
         };
-        worker.postMessage({ id, file, options } satisfies WorkerRequest);
+        worker.postMessage({ id, file, options, wanted } satisfies WorkerRequest);
       }),
     close: () => worker.terminate(),
   };

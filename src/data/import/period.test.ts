@@ -14,7 +14,7 @@ const rows = [
 ];
 const file = read([HEADER, ...rows.map((row) => `2027-03-${row}`)], { zone });
 const take = (period, testStart) => {
-  const taken = takePeriod(file, period, { testStart, nowMs: Date.parse("2027-03-03T12:00+01:00"), zone });
+  const taken = takePeriod(file, { period, testStart, nowMs: Date.parse("2027-03-03T12:00+01:00"), zone });
   return { ...taken, values: taken.samples.map(({ valueMgdl }) => valueMgdl) };
 };
 
@@ -22,7 +22,7 @@ test("the test's period begins at midnight by the patient's clock, and nothing i
   expect(take("test", "2027-03-02")).toMatchObject({
     values: [91, 92],
     offScaleDays: { low: [], high: ["2027-03-03"] },
-    futureCount: 1,
+    futureSamples: [{ valueMgdl: 45 }],
     choice: { testCount: 2, allCount: 3 },
   });
   expect(take("all", "2027-03-02")).toMatchObject({ values: [90, 91, 92], offScaleDays: { low: ["2027-03-01"] } });

@@ -4,7 +4,8 @@ import type { ReadFile } from "./result";
 
 export type Period = "test" | "all";
 
-interface Moment {
+export interface Wanted {
+  period: Period;
   testStart: string;
   nowMs: number;
   zone: string;
@@ -20,7 +21,8 @@ const daysWhere = ({ low, high }: OffScaleDays, test: (date: string) => boolean)
  * A file that ends before it is taken whole, since it can only have been picked on purpose. No reading can lie in the
  * future: its date or zone is wrong, so it is never taken.
  */
-export function takePeriod({ samples, offScaleDays }: ReadFile, period: Period, { testStart, nowMs, zone }: Moment) {
+export function takePeriod(file: ReadFile, { period, testStart, nowMs, zone }: Wanted) {
+  const { samples, offScaleDays } = file;
   const past = samples.filter(({ atMs }) => !isInFuture(atMs, nowMs));
   const startMs = startOfDate(testStart, zone);
   const duringTest = past.filter(({ atMs }) => atMs >= startMs);
@@ -28,12 +30,15 @@ export function takePeriod({ samples, offScaleDays }: ReadFile, period: Period, 
   const isCut = hasChoice && period === "test";
   const today = dateOf(nowMs, zone);
   return {
+    ...file,
     samples: isCut ? duringTest : past,
     offScaleDays: daysWhere(offScaleDays, (date) => date <= today && (!isCut || date >= testStart)),
-    futureCount: samples.length - past.length,
+    futureSamples: samples.slice(past.length),
     endsBeforeTest: past.length > 0 && duringTest.length === 0,
     choice: hasChoice
       ? { period, testStart, testCount: duringTest.length, allCount: past.length, firstMs: past[0]!.atMs }
       : null,
   };
 }
+
+export type TakenFile = ReturnType<typeof takePeriod>;

@@ -44,6 +44,11 @@ export function refuseImplausible(entries: Entry[], { samples, skipped, offScale
     throw new Refusal("Most values in this file are too low to be glucose readings. Check the column and the unit.");
   }
 
+  const amounts = unit === "mmol" ? entries.flatMap(({ amount }) => amount ?? []) : [];
+  if (amounts.length > PATTERN_ROWS && amounts.every(Number.isInteger) && new Set(amounts).size > 1) {
+    throw new Refusal(`No value in mmol/L has a decimal, so a comma seems to have split them. ${EXPORT_AGAIN}`);
+  }
+
   if (lacksHalfOfDay(entries)) {
     throw new Refusal(`All times lie between 1:00 and 12:59, so AM and PM seem to be lost. ${EXPORT_AGAIN}`);
   }

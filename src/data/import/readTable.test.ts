@@ -160,6 +160,11 @@ describe("a file is refused", () => {
     expect(refusal(["time,mmol/L", ...days.map((day) => `${day} 08:00,1.5`)])).toMatch(/too low to be glucose/);
   });
 
+  it("if a spreadsheet put the decimals in a column of their own", () => {
+    const text = writePlain(series, { unit: "mmol", delimiter: ";" }).replaceAll(".", ";");
+    expect(refusal(text)).toMatch(/comma seems to have split/);
+  });
+
   it("if it has lost AM and PM", () => {
     expect(refusal(writePlain(series, { times: "twelveHour" }).replace(/ [AP]M/g, ""))).toMatch(/AM and PM/);
   });

@@ -30,7 +30,8 @@ function ZoneField({ zone, onChange }: Pick<Props, "zone" | "onChange">) {
 }
 
 function Warnings({ preview }: { preview: Preview }) {
-  const { newCount, newOffScaleDayCount, futureCount, mealsCovered, mixesWithEarlier, endsBeforeTest } = preview;
+  const { newCount, newOffScaleDayCount, futureSamples, mealsCovered, mixesWithEarlier, endsBeforeTest } = preview;
+  const futureCount = futureSamples.length;
   return (
     <>
       {futureCount > 0 && (

@@ -23,7 +23,7 @@ const MIX_ANYWAY = {
   yes: "Import anyway",
 };
 
-function Progress({ label, fraction }: { label: string; fraction: number | undefined }) {
+function Progress({ label, fraction }: { label: string; fraction: number }) {
   return (
     <label className="field">
       {label}

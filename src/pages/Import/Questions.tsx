@@ -112,7 +112,7 @@ function wordingOf(question: Question, zone: string): Wording {
       };
     case "askClock": {
       const firstAt = (atMs: number) =>
-        `The first is from ${dayAndMonth(dateOf(atMs, zone))}, ${formatTime(atMs, zone)}`;
+        `The first reading would be on ${dayAndMonth(dateOf(atMs, zone))}, ${formatTime(atMs, zone)}`;
       return {
         title: "Which clock do the readings follow?",
         lead: <p>The file does not say. If in doubt, look up a reading in your sensor's app and compare.</p>,
