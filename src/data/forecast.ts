@@ -10,7 +10,7 @@ import { limitedFoods } from "./therapy/diet/advice";
 import { learn } from "./therapy/diet/dishes";
 import { dishMarkId, marksAmong } from "./therapy/diet/marks";
 import { MEALS_LEARNT_FROM } from "./therapy/diet/model";
-import { outlookOf, type Unwanted } from "./therapy/diet/outlook";
+import { outlookOf, swapOptions } from "./therapy/diet/outlook";
 import { rankMeals } from "./therapy/report";
 import { DAY_MS, toInstant } from "./time/calendar";
 
@@ -41,11 +41,9 @@ export function useForecaster() {
       const { report, foods, marks } = await loadDietSources(db, reportId);
       const learnt = learn([], await latestRatedMeals(db, Date.now()), foods);
       const marksOf = marksAmong(marks);
-      const unwanted: Unwanted = {
-        limited: limitedFoods(report?.tips ?? []),
-        isDismissed: (items) => marksOf([dishMarkId("meal", items)]).dismissed,
-      };
-      return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, unwanted) };
+      const limited = limitedFoods(report?.tips ?? []);
+      const options = swapOptions(learnt, limited, (items) => marksOf([dishMarkId("meal", items)]).dismissed);
+      return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, options) };
     },
     [reportId],
   );

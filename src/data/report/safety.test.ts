@@ -4,7 +4,7 @@ import { refusalOf } from "../food/safety";
 import { DIET_TYPES, MEAL_TYPES, RATINGS } from "../schema/vocabulary";
 import { ideaText } from "../text/advice";
 import { learn } from "../therapy/diet/dishes";
-import { outlookOf } from "../therapy/diet/outlook";
+import { outlookOf, swapOptions } from "../therapy/diet/outlook";
 import { diaryOf, foodsOf, HISTORY, mealAt, reportOn, SEEDED, START } from "../therapy/testing/diaries";
 import { itemsOf } from "./advice";
 import { menuFor, myDiet } from "./myDiet";
@@ -81,8 +81,9 @@ test("nor does a forecast", () => {
   let swaps = 0;
   fc.assert(
     fc.property(cases, some([...STARCHES, ...MEDICINES], 1, 3), ({ report, foods }, names) => {
-      const unwanted = { limited: [], isDismissed: () => false };
-      const { swap, idea } = outlookOf(mealAt(0, names), learn([], report.meals, foods), unwanted) ?? {};
+      const learnt = learn([], report.meals, foods);
+      const options = swapOptions(learnt, [], () => false);
+      const { swap, idea } = outlookOf(mealAt(0, names), learnt, options) ?? {};
       expect(refused([...(swap ?? []).map(({ name }) => name), ...(idea?.gentler ?? [])], foods)).toEqual([]);
       expect(idea ? ideaText(idea) : "").not.toMatch(ANY_MEDICINE);
       if (swap) swaps += 1;

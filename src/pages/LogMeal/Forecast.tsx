@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from "react";
 import { useForecaster } from "../../data/forecast";
 import { usePatient } from "../../data/patient";
 import type { Meal } from "../../data/schema/diary";
@@ -40,22 +41,31 @@ function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }>
 }
 
 /** What to expect of the meal being typed. It describes, and never judges: the meal may well be eaten already. */
-export function Forecast({ meal }: { meal: Pick<Meal, "type" | "items"> }) {
+export function Forecast({ meal }: { meal?: Pick<Meal, "type" | "items"> }) {
   const forecaster = useForecaster();
-  const outlook = meal.items.length > 0 && forecaster?.outlookOf(meal);
+  // The key and its suggestions are drawn first.
+  const typed = useDeferredValue(meal);
+  const outlook = useMemo(() => (typed?.items.length ? forecaster?.outlookOf(typed) : null), [typed, forecaster]);
   if (!outlook) return null;
-  return (
-    <Group title="Forecast">
-      {outlook.cannotTell === null ? (
+  if (outlook.cannotTell === null) {
+    return (
+      <Group title="Forecast">
         <Expected outlook={outlook} />
-      ) : (
+      </Group>
+    );
+  }
+  const why = cannotTellText(outlook);
+  // Half a name is always unknown, so this waits for a pause: each key makes it a new element.
+  return (
+    <div key={why} className="after-a-pause">
+      <Group title="Forecast">
         <Cell>
-          <div>
-            <strong role="status">No forecast for this one</strong>
-            <p className="detail">{cannotTellText(outlook)}</p>
+          <div role="status">
+            <strong>No forecast for this one</strong>
+            <p className="detail">{why}</p>
           </div>
         </Cell>
-      )}
-    </Group>
+      </Group>
+    </div>
   );
 }

@@ -83,7 +83,7 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
           options={labelled(MEAL_TYPES)}
           onChoose={() => setFollowsClock(false)}
         />
-        {placement && placement.kind !== "nothing" && <Forecast meal={placement.whole} />}
+        <Forecast meal={placement?.kind === "nothing" ? undefined : placement?.whole} />
         {atMs !== null && placement?.kind === "alone" && <MeasuringAdvice eatenAtMs={atMs} />}
       </Form>
       {edited && <DeleteButton what="meal" remove={() => deleteMeal(edited.id)} />}

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { diaryOf, foodsOf, mealAt, reportOn } from "../testing/diaries";
 import { learn } from "./dishes";
-import { outlookOf } from "./outlook";
+import { outlookOf, swapOptions } from "./outlook";
 
 const eaten = (foods, ratings) => ratings.split(" ").map((rating) => [rating, foods, "dinner"]);
 const DIARY = [
@@ -12,7 +12,7 @@ const DIARY = [
 
 function outlook(names, { diary = DIARY, today = {}, isDismissed = () => false } = {}) {
   const learnt = learn([], reportOn(diaryOf(diary)).meals, foodsOf(today));
-  return outlookOf(mealAt(0, names, "dinner"), learnt, { limited: [], isDismissed });
+  return outlookOf(mealAt(0, names, "dinner"), learnt, swapOptions(learnt, [], isDismissed));
 }
 
 test("a gentle meal comes with its earlier curves, and with no swap", () => {

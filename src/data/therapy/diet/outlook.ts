@@ -4,7 +4,7 @@ import type { Meal, MealItem } from "../../schema/diary";
 import { MIN_EVALUABLE_MEALS } from "../phase";
 import { holdsAny } from "./advice";
 import { asSuggested, bestSwapFirst, ideaFor, maySuggest, swapsFor, wasMostly } from "./choices";
-import { keyOf, type Learnt } from "./dishes";
+import { keyOf, type Learnt, type OwnDish } from "./dishes";
 import { isNoMeal, plateOf } from "./plate";
 import { LARGER_FROM_RATIO } from "./portions";
 
@@ -23,14 +23,18 @@ function verdictOf({ chanceSmall, chanceLarge }: Forecast): Verdict {
   return chanceSmall > chanceLarge ? "smallToMedium" : "mediumToLarge";
 }
 
-/** What the patient's diet rules out as a swap. */
-export interface Unwanted {
-  limited: readonly string[];
-  isDismissed: (suggested: readonly MealItem[]) => boolean;
-}
+/** The patient's dishes that may be offered as a swap: none with a `limited` food, and none that was dismissed. */
+export const swapOptions = (
+  { dishes, foods }: Learnt,
+  limited: readonly string[],
+  isDismissed: (suggested: readonly MealItem[]) => boolean,
+) =>
+  dishes.filter(
+    (dish) => maySuggest(dish, foods) && !holdsAny(limited, dish) && !isDismissed(asSuggested(dish.meal.items, foods)!),
+  );
 
 /** What to expect of a meal that is being logged. Null if it is no meal. */
-export function outlookOf({ type, items }: Pick<Meal, "type" | "items">, learnt: Learnt, unwanted: Unwanted) {
+export function outlookOf({ type, items }: Pick<Meal, "type" | "items">, learnt: Learnt, options: readonly OwnDish[]) {
   const { model, dishes, foods, ratedCount } = learnt;
   if (isNoMeal(items, foods)) return null;
   if (ratedCount < MIN_EVALUABLE_MEALS) return { cannotTell: "fewMeals" as const };
@@ -44,22 +48,15 @@ export function outlookOf({ type, items }: Pick<Meal, "type" | "items">, learnt:
   }
 
   const prediction = model.predict(plate);
-  const noLarger = rated.filter((meal) => plateOf(meal.items, foods).netCarbG < LARGER_FROM_RATIO * plate.netCarbG);
+  const noLarger = rated.filter((meal) => plateOf(meal.items, foods).netCarbG <= LARGER_FROM_RATIO * plate.netCarbG);
   const wasSteep = wasMostly("red", { rated: noLarger });
   const expected = verdictOf(prediction.forecast);
   const looksSteep = expected === "large" || expected === "mediumToLarge";
   // A reassuring headline must not stand above the patient's own steep curves.
   const verdict = wasSteep && !looksSteep ? "open" : expected;
   const isSteep = looksSteep || wasSteep;
-  const options = dishes.filter(
-    (dish) =>
-      isSteep &&
-      dish.key !== key &&
-      maySuggest(dish, foods) &&
-      !holdsAny(unwanted.limited, dish) &&
-      !unwanted.isDismissed(asSuggested(dish.meal.items, foods)!),
-  );
-  const [best] = swapsFor({ meal: { type }, plate, prediction, rated }, options, learnt).sort(bestSwapFirst);
+  const others = isSteep ? options.filter((dish) => dish.key !== key) : [];
+  const [best] = swapsFor({ meal: { type }, plate, prediction, rated }, others, learnt).sort(bestSwapFirst);
   return {
     cannotTell: null,
     forecast: prediction.forecast,

@@ -83,3 +83,7 @@
   font-size: min(0.8125rem, 3.6vw);
   text-align: center;
 }
+
+.after-a-pause {
+  animation: held-back 1.2s step-end;
+}
