@@ -50,7 +50,7 @@ test("My diet opens its evidence, keeps marks, and follows a later allergy into 
   await expect(phone.text("Some advice is left out")).toBeVisible();
   await expect(phone.text(/salmon/i)).toHaveCount(0);
   await phone.tap("Back");
-  const pdf = await pdfText(await phone.download("Export PDF"));
+  const pdf = await pdfText(await phone.download("Export without them"));
   expect(pdf).toContain("Some advice is left out");
   expect(pdf.slice(0, pdf.indexOf("All meals, smallest"))).not.toMatch(/salmon/i);
 });

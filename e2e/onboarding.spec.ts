@@ -5,7 +5,8 @@ import { day, newAddress } from "./support/Phone";
 test("a newcomer reaches a finished report in two taps, marked as a sample", async ({ phone, server }) => {
   const before = await server.backup();
   await phone.tap("Look around with a sample patient");
-  await phone.tap("Open your report");
+  await expect(phone.text("Week 9 of 12")).toBeVisible();
+  await phone.goTo("Report");
   await expect(phone.text(/^Sample patient$/)).toBeVisible();
   await expect(phone.text("Food advice")).toBeVisible();
   expect(await pdfText(await phone.download("Export PDF"))).toMatch(/sample/i);

@@ -10,6 +10,7 @@ import { UnreadDot } from "./pages/parts/support/UnreadDot";
 const DiaryPage = deferred(async () => (await import("./pages/Diary/DiaryPage")).DiaryPage);
 const CalendarPage = deferred(async () => (await import("./pages/Calendar/CalendarPage")).CalendarPage);
 const ProgressPage = deferred(async () => (await import("./pages/ProgressPage")).ProgressPage);
+const WeekPage = deferred(async () => (await import("./pages/Week/WeekPage")).WeekPage);
 const GlucosePage = deferred(async () => (await import("./pages/Glucose/GlucosePage")).GlucosePage);
 const ReportPage = deferred(async () => (await import("./pages/Report/ReportPage")).ReportPage);
 const EarlierReportPage = deferred(async () => (await import("./pages/Report/EarlierReportPage")).EarlierReportPage);
@@ -38,6 +39,7 @@ export function Tabs() {
           <Route path="/home/diet/:slug" element={<EvidencePage tab="/home" />} />
           <Route path="/report/diet" element={<DietPage tab="/report" />} />
           <Route path="/report/diet/:slug" element={<EvidencePage tab="/report" />} />
+          <Route path="/home/week" element={<WeekPage />} />
           <Route path="/home/progress" element={<ProgressPage />} />
           <Route path="/diary/calendar" element={<CalendarPage />} />
           <Route path="/report/earlier/:reportId" element={<EarlierReportPage />} />

@@ -5,7 +5,7 @@ import { day, type Phone } from "./Phone";
 
 const at = (number: number) => `${day(number)}T08:00:00.000Z`;
 
-const record = (kind, id, data) => ({ kind, id, updatedAt: at(1), deleted: false as const, data });
+export const record = (kind, id, data) => ({ kind, id, updatedAt: at(1), deleted: false as const, data });
 
 export const numbers = (from: number, to: number) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
 

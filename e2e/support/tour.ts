@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 import { writeLibreView, sensorSeries } from "../../src/data/import/testing/writers";
 import { EIGHT_MEALS, enterMeals } from "./diaries";
 import { day, newAddress, type Phone } from "./Phone";
+import { startOfWeek } from "./weeks";
 
 type Look = (name: string) => Promise<void>;
 
@@ -11,6 +12,7 @@ export async function tour(phone: Phone, look: Look) {
   await firstDay(phone, look);
   await importing(phone, look);
   await results(phone, look);
+  await laterWeeks(phone, look);
 }
 
 async function onboarding(phone: Phone, look: Look) {
@@ -113,6 +115,18 @@ async function importing(phone: Phone, look: Look) {
   await phone.tap("Back");
 }
 
+async function laterWeeks(phone: Phone, look: Look) {
+  await phone.goTo("Home");
+  await startOfWeek(phone, 2);
+  await phone.tap("Check in");
+  await look("week-check-in");
+  await startOfWeek(phone, 13);
+  await expect(phone.text("my overall status")).toBeVisible();
+  await look("week-review");
+  await phone.tap("Continue");
+  await look("week-what-next");
+}
+
 async function results(phone: Phone, look: Look) {
   await phone.goTo("Report");
   await look("report-ready");
@@ -126,7 +140,18 @@ async function results(phone: Phone, look: Look) {
   await phone.tap("Dismissed (1)");
   await phone.tap("Back");
   await phone.setClock(`${day(15)}T11:00`);
-  await phone.tap(/^Make a new report/);
+  await phone.goTo("Home");
+  await look("home-week");
+  await phone.tap("Pick a change");
+  await look("week-pick");
+  await phone.tap("Eat regularly, with a snack at hand");
+  await look("week");
+  await phone.tap("Back");
+  await phone.goTo("Report");
+  await expect(phone.text("There are newer entries")).toBeVisible();
+  for (const part of ["Every four weeks", "Calendar", "Medicines", "Method"]) await phone.tap(part);
+  await look("report-behind");
+  await phone.tap("Update the report");
   await phone.tap(/Made 15 Mar 2027 at 10:00/);
   await expect(phone.page.getByRole("heading", { level: 1 })).toHaveText(["Earlier report"]);
   await look("earlier-report");

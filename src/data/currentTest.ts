@@ -8,6 +8,7 @@ import type { assessEvidence } from "./therapy/assessDiary";
 import { nextStep } from "./therapy/nextStep";
 import { isStartMisdated, missingForReport, phaseOf, testDayOf } from "./therapy/phase";
 import { countObstacles } from "./therapy/rating";
+import { testOf, testsOf } from "./therapy/testMeals";
 import { toInstant } from "./time/calendar";
 import { dateOfMeal } from "./time/places";
 
@@ -75,6 +76,8 @@ export function useLoadedTestProgress(patient: Patient) {
     async (db) => {
       if (hasReport) return null;
       const evidence = await loadEvidenceOfDates(db, clock.zone, start);
+      const tests = testsOf(patient, clock.zone);
+      for (const meal of evidence.meals) if (testOf(meal, tests) !== start) evidence.wantedIds.delete(meal.id);
       // The food table comes with it. Last, because Dexie stops watching what a query reads after such a wait.
       return { start, evidence, assess: (await import("./therapy/assessDiary")).assessEvidence };
     },

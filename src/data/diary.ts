@@ -6,7 +6,7 @@ import { readingsOfDate } from "./store/dayReadings";
 import { useQuery } from "./store/session";
 import { withSyncMarks } from "./syncStatus";
 import { assessEvidence, formDiary } from "./therapy/assessDiary";
-import { isRatingShown } from "./therapy/phase";
+import { isRatingShown, testOf, testsOf } from "./therapy/testMeals";
 import { dateOf, startOfDate, toInstant } from "./time/calendar";
 
 /** What a form needs to know of the day on whose page it was opened. */
@@ -36,12 +36,12 @@ export function useDiaryDay(date: string) {
   return useMemo(() => {
     if (!loaded) return undefined;
     const { date, evidence, marks, readings } = loaded;
-    const starts = [...testStart.earlier, testStart.date];
+    const tests = testsOf({ testStart, reports }, zone);
     const meals = assessEvidence(evidence, nowMs).map((meal) => ({
       ...meal,
       zone: meal.zone ?? zone,
-      isBeforeTest: starts.every((start) => date < start),
-      showsRating: isRatingShown({ date, eatenAt: meal.eatenAt }, starts, reports),
+      isBeforeTest: testOf(meal, tests) === undefined,
+      showsRating: isRatingShown(meal, tests),
     }));
     const { roles } = formDiary(evidence.meals, evidence.foods);
     const entries = evidence.meals

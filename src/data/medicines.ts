@@ -13,7 +13,7 @@ import { recogniseMedicine } from "./therapy/headache/medicineNames";
 const RECENT_INTAKES = 40;
 
 /** The same on every phone, so that a medicine entered twice on one day is stored once. */
-const intakeId = ({ date, name }: Pick<Intake, "date" | "name">) =>
+export const intakeId = ({ date, name }: Pick<Intake, "date" | "name">) =>
   `${date}_${[...medicineKey(name)].slice(0, 44).join("")}`;
 
 const isNamed = (name: string) => (other: { name: string }) => medicineKey(other.name) === medicineKey(name);

@@ -8,17 +8,20 @@ import { currentDb, session, useQuery } from "./store/session";
 import { remove, saveSingle } from "./store/write";
 import { CONSENT_VERSION } from "./text/notices";
 import { exclusionsOf } from "./therapy/phase";
-import { toInstant } from "./time/calendar";
+import { dateOf, toInstant } from "./time/calendar";
 
 export async function loadPatient(db: Database) {
-  const [consent, history, testStart, unit, reports, caughtUp] = await Promise.all([
+  const [consent, history, testStart, unit, reports, programme, caughtUp] = await Promise.all([
     db.single("consent"),
     db.single("history"),
     db.single("testStart"),
     db.single("unit"),
     reportSummaries(db),
+    db.single("programme"),
     db.syncState.get("caughtUp"),
   ]);
+  const oldest = reports.at(-1);
+  const firstReportOn = oldest ? dateOf(Date.parse(oldest.createdAt), readClock().zone) : null;
   const email = session.get()?.email ?? null;
   return {
     email,
@@ -29,6 +32,7 @@ export async function loadPatient(db: Database) {
     testStart,
     unit: unit?.unit ?? "mgdl",
     reports,
+    programme: { start: programme?.start ?? firstReportOn },
   };
 }
 

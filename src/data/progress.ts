@@ -4,17 +4,14 @@ import { loadHeadacheDiary } from "./store/queries";
 import { useQuery } from "./store/session";
 import { medicinesTaken, medicineUse } from "./therapy/headache/medicineDays";
 import { baselineOf, PERIOD_DAYS, periodsOf } from "./therapy/headache/progress";
-import { addDays, dateOf } from "./time/calendar";
+import { addDays } from "./time/calendar";
 
 /** Counting begins with the first test and the first report, whatever tests follow. */
-export function timelineOf({ testStart, reports }: Patient, { today, zone }: { today: string; zone: string }) {
-  const first = reports.at(-1);
-  return {
-    start: testStart.earlier[0] ?? testStart.date,
-    adviceFrom: first ? dateOf(Date.parse(first.createdAt), zone) : null,
-    today,
-  };
-}
+export const timelineOf = ({ testStart, programme }: Patient, { today }: { today: string }) => ({
+  start: testStart.earlier[0] ?? testStart.date,
+  adviceFrom: programme.start,
+  today,
+});
 
 /** At least the latest `periodCount` periods, oldest first. */
 export function useProgress(periodCount: number) {

@@ -1,49 +1,116 @@
 import { readClock } from "./clock";
 import { shareFile } from "./device/files";
+import { deviceLettering } from "./device/lettering";
 import { NotAllowed } from "./failure";
+import { loadFoodContext } from "./foods";
 import { loadPatient } from "./patient";
 import type { Outline } from "./report/outline";
-import { loadEvidence, loadUnusualDays } from "./store/assessment";
+import type { Report } from "./schema/report";
+import { REPORT_DIARY_DAYS } from "./schema/reportParts";
+import { loadUnusualDays } from "./store/assessment";
 import type { Database } from "./store/database";
-import { END_OF_TIME_MS, entryById, mealsBetween, migraineDaysBetween } from "./store/queries";
+import { allEntries, entryById, loadHeadacheDiary } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
-import { save } from "./store/write";
-import { assessEvidence } from "./therapy/assessDiary";
-import { RECENT_DAYS } from "./therapy/migraineTrend";
+import { loadTestEvidence } from "./store/testEvidence";
+import { remove, save, saveSingle } from "./store/write";
+import { lastDays } from "./therapy/headache/days";
 import { MIN_EVALUABLE_MEALS, missingForReport, TEST_DAYS, testDayOf } from "./therapy/phase";
-import { buildReport } from "./therapy/report";
-import { addDays, startOfDate } from "./time/calendar";
+import { buildReport, figuresOf, findingsIn, testFindings } from "./therapy/report";
+import { changesBetween } from "./therapy/reportChanges";
+import { testsOf } from "./therapy/testMeals";
+
+type Clock = ReturnType<typeof readClock>;
 
 export const useReport = (id: string) => useQuery((db) => entryById(db, "report", id), [id]);
 
-async function gatherReport(db: Database) {
-  const { nowMs, zone, today } = readClock();
-  const { email, unit, history, testStart } = await loadPatient(db);
-  if (!history || !testStart) throw new NotAllowed("The test has not begun.");
-  const start = testStart.date;
-  const startMs = startOfDate(start, zone);
-  const recentFrom = addDays(today, 1 - RECENT_DAYS);
-  const [evidence, earlierMeals, migraineDays, unusualDays] = await Promise.all([
-    loadEvidence(db, startMs, END_OF_TIME_MS),
-    mealsBetween(db, startOfDate(recentFrom, zone), startMs - 1),
-    migraineDaysBetween(db, recentFrom < start ? recentFrom : start, today),
-    loadUnusualDays(db, start, zone),
-  ]);
-  const report = buildReport({
-    ...{ nowMs, zone, unit, email, history, testStart: start, earlierMeals, migraineDays, unusualDays },
-    meals: assessEvidence(evidence, nowMs),
-    foods: evidence.foods,
-    readings: evidence.readings,
-  });
-  if (!missingForReport(testDayOf(start, today), report.meals.length).nothing) {
-    throw new NotAllowed(`A report needs ${TEST_DAYS} days and ${MIN_EVALUABLE_MEALS} meals that can be rated.`);
-  }
-  return report;
+/** Each report hands these figures on to the next, so they outlast the first test's own reports. */
+async function loadFirstTest(db: Database, start: string, reports: { id: string; testStart: string }[], last?: Report) {
+  if (last?.firstTest) return last.firstTest;
+  const [first] = reports.filter((one) => one.testStart < start).sort((a, b) => a.testStart.localeCompare(b.testStart));
+  const report = first && (await entryById(db, "report", first.id));
+  return report ? figuresOf(report) : undefined;
 }
 
-export async function makeReport(db = currentDb()) {
-  const report = await db.consistently(() => gatherReport(db));
-  await save(db, "report", crypto.randomUUID(), report);
+/** The report as it would be made now: on the current test, or in place of the report `renewedId`. */
+async function draftReport(db: Database, { nowMs, today, ...clock }: Clock, renewedId?: string) {
+  const patient = await loadPatient(db);
+  const { email, unit, history, testStart, reports, programme } = patient;
+  if (!history || !testStart) throw new NotAllowed("The test has not begun.");
+  const lastId = renewedId ?? reports[0]?.id;
+  const last = (lastId && (await entryById(db, "report", lastId))) || undefined;
+  const start = renewedId && last ? last.testStart : testStart.date;
+  const stored = last?.testStart === start ? last : undefined;
+  // A journey since then must not make a report differ.
+  const zone = stored?.zone ?? clock.zone;
+  const tests = testsOf({ testStart, reports }, zone);
+
+  async function loadFindings() {
+    // Once a new test has begun, the meals of the one before are settled.
+    if (stored && start !== tests.starts.at(-1)) return findingsIn(stored);
+    const [evidence, foods] = await Promise.all([loadTestEvidence(db, start, tests, nowMs), loadFoodContext(db)]);
+    const found = testFindings({ ...evidence, foods, zone, testStart: start });
+    // Readings that were deleted since must not keep the headache days from the doctor.
+    return stored && found.meals.length < MIN_EVALUABLE_MEALS ? findingsIn(stored) : found;
+  }
+
+  const [findings, firstTest, entries, weeks, unusualDays] = await Promise.all([
+    loadFindings(),
+    loadFirstTest(db, start, reports, last),
+    loadHeadacheDiary(db, lastDays(REPORT_DIARY_DAYS, today)),
+    allEntries(db, "week"),
+    loadUnusualDays(db, start, zone),
+  ]);
+  const fresh = buildReport({
+    // The new report must be the latest, even if the clock has been set back.
+    nowMs: Math.max(nowMs, last ? Date.parse(last.createdAt) + 1 : 0),
+    ...{ zone, unit, email, history, findings, firstTest, unusualDays },
+    diary: { ...entries, weeks, start: tests.starts[0]!, adviceFrom: programme.start ?? today, today },
+  });
+  return { fresh, changes: stored && changesBetween(stored, fresh) };
+}
+
+/** The twelve weeks count from the first report, which may be deleted. */
+async function keepProgrammeStart(db: Database) {
+  const { start } = (await loadPatient(db)).programme;
+  if (start) await saveSingle(db, "programme", { start });
+}
+
+/** Stores a report unless it would only repeat the one that it follows. Resolves to the id of the one that now stands. */
+export function storeReport(db: Database, clock: Clock, renewedId?: string) {
+  return db.atomically(async () => {
+    const { fresh, changes } = await draftReport(db, clock, renewedId);
+    if (changes?.length === 0) return renewedId;
+    if (!missingForReport(testDayOf(fresh.testStart, clock.today), fresh.meals.length).nothing) {
+      throw new NotAllowed(`A report needs ${TEST_DAYS} days and ${MIN_EVALUABLE_MEALS} meals that can be rated.`);
+    }
+    const id = crypto.randomUUID();
+    await save(db, "report", id, fresh);
+    await keepProgrammeStart(db);
+    return id;
+  });
+}
+
+export const makeReport = (renewedId?: string) => storeReport(currentDb(), readClock(), renewedId);
+
+export const changesSinceReport = (id: string, db = currentDb()) =>
+  db.consistently(async () => (await draftReport(db, readClock(), id)).changes ?? []);
+
+/** It makes a whole report to find out, so it runs only while `isWatched`. Undefined until it is known. */
+export function useChangesSinceReport(id: string, isWatched: boolean) {
+  const found = useQuery(
+    async (db) => (isWatched ? { id, changes: await changesSinceReport(id, db) } : undefined),
+    [id, isWatched],
+  );
+  return isWatched && found?.id === id ? found.changes : undefined;
+}
+
+/** Resolves to a function that brings it back. */
+export function deleteReport(id: string) {
+  const db = currentDb();
+  return db.atomically(async () => {
+    await keepProgrammeStart(db);
+    return remove(db, "report", id);
+  });
 }
 
 const loadPdfWriter = () => import("./report/pdf/reportPdf");
@@ -53,5 +120,6 @@ export const preparePdf = () => loadPdfWriter().then(({ loadFonts }) => loadFont
 
 export async function sharePdf(outline: Outline) {
   const { reportPdf, loadFonts } = await loadPdfWriter();
-  await shareFile(new File([reportPdf(outline, await loadFonts())], outline.fileName, { type: "application/pdf" }));
+  const pdf = reportPdf(outline, await loadFonts(), deviceLettering());
+  await shareFile(new File([pdf], outline.fileName, { type: "application/pdf" }));
 }

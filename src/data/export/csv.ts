@@ -3,6 +3,7 @@ import Papa from "papaparse";
 import type { FoodContext } from "../food/types";
 import { loadFoodContext } from "../foods";
 import { myDiet } from "../report/myDiet";
+import { changeToday } from "../report/pickedChange";
 import type { Reading } from "../schema/diary";
 import { formatGlucose, UNIT_LABELS } from "../schema/units";
 import type { Database } from "../store/database";
@@ -10,6 +11,8 @@ import { historyRows } from "../text/findings";
 import { dayDetails, dayTitle } from "../text/headache";
 import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../text/meals";
 import { MEDICINE_GROUP_LABELS, RELIEF_LABELS } from "../text/medicines";
+import { howItWent, impressionScore } from "../text/programme";
+import { spanOfWeeks } from "../therapy/programme/weeks";
 import { MINUTE_MS, toInstant } from "../time/calendar";
 import { writeReadings, type Everything } from "./everything";
 
@@ -66,6 +69,12 @@ function* rowsOf(
   }
   for (const { id, facts } of all.acknowledgements) {
     if (facts.length > 0) yield ["", "Acknowledged", null, id, facts.join(", ")];
+  }
+  if (all.programme) yield [all.programme.start, "Twelve weeks start", null, ""];
+  for (const week of all.weeks) {
+    const from = all.programme ? spanOfWeeks(all.programme.start, week.number).from : "";
+    if (week.change) yield [from, "Weekly change", null, changeToday(week.change, foods).sentence, howItWent([week])];
+    if (week.impression) yield [week.reviewedOn ?? "", "Own view", null, impressionScore(week.impression)];
   }
   for (const report of all.reports) {
     const { createdAt, testStart, testEnd, meals } = report;

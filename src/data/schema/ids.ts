@@ -16,5 +16,6 @@ export function isValidId(kind: Kind, id: string, data: object) {
     return !isImportedReadingId(id) || id.startsWith(readingId(String(data.takenAt), ""));
   }
   if (kind === "migraineDay") return "date" in data && id === data.date;
+  if (kind === "week") return "number" in data && id === String(data.number);
   return id === kind || !rulesOf(kind).isSingle;
 }

@@ -46,6 +46,13 @@ const RULES = {
   migraineDay: { name: "A migraine entry", exportKey: "migraineDays" },
   intake: { name: "A medicine entry", exportKey: "intakes", indexes: "data.date" },
   acknowledgement: { name: "A note that you have read", exportKey: "acknowledgements" },
+  programme: {
+    name: "The start of your twelve weeks",
+    exportKey: "programme",
+    isSingle: true,
+    outranks: (a, b) => a.start < b.start,
+  },
+  week: { name: "One of your twelve weeks", exportKey: "weeks" },
   report: {
     name: "A report",
     exportKey: "reports",

@@ -4,6 +4,7 @@ import { calendarDate, filledText, instant, list, text } from "./fields";
 import { foodCorrectionSchema } from "./foodCorrection";
 import { acknowledgementSchema, headacheDaySchema, intakeSchema } from "./headache";
 import { historyDraftSchema, historySchema } from "./history";
+import { programmeSchema, weekSchema } from "./programme";
 import { reportSchema } from "./report";
 import { UNITS } from "./units";
 
@@ -20,6 +21,8 @@ export const dataSchemas = {
   migraineDay: headacheDaySchema,
   intake: intakeSchema,
   acknowledgement: acknowledgementSchema,
+  programme: programmeSchema,
+  week: weekSchema,
   report: reportSchema,
   recommendation: z.object({ tried: z.boolean(), dismissed: z.boolean() }),
   /** The time of the newest reply that the patient has seen. */

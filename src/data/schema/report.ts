@@ -3,6 +3,7 @@ import { adviceSchema, FOODS_IN_A_MEAL, MAX_MEALS } from "./advice";
 import { MAX_DAYS, mealItemSchema, mealSchema, offScaleDaysSchema } from "./diary";
 import { calendarDate, count, instant, list, text } from "./fields";
 import { historySchema } from "./history";
+import { glucoseSummarySchema, reportDiarySchema, testFiguresSchema } from "./reportParts";
 import { UNITS } from "./units";
 import { OBSTACLES, RATINGS } from "./vocabulary";
 
@@ -42,7 +43,6 @@ const mixedFoodsSchema = evidenceSchema.extend({ foods });
 export type MixedFoods = z.infer<typeof mixedFoodsSchema>;
 
 const observedSchema = z.object({ from: calendarDate, to: calendarDate, migraineDays: count, observedDays: count });
-export type Observed = z.infer<typeof observedSchema>;
 
 const migraineTrendSchema = z.object({
   total: observedSchema,
@@ -51,7 +51,6 @@ const migraineTrendSchema = z.object({
   /** Null when too few of the last 28 days were observed to compare with the recalled baseline. */
   ratePer30Days: z.number().nullable(),
 });
-export type MigraineTrend = z.infer<typeof migraineTrendSchema>;
 
 /** A full copy: the screen and the PDF need nothing else. */
 export const reportSchema = z.object({
@@ -75,5 +74,12 @@ export const reportSchema = z.object({
   migraine: migraineTrendSchema,
   /** Days with a reading below 54 or from 200 mg/dL, or with a sensor's Low or High. */
   unusualDays: offScaleDaysSchema,
+  // The reports of 0.1.0 have none of the rest.
+  diary: reportDiarySchema.optional(),
+  glucose: glucoseSummarySchema.optional(),
+  /** Set if the test ran for so long that only its meals from this day on are held. */
+  mealsFrom: calendarDate.optional(),
+  /** Set in the reports of later tests. */
+  firstTest: testFiguresSchema.optional(),
 });
 export type Report = z.infer<typeof reportSchema>;

@@ -2,9 +2,6 @@ import type { Kind } from "../schema/records";
 import { toInstant } from "../time/calendar";
 import { toEntries, type Database } from "./database";
 
-/** The latest instant whose text still sorts as it should. */
-export const END_OF_TIME_MS = Date.parse("9999-12-31T00:00:00Z");
-
 // Every period here includes both its ends.
 
 export const readingRecordsBetween = (db: Database, fromMs: number, toMs: number) =>

@@ -1,10 +1,8 @@
 import type { Answers } from "../schema/history";
-import type { Observed, Report } from "../schema/report";
+import type { Report } from "../schema/report";
 import { fromMgdl, UNIT_LABELS, type Unit } from "../schema/units";
 import { OBSTACLES, type Obstacle, type Rating } from "../schema/vocabulary";
-import { MIN_OBSERVED_RECENT_DAYS, RECENT_DAYS } from "../therapy/migraineTrend";
 import { AMBER_FROM_MGDL_MIN, MAX_GAP_MIN, MIN_READINGS, RED_FROM_MGDL_MIN } from "../therapy/rating";
-import { dateOf } from "../time/calendar";
 import { fullDate } from "./dates";
 import { CONTRACEPTION_LABELS } from "./medicines";
 import { capitalised, counted, listed } from "./words";
@@ -41,23 +39,6 @@ export function completeness({ meals, leftOut }: Report) {
   const left = OBSTACLES.reduce((sum, why) => sum + leftOut[why], 0);
   const rated = `${meals.length} of ${counted(meals.length + left, "logged meal")} could be rated.`;
   return left === 0 ? rated : `${rated} Left out: ${leftOutReasons(leftOut)}.`;
-}
-
-export const observedText = ({ migraineDays, observedDays }: Observed) =>
-  observedDays === 0 ? "No entries" : `${migraineDays} in ${counted(observedDays, "day")} observed`;
-
-export const OBSERVED_EXPLAINED = "A day is observed if it has a meal, a migraine entry or “no migraine”.";
-
-export function baselineComparison({ history, migraine, zone }: Report) {
-  // The date matters: the history can be edited after the test has begun.
-  const givenOn = fullDate(dateOf(Date.parse(history.completedAt), zone));
-  const recalled = `Baseline: ${counted(history.migraineDaysPerMonth, "migraine day")} a month, as recalled on ${givenOn}.`;
-  if (migraine.ratePer30Days === null) {
-    const needed = `A fair comparison needs ${MIN_OBSERVED_RECENT_DAYS} of the last ${RECENT_DAYS} days observed`;
-    return `${recalled} ${needed}; this diary has ${migraine.last28.observedDays}.`;
-  }
-  const recent = `${observedText(migraine.last28)}, a rate of ${migraine.ratePer30Days.toFixed(1)} per 30 observed days`;
-  return `${recalled} Last ${RECENT_DAYS} days: ${recent}. A difference need not be due to diet.`;
 }
 
 const yesOrNo = (answer: boolean) => (answer ? "Yes" : "No");

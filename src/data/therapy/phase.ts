@@ -35,19 +35,3 @@ export function missingForReport(testDay: number, evaluableMeals: number) {
   const meals = Math.max(0, MIN_EVALUABLE_MEALS - evaluableMeals);
   return { days, meals, nothing: days === 0 && meals === 0 };
 }
-
-/**
- * Colours stay hidden until the meal's test has a report, so that they do not change what the patient eats during it.
- * On the day of a restart, a meal that the last report already rated keeps its colour.
- */
-export function isRatingShown(
-  meal: { date: string; eatenAt: string },
-  testStarts: readonly string[],
-  reports: readonly { testStart: string; createdAt: string }[],
-) {
-  const itsTest = testStarts.findLast((start) => start <= meal.date);
-  const testBefore = itsTest === meal.date ? testStarts.findLast((start) => start < meal.date) : undefined;
-  return reports.some(
-    ({ testStart, createdAt }) => testStart === itsTest || (testStart === testBefore && meal.eatenAt < createdAt),
-  );
-}

@@ -17,7 +17,7 @@ import {
   ZONE,
 } from "./testing/diaries";
 
-const followUps = (report) => reportOutline(report, report.history, foodsOf()).followUps.points;
+const followUps = (report) => reportOutline(report, foodsOf()).followUps.points;
 
 const at = (clock) => instantOfWallClock(clock, ZONE);
 const FLAT = [0, 30, 60, 90, 120].map((minute) => [minute, 100]);
@@ -44,10 +44,11 @@ describe("a report", () => {
     expect(reportOn(diary, later).testEnd).toBe("2026-03-19");
   });
 
-  test("counts days with meals as observed, rated or not, also from before a restart", () => {
-    const earlierMeals = [mealAt(at("2026-02-25T12:00"))];
-    const { migraine, meals } = reportOn({ meals: [mealAt(at("2026-03-05T12:00"))], samples: [] }, { earlierMeals });
-    expect([meals.length, migraine.total.observedDays, migraine.last28.observedDays]).toEqual([0, 1, 2]);
+  test("holds the headache diary without its notes, and takes no meal for an answer", () => {
+    const migraineDays = [{ id: "2026-03-04", date: "2026-03-04", intensity: 7, note: "After the row with Sam" }];
+    const { diary, migraine } = reportOn({ ...diaryOf([["green", ["eggs"]]]), migraineDays });
+    expect(diary.days).toEqual([{ date: "2026-03-04", intensity: 7, note: null }]);
+    expect(migraine.total).toMatchObject({ migraineDays: 1, observedDays: 1 });
   });
 
   test("applies the patient's allergies to its tips", () => {

@@ -1,14 +1,16 @@
 import type { FoodContext } from "../food/types";
 import { FOODS_IN_A_MEAL } from "../schema/advice";
-import type { Meal, OffScaleDays, Reading } from "../schema/diary";
-import type { HeadacheDay } from "../schema/headache";
+import type { Meal, Reading } from "../schema/diary";
 import type { History } from "../schema/history";
 import type { RatedMeal, Report } from "../schema/report";
-import type { Unit } from "../schema/units";
-import { addDays, dateOf, toInstant } from "../time/calendar";
+import type { GlucoseSummary, ReportDiary, TestFigures } from "../schema/reportParts";
+import { addDays, toInstant } from "../time/calendar";
 import { dateOfMeal } from "../time/places";
 import { deriveDiet } from "./diet/advice";
-import { migraineTrend } from "./migraineTrend";
+import { countRatings } from "./evidence";
+import { quantile } from "./glucoseSummary";
+import { countDays, lastDays, type Span } from "./headache/days";
+import { baselineOf, PERIOD_DAYS, summarise } from "./headache/progress";
 import { TEST_DAYS } from "./phase";
 import { countObstacles, type Assessed, type CurvePoint } from "./rating";
 
@@ -40,46 +42,99 @@ export function rankMeals(meals: readonly AssessedMeal[]): RatedMeal[] {
     .sort((a, b) => a.iaucMgdlMin - b.iaucMgdlMin || a.eatenAt.localeCompare(b.eatenAt));
 }
 
-export interface ReportInput {
-  nowMs: number;
+interface TestInput {
   zone: string;
-  unit: Unit;
-  email: string | null;
-  history: History;
   foods: FoodContext;
   testStart: string;
-  /** The meals since `testStart`. */
+  mealsFrom?: string;
   meals: readonly AssessedMeal[];
-  /** Meals of the last 28 days from before `testStart`: they mark days as observed, and nothing more. */
-  earlierMeals: readonly Meal[];
-  migraineDays: readonly HeadacheDay[];
   /** The readings around those meals. */
   readings: readonly Reading[];
-  unusualDays: OffScaleDays;
+  glucose: GlucoseSummary;
 }
 
-export function buildReport({
-  nowMs,
-  meals,
-  earlierMeals,
-  migraineDays,
-  readings,
-  foods,
-  ...copied
-}: ReportInput): Report {
-  const { zone, testStart } = copied;
-  const dayOf = (meal: Meal) => dateOfMeal(meal, zone);
+const FINDINGS = [
+  "testStart",
+  "testEnd",
+  "mealsFrom",
+  "meals",
+  "leftOut",
+  "readingCounts",
+  "glucose",
+  "tips",
+  "mixed",
+  "advice",
+] as const satisfies (keyof Report)[];
+
+/** The part of a report that comes from its test's meals and readings. */
+type Findings = Pick<Report, (typeof FINDINGS)[number]>;
+
+export const findingsIn = (report: Report) =>
+  Object.fromEntries(FINDINGS.filter((key) => key in report).map((key) => [key, report[key]])) as Findings;
+
+export function testFindings({ zone, foods, meals, readings, ...copied }: TestInput): Findings {
   const rated = rankMeals(meals);
   const manualCount = readings.filter((reading) => reading.source === "manual").length;
-  const lastTestDay = addDays(testStart, TEST_DAYS - 1);
+  const lastTestDay = addDays(copied.testStart, TEST_DAYS - 1);
   return {
     ...copied,
-    createdAt: toInstant(nowMs),
-    testEnd: rated.map(dayOf).reduce((latest, date) => (date > latest ? date : latest), lastTestDay),
+    testEnd: rated.map((meal) => dateOfMeal(meal, zone)).reduce((a, b) => (a > b ? a : b), lastTestDay),
     meals: rated,
     leftOut: countObstacles(meals),
     readingCounts: { manual: manualCount, import: readings.length - manualCount },
     ...deriveDiet(meals, rated, foods),
-    migraine: migraineTrend(migraineDays, [...earlierMeals, ...meals].map(dayOf), testStart, dateOf(nowMs, zone)),
   };
+}
+
+export function figuresOf({ testStart, mealsFrom, testEnd, meals, glucose }: Findings): TestFigures {
+  const rises = meals.map(({ iaucMgdlMin }) => iaucMgdlMin);
+  return {
+    from: mealsFrom ?? testStart,
+    to: testEnd,
+    counts: countRatings(meals),
+    medianIaucMgdlMin: rises.length > 0 ? Math.round(quantile(rises, 0.5)) : 0,
+    sensor: glucose?.sensor ?? null,
+  };
+}
+
+/** The totals that every report holds, whichever release reads it. A day is observed if it was answered. */
+function migraineTotals(diary: ReportDiary, testStart: string, history: History): Report["migraine"] {
+  function observed(span: Span) {
+    const { migraine, answered } = countDays(diary, span);
+    return { ...span, migraineDays: migraine, observedDays: answered };
+  }
+  const recent = lastDays(PERIOD_DAYS, diary.today);
+  const rate = summarise(diary, recent, baselineOf(history)).comparison?.migraineRate;
+  return {
+    total: observed({ from: testStart, to: diary.today }),
+    weeks: [],
+    last28: observed(recent),
+    ratePer30Days: rate === undefined ? null : (30 * rate) / PERIOD_DAYS,
+  };
+}
+
+const withoutId = <T extends object>(entry: T) =>
+  Object.fromEntries(Object.entries(entry).filter(([key]) => key !== "id")) as T;
+
+interface ReportInput extends Pick<Report, "zone" | "unit" | "email" | "history" | "unusualDays" | "firstTest"> {
+  nowMs: number;
+  findings: Findings;
+  diary: ReportDiary;
+}
+
+export function buildReport({ nowMs, findings, diary, firstTest, ...copied }: ReportInput) {
+  return {
+    ...copied,
+    ...findings,
+    ...(firstTest && { firstTest }),
+    createdAt: toInstant(nowMs),
+    migraine: migraineTotals(diary, findings.testStart, copied.history),
+    diary: {
+      ...diary,
+      // Notes are the patient's own, and are not for the doctor.
+      days: diary.days.map((day) => ({ ...withoutId(day), note: null })),
+      intakes: diary.intakes.map(withoutId),
+      weeks: diary.weeks.map(withoutId),
+    },
+  } satisfies Report;
 }

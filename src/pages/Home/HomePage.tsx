@@ -8,10 +8,11 @@ import { Loading } from "../parts/ui/States";
 import { AllergyNote } from "./AllergyNote";
 import { DoctorNotes } from "./DoctorNotes";
 import "./home.css";
-import { NextInTest, NextWithReport } from "./NextStep";
+import { NextInTest } from "./NextStep";
 import { RefusalNote } from "./RefusalNote";
 import { Standing } from "./Standing";
 import { WeekQuestion } from "./WeekQuestion";
+import { Weeks } from "./Weeks";
 
 export function HomePage() {
   const { report } = usePhase();
@@ -19,8 +20,7 @@ export function HomePage() {
   const { today } = useClock();
   return (
     <TabScreen title="Home">
-      <Standing />
-      {report && <NextWithReport />}
+      {report ? <Weeks /> : <Standing />}
       {!report && (progress ? <NextInTest progress={progress} /> : <Loading />)}
       {(report ?? progress) && (
         <>

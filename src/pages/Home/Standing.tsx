@@ -1,28 +1,20 @@
 import { usePhase, useTestProgress } from "../../data/currentTest";
-import { dateRange } from "../../data/text/dates";
 import { plural } from "../../data/text/words";
-import { MIN_EVALUABLE_MEALS, TEST_DAYS, type TestPhase } from "../../data/therapy/phase";
-
-const PHASE_NAMES: Record<TestPhase, string> = {
-  test: "Test phase",
-  evaluation: "Evaluation phase",
-  recommendation: "Recommendation phase",
-};
+import { MIN_EVALUABLE_MEALS, TEST_DAYS } from "../../data/therapy/phase";
 
 /** Where the patient stands in the test. */
 export function Standing() {
-  const { phase, testDay, report } = usePhase();
+  const { phase, testDay } = usePhase();
   const progress = useTestProgress();
-  const headline = {
-    test: `Test day ${testDay} of ${TEST_DAYS}`,
-    evaluation: `Your ${TEST_DAYS} days are done`,
-    recommendation: "Your results are in",
-  }[phase];
+  const [phaseName, headline] =
+    phase === "test"
+      ? ["Test phase", `Test day ${testDay} of ${TEST_DAYS}`]
+      : ["Evaluation phase", `Your ${TEST_DAYS} days are done`];
 
   return (
     <section className="stack tight" aria-label="Progress">
       <div>
-        <p className="detail">{PHASE_NAMES[phase]}</p>
+        <p className="detail">{phaseName}</p>
         <h2 className="headline">{headline}</h2>
       </div>
       <div className="days" aria-hidden="true">
@@ -30,8 +22,7 @@ export function Standing() {
           <span key={index} className={index < testDay ? "reached" : undefined} />
         ))}
       </div>
-      {report && <p className="detail">From your test of {dateRange(report.testStart, report.testEnd)}.</p>}
-      {!report && progress && (
+      {progress && (
         <div className="tally">
           <p>
             <strong>{progress.evaluableMeals}</strong> {plural(progress.evaluableMeals, "meal")} evaluated

@@ -10,7 +10,8 @@
   background: var(--hairline);
 }
 
-.days span:nth-child(8) {
+.days:not(.weeks) span:nth-child(8),
+.weeks span:nth-child(4n + 5) {
   margin-left: 6px;
 }
 

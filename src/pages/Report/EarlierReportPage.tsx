@@ -1,13 +1,41 @@
+import { useIonRouter } from "@ionic/react";
+import { trashOutline } from "ionicons/icons";
 import { useParams } from "react-router-dom";
+import { usePatient } from "../../data/patient";
+import { deleteReport } from "../../data/reports";
+import { useAttempt, useToast } from "../parts/shell/feedback";
 import { BackButton } from "../parts/shell/Screen";
 import { TabScreen } from "../parts/shell/TabScreen";
+import { Button } from "../parts/ui/Button";
 import { ReportView } from "./ReportView";
 
 export function EarlierReportPage() {
   const { reportId = "" } = useParams();
+  const { reports, testStart } = usePatient();
+  const router = useIonRouter();
+  const attempt = useAttempt();
+  const toast = useToast();
+
+  const goBack = () => router.push("/report", "back", "pop");
+  const isCurrent = (id: string) => reports.find((one) => one.id === id)?.testStart === testStart.date;
+  const show = (id: string) => (isCurrent(id) ? goBack() : router.push(`/report/earlier/${id}`, "none", "replace"));
+
+  async function remove() {
+    const undo = await deleteReport(reportId);
+    goBack();
+    toast("Report deleted.", { undo });
+  }
+
   return (
-    <TabScreen title="Earlier report" start={<BackButton to="/report" />}>
-      <ReportView id={reportId} />
+    <TabScreen title="Earlier report" start={<BackButton to="/report" />} scrollKey={reportId}>
+      <ReportView id={reportId} onShow={show}>
+        {/* My diet rests on the newest report, so that one stays. */}
+        {reports[0]?.id !== reportId && (
+          <Button kind="danger" icon={trashOutline} onClick={() => attempt(remove())}>
+            Delete this report
+          </Button>
+        )}
+      </ReportView>
     </TabScreen>
   );
 }

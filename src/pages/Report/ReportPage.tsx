@@ -37,12 +37,17 @@ function EarlierReports({ shownId }: { shownId: string | undefined }) {
 export function ReportPage() {
   const { report } = usePhase();
   const progress = useTestProgress();
-  return (
-    <TabScreen title="Report" scrollKey={report?.id}>
-      {report && <ReportView id={report.id} />}
-      {!report && (progress ? <Readiness progress={progress} /> : <Loading />)}
+  const otherTests = (
+    <>
       <TestActions />
       <EarlierReports shownId={report?.id} />
+    </>
+  );
+  return (
+    <TabScreen title="Report" scrollKey={report?.id}>
+      {report && <ReportView id={report.id}>{otherTests}</ReportView>}
+      {!report && (progress ? <Readiness progress={progress} /> : <Loading />)}
+      {!report && otherTests}
     </TabScreen>
   );
 }

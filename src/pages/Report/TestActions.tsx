@@ -1,18 +1,15 @@
-import { arrowUndoOutline, documentTextOutline, refreshOutline } from "ionicons/icons";
+import { arrowUndoOutline, refreshOutline } from "ionicons/icons";
 import { restartTest, undoRestart, usePhase, useTestProgress } from "../../data/currentTest";
 import { usePatient } from "../../data/patient";
 import { fullDate } from "../../data/text/dates";
 import { TEST_DAYS } from "../../data/therapy/phase";
 import { useAttempt, useConfirm } from "../parts/shell/feedback";
 import { Group, Row } from "../parts/ui/Group";
-import { Problem } from "../parts/ui/States";
-import { useMakeReport } from "./useMakeReport";
 
 export function TestActions() {
   const { testStart } = usePatient();
   const { phase, report } = usePhase();
   const progress = useTestProgress();
-  const { make, isMaking, problem } = useMakeReport();
   const confirm = useConfirm();
   const attempt = useAttempt();
 
@@ -32,27 +29,18 @@ export function TestActions() {
 
   if (!canRestart && !previousStart) return null;
   return (
-    <div className="stack tight">
-      <Group title="Your test">
-        {report && (
-          <Row icon={documentTextOutline} onClick={() => void make()}>
-            <span>{isMaking ? "Making your report…" : "Make a new report"}</span>
-            <span className="detail">With everything logged since this test began.</span>
-          </Row>
-        )}
-        {canRestart && (
-          <Row icon={refreshOutline} onClick={() => void askToRestart()}>
-            <span>Restart the test</span>
-            <span className="detail">Another {TEST_DAYS} days, from today.</span>
-          </Row>
-        )}
-        {previousStart && (
-          <Row icon={arrowUndoOutline} onClick={() => void askToUndo(previousStart)}>
-            Undo the restart
-          </Row>
-        )}
-      </Group>
-      <Problem>{problem}</Problem>
-    </div>
+    <Group title="Your test">
+      {canRestart && (
+        <Row icon={refreshOutline} onClick={() => void askToRestart()}>
+          <span>Restart the test</span>
+          <span className="detail">Another {TEST_DAYS} days, from today.</span>
+        </Row>
+      )}
+      {previousStart && (
+        <Row icon={arrowUndoOutline} onClick={() => void askToUndo(previousStart)}>
+          Undo the restart
+        </Row>
+      )}
+    </Group>
   );
 }

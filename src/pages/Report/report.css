@@ -1,21 +1,76 @@
-.week {
+.rises {
   display: grid;
-  grid-template-columns: repeat(7, 11px);
-  gap: 3px;
+  gap: 10px;
+  padding: 14px;
 }
 
-.week span {
-  height: 20px;
-  border: 1px dashed var(--outline);
-  border-radius: 2px;
+.rises > * + figcaption {
+  border-top: 0;
 }
 
-.week .observed {
-  border: 0;
-  background: var(--hairline);
+.rises ul {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(5.5rem, 1fr));
+  gap: 12px;
+  list-style: none;
 }
 
-.week .hurt {
-  border: 0;
-  background: var(--migraine);
+.rises li {
+  display: grid;
+  align-content: start;
+}
+
+.rises li > svg {
+  width: 100%;
+  height: 88px;
+  margin-bottom: 6px;
+  overflow: visible;
+}
+
+.rises .line {
+  stroke-width: 1.25;
+  opacity: 0.6;
+}
+
+.rises .rating {
+  font-size: var(--detail);
+  font-weight: 400;
+}
+
+.month-strip {
+  --mark: 16px;
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(1.5rem, 1fr));
+  gap: 6px 2px;
+  list-style: none;
+}
+
+.month-strip li {
+  position: relative;
+  display: grid;
+  place-content: start center;
+  justify-items: center;
+  gap: 2px;
+}
+
+.day-profile {
+  position: relative;
+  color: var(--accent);
+}
+
+.day-profile svg {
+  display: block;
+  width: 100%;
+  height: 150px;
+}
+
+.day-profile span {
+  position: absolute;
+  left: 0;
+  translate: 0 -100%;
+}
+
+.day-profile-times {
+  display: flex;
+  justify-content: space-between;
 }

@@ -1,16 +1,17 @@
 import type { AdviceOutline } from "../advice";
 import type { AdviceItem } from "../adviceItems";
 import { SHAPE_WIDTH, withShape } from "./figures";
+import type { Part } from "./fitting";
 import { paragraph, row, section, space, wideParagraph, type Block } from "./layout";
 import type { Pen } from "./pen";
 import { TEXT } from "./style";
 
-const LABEL_WIDTH = 96;
+const LABEL_WIDTH = 84;
 const LINES_FOR_A_POINT = 2;
 const ITEM_GAP = 4;
 
 /** The main advice for page 1. Its height is bounded, whatever the foods are called. */
-export function adviceSummary(pen: Pen, { heading, summary, withheld }: AdviceOutline) {
+export function adviceSummary(pen: Pen, { heading, summary, withheld }: AdviceOutline): Part {
   const points = summary.map(({ label, text }) =>
     row(
       pen,
@@ -18,11 +19,8 @@ export function adviceSummary(pen: Pen, { heading, summary, withheld }: AdviceOu
       { text, x: LABEL_WIDTH, maxLines: LINES_FOR_A_POINT },
     ),
   );
-  return section(
-    pen,
-    heading,
-    withheld ? [...points, row(pen, { text: withheld, style: TEXT.note, maxLines: LINES_FOR_A_POINT })] : points,
-  );
+  const note = withheld ? [row(pen, { text: withheld, style: TEXT.note, maxLines: LINES_FOR_A_POINT })] : [];
+  return { name: heading, items: [...points, ...note] };
 }
 
 function itemBlock(pen: Pen, { title, rating, evidence, note }: AdviceItem): Block {

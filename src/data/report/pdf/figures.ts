@@ -1,7 +1,6 @@
 import type { jsPDF } from "jspdf";
-import type { Observed, RatedMeal } from "../../schema/report";
+import type { RatedMeal } from "../../schema/report";
 import type { Rating } from "../../schema/vocabulary";
-import { daysBetween } from "../../time/calendar";
 import { fitCurve, type CurveScale } from "../curveScale";
 import { decorated, type Block } from "./layout";
 import { BODY, COLOURS, RATING_COLOURS, TEXT } from "./style";
@@ -18,7 +17,7 @@ interface Point {
   y: number;
 }
 
-function trace(doc: jsPDF, points: Point[]) {
+export function trace(doc: jsPDF, points: Point[]) {
   points.forEach(({ x, y }, index) => (index === 0 ? doc.moveTo(x, y) : doc.lineTo(x, y)));
   return doc;
 }
@@ -62,13 +61,4 @@ export function drawCurve(doc: jsPDF, meal: RatedMeal, scale: CurveScale, { x, y
   doc.line(x, baselineY, x + width, baselineY).setLineDashPattern([], 0);
   trace(doc.setDrawColor(RATING_COLOURS[meal.rating]).setLineWidth(1).setLineJoin("round"), points).stroke();
   return baselineY;
-}
-
-/** A full week fills the box: dark for migraine days, grey for other observed days, empty for the rest. */
-export function drawWeekBar(doc: jsPDF, week: Observed, { x, y, width, height }: Box) {
-  const widthOf = (days: number) => (width * days) / 7;
-  if (week.observedDays > 0) doc.setFillColor(COLOURS.shade).rect(x, y, widthOf(week.observedDays), height, "F");
-  if (week.migraineDays > 0) doc.setFillColor(COLOURS.migraine).rect(x, y, widthOf(week.migraineDays), height, "F");
-  doc.setDrawColor(COLOURS.soft).setLineWidth(0.4);
-  doc.rect(x, y, widthOf(daysBetween(week.from, week.to) + 1), height, "S");
 }

@@ -1,4 +1,4 @@
-import type { Pen } from "./pen";
+import { SHARE_BEFORE_ANCHOR, type Align, type Pen } from "./pen";
 import { BODY, PAGE, TEXT, type TextStyle } from "./style";
 
 /** The least that a page break never divides. It is measured before it is drawn, which lets page 1 be fitted. */
@@ -14,60 +14,78 @@ export const heightOf = (lines: readonly Line[]) => lines.reduce((sum, line) => 
 
 export const space = (height: number): Line => ({ height, draw() {} });
 
-interface Cell {
-  text: string;
+export interface Cell {
+  /** Each of several texts begins a line. */
+  text: string | string[];
   style?: TextStyle;
   /** From the left of the section's body. */
   x?: number;
   width?: number;
   maxLines?: number;
+  align?: Align;
 }
+
+const UNDIVIDED_LINES = 6;
 
 /** Texts side by side, each wrapped within its own width. */
 export function row(pen: Pen, ...cells: Cell[]): Block {
-  const columns = cells.map(({ text, style = TEXT.body, x = 0, width = BODY.width - x, maxLines }) => ({
-    lines: pen.wrap(text, style, width, maxLines),
+  const columns = cells.map(({ text, style = TEXT.body, x = 0, width = BODY.width - x, maxLines, align = "left" }) => ({
+    lines: [text].flat().flatMap((part) => pen.wrap(part, style, width, maxLines)),
     style,
-    left: BODY.left + x,
+    align,
+    anchor: BODY.left + x + SHARE_BEFORE_ANCHOR[align] * width,
   }));
-  return Array.from({ length: Math.max(...columns.map(({ lines }) => lines.length)) }, (_, index) => ({
-    height: Math.max(...columns.map(({ style }) => style.lineHeight)),
-    draw(top) {
-      for (const { lines, style, left } of columns) if (lines[index]) pen.write(lines[index], style, left, top);
-    },
-  }));
+  const count = Math.max(...columns.map(({ lines }) => lines.length));
+  const lineHeight = Math.max(...columns.map(({ style }) => style.lineHeight));
+  // Cell by cell, which is the order in which a screen reader or a search then finds the text.
+  return Array.from({ length: Math.ceil(count / UNDIVIDED_LINES) }, (_, index) => {
+    const first = index * UNDIVIDED_LINES;
+    return {
+      height: lineHeight * Math.min(UNDIVIDED_LINES, count - first),
+      draw(top) {
+        for (const { lines, style, anchor, align } of columns) {
+          lines.slice(first, first + UNDIVIDED_LINES).forEach((line, at) => {
+            if (line) pen.write(line, style, anchor, top + at * lineHeight, align);
+          });
+        }
+      },
+    };
+  });
 }
 
 export const paragraph = (pen: Pen, text: string, style: TextStyle = TEXT.body) => row(pen, { text, style });
 
+/** Where the column of section names begins, from the left of the body. */
+export const MARGIN_X = PAGE.left - BODY.left;
+
 /** Across the column of section names too. */
 export const wideParagraph = (pen: Pen, text: string, style: TextStyle, maxLines?: number) =>
-  row(pen, { text, style, maxLines, x: PAGE.left - BODY.left });
+  row(pen, { text, style, maxLines, x: MARGIN_X });
 
 /** Draws something more at the top of a block's first line. */
 export const decorated = (block: Block, decorate: (top: number) => void): Block =>
   block.map((line, index) => (index > 0 ? line : { ...line, draw: (top) => (decorate(top), line.draw(top)) }));
 
-const SECTION_PADDING = 6;
+const SECTION_PADDING = 5;
 
 /** A rule, the name on the left, and the blocks beside it. */
 export function section(pen: Pen, name: string, [first = [], ...others]: Block[]): Block[] {
   const opening = decorated([space(SECTION_PADDING), ...first], (top) => {
     pen.rule(top);
-    pen.wrap(name, TEXT.label, BODY.left - PAGE.left - 8).forEach((text, index) => {
+    pen.wrap(name, TEXT.label, BODY.nameWidth).forEach((text, index) => {
       pen.write(text, TEXT.label, PAGE.left, top + SECTION_PADDING + index * TEXT.label.lineHeight);
     });
   });
   return [opening, ...others, [space(SECTION_PADDING)]];
 }
 
-/** Draws from `top` on, adding pages as needed, and returns where it ended. */
-export function flow(pen: Pen, blocks: readonly Block[], top: number) {
+/** Draws from `top` on, and returns where it ended. Each page that it adds begins with `header`. */
+export function flow(pen: Pen, blocks: readonly Block[], top: number, header: Block = []) {
   let y = top;
   function makeRoom(height: number) {
-    if (y + height <= PAGE.bottom || height > PAGE.bottom - PAGE.top) return;
+    if (y + height <= PAGE.bottom || height > PAGE.bottom - PAGE.top - heightOf(header)) return;
     pen.doc.addPage();
-    y = PAGE.top;
+    y = flow(pen, [header], PAGE.top);
   }
   for (const block of blocks) {
     makeRoom(heightOf(block));

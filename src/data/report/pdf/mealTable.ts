@@ -1,31 +1,37 @@
-import { autoTable, type CellHookData, type Styles } from "jspdf-autotable";
 import type { RatedMeal } from "../../schema/report";
 import type { RankedOutline } from "../rankedMeals";
 import { drawCurve, drawShape, SHAPE_WIDTH } from "./figures";
-import { decorated, flow, heightOf, row, space, wideParagraph, type Block } from "./layout";
-import { FONT_NAME, type Pen } from "./pen";
-import { BODY, COLOURS, PAGE, TEXT } from "./style";
+import { decorated, flow, heightOf, MARGIN_X, row, space, wideParagraph, type Block, type Cell } from "./layout";
+import type { Pen } from "./pen";
+import { BODY, COLOURS, PAGE, TEXT, type TextStyle } from "./style";
 
-const CURVE = { width: 78, height: 32 };
+const CURVE = { width: 78, height: 24 };
 const PADDING = 3;
-const ROW_HEIGHT = CURVE.height + 2 * PADDING;
-const TABLE_HEAD_HEIGHT = 26;
 const KEY_HEIGHT = 52;
 
-const COLUMN_STYLES: Record<keyof RankedOutline["columns"], Partial<Styles>> = {
-  rank: { cellWidth: 27, halign: "right" },
-  when: { cellWidth: 74, cellPadding: { vertical: PADDING, left: 7 } },
-  foods: { cellWidth: 114 },
-  rating: { cellWidth: 65, cellPadding: { vertical: PADDING, left: PADDING + SHAPE_WIDTH } },
-  iauc: { cellWidth: 50, halign: "right", fontStyle: "bold" },
-  baseline: { cellWidth: 42, halign: "right" },
-  peak: { cellWidth: 40, halign: "right" },
-  curve: { cellWidth: CURVE.width + 9, halign: "center" },
+type Column = keyof RankedOutline["columns"];
+
+const PLACES: Record<Column, Omit<Cell, "text">> = {
+  rank: { x: MARGIN_X, width: 20, align: "right" },
+  when: { x: MARGIN_X + 28, width: 70 },
+  foods: { x: MARGIN_X + 100, width: 128 },
+  rating: { x: MARGIN_X + 232 + SHAPE_WIDTH, width: 52 },
+  iauc: { x: MARGIN_X + 296, width: 44, align: "right", style: TEXT.figure },
+  baseline: { x: MARGIN_X + 340, width: 38, align: "right" },
+  peak: { x: MARGIN_X + 378, width: 34, align: "right" },
+  curve: { x: BODY.width - CURVE.width - 2 },
 };
+
+const cellsOf = (texts: Record<Column, Cell["text"]>, style?: TextStyle) =>
+  (Object.keys(PLACES) as Column[]).map((column): Cell => ({
+    ...PLACES[column],
+    text: texts[column],
+    style: style ?? PLACES[column].style ?? TEXT.table,
+  }));
 
 /** The heading, and the steepest meal's curve with its axes named: the key to all the curves below. */
 function introduction(pen: Pen, { heading, note, axes, meals, scale }: RankedOutline): Block {
-  const explanation = row(pen, { text: note, style: TEXT.soft, x: PAGE.left - BODY.left, width: 320 });
+  const explanation = row(pen, { text: note, style: TEXT.soft, x: MARGIN_X, width: 320 });
 
   function drawKey(top: number) {
     const box = { x: PAGE.right - CURVE.width - 2, y: top + 5, width: CURVE.width, height: KEY_HEIGHT };
@@ -43,52 +49,25 @@ function introduction(pen: Pen, { heading, note, axes, meals, scale }: RankedOut
   return decorated([...block, space(Math.max(4, KEY_HEIGHT + 20 - heightOf(block)))], drawKey);
 }
 
-function cellsOf(pen: Pen, ranked: RankedOutline, meal: RatedMeal) {
-  const { day, time, type, foods, peak, ...others } = ranked.describe(meal);
-  return { ...others, when: `${day}\n${time} ${type}`, foods: pen.printable(foods), peak: peak.join("\n"), curve: "" };
+function mealRow(pen: Pen, ranked: RankedOutline, meal: RatedMeal): Block {
+  const { day, time, type, ...others } = ranked.describe(meal);
+  const lines = row(pen, ...cellsOf({ ...others, when: [day, `${time} ${type}`], curve: [] }));
+  const filler = space(PADDING + Math.max(0, CURVE.height - heightOf(lines)));
+  const drawn = decorated(lines, (top) => {
+    drawShape(pen.doc, meal.rating, BODY.left + PLACES.rating.x! - SHAPE_WIDTH, top + TEXT.table.lineHeight / 2);
+    drawCurve(pen.doc, meal, ranked.scale, { ...CURVE, x: BODY.left + PLACES.curve.x!, y: top });
+  });
+  return [space(PADDING), ...drawn, filler, { height: 0, draw: (top) => pen.rule(top) }];
 }
 
 /** Draws from `top` on, and returns where the table ends on its last page. */
 export function drawMealTable(pen: Pen, ranked: RankedOutline, top: number) {
-  const { meals, scale, columns } = ranked;
-  if (meals.length === 0) return top;
-  const { doc } = pen;
-  const firstRows = TABLE_HEAD_HEIGHT + 2 * ROW_HEIGHT;
-  const startY = flow(pen, [[...introduction(pen, ranked), space(firstRows)]], top) - firstRows;
-  let endY = startY;
-
-  function drawFigures({ section, row, column, cell }: CellHookData) {
-    endY = cell.y + cell.height;
-    // The part of a row that runs on to another page has the index -1.
-    const meal = section === "body" ? meals[row.index] : undefined;
-    if (!meal) return;
-    const middleY = cell.y + cell.height / 2;
-    if (column.dataKey === "rating") drawShape(doc, meal.rating, cell.x + PADDING, middleY - 0.5);
-    if (column.dataKey === "curve") {
-      drawCurve(doc, meal, scale, { ...CURVE, x: PAGE.right - CURVE.width - 2, y: middleY - CURVE.height / 2 });
-    }
-  }
-
-  const head = Object.entries(COLUMN_STYLES).map(
-    ([key, styles]) => [key, { content: columns[key as keyof typeof columns].join("\n"), styles }] as const,
-  );
-  autoTable(doc, {
-    startY,
-    theme: "plain",
-    rowPageBreak: "avoid",
-    margin: {
-      left: PAGE.left,
-      right: doc.internal.pageSize.getWidth() - PAGE.right,
-      top: PAGE.top,
-      bottom: doc.internal.pageSize.getHeight() - PAGE.bottom,
-    },
-    styles: { font: FONT_NAME, fontSize: 8.5, cellPadding: PADDING, valign: "middle", textColor: COLOURS.ink },
-    headStyles: { fontSize: 8, textColor: COLOURS.accent, lineColor: COLOURS.accent, lineWidth: { bottom: 1.5 } },
-    bodyStyles: { minCellHeight: ROW_HEIGHT, lineColor: COLOURS.hairline, lineWidth: { bottom: 0.4 } },
-    columnStyles: COLUMN_STYLES,
-    head: [Object.fromEntries(head)],
-    body: meals.map((meal) => cellsOf(pen, ranked, meal)),
-    didDrawCell: drawFigures,
-  });
-  return endY;
+  const [first, ...others] = ranked.meals.map((meal) => mealRow(pen, ranked, meal));
+  if (!first) return top;
+  const header: Block = [
+    ...row(pen, ...cellsOf(ranked.columns, TEXT.column)),
+    { height: PADDING, draw: (y) => pen.rule(y + PADDING, COLOURS.accent, 1) },
+  ];
+  const y = flow(pen, [[...introduction(pen, ranked), ...header, ...first]], top);
+  return flow(pen, others, y, header);
 }

@@ -1,64 +1,91 @@
 import { jsPDF } from "jspdf";
+import { baselineIn, breakLines, runsOf, type Lettering, type Run } from "./lettering";
 import { COLOURS, PAGE, type TextStyle } from "./style";
 
 /** TrueType files in base64. jsPDF's built-in fonts would corrupt anything beyond Latin-1. */
 export type Fonts = Record<TextStyle["weight"], string>;
 
-export const FONT_NAME = "Roboto";
+export type Align = "left" | "center" | "right";
 
-export const MISSING_GLYPH_MARK = "\ufffd";
+const FONT_NAME = "Roboto";
+
+export const SHARE_BEFORE_ANCHOR: Record<Align, number> = { left: 0, center: 0.5, right: 1 };
 
 /** All text goes through a pen, because jsPDF silently drops what the font cannot show. */
 export class Pen {
   readonly doc = new jsPDF({ unit: "pt", format: "a4", compress: true, putOnlyUsedFonts: true, floatPrecision: 2 });
-  hasMarkedGlyph = false;
   private readonly glyphs: { characterToGlyph(code: number): number };
+  /** A year's meals name the same foods again and again. */
+  private readonly pictures = new Map<string, string>();
 
-  constructor(fonts: Fonts) {
+  constructor(
+    fonts: Fonts,
+    private readonly lettering: Lettering,
+  ) {
     for (const [weight, file] of Object.entries(fonts)) {
       this.doc.addFileToVFS(weight, file).addFont(weight, FONT_NAME, weight);
     }
     this.glyphs = this.doc.setFont(FONT_NAME).getFont().metadata as Pen["glyphs"];
   }
 
-  /** One line of characters that the font has. Accents are composed, since jsPDF cannot place a separate one. */
-  printable(text: string) {
+  private readonly has = (text: string) =>
+    (text.match(/[^ -~]/gu) ?? []).every((character) => this.glyphs.characterToGlyph(character.codePointAt(0)!) !== 0);
+
+  /**
+   * One line without invisible characters, except the joiners that shape a script which the device draws. Accents are
+   * composed, since jsPDF cannot place a separate one.
+   */
+  private printable(text: string) {
     return text
-      .replace(/\p{Default_Ignorable_Code_Point}/gu, "")
+      .replace(/(?<=(.?))\p{Default_Ignorable_Code_Point}/gu, (invisible, before: string) =>
+        /\p{Join_Control}|\p{Variation_Selector}/u.test(invisible) && !this.has(before) ? invisible : "",
+      )
       .replace(/[\s\p{Cc}]+/gu, " ")
       .trim()
-      .normalize("NFC")
-      .replace(/[^ -~]/gu, (character) => (this.has(character) ? character : this.standInFor(character)));
-  }
-
-  private has(text: string) {
-    return [...text].every((character) => this.glyphs.characterToGlyph(character.codePointAt(0)!) !== 0);
-  }
-
-  /** Full-width letters and the like have a plain form. Anything else is marked. */
-  private standInFor(character: string) {
-    const plain = character.normalize("NFKC");
-    if (this.has(plain)) return plain;
-    this.hasMarkedGlyph = true;
-    return MISSING_GLYPH_MARK;
+      .normalize("NFC");
   }
 
   private use({ size, weight }: TextStyle) {
     return this.doc.setFont(FONT_NAME, weight).setFontSize(size);
   }
 
+  private widthOfRun({ text, isDrawn }: Run, style: TextStyle) {
+    return isDrawn ? this.lettering.widthOf(text, style) : this.use(style).getTextWidth(text);
+  }
+
+  widthOf(line: string, style: TextStyle) {
+    return runsOf(line, this.has).reduce((sum, run) => sum + this.widthOfRun(run, style), 0);
+  }
+
   /** A word that is wider than the line is broken. Text beyond `maxLines` gives way to an ellipsis. */
   wrap(text: string, style: TextStyle, width: number, maxLines = Infinity): string[] {
-    const lines = this.use(style).splitTextToSize(this.printable(text), width) as string[];
+    const printable = this.printable(text);
+    const lines = this.has(printable)
+      ? (this.use(style).splitTextToSize(printable, width) as string[])
+      : breakLines(printable, (line) => this.widthOf(line, style) <= width);
     if (lines.length <= maxLines) return lines;
     const [last] = this.wrap(lines[maxLines - 1]!, style, width - style.size);
     return [...lines.slice(0, maxLines - 1), `${last}…`];
   }
 
   /** Writes one line, whose box begins at `top`. */
-  write(text: string, style: TextStyle, x: number, top: number, align: "left" | "center" | "right" = "left") {
-    const baselineY = top + style.lineHeight / 2 + 0.35 * style.size;
-    this.use(style).setTextColor(style.colour).text(this.printable(text), x, baselineY, { align });
+  write(text: string, style: TextStyle, x: number, top: number, align: Align = "left") {
+    const line = this.printable(text);
+    let left = align === "left" ? x : x - SHARE_BEFORE_ANCHOR[align] * this.widthOf(line, style);
+    runsOf(line, this.has).forEach((run, index, runs) => {
+      if (run.isDrawn) this.draw(run, style, left, top);
+      else
+        this.use(style)
+          .setTextColor(style.colour)
+          .text(run.text, left, top + baselineIn(style));
+      if (index < runs.length - 1) left += this.widthOfRun(run, style);
+    });
+  }
+
+  private draw(run: Run, style: TextStyle, left: number, top: number) {
+    const key = JSON.stringify([run.text, style]);
+    if (!this.pictures.has(key)) this.pictures.set(key, this.lettering.pictureOf(run.text, style));
+    this.doc.addImage(this.pictures.get(key)!, "JPEG", left, top, this.widthOfRun(run, style), style.lineHeight, key);
   }
 
   rule(y: number, colour = COLOURS.hairline, thickness = 0.5) {

@@ -1,13 +1,17 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { baselineComparison, completeness, historyRows } from "../../text/findings";
+import { MEDICINE_CLASSES } from "../../schema/headacheVocabulary";
+import { VERSION_1 } from "../../store/testing/version1";
+import { completeness, historyRows } from "../../text/findings";
 import { DISCLAIMER } from "../../text/notices";
-import { diaryOf, foodsOf, HISTORY, reportOn, sampleReport, SEEDED } from "../../therapy/testing/diaries";
+import { diaryOf, foodsOf, HISTORY, morningOfDay, reportOn, sampleReport, SEEDED } from "../../therapy/testing/diaries";
+import { anyDiary, attack, free, freeDays, intake, numbers } from "../../therapy/testing/headaches";
 import { datesBetween } from "../../time/calendar";
 import { reportOutline } from "../outline";
 import { readPdf } from "./testing/readPdf";
 
-const followUps = (report) => reportOutline(report, report.history, foodsOf()).followUps.points;
+const outlineOf = (report) => reportOutline(report, foodsOf(report.history));
+const followUps = (report) => outlineOf(report).followUps.points;
 const numbered = (count, nameOf) => Array.from({ length: count }, (_, index) => nameOf(index + 10));
 const withFoods = (...foods) => reportOn(diaryOf(foods.map((food) => ["amber", [food]])));
 const count = (text, part) => text.split(part).length - 1;
@@ -22,30 +26,81 @@ function expectCleanPages({ pages }) {
   }
 }
 
+const TWO_MEALS = diaryOf([
+  ["red", ["Rice"]],
+  ["green", ["Eggs"]],
+]);
+
 describe("page 1", () => {
-  test("alone holds the patient, period, history, migraine days, completeness, advice and disclaimer", async () => {
-    const report = sampleReport({ history: { ...HISTORY, preventiveMeds: ["Topiramate"], allergies: ["Kiwi"] } });
-    const { summary } = await readPdf(report);
+  test("on day 15 holds the patient, her days, medicines, history, test, advice and the disclaimer", async () => {
+    const answers = { name: "Ada Example", birthDate: "1990-02-01", sex: "female", preventiveMeds: ["Topiramate"] };
+    const report = sampleReport({ history: { ...HISTORY, ...answers, allergies: ["Kiwi"] } });
+    const { summary, text } = await readPdf(report);
     for (const part of [
-      "patient@example.org",
-      "Test period: 2 Mar to 15 Mar 2026",
-      ...historyRows(report.history).map((row) => row.join(" ")),
-      "3 in 14 days observed",
-      baselineComparison(report),
-      completeness(report),
-      ...reportOutline(report, report.history, foodsOf()).advice.summary.map(({ label }) => label),
+      "Ada Example born 1 Feb 1990 · female · patient@example.org",
       "flagged nothing",
+      "Baseline Recalled 2 Mar 2026 A month 6",
+      "Before advice 2 Mar to 15 Mar 2026 14 of 14 3 3 0 0 5.7 too few days",
+      "Preventive Topiramate",
+      "Food allergies: Kiwi.",
+      "Sensor on 14 days: mean 99 mg/dL; 97% of the time at 70 to 140 mg/dL",
+      ...outlineOf(report).advice.summary.map(({ label }) => label),
       DISCLAIMER,
     ]) {
       expect(summary).toContain(part);
     }
-    expect(summary).not.toContain("see page");
+    expect(summary).not.toMatch(/page \d\./);
+    for (const part of [completeness(report), ...historyRows(report.history).map((row) => row.join(" "))]) {
+      expect(text).toContain(part);
+    }
   });
+
+  test("gives a rise in a period with gaps by the logged days, not by the rate", async () => {
+    const migraineDays = [...numbers(15, 22).map((number) => attack(number)), ...freeDays(23, 34)];
+    const { summary } = await readPdf(reportOn({ ...TWO_MEALS, migraineDays }, { nowMs: morningOfDay(43) }));
+    expect(summary).toContain("20 of 28 8 8 0 0 6.0 +2.4 or more");
+  });
+
+  test("after three years gives the latest periods and months, and says where the others are", async () => {
+    const migraineDays = numbers(1, 1100).map((number) => (number % 6 === 0 ? attack(number) : free(number)));
+    const pdf = await readPdf(reportOn({ ...TWO_MEALS, migraineDays }, { nowMs: morningOfDay(1100) }));
+    expectCleanPages(pdf);
+    expect(pdf.summary).toMatch(/Baseline.*to 5 Mar 2029 22 of 22.*Days before 11 Jan 2028 are not in this report/);
+    expect(pdf.summary).toMatch(/Mar 2029.*The earlier ones are on page 2\./);
+    expect(pdf.pages[1].text).toMatch(/^Continued from page 1.*Jan 2028/);
+  });
+
+  test("of any diary gives a change only for periods with 20 answered days, and stays one page", async () => {
+    await fc.assert(
+      fc.asyncProperty(anyDiary, async ({ days, intakes }) => {
+        const report = reportOn({ ...TWO_MEALS, migraineDays: days, intakes }, { nowMs: morningOfDay(105) });
+        for (const { answered, change } of outlineOf(report).headaches.rows) {
+          expect(change === "too few days").toBe(parseInt(answered) < 20);
+        }
+        const pdf = await readPdf(report);
+        expectCleanPages(pdf);
+        expect(pdf.summary).toContain(DISCLAIMER);
+      }),
+      { ...SEEDED, numRuns: 12 },
+    );
+  });
+});
+
+test("a report of 0.1.0 prints whole, with its migraine days as a count and never as a share", async () => {
+  const [stored] = VERSION_1.exported.reports;
+  const attacksOnly = { migraineDays: 4, observedDays: 5 };
+  const { total, weeks } = stored.migraine;
+  const migraine = { total: { ...total, ...attacksOnly }, weeks: [{ ...weeks[0], ...attacksOnly }, weeks[1]] };
+  const pdf = await readPdf({ ...stored, migraine: { ...stored.migraine, ...migraine, ratePer30Days: 24 } });
+  expectCleanPages(pdf);
+  expect(pdf.summary).toContain("1 Mar to 7 Mar 2027 ≥ 4 8 Mar to 14 Mar 2027 – 4 migraine days logged from 1 Mar");
+  expect(pdf.summary).not.toMatch(/observed|24\.0/);
+  expect(pdf.text).toMatch(/Propranolol.*Kiwi.*Eggs, Spinach.*борщ.*żurek.*Cornflakes/);
 });
 
 test("every list, title and sentence of the outline's advice is printed", async () => {
   const report = sampleReport();
-  const { lists, caveat } = reportOutline(report, report.history, foodsOf()).advice;
+  const { lists, caveat } = outlineOf(report).advice;
   const { text } = await readPdf(report);
   const parts = lists.flatMap(({ heading, items }) => [heading, ...items.flatMap((one) => [one.title, one.evidence])]);
   expect(parts.length).toBeGreaterThan(10);
@@ -54,32 +109,38 @@ test("every list, title and sentence of the outline's advice is printed", async 
 
 describe("a crowded report", () => {
   const days = datesBetween("2026-03-10", "2026-03-28");
-  const crowded = (entries, preventiveMeds, allergies, changes) =>
-    reportOn(diaryOf(entries), {
-      nowMs: Date.parse("2027-03-01T12:00Z"),
-      history: { ...HISTORY, doctorDiagnosis: false, migraineDaysPerMonth: 20, preventiveMeds, allergies },
-      unusualDays: { low: days, high: days },
-      ...changes,
-    });
+  const everyDay = numbers(1, 365);
+  const crowded = (entries, names, changes) =>
+    reportOn(
+      {
+        ...diaryOf(entries),
+        migraineDays: everyDay.map((number) => ({ ...attack(number), aura: true, nausea: true, period: true })),
+        intakes: MEDICINE_CLASSES.flatMap((kind, at) => everyDay.map((number) => intake(number, kind, names[at]))),
+        weeks: numbers(1, 12).map((number) => ({ number, change: { id: "a", sentence: names[number], foods: [] } })),
+      },
+      {
+        nowMs: morningOfDay(365),
+        history: {
+          ...{ ...HISTORY, doctorDiagnosis: false, migraineDaysPerMonth: 20, contraception: "unsure", name: names[0] },
+          ...{ preventiveMeds: names, acuteMeds: names, earlierPreventives: names, allergies: names },
+        },
+        unusualDays: { low: days, high: days },
+        ...changes,
+      },
+    );
 
   test("keeps page 1 whole, cuts no follow-up, and gives the rest on the pages that it names", async () => {
-    const [medicines, allergies] = [numbered(30, (n) => `Medicine${n}`), numbered(30, (n) => `Allergen${n}`)];
     const entries = numbered(40, (n) => [n < 30 ? "green" : "red", [`Dish${n}`]]).flatMap((meal) => [meal, meal]);
-    const report = crowded(entries, medicines, allergies);
+    const names = numbered(30, (n) => `Name${n}`);
+    const report = crowded(entries, names);
     const pdf = await readPdf(report);
     expectCleanPages(pdf);
-    for (const line of [...followUps(report), DISCLAIMER]) expect(pdf.summary).toContain(line);
+    expect(followUps(report)).toHaveLength(11);
+    for (const line of [...followUps(report), "Baseline", DISCLAIMER]) expect(pdf.summary).toContain(line);
 
-    const pointers = [...pdf.summary.matchAll(/and (\d+) more, see page (\d+)/g)];
-    const topics = [/Medicine\d\d/g, /Allergen\d\d/g, /No entries|\d in \d days observed/g];
-    const continued = pdf.text.slice(pdf.text.indexOf("Continued from page 1"), pdf.text.lastIndexOf("Food advice"));
-    expect(pointers).toHaveLength(topics.length);
-    topics.forEach((topic, index) => {
-      const [, more, page] = pointers[index];
-      expect(continued.match(topic)).toHaveLength(Number(more));
-      expect(pdf.pages[page - 1].text).toContain(continued.match(topic)[0]);
-      expect(pdf.summary.match(topic).length + Number(more)).toBe([30, 30, 52][index]);
-    });
+    const [, page] = pdf.summary.match(/Changes tried See page (\d+)/);
+    expect(pdf.pages[page - 1].text).toMatch(/Name11 .*Week 1: no check-in/);
+    expect(pdf.text).toContain(`Earlier preventives ${names.slice(0, 5).join(", ")}`);
   });
 
   test("keeps page 1 whole with every field at its limit and every kind of advice", async () => {
@@ -88,17 +149,14 @@ describe("a crowded report", () => {
       ...["green", "green", "red", "red"].map((rating) => [rating, numbered(50, wide(300)), "breakfast"]),
       ...numbered(6, (n) => [n < 13 ? "green" : "red", [wide(300)(n + 100)]]),
     ];
-    const longest = numbered(30, wide(100));
-    const report = crowded(entries, longest, longest, { email: `${"w".repeat(242)}@example.org`, unit: "mmol" });
-    for (const why in report.leftOut) report.leftOut[why] = 1000;
-    report.readingCounts.manual = 1000;
+    const report = crowded(entries, numbered(30, wide(100)), { email: `${"w".repeat(242)}@example.org`, unit: "mmol" });
     const pdf = await readPdf(report);
     expectCleanPages(pdf);
     for (const line of [...followUps(report), "Food advice", DISCLAIMER]) expect(pdf.summary).toContain(line);
     expect(count(pdf.text.slice(pdf.text.indexOf("All meals, smallest")), "W")).toBeGreaterThanOrEqual(4 * 50 * 298);
   });
 
-  test("lists every meal of a year", async () => {
+  test("lists every meal of a report that holds a year of them", async () => {
     const report = sampleReport({}, 350);
     const { text } = await readPdf(report);
     const ranks = [...text.matchAll(/(\d+) \w{3} \d+ \w{3,4} \d\d:\d\d/g)].map(([, rank]) => Number(rank));
@@ -114,12 +172,12 @@ describe("the ranked meals and the method", () => {
   diary.meals[0].items[0].portion = "200 g";
 
   test("give rank, local time, foods, portions, rating, iAUC, baseline and peak", async () => {
-    const { pages } = await readPdf(reportOn(diary));
-    expect(pages[1].text).toContain(
+    const { text } = await readPdf(reportOn(diary));
+    expect(text).toContain(
       "1 Mon 2 Mar 09:00 Breakfast Eggs Small rise 1050 90 100 30 min " +
         "2 Mon 2 Mar 06:00 Dinner Rice (200 g), Curry Large rise 6300 90 150 30 min",
     );
-    expect(pages[1].text).toMatch(/local time.*one scale.*−15 mg\/dL to \+70 mg\/dL/);
+    expect(text).toMatch(/local time.*one scale.*−15 mg\/dL to \+70 mg\/dL/);
   });
 
   test("follow the report's own zone and unit throughout", async () => {
@@ -130,7 +188,7 @@ describe("the ranked meals and the method", () => {
 
   test("name the colours, the limits as the app's own, and the source", async () => {
     const { text } = await readPdf(reportOn(diary));
-    expect(text).toMatch(/Rated green: iAUC below 2000.*Rated amber.*Rated red: iAUC 4000 or more/);
+    expect(text).toMatch(/green below 2000, amber 2000 to below 4000, red 4000 or more/);
     expect(text).toMatch(/app's own.*Brouns et al\. 2005/);
   });
 });
@@ -156,20 +214,24 @@ describe("what the patient typed", () => {
   test.each([
     ["Polish, Cyrillic and signs print as they are", "żurek, борщ ≥ ½", "żurek, борщ ≥ ½"],
     ["decomposed accents join their letters", "cafe\u0301 pho\u031b\u0309", "café phở"],
-    ["full-width letters print as plain ones", "ｔｏｆｕ", "tofu"],
     ["line breaks and control characters become spaces", "rye\r\nbread\tand\u0007jam", "rye bread and jam"],
     ["invisible characters stay invisible", "ri\u200bce\u202e pud\u00adding", "rice pudding"],
     ["PDF syntax stays text", "a) Tj (\\ endstream", "a) Tj (\\ endstream"],
   ])("%s", async (_, typed, printed) => {
-    const { pages, text } = await readPdf(withFoods(typed));
-    expect(pages[1].text).toContain(`Lunch ${printed} Medium rise`);
-    expect(text).not.toContain("\ufffd");
+    const { text, drawn } = await readPdf(withFoods(typed));
+    expect(text).toContain(`Lunch ${printed} Medium rise`);
+    expect(drawn).toEqual([]);
   });
 
-  test("a character that the typeface lacks prints a mark, which is explained once", async () => {
-    const { pages, text } = await readPdf(withFoods("寿司 set", "🍕 slice"));
-    expect(pages[1].text).toMatch(/\ufffd\ufffd set.*Lunch \ufffd slice/);
-    expect(count(text, "stands for a character")).toBe(1);
+  test.each([
+    ["Chinese, and not the Latin beside it", "寿司 set", ["寿司"]],
+    ["Arabic words together, so that they keep their order", "فول 2 سوداني", ["فول 2 سوداني"]],
+    ["Persian with the joiner that shapes it", "تخم\u200cمرغ", ["تخم\u200cمرغ"]],
+    ["a long line of Chinese in pieces that fit", "米".repeat(20), ["米".repeat(15), "米".repeat(5)]],
+  ])("the device draws %s", async (_, typed, pieces) => {
+    const { drawn, text } = await readPdf(withFoods(typed));
+    expect(drawn).toEqual(expect.arrayContaining(pieces));
+    expect(text).not.toContain("\ufffd");
   });
 
   test("no text breaks the layout", async () => {

@@ -4,15 +4,17 @@ import type { Rating } from "../../schema/vocabulary";
 export const PAGE = { left: 48, right: 547, top: 60, bottom: 752, bannerY: 42, footerY: 763 };
 
 /** Each section has its name in a column on the left, as on a form, and its body here. */
-export const BODY = { left: 128, width: PAGE.right - 128 };
+export const BODY = { left: 120, width: PAGE.right - 120, nameWidth: 68 };
 
 export const COLOURS = {
   ink: "#1f2a36",
   soft: "#505e6d",
   hairline: "#b9c3cd",
+  outline: "#8a96a2",
   shade: "#d5dce3",
   accent: "#39597a",
-  migraine: "#61508c",
+  migraine: "#453770",
+  paper: "#ffffff",
   amberTint: "#d0b06a",
 };
 
@@ -26,12 +28,17 @@ export interface TextStyle {
 }
 
 export const TEXT = {
-  title: { size: 19, lineHeight: 25, weight: "bold", colour: COLOURS.ink },
+  title: { size: 17, lineHeight: 22, weight: "bold", colour: COLOURS.ink },
   heading: { size: 13, lineHeight: 20, weight: "bold", colour: COLOURS.ink },
   patient: { size: 11, lineHeight: 15, weight: "bold", colour: COLOURS.ink },
   label: { size: 9, lineHeight: 12, weight: "bold", colour: COLOURS.accent },
   strong: { size: 9, lineHeight: 12, weight: "bold", colour: COLOURS.ink },
   body: { size: 9, lineHeight: 12, weight: "normal", colour: COLOURS.ink },
   soft: { size: 9, lineHeight: 12, weight: "normal", colour: COLOURS.soft },
+  table: { size: 8.5, lineHeight: 10.5, weight: "normal", colour: COLOURS.ink },
+  figure: { size: 8.5, lineHeight: 10.5, weight: "bold", colour: COLOURS.ink },
+  column: { size: 7.5, lineHeight: 9, weight: "bold", colour: COLOURS.accent },
+  tiny: { size: 7, lineHeight: 9, weight: "normal", colour: COLOURS.soft },
+  onDark: { size: 7, lineHeight: 9, weight: "bold", colour: COLOURS.paper },
   note: { size: 8, lineHeight: 10.5, weight: "normal", colour: COLOURS.soft },
 } satisfies Record<string, TextStyle>;

@@ -1,31 +1,95 @@
 import type { Outline } from "../outline";
 import { adviceSummary } from "./adviceSection";
-import { dataSection, followUpSection, historySection, migraineSection } from "./findingSections";
-import { decorated, space, wideParagraph, type Block } from "./layout";
-import type { Overflow } from "./overflow";
+import { calendar } from "./calendar";
+import { dayTable } from "./dayTable";
+import { SHAPE_WIDTH, withShape } from "./figures";
+import { fit, type Cut, type Part } from "./fitting";
+import { decorated, heightOf, paragraph, row, section, space, wideParagraph, type Block } from "./layout";
 import type { Pen } from "./pen";
 import { PAGE, TEXT } from "./style";
 
-function masthead(pen: Pen, { title, maker, period, patient, purpose }: Outline): Block {
+const LABEL_WIDTH = 84;
+const RATING_XS = [116, 215, 326];
+
+function masthead(pen: Pen, { title, maker, madeOn, patient }: Outline): Block {
   return [
     ...decorated(wideParagraph(pen, title, TEXT.title), (top) => {
       pen.write(maker, TEXT.label, PAGE.right, top - 2, "right");
-      pen.write(`Test period: ${period}`, TEXT.strong, PAGE.right, top + 10, "right");
+      pen.write(`Entries up to ${madeOn}`, TEXT.strong, PAGE.right, top + 10, "right");
     }),
-    ...wideParagraph(pen, patient, TEXT.patient, 2),
-    space(2),
-    ...wideParagraph(pen, purpose, TEXT.soft),
-    space(7),
+    ...wideParagraph(pen, patient.name, TEXT.patient, 2),
+    ...(patient.details ? wideParagraph(pen, patient.details, TEXT.soft, 1) : []),
+    space(5),
   ];
 }
 
-/** Exactly one page: every section has a bounded height. */
-export const summaryPage = (pen: Pen, overflow: Overflow, outline: Outline): Block[] => [
-  masthead(pen, outline),
-  ...followUpSection(pen, outline.followUps),
-  ...historySection(pen, overflow, outline.history),
-  ...migraineSection(pen, overflow, outline.migraine),
-  ...dataSection(pen, outline.overview),
-  ...adviceSummary(pen, outline.advice),
-  decorated([space(5), ...wideParagraph(pen, outline.disclaimer, TEXT.note)], (top) => pen.rule(top)),
-];
+function followUps(pen: Pen, { heading, points, whenNone }: Outline["followUps"]) {
+  const rows = points.map((text) => row(pen, { text: "•", width: 8 }, { text, style: TEXT.strong, x: 8 }));
+  return section(pen, heading, rows.length > 0 ? rows : [paragraph(pen, whenNone)]);
+}
+
+const history = (pen: Pen, { brief, nutrition }: Outline["history"]): Part => ({
+  name: "History",
+  items: [paragraph(pen, brief), paragraph(pen, nutrition)],
+});
+
+const medicines = (pen: Pen, { heading, facts }: Outline["medicines"]): Part => ({
+  name: heading,
+  items: facts.map(({ label, text }) =>
+    row(pen, { text: label, style: TEXT.soft, width: LABEL_WIDTH }, { text, x: LABEL_WIDTH }),
+  ),
+});
+
+const changes = (pen: Pen, { heading, changes }: Outline["changes"]): Part => ({
+  name: heading,
+  items: changes.map(({ sentence, outcome }) =>
+    row(pen, { text: "•", width: 8 }, { text: `${sentence}. ${outcome}`, x: 8 }),
+  ),
+});
+
+function test(pen: Pen, { heading, period, ratings, glucose, comparison }: Outline["test"]): Part {
+  const xOf = (index: number) => RATING_XS[index]!;
+  const cells = ratings.map(({ label, count }, index) => ({ text: `${label}: ${count}`, x: xOf(index) + SHAPE_WIDTH }));
+  const tally = ratings.reduce(
+    (block, { rating }, index) => withShape(pen.doc, rating, xOf(index), block),
+    row(pen, { text: period, width: xOf(0) }, ...cells),
+  );
+  const compared = comparison ? [paragraph(pen, `${comparison.finding} ${comparison.caveat}`)] : [];
+  return { name: heading, items: [tally, paragraph(pen, glucose), ...compared] };
+}
+
+/** Exactly one page. What the doctor should follow up is never cut, and each other section can shrink to one line. */
+export function summaryPage(pen: Pen, outline: Outline) {
+  const opening = [masthead(pen, outline), ...followUps(pen, outline.followUps)];
+  const closing = decorated([space(4), ...wideParagraph(pen, outline.disclaimer, TEXT.note)], (top) => pen.rule(top));
+  const parts = {
+    days: dayTable(pen, outline.headaches),
+    calendar: calendar(pen, outline.headaches.months),
+    medicines: medicines(pen, outline.medicines),
+    history: history(pen, outline.history),
+    changes: changes(pen, outline.changes),
+    test: test(pen, outline.test),
+    advice: adviceSummary(pen, outline.advice),
+  };
+  const cuts: Cut[] = [
+    // An item of more than six lines goes first, so that it does not crowd out all the rest.
+    ...[parts.medicines, parts.history, parts.changes].map((part): Cut => {
+      const tooLong = part.items.findIndex((item) => heightOf(item) > 6 * TEXT.body.lineHeight);
+      return [part, tooLong < 0 ? part.items.length : tooLong];
+    }),
+    [parts.medicines, 7],
+    [parts.calendar, 4],
+    [parts.changes, 3],
+    [parts.days, 4],
+    [parts.medicines, 4],
+    [parts.changes, 0],
+    [parts.calendar, 2],
+    [parts.advice, 0],
+    [parts.calendar, 0],
+    [parts.days, 1],
+    ...[parts.test, parts.history, parts.medicines, parts.days].map((part): Cut => [part, 0]),
+  ];
+  const room = PAGE.bottom - PAGE.top - heightOf([...opening, closing].flat());
+  const { fitted, continued } = fit(pen, Object.values(parts), cuts, room);
+  return { summary: [...opening, ...fitted, closing], continued };
+}

@@ -1,7 +1,18 @@
 import { generateDiary, SAMPLE_ANSWERS } from "../../sample/generateDiary";
-import { addDays, instantOfWallClock, MINUTE_MS, toInstant } from "../../time/calendar";
+import { REPORT_DIARY_DAYS } from "../../schema/reportParts";
+import {
+  addDays,
+  dateOf,
+  datesBetween,
+  instantOfWallClock,
+  MINUTE_MS,
+  startOfDate,
+  toInstant,
+} from "../../time/calendar";
+import { summariseGlucose } from "../glucoseSummary";
+import { lastDays, within } from "../headache/days";
 import { assessMeals } from "../rating";
-import { buildReport } from "../report";
+import { buildReport, testFindings } from "../report";
 
 export const START = "2026-03-02";
 export const ZONE = "Europe/Berlin";
@@ -39,23 +50,28 @@ export function diaryOf(entries) {
   };
 }
 
+export const morningOfDay = (number, time = "09:00") =>
+  instantOfWallClock(`${addDays(START, number - 1)}T${time}`, ZONE);
+
 /** The report on a diary, made on the morning of day 15 unless `changes` says otherwise. */
-export function reportOn({ meals, samples, migraineDays = [] }, changes = {}) {
-  const { nowMs = instantOfWallClock(`${addDays(START, 14)}T09:00`, ZONE) } = changes;
-  return buildReport({
-    nowMs,
-    zone: ZONE,
-    unit: "mgdl",
-    email: "patient@example.org",
-    history: HISTORY,
-    foods: foodsOf(changes.history),
-    testStart: START,
+export function reportOn({ meals, samples, migraineDays = [], intakes = [], weeks = [] }, changes = {}) {
+  const { nowMs = morningOfDay(15), zone = ZONE, foods = foodsOf(changes.history), readings, ...others } = changes;
+  const today = dateOf(nowMs, zone);
+  const findings = testFindings({
+    ...{ zone, foods, testStart: START },
     meals: assessMeals(meals, samples, nowMs),
-    earlierMeals: [],
-    migraineDays,
-    readings: samples.map(({ atMs, valueMgdl }) => ({ takenAt: toInstant(atMs), valueMgdl, source: "import" })),
+    readings: readings ?? samples.map(() => ({ source: "import" })),
+    glucose: summariseGlucose(
+      samples.toSorted((a, b) => a.atMs - b.atMs),
+      datesBetween(START, addDays(START, 13)).map((date) => startOfDate(date, zone)),
+    ),
+  });
+  const days = within(migraineDays, lastDays(REPORT_DIARY_DAYS, today));
+  return buildReport({
+    ...{ nowMs, zone, findings, unit: "mgdl", email: "patient@example.org", history: HISTORY },
     unusualDays: { low: [], high: [] },
-    ...changes,
+    diary: { start: START, adviceFrom: addDays(START, 14), today, days, intakes, weeks },
+    ...others,
   });
 }
 
@@ -63,6 +79,6 @@ export function reportOn({ meals, samples, migraineDays = [] }, changes = {}) {
 export function sampleReport(changes = {}, days = 14) {
   const diary = generateDiary(START, addDays(START, days - 1), ZONE);
   const meals = diary.meals.map((meal, index) => ({ ...meal, id: String(index) }));
-  const nowMs = instantOfWallClock(`${addDays(START, days)}T09:00`, ZONE);
+  const nowMs = morningOfDay(days + 1);
   return reportOn({ ...diary, meals }, { nowMs, ...changes });
 }

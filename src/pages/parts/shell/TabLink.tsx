@@ -1,9 +1,9 @@
-import { IonTabsContext } from "@ionic/react";
+import { NavContext } from "@ionic/react";
 import { useContext, type ComponentProps } from "react";
 import { Button } from "../ui/Button";
 
-/** Switches tabs as the tab bar does, so that each tab keeps a history of its own. */
+/** Opens a tab's own screen. The tab bar would return to whatever was last open under that tab. */
 export function TabLink({ tab, ...props }: { tab: string } & ComponentProps<typeof Button>) {
-  const { selectTab } = useContext(IonTabsContext);
-  return <Button onClick={() => selectTab(tab)} {...props} />;
+  const { changeTab } = useContext(NavContext);
+  return <Button onClick={() => changeTab(tab, `/${tab}`)} {...props} />;
 }

@@ -10,9 +10,22 @@ const roboto = (cut) =>
 
 const FONTS = { normal: roboto("400Regular"), bold: roboto("700Bold") };
 
-/** Writes the real PDF and reads it back: each page's text on one line, and where each piece of it stands. */
+/** No more of a JPEG than jsPDF reads: its start, a JFIF header and a frame of one pixel. */
+const JPEG = Buffer.from("ffd8ffe000104a46494600010100000100010000ffc0000b080001000101011100ffd9", "hex");
+
+/**
+ * Writes the real PDF and reads it back: each page's text on one line, and where each piece of it stands. Node has no
+ * canvas, so what a device would draw is given square letters and listed in `drawn`.
+ */
 export async function readPdf(report, today = report.history) {
-  const pdf = await getDocumentProxy(new Uint8Array(reportPdf(reportOutline(report, today, foodsOf(today)), FONTS)));
+  const drawn = [];
+  const lettering = {
+    widthOf: (text, { size }) => [...text].length * size,
+    pictureOf: (text) => (drawn.push(text), `data:image/jpeg;base64,${JPEG.toString("base64")}`),
+  };
+  const pdf = await getDocumentProxy(
+    new Uint8Array(reportPdf(reportOutline(report, foodsOf(today)), FONTS, lettering)),
+  );
   const pages = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);
@@ -24,5 +37,5 @@ export async function readPdf(report, today = report.history) {
       });
     pages.push({ text: pieces.map(({ text }) => text).join(" "), pieces });
   }
-  return { pages, summary: pages[0].text, text: pages.map(({ text }) => text).join(" ") };
+  return { pages, drawn, summary: pages[0].text, text: pages.map(({ text }) => text).join(" ") };
 }

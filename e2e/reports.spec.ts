@@ -1,0 +1,129 @@
+import { pdfText } from "./support/diaries";
+import { expect, test } from "./support/fixtures";
+import { answered, DIARIES, openOn } from "./support/headaches";
+import { day } from "./support/Phone";
+import { exportedText, measuredDays, startOfWeek, updateReport, withFirstReport } from "./support/weeks";
+
+const earlierReports = (page) => page.getByRole("region", { name: "Earlier reports" }).getByText(/^Made /);
+
+test.describe("on day 105, the doctor's page 1", () => {
+  async function pageOne(phone, server, diary) {
+    await withFirstReport(phone, server, diary);
+    await phone.setClock(`${day(105)}T20:00`);
+    await updateReport(phone);
+    return (await exportedText(phone)).split("Page 1 of")[0];
+  }
+
+  test("gives a change for each four weeks of a patient who answers daily", async ({ phone, server }) => {
+    const text = await pageOne(phone, server, DIARIES.answersDaily);
+    expect(text).toContain(
+      "Weeks 1 to 4 15 Mar to 11 Apr 2027 28 of 28 6 8 6 0 4.3 no clear change " +
+        "Weeks 5 to 8 12 Apr to 9 May 2027 28 of 28 5 8 5 0 5.4 no clear change " +
+        "Weeks 9 to 12 10 May to 6 Jun 2027 28 of 28 4 6 4 0 6.3 −1.6",
+    );
+    expect(text).toContain("need not be due to diet");
+  });
+
+  test("gives only least counts for one who logs only attacks", async ({ phone, server }) => {
+    const text = await pageOne(phone, server, DIARIES.logsOnlyAttacks);
+    expect(text).toContain("10 May to 6 Jun 2027 4 of 28 ≥ 4 ≥ 4 – – 6.3 too few days");
+    expect(text).toContain("flagged nothing");
+    expect(text).not.toMatch(/[−+]\d\.\d|no clear change|observed/);
+  });
+
+  test("shows no gain for one who stopped after week 3", async ({ phone, server }) => {
+    const text = await pageOne(phone, server, DIARIES.stopsAfterWeek3);
+    expect(text).toMatch(/11 Apr 2027 7 of 28 ≥ 2 .* 6 Jun 2027 0 of 28 – – – – – too few days/);
+    expect(text).not.toMatch(/[−+]\d\.\d|no clear change/);
+  });
+});
+
+test("an old report goes out only on purpose, is updated once, and can then be deleted", async ({
+  phone,
+  page,
+  server,
+  anotherPhone,
+}) => {
+  const email = await withFirstReport(phone, server, [answered(40, { intensity: 7 })]);
+  await phone.setClock(`${day(30)}T20:00`);
+  await phone.restart();
+  expect(await exportedText(phone)).toContain("Entries up to 15 Mar 2027");
+
+  // A tap that comes before the screen has noticed the newer entry.
+  await phone.goTo("Home");
+  await startOfWeek(phone, 6);
+  const downloads = [];
+  page.on("download", (download) => downloads.push(download));
+  await page.evaluate(() => {
+    document.querySelector("ion-tab-button[tab=report]").click();
+    [...document.querySelectorAll("ion-button")].find((one) => one.textContent === "Export PDF").click();
+  });
+  await expect(phone.text("This report of 15 Mar 2027 is behind on your headache and medicine days.")).toBeVisible();
+  await phone.doubleTap("Update the report");
+  expect(await exportedText(phone)).toMatch(/Entries up to 19 Apr 2027.* 1 of 28 ≥ 1 /);
+  expect(downloads).toHaveLength(1);
+  await expect(earlierReports(page)).toHaveCount(1);
+
+  await earlierReports(page).click();
+  await expect(phone.text("There is a newer report")).toBeVisible();
+  expect(await exportedText(phone, "Export this one")).toContain("Entries up to 15 Mar 2027");
+  await phone.tap("Delete this report");
+  await phone.tap("Undo");
+  await earlierReports(page).click();
+  await phone.tap("Delete this report");
+  await expect(earlierReports(page)).toHaveCount(0);
+  await phone.syncNow();
+
+  const other = await anotherPhone("Pacific/Auckland");
+  await openOn(other, email, 50);
+  await expect(other.text("Week 6 of 12")).toBeVisible();
+  await other.goTo("Report");
+  expect(await exportedText(other)).toContain("Entries up to 19 Apr 2027");
+  await expect(earlierReports(other.page)).toHaveCount(0);
+});
+
+test("during a new test the last report can be updated, and no meal is in both tests", async ({
+  phone,
+  page,
+  server,
+}) => {
+  await withFirstReport(phone, server, [answered(20, { intensity: 7 }), ...measuredDays(15, 28)]);
+  await phone.tap(/^Restart the test/);
+  await phone.answer("Restart");
+  await phone.setClock(`${day(29)}T10:00`);
+  await earlierReports(page).click();
+  await updateReport(phone);
+  expect(await exportedText(phone)).toMatch(/Entries up to 29 Mar 2027.*1 Mar to 15 Mar 2027/);
+
+  await phone.goTo("Home");
+  await phone.tap("Go to your report");
+  await phone.tap("Finish and make my report");
+  await expect(phone.text("Glucose test, 15 Mar to 28 Mar 2027")).toBeVisible();
+
+  const { reports } = await phone.exportedData();
+  const mealsOf = (start) => reports.find(({ testStart }) => testStart === day(start)).meals.map(({ id }) => id);
+  expect(mealsOf(1).filter((id) => id.startsWith(day(15)))).toHaveLength(2);
+  expect(mealsOf(15).filter((id) => mealsOf(1).includes(id))).toEqual([]);
+});
+
+test("a name in Chinese and an allergy in Arabic are drawn, not replaced", async ({ phone, page, server }) => {
+  await withFirstReport(phone, server, [], { name: "王小明", allergies: ["فول سوداني"] });
+  const bytes = await phone.download("Export PDF");
+  expect(await pdfText(bytes)).not.toContain("\ufffd");
+
+  const jpegs = bytes.toString("latin1").match(/\xff\xd8\xff\xe0.*?\xff\xd9(?=\nendstream)/gs);
+  const haveInk = await page.evaluate(
+    (files) =>
+      Promise.all(
+        files.map(async (file) => {
+          const picture = await createImageBitmap(new Blob([Uint8Array.from(file, (byte) => byte.charCodeAt(0))]));
+          const context = new OffscreenCanvas(picture.width, picture.height).getContext("2d");
+          context.drawImage(picture, 0, 0);
+          return context.getImageData(0, 0, picture.width, picture.height).data.some((value) => value < 128);
+        }),
+      ),
+    jpegs,
+  );
+  expect(haveInk.length).toBeGreaterThanOrEqual(2);
+  expect(haveInk).not.toContain(false);
+});

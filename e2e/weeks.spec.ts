@@ -1,0 +1,109 @@
+import { expect, test } from "./support/fixtures";
+import { DIARIES, openOn } from "./support/headaches";
+import { day } from "./support/Phone";
+import { exportedText, measuredDays, nextStep, startOfWeek, updateReport, withFirstReport } from "./support/weeks";
+
+const offered = (page, group) => page.getByRole("region", { name: group }).getByRole("button");
+
+test("twelve weeks: picks, a check-in, missed weeks, reviews, and the diary alone", async ({
+  phone,
+  page,
+  server,
+  anotherPhone,
+}) => {
+  const email = await withFirstReport(phone, server, DIARIES.answersDaily);
+  await phone.goTo("Home");
+  await expect(phone.text("Week 1 of 12")).toBeVisible();
+  await phone.tap("Pick a change");
+  await phone.doubleTap("Eat regularly, with a snack at hand");
+  await expect(phone.text("On Mon 22 Mar you can say how it went")).toBeVisible();
+  await phone.tap("Back");
+  await expect(nextStep(phone)).toHaveText("Eat regularly, with a snack at hand");
+
+  await startOfWeek(phone, 2);
+  await expect(nextStep(phone)).toHaveText("How did week 1 go?");
+  await phone.tap("Check in");
+  await phone.tap("On most days");
+  await offered(page, "The same as last week").click();
+  await expect(phone.text("Week 1: kept on most days.")).toBeVisible();
+  await phone.tap("Back");
+
+  await startOfWeek(phone, 5);
+  await expect(page.getByRole("region", { name: "Progress" })).toContainText("Week 5 of 12");
+  await phone.tap("See your review");
+  await expect(page.getByRole("heading", { name: "6 migraine days", exact: true })).toBeVisible();
+  await expect(phone.text("no clear change from the 6 a month")).toBeVisible();
+  await phone.tap("Continue");
+  await phone.tap("Back");
+  await expect(nextStep(phone)).toHaveText("Pick one change for this week");
+
+  await startOfWeek(phone, 13);
+  await expect(phone.text("Your twelve weeks are done")).toBeVisible();
+  await phone.tap("See your review");
+  await expect(phone.text("That is fewer than the 6 a month")).toBeVisible();
+  await phone.choose(/overall status/, "Minimally improved");
+  await phone.tap("Continue");
+  await phone.tap(/^Keep the diary alone/);
+  await expect(nextStep(phone)).toHaveText("Keep your diary");
+
+  await phone.goTo("Report");
+  await updateReport(phone);
+  const text = await exportedText(phone);
+  expect(text).toContain("Own view on 7 Jun 2027: Minimally improved (PGIC 3 of 7");
+  expect(text).toContain("Eat regularly, with a snack at hand. Week 1: kept on most days. Week 2: no check-in.");
+
+  await phone.syncNow();
+  const other = await anotherPhone();
+  await openOn(other, email, 100);
+  await expect(nextStep(other)).toHaveText("Keep your diary");
+});
+
+test("a picked change is withdrawn everywhere once an allergy rules it out", async ({ phone, page, server }) => {
+  await withFirstReport(phone, server);
+  await phone.goTo("Home");
+  await phone.tap("Pick a change");
+  await page.getByRole("region", { name: "From My diet" }).getByText("More to choose from").click();
+  await page.getByRole("button", { name: /^Have scrambled eggs for/ }).click();
+  await phone.tap("Back");
+  await expect(nextStep(phone)).toContainText("scrambled eggs");
+  await phone.goTo("Report");
+  await updateReport(phone);
+
+  await phone.goTo("Settings");
+  await phone.openSheet("Edit history");
+  await phone.giveHistory({ migraineDays: "6", allergies: "egg" });
+  await phone.goTo("Report");
+  await expect(phone.text("is behind on your food advice and your history")).toBeVisible();
+  const [summary] = (await exportedText(phone, "Export without them")).split("Page 1 of");
+  expect(summary).toContain("A change that no longer suits");
+  expect(summary).not.toMatch(/egg/i);
+  await phone.goTo("Home");
+  await expect(nextStep(phone)).toHaveText("Pick another change");
+
+  await startOfWeek(phone, 2);
+  await phone.tap("Check in");
+  await phone.tap("On some days");
+  await expect(offered(page, "From My diet").first()).toBeVisible();
+  await expect(phone.text(/egg|The same as last week/i)).toHaveCount(0);
+});
+
+test("a new test after week 12 is compared with the first, and does not restart the weeks", async ({
+  phone,
+  server,
+}) => {
+  await withFirstReport(phone, server, measuredDays(99, 112));
+  await phone.goTo("Home");
+  await startOfWeek(phone, 13);
+  await phone.tap("See your review");
+  await phone.tap("Continue");
+  await phone.tap(/^Start a new test/);
+  await expect(phone.text("day 1 of 14")).toBeVisible();
+
+  await phone.setClock(`${day(113)}T10:00`);
+  await phone.makeReport();
+  await expect(phone.text(/^A large rise followed \d+ of 40 meals, and \d+ of 40 in the first test/)).toBeVisible();
+  expect(await exportedText(phone)).toMatch(/A difference can be chance.*Dates 1 Mar to 14 Mar 2027 7 Jun to 20 Jun/);
+  await phone.goTo("Home");
+  await expect(phone.text("Your twelve weeks are done")).toBeVisible();
+  await expect(nextStep(phone)).toHaveText("Keep your diary");
+});

@@ -1,0 +1,62 @@
+import { useClock } from "./clock";
+import { loadFoodContext } from "./foods";
+import { usePatient } from "./patient";
+import type { PickedChange, Week } from "./schema/programme";
+import { allEntries, loadHeadacheDiary } from "./store/queries";
+import { currentDb, useQuery } from "./store/session";
+import { save } from "./store/write";
+import { baselineOf, periodsOf } from "./therapy/headache/progress";
+import { spanOfWeeks, weekOf, weekStep } from "./therapy/programme/weeks";
+import { addDays } from "./time/calendar";
+
+/** The twelve weeks as they stand today. Null before the first report, and undefined while loading. */
+export function useProgramme() {
+  const { programme, testStart } = usePatient();
+  const { today } = useClock();
+  const weeks = useQuery((db) => allEntries(db, "week"), []);
+  const { start } = programme;
+  if (start === null) return null;
+  return (
+    weeks && {
+      start,
+      week: weekOf(start, today),
+      weeks,
+      next: weekStep({ start, today, testStart: testStart.date, weeks }),
+    }
+  );
+}
+
+export type Programme = NonNullable<ReturnType<typeof useProgramme>>;
+
+/** A picked change as it may be shown today. Undefined until it has been checked. */
+export function useChangeToday(change: PickedChange) {
+  const key = JSON.stringify(change);
+  const checked = useQuery(
+    async (db) => {
+      const foods = await loadFoodContext(db);
+      // The food table comes with it. Last, because Dexie stops watching what a query reads after such a wait.
+      const { changeToday } = await import("./report/pickedChange");
+      return { key, ...changeToday(change, foods) };
+    },
+    [key],
+  );
+  return checked?.key === key ? checked : undefined;
+}
+
+/** The periods from the start of the advice to the end of `lastWeek`, however long ago that was. */
+export function useReview(start: string, lastWeek: number) {
+  const { history } = usePatient();
+  return useQuery(
+    async (db) => {
+      const span = spanOfWeeks(start, 1, lastWeek);
+      const baseline = baselineOf(history);
+      const timeline = { start, adviceFrom: start, today: addDays(span.to, 1) };
+      return { baseline, periods: periodsOf(await loadHeadacheDiary(db, span), timeline, baseline) };
+    },
+    [start, lastWeek, history],
+  );
+}
+
+/** Writes only the answers given, so that the rest of the week stays as any phone left it. */
+export const saveWeek = (number: number, answers: Omit<Week, "number">) =>
+  save(currentDb(), "week", String(number), { number, ...answers });

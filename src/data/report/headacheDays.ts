@@ -1,0 +1,158 @@
+import { DAY_DETAILS } from "../schema/headacheVocabulary";
+import { PROGRAMME_WEEKS } from "../schema/programmeVocabulary";
+import type { Report } from "../schema/report";
+import { REPORT_DIARY_DAYS, type ReportDiary } from "../schema/reportParts";
+import { dateRange, fullDate } from "../text/dates";
+import { DETAIL_LABELS, DURATION_LABELS } from "../text/headache";
+import { impressionScore } from "../text/programme";
+import { counted } from "../text/words";
+import { calendarDays, datesOf, kindOf, lastDays, type CalendarDay } from "../therapy/headache/days";
+import {
+  baselineOf,
+  leadingPeriod,
+  MIN_ANSWERED_DAYS,
+  PERIOD_DAYS,
+  periodsOf,
+  perPeriod,
+  type Baseline,
+  type Period,
+} from "../therapy/headache/progress";
+import { weekAmong, weekOf } from "../therapy/programme/weeks";
+import { dateOf } from "../time/calendar";
+
+const NONE = "–";
+
+const COLUMNS = {
+  dates: "",
+  answered: "Days answered",
+  migraine: "Migraine days",
+  headache: "Headache days, all",
+  medicine: "Medicine days",
+  lost: "Days lost",
+  intensity: "Mean intensity",
+  change: "Change from the baseline",
+};
+
+export type Column = keyof typeof COLUMNS;
+export type DayRow = Partial<Record<Column, string>> & { label: string };
+
+const signed = (days: number) => `${days < 0 ? "−" : "+"}${Math.abs(days).toFixed(1)}`;
+
+/** With gaps the rate errs upwards. So a fall is given by the rate, and a rise by the days that were really logged. */
+function changeOf({ comparison, migraine, answered }: Period, baseline: Baseline) {
+  if (!comparison) return "too few days";
+  if (comparison.direction === "unclear") return "no clear change";
+  if (comparison.direction === "fewer" || answered === PERIOD_DAYS) return signed(comparison.changeDays);
+  return `${signed(migraine - perPeriod(baseline.migraineDaysPerMonth))} or more`;
+}
+
+function labelOf({ isBeforeAdvice, from, to }: Period, adviceFrom: string) {
+  if (isBeforeAdvice) return "Before advice";
+  const [first, last] = [weekOf(adviceFrom, from), weekOf(adviceFrom, to)];
+  return first === last ? `Week ${first}` : `Weeks ${first} to ${last}`;
+}
+
+function rowOf(period: Period, baseline: Baseline, adviceFrom: string): DayRow {
+  const { answered, length, comparison, meanIntensity } = period;
+  const isPatchy = answered < length && !comparison;
+  const cell = (count: number) => (!isPatchy ? String(count) : count > 0 ? `≥ ${count}` : NONE);
+  return {
+    label: labelOf(period, adviceFrom),
+    dates: dateRange(period.from, period.to),
+    answered: `${answered} of ${length}`,
+    migraine: cell(period.migraine),
+    headache: cell(period.headache),
+    medicine: cell(period.medicine),
+    lost: cell(period.lost),
+    intensity: meanIntensity?.toFixed(1) ?? NONE,
+    change: changeOf(period, baseline),
+  };
+}
+
+function baselineRow({ history, zone }: Report): DayRow {
+  const { migraineDaysPerMonth, headacheDaysPerMonth } = baselineOf(history);
+  return {
+    label: "Baseline",
+    // The date matters: the history can be edited after the test has begun.
+    dates: `Recalled ${fullDate(dateOf(Date.parse(history.completedAt), zone))}`,
+    answered: "A month",
+    migraine: String(migraineDaysPerMonth),
+    headache: headacheDaysPerMonth?.toString() ?? NONE,
+  };
+}
+
+/** Each is an optional mark, so the counts are lower bounds. */
+function featuresOf({ days }: ReportDiary) {
+  const attacks = days.filter((day) => kindOf(day) === "migraine");
+  const marks = [
+    ...DAY_DETAILS.filter((detail) => detail !== "dayLost").map(
+      (detail) => [DETAIL_LABELS[detail], attacks.filter((day) => day[detail])] as const,
+    ),
+    [DURATION_LABELS.over12h, attacks.filter(({ duration }) => duration === "over12h")] as const,
+  ].flatMap(([label, marked]) => (marked.length > 0 ? `${label.toLowerCase()} ${marked.length}` : []));
+  return marks.length > 0 ? [`Marked in ${counted(attacks.length, "migraine day")}: ${marks.join(", ")}.`] : [];
+}
+
+function impressionOf({ weeks }: ReportDiary) {
+  const { impression, reviewedOn } = weekAmong(weeks, PROGRAMME_WEEKS) ?? {};
+  return impression && reviewedOn ? [`Own view on ${fullDate(reviewedOn)}: ${impressionScore(impression)}.`] : [];
+}
+
+function byMonth(days: CalendarDay[]) {
+  const months = new Map<string, CalendarDay[]>();
+  for (const day of days) months.set(day.date.slice(0, 7), [...(months.get(day.date.slice(0, 7)) ?? []), day]);
+  return [...months.values()].map((own) => ({ name: fullDate(own[0]!.date).replace(/^\d+ /, ""), days: own }));
+}
+
+function fromDiary(report: Report, diary: ReportDiary) {
+  const baseline = baselineOf(report.history);
+  const held = lastDays(REPORT_DIARY_DAYS, diary.today);
+  const periods = periodsOf(diary, diary, baseline).filter(({ from }) => from >= held.from);
+  const [first = diary.today] = datesOf([
+    ...diary.days,
+    ...diary.intakes,
+    { date: diary.start < held.from ? held.from : diary.start },
+  ]);
+  const partial = periods.reduce((sum, { unknown, length, answered }) => sum + unknown - (length - answered), 0);
+  const note = [
+    `Change is in migraine days per ${PERIOD_DAYS}, of which the baseline has ${perPeriod(baseline.migraineDaysPerMonth).toFixed(1)}.`,
+    `It needs ${MIN_ANSWERED_DAYS} answered days. An unanswered day is unknown, not free.`,
+    partial > 0 && `On ${counted(partial, "day")}, other headaches were not asked about.`,
+    "Migraine varies by itself and recall is rough, so a change need not be due to diet.",
+    diary.start < held.from && `Days before ${fullDate(held.from)} are not in this report.`,
+  ];
+  return {
+    columns: COLUMNS as Partial<typeof COLUMNS>,
+    rows: periods.map((period) => rowOf(period, baseline, diary.adviceFrom)),
+    remarks: [...impressionOf(diary), ...featuresOf(diary)],
+    note: note.filter(Boolean).join(" "),
+    chart: { baseline, periods, leading: leadingPeriod(periods) },
+    months: byMonth(calendarDays(diary, { from: first, to: periods.at(-1)?.to ?? diary.today })),
+  };
+}
+
+/** A report without a diary took a day with a meal for a day without migraine, so only its migraine days are sound. */
+function fromTotals({
+  migraine: { total, weeks },
+}: Report): Omit<ReturnType<typeof fromDiary>, "chart"> & { chart: null } {
+  return {
+    columns: { dates: COLUMNS.dates, migraine: COLUMNS.migraine },
+    rows: weeks.map(({ from, to, migraineDays }) => ({
+      label: "",
+      dates: dateRange(from, to),
+      migraine: migraineDays > 0 ? `≥ ${migraineDays}` : NONE,
+    })),
+    remarks: [`${counted(total.migraineDays, "migraine day")} logged from ${dateRange(total.from, total.to)}.`],
+    note: "This report does not say which other days were free of migraine, so it gives no rate and no comparison.",
+    chart: null,
+    months: [],
+  };
+}
+
+export const headacheOutline = (report: Report) => ({
+  heading: "Headache days",
+  baseline: baselineRow(report),
+  ...(report.diary ? fromDiary(report, report.diary) : fromTotals(report)),
+});
+
+export type HeadacheOutline = ReturnType<typeof headacheOutline>;

@@ -1,0 +1,85 @@
+import type { jsPDF } from "jspdf";
+import { DAY_KIND_LABELS, DETAIL_LABELS } from "../../text/headache";
+import { DAY_KINDS, hasHeadache, type CalendarDay, type DayKind } from "../../therapy/headache/days";
+import type { HeadacheOutline } from "../headacheDays";
+import type { Part } from "./fitting";
+import type { Block } from "./layout";
+import type { Pen } from "./pen";
+import { BODY, COLOURS, PAGE, TEXT } from "./style";
+
+const DATES = 31;
+const STEP = BODY.width / DATES;
+const BOX = { width: STEP - 1.5, height: TEXT.onDark.lineHeight };
+const MONTH_HEIGHT = BOX.height + 6;
+
+const leftOf = (dayOfMonth: number) => BODY.left + (dayOfMonth - 1) * STEP;
+
+/** Solid, half, a dash and an empty box, so that a photocopy keeps them apart. */
+function drawKind(doc: jsPDF, kind: DayKind, x: number, y: number) {
+  const { width, height } = BOX;
+  doc.setFillColor(COLOURS.migraine).setLineWidth(0.5);
+  if (kind === "migraine") doc.rect(x, y, width, height, "F");
+  if (kind === "otherHeadache") {
+    doc.rect(x, y + height / 2, width, height / 2, "F");
+    doc.setDrawColor(COLOURS.migraine).rect(x, y, width, height, "S");
+  }
+  if (kind === "free") doc.setDrawColor(COLOURS.soft).line(x + 3, y + height / 2, x + width - 3, y + height / 2);
+  if (kind === "unknown") doc.setDrawColor(COLOURS.outline).rect(x, y, width, height, "S");
+}
+
+const drawMedicine = (doc: jsPDF, x: number, y: number) =>
+  doc.setFillColor(COLOURS.ink).triangle(x, y - 1.8, x + 2.2, y + 1.8, x - 2.2, y + 1.8, "F");
+
+const drawPeriod = (doc: jsPDF, x: number, y: number) =>
+  doc.setDrawColor(COLOURS.ink).setLineWidth(0.6).circle(x, y, 1.5, "S");
+
+function drawDay(pen: Pen, { date, kind, entry, tookMedicine }: CalendarDay, top: number) {
+  const left = leftOf(Number(date.slice(8)));
+  const marksY = top + BOX.height + 2.5;
+  drawKind(pen.doc, kind, left, top);
+  if (kind === "migraine") pen.write(String(entry!.intensity), TEXT.onDark, left + BOX.width / 2, top, "center");
+  if (tookMedicine) drawMedicine(pen.doc, left + 3, marksY);
+  if (hasHeadache(entry) && entry!.period) drawPeriod(pen.doc, left + BOX.width - 3, marksY);
+}
+
+function drawKey(pen: Pen, top: number) {
+  const { doc } = pen;
+  const middleY = top + BOX.height / 2;
+  const labels = { ...DAY_KIND_LABELS, migraine: "Migraine, intensity 0 to 10" };
+  const entries: [label: string, width: number, draw: (x: number) => unknown][] = [
+    ...DAY_KINDS.map((kind): (typeof entries)[number] => [labels[kind], STEP + 1, (x) => drawKind(doc, kind, x, top)]),
+    ["Medicine", 8, (x) => drawMedicine(doc, x + 3, middleY)],
+    [DETAIL_LABELS.period, 8, (x) => drawPeriod(doc, x + 3, middleY)],
+  ];
+  let x = BODY.left;
+  for (const [label, width, draw] of entries) {
+    draw(x);
+    pen.write(label, TEXT.tiny, x + width, top);
+    x += width + pen.widthOf(label, TEXT.tiny) + 11;
+  }
+}
+
+/** A month to a row, as on the paper calendars that headache clinics hand out. */
+export function calendar(pen: Pen, months: HeadacheOutline["months"]): Part {
+  function drawDates(top: number) {
+    for (let date = 1; date <= DATES; date++) {
+      pen.write(String(date), TEXT.tiny, leftOf(date) + BOX.width / 2, top + 3, "center");
+    }
+  }
+  const monthRow = ({ name, days }: (typeof months)[number]): Block => [
+    {
+      height: MONTH_HEIGHT,
+      draw(top) {
+        pen.write(name, TEXT.note, PAGE.left, top - 1);
+        for (const day of days) drawDay(pen, day, top);
+      },
+    },
+  ];
+  return {
+    name: "Calendar",
+    head: [[{ height: TEXT.label.lineHeight + 3, draw: drawDates }]],
+    items: months.map(monthRow),
+    foot: [[{ height: BOX.height + 2, draw: (top) => drawKey(pen, top + 2) }]],
+    keepsLatest: true,
+  };
+}

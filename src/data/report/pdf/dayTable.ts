@@ -1,0 +1,48 @@
+import type { Column, DayRow, HeadacheOutline } from "../headacheDays";
+import type { Part } from "./fitting";
+import { decorated, MARGIN_X, paragraph, row, space, type Block, type Cell } from "./layout";
+import type { Pen } from "./pen";
+import { BODY, COLOURS, PAGE, TEXT, type TextStyle } from "./style";
+
+const WIDTHS: Record<Column, number> = {
+  dates: 112,
+  answered: 44,
+  migraine: 42,
+  headache: 46,
+  medicine: 42,
+  lost: 30,
+  intensity: 42,
+  change: 69,
+};
+
+export function dayTable(pen: Pen, { heading, columns, baseline, rows, remarks, note }: HeadacheOutline): Part {
+  function cellsOf(texts: Omit<DayRow, "label">, styleOf: (column: Column) => TextStyle) {
+    let x = 0;
+    return (Object.keys(columns) as Column[]).map((column): Cell => {
+      const [width, align] = [WIDTHS[column], column === "dates" ? "left" : "right"] as const;
+      x += width;
+      return { text: texts[column] ?? "", style: styleOf(column), x: x - width, width, align };
+    });
+  }
+
+  function line(one: DayRow): Block {
+    const label = { text: one.label, style: TEXT.note, x: MARGIN_X, width: BODY.nameWidth };
+    const cells = cellsOf(one, (column) => (column === "migraine" ? TEXT.figure : TEXT.table));
+    return decorated([space(1.5), ...row(pen, label, ...cells), space(1.5)], (top) => {
+      pen.doc.setDrawColor(COLOURS.hairline).setLineWidth(0.3).line(BODY.left, top, PAGE.right, top);
+    });
+  }
+
+  const heads = cellsOf(columns, () => TEXT.column).map((cell) => ({
+    ...cell,
+    x: cell.x! + 4,
+    width: cell.width! - 4,
+  }));
+  return {
+    name: heading,
+    head: [[...row(pen, ...heads), space(heads.length > 2 ? 2 : 6)], line(baseline)],
+    items: rows.map(line),
+    foot: [[space(3)], ...remarks.map((remark) => paragraph(pen, remark)), paragraph(pen, note, TEXT.note)],
+    keepsLatest: true,
+  };
+}

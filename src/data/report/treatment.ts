@@ -1,0 +1,49 @@
+import type { FoodContext } from "../food/types";
+import type { Report } from "../schema/report";
+import { fullDate } from "../text/dates";
+import { MEDICINE_GROUP_LABELS, medicineSummary } from "../text/medicines";
+import { howItWent } from "../text/programme";
+import { counted } from "../text/words";
+import { datesOf } from "../therapy/headache/days";
+import {
+  MEDICINE_WINDOW_DAYS,
+  medicineKey,
+  medicinesTaken,
+  medicineUse,
+  type MedicineUse,
+} from "../therapy/headache/medicineDays";
+import { changesTried } from "../therapy/programme/weeks";
+import { changeToday } from "./pickedChange";
+
+function daysAgainstLimit({ group, dates, limitDays }: MedicineUse) {
+  const name = group === "several" ? "Together" : MEDICINE_GROUP_LABELS[group];
+  return `${name}: ${counted(dates.length, "day")}${limitDays === null ? "" : ` (limit ${limitDays})`}.`;
+}
+
+export function medicineOutline({ history, diary }: Report) {
+  const { preventiveMeds, earlierPreventives = [], acuteMeds = [] } = history;
+  const intakes = diary?.intakes ?? [];
+  const [since] = datesOf(intakes);
+  const taken = medicinesTaken(intakes);
+  const unlogged = acuteMeds.filter((name) => !taken.some((one) => medicineKey(one.name) === medicineKey(name)));
+  const uses = diary ? medicineUse(intakes, diary.today) : [];
+  const facts = [
+    { label: "Preventive", text: preventiveMeds.join(", ") || "None" },
+    { label: "Earlier preventives", text: earlierPreventives.join(", ") },
+    { label: `Last ${MEDICINE_WINDOW_DAYS} days`, text: uses.map(daysAgainstLimit).join(" ") },
+    ...taken.map((one, index) => ({
+      label: index === 0 ? `Since ${fullDate(since!)}` : "",
+      text: `${one.name} on ${medicineSummary(one)}`,
+    })),
+    { label: taken.length > 0 ? "Also for attacks" : "For attacks", text: unlogged.join(", ") },
+  ];
+  return { heading: "Medicines", facts: facts.filter(({ text }) => text) };
+}
+
+export function changesOutline({ diary }: Report, foods: FoodContext) {
+  const changes = changesTried(diary?.weeks ?? []).map(({ change, weeks }) => ({
+    sentence: changeToday(change, foods).sentence,
+    outcome: howItWent(weeks),
+  }));
+  return { heading: "Changes tried", changes };
+}

@@ -1,0 +1,71 @@
+import { readClock } from "../clock";
+import { loadDietSources } from "../diet";
+import { intakeId } from "../medicines";
+import { myDiet } from "../report/myDiet";
+import { storeReport } from "../reports";
+import type { History } from "../schema/history";
+import type { DataOf, Kind } from "../schema/records";
+import type { Database } from "../store/database";
+import { storeImport } from "../store/importedReadings";
+import { HABITS } from "../text/habits";
+import { CONSENT_VERSION } from "../text/notices";
+import { TEST_DAYS } from "../therapy/phase";
+import { addDays, instantOfWallClock, startOfDate, toInstant } from "../time/calendar";
+import { generateDiary, SAMPLE_ANSWERS } from "./generateDiary";
+import { storeSampleThread } from "./sampleThread";
+import { SAMPLE_DAYS, sampleHeadaches, sampleWeeks } from "./sampleWeeks";
+
+const ANSWERS: Omit<History, "completedAt"> = {
+  ...SAMPLE_ANSWERS,
+  name: "Alex Sample",
+  birthDate: "1991-04-12",
+  sex: "female",
+  otherHeadacheDaysPerMonth: 3,
+  acuteMeds: ["Sumatriptan", "Ibuprofen"],
+  earlierPreventives: ["Propranolol"],
+  contraception: "none",
+  caffeineDrinksPerDay: 2,
+};
+
+const RECENT_MEAL_DAYS = 5;
+
+/** An invented patient in week 9. Her reports and her changes come from the same code as anyone's. */
+export async function fillSample(db: Database) {
+  const clock = readClock();
+  const { today, zone } = clock;
+  const start = addDays(today, -SAMPLE_DAYS);
+  const adviceFrom = addDays(start, TEST_DAYS);
+  const updatedAt = toInstant(startOfDate(start, zone));
+  const { meals, samples } = generateDiary(start, addDays(adviceFrom, -1), zone);
+  const recent = generateDiary(addDays(today, -RECENT_MEAL_DAYS), addDays(today, -1), zone).meals;
+  const { days, intakes } = sampleHeadaches(start);
+
+  /** She never syncs, so her records need no outbox entries. */
+  const put = <K extends Kind>(kind: K, entries: DataOf<K>[], idOf: (entry: DataOf<K>) => string = () => kind) =>
+    db.records(kind).bulkPut(entries.map((data) => ({ id: idOf(data), updatedAt, deleted: false, data })));
+
+  await db.atomically(async () => {
+    await Promise.all([
+      put("consent", [{ consentAt: updatedAt, wordingVersion: CONSENT_VERSION }]),
+      put("history", [{ ...ANSWERS, completedAt: updatedAt }]),
+      put("testStart", [{ date: start, earlier: [] }]),
+      put("meal", [...meals, ...recent], () => crypto.randomUUID()),
+      put("migraineDay", days, ({ date }) => date),
+      put("intake", intakes, intakeId),
+      storeSampleThread(db, start, zone),
+    ]);
+    await storeImport(db, { samples, offScaleDays: { low: [], high: [] } });
+    const firstId = await storeReport(db, {
+      zone,
+      today: adviceFrom,
+      nowMs: instantOfWallClock(`${adviceFrom}T09:00`, zone),
+    });
+
+    const { report, foods } = await loadDietSources(db, firstId!);
+    const [first, second] = myDiet(report!, foods, []).changes;
+    const habit = (id: string) => ({ ...HABITS.find((one) => one.id === id)!, foods: [] });
+    const weeks = sampleWeeks(adviceFrom, [first!, habit("walk"), habit("waking-time"), second!]);
+    await put("week", weeks, ({ number }) => String(number));
+    await storeReport(db, clock, firstId);
+  });
+}

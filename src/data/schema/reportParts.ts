@@ -1,0 +1,55 @@
+import * as z from "zod";
+import { calendarDate, count, list } from "./fields";
+import { headacheDaySchema, intakeSchema } from "./headache";
+import { weekSchema } from "./programme";
+import { PROGRAMME_WEEKS } from "./programmeVocabulary";
+import { RATINGS } from "./vocabulary";
+
+/** Fifteen periods of 28 days: a test, its twelve weeks and most of a year after them. */
+export const REPORT_DIARY_DAYS = 420;
+const MAX_INTAKES = 20_000;
+
+/** The entries themselves, so that a report counts them as the rest of the app does. */
+export const reportDiarySchema = z.object({
+  /** Day 1 of the first test. */
+  start: calendarDate,
+  /** The day of the first report. */
+  adviceFrom: calendarDate,
+  today: calendarDate,
+  days: list(headacheDaySchema, REPORT_DIARY_DAYS),
+  intakes: list(intakeSchema, MAX_INTAKES),
+  weeks: list(weekSchema, PROGRAMME_WEEKS),
+});
+export type ReportDiary = z.infer<typeof reportDiarySchema>;
+
+const share = z.number().min(0).max(1);
+
+/** Of the days that a sensor covered. */
+const sensorSchema = z.object({
+  days: count,
+  meanMgdl: z.number(),
+  shareBelow: share,
+  shareInRange: share,
+  shareAbove: share,
+});
+
+/** An hour of the day, and the 10th, 50th and 90th percentiles of its readings. */
+const hourSchema = z.object({ hour: count, lowMgdl: z.number(), medianMgdl: z.number(), highMgdl: z.number() });
+
+export const glucoseSummarySchema = z.object({
+  peakMgdl: z.number(),
+  /** Null with too few such days: finger pricks around meals say nothing about the rest of the day. */
+  sensor: sensorSchema.nullable(),
+  profile: list(hourSchema, 24),
+});
+export type GlucoseSummary = z.infer<typeof glucoseSummarySchema>;
+
+/** What a later test is compared with. */
+export const testFiguresSchema = z.object({
+  from: calendarDate,
+  to: calendarDate,
+  counts: z.record(z.enum(RATINGS), count),
+  medianIaucMgdlMin: count,
+  sensor: sensorSchema.nullable(),
+});
+export type TestFigures = z.infer<typeof testFiguresSchema>;

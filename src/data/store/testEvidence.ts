@@ -1,0 +1,68 @@
+import { toSample } from "../schema/vocabulary";
+import { assessEvidence } from "../therapy/assessDiary";
+import { summariseGlucose } from "../therapy/glucoseSummary";
+import { TEST_DAYS } from "../therapy/phase";
+import { testOf, type Tests } from "../therapy/testMeals";
+import { addDays, dateOf, datesBetween, DAY_MS, startOfDate, toInstant } from "../time/calendar";
+import { dateOfMeal } from "../time/places";
+import { loadEvidenceOfDates } from "./assessment";
+import type { Database } from "./database";
+import { readingsBetween } from "./queries";
+
+// A test that is never restarted goes on for years. Its report holds the latest meals: at least three weeks of them,
+// and then a week more at a time until there are enough.
+const FIRST_STRETCH_DAYS = 21;
+const STRETCH_DAYS = 7;
+const ENOUGH_RATED_MEALS = 50;
+
+const later = (a: string, b: string) => (a > b ? a : b);
+const earlier = (a: string, b: string) => (a < b ? a : b);
+
+/** Goes back from one stretch of readings to the one before, so the months without a sensor cost nothing. */
+async function latestMeals(db: Database, start: string, tests: Tests, nowMs: number) {
+  const { zone } = tests;
+  const lastTestDay = addDays(start, TEST_DAYS - 1);
+
+  /** The last day up to `limit` that may have a meal to count. A meal's own zone can be a day ahead. */
+  async function lastDayUpTo(limit: string, limitMs: number) {
+    const reading = await db.readings.lastBefore(toInstant(limitMs));
+    const measured = reading ? addDays(dateOf(Date.parse(reading.data.takenAt), zone), 1) : lastTestDay;
+    return earlier(limit, later(measured, lastTestDay));
+  }
+
+  const stretches = [];
+  let [to, days, rated] = [await lastDayUpTo(addDays(dateOf(nowMs, zone), 1), nowMs), FIRST_STRETCH_DAYS, 0];
+  for (; to >= start && rated < ENOUGH_RATED_MEALS; days = STRETCH_DAYS) {
+    const from = later(start, addDays(to, -days));
+    const evidence = await loadEvidenceOfDates(db, zone, from, to);
+    const meals = assessEvidence(evidence, nowMs).filter((meal) => testOf(meal, tests) === start);
+    rated += meals.filter(({ assessment }) => assessment.evaluable).length;
+    stretches.unshift({ from, to, meals, readings: evidence.readings });
+    to = await lastDayUpTo(addDays(from, -1), startOfDate(from, zone) + DAY_MS);
+  }
+  return stretches;
+}
+
+/** What a report needs of a test. After day 14 only days with a rated meal count: the others are just a food diary. */
+export async function loadTestEvidence(db: Database, start: string, tests: Tests, nowMs: number) {
+  const stretches = await latestMeals(db, start, tests, nowMs);
+  const from = stretches[0]?.from ?? start;
+  const all = stretches.flatMap(({ meals }) => meals);
+  const zoneOfDay = new Map(datesBetween(from, addDays(start, TEST_DAYS - 1)).map((date) => [date, tests.zone]));
+  for (const meal of all) {
+    if (meal.assessment.evaluable) zoneOfDay.set(dateOfMeal(meal, tests.zone), meal.zone ?? tests.zone);
+  }
+
+  const dayStartsMs = [...zoneOfDay].map(([date, zone]) => startOfDate(date, zone));
+  const ofStretches = await Promise.all(
+    stretches.map(({ from, to }) =>
+      readingsBetween(db, startOfDate(from, tests.zone), startOfDate(addDays(to, 1), tests.zone) - 1),
+    ),
+  );
+  return {
+    meals: all.filter((meal) => zoneOfDay.has(dateOfMeal(meal, tests.zone))),
+    readings: stretches.flatMap(({ readings }) => readings),
+    glucose: summariseGlucose(ofStretches.flat().map(toSample), dayStartsMs),
+    ...(from > start && { mealsFrom: from }),
+  };
+}

@@ -1,0 +1,36 @@
+import { dequal } from "dequal/lite";
+import type { Report } from "../schema/report";
+import { REPORT_DIARY_DAYS } from "../schema/reportParts";
+import { lastDays, within } from "./headache/days";
+
+export type ReportChange = "headaches" | "weeks" | "meals" | "advice" | "history" | "unit";
+
+/** As they would be after a journey to the server, where a field that is undefined is lost. */
+const isSame = (a: unknown, b: unknown) => dequal(JSON.parse(JSON.stringify([a])), JSON.parse(JSON.stringify([b])));
+
+/** Why a meal was left out can change with the time alone, so only their number counts. */
+const mealsOf = ({ meals, leftOut, glucose, unusualDays }: Report) => [
+  [meals, glucose, unusualDays],
+  Object.values(leftOut).reduce((sum, count) => sum + count, 0),
+];
+
+/** That a review was read shows nowhere in a report. */
+const weeksOf = ({ diary }: Report) =>
+  (diary?.weeks ?? []).flatMap(({ number, change, kept, impression, reviewedOn }) =>
+    change || impression ? [[number, change, kept, impression, impression && reviewedOn]] : [],
+  );
+
+/** What a fresh report would say that the stored one does not. Days that passed without an entry are no change. */
+export function changesBetween(stored: Report, fresh: Report & Required<Pick<Report, "diary">>): ReportChange[] {
+  const span = lastDays(REPORT_DIARY_DAYS, fresh.diary.today);
+  const entriesOf = ({ diary }: Report) => diary && [within(diary.days, span), within(diary.intakes, span)];
+  const parts: Record<ReportChange, (report: Report) => unknown> = {
+    headaches: entriesOf,
+    weeks: weeksOf,
+    meals: mealsOf,
+    advice: ({ tips, mixed, advice }) => [tips, mixed, advice],
+    history: ({ history }) => history,
+    unit: ({ unit }) => unit,
+  };
+  return (Object.keys(parts) as ReportChange[]).filter((part) => !isSame(parts[part](stored), parts[part](fresh)));
+}

@@ -1,0 +1,35 @@
+import { dateOf } from "../time/calendar";
+import { dateOfMeal } from "../time/places";
+
+export interface Tests {
+  /** Day 1 of each test, oldest first. */
+  starts: readonly string[];
+  reports: readonly { testStart: string; createdAt: string }[];
+  zone: string;
+}
+
+export const testsOf = (
+  { testStart, reports }: { testStart: { date: string; earlier: string[] }; reports: Tests["reports"] },
+  zone: string,
+): Tests => ({ starts: [...testStart.earlier, testStart.date], reports, zone });
+
+/**
+ * Day 1 of the one test that a meal belongs to, if any. That is the latest to have begun by the meal's day, except that
+ * on the day of a restart the meals up to a report of that day stay with the test that it reports on.
+ */
+export function testOf(meal: { eatenAt: string; zone?: string }, { starts, reports, zone }: Tests) {
+  const date = dateOfMeal(meal, zone);
+  const latest = starts.findLast((start) => start <= date);
+  if (latest !== date) return latest;
+  const holding = reports.find(
+    ({ testStart, createdAt }) =>
+      testStart < date && meal.eatenAt < createdAt && dateOf(Date.parse(createdAt), meal.zone ?? zone) === date,
+  );
+  return holding?.testStart ?? latest;
+}
+
+/** Colours stay hidden until the meal's test, or a later one, has a report, so that they do not change what is eaten. */
+export function isRatingShown(meal: { eatenAt: string; zone?: string }, tests: Tests) {
+  const itsTest = testOf(meal, tests);
+  return itsTest !== undefined && tests.reports.some(({ testStart }) => testStart >= itsTest);
+}

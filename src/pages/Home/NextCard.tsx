@@ -1,0 +1,34 @@
+import { restaurantOutline } from "ionicons/icons";
+import type { ReactNode } from "react";
+import { useSheets } from "../parts/shell/sheets";
+import { Button } from "../parts/ui/Button";
+
+interface Props {
+  title: string;
+  /** Without one, the next step is to log a meal. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** The next step, and Log meal whether or not that is it. */
+export function NextCard({ title, action, children }: Props) {
+  const { open } = useSheets();
+  const logMeal = (
+    <Button kind={action ? "secondary" : "primary"} icon={restaurantOutline} onClick={() => open({ sheet: "meal" })}>
+      Log meal
+    </Button>
+  );
+  return (
+    <div className="stack tight">
+      <section className="group cell next" aria-label="Next step">
+        <div>
+          <p className="detail">Next</p>
+          <h2 className="title">{title}</h2>
+        </div>
+        {children}
+        {action ?? logMeal}
+      </section>
+      {action && logMeal}
+    </div>
+  );
+}

@@ -1,0 +1,93 @@
+import type { Outline } from "../../data/report/outline";
+import { Cell, Disclosure, Facts, Group } from "../parts/ui/Group";
+
+type Test = Outline["test"];
+
+const percent = (share: number) => `${(100 * share).toFixed(1)}%`;
+
+function Profile({ median, band, levels, times, note }: NonNullable<Test["profile"]>) {
+  const pointsOf = (points: typeof median) => points.map(({ x, y }) => `${x},${y}`).join(" ");
+  return (
+    <figure className="stack tight">
+      <div className="day-profile" aria-hidden="true">
+        <svg viewBox="0 0 1 1" preserveAspectRatio="none">
+          <polygon className="area" points={pointsOf(band)} />
+          {levels.map(({ y }) => (
+            <path key={y} className="baseline" d={`M0 ${y}H1`} />
+          ))}
+          <polyline className="line" points={pointsOf(median)} />
+        </svg>
+        {levels.map(({ y, label }) => (
+          <span key={y} className="detail" style={{ top: percent(y) }}>
+            {label}
+          </span>
+        ))}
+      </div>
+      <div className="day-profile-times detail" aria-hidden="true">
+        {times.map(({ label }, index) => index % 2 === 0 && <span key={label}>{label}</span>)}
+      </div>
+      <figcaption className="detail">{note}</figcaption>
+    </figure>
+  );
+}
+
+export function Comparison({ heading, finding, caveat, rows }: NonNullable<Test["comparison"]>) {
+  return (
+    <Group title={heading} note={caveat}>
+      <Cell>{finding}</Cell>
+      <Disclosure label="Both tests in figures">
+        <Facts rows={rows.map(([label = "", first, now]) => [label, `First ${first}, now ${now}`])} />
+      </Disclosure>
+    </Group>
+  );
+}
+
+/** What the patient knows already, or seldom wants, is folded away. */
+export function Details({ outline: { test, medicines, changes, history, method, purpose } }: { outline: Outline }) {
+  return (
+    <Group title="Also in your report">
+      <Disclosure label={test.profile?.heading ?? "Glucose readings"}>
+        <Cell>
+          <p>{test.glucose}</p>
+          {test.profile && <Profile {...test.profile} />}
+          <p className="detail">{test.completeness}</p>
+        </Cell>
+      </Disclosure>
+      <Disclosure label={medicines.heading}>
+        <Cell>
+          {medicines.facts.map(({ label, text }) => (
+            <div key={label + text}>
+              <p className="detail">{label}</p>
+              <p>{text}</p>
+            </div>
+          ))}
+        </Cell>
+      </Disclosure>
+      {changes.changes.length > 0 && (
+        <Disclosure label={changes.heading}>
+          <Cell>
+            {changes.changes.map(({ sentence, outcome }) => (
+              <div key={outcome}>
+                <p>{sentence}</p>
+                <p className="detail">{outcome}</p>
+              </div>
+            ))}
+          </Cell>
+        </Disclosure>
+      )}
+      <Disclosure label={history.heading}>
+        <Facts rows={history.rows} />
+      </Disclosure>
+      <Disclosure label={method.heading}>
+        <Cell>
+          <p>{purpose}</p>
+          {method.topics.map(({ name, text }) => (
+            <p key={name}>
+              <strong>{name}.</strong> {text}
+            </p>
+          ))}
+        </Cell>
+      </Disclosure>
+    </Group>
+  );
+}

@@ -1,0 +1,69 @@
+import type { HeadacheOutline } from "../../data/report/headacheDays";
+import { dateRange } from "../../data/text/dates";
+import { CHANGE_CAVEAT, comparedWithBaseline, dayTitle, migraineCount, unknownDays } from "../../data/text/headache";
+import { hasHeadache } from "../../data/therapy/headache/days";
+import { DayMark, MarkLegend } from "../parts/headache/DayMark";
+import { PeriodChart } from "../parts/headache/PeriodChart";
+import { Cell, Disclosure, Facts, Group } from "../parts/ui/Group";
+
+function Calendar({ months }: Pick<HeadacheOutline, "months">) {
+  return (
+    <Cell>
+      {months.map(({ name, days }) => (
+        <section key={name} className="stack tight">
+          <h3>{name}</h3>
+          <ol className="month-strip">
+            {days.map(({ date, kind, entry, tookMedicine }) => (
+              <li key={date}>
+                <span className="detail">{Number(date.slice(8))}</span>
+                <span className="visually-hidden">
+                  {dayTitle(entry)}
+                  {tookMedicine && ", medicine"}
+                </span>
+                <DayMark kind={kind} />
+                {tookMedicine && <DayMark kind="medicine" />}
+                {hasHeadache(entry) && entry?.period && <DayMark kind="period" />}
+              </li>
+            ))}
+          </ol>
+        </section>
+      ))}
+      <MarkLegend />
+    </Cell>
+  );
+}
+
+export function HeadacheDays({ heading, chart, rows, remarks, note, months }: HeadacheOutline) {
+  const said = remarks.map((remark) => <p key={remark}>{remark}</p>);
+  if (!chart?.leading) {
+    return (
+      <Group title={heading} note={note}>
+        <Cell>{said}</Cell>
+        <Disclosure label="Week by week">
+          <Facts rows={rows.map(({ dates = "", migraine }) => [dates, migraine])} />
+        </Disclosure>
+      </Group>
+    );
+  }
+  const { leading, periods, baseline } = chart;
+  return (
+    <Group title={heading} note={periods.some(({ comparison }) => comparison) && CHANGE_CAVEAT}>
+      <Cell>
+        <div>
+          <p className="detail">{dateRange(leading.from, leading.to)}</p>
+          <h3 className="title">{migraineCount(leading)}</h3>
+        </div>
+        <p>
+          {unknownDays(leading)} {comparedWithBaseline(leading, baseline)}
+        </p>
+      </Cell>
+      <Disclosure label="Every four weeks">
+        <PeriodChart periods={periods} baseline={baseline} />
+        {said.length > 0 && <Cell>{said}</Cell>}
+      </Disclosure>
+      <Disclosure label="Calendar">
+        <Calendar months={months} />
+      </Disclosure>
+    </Group>
+  );
+}

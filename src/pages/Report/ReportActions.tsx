@@ -1,0 +1,99 @@
+import { refreshOutline, shareOutline } from "ionicons/icons";
+import { useEffect, useState } from "react";
+import { useLocation } from "react-router-dom";
+import { usePatient } from "../../data/patient";
+import type { Outline } from "../../data/report/outline";
+import { changesSinceReport, makeReport, preparePdf, sharePdf, useChangesSinceReport } from "../../data/reports";
+import { listed } from "../../data/text/words";
+import type { ReportChange } from "../../data/therapy/reportChanges";
+import { useSlowAttempt, useToast } from "../parts/shell/feedback";
+import { Button } from "../parts/ui/Button";
+import { Notice } from "../parts/ui/States";
+
+/** After the report has been drawn, so that neither the check nor the PDF's code slows the screen down. */
+const SETTLE_MS = 300;
+
+const CHANGE_NAMES: Record<ReportChange, string> = {
+  headaches: "your headache and medicine days",
+  weeks: "your weekly changes",
+  meals: "your meals and readings",
+  advice: "your food advice",
+  history: "your history",
+  unit: "your glucose unit",
+};
+
+/** Ionic keeps a screen alive behind others, where it must not go on working. */
+function useIsSettledInView() {
+  const isInView = useLocation().pathname.startsWith("/report");
+  const [isSettled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      setSettled(true);
+      // A failure here shows when the button is tapped, which tries again.
+      preparePdf().catch(() => undefined);
+    }, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSettled && isInView;
+}
+
+interface Props {
+  id: string;
+  outline: Outline;
+  /** Another report should take this one's place on the screen. */
+  onShow?: (id: string) => void;
+}
+
+/** Export is the main action only for a report that is up to date. */
+export function ReportActions({ id, outline, onShow }: Props) {
+  const latestId = usePatient().reports[0]?.id ?? id;
+  const isLatest = id === latestId || !onShow;
+  const changes = useChangesSinceReport(id, useIsSettledInView() && isLatest);
+  const [isExporting, attemptExport] = useSlowAttempt();
+  const [isUpdating, attemptUpdate] = useSlowAttempt();
+  const toast = useToast();
+
+  async function share() {
+    // A tap can come before the check has ended. If that finds something, the offer to update takes this button's place.
+    if (isLatest && !changes && (await changesSinceReport(id)).length > 0) return;
+    await sharePdf(outline);
+  }
+
+  async function update() {
+    const updatedId = await makeReport(id);
+    onShow?.(updatedId ?? id);
+    toast("Your report is up to date.");
+  }
+
+  const exportButton = (label: string, kind?: "secondary") => (
+    <Button
+      kind={kind}
+      icon={shareOutline}
+      onClick={() => isExporting || attemptExport(share(), "The PDF could not be made. Please try again.")}
+    >
+      {isExporting ? "Making the PDF…" : label}
+    </Button>
+  );
+
+  if (!isLatest) {
+    return (
+      <Notice title="There is a newer report">
+        <p>This one ends on {outline.madeOn}.</p>
+        <Button onClick={() => onShow(latestId)}>Open the newest</Button>
+        {exportButton("Export this one", "secondary")}
+      </Notice>
+    );
+  }
+  if (!changes?.length) return exportButton("Export PDF");
+  return (
+    <Notice title="There are newer entries">
+      <p>
+        This report of {outline.madeOn} is behind on {listed(changes.map((change) => CHANGE_NAMES[change]))}.
+      </p>
+      <Button icon={refreshOutline} onClick={() => isUpdating || attemptUpdate(update())}>
+        {isUpdating ? "Updating…" : "Update the report"}
+      </Button>
+      {exportButton("Export without them", "secondary")}
+    </Notice>
+  );
+}

@@ -1,0 +1,40 @@
+import { fitCurve } from "../../data/report/curveScale";
+import type { Outline } from "../../data/report/outline";
+import { RatingLabel } from "../parts/meals/Rating";
+import { Lead } from "../parts/ui/Lead";
+
+const WIDTH = 100;
+const HEIGHT = 80;
+/** More lines than this are a blot. */
+const CURVES_SHOWN = 12;
+
+/** Spread evenly over a list that is in order of rise. */
+const someOf = <T,>(all: T[]) => all.filter((_, index) => index % Math.ceil(all.length / CURVES_SHOWN) === 0);
+
+/** What the test found, and the meals' own curves side by side on one scale. */
+export function TestFinding({ test, ranked: { meals, scale } }: Pick<Outline, "test" | "ranked">) {
+  const { baselineY } = fitCurve({ curve: [], baselineMgdl: 0 }, scale, WIDTH, HEIGHT);
+  const pointsOf = (meal: (typeof meals)[number]) =>
+    fitCurve(meal, scale, WIDTH, HEIGHT).points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`);
+  return (
+    <Lead above={`${test.heading}, ${test.period}`} title={test.finding}>
+      <figure className="group rises">
+        <ul>
+          {test.ratings.map(({ rating, count }) => (
+            <li key={rating}>
+              <svg className={rating} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none" aria-hidden="true">
+                <path className="baseline" d={`M0 ${baselineY}H${WIDTH}`} />
+                {someOf(meals.filter((meal) => meal.rating === rating)).map((meal) => (
+                  <polyline key={meal.id} className="line" points={pointsOf(meal).join(" ")} />
+                ))}
+              </svg>
+              <strong>{count}</strong>
+              <RatingLabel rating={rating} />
+            </li>
+          ))}
+        </ul>
+        <figcaption className="detail">Each line is the two hours after a meal.</figcaption>
+      </figure>
+    </Lead>
+  );
+}

@@ -1,0 +1,55 @@
+import { nutritionOutline, schoolOutline, swapHorizontalOutline } from "ionicons/icons";
+import { useState } from "react";
+import { useDiet } from "../../data/diet";
+import { useChangeToday, type Programme } from "../../data/programme";
+import type { PickedChange } from "../../data/schema/programme";
+import { weekdayAndDate } from "../../data/text/dates";
+import { HABITS } from "../../data/text/habits";
+import { spanOfWeeks } from "../../data/therapy/programme/weeks";
+import { List, Row } from "../parts/ui/Group";
+import { Lead } from "../parts/ui/Lead";
+import { Loading, Notice } from "../parts/ui/States";
+import { PickChange } from "./PickChange";
+
+export function Practise({ programme, change }: { programme: Programme; change: PickedChange }) {
+  const today = useChangeToday(change);
+  const advice = useDiet()?.changes.find(({ sentence }) => sentence === change.sentence);
+  const [isPicking, setPicking] = useState(false);
+  if (!today) return <Loading />;
+  if (isPicking || !today.isSafe) {
+    return (
+      <>
+        {!today.isSafe && <Notice>The change that you picked no longer suits your allergies or diet.</Notice>}
+        <PickChange programme={programme} onPicked={() => setPicking(false)} />
+      </>
+    );
+  }
+
+  const habit = HABITS.find(({ id }) => id === change.id);
+  const nextWeek = spanOfWeeks(programme.start, programme.week + 1);
+  return (
+    <>
+      <Lead above="Your change for this week" title={today.sentence}>
+        <p>
+          Do it as often as suits you, and leave it on a migraine day if you like. On {weekdayAndDate(nextWeek.from)}{" "}
+          you can say how it went.
+        </p>
+      </Lead>
+      <List>
+        {advice && (
+          <Row icon={nutritionOutline} to={`/home/diet/${advice.slug}`}>
+            The meals behind it
+          </Row>
+        )}
+        {habit && (
+          <Row icon={schoolOutline} to={`/home/lessons/${habit.lessonId}`}>
+            The lesson behind it
+          </Row>
+        )}
+        <Row icon={swapHorizontalOutline} onClick={() => setPicking(true)}>
+          Pick another change
+        </Row>
+      </List>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useIonRouter } from "@ionic/react";
+import { bookOutline, refreshOutline } from "ionicons/icons";
+import { restartTest } from "../../data/currentTest";
+import { usePatient } from "../../data/patient";
+import { saveWeek } from "../../data/programme";
+import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
+import { TEST_DAYS } from "../../data/therapy/phase";
+import { useAttempt } from "../parts/shell/feedback";
+import { List, Row } from "../parts/ui/Group";
+import { Lead } from "../parts/ui/Lead";
+
+export function WhatNext() {
+  const { testStart } = usePatient();
+  const router = useIonRouter();
+  const attempt = useAttempt();
+  const choose = (saving: Promise<unknown>) => void attempt(saving.then(() => router.push("/home", "back", "pop")));
+  return (
+    <>
+      <Lead above="After twelve weeks" title="How would you like to go on?">
+        <p>Either way, this is a good time to take your report to your doctor.</p>
+      </Lead>
+      <List note="You can start a new test at any later time, from the Report tab.">
+        <Row icon={bookOutline} onClick={() => choose(saveWeek(PROGRAMME_WEEKS, { isDiaryAlone: true }))}>
+          <span>Keep the diary alone</span>
+          <span className="detail">No measuring. My diet and your progress stay.</span>
+        </Row>
+        <Row icon={refreshOutline} onClick={() => choose(restartTest(testStart))}>
+          <span>Start a new test</span>
+          <span className="detail">
+            {TEST_DAYS} more days of measuring, for advice on the way you eat now. Its report compares the two tests,
+            though only roughly.
+          </span>
+        </Row>
+      </List>
+    </>
+  );
+}
