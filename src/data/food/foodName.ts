@@ -9,10 +9,21 @@ const stemOf = (word: string) =>
     .replace(/(..[aiu])s$|(ch|ss)e$/, "$1$2")
     .replace(/(.)(ie|y)$/, "$1i");
 
+const stems = new Map<string, string>();
+
+function rememberedStemOf(word: string) {
+  if (!stems.has(word)) stems.set(word, stemOf(word));
+  return stems.get(word)!;
+}
+
+/** Nine in ten of the table's names are such, and all of them are read when the app starts. */
+const ONLY_LETTERS = /^[a-z]+([ -][a-z]+)*$/i;
+
 const WORD = /\d*[.,]?\d+(\/\d+)?|[\p{L}\p{M}]+|\p{Extended_Pictographic}|[%,+()]/gu;
 
 /** Lower-case stems without accents, numbers, and the marks `%,+()`. Every other mark that parts foods becomes a comma. */
 export function wordsOf(text: string): string[] {
+  if (ONLY_LETTERS.test(text)) return text.toLowerCase().split(/[ -]/).map(rememberedStemOf);
   const plain = text
     .replace(/[¼-¾⅐-⅞]/g, " $&")
     .normalize("NFKD")
@@ -24,7 +35,7 @@ export function wordsOf(text: string): string[] {
     .replace(/\bw\//g, " with ")
     .replace(/[;:\n]|\s[-–]\s|(?<!\d)[/,]|[/,](?!\d)/g, " , ")
     .replaceAll("⁄", "/");
-  return (plain.match(WORD) ?? []).map(stemOf);
+  return (plain.match(WORD) ?? []).map(rememberedStemOf);
 }
 
 /** A name as it reads inside a sentence. */

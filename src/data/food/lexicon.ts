@@ -33,16 +33,12 @@ export const spelt = (text: string) => wordsOf(text).map((word) => spellings.get
 /** Without spaces, as people write both "corn flakes" and "cornflakes". "Mac with cheese" is "mac and cheese". */
 export const phraseKey = (words: readonly string[]) => words.map((word) => (word === "with" ? "and" : word)).join("");
 
-const anyOrderKey = (words: readonly string[]) => words.toSorted().join(" ");
-
 const phrases = new Map<string, Sense>();
-const foodsInAnyOrder = new Map<string, Sense>();
 const vocabulary = new Set<string>();
 let longestPhrase = 1;
 
 function learn(words: readonly string[], sense: Sense) {
   phrases.set(phraseKey(words), sense);
-  if (sense.is === "food") foodsInAnyOrder.set(anyOrderKey(words), sense);
   for (const word of words) vocabulary.add(word);
   longestPhrase = Math.max(longestPhrase, words.length);
 }
@@ -83,7 +79,13 @@ export function termsOf(words: readonly string[]): Term[] {
 
 /** The food that has just these words in one of its names: "yoghurt Greek". */
 export function foodInAnyOrder(words: readonly string[]): Term | undefined {
-  const sense = foodsInAnyOrder.get(anyOrderKey(words));
+  if (!words.every(isFamiliar)) return undefined;
+  const holdsJustThese = (own: readonly string[]) =>
+    own.length === words.length &&
+    words.every((word) => own.includes(word)) &&
+    own.every((word) => words.includes(word));
+  const found = FOOD_NAMES.find((one) => holdsJustThese(one.words));
+  const sense = found && phrases.get(phraseKey(found.words));
   return sense && { ...sense, words };
 }
 

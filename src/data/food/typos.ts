@@ -7,8 +7,9 @@ const sortedLetters = (word: string) => [...word].sort().join("");
 
 /** How many slips turn one word into the other, or Infinity if more than its length allows. A swap is one slip. */
 export function slipsBetween(typed: string, word: string) {
+  if (typed[0] !== word[0]) return Infinity;
   const allowed = Number(typed.length >= LETTERS_FOR_ONE_SLIP) + Number(typed.length >= LETTERS_FOR_TWO_SLIPS);
-  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > allowed) return Infinity;
+  if (Math.abs(typed.length - word.length) > allowed) return Infinity;
   const edits = distance(typed, word);
   const slips = edits === 2 && sortedLetters(typed) === sortedLetters(word) ? 1 : edits;
   return slips <= allowed ? slips : Infinity;

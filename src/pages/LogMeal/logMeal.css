@@ -26,7 +26,7 @@
 .taken-as {
   align-self: flex-start;
   min-height: var(--control-height);
-  margin-block: -8px;
+  margin-block: -8px 0;
   padding: 0 2px;
   border: 0;
   background: none;

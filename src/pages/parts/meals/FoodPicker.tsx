@@ -1,4 +1,4 @@
-import type { KeyboardEvent } from "react";
+import { useEffect, useRef, type KeyboardEvent } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { Field } from "../ui/Fields";
 import { Cell, Group } from "../ui/Group";
@@ -26,19 +26,23 @@ export function FoodPicker({ question, note, foodsFor, others }: Props) {
   const ignoreEnter = (event: KeyboardEvent) => event.key === "Enter" && event.preventDefault();
   const search = useWatch({ control: form.control, name: "foodSearch" }).trim();
   const foods = foodsFor(search).slice(0, FOODS_SHOWN);
+  const frame = useRef<HTMLDivElement>(null);
+  useEffect(() => void frame.current?.scrollIntoView({ block: "nearest" }), []);
   return (
-    <Group title={question} note={note}>
-      <Cell>
-        <FormProvider {...form}>
-          <Field name="foodSearch" label="Search the foods" enterkeyhint="search" onKeyDown={ignoreEnter} />
-        </FormProvider>
-        {search && foods.length === 0 && <p className="detail">No food has that name. Try its main ingredient.</p>}
-      </Cell>
-      {[...foods, ...others].map(({ label, pick }) => (
-        <button key={label} type="button" className="row" onClick={pick}>
-          <span className="row-text">{label}</span>
-        </button>
-      ))}
-    </Group>
+    <div ref={frame}>
+      <Group title={question} note={note}>
+        <Cell>
+          <FormProvider {...form}>
+            <Field name="foodSearch" label="Search the foods" enterkeyhint="search" onKeyDown={ignoreEnter} />
+          </FormProvider>
+          {search && foods.length === 0 && <p className="detail">No food has that name. Try its main ingredient.</p>}
+        </Cell>
+        {[...foods, ...others].map(({ label, pick }) => (
+          <button key={label} type="button" className="row" onClick={pick}>
+            <span className="row-text">{label}</span>
+          </button>
+        ))}
+      </Group>
+    </div>
   );
 }
