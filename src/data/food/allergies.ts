@@ -3,6 +3,7 @@ import { recipeOf } from "./contents";
 import { commaSeparated, FOOD_NAMES, phraseKey, spelt, termsOf } from "./lexicon";
 import { rowsOf, spaced } from "./table";
 import { ALLERGY_FILLERS, ALLERGY_WORDS, NOT_FOODS } from "./table/allergyWords";
+import { GROUPS } from "./table/ingredients";
 import { nearestWord } from "./typos";
 
 export interface Allergy {
@@ -27,12 +28,19 @@ function withMainIngredients(id: string): string[] {
   return main && recipeOf(main) ? [id, ...withMainIngredients(main)] : [id];
 }
 
+/** Stands among the ids for "pollen", "penicillin" or "none": it is understood, and rules out nothing. */
+const NO_FOOD = "";
+
+/** The last word of "kiwi fruit" or "sesame seeds" is no allergy of its own. */
+const isGroup = (id: string) => spaced(GROUPS).includes(id);
+
 const keyOf = (phrase: string) => phraseKey(spelt(phrase));
 
 function buildMeanings() {
   return new Map<string, readonly string[]>([
     ...FOOD_NAMES.map(({ words, food }) => [phraseKey(words), withMainIngredients(food.id)] as const),
-    ...commaSeparated(`${NOT_FOODS},${ALLERGY_FILLERS}`).map((phrase) => [keyOf(phrase), []] as const),
+    ...commaSeparated(ALLERGY_FILLERS).map((phrase) => [keyOf(phrase), []] as const),
+    ...commaSeparated(NOT_FOODS).map((phrase) => [keyOf(phrase), [NO_FOOD]] as const),
     ...rowsOf(ALLERGY_WORDS).flatMap(([ids = "", phrases = ""]) =>
       commaSeparated(phrases).map((phrase) => [keyOf(phrase), spaced(ids)] as const),
     ),
@@ -55,8 +63,11 @@ function readWords(words: readonly string[]) {
     const found = meaningOf(phrase) ?? meaningOf(spelt(word.replace(JOINED_FILLER, "")));
     // People list allergies without commas, so "egg and milk" or "soy milk" rules out each food that it names.
     const each = phrase.map((one) => (one === "and" ? [] : meaningOf([one])));
-    if (found) ids.push(...found, ...(each.every((one) => one !== undefined) ? each.flat() : []));
-    else if (/\p{L}/u.test(word) && termsOf([word])[0]!.is === "unknown") strangeWords.push(word);
+    const kind = termsOf([word])[0]!.is;
+    if (found)
+      ids.push(...found, ...(each.every((one) => one !== undefined) ? each.flat().filter((id) => !isGroup(id)) : []));
+    else if (kind === "medicine" || kind === "medicineForm") ids.push(NO_FOOD);
+    else if (kind === "unknown" && /\p{L}/u.test(word)) strangeWords.push(word);
     start += phrase.length;
   }
   return { ids, strangeWords };
@@ -76,9 +87,11 @@ function read(allergy: string): Allergy {
   const explanation = readWords(answered ? [] : spelt(bracket));
   const strangeWords = [...named.strangeWords, ...explanation.strangeWords];
   const mended = readWords(strangeWords.map(withoutTypo));
-  const ids = [...named.ids, ...explanation.ids, ...mended.ids];
-  const isExplained = answered || (explanation.ids.length > 0 && explanation.strangeWords.length === 0);
-  const clear = isExplained || mended.strangeWords.length === 0;
+  const understood = [...named.ids, ...explanation.ids, ...mended.ids];
+  const ids = understood.filter((id) => id !== NO_FOOD);
+  const isExplained =
+    answered || (explanation.ids.some((id) => id !== NO_FOOD) && explanation.strangeWords.length === 0);
+  const clear = isExplained || (mended.strangeWords.length === 0 && (understood.length > 0 || !/\p{L}/u.test(allergy)));
   return { ids, strangeWords, clear, toFood: ids.length > 0 || !clear || saidToBe(allergy, UNLISTED_FOOD) };
 }
 

@@ -59,6 +59,7 @@ describe("a negation or a qualifier never makes a wrong known food", () => {
     ["nut-free granola", "guessed: granola"],
     ["sugar-free jam", "guessed: jam"],
     ["burger, no bun", "guessed: hamburger"],
+    ["jackfruit tacos", "guessed: taco jackfruit"],
     ["keto bread", "guessed: bread"],
     ["vegan lasagne", "guessed: lasagne"],
     ["no sugar", "unknown: "],
@@ -99,7 +100,9 @@ describe("portions", () => {
 
 describe("medicines", () => {
   test.each(
-    names("Propranolol|propanolol 40|Melatonin (3mg)|2 Nurofen Express|nebivolol|Zorblatin 50mg|ginger capsules|💊"),
+    names(
+      "Propranolol|propanolol 40|Melatonin (3mg)|2 Nurofen Express|nebivolol|rizatriptan wafer|Zorblatin 50mg|ginger capsules|💊",
+    ),
   )("“%s” is a medicine and no food", (name) =>
     expect(read(name)).toMatchObject({ medicine: true, certainty: "known", kcal: 0 }),
   );

@@ -102,6 +102,13 @@ function reread(terms: Term[]) {
   return { terms: termsOf(words), respelt: true };
 }
 
+/** "Rizatriptan wafer", "CBD oil", "melatonin gummies". */
+const CARRY_MEDICINES = ["wafer", "oil", "gummy-bears", "maple-syrup"];
+
+/** In "jackfruit tacos" the filling stands in place of the table's beef, not beside it. */
+const replacesMeat = (extra: Food, main: Food) =>
+  ["plant-protein", "pulse", "cheese"].includes(extra.family) && usualContents(main.id).has("meat");
+
 function toDish(run: Term[], ownMedicines: ReadonlySet<string>): Dish {
   const { present, missing } = withoutNegated(run);
   const { terms, respelt } = reread(
@@ -110,7 +117,9 @@ function toDish(run: Term[], ownMedicines: ReadonlySet<string>): Dish {
     ),
   );
   const medicine = has(terms, "medicine", "medicineForm") || wordsIn(present).some((word) => ownMedicines.has(word));
-  const named = has(terms, "medicineForm") ? [] : terms.filter((term) => term.is === "food");
+  const named = has(terms, "medicineForm")
+    ? []
+    : terms.filter((term) => term.is === "food").filter(({ food }) => !(medicine && CARRY_MEDICINES.includes(food.id)));
   const foods = named
     .map(({ food }) => food)
     .filter((food, index, all) => index === 0 || !isKindOf(all[index - 1]!, food));
@@ -130,6 +139,7 @@ function toDish(run: Term[], ownMedicines: ReadonlySet<string>): Dish {
       !medicine &&
       !has(terms, "vegan", "vegetarian") &&
       !named.some((term) => term.ambiguous) &&
+      !extras.some((extra) => replacesMeat(extra, main)) &&
       !missing.some((term) => isChangedBy(term, main)) &&
       (extras.length === 0 || main.traits.includes("base")),
   };

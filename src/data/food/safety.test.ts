@@ -38,6 +38,9 @@ describe("allergies", () => {
     ["apple", "Apples|applesauce|fruit salad|Waldorf salad", "pineapple|broccoli"],
     ["chickpeas", "falafel|hummus|chana masala|onion bhaji", "lentils"],
     ["kiwi, tomatoes/celery", "Kiwifruit|ketchup|pizza|celeriac|lentil soup", "potatoes"],
+    ["kiwi fruit", "kiwi|smoothie", "apple"],
+    ["sesame seeds", "tahini", "chia seeds"],
+    ["allergia al latte", "cheese", "rice"],
     ["garlic", "pesto|hummus|chicken curry|salami", "rice|onion"],
     ["Peanuts", "peanutbutter|PB toast|chicken satay|mixed nuts|pad thai", "peas|pine nuts"],
     ["allergic to nuts", "walnuts|almond milk|pesto|peanuts|korma|granola", "nutmeg|butternut squash|coconut|toast"],
@@ -88,8 +91,8 @@ describe("allergies", () => {
   );
 
   test("an allergy that is not recognised is asked about, and until then nothing is suggested", () => {
-    const allergies = ["nuts", "jordbær", "milk and brokuły", "severe"];
-    expect(unclearAllergies(allergies)).toEqual(["jordbær", "milk and brokuły"]);
+    const allergies = ["nuts", "jordbær", "milk and brokuły", "E102", "severe"];
+    expect(unclearAllergies(allergies)).toEqual(["jordbær", "milk and brokuły", "E102", "severe"]);
     expect(refusalOf("rice", contextOf({ allergies }))).toBe("unclearAllergy");
   });
 

@@ -78,7 +78,7 @@ describe("the food table", () => {
     [
       "gluten",
       /\b(bread|toast|wheat|pasta|sandwich|pizza|pie)\b/,
-      /gluten-free|lentil|chickpea|marinara|pasta sauce|ice cream|shepherd|cottage|Ezekiel/i,
+      /gluten-free|^GF |lentil|chickpea|marinara|pasta sauce|ice cream|shepherd|cottage|Ezekiel/i,
     ],
   ])("a food whose name speaks of %s may contain it", (id, speaksOfIt, isNamesake) => {
     const isNamedSo = (food) => food.names.some((name) => speaksOfIt.test(name) && !isNamesake.test(name));

@@ -18,7 +18,7 @@ import sauces from "./table/sauces";
 import sweets from "./table/sweets";
 import type { Food, Recipe, Trait } from "./types";
 
-export const spaced = (text: string) => text.match(/\S+/g) ?? [];
+export const spaced = (text: string): string[] => text.match(/\S+/g) ?? [];
 
 /** The cells of each line of a table. */
 export const rowsOf = (table: string) =>

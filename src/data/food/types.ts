@@ -48,7 +48,7 @@ export type Trait =
   | "varied";
 
 /** Known: every word that matters is accounted for, or the patient said what it is. Guessed: part of it matches. */
-export type Certainty = "known" | "guessed" | "unknown";
+type Certainty = "known" | "guessed" | "unknown";
 
 export interface FoodPart extends Nutrients {
   food: Food;

@@ -2,7 +2,7 @@
 
 /** `ids | words`. After English come German, French, Spanish, Italian, Portuguese, Dutch, Nordic, Polish and others. */
 export const ALLERGY_WORDS = `
-milk | milk, dairy, diary, lactose, casein, whey, CMPA, Milch, Kuhmilch, Laktose, Milcheiweiß, Milchprodukte, lait, laitiers, leche, lácteos, lactosa, lattosio, latticini, leite, melk, zuivel, mjölk, mælk, laktos, maito, mleko, laktoza, nabiał, mléko, tej, lapte, süt, молоко, лактоза, γάλα, fromage, queso, formaggio, kaas, 牛奶
+milk | milk, dairy, diary, lactose, casein, whey, CMPA, Milch, Kuhmilch, Laktose, Milcheiweiß, Milchprodukte, lait, laitiers, leche, lácteos, lactosa, latte, lattosio, latticini, leite, melk, zuivel, mjölk, mælk, laktos, maito, mleko, laktoza, nabiał, mléko, tej, lapte, süt, молоко, лактоза, γάλα, fromage, queso, formaggio, kaas, 牛奶
 egg | albumen, Ei, Eier, Hühnerei, Eiweiß, œuf, oeuf, huevo, uovo, uova, ovo, eieren, ägg, æg, kananmuna, jajka, jaja, vejce, tojás, ouă, yumurta, яйца, яйцо, αυγά, 鸡蛋
 gluten | gluten, coeliac, celiac, NCGS, wheat, barley, rye, grains, cereals, Zöliakie, Weizen, Roggen, Gerste, Dinkel, Getreide, blé, cœliaque, seigle, trigo, celiaquía, celíaco, glutine, grano, frumento, celiachia, tarwe, coeliakie, vete, hvede, hvete, vehnä, pszenica, lepek, buğday, глютен, пшеница
 peanuts | arachis, Erdnuss, Erdnüsse, arachide, cacahuète, cacahuete, cacahuate, maní, arachidi, noccioline, amendoim, pinda, jordnöt, jordnötter, jordnødder, peanøtter, maapähkinä, orzeszki ziemne, orzechy ziemne, arašídy, yer fıstığı, арахис, 花生
@@ -60,7 +60,8 @@ gelatine | gelatine, gelatin
 yeast | yeast, Hefe, levure, levadura, lievito
 msg | MSG, glutamate, monosodium glutamate, Glutamat
 nitrites | nitrites, nitrates, cured meat, processed meat
-spices | spices, spicy
+spices | spices, spicy, black pepper
+wine beer vodka | alcohol
 herbs | herbs
 coffee tea cola | caffeine, Koffein
 fruit honey agave sugar | fructose, Fruktose
@@ -72,7 +73,7 @@ banana avocado kiwi chestnuts | latex
 
 /** Allergies that rule out no food, and ways to say that there is none. */
 export const NOT_FOODS = `
-none, no, nil, na, n, nothing, nope, nka, nkda, keine, aucune, ninguna, nessuna, penicillin, sulfa, sulpha, sulfonamides,
+none, no, nil, na, n/a, nothing, nope, nka, nkda, keine, aucune, ninguna, nessuna, penicillin, sulfa, sulpha, sulfonamides,
 NSAIDs, opiates, opioids, anaesthetic, anesthetic, contrast, contrast dye, pollen, hay fever, grass, tree pollen, birch,
 ragweed, seasonal, dust, house dust, mites, mould, mold, cats, dogs, horses, pets, animals, dander, fur, hair, feathers,
 wool, bees, wasps, insects, stings, venom, nickel, plasters, adhesive, perfume, fragrance, smoke, sun, asthma, eczema,
@@ -85,4 +86,4 @@ disease, syndrome, severe, severely, very, slight, slightly, moderate, possible,
 Im, have, has, is, are, to, all, any, also, other, especially, including, eg, etc, such as, like, cant, cannot, dont, eat,
 avoid, foods, products, protein, containing, traces, cow, hen, kinds, most, certain, rash, hives, EpiPen, Allergie,
 Allergien, allergisch, gegen, auf, und, Unverträglichkeit, Intoleranz, allergique, au, aux, et, de, la, le, les, al, alla,
-alle, los, las, y, e, alergia, allergia, allergi, intolerancia, intolleranza, intolerantie, uczulenie`;
+alle, los, las, y, alergia, allergia, allergi, intolerancia, intolleranza, intolerantie, uczulenie`;

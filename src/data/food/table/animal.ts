@@ -12,7 +12,7 @@ egg-whites | egg whites | 31108110 | 2.4 0 52 | 66 cup=135 piece=33 | egg
 egg-yolk | egg yolk, yolk | 31111010 | 1 0 327 | 17 cup=135 | egg
 devilled-eggs | devilled eggs, deviled eggs | 32102000 | 1.1 0 198 | 60 piece=30 | egg mayonnaise ? spices
 eggs-benedict | eggs Benedict, eggs royale, eggs Florentine | 32101500 | 8.5 0.6 288 | 260 | egg english-muffin hollandaise ham ? salmon spinach
-shakshuka | shakshuka | ~32130410 | 1.6 0.2 127 | 280 cup=135 | egg sugo bell-pepper spices ? feta
+shakshuka | shakshuka, shakshouka | ~32130410 | 1.6 0.2 127 | 280 cup=135 | egg sugo bell-pepper spices ? feta
 huevos-rancheros | huevos rancheros | 32105180 | 8.8 1.7 121 | 236 cup=135 | egg corn-tortilla texmex beans ? cheese
 scotch-egg | Scotch egg | ~27246300 | 2.6 0.2 262 | 115 cup=140 | egg sausage breadcrumbs
 quiche | quiche, quiche Lorraine | 58125110 | 12 0.7 387 | 150 cup=160 | egg pastry cream cheese bacon ? onion
@@ -47,7 +47,7 @@ coconut-cream | coconut cream | 42401010 | 5.5 2.2 230 | 30 | coconut
 
 # yoghurt
 greek-yoghurt | Greek yoghurt, plain Greek yoghurt, Greek style yoghurt, Fage, skyr, natural Greek yoghurt | 11411390 | 3.6 0 67 | 150 cup=245 | milk | gentle base
-plain-yoghurt | plain yoghurt, natural yoghurt, dahi, unsweetened yoghurt | 11411010 | 7 0 63 | 150 cup=245 | milk | gentle base
+plain-yoghurt | plain yoghurt, natural yoghurt, dahi, unsweetened yoghurt, lactose-free yoghurt | 11411010 | 7 0 63 | 150 cup=245 | milk | gentle base
 yoghurt | yoghurt, live yoghurt | 11400000 | 10 0.1 94 | 150 cup=245 | milk ? sugar mixed-fruit | base
 fruit-yoghurt | fruit yoghurt, Activia, Yoplait, Muller Corner, Mullerlight, flavoured yoghurt, fromage frais, Danone, Petits Filous | 11430000 | 16 0.2 93 | 150 cup=245 | milk sugar mixed-fruit ? gelatine wheat tree-nuts
 vanilla-yoghurt | vanilla yoghurt | 11434090 | 13 0 82 | 150 cup=245 | milk sugar
@@ -122,7 +122,7 @@ pepperoni | pepperoni | 25221250 | 1.2 0 504 | 28 cup=140 slice=2 piece=2 | sala
 mortadella | mortadella, bologna, leberkase | 25220410 | 6.3 0 281 | 57 cup=140 slice=28 | sausage meat ? pistachios chicken
 luncheon-meat | luncheon meat, deli meat, cold cuts, lunch meat, Spam, charcuterie | 25230110 | 0.3 0 101 | 56 cup=140 slice=28 | mixed-meat cured meat ? pistachios
 black-pudding | black pudding, blood sausage, haggis, white pudding | 25220210 | 1.3 0 379 | 60 cup=138 | pork oats cured meat ? lamb beef barley
-pate | pate, liver pate, liverwurst, leberwurst, foie gras | 25112200 | 6.5 0 201 | 35 cup=210 | liver pork cured meat ? egg butter onion tree-nuts
+pate | pate, liver pate, liverwurst, leberwurst, foie gras, chicken liver pate | 25112200 | 6.5 0 201 | 35 cup=210 | liver pork cured meat ? egg butter onion tree-nuts
 liver | liver, liver and onions, kidneys, chicken liver, tripe, offal | 25110140 | 5.1 0 174 | 85 cup=125 | beef meat ? lamb chicken pork onion wheat
 pork-scratchings | pork scratchings, pork rinds, crackling | 22709010 | 0 0 544 | 30 cup=30 | pork meat ? wheat soy msg
 lamb | lamb, roast lamb, mutton, lamb shank, leg of lamb, lamb mince | 23000100 | 0 0 292 | 110 cup=135 | red-meat meat

@@ -56,14 +56,14 @@ tuna-melt | tuna melt | 27550730 | 17 0.9 233 | 200 | tuna-sandwich cheese
 egg-sandwich | egg sandwich, egg salad sandwich, egg mayo sandwich, egg and cress sandwich | 32203010 | 17 0.8 260 | 160 | bread egg fillings ? watercress
 prawn-sandwich | prawn sandwich, prawn mayo sandwich, lobster roll | 27550800 | 17 1 216 | 180 | bread prawn-cocktail ? lobster
 blt | BLT, BLT sandwich | 27520610 | 30 1.7 231 | 150 | bread bacon lettuce tomato mayonnaise
-bacon-sandwich | bacon sandwich, bacon roll, bacon butty, bacon bap | ~27520610 | 30 1.7 231 | 130 | bread bacon ? butter ketchup brown-sauce
+bacon-sandwich | bacon sandwich, bacon roll, bacon butty, bacon bap, bacon sarnie | ~27520610 | 30 1.7 231 | 130 | bread bacon ? butter ketchup brown-sauce
 sausage-sandwich | sausage sandwich, sausage bap, sausage biscuit | 27560710 | 24 0.8 300 | 160 | bread sausage ? butter ketchup
 club-sandwich | club sandwich, turkey club, chicken club | 27540123 | 23 1 222 | 230 | blt chicken turkey ? cheese ham
 roast-beef-sandwich | roast beef sandwich, beef sandwich, steak sandwich | 27513010 | 26 1.2 194 | 170 | bread beef fillings ? horseradish
 cheesesteak | cheesesteak, Philly cheesesteak | 27514030 | 22 1 270 | 260 | bread-roll beef cheese onion ? bell-pepper mushrooms
 reuben | Reuben, Reuben sandwich, pastrami sandwich | 27510950 | 16 2.2 282 | 215 | rye-bread corned-beef cheese sauerkraut thousand-island-dressing
 meatball-sub | meatball sub, meatball sandwich | 27510700 | 21 1.2 207 | 260 | bread-roll meatballs sugo cheese
-pulled-pork-sandwich | pulled pork sandwich, barbecue sandwich, sloppy joe | 27520510 | 25 0.8 243 | 180 | bread-roll pulled-pork ? beef coleslaw
+pulled-pork-sandwich | pulled pork sandwich, barbecue sandwich, sloppy joe, pulled pork slider | 27520510 | 25 0.8 243 | 180 | bread-roll pulled-pork ? beef coleslaw
 italian-sub | Italian sub, salami sandwich, deli sandwich | 27560630 | 16 0.7 313 | 195 | bread-roll salami ham cheese fillings
 banh-mi | banh mi | ~27520520 | 25 1.2 226 | 230 | baguette pork pate mayonnaise carrot cucumber wok coriander
 fish-sandwich | fish sandwich, fish finger sandwich, Filet-O-Fish, fish burger | 27550300 | 23 0.8 252 | 151 | bread-roll battered-fish tartare-sauce ? cheese
@@ -138,11 +138,11 @@ corned-beef-hash | corned beef hash, hash | 27211400 | 9.3 1.1 164 | 250 cup=220
 stroganoff | stroganoff, beef stroganoff | 27113100 | 6.2 0.7 150 | 250 cup=256 | beef mushrooms sour-cream gravy ? mustard wine
 chicken-and-dumplings | chicken and dumplings | 27246100 | 8 0.3 144 | 330 cup=244 | chicken batter stock
 chicken-and-rice | chicken and rice | 27243000 | 17 0.2 149 | 330 cup=196 | white-rice chicken ? stock spices
-chicken-in-cream-sauce | chicken in cream sauce, chicken fricassee, chicken marsala, creamy chicken | 27143000 | 2.8 0 157 | 241 cup=241 | chicken cream stock ? mushrooms wine mustard
+chicken-in-cream-sauce | chicken in cream sauce, chicken fricassee, chicken marsala, creamy chicken, chicken piccata | 27143000 | 2.8 0 157 | 241 cup=241 | chicken cream stock ? mushrooms wine mustard
 salisbury-steak | Salisbury steak | 27112010 | 6.8 1 149 | 183 cup=244 | burger-patty gravy ? mushrooms
 sauerbraten | sauerbraten, rouladen | ~27112000 | 1.6 0 156 | 220 cup=244 | beef gravy vinegar ? mustard bacon gherkins raisins
 moussaka | moussaka | ~77316600 | 4.7 1.5 96 | 330 cup=203 | aubergine lamb sugo cheese-sauce egg ? potato beef cinnamon
-aubergine-parmigiana | aubergine parmigiana, eggplant parmesan, melanzane | 75412060 | 9 1.9 155 | 260 cup=198 | aubergine sugo cheese ? breadcrumbs
+aubergine-parmigiana | aubergine parmigiana, eggplant parmesan, melanzane, eggplant parm | 75412060 | 9 1.9 155 | 260 cup=198 | aubergine sugo cheese ? breadcrumbs
 stuffed-peppers | stuffed peppers | 58162110 | 9.9 0.7 178 | 260 cup=198 | bell-pepper white-rice beef sugo ? cheese pork egg
 cabbage-rolls | cabbage rolls, stuffed cabbage | 27315250 | 8.8 1.3 114 | 202 cup=162 | cabbage white-rice beef sugo ? pork egg
 stuffed-vine-leaves | stuffed vine leaves, dolma, dolmades, stuffed grape leaves | 58161510 | 14 3.1 168 | 110 piece=28 | white-rice grapes onion herbs lemon ? pine-nuts lamb
@@ -171,7 +171,7 @@ fish-curry | fish curry | 27150320 | 6.7 1.4 93 | 300 cup=240 | fish curry-base 
 prawn-curry | prawn curry, shrimp curry | ~27150320 | 6.7 1.4 93 | 300 cup=240 | prawns curry-base ? fish
 vegetable-curry | vegetable curry, veg curry, veggie curry, vegan curry, sabzi, sabji | 75440600 | 8.8 1.8 86 | 300 cup=240 | mixed-vegetables curry-base ? potato chickpeas
 chickpea-curry | chickpea curry, chana masala, chole, chana saag | ~72125500 | 8.8 3 89 | 260 cup=245 | chickpeas curry-base ? spinach
-dal | dal, dhal, daal, dahl, tarka dal, lentil curry, lentil dal, dal tadka, moong dal | 41305050 | 19 7.5 145 | 240 cup=240 | lentils onion garlic ginger spices ? tomato butter mustard coconut mung-beans
+dal | dal, dhal, daal, dahl, tarka dal, lentil curry, lentil dal, dal tadka, moong dal, tarka daal, tarka dhal | 41305050 | 19 7.5 145 | 240 cup=240 | lentils onion garlic ginger spices ? tomato butter mustard coconut mung-beans
 dal-makhani | dal makhani, rajma | ~41311030 | 12 3.4 111 | 240 cup=240 | lentils kidney-beans curry-base cream
 sambar | sambar, rasam | 41311020 | 12 4 86 | 200 cup=248 | lentils mixed-vegetables spices mustard ? coconut butter
 saag-paneer | saag paneer, palak paneer | 72125310 | 4.3 0.9 101 | 240 cup=200 | paneer spinach curry-base

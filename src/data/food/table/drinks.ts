@@ -19,10 +19,10 @@ oat-latte | oat latte, soy latte, almond latte, oat milk latte, soy milk latte, 
 flavoured-latte | flavoured latte, vanilla latte, caramel latte, caramel macchiato, pumpkin spice latte, hazelnut latte | 92101904 | 7.5 0 55 | 372 cup=248 | latte sugar ? tree-nuts spices | caffeine sugary
 mocha | mocha, cafe mocha, white mocha | 92101950 | 10 0 64 | 330 cup=248 | latte chocolate | caffeine sugary
 frappuccino | Frappuccino, frappe | 92101920 | 13 0 68 | 372 cup=248 | latte sugar ? chocolate | caffeine sugary
-tea | tea, black tea, Earl Grey, English breakfast tea, Earl Grey tea, breakfast tea, cuppa, oolong, oolong tea, Darjeeling, Assam | 92302000 | 0.3 0 1 | 250 cup=240 | | caffeine
+tea | tea, black tea, Earl Grey, English breakfast tea, Earl Grey tea, breakfast tea, cuppa, oolong, oolong tea, Darjeeling, Assam, builder's tea | 92302000 | 0.3 0 1 | 250 cup=240 | | caffeine
 green-tea | green tea, matcha, white tea, jasmine tea, yerba mate, matcha tea | 92303010 | 0 0 1 | 250 cup=240 | tea | caffeine
 decaf-tea | decaf tea, decaf green tea | 92302500 | 0.3 0 1 | 250 cup=240 | tea
-herbal-tea | herbal tea, peppermint tea, mint tea, chamomile tea, camomile tea, rooibos, fruit tea, redbush, ginger tea, chamomile, rooibos tea, hibiscus tea, fennel tea, herb tea | 92306000 | 0.2 0 1 | 250 cup=240 | herbs ? ginger apple mixed-citrus berries fennel
+herbal-tea | herbal tea, peppermint tea, mint tea, chamomile tea, camomile tea, rooibos, fruit tea, redbush, ginger tea, chamomile, rooibos tea, hibiscus tea, fennel tea, herb tea, herbal infusion | 92306000 | 0.2 0 1 | 250 cup=240 | herbs ? ginger apple mixed-citrus berries fennel
 chai | chai, chai latte, masala chai, chai tea, milk tea, matcha latte, chai tea latte | 92306800 | 8.9 0.1 51 | 280 cup=240 | tea milk sugar spices | caffeine sugary
 hot-chocolate | hot chocolate, hot cocoa, ~cocoa, drinking chocolate | 11512005 | 14 0.2 72 | 248 cup=248 | milk chocolate | sugary
 horlicks | Horlicks, Ovaltine, malted milk, Milo | 11526000 | 8.6 0 66 | 256 cup=256 | milk barley wheat sugar ? cocoa soy egg | sugary
@@ -33,12 +33,12 @@ chicory-coffee | chicory coffee, barley coffee | 92201010 | 1.3 0.4 6 | 250 cup=
 cola | cola, Coke, Coca-Cola, Pepsi, Dr Pepper, cherry Coke | 92410310 | 10 0 42 | 330 | sugar | sugary caffeine
 diet-cola | diet cola, Diet Coke, Coke Zero, Pepsi Max, Diet Pepsi, Diet Dr Pepper, Diet Mountain Dew, Coca-Cola Zero, Pepsi Zero, Coke Zero Sugar | 92410320 | 0.3 0 2 | 330 | sweetener | caffeine
 soft-drink | soft drink, soda, fizzy drink, ~pop, Sprite, 7 Up, Fanta, orangeade, Tango, Lilt, cream soda, root beer, Sierra Mist, orange soda, Orangina, Schweppes, 🥤 | 92400000 | 10 0 42 | 330 | sugar ? mixed-citrus | sugary
-diet-soft-drink | diet soft drink, diet soda, Sprite Zero, diet lemonade, Fanta Zero, diet tonic, slimline tonic, Fresca, diet ginger ale, diet Sprite | 92410520 | 0 0 0 | 330 | sweetener ? mixed-citrus
+diet-soft-drink | diet soft drink, diet soda, Sprite Zero, diet lemonade, Fanta Zero, diet tonic, slimline tonic, Fresca, diet ginger ale, diet Sprite, 7 Up Free, 7 Up Zero | 92410520 | 0 0 0 | 330 | sweetener ? mixed-citrus
 mountain-dew | Mountain Dew, Irn-Bru, Mello Yello, Sunkist, Mtn Dew | 92410550 | 13 0 49 | 355 | sugar mixed-citrus | sugary caffeine
 lemonade | lemonade, limeade, pink lemonade | 92510955 | 12 0 46 | 300 | sugar lemon ? lime | sugary
 ginger-ale | ginger ale, ginger beer | 92410610 | 8.8 0 34 | 330 | sugar ginger | sugary
 tonic-water | tonic water, tonic, bitter lemon | 92410110 | 8.8 0 34 | 200 | sugar ? mixed-citrus | sugary
-cordial | cordial, orange squash, Ribena, fruit drink, Kool-Aid, fruit punch, Capri-Sun, Sunny D, Hi-C, elderflower cordial, Robinsons, J2O, Vimto, ~punch | 92511015 | 16 0 64 | 248 | sugar mixed-fruit ? sulphites | sugary
+cordial | cordial, orange squash, Ribena, fruit drink, Kool-Aid, fruit punch, Capri-Sun, Sunny D, Hi-C, elderflower cordial, Robinsons, J2O, Vimto, ~punch, ~elderflower | 92511015 | 16 0 64 | 248 | sugar mixed-fruit ? sulphites | sugary
 sugar-free-squash | sugar-free squash, no added sugar squash, Crystal Light, diet squash | 92550620 | 1.4 0 4 | 240 | sweetener ? mixed-fruit sulphites barley
 sweet-tea | sweet tea, ~iced tea, ice tea, Snapple, Arnold Palmer, Lipton ice tea, sweet iced tea | 92308000 | 7.9 0 32 | 350 | tea sugar ? lemon peach | sugary caffeine
 unsweetened-iced-tea | unsweetened iced tea, unsweet tea, unsweetened tea, diet iced tea | 92308020 | 0.3 0 1 | 360 | tea ? lemon sweetener | caffeine

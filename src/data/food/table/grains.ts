@@ -11,7 +11,7 @@ wholemeal-bread | wholemeal bread, whole wheat bread, brown bread, wheat bread, 
 wholemeal-toast | wholemeal toast, whole wheat toast, brown toast, wheat toast | 51300120 | 47 6.6 279 | 66 slice=33 piece=33 | wholemeal-bread
 sourdough | sourdough, sourdough bread, sourdough toast | 51133010 | 52 2.2 272 | 80 slice=45 piece=45 | wheat yeast ? rye sesame barley
 sprouted-bread | sprouted bread, Ezekiel bread | 51300300 | 34 5.3 188 | 68 slice=34 piece=34 | dough lentils soy barley
-gluten-free-bread | gluten-free bread, gluten-free toast, gluten-free roll | 51808000 | 46 4.3 248 | 60 cup=40 slice=30 piece=30 | white-rice potato yeast ? sweetcorn egg soy milk mixed-seeds lupin buckwheat
+gluten-free-bread | gluten-free bread, gluten-free toast, gluten-free roll, GF bread, GF toast | 51808000 | 46 4.3 248 | 60 cup=40 slice=30 piece=30 | white-rice potato yeast ? sweetcorn egg soy milk mixed-seeds lupin buckwheat
 baguette | baguette, French bread, French stick, crusty bread | 51107010 | 52 2.2 272 | 64 cup=45 slice=30 | dough
 ciabatta | ciabatta, Italian bread | 51109010 | 48 2.1 259 | 70 slice=31 | dough
 focaccia | focaccia | 51108010 | 36 1.8 249 | 57 slice=57 | dough herbs ? olives tomato garlic onion cheese
@@ -46,7 +46,7 @@ breadsticks | breadsticks, grissini | 51184000 | 68 3 412 | 20 cup=46 piece=6 | 
 bruschetta | bruschetta | 51136000 | 21 1.5 171 | 90 slice=43 piece=43 | baguette tomato garlic herbs ? cheese onion
 croutons | croutons | 51185000 | 64 5 465 | 10 cup=40 | dough ? garlic cheese herbs
 stuffing | stuffing | 51182010 | 22 0.9 177 | 100 cup=200 | bread onion herbs stock ? egg sausage chestnuts butter
-yorkshire-pudding | Yorkshire pudding, popover, yorkie | 52311010 | 35 1.1 268 | 31 | batter ? beef
+yorkshire-pudding | Yorkshire pudding, popover, yorkie, Yorkshires | 52311010 | 35 1.1 268 | 31 | batter ? beef
 injera | injera | 51807000 | 19 2.8 93 | 127 cup=68 | ? wheat barley
 arepa | arepa | 52220110 | 30 2.4 267 | 115 | sweetcorn ? cheese
 dosa | dosa, masala dosa, uttapam | 58174100 | 31 2.2 184 | 170 | white-rice lentils ? potato curry-base
@@ -90,7 +90,7 @@ cheerios | Cheerios, multigrain Cheerios | 57123000 | 68 10 374 | 30 cup=30 | oa
 honey-nut-cheerios | Honey Nut Cheerios | 57241000 | 76 7.6 385 | 40 cup=40 | cheerios honey almonds
 rice-krispies | Rice Krispies, puffed rice, Rice Chex, rice pops | 57151000 | 80 0.4 358 | 30 cup=25 | white-rice barley sugar
 coco-pops | Coco Pops, Cocoa Puffs, Cocoa Krispies, chocolate cereal, Krave | 57126000 | 82 1.4 380 | 40 cup=40 | rice-krispies chocolate ? wheat sweetcorn | sweet
-special-k | Special K | 57344000 | 68 3.2 356 | 35 cup=35 | white-rice wheat barley sugar ? milk berries tree-nuts soy
+special-k | Special K, Special K red berries | 57344000 | 68 3.2 356 | 35 cup=35 | white-rice wheat barley sugar ? milk berries tree-nuts soy
 froot-loops | Froot Loops, Lucky Charms, Cap'n Crunch, Apple Jacks, Sugar Puffs, fruit loops, Fruity Pebbles | 57221700 | 82 5.4 383 | 30 cup=30 | cereal gelatine | sweet
 cinnamon-toast-crunch | Cinnamon Toast Crunch, Curiously Cinnamon, Golden Grahams | 57125000 | 75 5.1 414 | 40 cup=40 | cereal cinnamon | sweet
 honey-bunches-of-oats | Honey Bunches of Oats, Kashi, Life cereal | 57237100 | 76 4.6 392 | 45 cup=45 | cereal honey
@@ -137,7 +137,7 @@ khichdi | khichdi, kitchari, mujadara | 58160810 | 22 4.3 115 | 260 cup=198 | wh
 wholewheat-pasta | wholewheat pasta, wholemeal pasta, wholegrain pasta, brown pasta, whole wheat spaghetti, wholemeal spaghetti | 56132990 | 30 3.9 148 | 180 cup=140 | wheat ? egg soy | gentle base
 lentil-pasta | lentil pasta, chickpea pasta, red lentil pasta | ~41304970 | 19 7.3 166 | 180 cup=185 | lentils chickpeas ? peas soy | gentle base
 pasta | pasta, spaghetti, penne, fusilli, macaroni, tagliatelle, linguine, fettuccine, rigatoni, farfalle, orzo, rotini, angel hair, pappardelle, ziti, penne pasta | 56130000 | 31 1.8 157 | 200 cup=140 | wheat ? egg soy | base
-gluten-free-pasta | gluten-free pasta, gluten-free spaghetti | 56140100 | 38 1.4 179 | 200 cup=140 | white-rice sweetcorn ? soy lupin egg lentils | base
+gluten-free-pasta | gluten-free pasta, gluten-free spaghetti, GF pasta | 56140100 | 38 1.4 179 | 200 cup=140 | white-rice sweetcorn ? soy lupin egg lentils | base
 noodles | noodles, egg noodles | 56112000 | 25 1.2 137 | 160 cup=160 | wheat egg ? soy | base
 udon | udon, udon noodles, wheat noodles | ~56130000 | 31 1.8 157 | 200 cup=140 | wheat ? soy egg | base
 soba | soba, soba noodles, buckwheat noodles | ~56113000 | 30 3.9 148 | 160 cup=160 | buckwheat wheat ? soy
@@ -164,7 +164,7 @@ ravioli | ravioli | 58131110 | 15 0.9 138 | 250 cup=250 | pasta egg cheese sugo 
 tortellini | tortellini, tortelloni | 58134620 | 23 1.6 149 | 250 cup=250 | pasta egg cheese ? ham spinach sugo tree-nuts | base
 cannelloni | cannelloni, manicotti, stuffed shells | 58133120 | 16 0.9 153 | 280 cup=235 | pasta cheese sugo ? spinach beef
 pasta-salad | pasta salad, macaroni salad | 58148110 | 25 1.4 221 | 180 cup=204 | pasta mayonnaise ? salad cheese olives pesto
-chow-mein | chow mein, lo mein, stir-fried noodles, fried noodles, yakisoba, Singapore noodles, vegetable chow mein, char kway teow, mee goreng | 58136110 | 20 1.3 121 | 300 cup=200 | noodles mixed-vegetables wok ? chicken pork prawns | base
+chow-mein | chow mein, lo mein, stir-fried noodles, fried noodles, yakisoba, Singapore noodles, vegetable chow mein, char kway teow, mee goreng, chow fun, yaki udon | 58136110 | 20 1.3 121 | 300 cup=200 | noodles mixed-vegetables wok ? chicken pork prawns | base
 chicken-chow-mein | chicken chow mein, chicken lo mein, chicken noodles | 58136160 | 16 1 130 | 320 cup=200 | chow-mein chicken
 pad-thai | pad thai, pad see ew | 58137210 | 14 1.2 154 | 320 cup=200 | rice-noodles egg peanuts fish-sauce wok bean-sprouts ? prawns chicken tofu lime | base
 `;

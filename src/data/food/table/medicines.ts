@@ -31,7 +31,7 @@ Zantac, Gaviscon, Rennie, Tums, Pepto, Pepto-Bismol, Alka-Seltzer, loperamide, I
 lactulose, prednisone, prednisolone, dexamethasone, hydrocortisone, methotrexate, hydroxychloroquine, allopurinol,
 tamoxifen, trimethoprim, nitrofurantoin, aciclovir, acyclovir, Valtrex, isotretinoin, finasteride, sildenafil, estradiol,
 oestrogen, estrogen, progesterone, desogestrel, Cerazette, Microgynon, Yasmin, HRT, birth control, nicotine, Nicorette,
-Pro Plus, NoDoz, cough syrup, cough drops, cough medicine`;
+Pro Plus, NoDoz, cough syrup, cough drops, cough sweet, cough medicine`;
 
 const SUPPLEMENTS = `
 vitamin, vit, multivitamin, multivit, prenatal, B2, B6, B12, D3, K2, B complex, riboflavin, thiamine, niacin, biotin,

@@ -48,7 +48,7 @@ vegetarian-gravy | vegetarian gravy, vegan gravy, mushroom gravy | 42204100 | 9.
 salsa | salsa, pico de gallo, salsa verde, taco sauce | 74402100 | 6.7 1.8 34 | 40 cup=256 | tomato onion chilli-pepper coriander ? garlic lime bell-pepper
 guacamole | guacamole, guac | 63409010 | 8.4 6.5 155 | 60 cup=240 | avocado lime onion ? tomato chilli-pepper coriander garlic milk
 tzatziki | tzatziki | 11440060 | 4.1 0.2 91 | 40 cup=240 | plain-yoghurt cucumber garlic herbs
-baba-ganoush | baba ganoush, moutabal, aubergine dip | 75412030 | 8.2 3.9 183 | 60 cup=240 | aubergine tahini garlic lemon ? plain-yoghurt
+baba-ganoush | baba ganoush, moutabal, aubergine dip, baba ghanoush | 75412030 | 8.2 3.9 183 | 60 cup=240 | aubergine tahini garlic lemon ? plain-yoghurt
 dip | dip, sour cream dip, onion dip, spinach dip, artichoke dip | 12350010 | 3.9 0.3 432 | 40 cup=240 | sour-cream mayonnaise onion garlic | varied base
 taramasalata | taramasalata | ~14620130 | 4.2 0.2 337 | 40 cup=240 | caviar bread lemon ? onion egg
 tapenade | tapenade | 75510050 | 4.2 1.8 282 | 20 cup=256 | olives garlic anchovies

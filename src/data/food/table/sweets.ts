@@ -138,7 +138,7 @@ reeses | Reese's, peanut butter cup, Reese's cup, Reese's peanut butter cup | 91
 sweets | sweets, candy, pick and mix, Skittles, Starburst, jelly beans, candy corn, Swedish Fish, 🍬 | 91700010 | 87 0.9 429 | 40 cup=160 piece=4 | sugar ? gelatine milk wheat soy sweetcorn | sweet base
 gummy-bears | gummy bears, Haribo, wine gums, gummies, jelly babies, fruit pastilles, gummy worms, fruit snacks, Sour Patch Kids | 91745010 | 99 0.1 396 | 40 cup=160 piece=3 | sugar gelatine ? wheat mixed-fruit sweetcorn | sweet
 boiled-sweets | boiled sweets, hard candy, lollipop, Werther's, Jolly Rancher, Life Savers, lolly, 🍭 | 91745025 | 98 0 394 | 12 cup=160 piece=6 | sugar ? milk soy | sweet
-mints | mints, ~peppermint, Polo, Tic Tac, Mentos, Altoids, breath mint | 91745000 | 98 0 394 | 4 piece=2 | sugar ? gelatine | sweet
+mints | mints, ~peppermint, Polo, Tic Tac, Mentos, Altoids, breath mint, mint imperials | 91745000 | 98 0 394 | 4 piece=2 | sugar ? gelatine | sweet
 toffee | toffee, Tootsie Roll, caramel, fudge, butterscotch, taffy | 91723030 | 82 0 384 | 30 cup=160 piece=9 | sugar butter ? tree-nuts peanuts soy | sweet
 liquorice | liquorice, licorice, Twizzlers, liquorice allsorts | 91721000 | 99 0.1 396 | 40 cup=160 piece=10 | sugar wheat ? gelatine coconut | sweet
 marshmallows | marshmallows, s'mores | 91723000 | 81 0.1 318 | 30 cup=40 piece=7 | sugar gelatine ? egg sweetcorn | sweet

@@ -11,7 +11,7 @@ microwaved, blanched, wilted, smoked, melted, warm, hot, cold, iced, chilled, sl
 shredded, crushed, crumbled, ground, mashed, peeled, unpeeled, shelled, pitted, seedless, skinless, boneless, skin,
 drained, whole, lean, thin, thick, soft, firm, smooth, chunky, crunchy, mild, mature, sharp, aged, strong, weak, salted,
 unsalted, lightly, low salt, low sodium, reduced sodium, low-fat, reduced-fat, fat-free, non-fat, full-fat, half-fat,
-part-skim, fat, mixed, assorted, baby, red, green, yellow, white, black, purple, dark, spicy, skinny, mum's, mom's, seasoned, air-popped, fillet, filet, floret, chunk, strip,
+part-skim, fat, mixed, assorted, baby, red, green, yellow, white, black, purple, dark, spicy, smashed, platter, air fryer, skinny, mum's, mom's, seasoned, air-popped, fillet, filet, floret, chunk, strip,
 cube, leaf, leaves, stalk, spear, segment, kernel, side, topping, topped, breakfast, lunch, dinner, supper,
 snack, takeaway, takeout, restaurant, deli, flavour, flavoured, drink,
 Tesco, Sainsbury's, Asda, Aldi, Lidl, Waitrose, Morrisons, M&S, Co-op, Kroger, Costco, Kirkland, Walmart, Great Value,

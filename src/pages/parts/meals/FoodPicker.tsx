@@ -5,7 +5,7 @@ import { Cell, Group } from "../ui/Group";
 
 const FOODS_SHOWN = 5;
 
-export interface Answer {
+interface Answer {
   label: string;
   pick: () => unknown;
 }
