@@ -43,7 +43,12 @@ async function onboarding(phone: Phone, look: Look) {
     await expect(phone.text(`Step ${step} of 4`)).toBeVisible();
     await look(`history-${step}`);
   }
-  for (let step = 4; step > 1; step--) await phone.tap("Back");
+  await phone.tap("Back");
+  await phone.fill("Food allergies", "Milk, jordbær");
+  await phone.tap("Next");
+  await expect(phone.text("What is “jordbær”?")).toBeVisible();
+  await look("unclear-allergy");
+  for (let step = 3; step > 1; step--) await phone.tap("Back");
   await phone.giveHistory({ diagnosis: "No" });
   await expect(phone.text("first meal")).toBeVisible();
 }
@@ -69,6 +74,8 @@ async function firstDay(phone: Phone, look: Look) {
   await phone.setClock(`${day(1)}T12:30`);
   await phone.fillMeal(["Lentil soup", "Rye bread"]);
   await look("log-meal");
+  await phone.tap("Taken as rye bread. Change");
+  await look("correct-food");
   await phone.closeSheet("Save");
   await phone.openSheet("Add reading from before the meal");
   await phone.fill("Glucose", "5,6");

@@ -109,6 +109,7 @@ describe("medicines", () => {
 
   test("a dose in the portion gives a medicine away", () => {
     expect([read("Zorblatin", "50 mg").medicine, read("Zorblatin", "1 tablet").medicine]).toEqual([true, true]);
+    expect(read("Dextrose", "3 tablets")).toMatchObject({ medicine: true, carbG: expect.closeTo(12, 0) });
   });
 
   test("the food beside a medicine still counts", () => {

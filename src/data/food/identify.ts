@@ -99,10 +99,11 @@ function toItem(dishes: readonly Dish[], portion: readonly string[]): Identified
 function withPortion(dishes: Dish[], portion: string, ownMedicines: ReadonlySet<string>) {
   const [amount = "", ...added] = portion.split(/\bwith\b|\bw\/|\+/i);
   const [said] = readName(amount, ownMedicines);
-  const dosed = said!.medicine && dishes.every((dish) => !dish.main);
+  // A food that comes in tablets is advised on no more than a drug is, but what it brings still counts: dextrose.
+  const asMedicine = (dish: Dish) => ({ ...dish, medicine: true, sure: dish.sure || !dish.main });
   return {
     dishes: [
-      ...(dosed ? [said!] : dishes),
+      ...(said!.medicine ? dishes.map(asMedicine) : dishes),
       ...added.flatMap((text) => readName(text, ownMedicines)).filter((dish) => dish.main),
     ],
     amount: spelt(amount),

@@ -25,6 +25,12 @@ describe("a food's tip", () => {
     expect(adviceOn(eaten(["rice"], ratings)).tips).toMatchObject([{ kind, strength, foods: ["rice"] }]);
   });
 
+  test("a name that only its dose shows to be a medicine gets none", () => {
+    const items = [{ name: "Broccoli" }, { name: "Zorblatin", portion: "50 mg" }];
+    const meals = ranked(eaten(["broccoli"], "green green")).map((meal) => ({ ...meal, items }));
+    expect(summary(deriveTips(meals, foodsOf()))).toEqual(["prefer broccoli"]);
+  });
+
   test("one green and one red meal, or any number of amber ones, earn none", () => {
     expect(adviceOn(eaten(["rice"], "green red amber amber amber"))).toEqual({ tips: [], mixed: [] });
   });

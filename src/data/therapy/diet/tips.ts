@@ -49,6 +49,12 @@ function keepingFoods<T extends MixedFoods>(group: T, mayName: (food: string) =>
   return foods.length > 0 ? [{ ...group, foods }] : [];
 }
 
+/** A portion such as "50 mg" can be all that shows a name to be a medicine. */
+function mayPrefer(food: string, meals: readonly RatedMeal[], foods: FoodContext) {
+  const lines = meals.flatMap((meal) => meal.items).filter(({ name }) => foodKey(name) === foodKey(food));
+  return [null, ...lines.map((line) => line.portion)].every((portion) => refusalOf(food, foods, portion) === null);
+}
+
 /** Takes out the foods that a tip must not name, and the tips that are then empty. */
 export const restrictTips = <T extends Omit<Tip, "id">>(
   tips: readonly T[],
@@ -57,8 +63,9 @@ export const restrictTips = <T extends Omit<Tip, "id">>(
 ) =>
   tips.flatMap((tip) => {
     if (tip.kind === "pattern") return [tip];
-    if (tip.kind === "prefer") return keepingFoods(tip, (food) => refusalOf(food, foods) === null);
-    const red = mealsWithIds(tip.mealIds, meals).filter(({ rating }) => rating === "red");
+    const own = mealsWithIds(tip.mealIds, meals);
+    if (tip.kind === "prefer") return keepingFoods(tip, (food) => mayPrefer(food, own, foods));
+    const red = own.filter(({ rating }) => rating === "red");
     return keepingFoods(tip, (food) => red.filter((meal) => isCulprit(food, meal, foods)).length >= MEALS_FOR_A_TIP);
   });
 
