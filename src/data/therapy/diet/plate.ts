@@ -42,10 +42,11 @@ export function isNoMeal(items: readonly MealItem[], foods: FoodContext) {
 /** Grams of net carbohydrate from each food. A food of the table is the same food under all its names. */
 export function carbByFood({ lines }: Plate) {
   const grams = new Map<string, number>();
-  const add = (key: string, carbG: number) => carbG > 0.01 && grams.set(key, (grams.get(key) ?? 0) + carbG);
+  const add = (key: string, carbG: number) => carbG > 0 && grams.set(key, (grams.get(key) ?? 0) + carbG);
   for (const { item, parts, netCarbG } of lines) {
     for (const part of parts) add(part.food.id, netCarbOf(part));
-    add(`typed:${foodKey(item.name)}`, netCarbG - sum(parts.map(netCarbOf)));
+    const unknownG = netCarbG - sum(parts.map(netCarbOf));
+    if (unknownG >= 1) add(`typed:${foodKey(item.name)}`, unknownG);
   }
   return grams;
 }
