@@ -8,16 +8,17 @@ test.beforeEach(({ phone }) => phone.startTest());
 
 test("a migraine day takes two taps, none takes one, and both survive a reload", async ({ phone, page }) => {
   await phone.openSheet("Migraine today");
-  await phone.closeSheet("7");
+  await phone.tap("7");
+  await phone.closeSheet("Close");
   await phone.setClock(`${day(2)}T09:00`);
-  await phone.tap("No migraine today");
+  await phone.tap("No headache");
   await expect(page.getByRole("button", { name: "Migraine today", exact: true })).toHaveCount(0);
   await page.reload();
   await phone.goTo("Diary");
   await phone.tap("Previous day");
   await phone.openSheet(/intensity 7 of 10/);
   await phone.fill("Note (optional)", "<b>Woke</b> with it");
-  await phone.closeSheet("Save note");
+  await phone.closeSheet("Done");
   await expect(phone.text("<b>Woke</b> with it")).toBeVisible();
   expect((await phone.exportedData()).migraineDays.map(({ intensity }) => intensity)).toEqual([7, null]);
 });

@@ -19,6 +19,7 @@ test.describe("after 105 days", () => {
     await openProgress(phone, server, [...DIARIES.answersDaily, restartedOn(100)]);
     await expect(page.getByRole("heading", { name: "4 migraine days", exact: true })).toBeVisible();
     await expect(phone.text("That is fewer than the 6 a month that you recalled.")).toBeVisible();
+    await expect(phone.text("In the 7 days since: 1 migraine day.")).toBeVisible();
     await expect(periods(page)).toContainText([
       "6 migraine days a month",
       "14 days: 3 migraine, 1 other headache, 10 headache-free. Medicine on 3.",

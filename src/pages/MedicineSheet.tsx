@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { closeOutline } from "ionicons/icons";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useClock } from "../data/clock";
 import { medicineForm } from "../data/forms/migraine";
 import { deleteIntake, setMedicineClass, setRelief, takeMedicine, useMedicines } from "../data/medicines";
@@ -23,6 +23,9 @@ import { Cell, Group } from "./parts/ui/Group";
 function Taken({ intake }: { intake: Intake & { id: string } }) {
   const { id, name, medicineClass, helped } = intake;
   const [isAsking, setAsking] = useState(medicineClass === "unknown");
+  const heading = useRef<HTMLDivElement>(null);
+  // The name was typed further down, so the question would appear out of sight.
+  useEffect(() => void (isAsking && heading.current?.scrollIntoView()), [isAsking]);
   const attempt = useAttempt();
   const toast = useToast();
   const removeIt = async () => toast(`${name} removed.`, { undo: await deleteIntake(id) });
@@ -30,7 +33,7 @@ function Taken({ intake }: { intake: Intake & { id: string } }) {
 
   return (
     <Cell>
-      <div className="taken-medicine">
+      <div className="taken-medicine" ref={heading}>
         <div className="row-text">
           <strong>{name}</strong>
           {!isAsking && (
@@ -50,7 +53,7 @@ function Taken({ intake }: { intake: Intake & { id: string } }) {
           onChange={choose}
         />
       )}
-      <div className="chips" role="group" aria-label={`Did ${name} help?`}>
+      <div className="chips one-of-three" role="group" aria-label={`Did ${name} help?`}>
         {RELIEFS.map((relief) => (
           <Chip
             key={relief}

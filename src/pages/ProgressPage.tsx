@@ -1,4 +1,3 @@
-import { calendarOutline } from "ionicons/icons";
 import { useState } from "react";
 import { useProgress } from "../data/progress";
 import { dateRange } from "../data/text/dates";
@@ -7,10 +6,11 @@ import {
   comparedWithBaseline,
   COUNTING_EXPLAINED,
   migraineCount,
+  sinceThen,
   unknownDays,
 } from "../data/text/headache";
 import { medicineSummary } from "../data/text/medicines";
-import { leadingPeriod, type Baseline, type Period } from "../data/therapy/headache/progress";
+import { leadingPeriod, PERIOD_DAYS, type Baseline, type Period } from "../data/therapy/headache/progress";
 import { MedicineDays } from "./parts/headache/MedicineDays";
 import { PeriodChart } from "./parts/headache/PeriodChart";
 import { BackButton } from "./parts/shell/Screen";
@@ -20,16 +20,20 @@ import { EmptyState, Loading } from "./parts/ui/States";
 
 const FIRST_PERIODS = 5;
 
-function Finding({ period, baseline }: { period: Period; baseline: Baseline }) {
+function Finding({ period, latest, baseline }: { period: Period; latest: Period; baseline: Baseline }) {
   return (
     <div className="stack tight">
       <div>
-        <p className="detail">{dateRange(period.from, period.to)}</p>
+        <p className="detail">
+          {period.length === PERIOD_DAYS && "Four weeks: "}
+          {dateRange(period.from, period.to)}
+        </p>
         <h2 className="headline">{migraineCount(period)}</h2>
       </div>
       <p>
         {unknownDays(period)} {comparedWithBaseline(period, baseline)}
       </p>
+      {latest !== period && latest.answered > 0 && <p>{sinceThen(latest)}</p>}
     </div>
   );
 }
@@ -46,7 +50,7 @@ function Progress() {
     <>
       {leading ? (
         <>
-          <Finding period={leading} baseline={baseline} />
+          <Finding period={leading} latest={periods.at(-1)!} baseline={baseline} />
           <Group note={isCompared && CHANGE_CAVEAT}>
             <PeriodChart periods={periods} baseline={baseline} />
             {hasEarlier && <Row onClick={() => setPeriodCount(periodCount * 3)}>Show earlier periods</Row>}
@@ -59,9 +63,7 @@ function Progress() {
       )}
       <MedicineDays uses={uses} />
       <Group>
-        <Row icon={calendarOutline} to="/diary/calendar">
-          Fill in days on the calendar
-        </Row>
+        <Row to="/diary/calendar">Fill in days on the calendar</Row>
         {medicines.length > 0 && (
           <Disclosure label="Your medicines in these periods">
             <Facts rows={medicines.map((medicine) => [medicine.name, medicineSummary(medicine)])} />

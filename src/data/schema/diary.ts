@@ -52,11 +52,3 @@ export const importSchema = z.object({
   offScaleDays: offScaleDaysSchema,
   zone,
 });
-
-export const migraineDaySchema = z.object({
-  date: calendarDate,
-  /** Null is "no migraine today". Zero is a migraine day without pain, such as aura alone. */
-  intensity: z.int().min(0).max(10).nullable(),
-  note: text(2000).nullable(),
-});
-export type MigraineDay = z.infer<typeof migraineDaySchema>;

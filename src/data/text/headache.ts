@@ -44,6 +44,9 @@ export function migraineCount({ migraine, answered, length }: DayCounts) {
   return answered < length ? `${days} logged` : days;
 }
 
+export const sinceThen = (counts: DayCounts) =>
+  `In the ${counts.length === 1 ? "day" : `${counts.length} days`} since: ${migraineCount(counts).toLowerCase()}.`;
+
 export function unknownDays({ length, answered, unknown }: DayCounts) {
   const [blank, partial] = [length - answered, unknown - (length - answered)];
   return [

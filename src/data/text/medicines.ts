@@ -23,7 +23,7 @@ export const medicineDaysText = ({ group, dates }: MedicineUse) =>
 /** States the count and the limit. It never says what to take or to leave. */
 export function medicineUseText(use: MedicineUse) {
   const { group, limitDays, level } = use;
-  if (limitDays === null) return `${medicineDaysText(use)}. Headache guidelines set no limit in days.`;
+  if (limitDays === null) return `${medicineDaysText(use)}. The app has no limit in days for these: go by the leaflet.`;
   const limit = `${group === "unknown" ? "the lowest" : "the"} guideline limit of ${limitDays} days`;
   const standing = { below: "below", near: "near", reached: use.dates.length > limitDays ? "above" : "at" }[level];
   return `${medicineDaysText(use)}, ${standing} ${limit}.`;
@@ -33,7 +33,7 @@ export const OVERUSE_EXPLAINED = "Over several months, that much medicine can it
 
 export const LIMITS_EXPLAINED =
   "The limits come from the international headache classification (ICHD-3), and count days, not doses. " +
-  "What to take is for you and your doctor to decide.";
+  "The leaflet's own limits apply as well. What to take is for you and your doctor to decide.";
 
 /** The classes as a patient can tell them apart. */
 export const MEDICINE_CLASS_CHOICES: Record<MedicineClass, string> = {

@@ -24,7 +24,7 @@ const OPTIONAL = {
     <Field name={name} label="Name (optional)" hint="For the top of your doctor's PDF." autocomplete="name" />
   ),
   birthDate: (name) => <Field name={name} type="date" label="Date of birth (optional)" autocomplete="bday" />,
-  sex: (name) => <ChoiceField name={name} label="Sex (optional)" options={labelled(SEXES)} />,
+  sex: (name) => <ChoiceField name={name} label="Sex (optional)" options={{ ...labelled(SEXES), "": "Not given" }} />,
   otherHeadacheDaysPerMonth: (name) => (
     <Field
       name={name}

@@ -27,7 +27,7 @@ function Details({ entry, change }: { entry: HeadacheDay; change: (changes: Part
   return (
     <fieldset className="field">
       <legend>Saved. Add more if you like</legend>
-      <div className="chips">
+      <div className="chips one-of-three">
         {DURATIONS.map((duration) => (
           <Chip
             key={duration}
@@ -73,8 +73,8 @@ function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
       </Group>
       <Form form={form} onSubmit={() => leave(close)}>
         <fieldset className="field">
-          <legend>{dayName(date, today)}: how strong was the migraine at its worst?</legend>
-          <p className="detail">0 is no pain, such as aura alone, and 10 the worst. One tap saves the day.</p>
+          <legend>{dayName(date, today)}: how strong was the migraine?</legend>
+          <p className="detail">At its worst, from 0 (no pain, such as aura alone) to 10. One tap saves the day.</p>
           <div className="intensities">
             {INTENSITIES.map((intensity) => (
               <Chip key={intensity} isOn={entry?.intensity === intensity} onChange={() => answer(intensity)}>

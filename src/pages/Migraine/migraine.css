@@ -19,7 +19,7 @@
 }
 
 .chips.symptoms {
-  margin-top: 10px;
+  margin-top: 3px;
 }
 
 .day-details:empty {

@@ -13,7 +13,7 @@ const LIMIT_DAYS: Partial<Record<MedicineClass, number>> = {
   combination: 10,
   simple: 15,
 };
-export const LOWEST_LIMIT_DAYS = 10;
+const LOWEST_LIMIT_DAYS = 10;
 
 export interface MedicineUse {
   /** "several" is all classes that have a limit, taken together. */
@@ -40,7 +40,8 @@ export function medicineUse(intakes: readonly Intake[], today: string): Medicine
   const limited = byClass.filter(({ group }) => group in LIMIT_DAYS);
   if (limited.length < 2 || limited.some(({ level }) => level === "reached")) return byClass;
   const together = recent.filter(({ medicineClass }) => medicineClass in LIMIT_DAYS);
-  return [...byClass, measure("several", together, LOWEST_LIMIT_DAYS)];
+  const several = measure("several", together, LOWEST_LIMIT_DAYS);
+  return several.level === "below" ? byClass : [...byClass, several];
 }
 
 /** The one use to mention where there is room for only one. */

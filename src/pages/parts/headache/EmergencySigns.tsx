@@ -2,7 +2,14 @@ import { EMERGENCY_SIGNS } from "../../../data/text/emergency";
 import { Cell, Disclosure } from "../ui/Group";
 
 export const EmergencySigns = () => (
-  <Disclosure label="Sudden or extreme? Emergency signs">
+  <Disclosure
+    label={
+      <>
+        <span>Emergency signs</span>
+        <span className="detail">Sudden and extreme, or with weakness, confusion or a stiff neck? Get help now.</span>
+      </>
+    }
+  >
     {EMERGENCY_SIGNS.map(({ title, signs }) => (
       <Cell key={title}>
         <strong>{title}</strong>

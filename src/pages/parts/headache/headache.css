@@ -78,6 +78,12 @@
   background: var(--accent-wash);
 }
 
+.chips.one-of-three > * {
+  flex: 1 1 auto;
+  padding-inline: 6px;
+  font-size: 0.9375rem;
+}
+
 .usual-medicine {
   display: flex;
   align-items: center;
@@ -117,6 +123,7 @@
   display: flex;
   align-items: flex-start;
   margin: 0 -10px -6px 0;
+  scroll-margin-top: 60px;
 }
 
 .taken-medicine .link {
@@ -127,4 +134,9 @@
 
 .taken-medicine .icon-button {
   margin-top: -10px;
+}
+
+/* Inside a group the longest names of substances would not fit a narrow phone at large text sizes. */
+.taken-medicine + .field ion-radio {
+  font-size: min(1rem, 8vw);
 }
