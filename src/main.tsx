@@ -2,6 +2,7 @@ import { setupIonicReact } from "@ionic/react";
 import { createRoot } from "react-dom/client";
 import "./theme.css";
 import { App } from "./App";
+import { reportCrash, watchForCrashes } from "./data/crashReports";
 import { setUpShell } from "./data/device/shell";
 import { lastingSignalsLoaded } from "./data/store/lastingSignal";
 import { followSession } from "./data/sync/schedule";
@@ -20,6 +21,12 @@ absorbDoubleTaps();
 if (location.pathname === "/") history.replaceState(null, "", "/home");
 
 void lastingSignalsLoaded().then(() => {
-  createRoot(document.getElementById("root")!).render(<App />);
+  watchForCrashes();
+  // React tells the window only of errors that no boundary has caught.
+  const onCaughtError = (error: unknown) => {
+    console.error(error);
+    reportCrash(error);
+  };
+  createRoot(document.getElementById("root")!, { onCaughtError }).render(<App />);
   followSession();
 });

@@ -13,14 +13,13 @@ export const useSession = () => useSignal(session);
 export const useWelcomeNotice = () => useSignal(welcomeNotice);
 
 /** Kept from the last time that the server answered, so that the support address is there offline too. */
-const serverInfo = createStoredSignal<Omit<HealthReply, "status">>("server");
+export const serverInfo = createStoredSignal<Omit<HealthReply, "status">>("server");
 
 export const useServerInfo = () => useSignal(serverInfo);
 
 export async function refreshServerInfo() {
   const reply = await api.health().catch(() => null);
-  if (reply)
-    serverInfo.set({ trial: reply.trial, supportEmail: reply.supportEmail, takesMessages: reply.takesMessages });
+  if (reply) serverInfo.set(reply);
 }
 
 const pendingDeletions = () =>

@@ -10,6 +10,7 @@ import { TabScreen } from "../parts/shell/TabScreen";
 import { SupportEntry } from "../parts/support/SupportEntry";
 import { Choices } from "../parts/ui/Choices";
 import { Cell, Disclosure, Facts, Group, Row } from "../parts/ui/Group";
+import { CrashReports } from "./CrashReports";
 import { SyncState } from "./SyncState";
 
 export function SettingsPage() {
@@ -34,6 +35,7 @@ export function SettingsPage() {
         </Row>
       </Group>
       {email !== null && <SyncState />}
+      <CrashReports />
       <AccountActions withExport />
       <Group title="About this app" note={`${APP_NAME} ${import.meta.env.VITE_APP_VERSION}`}>
         <Cell>
