@@ -1,5 +1,6 @@
 import { CURVES, EIGHT_MEALS, enterMeals, fileFor, pdfText } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
+import { finishLesson, lessonLinks, openAllLessons, openNextLesson } from "./support/lessons";
 import { day, newAddress } from "./support/Phone";
 
 test("two migraine days a month are not suitable, also after a restart", async ({ phone, page }) => {
@@ -139,6 +140,21 @@ test("a meal logged offline is pending until the connection returns", async ({ p
   await other.signIn(email);
   await other.goTo("Diary");
   await expect(other.text("Oats")).toBeVisible();
+});
+
+test("with lesson 1 done today, lesson 2 stays locked until the next day", async ({ phone }) => {
+  await phone.startTest();
+  await openNextLesson(phone, 1);
+  await finishLesson(phone);
+  await openAllLessons(phone);
+  await phone.setClock(`${day(1)}T23:59`);
+  await expect(phone.text(/2\. Measuring well\s*Opens tomorrow/)).toBeVisible();
+  await expect(lessonLinks(phone)).toHaveCount(1);
+
+  await phone.setClock(`${day(2)}T00:00`);
+  await expect(lessonLinks(phone)).toHaveCount(2);
+  await phone.tap("2. Measuring well");
+  await expect(phone.text("The most useful reading")).toBeVisible();
 });
 
 test("deleting the account returns to Welcome and leaves nothing behind", async ({ phone, page, server }) => {

@@ -63,16 +63,15 @@ test("errors that quote a meal, a reading and an address send none of them", asy
       }),
     secret,
   );
-  // A screen that fails while it is drawn: every screen with a date formats one.
+  // A screen that fails while it is drawn: the Diary writes out the day that it shows.
   await page.evaluate((text) => {
-    Date.prototype.toISOString = new Proxy(Date.prototype.toISOString, {
-      apply(original, date) {
-        if (date.getUTCFullYear() === 2027 && date.getUTCMonth() === 1) throw new RangeError(text);
-        return original.call(date);
+    Object.defineProperty(Intl.DateTimeFormat.prototype, "format", {
+      get() {
+        throw new RangeError(text);
       },
     });
   }, secret);
-  await phone.tap("Previous day");
+  await phone.fill("Day", "2027-02-01");
   await expect(phone.text("This screen could not be shown")).toBeVisible();
 
   const events = () => collector.received.flatMap((report) => report.events);

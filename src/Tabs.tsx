@@ -16,6 +16,8 @@ const ReportPage = deferred(async () => (await import("./pages/Report/ReportPage
 const EarlierReportPage = deferred(async () => (await import("./pages/Report/EarlierReportPage")).EarlierReportPage);
 const DietPage = deferred(async () => (await import("./pages/Diet/DietPage")).DietPage);
 const EvidencePage = deferred(async () => (await import("./pages/Diet/EvidencePage")).EvidencePage);
+const LessonsPage = deferred(async () => (await import("./pages/Lessons/LessonsPage")).LessonsPage);
+const LessonPage = deferred(async () => (await import("./pages/Lessons/LessonPage")).LessonPage);
 const SettingsPage = deferred(async () => (await import("./pages/Settings/SettingsPage")).SettingsPage);
 const SupportPage = deferred(async () => (await import("./pages/SupportPage")).SupportPage);
 
@@ -40,6 +42,8 @@ export function Tabs() {
           <Route path="/report/diet" element={<DietPage tab="/report" />} />
           <Route path="/report/diet/:slug" element={<EvidencePage tab="/report" />} />
           <Route path="/home/week" element={<WeekPage />} />
+          <Route path="/home/lessons" element={<LessonsPage />} />
+          <Route path="/home/lessons/:id" element={<LessonPage />} />
           <Route path="/home/progress" element={<ProgressPage />} />
           <Route path="/diary/calendar" element={<CalendarPage />} />
           <Route path="/report/earlier/:reportId" element={<EarlierReportPage />} />

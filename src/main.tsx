@@ -5,6 +5,7 @@ import { App } from "./App";
 import { reportCrash, watchForCrashes } from "./data/crashReports";
 import { setUpShell } from "./data/device/shell";
 import { lastingSignalsLoaded } from "./data/store/lastingSignal";
+import { followLessons } from "./data/sync/lessonCache";
 import { followSession } from "./data/sync/schedule";
 import { absorbDoubleTaps } from "./pages/parts/shell/doubleTap";
 import { pageFade } from "./pages/parts/shell/motion";
@@ -29,4 +30,5 @@ void lastingSignalsLoaded().then(() => {
   };
   createRoot(document.getElementById("root")!, { onCaughtError }).render(<App />);
   followSession();
+  followLessons();
 });

@@ -76,6 +76,7 @@ function* rowsOf(
     if (week.change) yield [from, "Weekly change", null, changeToday(week.change, foods).sentence, howItWent([week])];
     if (week.impression) yield [week.reviewedOn ?? "", "Own view", null, impressionScore(week.impression)];
   }
+  for (const { id, completedAt } of all.lessonProgress) yield [local(completedAt), "Lesson done", null, id];
   for (const report of all.reports) {
     const { createdAt, testStart, testEnd, meals } = report;
     yield [local(createdAt), "Report", null, `Test from ${testStart} to ${testEnd}`];

@@ -12,6 +12,7 @@ import { CONSENT_VERSION } from "../text/notices";
 import { TEST_DAYS } from "../therapy/phase";
 import { addDays, instantOfWallClock, startOfDate, toInstant } from "../time/calendar";
 import { generateDiary, SAMPLE_ANSWERS } from "./generateDiary";
+import { storeSampleLessons } from "./sampleLessons";
 import { storeSampleThread } from "./sampleThread";
 import { SAMPLE_DAYS, sampleHeadaches, sampleWeeks } from "./sampleWeeks";
 
@@ -52,6 +53,7 @@ export async function fillSample(db: Database) {
       put("meal", [...meals, ...recent], () => crypto.randomUUID()),
       put("migraineDay", days, ({ date }) => date),
       put("intake", intakes, intakeId),
+      storeSampleLessons(db, start, zone),
       storeSampleThread(db, start, zone),
     ]);
     await storeImport(db, { samples, offScaleDays: { low: [], high: [] } });

@@ -66,6 +66,8 @@ const RULES = {
     isSingle: true,
     outranks: (a, b) => a.upTo > b.upTo,
   },
+  lessonProgress: { name: "A finished lesson", exportKey: "lessonProgress" },
+  reminders: { name: "Your reminders", exportKey: "reminders", isSingle: true },
   import: { name: "An import", exportKey: "imports" },
   reading: { name: "A reading", exportKey: "readings" },
 } as const satisfies { [K in Kind]: KindRules<DataOf<K>> };

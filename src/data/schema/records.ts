@@ -5,6 +5,7 @@ import { foodCorrectionSchema } from "./foodCorrection";
 import { acknowledgementSchema, headacheDaySchema, intakeSchema } from "./headache";
 import { historyDraftSchema, historySchema } from "./history";
 import { programmeSchema, weekSchema } from "./programme";
+import { reminderChoicesSchema } from "./reminders";
 import { reportSchema } from "./report";
 import { UNITS } from "./units";
 
@@ -27,6 +28,9 @@ export const dataSchemas = {
   recommendation: z.object({ tried: z.boolean(), dismissed: z.boolean() }),
   /** The time of the newest reply that the patient has seen. */
   supportRead: z.object({ upTo: instant }),
+  /** Under the lesson's id. */
+  lessonProgress: z.object({ completedAt: instant }),
+  reminders: reminderChoicesSchema,
   import: importSchema,
   reading: readingSchema,
 };

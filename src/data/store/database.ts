@@ -1,5 +1,6 @@
 import { Dexie, type Table } from "dexie";
 import type { SingleKind } from "../schema/kinds";
+import type { Lesson } from "../schema/lesson";
 import type { DataOf, Kind, StoredRecord } from "../schema/records";
 import type { SupportMessage } from "../schema/support";
 import { ReadingTable } from "./readingTable";
@@ -45,6 +46,8 @@ export class Database extends Dexie {
   declare syncState: Table<string, "cursor" | "pulledKinds" | "caughtUp" | "phoneId" | "owner">;
   /** Half-filled forms. They stay on this phone. */
   declare drafts: Table<unknown, string>;
+  /** A copy of the server's texts. */
+  declare lessons: Table<Lesson & { fetchedOn: string }, number>;
   declare supportMessages: Table<StoredMessage, string>;
 
   constructor(name: string) {

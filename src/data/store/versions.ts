@@ -28,6 +28,7 @@ export function declareVersions(db: Dexie) {
       outbox: "key, refusal",
       syncState: "",
       drafts: "",
+      lessons: "order",
       supportMessages: "id, sentAt",
     })
     .upgrade(moveTypedReadings);

@@ -1,5 +1,6 @@
 import type { AxiosError, AxiosRequestConfig } from "axios";
 import type { ErrorReply, HealthReply, SyncReply, VerifyReply } from "../schema/api";
+import type { Lesson } from "../schema/lesson";
 import { ownRouteOf } from "../schema/routes";
 import type { SupportMessage } from "../schema/support";
 import { ApiError, TIMED_OUT } from "./apiError";
@@ -59,6 +60,7 @@ export function createApi(origin: string) {
 
   return {
     health: () => call<HealthReply>({ url: "/health" }, { field: "trial" }),
+    lessons: () => call<Lesson[]>({ url: "/lessons" }, { field: "map" }),
     sendCode: (email: string) => call({ method: "POST", url: "/auth/otp", data: { email } }),
     verify: (email: string, code: string, formerUserId?: string) =>
       call<VerifyReply>(

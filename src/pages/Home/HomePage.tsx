@@ -8,6 +8,7 @@ import { Loading } from "../parts/ui/States";
 import { AllergyNote } from "./AllergyNote";
 import { DoctorNotes } from "./DoctorNotes";
 import "./home.css";
+import { LessonRow } from "./LessonRow";
 import { NextInTest } from "./NextStep";
 import { RefusalNote } from "./RefusalNote";
 import { Standing } from "./Standing";
@@ -33,6 +34,7 @@ export function HomePage() {
                 My diet
               </Row>
             )}
+            <LessonRow />
             <Row icon={statsChartOutline} to="/home/progress">
               Progress
             </Row>

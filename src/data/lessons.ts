@@ -1,0 +1,38 @@
+import { useClock } from "./clock";
+import { usePatient } from "./patient";
+import type { Database } from "./store/database";
+import { allEntries } from "./store/queries";
+import { currentDb, useQuery } from "./store/session";
+import { useSignal } from "./store/signal";
+import { save } from "./store/write";
+import { lessonFailure, refreshLessons } from "./sync/lessonCache";
+import { lessonsStart, opensOn, stateOf } from "./therapy/lessons";
+import { toInstant } from "./time/calendar";
+
+export async function loadLessons(db: Database) {
+  const [lessons, progress] = await Promise.all([db.lessons.toArray(), allEntries(db, "lessonProgress")]);
+  return lessons.map((lesson) => ({ ...lesson, isDone: progress.some(({ id }) => id === lesson.id) }));
+}
+
+/** In order. Undefined while loading, and empty until this phone has fetched them. */
+export function useLessons() {
+  const start = lessonsStart(usePatient().testStart);
+  const { today } = useClock();
+  return useQuery(loadLessons, [])?.map((lesson) => ({
+    ...lesson,
+    state: stateOf(lesson.order, lesson.isDone, start, today),
+    opensOn: opensOn(lesson.order, start),
+  }));
+}
+
+export type ListedLesson = NonNullable<ReturnType<typeof useLessons>>[number];
+
+/** The first that is not done. It may still be locked. */
+export const nextLesson = (lessons: readonly ListedLesson[]) => lessons.find(({ state }) => state !== "done");
+
+export const useLessonFailure = () => useSignal(lessonFailure);
+
+export { refreshLessons };
+
+export const completeLesson = (id: string) =>
+  save(currentDb(), "lessonProgress", id, { completedAt: toInstant(Date.now()) });

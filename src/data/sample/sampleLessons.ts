@@ -1,0 +1,22 @@
+import type { Database } from "../store/database";
+import { save } from "../store/write";
+import { addDays, instantOfWallClock, toInstant } from "../time/calendar";
+
+/** The texts come from the server like anyone's, so only their ids are here. */
+const READ = [
+  "eat-as-usual",
+  "measuring-well",
+  "red-flags",
+  "two-hours",
+  "what-migraine-is",
+  "every-day-counts",
+  "medicine-days",
+  "rises-are-normal",
+];
+
+export async function storeSampleLessons(db: Database, start: string, zone: string) {
+  for (const [days, id] of READ.entries()) {
+    const completedAt = toInstant(instantOfWallClock(`${addDays(start, days)}T20:00`, zone));
+    await save(db, "lessonProgress", id, { completedAt });
+  }
+}

@@ -1,0 +1,12 @@
+import * as z from "zod";
+
+const timeOfDay = z.iso.time({ precision: -1, error: "Choose a time." });
+
+export const reminderChoicesSchema = z.object({
+  fingerPrick: z.boolean(),
+  lesson: z.boolean(),
+  lessonTime: timeOfDay,
+  evening: z.boolean(),
+  eveningTime: timeOfDay,
+});
+export type ReminderChoices = z.infer<typeof reminderChoicesSchema>;

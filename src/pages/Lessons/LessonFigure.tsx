@@ -1,0 +1,85 @@
+import { useClock } from "../../data/clock";
+import { useExampleMeals } from "../../data/lessonCurves";
+import { fitCurve, sharedScale } from "../../data/report/curveScale";
+import type { Bars, Curves } from "../../data/schema/lesson";
+import { dayName } from "../../data/text/dates";
+import { foodNames } from "../../data/text/meals";
+import { WINDOW_MIN, type CurvePoint } from "../../data/therapy/rating";
+import { dateOfMeal } from "../../data/time/places";
+import "../parts/meals/rating.css";
+
+function BarFigure({ bars, caption }: Bars & { caption: string }) {
+  const largest = Math.max(...bars.map(({ value }) => value));
+  return (
+    <figure>
+      {bars.map(({ label, value, shown }) => (
+        <div key={label}>
+          <p className="bar-label">
+            <span>{label}</span> <strong>{shown}</strong>
+          </p>
+          <div className="figure-bar" style={{ width: `${(100 * value) / largest}%` }} />
+        </div>
+      ))}
+      <figcaption className="detail">{caption}</figcaption>
+    </figure>
+  );
+}
+
+const WIDTH = 320;
+const HEIGHT = 130;
+const DASHES = [undefined, "7 6", "1 5"];
+
+const sketched = ({ label, riseMgdl }: Curves["curves"][number]) => ({
+  label,
+  baselineMgdl: 0,
+  curve: riseMgdl.map((rise, step): CurvePoint => [(WINDOW_MIN * step) / (riseMgdl.length - 1), rise]),
+});
+
+function CurveFigure({ curves, own, caption }: Curves & { caption: string }) {
+  const { today, zone } = useClock();
+  const examples = useExampleMeals(own);
+  const ownCurves = (examples ?? []).map(({ meal, ...curve }) => ({
+    ...curve,
+    label: `${dayName(dateOfMeal(meal, zone), today)}: ${foodNames(meal.items)}`,
+  }));
+  const shown = ownCurves.length > 0 ? ownCurves : curves.map(sketched);
+  const scale = sharedScale(shown);
+  const fitted = shown.map((one) => fitCurve(one, scale, WIDTH, HEIGHT));
+  const { baselineY } = fitted[0]!;
+  const lines = fitted.map(({ points }) => points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(" "));
+  return (
+    // It keeps its place while the diary is read, so that the text below does not jump.
+    <figure style={{ visibility: examples ? undefined : "hidden" }}>
+      <svg className="figure-curves" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} aria-hidden="true">
+        <svg height={baselineY}>
+          {lines.map((line, index) => (
+            <polygon key={index} className="area" points={`0,${baselineY} ${line} ${WIDTH},${baselineY}`} />
+          ))}
+        </svg>
+        <path className="baseline" d={`M0 ${baselineY}H${WIDTH}`} />
+        {lines.map((line, index) => (
+          <polyline key={index} className="line" points={line} strokeDasharray={DASHES[index]} />
+        ))}
+      </svg>
+      <p className="spread detail" aria-hidden="true">
+        <span>First bite</span> <span>2 hours</span>
+      </p>
+      <ul className="figure-key">
+        {shown.map(({ label }, index) => (
+          <li key={index}>
+            <svg viewBox="0 0 28 6" aria-hidden="true">
+              <path className="line" d="M1 3h26" strokeDasharray={DASHES[index]} />
+            </svg>
+            {label}
+          </li>
+        ))}
+      </ul>
+      <figcaption className="detail">
+        {caption} {ownCurves.length > 0 ? "These are your own readings." : "This is a sketch, not a measurement."}
+      </figcaption>
+    </figure>
+  );
+}
+
+export const LessonFigure = ({ figure, caption }: { figure: Bars | Curves; caption: string }) =>
+  "bars" in figure ? <BarFigure {...figure} caption={caption} /> : <CurveFigure {...figure} caption={caption} />;

@@ -1,0 +1,79 @@
+import { IonIcon } from "@ionic/react";
+import { checkmark, lockClosedOutline } from "ionicons/icons";
+import { useClock } from "../../data/clock";
+import { useLessons, type ListedLesson } from "../../data/lessons";
+import { LESSONS_NOT_REVIEWED, openingDay } from "../../data/text/lessons";
+import { BackButton } from "../parts/shell/Screen";
+import { TabScreen } from "../parts/shell/TabScreen";
+import { Disclosure, Group, List, Row } from "../parts/ui/Group";
+import { Loading } from "../parts/ui/States";
+import "./lessons.css";
+import { NotFetched } from "./NotFetched";
+
+function Readable({ title, lessons }: { title: string; lessons: ListedLesson[] }) {
+  if (lessons.length === 0) return null;
+  return (
+    <List title={title}>
+      {lessons.map(({ id, order, title, isDone }) => (
+        <Row key={id} to={`/home/lessons/${id}`} icon={isDone ? checkmark : undefined}>
+          {order}. {title}
+        </Row>
+      ))}
+    </List>
+  );
+}
+
+function Locked({ lesson }: { lesson: ListedLesson }) {
+  const { today } = useClock();
+  return (
+    <div className="locked-lesson">
+      <IonIcon icon={lockClosedOutline} aria-hidden="true" />
+      <span className="row-text">
+        <span>
+          {lesson.order}. {lesson.title}
+        </span>
+        <span className="detail">Opens {openingDay(lesson.opensOn, today)}</span>
+      </span>
+    </div>
+  );
+}
+
+function Lessons({ lessons }: { lessons: ListedLesson[] }) {
+  const inState = (state: ListedLesson["state"]) => lessons.filter((lesson) => lesson.state === state);
+  const [soonest, ...later] = inState("locked");
+  return (
+    <>
+      <div className="stack tight">
+        <h2 className="headline">
+          {inState("done").length} of {lessons.length} done
+        </h2>
+        <p>Each takes two minutes. {soonest && "A new one opens every day, and none closes again."}</p>
+      </div>
+      <Readable title="Ready to read" lessons={inState("open")} />
+      {soonest && (
+        <Group title="Still to come">
+          <Locked lesson={soonest} />
+          {later.length > 0 && (
+            <Disclosure label={`${later.length} more`}>
+              {later.map((lesson) => (
+                <Locked key={lesson.id} lesson={lesson} />
+              ))}
+            </Disclosure>
+          )}
+        </Group>
+      )}
+      <Readable title="Done" lessons={inState("done")} />
+      <p className="detail">{LESSONS_NOT_REVIEWED}</p>
+    </>
+  );
+}
+
+export function LessonsPage() {
+  const lessons = useLessons();
+  return (
+    <TabScreen title="Lessons" start={<BackButton to="/home" />}>
+      {!lessons && <Loading />}
+      {lessons && (lessons.length > 0 ? <Lessons lessons={lessons} /> : <NotFetched />)}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useEffect } from "react";
+import { describeFailure } from "../../data/failure";
+import { refreshLessons, useLessonFailure } from "../../data/lessons";
+import { useSlowAttempt } from "../parts/shell/feedback";
+import { Button } from "../parts/ui/Button";
+import { EmptyState, Loading } from "../parts/ui/States";
+
+export function NotFetched() {
+  const failure = useLessonFailure();
+  const [isBusy, attempt] = useSlowAttempt();
+  useEffect(() => void refreshLessons(), []);
+  if (!failure) return <Loading />;
+  return (
+    <>
+      <EmptyState title="The lessons are not on this phone yet">
+        {describeFailure(failure)} Once they have arrived, they work offline.
+      </EmptyState>
+      <Button kind="secondary" disabled={isBusy} onClick={() => attempt(refreshLessons())}>
+        Try again
+      </Button>
+    </>
+  );
+}
