@@ -9,6 +9,7 @@ import type { Database } from "./database/database";
 import { ApiError, notFound, unavailable } from "./http/errors";
 import { giveUpAfter } from "./http/silence";
 import { lessonRoutes } from "./lessons/routes";
+import { photoRoutes } from "./photos/routes";
 import { operatorRoutes, supportRoutes, type Operator } from "./support/routes";
 import { recordRoutes } from "./sync/routes";
 
@@ -77,6 +78,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
   await lessonRoutes(app, requestsPerMinute);
   await inOwnScope(app, (scope) => leavingRoutes(scope, db));
   await inOwnScope(app, (scope) => recordRoutes(scope, db));
+  await inOwnScope(app, (scope) => photoRoutes(scope, db));
   await inOwnScope(app, (scope) => supportRoutes(scope, db, operator));
   if (operator) await inOwnScope(app, (scope) => operatorRoutes(scope, db, operator));
 

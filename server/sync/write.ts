@@ -3,6 +3,7 @@ import { hasRoom, ROW_BYTES } from "../accounts/quota";
 import type { Database } from "../database/database";
 import type { users } from "../database/tables";
 import { tooLarge } from "../http/errors";
+import { eraseUnusedPhotos } from "../photos/photoStore";
 import { merge } from "./merge";
 import { keyOf, locate, readAt, sizeOf, store, type Placed } from "./recordStore";
 
@@ -47,6 +48,8 @@ export async function write(tx: Database, user: typeof users.$inferSelect, chang
     } else keysWithoutRoom.add(key);
   }
   if (written.size > 0) await store(tx, user.id, [...written.values()]);
+  const changesMeal = [...written].some(([key, { kind }]) => kind === "meal" && stored.has(key));
+  if (changesMeal) storedBytes -= await eraseUnusedPhotos(tx, user.id);
 
   const applied = changes.filter((change) => !keysWithoutRoom.has(keyOf(change)));
   const refused = changes.filter((change) => keysWithoutRoom.has(keyOf(change)));

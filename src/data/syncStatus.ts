@@ -1,8 +1,10 @@
 import type { Kind } from "./schema/records";
 import { outboxKey, parseOutboxKey, type Database } from "./store/database";
+import { unsentPhotos } from "./store/photos";
 import { currentDb, session, useQuery } from "./store/session";
 import { useSignal } from "./store/signal";
 import { syncFailure, syncNow } from "./sync/schedule";
+import { photoFailure } from "./sync/sendPhotos";
 
 /** Null once the server has the entry. */
 export type SyncMark = { refusal?: string } | null;
@@ -25,15 +27,17 @@ export async function withSyncMarks<T extends { id: string }>(db: Database, kind
 const refusedEntries = (db: Database) => db.outbox.orderBy("refusal").toArray();
 
 const countUnsent = async (db: Database) =>
-  (await db.outbox.count()) + (await db.supportMessages.filter(({ unsent }) => unsent !== undefined).count());
+  (await db.outbox.count()) +
+  (await unsentPhotos(db).count()) +
+  (await db.supportMessages.filter(({ unsent }) => unsent !== undefined).count());
 
 export function useSyncStatus() {
-  const failure = useSignal(syncFailure);
+  const [ofEntries, ofPhotos] = [useSignal(syncFailure), useSignal(photoFailure)];
   const outbox = useQuery(async (db) => {
     const refused = (await refusedEntries(db)).map(({ key, refusal }) => ({ ...parseOutboxKey(key), refusal }));
     return { pendingCount: hasAccount() ? await countUnsent(db) : 0, refused };
   }, []);
-  return { failure, pendingCount: 0, refused: [], ...outbox };
+  return { failure: ofEntries ?? ofPhotos, pendingCount: 0, refused: [], ...outbox };
 }
 
 /** Sends everything now, refused entries included. Returns the number of entries that the server still lacks. */

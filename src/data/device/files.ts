@@ -5,13 +5,15 @@ const SHARED_FOLDER = "shared";
 /** A file crosses to the native side as text, so a long export goes a piece at a time. */
 const PIECE_BYTES = 3 * 1024 * 1024;
 
-const toBase64 = (piece: Blob) =>
+export const toDataUrl = (blob: Blob) =>
   new Promise<string>((resolve, reject) => {
     const reader = new FileReader();
-    reader.onload = () => resolve((reader.result as string).replace(/^[^,]*,/, ""));
+    reader.onload = () => resolve(reader.result as string);
     reader.onerror = () => reject(new Error("The file could not be read.", { cause: reader.error }));
-    reader.readAsDataURL(piece);
+    reader.readAsDataURL(blob);
   });
+
+const toBase64 = async (piece: Blob) => (await toDataUrl(piece)).replace(/^[^,]*,/, "");
 
 async function shareOnPhone(file: File) {
   const { Directory, Filesystem } = await import("@capacitor/filesystem");

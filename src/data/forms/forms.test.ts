@@ -45,7 +45,7 @@ describe("a typed reading", () => {
 describe("a typed meal", () => {
   const line = (name, portion = "") => ({ name, portion });
   const typed = (when, items = [line("Rice")], shownMs = NOW_MS) =>
-    outcome(mealForm({ ...clock, shownMs }).safeParse({ when, type: "lunch", items }));
+    outcome(mealForm({ ...clock, shownMs }).safeParse({ when, type: "lunch", items, photo: null }));
 
   test("drops empty lines and outer spaces", () => {
     expect(typed(NOON, [line(" "), line(" Rice ", " 1 cup"), line("")]).items).toEqual([

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { mealItemSchema, mealSchema, type MealItem } from "../schema/diary";
+import { mealItemSchema, mealSchema, NEEDS_FOOD_OR_PHOTO, type MealItem } from "../schema/diary";
 import { momentField, type FormClock } from "./moment";
 import { refuse, trimmedOrNull } from "./typed";
 
@@ -17,8 +17,23 @@ export const mealForm = (clock: FormClock) =>
         const items = mealSchema.shape.items.safeParse(lines.filter((line) => line !== null));
         return items.data ?? refuse(context, items.error.issues[0]!.message, 0, "name");
       }),
+      /** A photo that the meal had already is known by its id alone. */
+      photo: z.object({ id: z.string(), dataUrl: z.string().optional() }).nullable(),
     })
-    .transform(({ when, type, items }) => ({ eatenAt: when, type, items, zone: clock.zone }));
+    .refine(({ items, photo }) => items.length > 0 || photo, {
+      error: NEEDS_FOOD_OR_PHOTO,
+      path: ["items", 0, "name"],
+      // A wrong time must not hide this.
+      when: ({ issues }) => !issues.some(({ path }) => path?.[0] === "items"),
+    })
+    .transform(({ when, type, items, photo }) => ({
+      eatenAt: when,
+      type,
+      items,
+      zone: clock.zone,
+      photoId: photo?.id ?? null,
+      newPhoto: photo?.dataUrl,
+    }));
 
 export type MealFields = z.input<ReturnType<typeof mealForm>>;
 

@@ -14,13 +14,19 @@ export type MealItem = z.infer<typeof mealItemSchema>;
 export const mealSchema = z.object({
   eatenAt: instant,
   type: z.enum(MEAL_TYPES),
-  items: list(mealItemSchema, 50, "A meal holds at most 50 foods.").refine(
-    (items) => items.length > 0,
-    "Add at least one food or drink.",
-  ),
+  items: list(mealItemSchema, 50, "A meal holds at most 50 foods."),
+  photoId: z.uuid().nullish(),
   zone,
 });
 export type Meal = z.infer<typeof mealSchema>;
+
+export const NEEDS_FOOD_OR_PHOTO = "Add at least one food or drink, or a photo.";
+
+/** With a photo, the foods can be named later. */
+export const loggedMealSchema = mealSchema.refine(
+  ({ items, photoId }) => items.length > 0 || photoId,
+  NEEDS_FOOD_OR_PHOTO,
+);
 
 export const readingSchema = z.object({
   takenAt: instant,

@@ -41,7 +41,12 @@ const RULES = {
     lists: { allergies: itself, preventiveMeds: itself, acuteMeds: itself, earlierPreventives: itself },
   },
   historyDraft: { name: "Your unfinished history", exportKey: "historyDraft", isSingle: true },
-  meal: { name: "A meal", exportKey: "meals", indexes: "data.eatenAt", lists: { items: ({ name }) => name } },
+  meal: {
+    name: "A meal",
+    exportKey: "meals",
+    indexes: "data.eatenAt, data.photoId",
+    lists: { items: ({ name }) => name },
+  },
   foodCorrection: { name: "A correction of a food's name", exportKey: "foodCorrections" },
   migraineDay: { name: "A migraine entry", exportKey: "migraineDays" },
   intake: { name: "A medicine entry", exportKey: "intakes", indexes: "data.date" },

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { importSchema, mealSchema, readingSchema } from "./diary";
+import { importSchema, loggedMealSchema, readingSchema } from "./diary";
 import { calendarDate, filledText, instant, list, text } from "./fields";
 import { foodCorrectionSchema } from "./foodCorrection";
 import { acknowledgementSchema, headacheDaySchema, intakeSchema } from "./headache";
@@ -17,7 +17,7 @@ export const dataSchemas = {
   unit: z.object({ unit: z.enum(UNITS) }),
   history: historySchema,
   historyDraft: historyDraftSchema,
-  meal: mealSchema,
+  meal: loggedMealSchema,
   foodCorrection: foodCorrectionSchema,
   migraineDay: headacheDaySchema,
   intake: intakeSchema,

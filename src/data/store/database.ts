@@ -1,6 +1,7 @@
 import { Dexie, type Table } from "dexie";
 import type { SingleKind } from "../schema/kinds";
 import type { Lesson } from "../schema/lesson";
+import type { StoredPhoto } from "../schema/photo";
 import type { DataOf, Kind, StoredRecord } from "../schema/records";
 import type { SupportMessage } from "../schema/support";
 import { ReadingTable } from "./readingTable";
@@ -49,6 +50,8 @@ export class Database extends Dexie {
   /** A copy of the server's texts. */
   declare lessons: Table<Lesson & { fetchedOn: string }, number>;
   declare supportMessages: Table<StoredMessage, string>;
+  /** Of meals: those taken on this phone, and those that it has shown. */
+  declare photos: Table<StoredPhoto, string>;
 
   constructor(name: string) {
     // The cache would copy every query result, and would show a write before it has committed.

@@ -30,6 +30,7 @@ export function declareVersions(db: Dexie) {
       drafts: "",
       lessons: "order",
       supportMessages: "id, sentAt",
+      photos: "id, isSent",
     })
     .upgrade(moveTypedReadings);
 }

@@ -1,6 +1,7 @@
 import type { AxiosError, AxiosRequestConfig } from "axios";
 import type { ErrorReply, HealthReply, SyncReply, VerifyReply } from "../schema/api";
 import type { Lesson } from "../schema/lesson";
+import { isJpeg, PHOTO_TYPE, type MissingPhotosReply } from "../schema/photo";
 import { ownRouteOf } from "../schema/routes";
 import type { SupportMessage } from "../schema/support";
 import { ApiError, TIMED_OUT } from "./apiError";
@@ -8,6 +9,8 @@ import type { Exchange } from "./round";
 import type { ThreadCalls } from "./thread";
 
 const TIMEOUT_MS = 15_000;
+/** The largest photo takes 25 seconds at 96 kbit/s. */
+const PHOTO_TIMEOUT_MS = 60_000;
 const UNREACHABLE = "The server cannot be reached. Check your connection and try again.";
 
 /** Below this, a body fits into one packet anyway. */
@@ -16,6 +19,7 @@ const COMPRESS_FROM_BYTES = 1400;
 /** Readings shrink to about a twentieth. The browser inflates replies by itself. */
 async function encode(body: unknown) {
   if (body === undefined) return {};
+  if (body instanceof ArrayBuffer) return { data: body, headers: { "Content-Type": PHOTO_TYPE } };
   const json = new Blob([JSON.stringify(body)]);
   if (json.size < COMPRESS_FROM_BYTES) return { data: body };
   const data = await new Response(json.stream().pipeThrough(new CompressionStream("gzip"))).arrayBuffer();
@@ -40,11 +44,11 @@ export function createApi(origin: string) {
   ) {
     const body = await encode(request.data);
     const config = {
+      timeout: TIMEOUT_MS,
       ...request,
       data: body.data,
       headers: { ...body.headers, ...(token && { Authorization: `Bearer ${token}` }) },
       baseURL: `${origin}/api`,
-      timeout: TIMEOUT_MS,
       transitional: { clarifyTimeoutError: true },
     };
     // Not in the first load: no screen of a signed-in patient waits for the network.
@@ -59,7 +63,13 @@ export function createApi(origin: string) {
   }
 
   return {
-    health: () => call<HealthReply>({ url: "/health" }, { field: "trial" }),
+    /** Welcome asks this as it opens, and axios would be a tenth of its load. */
+    async health() {
+      const response = await fetch(`${origin}/api/health`, { signal: AbortSignal.timeout(TIMEOUT_MS) });
+      const reply = (await response.json()) as Partial<HealthReply> | null;
+      if (reply?.trial === undefined) throw new ApiError(UNREACHABLE, null, null);
+      return reply as HealthReply;
+    },
     lessons: () => call<Lesson[]>({ url: "/lessons" }, { field: "map" }),
     sendCode: (email: string) => call({ method: "POST", url: "/auth/otp", data: { email } }),
     verify: (email: string, code: string, formerUserId?: string) =>
@@ -73,6 +83,17 @@ export function createApi(origin: string) {
       fetch: () => call<SupportMessage[]>({ url: "/support/messages" }, { token, field: "map" }),
       send: ({ id, text }) => call({ method: "POST", url: "/support/messages", data: { id, text } }, { token }),
     }),
+    photosFor: (token: string) => ({
+      missing: async () => (await call<MissingPhotosReply>({ url: "/photos/missing" }, { token, field: "ids" })).ids,
+      upload: (id: string, data: ArrayBuffer) =>
+        call({ method: "PUT", url: `/photos/${id}`, data, timeout: PHOTO_TIMEOUT_MS }, { token }),
+      async download(id: string) {
+        const request = { url: `/photos/${id}`, responseType: "arraybuffer", timeout: PHOTO_TIMEOUT_MS } as const;
+        const bytes = await call<ArrayBuffer>(request, { token, field: "byteLength" });
+        if (!isJpeg(new Uint8Array(bytes))) throw new ApiError(UNREACHABLE, null, null);
+        return bytes;
+      },
+    }),
     exchangeFor:
       (token: string): Exchange =>
       (changes, since, limit) => {
@@ -85,6 +106,8 @@ export function createApi(origin: string) {
       },
   };
 }
+
+export type PhotoApi = ReturnType<ReturnType<typeof createApi>["photosFor"]>;
 
 /** The web app is served by its API. The phone apps are built with the server's address. */
 export const api = createApi((import.meta.env?.VITE_API_ORIGIN as string | undefined) ?? "");

@@ -1,4 +1,5 @@
 import { liveQuery } from "dexie";
+import { describeFailure } from "../failure";
 import { ACCOUNT_DELETED } from "../schema/protocol";
 import { currentDb, session, welcomeNotice, type Session } from "../store/session";
 import { createSignal } from "../store/signal";
@@ -8,6 +9,7 @@ import { leave, runErrands } from "./leaving";
 import { Pace } from "./pace";
 import { keepTrying } from "./retrying";
 import { syncRound } from "./round";
+import { keepSendingPhotos } from "./sendPhotos";
 import { syncThread } from "./thread";
 
 /** Lets a form finish closing first, and gathers the writes of a few quick taps into one request. */
@@ -32,6 +34,7 @@ function startSyncing(own: Session & { token: string }) {
   const pace = new Pace();
   const isCurrent = () => session.get()?.token === token;
 
+  const photos = keepSendingPhotos(db, api.photosFor(token));
   const runner = keepTrying(async () => {
     try {
       // Once the session is gone, only this tells whose diary it is, and so whether that account was deleted.
@@ -39,14 +42,11 @@ function startSyncing(own: Session & { token: string }) {
       // Two tabs share one database, and their replies must not be applied out of order.
       await navigator.locks.request(db.name, () => syncRound(db, api.exchangeFor(token), pace));
       if (isCurrent()) syncFailure.set(null);
+      void photos.run();
     } catch (error) {
       if (!isCurrent()) return;
-      if (!(error instanceof ApiError)) {
-        syncFailure.set({
-          message: "This phone could not store the server's answer. Free some space.",
-          isPassing: false,
-        });
-      } else if (error.status === 401) await endSession(own, error);
+      if (!(error instanceof ApiError)) syncFailure.set({ message: describeFailure(error), isPassing: false });
+      else if (error.status === 401) await endSession(own, error);
       else syncFailure.set({ message: error.message, isPassing: error.isPassing });
       throw error;
     }
@@ -70,11 +70,12 @@ function startSyncing(own: Session & { token: string }) {
   const pulling = setInterval(() => void pull(), PULL_EVERY_MS);
 
   return {
-    run: () => Promise.all([runner.run(), thread.run()]),
+    run: () => Promise.all([runner.run().then(photos.run), thread.run()]),
     runThread: thread.run,
     stop() {
       runner.stop();
       thread.stop();
+      photos.stop();
       outbox.unsubscribe();
       clearInterval(pulling);
       syncFailure.set(null);

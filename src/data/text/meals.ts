@@ -6,9 +6,12 @@ export const RATING_LABELS: Record<Rating, string> = { green: "Small rise", ambe
 
 export const mealTypeLabel = (type: MealType) => capitalised(type);
 
-export const foodNames = (items: readonly MealItem[]) => items.map((item) => item.name).join(", ");
+/** For a meal that was logged by its photo alone. */
+const UNNAMED = "Not named yet";
+
+export const foodNames = (items: readonly MealItem[]) => items.map((item) => item.name).join(", ") || UNNAMED;
 
 export const foodsWithPortions = (items: readonly MealItem[]) =>
-  items.map(({ name, portion }) => (portion ? `${name} (${portion})` : name)).join(", ");
+  items.map(({ name, portion }) => (portion ? `${name} (${portion})` : name)).join(", ") || UNNAMED;
 
 export const NO_MEAL = "Too slight to count as a meal, so it spoils no rating.";

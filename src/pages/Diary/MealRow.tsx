@@ -5,6 +5,7 @@ import { formatTime } from "../../data/text/dates";
 import { foodsWithPortions, mealTypeLabel, NO_MEAL } from "../../data/text/meals";
 import { BASELINE_MIN, MAX_GAP_MIN, MIN_READINGS, WINDOW_MIN, type NoEvaluation } from "../../data/therapy/rating";
 import { MINUTE_MS } from "../../data/time/calendar";
+import { MealThumbnail } from "../parts/meals/MealPhoto";
 import { MealResult } from "../parts/meals/Rating";
 import { useSheets } from "../parts/shell/sheets";
 import { Row } from "../parts/ui/Group";
@@ -56,7 +57,10 @@ export function MealRow({ row: { entry, zone, mark, role, begins }, scale }: { r
         </strong>
         <PendingBadge mark={mark} />
       </span>
-      <span>{foodsWithPortions(entry.items)}</span>
+      <span className="beside-thumbnail">
+        <MealThumbnail mealId={entry.id} />
+        <span>{foodsWithPortions(entry.items)}</span>
+      </span>
       {begins && <Status meal={begins} scale={scale} />}
       {role.countedAs === "part" && (
         <span className="detail">

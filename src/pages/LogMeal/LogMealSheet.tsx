@@ -22,6 +22,7 @@ import { useFormClock } from "../parts/ui/useFormClock";
 import { FoodLines } from "./FoodLines";
 import { Forecast } from "./Forecast";
 import "./logMeal.css";
+import { PhotoField } from "./PhotoField";
 import { PlacementNotice } from "./PlacementNotice";
 import { MeasuringAdvice } from "./Timing";
 
@@ -32,7 +33,8 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
     defaultValues: {
       when,
       type: edited?.type ?? suggestMealType(clock.shownMs, clock.zone),
-      items: toItemFields(edited?.items ?? [{ name: "", portion: null }]),
+      items: toItemFields(edited?.items.length ? edited.items : [{ name: "", portion: null }]),
+      photo: edited?.photoId ? { id: edited.photoId } : null,
     },
   });
   const submit = useSubmit(form);
@@ -75,6 +77,7 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
     <Sheet footer={footer}>
       <Form form={form} onSubmit={join ?? save}>
         <MomentFields timeLabel="Time of first bite" dateFor={dateFor} />
+        <PhotoField />
         <FoodLines />
         {placement && <PlacementNotice placement={placement} />}
         <ChoiceField

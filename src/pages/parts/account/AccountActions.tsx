@@ -4,7 +4,7 @@ import { deleteAccount, signOut, useSession } from "../../../data/account";
 import { exportData } from "../../../data/dataExport";
 import { syncEverything, useSyncStatus } from "../../../data/syncStatus";
 import { counted } from "../../../data/text/words";
-import { useAttempt, useConfirm, useSlowAttempt } from "../shell/feedback";
+import { FAILURE_SHOWN_MS, useAttempt, useConfirm, useSlowAttempt, useToast } from "../shell/feedback";
 import { List, Row } from "../ui/Group";
 
 const EXPORT_FAILED = "The export could not be made. Please try again.";
@@ -17,8 +17,19 @@ const EXPORTS = { csv: "Export for a spreadsheet (CSV)", json: "Export a complet
 
 function ExportRow({ format }: { format: keyof typeof EXPORTS }) {
   const [isBusy, attempt] = useSlowAttempt();
+  const toast = useToast();
+
+  async function run() {
+    const leftOutCount = await exportData(format);
+    if (leftOutCount === 0) return;
+    const photos = counted(leftOutCount, "photo");
+    toast(`${photos} could not be fetched for this copy. It holds everything else. Export again later.`, {
+      durationMs: FAILURE_SHOWN_MS,
+    });
+  }
+
   return (
-    <Row icon={downloadOutline} onClick={() => void (isBusy || attempt(exportData(format), EXPORT_FAILED))}>
+    <Row icon={downloadOutline} onClick={() => void (isBusy || attempt(run(), EXPORT_FAILED))}>
       {isBusy ? "Making the file…" : EXPORTS[format]}
     </Row>
   );

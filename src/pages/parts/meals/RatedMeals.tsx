@@ -2,6 +2,7 @@ import type { RankedOutline } from "../../../data/report/rankedMeals";
 import type { RatedMeal } from "../../../data/schema/report";
 import { formatTimeOfDay } from "../../../data/text/dates";
 import { Paged } from "../ui/Group";
+import { MealThumbnail } from "./MealPhoto";
 import { MealResult } from "./Rating";
 
 /** Some of a report's meals, each with its rank among all of them, on the scale that they all share. */
@@ -17,7 +18,10 @@ export function RatedMeals({ ranked, meals }: { ranked: RankedOutline; meals: re
               {rank}
             </span>
             <div className="row-text">
-              <p>{foods}</p>
+              <p className="beside-thumbnail">
+                <MealThumbnail mealId={meal.id} />
+                <span>{foods}</span>
+              </p>
               <p className="detail">
                 {type}, {day}, {formatTimeOfDay(time)}
               </p>

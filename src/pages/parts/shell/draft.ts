@@ -5,9 +5,14 @@ import type { DraftParts, DraftStore } from "../../../data/drafts";
 export function createDraft(store: DraftStore, restored: DraftParts | null) {
   let parts = restored ?? {};
   let isChanged = restored !== null;
+  let isStored = isChanged;
   let hasEnded = false;
-  // The form works without its draft. If the phone is full, Save is where the patient hears of it.
-  const write = (stored: DraftParts | null) => store.write(stored).catch(() => undefined);
+
+  function write(stored: DraftParts | null) {
+    isStored = stored !== null;
+    // The form works without its draft. If the phone is full, Save is where the patient hears of it.
+    return store.write(stored).catch(() => undefined);
+  }
 
   return {
     isChanged: () => isChanged,
@@ -16,12 +21,21 @@ export function createDraft(store: DraftStore, restored: DraftParts | null) {
     keep(name: string, value: unknown, changed = isChanged) {
       if (hasEnded) return;
       parts = { ...parts, [name]: value };
-      if (changed || isChanged) void write(changed ? parts : null);
+      if (changed || isStored) void write(changed ? parts : null);
       isChanged = changed;
+    },
+    /** The system may close the app while another is in front, such as the camera. Even an untouched form then comes back. */
+    async whileAway<T>(errand: () => Promise<T>) {
+      await write(parts);
+      try {
+        return await errand();
+      } finally {
+        if (!isChanged && !hasEnded) await write(null);
+      }
     },
     end: async () => {
       hasEnded = true;
-      if (isChanged) await write(null);
+      if (isStored) await write(null);
     },
   };
 }

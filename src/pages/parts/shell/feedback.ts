@@ -41,7 +41,7 @@ export const ToastContext = createContext<ShowToast | null>(null);
 
 export const useToast = () => useContext(ToastContext)!;
 
-const FAILURE_SHOWN_MS = 8000;
+export const FAILURE_SHOWN_MS = 8000;
 
 /** For actions outside a form: a failure is shown, never swallowed. `otherwise` words one whose cause is not known. */
 export function useAttempt() {

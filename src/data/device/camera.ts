@@ -1,0 +1,39 @@
+import { Camera, type MediaResult } from "@capacitor/camera";
+import { NotAllowed } from "../failure";
+
+export type PhotoSource = "camera" | "gallery";
+
+/** On the web the plugin has no code for this, only the message. */
+const CANCELLED = ["OS-PLUG-CAMR-0006", "OS-PLUG-CAMR-0020", "User cancelled photos app"];
+
+const WITHOUT = "You can save the meal without a photo.";
+
+const REFUSALS: Record<string, string> = {
+  "OS-PLUG-CAMR-0003": `The app may not use the camera. To allow it, open your phone's Settings and find this app. ${WITHOUT}`,
+  "OS-PLUG-CAMR-0005": `The app may not open your photos. To allow it, open your phone's Settings and find this app. ${WITHOUT}`,
+  "OS-PLUG-CAMR-0007": `This device has no camera. ${WITHOUT}`,
+};
+
+export const NOT_A_PICTURE = "The app cannot read this file as a picture. Choose a JPEG or PNG photo.";
+
+// In a browser, `webUseInput` opens the phone's own camera app, which asks for permission itself and can be used with
+// a screen reader.
+const open = async (source: PhotoSource): Promise<MediaResult | undefined> =>
+  source === "camera"
+    ? Camera.takePhoto({ webUseInput: true, saveToGallery: false })
+    : (await Camera.chooseFromGallery({ limit: 1 })).results[0];
+
+/** The picture at its full size and with all its metadata, or null if the patient backed out. */
+export async function pickPicture(source: PhotoSource) {
+  const picked = await open(source).catch((error: Error & { code?: string }) => {
+    const reason = error.code ?? error.message;
+    if (CANCELLED.includes(reason)) return null;
+    throw REFUSALS[reason] ? new NotAllowed(REFUSALS[reason]) : error;
+  });
+  if (picked === null) return null;
+  // The web's gallery leaves out a chosen file that is no image.
+  if (!picked?.webPath) throw new NotAllowed(NOT_A_PICTURE);
+  const picture = await (await fetch(picked.webPath)).blob();
+  URL.revokeObjectURL(picked.webPath);
+  return picture;
+}

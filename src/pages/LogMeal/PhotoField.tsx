@@ -1,0 +1,56 @@
+import { cameraOutline, closeOutline, imagesOutline } from "ionicons/icons";
+import { useState } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { describeFailure } from "../../data/failure";
+import type { MealFields } from "../../data/forms/meal";
+import { newPhoto, type PhotoSource } from "../../data/newPhoto";
+import { Picture, SavedPhoto } from "../parts/meals/MealPhoto";
+import { useDraft } from "../parts/shell/draft";
+import { Button, IconButton } from "../parts/ui/Button";
+import { Problem } from "../parts/ui/States";
+
+const FAILED = "The photo could not be added. Try again, or save the meal without it.";
+
+export function PhotoField() {
+  // With a photo, the meal no longer needs a food.
+  const { field } = useController<MealFields, "photo">({ name: "photo", rules: { deps: "items" } });
+  const draft = useDraft();
+  const [problem, setProblem] = useState<string>();
+  const photo = field.value;
+  const hasFood = useWatch<MealFields, "items">({ name: "items" }).some(({ name }) => name);
+
+  async function add(source: PhotoSource) {
+    setProblem(undefined);
+    try {
+      const added = await draft.whileAway(() => newPhoto(source));
+      if (added) field.onChange(added);
+    } catch (error) {
+      setProblem(describeFailure(error, FAILED));
+    }
+  }
+
+  if (photo) {
+    return (
+      <div className="stack tight">
+        <div className="photo">
+          {photo.dataUrl ? <Picture dataUrl={photo.dataUrl} /> : <SavedPhoto id={photo.id} />}
+          <IconButton icon={closeOutline} label="Remove photo" onClick={() => field.onChange(null)} />
+        </div>
+        {!hasFood && <p className="detail">You can save the meal now, and name its foods later.</p>}
+      </div>
+    );
+  }
+  return (
+    <div className="stack tight">
+      <div className="side-by-side">
+        <Button kind="secondary" icon={cameraOutline} onClick={() => add("camera")}>
+          Take photo
+        </Button>
+        <Button kind="secondary" icon={imagesOutline} onClick={() => add("gallery")}>
+          From gallery
+        </Button>
+      </div>
+      <Problem>{problem}</Problem>
+    </div>
+  );
+}
