@@ -1,16 +1,16 @@
 import { usePhase } from "./currentTest";
 import { loadDietSources } from "./diet";
-import type { Meal } from "./schema/diary";
+import type { Meal, MealItem } from "./schema/diary";
 import type { RatedMeal } from "./schema/report";
 import { loadEvidence } from "./store/assessment";
 import type { Database } from "./store/database";
 import { useQuery } from "./store/session";
 import { assessEvidence } from "./therapy/assessDiary";
-import { limitedFoods } from "./therapy/diet/advice";
 import { learn } from "./therapy/diet/dishes";
 import { dishMarkId, marksAmong } from "./therapy/diet/marks";
 import { MEALS_LEARNT_FROM } from "./therapy/diet/model";
 import { outlookOf, swapOptions } from "./therapy/diet/outlook";
+import { safeToday } from "./therapy/diet/safeToday";
 import { rankMeals } from "./therapy/report";
 import { DAY_MS, toInstant } from "./time/calendar";
 
@@ -39,10 +39,11 @@ export function useForecaster() {
     async (db) => {
       if (reportId === undefined) return null;
       const { report, foods, marks } = await loadDietSources(db, reportId);
+      if (!report) return null;
       const learnt = learn([], await latestRatedMeals(db, Date.now()), foods);
       const marksOf = marksAmong(marks);
-      const limited = limitedFoods(report?.tips ?? []);
-      const options = swapOptions(learnt, limited, (items) => marksOf([dishMarkId("meal", items)]).dismissed);
+      const isDismissed = (items: readonly MealItem[]) => marksOf([dishMarkId("meal", items)]).dismissed;
+      const options = swapOptions(learnt, safeToday(report, foods), isDismissed);
       return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, options) };
     },
     [reportId],

@@ -35,6 +35,11 @@ describe("a diet", () => {
     expect(titles(advice, "swaps")).toEqual([]);
   });
 
+  test("lists a meal once, whether or not it was had with a latte", () => {
+    const advice = adviceOn([...EGGS, ...eaten(["Omelette", "Bacon", "Latte"], "green green", "breakfast")]);
+    expect(measured(advice, "breakfast")).toEqual(["Omelette and bacon"]);
+  });
+
   test("serves cheese and crackers as a snack, though they were logged as dinner", () => {
     const advice = adviceOn([...eaten(["Cheddar", "Almonds", "Crackers"], "green green", "dinner"), ...EGGS]);
     expect([measured(advice, "main").length, measured(advice, "snack").length]).toEqual([0, 1]);

@@ -42,7 +42,8 @@ function listsOf(report: Report, safe: SafeAdvice, foods: FoodContext): AdviceLi
     const forecast = inSlot(safe.steady.filter((dish) => !isMeasured(dish))).map((dish) => item.meal(dish));
     const own = [...measured, ...forecast];
     const starters = startersFor(slot, own.length, limited, foods).map(item.starter);
-    return [...own, ...starters];
+    // Without its coffee, a dish can be the same as another.
+    return [...own, ...starters].filter(({ id }, index, all) => all.findIndex((one) => one.id === id) === index);
   }
   const tipsOf = (kind: Tip["kind"]) => safe.tips.filter((tip) => tip.kind === kind);
   const isBacked = ({ id }: Tip) => safe.backed.includes(id);

@@ -5,6 +5,7 @@ import { DIET_TYPES, MEAL_TYPES, RATINGS } from "../schema/vocabulary";
 import { ideaText } from "../text/advice";
 import { learn } from "../therapy/diet/dishes";
 import { outlookOf, swapOptions } from "../therapy/diet/outlook";
+import { safeToday } from "../therapy/diet/safeToday";
 import { diaryOf, foodsOf, HISTORY, mealAt, reportOn, SEEDED, START } from "../therapy/testing/diaries";
 import { itemsOf } from "./advice";
 import { menuFor, myDiet } from "./myDiet";
@@ -82,7 +83,7 @@ test("nor does a forecast", () => {
   fc.assert(
     fc.property(cases, some([...STARCHES, ...MEDICINES], 1, 3), ({ report, foods }, names) => {
       const learnt = learn([], report.meals, foods);
-      const options = swapOptions(learnt, [], () => false);
+      const options = swapOptions(learnt, safeToday(report, foods), () => false);
       const { swap, idea } = outlookOf(mealAt(0, names), learnt, options) ?? {};
       expect(refused([...(swap ?? []).map(({ name }) => name), ...(idea?.gentler ?? [])], foods)).toEqual([]);
       expect(idea ? ideaText(idea) : "").not.toMatch(ANY_MEDICINE);

@@ -73,7 +73,7 @@ export const tipNote = (tip: Tip) =>
     .filter((sentence) => sentence !== false)
     .join(" ");
 
-export const timesOf = (count: number) => ["once", "twice"][count - 1] ?? `${count} times`;
+const timesOf = (count: number) => ["once", "twice"][count - 1] ?? `${count} times`;
 
 /** Such as "Small rise twice, medium rise once". */
 export function risesSeen(counts: Record<Rating, number>) {

@@ -3,7 +3,7 @@ import type { Rating } from "../schema/vocabulary";
 import type { Outlook, Verdict } from "../therapy/diet/outlook";
 import { MIN_EVALUABLE_MEALS } from "../therapy/phase";
 import { ratingOf } from "../therapy/rating";
-import { timesOf } from "./advice";
+import { risesSeen } from "./advice";
 import { listed } from "./words";
 
 export const VERDICTS: Record<Verdict, string> = {
@@ -22,10 +22,10 @@ export function rangeText({ low, high }: Forecast) {
   return `8 times in 10 the rise is in this range: ${[...sizes].join(" to ")}.`;
 }
 
-export const basisText = (ratedCount: number) =>
-  ratedCount === 0
-    ? "Estimated from its foods and your other meals."
-    : `You measured this meal ${timesOf(ratedCount)}.`;
+export const basisText = (counts: Record<Rating, number>) =>
+  Object.values(counts).some((count) => count > 0)
+    ? `Measured before: ${risesSeen(counts).toLowerCase()}.`
+    : "Estimated from its foods and your other meals.";
 
 export function cannotTellText(outlook: Exclude<Outlook, { cannotTell: null }>) {
   return outlook.cannotTell === "fewMeals"

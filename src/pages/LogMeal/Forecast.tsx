@@ -10,7 +10,7 @@ import { RangeBar } from "../parts/meals/RangeBar";
 import { Cell, Group } from "../parts/ui/Group";
 
 function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }> }) {
-  const { verdict, forecast, ratedCount, earlier, swap, idea } = outlook;
+  const { verdict, forecast, counts, earlier, swap, idea } = outlook;
   const { unit } = usePatient();
   return (
     <>
@@ -19,7 +19,7 @@ function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }>
           <p className="title" role="status">
             <strong>{VERDICTS[verdict]}</strong>
           </p>
-          <p className="detail">{basisText(ratedCount)}</p>
+          <p className="detail">{basisText(counts)}</p>
         </div>
         <RangeBar forecast={forecast} />
       </Cell>

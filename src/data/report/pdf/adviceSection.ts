@@ -8,6 +8,7 @@ import { TEXT } from "./style";
 
 const LABEL_WIDTH = 84;
 const LINES_FOR_A_POINT = 2;
+const TITLE_WIDTH = 200;
 const ITEM_GAP = 4;
 
 /** The main advice for page 1. Its height is bounded, whatever the foods are called. */
@@ -24,12 +25,12 @@ export function adviceSummary(pen: Pen, { heading, summary, withheld }: AdviceOu
 }
 
 function itemBlock(pen: Pen, { title, rating, evidence, note }: AdviceItem): Block {
-  const name = row(pen, { text: title, style: TEXT.strong, x: SHAPE_WIDTH });
-  return [
-    ...(rating ? withShape(pen.doc, rating, 0, name) : name),
-    ...row(pen, { text: `${evidence}. ${note ?? ""}`, x: SHAPE_WIDTH }),
-    space(ITEM_GAP),
-  ];
+  const cells = row(
+    pen,
+    { text: title, x: SHAPE_WIDTH, width: TITLE_WIDTH },
+    { text: `${evidence}. ${note ?? ""}`, style: TEXT.soft, x: SHAPE_WIDTH + TITLE_WIDTH + 2 * ITEM_GAP },
+  );
+  return [...(rating ? withShape(pen.doc, rating, 0, cells) : cells), space(ITEM_GAP)];
 }
 
 /** All of the advice, over as many pages as it takes. */

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { diaryOf, foodsOf, mealAt, reportOn } from "../testing/diaries";
 import { learn } from "./dishes";
 import { outlookOf, swapOptions } from "./outlook";
+import { safeToday } from "./safeToday";
 
 const eaten = (foods, ratings) => ratings.split(" ").map((rating) => [rating, foods, "dinner"]);
 const DIARY = [
@@ -11,8 +12,9 @@ const DIARY = [
 ];
 
 function outlook(names, { diary = DIARY, today = {}, isDismissed = () => false } = {}) {
-  const learnt = learn([], reportOn(diaryOf(diary)).meals, foodsOf(today));
-  return outlookOf(mealAt(0, names, "dinner"), learnt, swapOptions(learnt, [], isDismissed));
+  const [report, foods] = [reportOn(diaryOf(diary)), foodsOf(today)];
+  const learnt = learn([], report.meals, foods);
+  return outlookOf(mealAt(0, names, "dinner"), learnt, swapOptions(learnt, safeToday(report, foods), isDismissed));
 }
 
 test("a gentle meal comes with its earlier curves, and with no swap", () => {

@@ -1,12 +1,14 @@
 import { sum } from "simple-statistics";
 import type { Forecast } from "../../schema/advice";
 import type { Meal, MealItem } from "../../schema/diary";
+import { countRatings } from "../evidence";
 import { MIN_EVALUABLE_MEALS } from "../phase";
-import { holdsAny } from "./advice";
+import { holdsAny, limitedFoods } from "./advice";
 import { asSuggested, bestSwapFirst, ideaFor, maySuggest, swapsFor, wasMostly } from "./choices";
 import { keyOf, type Learnt, type OwnDish } from "./dishes";
 import { isNoMeal, plateOf } from "./plate";
 import { LARGER_FROM_RATIO } from "./portions";
+import type { SafeAdvice } from "./safeToday";
 
 const PROBABLE_FROM_CHANCE = 0.6;
 const UNLIKELY_UP_TO_CHANCE = 0.25;
@@ -23,15 +25,19 @@ function verdictOf({ chanceSmall, chanceLarge }: Forecast): Verdict {
   return chanceSmall > chanceLarge ? "smallToMedium" : "mediumToLarge";
 }
 
-/** The patient's dishes that may be offered as a swap: none with a `limited` food, and none that was dismissed. */
-export const swapOptions = (
+/** The patient's dishes that may be offered as a swap: none that their diet advises against, and none dismissed. */
+export function swapOptions(
   { dishes, foods }: Learnt,
-  limited: readonly string[],
+  { tips, portions, swaps, ideas }: SafeAdvice,
   isDismissed: (suggested: readonly MealItem[]) => boolean,
-) =>
-  dishes.filter(
-    (dish) => maySuggest(dish, foods) && !holdsAny(limited, dish) && !isDismissed(asSuggested(dish.meal.items, foods)!),
-  );
+) {
+  const limited = [...limitedFoods(tips), ...portions.map(({ food }) => food)];
+  const toChange = [...swaps.map(({ instead }) => instead), ...ideas.map(({ dish }) => dish)];
+  const keys = toChange.map(({ items }) => keyOf(items, foods));
+  return dishes
+    .filter((dish) => maySuggest(dish, foods) && !holdsAny(limited, dish) && !keys.includes(dish.key))
+    .filter((dish) => !isDismissed(asSuggested(dish.meal.items, foods)!));
+}
 
 /** What to expect of a meal that is being logged. Null if it is no meal. */
 export function outlookOf({ type, items }: Pick<Meal, "type" | "items">, learnt: Learnt, options: readonly OwnDish[]) {
@@ -61,7 +67,7 @@ export function outlookOf({ type, items }: Pick<Meal, "type" | "items">, learnt:
     cannotTell: null,
     forecast: prediction.forecast,
     verdict,
-    ratedCount: rated.length,
+    counts: countRatings(rated),
     earlier: rated.slice(0, CURVES_SHOWN),
     swap: best ? asSuggested(best.option.meal.items, foods) : null,
     idea: isSteep && !best ? ideaFor(plate, learnt) : null,
