@@ -78,6 +78,8 @@ test.describe("320 px wide with text at 200%", () => {
       const cutOff = await page.evaluate(() =>
         [...document.querySelectorAll("ion-content *, ion-header *, ion-footer *, ion-tab-button *, .alert-wrapper *")]
           .filter((element) => element.checkVisibility() && !element.closest("svg, option, .visually-hidden"))
+          // WCAG lets a table scroll sideways, inside a region that itself fits.
+          .filter((element) => !element.closest("[role=region][tabindex] > table"))
           .filter((element) => {
             const { left, right } = element.getBoundingClientRect();
             return left < -1 || right > innerWidth + 1;

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { writeLibreView, sensorSeries } from "../../src/data/import/testing/writers";
 import { EIGHT_MEALS, enterMeals } from "./diaries";
+import { fileQuestions } from "./fileTour";
 import { day, newAddress, type Phone } from "./Phone";
 import { startOfWeek } from "./weeks";
 
@@ -101,6 +102,7 @@ async function importing(phone: Phone, look: Look) {
   await phone.pickFile("time,glucose\n03/04/2027 08:00,95\n03/04/2027 08:15,99", "Pick another file");
   await look("import-question");
   await phone.closeSheet("Close");
+  await fileQuestions(phone, look);
   const series = sensorSeries(Date.parse(`${day(14)}T00:00Z`), 128);
   await phone.pickFile(`${writeLibreView(series, { zone: phone.zone })}\nLibre,0,yesterday,0,99`);
   await look("import-preview");

@@ -56,7 +56,7 @@ export interface ColumnQuestion {
   choices: { columns: number[]; name: string; examples: string[] }[];
 }
 
-export interface SourceQuestion {
+interface SourceQuestion {
   status: "askSource";
   message: string;
   /** `readings` is missing where a source has a question of its own, or nothing but Low and High. */

@@ -6,6 +6,7 @@ import { Refusal } from "./refusal";
 import type { Rows } from "./rows";
 
 const MAX_CELLS = 20_000_000;
+const TOO_LONG = "This workbook is too long to open here. Export a shorter period, or save it as CSV.";
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]{1,3})(\d+)"[^<>]*(?<!\/)>/g;
 
 /** The library fills every gap, so one stray cell far out would cost gigabytes. */
@@ -40,6 +41,8 @@ export async function sheetsOf(files: Record<string, Uint8Array>) {
   // The library inflates a large sheet in a worker made from a blob, which the content security policy forbids.
   const stored = zipSync(files, { level: 0 });
   const sheets = await readWorkbook(stored.buffer).catch((cause: unknown) => {
+    // The library goes one call deeper every few milliseconds, so a sheet that takes long enough overflows the stack.
+    if (cause instanceof RangeError) throw new Refusal(TOO_LONG, { cause });
     throw new Refusal("This workbook is damaged. Export it again, or save it as CSV.", { cause });
   });
   refuseTooManySources(sheets.length);
