@@ -5,6 +5,7 @@ import { Navigate, Route } from "react-router-dom";
 import { HomePage } from "./pages/Home/HomePage";
 import { deferred } from "./pages/parts/shell/deferred";
 import { HardwareBack } from "./pages/parts/shell/HardwareBack";
+import { ScreenTrail } from "./pages/parts/shell/ScreenTrail";
 import { UnreadDot } from "./pages/parts/support/UnreadDot";
 
 const DiaryPage = deferred(async () => (await import("./pages/Diary/DiaryPage")).DiaryPage);
@@ -51,6 +52,7 @@ export function Tabs() {
           <Route path="*" element={<Navigate to="/home" replace />} />
         </IonRouterOutlet>
         <HardwareBack />
+        <ScreenTrail />
         <IonTabBar slot="bottom">
           {TABS.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>

@@ -37,16 +37,14 @@ function withReporter(use: (reporter: Reporter) => void) {
 export const reportCrash = (thrown: unknown) => withReporter(({ report }) => report(thrown));
 
 /** A tab and its screen. What follows them in an address is an id or a date. */
-function noteScreen() {
-  const [screen] = /^(\/[a-z]+(?=\/|$)){1,2}/.exec(location.pathname) ?? [];
+export function noteScreen(path: string) {
+  const [screen] = /^(\/[a-z]+(?=\/|$)){1,2}/.exec(path) ?? [];
   if (screen) withReporter(({ note }) => note(screen, "navigation"));
 }
 
 export function watchForCrashes() {
   addEventListener("error", ({ error }) => reportCrash(error));
   addEventListener("unhandledrejection", ({ reason }) => reportCrash(reason));
-  // Ionic's event does not bubble.
-  document.addEventListener("ionViewDidEnter", noteScreen, { capture: true });
   syncFailure.subscribe(() => withReporter(({ note }) => note(syncFailure.get() ? "Sync failed" : "Synced", "state")));
 
   session.subscribe(() => session.get() ?? optedIn.set(null));
