@@ -22,8 +22,8 @@ test.describe("after 105 days", () => {
     await expect(phone.text("In the 7 days since: 1 migraine day.")).toBeVisible();
     await expect(periods(page)).toContainText([
       "6 migraine days a month",
-      "14 days: 3 migraine, 1 other headache, 10 headache-free. Medicine on 3.",
-      "28 days: 6 migraine, 2 other headache, 20 headache-free. Medicine on 6.",
+      "14 days: 3 migraine, 1 other headache, 10 headache-free. Medicine on 3 days.",
+      "28 days: 6 migraine, 2 other headache, 20 headache-free. Medicine on 6 days.",
       "28 days: 5 migraine",
       "28 days: 4 migraine",
       "7 days: 1 migraine",
@@ -125,7 +125,7 @@ test("an offline phone's weekly answer drops no headache or medicine of another"
   await other.syncNow();
   await other.goTo("Home");
   await other.tap("Progress");
-  await expect(other.text("7 days: 1 other headache, 6 headache-free. Medicine on 1.")).toBeVisible();
+  await expect(other.text("7 days: 1 other headache, 6 headache-free. Medicine on 1 day.")).toBeVisible();
 });
 
 test("the usual medicine takes one tap, and its limit is told calmly, once", async ({ phone, page, server }) => {

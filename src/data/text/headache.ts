@@ -57,9 +57,6 @@ export function unknownDays({ length, answered, unknown }: DayCounts) {
     .join(" ");
 }
 
-export const recalledBaseline = ({ migraineDaysPerMonth }: Baseline) =>
-  `${counted(migraineDaysPerMonth, "migraine day")} a month, as recalled`;
-
 /** How a period stands against the baseline, or why that cannot be said. Addressed to the patient. */
 export function comparedWithBaseline({ comparison, answered }: Summary, { migraineDaysPerMonth }: Baseline) {
   const recalled = `the ${migraineDaysPerMonth} a month that you recalled`;
@@ -79,7 +76,7 @@ export function periodCounts({ migraine, otherHeadache, free, unknown, medicine,
   const named = counts.filter(([, count]) => count > 0).map(([kind, count]) => `${count} ${kind}`);
   return [
     `${counted(length, "day")}: ${named.join(", ")}.`,
-    medicine > 0 && `Medicine on ${medicine}.`,
+    medicine > 0 && `Medicine on ${counted(medicine, "day")}.`,
     lost > 0 && `${counted(lost, "day")} lost.`,
   ]
     .filter(Boolean)

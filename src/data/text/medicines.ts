@@ -17,7 +17,7 @@ export const MEDICINE_GROUP_LABELS: Record<MedicineUse["group"], string> = {
 
 export const RELIEF_LABELS: Record<Relief, string> = { yes: "Helped", partly: "Helped a little", no: "Did not help" };
 
-export const medicineDaysText = ({ group, dates }: MedicineUse) =>
+const medicineDaysText = ({ group, dates }: MedicineUse) =>
   `${MEDICINE_GROUP_LABELS[group]} on ${dates.length} of the last ${MEDICINE_WINDOW_DAYS} days`;
 
 /** States the count and the limit. It never says what to take or to leave. */
