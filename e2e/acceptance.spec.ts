@@ -67,13 +67,13 @@ test("two meals 60 minutes apart are both not evaluable, until one is deleted", 
   await phone.startTest();
   await enterMeals(phone, [{ at: `${day(2)}T07:30`, foods: ["Toast"], curve: CURVES.green }], 2);
   await phone.goTo("Diary");
-  await expect(phone.text("✓ Evaluable")).toBeVisible();
+  await expect(phone.text("✓ Rated")).toBeVisible();
   await phone.logMeal(["Apple"], `${day(2)}T08:30`);
-  await expect(phone.text(/Not evaluable\. Another meal is less than two hours away/)).toHaveCount(2);
+  await expect(phone.text(/Not rated\. Another meal is less than two hours away/)).toHaveCount(2);
 
   await phone.openSheet(/Apple/);
   await phone.closeSheet("Delete meal");
-  await expect(phone.text("✓ Evaluable")).toBeVisible();
+  await expect(phone.text("✓ Rated")).toBeVisible();
 });
 
 test("importing a file again adds nothing and reports the duplicates", async ({ phone }) => {
@@ -93,11 +93,11 @@ test("on day 10 the report says what is missing, and no screen shows a rating", 
   await enterMeals(phone, EIGHT_MEALS.slice(0, 4), 10);
   await phone.goTo("Report");
   await expect(phone.text("4 more days")).toBeVisible();
-  await expect(phone.text("2 more evaluable meals")).toBeVisible();
+  await expect(phone.text("2 more rated meals")).toBeVisible();
   await expect(phone.text(/(Small|Medium|Large) rise|iAUC/)).toHaveCount(0);
   await phone.goTo("Diary");
   await phone.fill("Day", day(3));
-  await expect(phone.text("✓ Evaluable")).toBeVisible();
+  await expect(phone.text("✓ Rated")).toBeVisible();
   await expect(phone.text(/(Small|Medium|Large) rise|iAUC/)).toHaveCount(0);
 });
 

@@ -113,7 +113,7 @@ test("an import in the wrong zone is undone and made again", async ({ phone, pag
     await phone.importFile(file);
   }
   await phone.goTo("Home");
-  await expect(phone.text("1 meal evaluated")).toBeVisible();
+  await expect(phone.text("1 meal rated")).toBeVisible();
   expect((await phone.exportedData()).readings).toHaveLength(5);
 });
 

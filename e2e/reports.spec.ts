@@ -88,8 +88,8 @@ test("during a new test the last report can be updated, and no meal is in both t
   server,
 }) => {
   await withFirstReport(phone, server, [answered(20, { intensity: 7 }), ...measuredDays(15, 28)]);
-  await phone.tap(/^Restart the test/);
-  await phone.answer("Restart");
+  await phone.tap(/^Start the test again/);
+  await phone.answer("Start today");
   await phone.setClock(`${day(29)}T10:00`);
   await earlierReports(page).click();
   await updateReport(phone);

@@ -14,6 +14,7 @@ const Reading = deferred(async () => (await import("./pages/ReadingSheet")).Read
 const Migraine = deferred(async () => (await import("./pages/Migraine/MigraineSheet")).MigraineSheet);
 const Medicine = deferred(async () => (await import("./pages/MedicineSheet")).MedicineSheet);
 const Import = deferred(async () => (await import("./pages/Import/ImportSheet")).ImportSheet);
+const Strips = deferred(async () => (await import("./pages/StripsSheet")).StripsSheet);
 const History = deferred(async () => (await import("./pages/History/HistorySheet")).HistorySheet);
 
 const SHEET_DRAFT = diaryDraft("sheet");
@@ -32,6 +33,8 @@ function contentOf(request: SheetRequest) {
       return <Medicine date={request.date} />;
     case "import":
       return <Import file={request.file} />;
+    case "strips":
+      return <Strips />;
     case "history":
       return <History part={request.part} />;
   }

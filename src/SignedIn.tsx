@@ -11,14 +11,6 @@ const ConsentPage = deferred(async () => (await import("./pages/ConsentPage")).C
 const NotSuitablePage = deferred(async () => (await import("./pages/NotSuitablePage")).NotSuitablePage);
 const HistoryPage = deferred(async () => (await import("./pages/History/HistoryPage")).HistoryPage);
 
-function Therapy({ patient }: { patient: Patient }) {
-  return (
-    <TestProgressContext value={useLoadedTestProgress(patient)}>
-      <Tabs />
-    </TestProgressContext>
-  );
-}
-
 const hasBegun = (patient: StoredPatient): patient is Patient => Boolean(patient.history && patient.testStart);
 
 /** Stored state alone decides what is shown, so neither a link nor a restart can skip a step. */
@@ -28,16 +20,20 @@ function screenFor(patient: StoredPatient) {
   if (!patient.isCaughtUp) gate = <FirstSyncPage />;
   else if (!patient.hasConsented) gate = <ConsentPage />;
   else if (exclusions.length > 0) gate = <NotSuitablePage exclusions={exclusions} />;
-  else if (hasBegun(patient)) return <Therapy patient={patient} />;
+  else if (hasBegun(patient)) return <Tabs />;
   return <Gate>{gate}</Gate>;
 }
 
 export function SignedIn() {
   const patient = useStoredPatient();
+  const inTherapy = patient && hasBegun(patient) ? patient : null;
+  const progress = useLoadedTestProgress(inTherapy);
   if (!patient) return null;
   return (
-    <PatientContext value={hasBegun(patient) ? patient : null}>
-      <Sheets>{screenFor(patient)}</Sheets>
+    <PatientContext value={inTherapy}>
+      <TestProgressContext value={progress}>
+        <Sheets>{screenFor(patient)}</Sheets>
+      </TestProgressContext>
     </PatientContext>
   );
 }

@@ -51,11 +51,22 @@ async function onboarding(phone: Phone, look: Look) {
   await look("unclear-allergy");
   for (let step = 3; step > 1; step--) await phone.tap("Back");
   await phone.giveHistory({ diagnosis: "No" });
-  await expect(phone.text("first meal")).toBeVisible();
+  await expect(phone.text("How will you measure")).toBeVisible();
 }
 
 async function firstDay(phone: Phone, look: Look) {
   await look("home");
+  await phone.tap("I have nothing yet");
+  await expect(phone.text("Get a sensor or a meter")).toBeVisible();
+  await look("home-nothing-yet");
+  await phone.openSheet("I have a finger-prick meter");
+  await phone.fill("How many unused strips do you have?", "50");
+  await look("strips");
+  await phone.closeSheet("Save");
+  await phone.tap("Your test");
+  await expect(phone.text("50 strips left")).toBeVisible();
+  await look("test-plan");
+  await phone.tap("Back");
   for (const tab of ["Diary", "Glucose", "Report", "Home"]) {
     await phone.goTo(tab);
     if (tab !== "Home") await look(`${tab.toLowerCase()}-empty`);
@@ -113,6 +124,13 @@ async function importing(phone: Phone, look: Look) {
   await phone.fill("Day", day(1));
   await expect(phone.text("Lentil soup")).toBeVisible();
   await look("diary");
+  await phone.goTo("Home");
+  await phone.tap("Your test");
+  await phone.tap("I wear a sensor");
+  await expect(phone.text("Day by day")).toBeVisible();
+  await look("test-coverage");
+  await phone.tap("Back");
+  await phone.goTo("Diary");
   await phone.tap("Calendar");
   await expect(phone.text("Days with a headache")).toBeVisible();
   await look("calendar");

@@ -1,15 +1,16 @@
 import { createContext, useContext, useEffect, useMemo } from "react";
 import { readClock, useClock } from "./clock";
+import { loadStripsLeft } from "./measuring";
 import { usePatient, type Patient } from "./patient";
 import { loadEvidenceOfDates, loadUnusualDays, type Evidence } from "./store/assessment";
 import { currentDb, useQuery } from "./store/session";
 import { saveSingle } from "./store/write";
 import type { assessEvidence } from "./therapy/assessDiary";
-import { nextStep } from "./therapy/nextStep";
-import { isStartMisdated, missingForReport, phaseOf, testDayOf } from "./therapy/phase";
+import { guidanceFor } from "./therapy/nextStep";
+import { isStartMisdated, phaseOf, testDayOf } from "./therapy/phase";
 import { countObstacles } from "./therapy/rating";
 import { testOf, testsOf } from "./therapy/testMeals";
-import { toInstant } from "./time/calendar";
+import { dateOf, toInstant } from "./time/calendar";
 import { dateOfMeal } from "./time/places";
 
 const currentReport = ({ reports, testStart }: Patient) => reports.find((one) => one.testStart === testStart.date);
@@ -21,33 +22,28 @@ export function usePhase() {
   return { testDay, report, phase: phaseOf(testDay, report !== undefined) };
 }
 
-type Loaded = { evidence: Evidence; assess: typeof assessEvidence };
+interface Loaded {
+  start: string;
+  evidence: Evidence;
+  stripsLeft: number | null;
+  assess: typeof assessEvidence;
+}
 
-function progressOf(
-  { evidence, assess }: Loaded,
-  testDay: number,
-  { nowMs, zone, today }: ReturnType<typeof readClock>,
-) {
+function progressOf(loaded: Loaded, device: Patient["device"], { nowMs, zone, today }: ReturnType<typeof readClock>) {
+  const { start, evidence, stripsLeft, assess } = loaded;
   const meals = assess(evidence, nowMs);
-  const evaluableMeals = meals.filter(({ assessment }) => assessment.evaluable).length;
-  const running = meals.filter(({ assessment }) => !assessment.evaluable && assessment.obstacle === "inProgress");
-  const waiting = meals.filter((meal) => meal.isWaiting);
-  const forImport = waiting.filter((meal) => !running.includes(meal));
-  const [waitingMeals, mealsForImport] = [waiting.length, forImport.length];
   const typed = evidence.readings.filter(({ source }) => source === "manual");
-  const next = nextStep({
+  const guidance = guidanceFor({
     nowMs,
-    testDay,
-    evaluableMeals,
-    mealsForImport,
-    runningMealAtMs: running[0] ? Date.parse(running[0].eatenAt) : null,
-    hasTriedImport: evidence.imported.some(({ importedAt }) => forImport.every(({ eatenAt }) => eatenAt < importedAt)),
-    usesMeter: evaluableMeals > 0 && typed.length === evidence.readings.length,
-    typedReadingTimesMs: typed.map(({ takenAt }) => Date.parse(takenAt)),
+    testDay: testDayOf(start, today),
+    device: device ?? null,
+    stripsLeft,
+    meals,
     hasMealToday: meals.some((meal) => dateOfMeal(meal, zone) === today),
+    typedReadingTimesMs: typed.map(({ takenAt }) => Date.parse(takenAt)),
+    importTimes: evidence.imported.filter(({ toMs }) => dateOf(toMs, zone) >= start).map((one) => one.importedAt),
   });
-  const missing = missingForReport(testDay, evaluableMeals);
-  return { obstacles: countObstacles(meals), evaluableMeals, waitingMeals, mealsForImport, missing, next };
+  return { ...guidance, obstacles: countObstacles(meals) };
 }
 
 export type TestProgress = ReturnType<typeof progressOf>;
@@ -68,32 +64,33 @@ function redateStart() {
 }
 
 /** Null once the test has a report: the meals of the months that follow are assessed only when a screen needs them. */
-export function useLoadedTestProgress(patient: Patient) {
+export function useLoadedTestProgress(patient: Patient | null) {
   const clock = useClock();
-  const start = patient.testStart.date;
-  const hasReport = currentReport(patient) !== undefined;
+  const start = patient && !currentReport(patient) ? patient.testStart.date : null;
+  const device = patient?.device;
   const loaded = useQuery(
     async (db) => {
-      if (hasReport) return null;
+      if (!patient || start === null) return null;
       const evidence = await loadEvidenceOfDates(db, clock.zone, start);
       const tests = testsOf(patient, clock.zone);
       for (const meal of evidence.meals) if (testOf(meal, tests) !== start) evidence.wantedIds.delete(meal.id);
+      const stripsLeft = await loadStripsLeft(db);
       // The food table comes with it. Last, because Dexie stops watching what a query reads after such a wait.
-      return { start, evidence, assess: (await import("./therapy/assessDiary")).assessEvidence };
+      return { start, evidence, stripsLeft, assess: (await import("./therapy/assessDiary")).assessEvidence };
     },
-    [start, clock.zone, hasReport],
+    [start, clock.zone, patient],
   );
-  const isMisdated = !hasReport && isStartMisdated(start, clock.today);
+  const isMisdated = start !== null && isStartMisdated(start, clock.today);
   useEffect(() => {
     if (isMisdated) void redateStart();
   }, [isMisdated]);
   return useMemo(
-    () => (loaded?.start === start ? progressOf(loaded, testDayOf(start, clock.today), clock) : null),
-    [loaded, start, clock],
+    () => (loaded?.start === start ? progressOf(loaded, device, clock) : null),
+    [loaded, start, device, clock],
   );
 }
 
-/** Home and Report show the same progress, so it is loaded once, above both. */
+/** Home, Report and Log meal show the same progress, so it is loaded once, above them. */
 export const TestProgressContext = createContext<TestProgress | null>(null);
 
 export const useTestProgress = () => useContext(TestProgressContext);

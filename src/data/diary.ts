@@ -3,6 +3,7 @@ import { useClock } from "./clock";
 import { usePatient } from "./patient";
 import { loadEvidenceOfDates } from "./store/assessment";
 import { readingsOfDate } from "./store/dayReadings";
+import { allEntries } from "./store/queries";
 import { useQuery } from "./store/session";
 import { withSyncMarks } from "./syncStatus";
 import { assessEvidence, formDiary } from "./therapy/assessDiary";
@@ -23,19 +24,22 @@ export function useDiaryDay(date: string) {
   const { testStart, reports } = usePatient();
   const loaded = useQuery(
     async (db) => {
-      const [evidence, readings] = await Promise.all([
+      const [evidence, readings, offScale] = await Promise.all([
         loadEvidenceOfDates(db, zone, date, date),
         readingsOfDate(db, date, zone).then((entries) => withSyncMarks(db, "reading", entries)),
+        allEntries(db, "offScale").then((all) =>
+          all.filter((one) => dateOf(Date.parse(one.takenAt), one.zone) === date),
+        ),
       ]);
       const marked = await withSyncMarks(db, "meal", evidence.meals);
-      return { date, evidence, readings, marks: new Map(marked.map(({ id, mark }) => [id, mark])) };
+      return { date, evidence, readings, offScale, marks: new Map(marked.map(({ id, mark }) => [id, mark])) };
     },
     [date, zone],
   );
 
   return useMemo(() => {
     if (!loaded) return undefined;
-    const { date, evidence, marks, readings } = loaded;
+    const { date, evidence, marks, readings, offScale } = loaded;
     const tests = testsOf({ testStart, reports }, zone);
     const meals = assessEvidence(evidence, nowMs).map((meal) => ({
       ...meal,
@@ -55,7 +59,7 @@ export function useDiaryDay(date: string) {
       }));
     const dayZone = (entries[0] ?? readings[0])?.zone ?? zone;
     const place: DayInView = { date, zone: dayZone, mealTimesMs: meals.map(({ eatenAt }) => Date.parse(eatenAt)) };
-    return { date, place, entries, meals, readings };
+    return { date, place, entries, meals, readings, offScale };
   }, [loaded, nowMs, zone, testStart, reports]);
 }
 

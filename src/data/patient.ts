@@ -11,11 +11,12 @@ import { exclusionsOf } from "./therapy/phase";
 import { dateOf, toInstant } from "./time/calendar";
 
 export async function loadPatient(db: Database) {
-  const [consent, history, testStart, unit, reports, programme, caughtUp] = await Promise.all([
+  const [consent, history, testStart, unit, measuring, reports, programme, caughtUp] = await Promise.all([
     db.single("consent"),
     db.single("history"),
     db.single("testStart"),
     db.single("unit"),
+    db.single("measuring"),
     reportSummaries(db),
     db.single("programme"),
     db.syncState.get("caughtUp"),
@@ -31,6 +32,7 @@ export async function loadPatient(db: Database) {
     history,
     testStart,
     unit: unit?.unit ?? "mgdl",
+    device: measuring?.device,
     reports,
     programme: { start: programme?.start ?? firstReportOn },
   };
@@ -39,7 +41,7 @@ export async function loadPatient(db: Database) {
 export type StoredPatient = Awaited<ReturnType<typeof loadPatient>>;
 
 /** A patient whose test has begun. The sample patient has no address. */
-export type Patient = { [K in keyof StoredPatient]: K extends "email" ? string | null : NonNullable<StoredPatient[K]> };
+export type Patient = StoredPatient & { [K in "history" | "testStart"]: NonNullable<StoredPatient[K]> };
 
 export const useStoredPatient = () => useQuery((db) => db.consistently(() => loadPatient(db)), []);
 

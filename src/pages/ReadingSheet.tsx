@@ -1,9 +1,12 @@
+import { useFormContext, useWatch } from "react-hook-form";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { DayInView } from "../data/diary";
-import { readingForm } from "../data/forms/reading";
+import { readingForm, typedOffScale } from "../data/forms/reading";
+import { saveOffScale } from "../data/measuring";
 import { usePatient } from "../data/patient";
 import { deleteReading, saveReading, type SavedReading } from "../data/readings";
 import { formatGlucose, UNIT_LABELS } from "../data/schema/units";
+import { OFF_SCALE_ADVICE, OFF_SCALE_LABELS } from "../data/text/measuring";
 import { Sheet } from "./parts/shell/Screen";
 import { useSheets } from "./parts/shell/sheets";
 import { Button } from "./parts/ui/Button";
@@ -11,7 +14,30 @@ import { ChoiceField } from "./parts/ui/ChoiceField";
 import { DeleteButton } from "./parts/ui/DeleteButton";
 import { Field, MomentFields } from "./parts/ui/Fields";
 import { Form, useKeptForm, useSubmit } from "./parts/ui/Form";
+import { Notice } from "./parts/ui/States";
 import { useFormClock } from "./parts/ui/useFormClock";
+
+/** A number pad has no letters, so these fill the field in. */
+function BeyondRange() {
+  const { setValue } = useFormContext();
+  const side = typedOffScale(useWatch<Record<string, string>>({ name: "glucose.value" }) as string);
+  if (side) return <Notice title="This is noted for your doctor">{OFF_SCALE_ADVICE[side]}</Notice>;
+  return (
+    <p className="detail">
+      No number on your meter?
+      {Object.values(OFF_SCALE_LABELS).map((label) => (
+        <button
+          key={label}
+          type="button"
+          className="link wide"
+          onClick={() => setValue("glucose.value", label, { shouldValidate: true })}
+        >
+          {label}
+        </button>
+      ))}
+    </p>
+  );
+}
 
 export function ReadingSheet({ day, at, edited }: { day?: DayInView; at?: string; edited?: SavedReading }) {
   const { unit } = usePatient();
@@ -25,8 +51,9 @@ export function ReadingSheet({ day, at, edited }: { day?: DayInView; at?: string
 
   const save = () =>
     submit(async (reading) => {
-      if (!(await confirmDate(reading.takenAt))) return;
-      await saveReading(reading, edited);
+      const { takenAt, zone } = reading;
+      if (!(await confirmDate(takenAt))) return;
+      await (reading.side ? saveOffScale({ takenAt, zone, side: reading.side }) : saveReading(reading, edited));
       await close("Reading saved.");
     });
 
@@ -34,6 +61,7 @@ export function ReadingSheet({ day, at, edited }: { day?: DayInView; at?: string
     <Sheet footer={<Button onClick={save}>Save</Button>}>
       <Form form={form} onSubmit={save}>
         <Field name="glucose.value" label="Glucose" inputmode="decimal" data-autofocus={edited ? undefined : ""} />
+        {!edited && <BeyondRange />}
         <ChoiceField name="glucose.unit" label="Unit" options={UNIT_LABELS} revalidates="glucose.value" />
         <MomentFields timeLabel="Time" dateFor={dateFor} />
       </Form>

@@ -10,8 +10,10 @@ import type { Database } from "../store/database";
 import { historyRows } from "../text/findings";
 import { dayDetails, dayTitle } from "../text/headache";
 import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../text/meals";
+import { OFF_SCALE_LABELS } from "../text/measuring";
 import { MEDICINE_GROUP_LABELS, RELIEF_LABELS } from "../text/medicines";
 import { howItWent, impressionScore } from "../text/programme";
+import { capitalised } from "../text/words";
 import { spanOfWeeks } from "../therapy/programme/weeks";
 import { MINUTE_MS, toInstant } from "../time/calendar";
 import { writeReadings, type Everything } from "./everything";
@@ -92,6 +94,10 @@ function* rowsOf(
         yield [local(createdAt), heading, null, title, notes.filter(Boolean).join(". ")];
       }
     }
+  }
+  if (all.measuring) yield ["", "Measures with", null, capitalised(all.measuring.device)];
+  for (const { takenAt, zone, side } of all.offScale) {
+    yield [local(takenAt, zone), `Meter read ${OFF_SCALE_LABELS[side]}`, null, ""];
   }
   for (const { importedAt, readingCount, offScaleDays } of all.imports) {
     yield [local(importedAt), "Import", null, `${readingCount} readings`];

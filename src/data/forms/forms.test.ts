@@ -18,7 +18,16 @@ describe("a typed reading", () => {
     expect(typed(value, "mmol").valueMgdl).toBeCloseTo(100.89, 2);
   });
 
-  test.each(["", "high", "5.6.1", "5 6", "-5.6", "1e1", "0x10", "5.6 mg/dL"])(
+  test.each([
+    ["HI", "high"],
+    [" high", "high"],
+    ["Lo", "low"],
+    ["LOW", "low"],
+  ])("%j is beyond the meter's range", (value, side) => {
+    expect(typed(value, "mmol")).toMatchObject({ side });
+  });
+
+  test.each(["", "hit", "5.6.1", "5 6", "-5.6", "1e1", "0x10", "5.6 mg/dL"])(
     "%j is not a number in mmol/L",
     (value) => {
       expect(typed(value, "mmol")).toMatch(/Enter the number/);

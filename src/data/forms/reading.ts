@@ -1,5 +1,6 @@
 import * as z from "zod";
 import type { Reading } from "../schema/diary";
+import type { OffScale } from "../schema/measuring";
 import { formatGlucose, isInRange, RANGE_LABELS, toMgdl, UNIT_LABELS, UNITS, type Unit } from "../schema/units";
 import { momentField, type FormClock } from "./moment";
 import { refuse, typedNumber } from "./typed";
@@ -10,6 +11,12 @@ function rangeMessage(value: number, unit: Unit) {
   return `This is outside the range of ${RANGE_LABELS[unit]}.${hint}`;
 }
 
+/** What a meter shows beyond its range, if that is what was typed. */
+export function typedOffScale(typed: string): OffScale["side"] | undefined {
+  if (/^\s*hi(gh)?\s*$/i.test(typed)) return "high";
+  return /^\s*low?\s*$/i.test(typed) ? "low" : undefined;
+}
+
 export const readingForm = (clock: FormClock, edited?: Reading) =>
   z
     .object({
@@ -17,6 +24,8 @@ export const readingForm = (clock: FormClock, edited?: Reading) =>
       glucose: z.object({ value: z.string(), unit: z.enum(UNITS) }).transform(({ value, unit }, context) => {
         // The field shows a rounded value; saving it untouched must not round the stored one.
         if (edited && value === formatGlucose(edited.valueMgdl, unit)) return { valueMgdl: edited.valueMgdl, unit };
+        const side = edited ? undefined : typedOffScale(value);
+        if (side) return { side };
         const number = typedNumber(value, UNIT_LABELS[unit]);
         const example = formatGlucose(101, unit);
         if (Number.isNaN(number))

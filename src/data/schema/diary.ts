@@ -17,6 +17,8 @@ export const mealSchema = z.object({
   items: list(mealItemSchema, 50, "A meal holds at most 50 foods."),
   photoId: z.uuid().nullish(),
   zone,
+  /** The patient spends no finger pricks on it. */
+  isUnmeasured: z.boolean().optional(),
 });
 export type Meal = z.infer<typeof mealSchema>;
 

@@ -33,6 +33,7 @@ const RULES = {
     outranks: (a, b) => (a.earlier.length === b.earlier.length ? a.date < b.date : a.earlier.length > b.earlier.length),
   },
   unit: { name: "Your glucose unit", exportKey: "unit", isSingle: true },
+  measuring: { name: "How you measure", exportKey: "measuring", isSingle: true },
   history: {
     name: "Your history",
     exportKey: "history",
@@ -73,6 +74,7 @@ const RULES = {
   },
   lessonProgress: { name: "A finished lesson", exportKey: "lessonProgress" },
   reminders: { name: "Your reminders", exportKey: "reminders", isSingle: true },
+  offScale: { name: "A meter's HI or LO", exportKey: "offScale" },
   import: { name: "An import", exportKey: "imports" },
   reading: { name: "A reading", exportKey: "readings" },
 } as const satisfies { [K in Kind]: KindRules<DataOf<K>> };

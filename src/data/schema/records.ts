@@ -4,6 +4,7 @@ import { calendarDate, filledText, instant, list, text } from "./fields";
 import { foodCorrectionSchema } from "./foodCorrection";
 import { acknowledgementSchema, headacheDaySchema, intakeSchema } from "./headache";
 import { historyDraftSchema, historySchema } from "./history";
+import { measuringSchema, offScaleSchema } from "./measuring";
 import { programmeSchema, weekSchema } from "./programme";
 import { reminderChoicesSchema } from "./reminders";
 import { reportSchema } from "./report";
@@ -15,6 +16,7 @@ export const dataSchemas = {
   /** `earlier` holds the starts of earlier tests, oldest first. */
   testStart: z.object({ date: calendarDate, earlier: list(calendarDate, 1000) }),
   unit: z.object({ unit: z.enum(UNITS) }),
+  measuring: measuringSchema,
   history: historySchema,
   historyDraft: historyDraftSchema,
   meal: loggedMealSchema,
@@ -31,6 +33,7 @@ export const dataSchemas = {
   /** Under the lesson's id. */
   lessonProgress: z.object({ completedAt: instant }),
   reminders: reminderChoicesSchema,
+  offScale: offScaleSchema,
   import: importSchema,
   reading: readingSchema,
 };

@@ -3,7 +3,7 @@ import type { Meal } from "../schema/diary";
 import { toSample } from "../schema/vocabulary";
 import { readingSpan, WINDOW_MIN } from "../therapy/rating";
 import { unusualDays, USUAL_RANGE } from "../therapy/unusualGlucose";
-import { DAY_MS, MINUTE_MS, toInstant } from "../time/calendar";
+import { dateOf, DAY_MS, MINUTE_MS, toInstant } from "../time/calendar";
 import { dateOfMeal, spanOfDates } from "../time/places";
 import { toEntries, type Database } from "./database";
 import { allEntries, mealsBetween, readingRecordsBetween } from "./queries";
@@ -63,7 +63,15 @@ async function readEvidence(db: Database, fromMs: number, toMs: number, isWanted
 export type Evidence = Awaited<ReturnType<typeof loadEvidence>>;
 
 export async function loadUnusualDays(db: Database, from: string, zone: string) {
-  const [readings, imports] = await Promise.all([db.readings.ofDaysOutside(USUAL_RANGE), allEntries(db, "import")]);
-  const offScale = imports.map((one) => one.offScaleDays);
-  return unusualDays(toEntries<"reading">(readings).map(toSample), offScale, from, zone, Date.now());
+  const [readings, imports, typed] = await Promise.all([
+    db.readings.ofDaysOutside(USUAL_RANGE),
+    allEntries(db, "import"),
+    allEntries(db, "offScale"),
+  ]);
+  const offScale = [
+    ...imports.map((one) => one.offScaleDays),
+    ...typed.map((one) => ({ low: [], high: [], [one.side]: [dateOf(Date.parse(one.takenAt), one.zone)] })),
+  ];
+  const samples = toEntries<"reading">(readings).map((reading) => ({ ...toSample(reading), zone: reading.zone }));
+  return unusualDays(samples, offScale, from, zone, Date.now());
 }

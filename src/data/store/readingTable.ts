@@ -114,6 +114,10 @@ export class ReadingTable {
     return [...readingsOf(days), ...typed];
   }
 
+  countTypedSince(instant: string) {
+    return this.typed.where("data.takenAt").aboveOrEqual(instant).count();
+  }
+
   async lastBefore(instant: string) {
     const isWanted = (one: Reading | undefined): one is Reading & { deleted: false } =>
       one?.deleted === false && one.data.takenAt < instant;

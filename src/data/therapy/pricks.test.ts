@@ -37,6 +37,20 @@ test("the rating waits for the last finger prick, without which a falling curve 
   expect(assess(sofar, 126).rating).toBe("red");
 });
 
+test("a patient who is up to five minutes late for any of them still gets a rating", () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(5 * MINUTE_MS), { minLength: 5, maxLength: 5 }), (lateMs) => {
+      const times = [
+        EATEN_MS - MINUTE_MS,
+        ...pricksFor(EATEN_MS, [], EATEN_MS).dueMs.map((atMs, index) => atMs + lateMs[index]),
+      ];
+      const samples = times.map((atMs) => ({ atMs, valueMgdl: 100 }));
+      expect(assessMeals([mealAt(EATEN_MS)], samples, Infinity)[0].assessment.evaluable).toBe(true);
+    }),
+    SEEDED,
+  );
+});
+
 const situations = fc
   .record({
     baseline: fc.integer({ min: -30, max: 0 }),

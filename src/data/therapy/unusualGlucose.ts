@@ -10,7 +10,7 @@ export const USUAL_RANGE = { fromMgdl: LOW_BELOW_MGDL - 0.05, belowMgdl: HIGH_FR
 
 /** The days from `from` until now that had a reading, or a sensor's Low or High, which the doctor should hear of. */
 export function unusualDays(
-  samples: readonly Sample[],
+  samples: readonly (Sample & { zone?: string })[],
   offScale: readonly OffScaleDays[],
   from: string,
   zone: string,
@@ -19,7 +19,7 @@ export function unusualDays(
   function daysOf(side: keyof OffScaleDays, isUnusual: (valueMgdl: number) => boolean) {
     const measured = samples
       .filter(({ atMs, valueMgdl }) => isUnusual(valueMgdl) && !isInFuture(atMs, nowMs))
-      .map(({ atMs }) => dateOf(atMs, zone));
+      .map((sample) => dateOf(sample.atMs, sample.zone ?? zone));
     const dates = new Set([...measured, ...offScale.flatMap((days) => days[side])]);
     return [...dates].filter((date) => date >= from && date <= dateOf(nowMs, zone)).sort();
   }

@@ -10,8 +10,9 @@ import { DayPicker, useChosenDay } from "../parts/ui/DayPicker";
 import { Group, Row } from "../parts/ui/Group";
 import { EmptyState, Loading } from "../parts/ui/States";
 import { MealRow } from "./MealRow";
+import { OffScaleRow } from "./OffScaleRow";
 
-function Day({ day: { date, place, entries, meals, readings } }: { day: DiaryDay }) {
+function Day({ day: { date, place, entries, meals, readings, offScale } }: { day: DiaryDay }) {
   const { open } = useSheets();
   const scale = sharedScale(meals.flatMap(({ assessment }) => (assessment.evaluable ? [assessment] : [])));
   const isInTest = date >= usePatient().testStart.date;
@@ -41,6 +42,9 @@ function Day({ day: { date, place, entries, meals, readings } }: { day: DiaryDay
       </HeadacheBlock>
       <Group title="Readings">
         <ReadingList key={date} readings={readings} />
+        {offScale.map((reading) => (
+          <OffScaleRow key={reading.id} reading={reading} />
+        ))}
         <Row icon={addOutline} onClick={() => open({ sheet: "reading", day: place })}>
           Add reading
         </Row>

@@ -1,4 +1,4 @@
-import { nutritionOutline, statsChartOutline } from "ionicons/icons";
+import { flaskOutline, nutritionOutline, statsChartOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { usePhase, useTestProgress } from "../../data/currentTest";
 import { HeadacheBlock } from "../parts/headache/HeadacheBlock";
@@ -9,7 +9,7 @@ import { AllergyNote } from "./AllergyNote";
 import { DoctorNotes } from "./DoctorNotes";
 import "./home.css";
 import { LessonRow } from "./LessonRow";
-import { NextInTest } from "./NextStep";
+import { NextInTest } from "./NextInTest";
 import { RefusalNote } from "./RefusalNote";
 import { Standing } from "./Standing";
 import { WeekQuestion } from "./WeekQuestion";
@@ -29,6 +29,11 @@ export function HomePage() {
             <WeekQuestion />
           </HeadacheBlock>
           <List>
+            {!report && (
+              <Row icon={flaskOutline} to="/home/test">
+                Your test
+              </Row>
+            )}
             {report && (
               <Row icon={nutritionOutline} to="/home/diet">
                 My diet

@@ -7,7 +7,7 @@ interface Props {
   title: string;
   /** Without one, the next step is to log a meal. */
   action?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The next step, and Log meal whether or not that is it. */

@@ -6,6 +6,8 @@ import { MIN_EVALUABLE_MEALS, TEST_DAYS } from "../../data/therapy/phase";
 export function Standing() {
   const { phase, testDay } = usePhase();
   const progress = useTestProgress();
+  if (progress?.device === "none") return <h2 className="headline">Your test starts when you can measure</h2>;
+
   const [phaseName, headline] =
     phase === "test"
       ? ["Test phase", `Test day ${testDay} of ${TEST_DAYS}`]
@@ -25,12 +27,14 @@ export function Standing() {
       {progress && (
         <div className="tally">
           <p>
-            <strong>{progress.evaluableMeals}</strong> {plural(progress.evaluableMeals, "meal")} evaluated
+            <strong>{progress.evaluableMeals}</strong> {plural(progress.evaluableMeals, "meal")} rated
             {progress.missing.meals > 0 && <span className="detail"> of {MIN_EVALUABLE_MEALS} needed</span>}
           </p>
-          <p>
-            <strong>{progress.waitingMeals}</strong> waiting for readings
-          </p>
+          {progress.waitingMeals > 0 && (
+            <p>
+              <strong>{progress.waitingMeals}</strong> waiting for readings
+            </p>
+          )}
           {progress.obstacles.overlap > 0 && (
             <p>
               <strong>{progress.obstacles.overlap}</strong> too close to another meal to count

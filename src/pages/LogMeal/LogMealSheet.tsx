@@ -22,9 +22,9 @@ import { useFormClock } from "../parts/ui/useFormClock";
 import { FoodLines } from "./FoodLines";
 import { Forecast } from "./Forecast";
 import "./logMeal.css";
+import { Measuring } from "./Measuring";
 import { PhotoField } from "./PhotoField";
 import { PlacementNotice } from "./PlacementNotice";
-import { MeasuringAdvice } from "./Timing";
 
 export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedMeal }) {
   const { clock, when, dateFor, confirmDate } = useFormClock(day, edited?.eatenAt, edited?.zone);
@@ -87,7 +87,7 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
           onChoose={() => setFollowsClock(false)}
         />
         <Forecast meal={placement?.kind === "nothing" ? undefined : placement?.whole} />
-        {atMs !== null && placement?.kind === "alone" && <MeasuringAdvice eatenAtMs={atMs} />}
+        {atMs !== null && placement?.kind === "alone" && <Measuring eatenAtMs={atMs} meal={placement.whole} />}
       </Form>
       {edited && <DeleteButton what="meal" remove={() => deleteMeal(edited.id)} />}
     </Sheet>

@@ -26,22 +26,24 @@ export function Readiness({ progress }: { progress: TestProgress }) {
       </div>
       <Group
         title={missing.nothing ? "What you have" : "What is still missing"}
-        note={unrated && `Not evaluable so far: ${unrated}.`}
+        note={unrated && `Not rated so far: ${unrated}.`}
       >
         <Cell>
           <div>
             <strong>{missing.days > 0 ? counted(missing.days, "more day") : `✓ ${TEST_DAYS} days`}</strong>
             {missing.days > 0 && (
-              <p className="detail">You can finish on {weekdayAndDate(addDays(today, missing.days))}.</p>
+              <p className="detail">
+                {progress.device === "none"
+                  ? "They begin once you can measure."
+                  : `You can finish on ${weekdayAndDate(addDays(today, missing.days))}.`}
+              </p>
             )}
           </div>
         </Cell>
         <Cell>
           <div>
             <strong>
-              {missing.meals > 0
-                ? counted(missing.meals, "more evaluable meal")
-                : `✓ ${evaluableMeals} evaluable meals`}
+              {missing.meals > 0 ? counted(missing.meals, "more rated meal") : `✓ ${evaluableMeals} rated meals`}
             </strong>
             <p className="detail">
               {missing.meals > 0

@@ -1,25 +1,21 @@
 import { arrowUndoOutline, refreshOutline } from "ionicons/icons";
-import { restartTest, undoRestart, usePhase, useTestProgress } from "../../data/currentTest";
+import { undoRestart, usePhase } from "../../data/currentTest";
 import { usePatient } from "../../data/patient";
 import { fullDate } from "../../data/text/dates";
 import { TEST_DAYS } from "../../data/therapy/phase";
+import { useStartAgain } from "../parts/glucose/useStartAgain";
 import { useAttempt, useConfirm } from "../parts/shell/feedback";
 import { Group, Row } from "../parts/ui/Group";
 
 export function TestActions() {
   const { testStart } = usePatient();
-  const { phase, report } = usePhase();
-  const progress = useTestProgress();
+  const { testDay, report } = usePhase();
+  const { ask } = useStartAgain();
   const confirm = useConfirm();
   const attempt = useAttempt();
 
-  const canRestart = report !== undefined || (phase === "evaluation" && progress?.missing.nothing === false);
+  const canRestart = testDay > 1;
   const previousStart = report ? undefined : testStart.earlier.at(-1);
-
-  async function askToRestart() {
-    const detail = `Today becomes day 1 of ${TEST_DAYS}. Nothing is deleted, and you can undo this until the next report is made.`;
-    if (await confirm({ question: "Restart the test?", detail, yes: "Restart" })) await attempt(restartTest(testStart));
-  }
 
   async function askToUndo(start: string) {
     const detail = `You return to the test that began on ${fullDate(start)}. Everything logged since then counts towards it.`;
@@ -31,8 +27,8 @@ export function TestActions() {
   return (
     <Group title="Your test">
       {canRestart && (
-        <Row icon={refreshOutline} onClick={() => void askToRestart()}>
-          <span>Restart the test</span>
+        <Row icon={refreshOutline} onClick={() => void attempt(ask())}>
+          <span>Start the test again</span>
           <span className="detail">Another {TEST_DAYS} days, from today.</span>
         </Row>
       )}

@@ -13,14 +13,19 @@ export type SheetRequest =
   | { sheet: "reading"; day?: DayInView; at?: string; edited?: SavedReading }
   | { sheet: "migraine" | "medicine"; date: string }
   | { sheet: "import"; file: File }
+  | { sheet: "strips" }
   | { sheet: "history"; part?: HistoryPart };
 
 export function sheetTitle(request: SheetRequest) {
   if (request.sheet === "meal") return request.edited ? "Edit meal" : "Log meal";
   if (request.sheet === "reading") return request.edited ? "Edit reading" : "Add reading";
-  return { migraine: "Your head", medicine: "Medicines", import: "Import readings", history: "Your history" }[
-    request.sheet
-  ];
+  return {
+    migraine: "Your head",
+    medicine: "Medicines",
+    import: "Import readings",
+    strips: "Your strips",
+    history: "Your history",
+  }[request.sheet];
 }
 
 export interface SheetControls {

@@ -133,6 +133,10 @@ ion-item.problem > ion-icon {
   cursor: default;
 }
 
+.link.wide {
+  min-width: 44px;
+}
+
 .link {
   min-height: 44px;
   padding: 0 4px;

@@ -1,0 +1,59 @@
+import { readClock, useClock } from "./clock";
+import { usePatient } from "./patient";
+import type { Measuring, OffScale } from "./schema/measuring";
+import type { Database } from "./store/database";
+import { readingsBetween } from "./store/queries";
+import { currentDb, useQuery } from "./store/session";
+import { remove, save, saveSingle } from "./store/write";
+import { hoursCovered } from "./therapy/coverage";
+import { TEST_DAYS } from "./therapy/phase";
+import { addDays, datesBetween, startOfDate, startOfMinute, toInstant } from "./time/calendar";
+
+export const setDevice = (device: Measuring["device"]) => saveSingle(currentDb(), "measuring", { device });
+
+/** Counting strips also says that the patient uses a meter. */
+export const countStrips = (count: number) =>
+  saveSingle(currentDb(), "measuring", {
+    device: "meter",
+    strips: { count, countedAt: toInstant(startOfMinute(Date.now())) },
+  });
+
+/** Null if the strips have not been counted. */
+export async function loadStripsLeft(db: Database) {
+  const strips = (await db.single("measuring"))?.strips;
+  return strips ? Math.max(0, strips.count - (await db.readings.countTypedSince(strips.countedAt))) : null;
+}
+
+export async function hasReadingsSince(date: string) {
+  const last = await currentDb().readings.lastBefore(toInstant(Date.now()));
+  return last !== undefined && Date.parse(last.data.takenAt) >= startOfDate(date, readClock().zone);
+}
+
+export function setUnmeasured(mealId: string, isUnmeasured: boolean) {
+  const db = currentDb();
+  return db.atomically(async () => {
+    const meal = await db.indexed("meal").get(mealId);
+    if (meal && !meal.deleted) await save(db, "meal", mealId, { ...meal.data, isUnmeasured });
+  });
+}
+
+export const saveOffScale = (reading: OffScale) => save(currentDb(), "offScale", crypto.randomUUID(), reading);
+
+export const deleteOffScale = (id: string) => remove(currentDb(), "offScale", id);
+
+/** The hours of each of the test's days that have readings. Null for a day that is still to come. */
+export function useCoverage() {
+  const start = usePatient().testStart.date;
+  const { today, zone } = useClock();
+  return useQuery(
+    (db) =>
+      Promise.all(
+        datesBetween(start, addDays(start, TEST_DAYS - 1)).map(async (date) => {
+          if (date > today) return { date, hours: null };
+          const readings = await readingsBetween(db, startOfDate(date, zone), startOfDate(addDays(date, 1), zone));
+          return { date, hours: hoursCovered(readings.map(({ takenAt }) => Date.parse(takenAt))) };
+        }),
+      ),
+    [start, today, zone],
+  );
+}

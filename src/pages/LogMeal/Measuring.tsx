@@ -1,0 +1,30 @@
+import { useClock } from "../../data/clock";
+import { useTestProgress } from "../../data/currentTest";
+import type { Meal } from "../../data/schema/diary";
+import { pricksFor } from "../../data/therapy/pricks";
+import { windowEndMs } from "../../data/therapy/rating";
+import { isPlanned } from "../../data/therapy/stripPlan";
+import { MeasuringTimes } from "../parts/meals/MeasuringTimes";
+import { Cell, Group } from "../parts/ui/Group";
+
+/** During a test, what this meal needs in the way of readings. */
+export function Measuring({ eatenAtMs, meal }: { eatenAtMs: number; meal: Meal }) {
+  const { nowMs } = useClock();
+  const progress = useTestProgress();
+  if (!progress || progress.device === "none" || windowEndMs(eatenAtMs) < nowMs) return null;
+  if (progress.device === "sensor") return <p className="detail">Your sensor measures this meal by itself.</p>;
+  if (!progress.plan)
+    return <p className="detail">To be rated, a meal needs glucose readings from before and after.</p>;
+
+  if (!isPlanned(meal, progress.plan)) {
+    return meal.items.length > 0 && <p className="detail">Your plan needs no strips for this one.</p>;
+  }
+  return (
+    <Group title="Measure this meal">
+      <Cell>
+        <p>Just before the first bite, then at</p>
+        <MeasuringTimes timesMs={pricksFor(eatenAtMs, [], eatenAtMs).dueMs} />
+      </Cell>
+    </Group>
+  );
+}

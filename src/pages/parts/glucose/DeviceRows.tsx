@@ -1,0 +1,33 @@
+import { hourglassOutline, pulseOutline, waterOutline } from "ionicons/icons";
+import { setDevice } from "../../../data/measuring";
+import type { Device } from "../../../data/schema/measuring";
+import { useAttempt } from "../shell/feedback";
+import { useSheets } from "../shell/sheets";
+import { Row } from "../ui/Group";
+import { useStartAgain } from "./useStartAgain";
+
+/** The ways to measure, without the one that the patient has chosen already. */
+export function DeviceRows({ chosen }: { chosen: Device | null }) {
+  const { open } = useSheets();
+  const attempt = useAttempt();
+  const { offerIfUnmeasured } = useStartAgain();
+  return (
+    <>
+      {chosen !== "sensor" && (
+        <Row icon={pulseOutline} onClick={() => void attempt(setDevice("sensor").then(offerIfUnmeasured))}>
+          I wear a sensor
+        </Row>
+      )}
+      {chosen !== "meter" && (
+        <Row icon={waterOutline} onClick={() => open({ sheet: "strips" })}>
+          I have a finger-prick meter
+        </Row>
+      )}
+      {chosen !== "none" && (
+        <Row icon={hourglassOutline} onClick={() => void attempt(setDevice("none"))}>
+          I have nothing yet
+        </Row>
+      )}
+    </>
+  );
+}
