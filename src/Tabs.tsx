@@ -19,6 +19,7 @@ const DietPage = deferred(async () => (await import("./pages/Diet/DietPage")).Di
 const EvidencePage = deferred(async () => (await import("./pages/Diet/EvidencePage")).EvidencePage);
 const LessonsPage = deferred(async () => (await import("./pages/Lessons/LessonsPage")).LessonsPage);
 const LessonPage = deferred(async () => (await import("./pages/Lessons/LessonPage")).LessonPage);
+const TestPage = deferred(async () => (await import("./pages/Test/TestPage")).TestPage);
 const SettingsPage = deferred(async () => (await import("./pages/Settings/SettingsPage")).SettingsPage);
 const SupportPage = deferred(async () => (await import("./pages/SupportPage")).SupportPage);
 
@@ -38,6 +39,7 @@ export function Tabs() {
           {TABS.map(({ tab, page }) => (
             <Route key={tab} path={`/${tab}`} element={page} />
           ))}
+          <Route path="/home/test" element={<TestPage />} />
           <Route path="/home/diet" element={<DietPage tab="/home" />} />
           <Route path="/home/diet/:slug" element={<EvidencePage tab="/home" />} />
           <Route path="/report/diet" element={<DietPage tab="/report" />} />
