@@ -1,7 +1,7 @@
 import { writeLibreView } from "../src/data/import/testing/writers";
 import { generateDiary } from "../src/data/sample/generateDiary";
 import { addDays, wallClock } from "../src/data/time/calendar";
-import { EIGHT_MEALS, enterMeals, fileFor, pdfText } from "./support/diaries";
+import { EIGHT_MEALS, enterMeals, fileFor } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
 import { day } from "./support/Phone";
 

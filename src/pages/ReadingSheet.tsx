@@ -20,7 +20,7 @@ import { useFormClock } from "./parts/ui/useFormClock";
 /** A number pad has no letters, so these fill the field in. */
 function BeyondRange() {
   const { setValue } = useFormContext();
-  const side = typedOffScale(useWatch<Record<string, string>>({ name: "glucose.value" }) as string);
+  const side = typedOffScale(useWatch<Record<string, string>>({ name: "glucose.value" }));
   if (side) return <Notice title="This is noted for your doctor">{OFF_SCALE_ADVICE[side]}</Notice>;
   return (
     <p className="detail">
