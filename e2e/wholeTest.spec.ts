@@ -36,7 +36,8 @@ test("14 days with a sensor, across the change to summer time", async ({ phone, 
   await expect(phone.text("No days answered")).toBeVisible();
   await phone.tap("My diet");
   await phone.tap(/^(Lunch|Dinner) Lentil soup Small rise 3 times/);
-  await expect(page.getByRole("region", { name: "The meals behind this" }).getByRole("article")).toHaveCount(3);
+  await phone.tap("The meals behind this");
+  await expect(page.getByRole("article")).toHaveCount(3);
 });
 
 test("after day 14 with too few meals, Home asks for the file, then for meals, and a restart can be undone", async ({

@@ -186,9 +186,9 @@ async function results(phone: Phone, look: Look) {
     await phone.goTo(tab);
     await look(`${tab.toLowerCase()}-after`);
   }
-  await phone.goTo("Diary");
+  await phone.goTo("Home");
   await phone.fillMeal(["Cornflakes"]);
-  await expect(phone.text(/^Probably/)).toBeVisible();
+  await expect(phone.text(/^Measured before/)).toBeVisible();
   await look("forecast");
   await phone.closeSheet("Save");
 }

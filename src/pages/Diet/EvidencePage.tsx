@@ -14,7 +14,7 @@ import { useAttempt, useToast } from "../parts/shell/feedback";
 import { BackButton } from "../parts/shell/Screen";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { Button } from "../parts/ui/Button";
-import { Cell, Group } from "../parts/ui/Group";
+import { Cell, Disclosure, Group } from "../parts/ui/Group";
 import { EmptyState, Loading } from "../parts/ui/States";
 import "./diet.css";
 
@@ -77,11 +77,15 @@ function Evidence({ item, listNote, report }: { item: DietItem; listNote?: strin
           </Cell>
         </Group>
       )}
-      {sides.map(({ label, meals }) => (
-        <Group key={label} title={sides.length > 1 ? label : "The meals behind this"}>
-          <RatedMeals ranked={ranked} meals={meals} />
+      {sides.length > 0 && (
+        <Group>
+          <Disclosure label="The meals behind this">
+            <div className="inset">
+              <RatedMeals ranked={ranked} meals={sides.flatMap(({ meals }) => meals)} />
+            </div>
+          </Disclosure>
         </Group>
-      ))}
+      )}
     </>
   );
 }
