@@ -1,3 +1,4 @@
+import { not, sql } from "drizzle-orm";
 import {
   bigint,
   bigserial,
@@ -38,6 +39,9 @@ const owner = () =>
     .notNull()
     .references(() => users.id, { onDelete: "cascade" });
 
+/** Nearly all of a long diary. A query must use these very words for PostgreSQL to choose the index without them. */
+export const isImportedReading = sql.raw(`(kind = 'reading' and id ~ '^[0-9].*Z_[0-9]+$')`);
+
 export const records = pgTable(
   "records",
   {
@@ -57,6 +61,7 @@ export const records = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.kind, table.id] }),
     index("records_by_position").on(table.userId, table.position),
+    index("records_but_imported").on(table.userId, table.position).where(not(isImportedReading)),
   ],
 );
 

@@ -1,6 +1,6 @@
 import { gzipSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
-import { CURSOR_UNKNOWN, MAX_SYNC_BODY_BYTES, PAGE_SIZE } from "../../src/data/schema/protocol";
+import { CURSOR_UNKNOWN, LACKS_ALL, MAX_SYNC_BODY_BYTES, PAGE_SIZE } from "../../src/data/schema/protocol";
 import { history, meal, readings, report, stamp } from "../testing/changes";
 import { signIn, times } from "../testing/client";
 import { shareServer } from "../testing/sharedServer";
@@ -177,6 +177,33 @@ describe("paging", () => {
       expect([...first.serverChanges, ...changes]).toEqual(expect.arrayContaining(stored));
     },
   );
+
+  test("brings a new phone its imported readings last, newest first, with whatever changes meanwhile", async () => {
+    const phone = await signIn(server);
+    const imported = readings(25);
+    const typed = { ...imported[0], id: "typed", data: { ...imported[0].data, source: "manual" } };
+    await phone.push([...imported, typed, meal("a")]);
+    const next = async ({ now, lacksBefore }) =>
+      (await phone.send("POST", "/sync", { changes: [], since: now, limit: 10, lacksBefore })).body;
+
+    const first = await next({ now: null, lacksBefore: LACKS_ALL });
+    expect(first).toMatchObject({
+      serverChanges: [typed, meal("a"), ...imported.slice(17)],
+      lacksBefore: imported[17].id,
+    });
+    const [early, late] = [3, 20].map((index) => ({
+      ...imported[index],
+      updatedAt: stamp(1),
+      deleted: true,
+      data: null,
+    }));
+    await phone.sync([early, late]);
+
+    const held = new Map(first.serverChanges.map((change) => [change.id, change]));
+    for (let page = first; page.more; page.serverChanges.forEach((change) => held.set(change.id, change)))
+      page = await next(page);
+    expect(held).toEqual(new Map((await phone.pull()).changes.map((change) => [change.id, change])));
+  });
 
   test("is as small as the phone asks, in records and in bytes", async () => {
     const phone = await signIn(server);

@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { Pull, SyncReply } from "../../src/data/schema/api";
+import { LACKS_ALL } from "../../src/data/schema/protocol";
 import type { Change } from "../../src/data/schema/records";
 import { ACCOUNT_FULL } from "../accounts/quota";
 import { accountDeleted } from "../accounts/sessions";
@@ -8,7 +9,7 @@ import type { Database } from "../database/database";
 import { checkpoints, users } from "../database/tables";
 import { positionOf, toCursor } from "./cursor";
 import { Page } from "./page";
-import { keyOf, locateBetween, moveToEnd, readAt, readSpan } from "./recordStore";
+import { keyOf, locateImportedBefore, locateSpan, moveToEnd, readAt, readSpan } from "./recordStore";
 import { write } from "./write";
 
 /** Returns the checkpoint that vouches for the new position. */
@@ -22,8 +23,16 @@ async function advance(tx: Database, userId: string, head: { position: number; s
   return checkpoint;
 }
 
+/** Fills the page with the newest of the imported readings that a new phone still lacks. */
+async function readOlder(tx: Database, userId: string, page: Page, before: string, limit: number) {
+  const waiting = await locateImportedBefore(tx, userId, before, limit + 1);
+  const taken = page.take(waiting);
+  const lacksBefore = taken.length < waiting.length ? (taken.at(-1)?.id ?? before) : undefined;
+  return { changes: await readAt(tx, userId, taken), lacksBefore };
+}
+
 /** Takes a phone's valid changes, and returns what that phone has not seen. */
-export function exchange(db: Database, userId: string, changes: Change[], { since, limit }: Pull) {
+export function exchange(db: Database, userId: string, changes: Change[], { since, limit, lacksBefore }: Pull) {
   return db.transaction(async (tx): Promise<SyncReply> => {
     // Writers take turns on the user's row, so positions become visible in order and no cursor can skip one.
     // A reader needs no lock: whatever is written meanwhile lies beyond the position that it has read here.
@@ -45,19 +54,25 @@ export function exchange(db: Database, userId: string, changes: Change[], { sinc
       position > user.position ? await advance(tx, userId, { position, storedBytes }) : user.checkpoint;
 
     // The page ends where this request's own writes begin, so the last page does not echo them.
-    const waiting = await locateBetween(tx, userId, seenPosition + 1, user.position, limit + 1);
+    const span = { first: seenPosition + 1, last: user.position, skipsImported: lacksBefore === LACKS_ALL };
+    const waiting = await locateSpan(tx, userId, span, limit + 1);
     const taken = page.take(waiting);
     const readTo = taken.at(-1)?.position ?? seenPosition;
-    const unseen = taken.length > 0 ? await readSpan(tx, userId, seenPosition + 1, readTo) : [];
-    const onPage = new Set(unseen.map(keyOf));
-    const more = taken.length < waiting.length || copied.length < owed.length;
+    const unseen = await readSpan(tx, userId, { ...span, last: readTo });
+    const isCut = taken.length < waiting.length || copied.length < owed.length;
+
+    // Only at the end of the log, so that whatever changes these readings from now on lies beyond the cursor.
+    const older =
+      lacksBefore && !isCut ? await readOlder(tx, userId, page, lacksBefore, limit) : { changes: [], lacksBefore };
+    const once = new Map([...unseen, ...copies, ...older.changes].map((change) => [keyOf(change), change]));
 
     return {
       applied: applied.map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt })),
       rejected: refused.map(({ kind, id }) => ({ kind, id, message: ACCOUNT_FULL })),
-      serverChanges: [...unseen, ...copies.filter((copy) => !onPage.has(keyOf(copy)))],
-      now: toCursor(more ? readTo : position, checkpoint),
-      more,
+      serverChanges: [...once.values()],
+      now: toCursor(isCut ? readTo : position, checkpoint),
+      more: isCut || older.lacksBefore !== undefined,
+      lacksBefore: older.lacksBefore,
     };
   });
 }

@@ -1,7 +1,7 @@
-import { and, between, eq, sql, type SQL } from "drizzle-orm";
+import { and, between, desc, eq, lt, not, sql, type SQL } from "drizzle-orm";
 import type { Change, Kind } from "../../src/data/schema/records";
 import type { Database } from "../database/database";
-import { records } from "../database/tables";
+import { isImportedReading, records } from "../database/tables";
 
 type Key = Pick<Change, "kind" | "id">;
 
@@ -68,18 +68,38 @@ export async function locate(db: Database, userId: string, keys: Key[]) {
     .crossJoinLateral(found);
 }
 
-export const locateBetween = async (db: Database, userId: string, first: number, last: number, limit: number) =>
-  first > last
+const placeOf = { kind: records.kind, id: records.id, position: records.position, sizeBytes: records.sizeBytes };
+
+interface Span {
+  first: number;
+  last: number;
+  skipsImported: boolean;
+}
+
+const isIn = ({ first, last, skipsImported }: Span) =>
+  and(between(records.position, first, last), skipsImported ? not(isImportedReading) : undefined)!;
+
+export const locateSpan = async (db: Database, userId: string, span: Span, limit: number) =>
+  span.first > span.last
     ? []
     : db
         .select({ position: records.position, sizeBytes: records.sizeBytes })
         .from(records)
-        .where(and(eq(records.userId, userId), between(records.position, first, last)))
+        .where(and(eq(records.userId, userId), isIn(span)))
         .orderBy(records.position)
         .limit(limit);
 
-export const readSpan = (db: Database, userId: string, first: number, last: number) =>
-  selectChanges(db, userId, between(records.position, first, last));
+export const readSpan = async (db: Database, userId: string, span: Span) =>
+  span.first > span.last ? [] : selectChanges(db, userId, isIn(span));
+
+/** Newest first. */
+export const locateImportedBefore = (db: Database, userId: string, id: string, limit: number) =>
+  db
+    .select(placeOf)
+    .from(records)
+    .where(and(eq(records.userId, userId), isImportedReading, lt(records.id, id)))
+    .orderBy(desc(records.id))
+    .limit(limit);
 
 /** Keys must not repeat. */
 export async function store(tx: Database, userId: string, versions: (Placed & { version: Change })[]) {

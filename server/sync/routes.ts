@@ -63,10 +63,10 @@ export function recordRoutes(app: FastifyInstance, db: Database) {
       ...route,
       bodyLimit: MAX_SYNC_BODY_BYTES,
       async handler(request) {
-        const { since, limit, ...document } = documentRequestSchema.parse(request.body);
+        const { since, limit, lacksBefore, ...document } = documentRequestSchema.parse(request.body);
         const parsed = parseChange({ ...document, kind, deleted: false });
         if ("message" in parsed) throw new ApiError(400, "invalid_record", parsed.message);
-        const reply = await exchange(db, userIdOf(request), [parsed.change], { since, limit });
+        const reply = await exchange(db, userIdOf(request), [parsed.change], { since, limit, lacksBefore });
         if (reply.rejected.length > 0) throw accountFull();
         return reply;
       },

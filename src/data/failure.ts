@@ -1,3 +1,4 @@
+import { StillArriving } from "./store/arrival";
 import { ApiError } from "./sync/apiError";
 
 /** An action that the app's own rules do not allow. Its message tells the patient why. */
@@ -15,7 +16,7 @@ function isOutOfSpace(error: unknown): boolean {
 
 /** What to tell the patient about any failure. `otherwise` is for one whose cause is not known. */
 export function describeFailure(error: unknown, otherwise = UNKNOWN) {
-  if (error instanceof ApiError || error instanceof NotAllowed) return error.message;
+  if (error instanceof ApiError || error instanceof NotAllowed || error instanceof StillArriving) return error.message;
   if (isOutOfSpace(error)) return OUT_OF_SPACE;
   // Browsers report a file or a part of the app that could not be fetched as a TypeError.
   return error instanceof TypeError && !navigator.onLine ? OFFLINE : otherwise;

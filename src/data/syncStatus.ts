@@ -1,4 +1,5 @@
 import type { Kind } from "./schema/records";
+import { lacksBefore } from "./store/arrival";
 import { outboxKey, parseOutboxKey, type Database } from "./store/database";
 import { unsentPhotos } from "./store/photos";
 import { currentDb, session, useQuery } from "./store/session";
@@ -30,6 +31,9 @@ const countUnsent = async (db: Database) =>
   (await db.outbox.count()) +
   (await unsentPhotos(db).count()) +
   (await db.supportMessages.filter(({ unsent }) => unsent !== undefined).count());
+
+export const useAreReadingsArriving = () =>
+  useQuery(async (db) => Boolean(await lacksBefore(db.table("syncState"))), []);
 
 export function useSyncStatus() {
   const [ofEntries, ofPhotos] = [useSignal(syncFailure), useSignal(photoFailure)];

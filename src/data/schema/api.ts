@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { emailAddress, list } from "./fields";
+import { emailAddress, list, text } from "./fields";
 import { PAGE_SIZE } from "./protocol";
 import type { Change, Kind } from "./records";
 
@@ -24,29 +24,27 @@ export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
 const since = z.string().max(200).nullable();
 
-/** A phone on a slow connection asks for smaller pages. */
-const limit = z.int().min(1).max(PAGE_SIZE).default(PAGE_SIZE);
-
-export interface Pull {
-  since: string | null;
-  limit: number;
-}
+const pullSchema = z.object({
+  since,
+  /** A phone on a slow connection asks for smaller pages. */
+  limit: z.int().min(1).max(PAGE_SIZE).default(PAGE_SIZE),
+  /** The phone lacks the imported readings before this id, and wants them last, newest first. */
+  lacksBefore: text(100).optional(),
+});
+export type Pull = z.infer<typeof pullSchema>;
 
 /** The changes stay unchecked here: `parseChange` takes them one by one. */
-export const syncRequestSchema = z.object({
+export const syncRequestSchema = pullSchema.extend({
   changes: list(z.unknown(), PAGE_SIZE, `Send at most ${PAGE_SIZE} changes at a time.`),
-  since,
-  limit,
 });
 
 /** The body of `PUT /anamnesis` and `POST /reports`. Both answer as `POST /sync` does. */
-export const documentRequestSchema = z.object({
+export const documentRequestSchema = pullSchema.extend({
   id: z.string(),
   updatedAt: z.string(),
   data: z.unknown(),
   lineage: z.unknown().optional(),
   since: since.default(null),
-  limit,
 });
 
 export interface SyncReply {
@@ -55,6 +53,8 @@ export interface SyncReply {
   serverChanges: Change[];
   now: string;
   more: boolean;
+  /** For the next request. Absent once the phone has every imported reading. */
+  lacksBefore?: string;
 }
 
 export interface VerifyReply {

@@ -64,7 +64,7 @@ export type Evidence = Awaited<ReturnType<typeof loadEvidence>>;
 
 export async function loadUnusualDays(db: Database, from: string, zone: string) {
   const [readings, imports, typed] = await Promise.all([
-    db.readings.ofDaysOutside(USUAL_RANGE),
+    db.readings.ofDaysOutside(USUAL_RANGE, toInstant(spanOfDates(from, from)[0])),
     allEntries(db, "import"),
     allEntries(db, "offScale"),
   ]);

@@ -4,6 +4,7 @@ import type { Lesson } from "../schema/lesson";
 import type { StoredPhoto } from "../schema/photo";
 import type { DataOf, Kind, StoredRecord } from "../schema/records";
 import type { SupportMessage } from "../schema/support";
+import { requireArrivedSince } from "./arrival";
 import { ReadingTable } from "./readingTable";
 import { declareVersions } from "./versions";
 
@@ -42,7 +43,7 @@ export class Database extends Dexie {
   declare outbox: Table<OutboxEntry, string>;
   /**
    * "cursor" is where the next pull starts, and "pulledKinds" the kinds that were known on the way there. "caughtUp"
-   * exists once a pull has reached the end. "owner" is the id of the account that the diary was last synced with.
+   * exists once a pull has brought all but older readings. "owner" is the id of the account that the diary was last synced with.
    */
   declare syncState: Table<string, "cursor" | "pulledKinds" | "caughtUp" | "phoneId" | "owner">;
   /** Half-filled forms. They stay on this phone. */
@@ -60,7 +61,9 @@ export class Database extends Dexie {
   }
 
   get readings() {
-    return new ReadingTable(this.table("reading"), this.table("typedReading"));
+    return new ReadingTable(this.table("reading"), this.table("typedReading"), (from) =>
+      requireArrivedSince(this.table("syncState"), from),
+    );
   }
 
   /** A kind's table with its indexes. */

@@ -46,6 +46,8 @@ export class ReadingTable {
   constructor(
     private readonly days: Table<ReadingDay, string>,
     private readonly typed: Table<Reading, string>,
+    /** Fails unless this phone has all readings from that instant on. */
+    private readonly requireSince: (from: string) => Promise<unknown> = () => Promise.resolve(),
   ) {}
 
   private async daysOf(ids: string[]) {
@@ -87,6 +89,7 @@ export class ReadingTable {
     const [days, typed] = await Promise.all([
       this.days.where("date").between(dateOfId(from), dateOfId(to), true, true).toArray(),
       this.typed.where("data.takenAt").between(from, to, true, true).toArray(),
+      this.requireSince(from),
     ]);
     const lastId = readingId(to, "\uffff");
     return inTimeOrder(
@@ -97,6 +100,7 @@ export class ReadingTable {
 
   /** Every reading in time order, without ever holding more than a day of imported ones. */
   async eachDay(visit: (readings: Reading[]) => void) {
+    await this.requireSince("");
     const typed = await this.typed.orderBy("data.takenAt").toArray();
     await this.days.each(({ date, readings }) => {
       const later = typed.findIndex((reading) => dateOfId(timeOf(reading)) > date);
@@ -105,11 +109,12 @@ export class ReadingTable {
     visit(typed);
   }
 
-  /** Every reading outside this range, and some others of their days. */
-  async ofDaysOutside({ fromMgdl, belowMgdl }: { fromMgdl: number; belowMgdl: number }) {
+  /** Every reading outside this range from `since` on, and some others. */
+  async ofDaysOutside({ fromMgdl, belowMgdl }: { fromMgdl: number; belowMgdl: number }, since: string) {
     const [days, typed] = await Promise.all([
       this.days.where("lowestMgdl").below(fromMgdl).or("highestMgdl").aboveOrEqual(belowMgdl).toArray(),
       this.typed.where("data.valueMgdl").below(fromMgdl).or("data.valueMgdl").aboveOrEqual(belowMgdl).toArray(),
+      this.requireSince(since),
     ]);
     return [...readingsOf(days), ...typed];
   }
@@ -126,6 +131,8 @@ export class ReadingTable {
       earlier.filter(({ readings }) => readings.some(isWanted)).last(),
       this.typed.where("data.takenAt").below(instant).last(),
     ]);
-    return inTimeOrder(day?.readings ?? [], typed ? [typed] : []).findLast(isWanted);
+    const last = inTimeOrder(day?.readings ?? [], typed ? [typed] : []).findLast(isWanted);
+    await this.requireSince(last?.data.takenAt ?? "");
+    return last;
   }
 }

@@ -1,4 +1,5 @@
 import { useLiveQuery } from "dexie-react-hooks";
+import { StillArriving } from "./arrival";
 import { Database } from "./database";
 import { createLastingSignal } from "./lastingSignal";
 import { createStoredSignal } from "./signal";
@@ -39,7 +40,12 @@ session.subscribe(() => {
   open = undefined;
 });
 
-/** Undefined while loading. Runs again whenever something that it read changes. */
+function whileArriving(error: unknown) {
+  if (error instanceof StillArriving) return undefined;
+  throw error;
+}
+
+/** Undefined while loading, and while readings that it needs are on their way. Runs again whenever what it read changes. */
 export function useQuery<T>(query: (db: Database) => Promise<T>, deps: unknown[]) {
-  return useLiveQuery(async () => (session.get() ? query(currentDb()) : undefined), deps);
+  return useLiveQuery(async () => (session.get() ? query(currentDb()).catch(whileArriving) : undefined), deps);
 }

@@ -96,12 +96,12 @@ export function createApi(origin: string) {
     }),
     exchangeFor:
       (token: string): Exchange =>
-      (changes, since, limit) => {
+      (changes, since, wishes) => {
         const [first] = changes;
         const route = first && ownRouteOf(first);
         const request = route
-          ? { ...route, data: { ...first, since, limit } }
-          : { method: "POST", url: "/sync", data: { changes, since, limit } };
+          ? { ...route, data: { ...first, since, ...wishes } }
+          : { method: "POST", url: "/sync", data: { changes, since, ...wishes } };
         return call<SyncReply>(request, { token, field: "now" });
       },
   };

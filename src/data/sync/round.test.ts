@@ -118,7 +118,7 @@ describe("a later release", () => {
     expect(await foods(b)).toEqual(["soup"]);
     const exchange = vi.fn(b.exchange);
     await b.sync(exchange);
-    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String), 1000);
+    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String), { limit: 1000 });
   });
 });
 
@@ -152,7 +152,7 @@ describe("paging", () => {
     await a.sync();
     const exchange = vi.fn(a.exchange);
     await a.sync(exchange);
-    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String), 1000);
+    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String), { limit: 1000 });
     expect(exchange.mock.settledResults[0].value.serverChanges).toEqual([]);
   });
 
@@ -220,7 +220,7 @@ describe("refusals", () => {
     await b.sync();
     const exchange = vi.fn(a.exchange);
     await a.sync(exchange);
-    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String), 1000);
+    expect(exchange).toHaveBeenCalledExactlyOnceWith([], expect.any(String), { limit: 1000 });
     expect(await foods(a)).toEqual([REFUSED]);
   });
 

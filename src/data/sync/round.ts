@@ -1,19 +1,24 @@
-import type { SyncReply } from "../schema/api";
+import type { Pull, SyncReply } from "../schema/api";
 import { KINDS, rulesOf } from "../schema/kinds";
-import { CURSOR_UNKNOWN, MAX_SYNC_BODY_BYTES, PAGE_SIZE } from "../schema/protocol";
+import { CURSOR_UNKNOWN, LACKS_ALL, MAX_SYNC_BODY_BYTES, PAGE_SIZE } from "../schema/protocol";
 import type { Change, Kind, StoredRecord } from "../schema/records";
 import { ownRouteOf } from "../schema/routes";
+import { lacksBefore, setLacksBefore } from "../store/arrival";
 import { outboxKey, parseOutboxKey, type Database } from "../store/database";
 import { readingsOutlivingUndo } from "../store/importedReadings";
 import { markPending, writeStamped } from "../store/write";
+import { DAY_MS, toInstant } from "../time/calendar";
 import { ApiError, TIMED_OUT } from "./apiError";
 import { Pace } from "./pace";
 
 /** Sends a batch, which is either one document or any number of other changes. */
-export type Exchange = (changes: Change[], since: string | null, limit?: number) => Promise<SyncReply>;
+export type Exchange = (changes: Change[], since: string | null, wishes?: Omit<Pull, "since">) => Promise<SyncReply>;
 
 /** A batch's share for each change. A character takes up to three bytes, and the last change may overshoot. */
 const CHARACTERS_PER_CHANGE = MAX_SYNC_BODY_BYTES / 8 / PAGE_SIZE;
+
+/** A new phone opens once it has this much of the readings, which covers a running test. The rest follow behind. */
+const RECENT_MS = 16 * DAY_MS;
 
 async function pendingChanges(db: Database, kind: Kind, limit: number) {
   const refusedCount = await db.outbox.orderBy("refusal").count();
@@ -92,7 +97,9 @@ function applyReply(db: Database, batch: Change[], reply: SyncReply) {
     await markRefused(db, batch, reply.rejected);
     await takeServerChanges(db, reply.serverChanges);
     await db.syncState.put(reply.now, "cursor");
-    if (!reply.more) await db.syncState.put("yes", "caughtUp");
+    await setLacksBefore(db.table("syncState"), reply.lacksBefore);
+    const hasRecent = reply.lacksBefore !== undefined && reply.lacksBefore < toInstant(Date.now() - RECENT_MS);
+    if ((hasRecent || !reply.more) && !(await db.syncState.get("caughtUp"))) await db.syncState.put("yes", "caughtUp");
   });
 }
 
@@ -138,8 +145,10 @@ export async function syncRound(db: Database, exchange: Exchange, pace = new Pac
     // The old cursor is used up first, as only it can show that the server has lost writes.
     if (!more && batch.length === 0 && !(await rewindForNewKinds(db))) return;
     const since = (await db.syncState.get("cursor")) ?? null;
+    const isNewPhone = since === null && !(await db.syncState.get("caughtUp"));
+    const wishes = { limit: pace.size, lacksBefore: isNewPhone ? LACKS_ALL : await lacksBefore(db.table("syncState")) };
     try {
-      const reply = await pace.time(exchange(batch, since, pace.size));
+      const reply = await pace.time(exchange(batch, since, wishes));
       if (!answersAll(reply, batch)) throw new ApiError("The server's answer was incomplete.", null, null);
       await applyReply(db, batch, reply);
       more = reply.more;

@@ -1,6 +1,6 @@
 import type { ComponentProps } from "react";
 import { usePatient } from "../../../data/patient";
-import { useSyncStatus } from "../../../data/syncStatus";
+import { useAreReadingsArriving, useSyncStatus } from "../../../data/syncStatus";
 import { formatNumber } from "../../../data/text/words";
 import { SampleFooter } from "./SampleFooter";
 import { Screen } from "./Screen";
@@ -8,8 +8,10 @@ import { Screen } from "./Screen";
 function PendingCount() {
   const { pendingCount, refused } = useSyncStatus();
   const waitingCount = pendingCount - refused.length;
+  const areReadingsArriving = useAreReadingsArriving();
   return (
     <>
+      {areReadingsArriving && <span className="badge">Fetching older readings</span>}
       {waitingCount > 0 && <span className="badge">{formatNumber(waitingCount)} pending</span>}
       {refused.length > 0 && <span className="badge problem">{refused.length} refused</span>}
     </>
