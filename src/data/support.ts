@@ -19,14 +19,13 @@ export const useUnreadReplyCount = () =>
   }, []) ?? 0;
 
 /** Oldest first. What the server has is in its order, and what it lacks comes last, whatever the phone's clock says. */
-export function useThread(isInView: boolean) {
+export function useThread() {
   useEffect(() => {
-    if (!isInView) return;
     const fetchReplies = () => void (document.hidden || syncThreadNow());
     const timer = setInterval(fetchReplies, FETCH_WHILE_OPEN_MS);
     fetchReplies();
     return () => clearInterval(timer);
-  }, [isInView]);
+  }, []);
 
   return useQuery(async (db) => {
     const messages = await db.supportMessages.orderBy("sentAt").toArray();

@@ -27,7 +27,7 @@ export function NotSuitablePage({ exclusions }: { exclusions: Exclusion[] }) {
   if (isWriting) {
     return (
       <Screen title="Support" scrollKey="support" end={<IconButton icon={close} label="Close" onClick={closeThread} />}>
-        <Thread isInView />
+        <Thread />
       </Screen>
     );
   }

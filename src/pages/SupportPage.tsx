@@ -1,16 +1,14 @@
-import { useIonViewDidEnter, useIonViewDidLeave } from "@ionic/react";
-import { useState } from "react";
+import { useIonRouter } from "@ionic/react";
 import { BackButton } from "./parts/shell/Screen";
 import { TabScreen } from "./parts/shell/TabScreen";
 import { Thread } from "./parts/support/Thread";
 
 export function SupportPage() {
-  const [isInView, setInView] = useState(true);
-  useIonViewDidEnter(() => setInView(true));
-  useIonViewDidLeave(() => setInView(false));
+  // Ionic keeps a screen alive behind other tabs, where a reply must not count as read.
+  const isInView = useIonRouter().routeInfo.pathname === "/settings/support";
   return (
     <TabScreen title="Support" start={<BackButton to="/settings" />}>
-      <Thread isInView={isInView} />
+      {isInView && <Thread />}
     </TabScreen>
   );
 }

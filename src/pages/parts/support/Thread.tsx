@@ -35,7 +35,7 @@ function Composer() {
   );
 }
 
-function Messages({ messages, readUpTo, isInView }: NonNullable<ReturnType<typeof useThread>> & { isInView: boolean }) {
+function Messages({ messages, readUpTo }: NonNullable<ReturnType<typeof useThread>>) {
   const attempt = useAttempt();
   const list = useRef<HTMLOListElement>(null);
   // A reply stays marked for as long as the screen is open, though it counts as read at once.
@@ -44,12 +44,10 @@ function Messages({ messages, readUpTo, isInView }: NonNullable<ReturnType<typeo
 
   const markRead = useEffectEvent(() => void attempt(markRepliesRead(newestReplyAt)));
   useEffect(() => {
-    if (isInView && newestReplyAt > readUpTo) markRead();
-  }, [isInView, newestReplyAt, readUpTo]);
+    if (newestReplyAt > readUpTo) markRead();
+  }, [newestReplyAt, readUpTo]);
 
-  useEffect(() => {
-    if (isInView) list.current?.lastElementChild?.scrollIntoView({ block: "start" });
-  }, [isInView]);
+  useEffect(() => void list.current?.lastElementChild?.scrollIntoView({ block: "start" }), []);
 
   if (messages.length === 0) {
     return (
@@ -79,13 +77,12 @@ function WayToWrite() {
   );
 }
 
-/** Ionic keeps a screen alive behind other tabs, where a reply must not count as read. */
-export function Thread({ isInView }: { isInView: boolean }) {
-  const thread = useThread(isInView);
+export function Thread() {
+  const thread = useThread();
   if (!thread) return <Loading />;
   return (
     <>
-      <Messages {...thread} isInView={isInView} />
+      <Messages {...thread} />
       <WayToWrite />
       <Notice title="Not for emergencies">
         An answer can take days, and support gives no medical advice. {URGENT_CARE}
