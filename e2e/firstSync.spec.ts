@@ -71,6 +71,7 @@ test("a new phone opens before its older readings, and concludes nothing from th
   await phone.signIn(account.email);
   await expect(phone.text("Fetching older readings")).toBeVisible();
   await phone.restart();
+  await phone.goTo("Diary");
   await phone.logMeal(["Toast"]);
 
   await phone.goTo("Report");

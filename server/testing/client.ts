@@ -67,7 +67,8 @@ export async function signIn({ url, codeFor }: Server, email = newAddress(), hea
   const { status, body } = asked.status === 204 ? await stranger.verify(email, await codeFor(email)) : asked;
   if (status !== 200) throw new Error(`Sign-in failed: ${status} ${JSON.stringify(body)}`);
 
+  const signedIn = { ...headers, authorization: `Bearer ${body.token}` };
   /** The same phone, talking to another server process. */
-  const at = (otherUrl: string) => clientOf(otherUrl, { ...headers, authorization: `Bearer ${body.token}` });
-  return { ...at(url), at, email, token: body.token as string, userId: body.user.id as string };
+  const at = (otherUrl: string) => clientOf(otherUrl, signedIn);
+  return { ...at(url), at, headers: signedIn, email, token: body.token as string, userId: body.user.id as string };
 }
