@@ -7,7 +7,7 @@ import type { CodeSender } from "./accounts/codes";
 import { leavingRoutes, signInRoutes } from "./accounts/routes";
 import type { Database } from "./database/database";
 import { ApiError, notFound, unavailable } from "./http/errors";
-import { giveUpAfter } from "./http/silence";
+import { giveUpAfter, giveUpOnSilence } from "./http/silence";
 import { lessonRoutes } from "./lessons/routes";
 import { photoRoutes } from "./photos/routes";
 import { operatorRoutes, supportRoutes, type Operator } from "./support/routes";
@@ -16,8 +16,6 @@ import { recordRoutes } from "./sync/routes";
 /** For each client and server process. The largest import takes about 250 requests. */
 const REQUESTS_PER_MINUTE = 1200;
 
-/** Well within the 15 seconds that a phone waits. */
-const SILENCE_MS = 9000;
 const HEALTH_SILENCE_MS = 2000;
 
 export interface ApiOptions {
@@ -54,7 +52,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
     done();
   });
 
-  app.addHook("onRequest", giveUpAfter(SILENCE_MS));
+  giveUpOnSilence(app);
 
   // A route's body limit holds for the inflated body.
   await app.register(compress, { encodings: ["gzip", "identity"], requestEncodings: ["gzip", "identity"] });

@@ -11,6 +11,7 @@ import { accountFull } from "../accounts/quota";
 import { requireAccount, userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { ApiError } from "../http/errors";
+import { createBacklog } from "./backlog";
 import { exchange } from "./exchange";
 import { readIds, readRecord } from "./recordStore";
 
@@ -48,12 +49,15 @@ async function* documentsAsJson(db: Database, userId: string, kind: Kind) {
 
 export function recordRoutes(app: FastifyInstance, db: Database) {
   requireAccount(app, db);
+  const inBacklog = createBacklog();
 
   app.post("/sync", { bodyLimit: MAX_SYNC_BODY_BYTES }, async (request): Promise<SyncReply> => {
     const { changes, ...pull } = syncRequestSchema.parse(request.body);
-    const { valid, rejected } = sortOut(changes);
-    const reply = await exchange(db, userIdOf(request), valid, pull);
-    return { ...reply, rejected: [...rejected, ...reply.rejected] };
+    return inBacklog(changes.length, async () => {
+      const { valid, rejected } = sortOut(changes);
+      const reply = await exchange(db, userIdOf(request), valid, pull);
+      return { ...reply, rejected: [...rejected, ...reply.rejected] };
+    });
   });
 
   for (const kind of KINDS) {
