@@ -1,0 +1,1 @@
+CREATE INDEX "records_but_imported" ON "records" USING btree ("user_id","position") WHERE not (kind = 'reading' and id ~ '^[0-9].*Z_[0-9]+$');
