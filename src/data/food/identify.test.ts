@@ -92,6 +92,7 @@ describe("portions", () => {
     ["peanut butter", "2 tbsp", 32],
     ["chicken + rice", "400 g", 400],
     ["toast", "200 slices", 270],
+    ["apple", "0 g", 170],
     ["apple", "as usual", 170],
   ])("“%s” with the portion “%s” weighs %i g", (name, portion, grams) => {
     expect(Math.round(read(name, portion).parts.reduce((sum, part) => sum + part.grams, 0))).toBe(grams);

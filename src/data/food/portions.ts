@@ -86,7 +86,8 @@ export const isAmountWord = (word: string) =>
 /** The number that the words open with or end in: "1 1/2", "half a", "2 x 30". */
 function numberIn(words: readonly string[]) {
   const counts = words.flatMap((word, index) => (words[index + 1] === "%" ? [] : (countOf(word) ?? [])));
-  const [first, second] = counts;
+  // Nobody logs what was not eaten, so a zero is a slip, and must not make a food count as nothing.
+  const [first, second] = counts.filter((count) => count > 0);
   if (first === undefined || second === undefined) return first;
   if (words.includes("x") || first < 1) return first * second;
   if (second < 1) return /\d|one/.test(words[0]!) || first > 1 ? first + second : second;
