@@ -6,7 +6,7 @@ import type { Outline } from "../../data/report/outline";
 import { changesSinceReport, makeReport, preparePdf, sharePdf, useChangesSinceReport } from "../../data/reports";
 import { listed } from "../../data/text/words";
 import type { ReportChange } from "../../data/therapy/reportChanges";
-import { useSlowAttempt, useToast } from "../parts/shell/feedback";
+import { useAttempt, useSlowAttempt, useToast } from "../parts/shell/feedback";
 import { Button } from "../parts/ui/Button";
 import { Notice } from "../parts/ui/States";
 
@@ -48,9 +48,10 @@ interface Props {
 export function ReportActions({ id, outline, onShow }: Props) {
   const latestId = usePatient().reports[0]?.id ?? id;
   const isLatest = id === latestId || !onShow;
-  const changes = useChangesSinceReport(id, useIsSettledInView() && isLatest);
+  const [isUpdating, setUpdating] = useState(false);
+  const changes = useChangesSinceReport(id, useIsSettledInView() && isLatest && !isUpdating);
   const [isExporting, attemptExport] = useSlowAttempt();
-  const [isUpdating, attemptUpdate] = useSlowAttempt();
+  const attempt = useAttempt();
   const toast = useToast();
 
   async function share() {
@@ -60,7 +61,14 @@ export function ReportActions({ id, outline, onShow }: Props) {
   }
 
   async function update() {
-    const updatedId = await makeReport(id);
+    let updatedId: string | undefined;
+    setUpdating(true);
+    try {
+      updatedId = await makeReport(id);
+    } finally {
+      // Otherwise this report is about to leave the screen, and is not worth checking again.
+      if (!updatedId || updatedId === id) setUpdating(false);
+    }
     onShow?.(updatedId ?? id);
     toast("Your report is up to date.");
   }
@@ -75,6 +83,7 @@ export function ReportActions({ id, outline, onShow }: Props) {
     </Button>
   );
 
+  if (isUpdating) return <Button icon={refreshOutline}>Updating…</Button>;
   if (!isLatest) {
     return (
       <Notice title="There is a newer report">
@@ -90,8 +99,8 @@ export function ReportActions({ id, outline, onShow }: Props) {
       <p>
         This report of {outline.madeOn} is behind on {listed(changes.map((change) => CHANGE_NAMES[change]))}.
       </p>
-      <Button icon={refreshOutline} onClick={() => isUpdating || attemptUpdate(update())}>
-        {isUpdating ? "Updating…" : "Update the report"}
+      <Button icon={refreshOutline} onClick={() => attempt(update())}>
+        Update the report
       </Button>
       {exportButton("Export without them", "secondary")}
     </Notice>

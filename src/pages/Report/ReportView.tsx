@@ -45,7 +45,7 @@ export function ReportView({ id, onShow, children }: Props) {
     <>
       <TestFinding test={outline.test} ranked={outline.ranked} />
       <div className="stack tight">
-        <ReportActions id={id} outline={outline} onShow={onShow} />
+        <ReportActions key={id} id={id} outline={outline} onShow={onShow} />
         {!onShow && (
           <Button kind="secondary" routerLink="/report/diet">
             My diet

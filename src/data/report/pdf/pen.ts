@@ -11,12 +11,21 @@ const FONT_NAME = "Roboto";
 
 export const SHARE_BEFORE_ANCHOR: Record<Align, number> = { left: 0, center: 0.5, right: 1 };
 
+/** By the first argument. A table names the same foods, days and ratings again and again. */
+function remembered<Rest extends unknown[], Result>(work: (key: string, ...rest: Rest) => Result) {
+  const results = new Map<string, Result>();
+  return (key: string, ...rest: Rest) => {
+    if (!results.has(key)) results.set(key, work(key, ...rest));
+    return results.get(key)!;
+  };
+}
+
 /** All text goes through a pen, because jsPDF silently drops what the font cannot show. */
 export class Pen {
-  readonly doc = new jsPDF({ unit: "pt", format: "a4", compress: true, putOnlyUsedFonts: true, floatPrecision: 2 });
+  // Compression would take a fifth of the time, to save about 200 kB.
+  readonly doc = new jsPDF({ unit: "pt", format: "a4", putOnlyUsedFonts: true, floatPrecision: 2 });
   private readonly glyphs: { characterToGlyph(code: number): number };
-  /** A year's meals name the same foods again and again. */
-  private readonly pictures = new Map<string, string>();
+  private style?: TextStyle;
 
   constructor(
     fonts: Fonts,
@@ -35,18 +44,21 @@ export class Pen {
    * One line without invisible characters, except the joiners that shape a script which the device draws. Accents are
    * composed, since jsPDF cannot place a separate one.
    */
-  private printable(text: string) {
-    return text
+  private readonly printable = remembered((text: string) =>
+    text
       .replace(/(?<=(.?))\p{Default_Ignorable_Code_Point}/gu, (invisible, before: string) =>
         /\p{Join_Control}|\p{Variation_Selector}/u.test(invisible) && !this.has(before) ? invisible : "",
       )
       .replace(/[\s\p{Cc}]+/gu, " ")
       .trim()
-      .normalize("NFC");
-  }
+      .normalize("NFC"),
+  );
 
-  private use({ size, weight }: TextStyle) {
-    return this.doc.setFont(FONT_NAME, weight).setFontSize(size);
+  private use(style: TextStyle) {
+    if (style !== this.style)
+      this.doc.setFont(FONT_NAME, style.weight).setFontSize(style.size).setTextColor(style.colour);
+    this.style = style;
+    return this.doc;
   }
 
   private widthOfRun({ text, isDrawn }: Run, style: TextStyle) {
@@ -57,12 +69,16 @@ export class Pen {
     return runsOf(line, this.has).reduce((sum, run) => sum + this.widthOfRun(run, style), 0);
   }
 
+  private readonly linesOf = remembered((_key: string, text: string, style: TextStyle, width: number) =>
+    this.has(text)
+      ? (this.use(style).splitTextToSize(text, width) as string[])
+      : breakLines(text, (line) => this.widthOf(line, style) <= width),
+  );
+
   /** A word that is wider than the line is broken. Text beyond `maxLines` gives way to an ellipsis. */
   wrap(text: string, style: TextStyle, width: number, maxLines = Infinity): string[] {
     const printable = this.printable(text);
-    const lines = this.has(printable)
-      ? (this.use(style).splitTextToSize(printable, width) as string[])
-      : breakLines(printable, (line) => this.widthOf(line, style) <= width);
+    const lines = this.linesOf(`${style.weight} ${style.size} ${width} ${printable}`, printable, style, width);
     if (lines.length <= maxLines) return lines;
     const [last] = this.wrap(lines[maxLines - 1]!, style, width - style.size);
     return [...lines.slice(0, maxLines - 1), `${last}…`];
@@ -74,18 +90,26 @@ export class Pen {
     let left = align === "left" ? x : x - SHARE_BEFORE_ANCHOR[align] * this.widthOf(line, style);
     runsOf(line, this.has).forEach((run, index, runs) => {
       if (run.isDrawn) this.draw(run, style, left, top);
-      else
-        this.use(style)
-          .setTextColor(style.colour)
-          .text(run.text, left, top + baselineIn(style));
+      else this.use(style).text(run.text, left, top + baselineIn(style));
       if (index < runs.length - 1) left += this.widthOfRun(run, style);
     });
   }
 
+  private readonly pictureOf = remembered((_key: string, text: string, style: TextStyle) =>
+    this.lettering.pictureOf(text, style),
+  );
+
   private draw(run: Run, style: TextStyle, left: number, top: number) {
     const key = JSON.stringify([run.text, style]);
-    if (!this.pictures.has(key)) this.pictures.set(key, this.lettering.pictureOf(run.text, style));
-    this.doc.addImage(this.pictures.get(key)!, "JPEG", left, top, this.widthOfRun(run, style), style.lineHeight, key);
+    this.doc.addImage(
+      this.pictureOf(key, run.text, style),
+      "JPEG",
+      left,
+      top,
+      this.widthOfRun(run, style),
+      style.lineHeight,
+      key,
+    );
   }
 
   rule(y: number, colour = COLOURS.hairline, thickness = 0.5) {
