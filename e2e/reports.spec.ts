@@ -1,6 +1,8 @@
+import { signIn } from "../server/testing/client";
+import { VERSION_1 } from "../src/data/store/testing/version1";
 import { pdfText } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
-import { answered, DIARIES, openOn } from "./support/headaches";
+import { answered, DIARIES, openOn, record, seedPatient } from "./support/headaches";
 import { day } from "./support/Phone";
 import { exportedText, measuredDays, startOfWeek, updateReport, withFirstReport } from "./support/weeks";
 
@@ -104,6 +106,24 @@ test("during a new test the last report can be updated, and no meal is in both t
   const mealsOf = (start) => reports.find(({ testStart }) => testStart === day(start)).meals.map(({ id }) => id);
   expect(mealsOf(1).filter((id) => id.startsWith(day(15)))).toHaveLength(2);
   expect(mealsOf(15).filter((id) => mealsOf(1).includes(id))).toEqual([]);
+});
+
+test("a report of 0.1.0 opens whole, gives no share of days, and can be updated", async ({ phone, page, server }) => {
+  const [stored] = VERSION_1.exported.reports;
+  const total = { ...stored.migraine.total, migraineDays: 7, observedDays: 8 };
+  const email = await seedPatient(server, 15, DIARIES.logsOnlyAttacks);
+  const data = { ...stored, migraine: { ...stored.migraine, total } };
+  await (await signIn(server, email)).postReport(record("report", "stored", data));
+  await openOn(phone, email, 45);
+  await expect(phone.text("Week 5 of 12")).toBeVisible();
+
+  await phone.goTo("Report");
+  await expect(page.getByRole("article")).toHaveCount(stored.meals.length);
+  await expect(phone.text("7 migraine days logged from 1 Mar to 15 Mar 2027.")).toBeVisible();
+  await expect(phone.text(/observed/)).toHaveCount(0);
+  expect(await exportedText(phone, "Export it as it is")).toMatch(/7 migraine days logged.*Cornflakes.*5100/);
+  await updateReport(phone);
+  expect(await exportedText(phone)).toMatch(/6 of 28 ≥ 6 .*Cornflakes.*5100/);
 });
 
 test("a name in Chinese and an allergy in Arabic are drawn, not replaced", async ({ phone, page, server }) => {

@@ -94,15 +94,17 @@ export function ReportActions({ id, outline, onShow }: Props) {
     );
   }
   if (!changes?.length) return exportButton("Export PDF");
+  const hasDiary = outline.headaches.chart !== null;
+  const behind = listed(changes.map((change) => CHANGE_NAMES[change]));
   return (
-    <Notice title="There are newer entries">
+    <Notice title={hasDiary ? "There are newer entries" : "This report can be updated"}>
       <p>
-        This report of {outline.madeOn} is behind on {listed(changes.map((change) => CHANGE_NAMES[change]))}.
+        This report of {outline.madeOn} {hasDiary ? `is behind on ${behind}` : "lacks your headache diary"}.
       </p>
       <Button icon={refreshOutline} onClick={() => attempt(update())}>
         Update the report
       </Button>
-      {exportButton("Export without them", "secondary")}
+      {exportButton(hasDiary ? "Export without them" : "Export it as it is", "secondary")}
     </Notice>
   );
 }

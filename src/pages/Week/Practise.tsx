@@ -31,8 +31,8 @@ export function Practise({ programme, change }: { programme: Programme; change: 
     <>
       <Lead above="Your change for this week" title={today.sentence}>
         <p>
-          Do it as often as suits you, and leave it on a migraine day if you like. On {weekdayAndDate(nextWeek.from)}{" "}
-          you can say how it went.
+          Do it as often as suits you. It is fine to skip it on a migraine day. On {weekdayAndDate(nextWeek.from)} you
+          can say how it went.
         </p>
       </Lead>
       <List>
