@@ -1,10 +1,12 @@
 import type { HeadacheOutline } from "../../data/report/headacheDays";
 import { dateRange } from "../../data/text/dates";
 import { CHANGE_CAVEAT, comparedWithBaseline, dayTitle, migraineCount, unknownDays } from "../../data/text/headache";
-import { hasHeadache } from "../../data/therapy/headache/days";
+import { hasHeadache, type CalendarDay } from "../../data/therapy/headache/days";
 import { DayMark, MarkLegend } from "../parts/headache/DayMark";
 import { PeriodChart } from "../parts/headache/PeriodChart";
 import { Cell, Disclosure, Facts, Group } from "../parts/ui/Group";
+
+const hadPeriod = ({ entry }: Pick<CalendarDay, "entry">) => hasHeadache(entry) && entry?.period;
 
 function Calendar({ months }: Pick<HeadacheOutline, "months">) {
   return (
@@ -22,13 +24,19 @@ function Calendar({ months }: Pick<HeadacheOutline, "months">) {
                 </span>
                 <DayMark kind={kind} />
                 {tookMedicine && <DayMark kind="medicine" />}
-                {hasHeadache(entry) && entry?.period && <DayMark kind="period" />}
+                {hadPeriod({ entry }) && <DayMark kind="period" />}
               </li>
             ))}
           </ol>
         </section>
       ))}
-      <MarkLegend />
+      <MarkLegend>
+        {months.some(({ days }) => days.some(hadPeriod)) && (
+          <li>
+            <DayMark kind="period" /> Period
+          </li>
+        )}
+      </MarkLegend>
     </Cell>
   );
 }
