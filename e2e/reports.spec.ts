@@ -73,6 +73,7 @@ test("an old report goes out only on purpose, is updated once, and can then be d
   await phone.tap("Undo");
   await earlierReports(page).click();
   await phone.tap("Delete this report");
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText(["Report"]);
   await expect(earlierReports(page)).toHaveCount(0);
   await phone.syncNow();
 

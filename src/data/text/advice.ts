@@ -119,7 +119,7 @@ export const WITHHELD =
 
 export const unclearAllergiesText = (allergies: readonly string[]) =>
   `No food is suggested, because the app does not recognise the allergy ${listed(allergies.map((one) => `“${one}”`))}. ` +
-  "Explain it in the medical history, then make a new report.";
+  "Explain it in the medical history, then update your report.";
 
 export const ADVICE_METHOD =
   "Entries within 30 minutes of a first bite are one meal; water, black coffee and medicines are none. A model " +

@@ -1,5 +1,6 @@
-import { useIonRouter } from "@ionic/react";
+import { NavContext, useIonRouter } from "@ionic/react";
 import { trashOutline } from "ionicons/icons";
+import { useContext } from "react";
 import { useParams } from "react-router-dom";
 import { usePatient } from "../../data/patient";
 import { deleteReport } from "../../data/reports";
@@ -13,16 +14,17 @@ export function EarlierReportPage() {
   const { reportId = "" } = useParams();
   const { reports, testStart } = usePatient();
   const router = useIonRouter();
+  const { goBack } = useContext(NavContext);
   const attempt = useAttempt();
   const toast = useToast();
 
-  const goBack = () => router.push("/report", "back", "pop");
   const isCurrent = (id: string) => reports.find((one) => one.id === id)?.testStart === testStart.date;
-  const show = (id: string) => (isCurrent(id) ? goBack() : router.push(`/report/earlier/${id}`, "none", "replace"));
+  const show = (id: string) =>
+    isCurrent(id) ? goBack("/report") : router.push(`/report/earlier/${id}`, "none", "replace");
 
   async function remove() {
     const undo = await deleteReport(reportId);
-    goBack();
+    goBack("/report");
     toast("Report deleted.", { undo });
   }
 

@@ -13,6 +13,7 @@ import { Choices } from "../parts/ui/Choices";
 import { Group, Row } from "../parts/ui/Group";
 import { Lead } from "../parts/ui/Lead";
 import { Loading } from "../parts/ui/States";
+import "./review.css";
 
 export function Review({ programme: { start, weeks }, week }: { programme: Programme; week: number }) {
   const review = useReview(start, week);
@@ -38,13 +39,15 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
         )}
       </Group>
       {week === PROGRAMME_WEEKS && (
-        <Choices
-          label={IMPRESSION_QUESTION}
-          hint="Your own view goes into your doctor's report. You can leave it out."
-          options={IMPRESSION_LABELS}
-          value={weekAmong(weeks, week)?.impression ?? null}
-          onChange={(impression) => attempt(saveWeek(week, { impression }))}
-        />
+        <div className="scale">
+          <Choices
+            label={IMPRESSION_QUESTION}
+            hint="Your own view goes into your doctor's report. You can leave it out."
+            options={IMPRESSION_LABELS}
+            value={weekAmong(weeks, week)?.impression ?? null}
+            onChange={(impression) => attempt(saveWeek(week, { impression }))}
+          />
+        </div>
       )}
       <Button onClick={() => attempt(saveWeek(week, { reviewedOn: today }))}>Continue</Button>
     </>

@@ -1,5 +1,6 @@
-import { useIonRouter } from "@ionic/react";
+import { NavContext } from "@ionic/react";
 import { bookOutline, refreshOutline } from "ionicons/icons";
+import { useContext } from "react";
 import { restartTest } from "../../data/currentTest";
 import { usePatient } from "../../data/patient";
 import { saveWeek } from "../../data/programme";
@@ -11,9 +12,9 @@ import { Lead } from "../parts/ui/Lead";
 
 export function WhatNext() {
   const { testStart } = usePatient();
-  const router = useIonRouter();
+  const { goBack } = useContext(NavContext);
   const attempt = useAttempt();
-  const choose = (saving: Promise<unknown>) => void attempt(saving.then(() => router.push("/home", "back", "pop")));
+  const choose = (saving: Promise<unknown>) => void attempt(saving.then(() => goBack("/home")));
   return (
     <>
       <Lead above="After twelve weeks" title="How would you like to go on?">
