@@ -3,13 +3,13 @@ import { promisify } from "node:util";
 import { TEST_OPERATOR_TOKEN } from "../server/testing/testServer";
 import { expect, test } from "./support/fixtures";
 import { newAddress } from "./support/Phone";
+import { userIdOf } from "./support/supportTour";
 
 async function operator(server, ...words) {
   const env = { OPERATOR_TOKEN: TEST_OPERATOR_TOKEN, SERVER_URL: server.url };
   return (await promisify(execFile)(process.execPath, ["dist/server/main.js", "support", ...words], { env })).stdout;
 }
 
-const userIdOf = (page) => page.evaluate(() => JSON.parse(localStorage.session).userId);
 const messagesOn = (page) => page.getByRole("list", { name: "Messages" }).getByRole("listitem");
 
 test("a message from an offline phone is answered with the operator's command", async ({

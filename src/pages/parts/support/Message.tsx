@@ -33,7 +33,7 @@ export function Message({ id, fromSupport, text, sentAt, unsent, isNew }: Stored
     <li className={fromSupport ? "message" : "message own"}>
       <div className="spread">
         <strong>{fromSupport ? "Support" : "You"}</strong>
-        {isNew && <span className="badge consistent">New</span>}
+        {isNew && <span className="badge unread">New</span>}
         {unsent ? <span className="badge">{waiting}</span> : <span className="detail">{when}</span>}
       </div>
       <p className="typed" dir="auto">

@@ -24,9 +24,7 @@ export function SupportEntry(way: { to: string } | { onClick: () => void }) {
       <Row icon={chatbubbleOutline} {...way}>
         <span className="spread">
           <span>Support</span>
-          {unreadCount > 0 && (
-            <span className="badge consistent">{counted(unreadCount, "new reply", "new replies")}</span>
-          )}
+          {unreadCount > 0 && <span className="badge unread">{counted(unreadCount, "new reply", "new replies")}</span>}
         </span>
       </Row>
     </List>

@@ -31,3 +31,10 @@
   border-radius: 50%;
   background: var(--accent);
 }
+
+.badge.unread {
+  border-color: var(--accent-wash);
+  background: var(--accent-wash);
+  color: var(--accent);
+  font-weight: 600;
+}
