@@ -9,7 +9,7 @@ const config: CapacitorConfig = {
   // The oldest that the build targets. Without a page to show, Capacitor would only log that a web view is older.
   android: { minWebViewVersion: 111 },
   server: { errorPath: "cannot-start.html" },
-  plugins: { SystemBars: { initialViewportFitValueHint: "cover" } },
+  plugins: { SystemBars: { initialViewportFitValueHint: "cover" }, LocalNotifications: { smallIcon: "ic_reminder" } },
 };
 
 export default config;

@@ -76,6 +76,7 @@ export default defineConfig(({ mode }) => ({
         globPatterns: ["**/*.{js,css,html,svg,ttf}"],
         navigateFallbackDenylist: [/^\/api\//],
         clientsClaim: true,
+        importScripts: ["openFromReminder.js"],
       },
     }),
     mode !== "phone" && compression({ include: /\.(js|css|ttf)$/ }),

@@ -45,6 +45,7 @@ test("restarting the test locks no lesson again, and later lessons say to wait f
   await openNextLesson(phone, 1);
   await expect(phone.text("once you have your report")).toHaveCount(0);
   await openAllLessons(phone);
+  await phone.tap("12 more");
   await expect(lessonLinks(phone)).toHaveCount(17);
   await phone.tap("17. Regular meals");
   await expect(phone.text("One thing to do once you have your report")).toBeVisible();
@@ -80,6 +81,7 @@ test("lessons that could not be fetched say so, and arrive with the connection",
 test("the sample patient has lessons, some of them done", async ({ phone }) => {
   await phone.tap(/sample patient/);
   await openNextLesson(phone, 9);
+  await expect(phone.text("These are your own readings.")).toBeVisible();
   await openAllLessons(phone);
   await expect(phone.text("8 of 28 done")).toBeVisible();
   await phone.tap("Back");

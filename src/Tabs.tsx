@@ -5,6 +5,7 @@ import { Navigate, Route } from "react-router-dom";
 import { HomePage } from "./pages/Home/HomePage";
 import { deferred } from "./pages/parts/shell/deferred";
 import { HardwareBack } from "./pages/parts/shell/HardwareBack";
+import { PlannedReminders } from "./pages/parts/shell/PlannedReminders";
 import { ScreenTrail } from "./pages/parts/shell/ScreenTrail";
 import { UnreadDot } from "./pages/parts/support/UnreadDot";
 
@@ -21,6 +22,7 @@ const LessonsPage = deferred(async () => (await import("./pages/Lessons/LessonsP
 const LessonPage = deferred(async () => (await import("./pages/Lessons/LessonPage")).LessonPage);
 const TestPage = deferred(async () => (await import("./pages/Test/TestPage")).TestPage);
 const SettingsPage = deferred(async () => (await import("./pages/Settings/SettingsPage")).SettingsPage);
+const RemindersPage = deferred(async () => (await import("./pages/Settings/RemindersPage")).RemindersPage);
 const SupportPage = deferred(async () => (await import("./pages/SupportPage")).SupportPage);
 
 const TABS = [
@@ -50,11 +52,13 @@ export function Tabs() {
           <Route path="/home/progress" element={<ProgressPage />} />
           <Route path="/diary/calendar" element={<CalendarPage />} />
           <Route path="/report/earlier/:reportId" element={<EarlierReportPage />} />
+          <Route path="/settings/reminders" element={<RemindersPage />} />
           <Route path="/settings/support" element={<SupportPage />} />
           <Route path="*" element={<Navigate to="/home" replace />} />
         </IonRouterOutlet>
         <HardwareBack />
         <ScreenTrail />
+        <PlannedReminders />
         <IonTabBar slot="bottom">
           {TABS.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>

@@ -4,6 +4,7 @@ import "./theme.css";
 import { App } from "./App";
 import { reportCrash, watchForCrashes } from "./data/crashReports";
 import { setUpShell } from "./data/device/shell";
+import { loadReminders } from "./data/loadReminders";
 import { lastingSignalsLoaded } from "./data/store/lastingSignal";
 import { followLessons } from "./data/sync/lessonCache";
 import { followSession } from "./data/sync/schedule";
@@ -31,4 +32,5 @@ void lastingSignalsLoaded().then(() => {
   createRoot(document.getElementById("root")!, { onCaughtError }).render(<App />);
   followSession();
   followLessons();
+  void loadReminders().then((reminders) => reminders?.cancelRemindersWhenSignedOut());
 });

@@ -1,19 +1,23 @@
 import { readClock } from "./clock";
+import { usePatient } from "./patient";
 import type { ExampleKind } from "./schema/lesson";
-import { loadEvidence } from "./store/assessment";
+import { loadEvidenceOfDates } from "./store/assessment";
 import { useQuery } from "./store/session";
 import { assessEvidence } from "./therapy/assessDiary";
 import { exampleMeals } from "./therapy/exampleMeals";
 import { TEST_DAYS } from "./therapy/phase";
-import { DAY_MS } from "./time/calendar";
+import { addDays } from "./time/calendar";
 
-/** The patient's own recent meals that show a lesson's point. Empty if there are none, undefined while loading. */
-export const useExampleMeals = (kind: ExampleKind | undefined) =>
-  useQuery(
+/** The meals of the patient's test that show a lesson's point. Empty if there are none, undefined while loading. */
+export function useExampleMeals(kind: ExampleKind | undefined) {
+  const start = usePatient().testStart.date;
+  return useQuery(
     async (db) => {
       if (!kind) return [];
-      const { nowMs } = readClock();
-      return exampleMeals(kind, assessEvidence(await loadEvidence(db, nowMs - TEST_DAYS * DAY_MS, nowMs), nowMs));
+      const { nowMs, zone } = readClock();
+      const evidence = await loadEvidenceOfDates(db, zone, start, addDays(start, TEST_DAYS - 1));
+      return exampleMeals(kind, assessEvidence(evidence, nowMs));
     },
-    [kind],
+    [kind, start],
   );
+}

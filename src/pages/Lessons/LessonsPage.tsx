@@ -5,21 +5,25 @@ import { useLessons, type ListedLesson } from "../../data/lessons";
 import { LESSONS_NOT_REVIEWED, openingDay } from "../../data/text/lessons";
 import { BackButton } from "../parts/shell/Screen";
 import { TabScreen } from "../parts/shell/TabScreen";
-import { Disclosure, Group, List, Row } from "../parts/ui/Group";
+import { Disclosure, FirstFew, Group, Row } from "../parts/ui/Group";
 import { Loading } from "../parts/ui/States";
 import "./lessons.css";
 import { NotFetched } from "./NotFetched";
 
+const SHOWN_AT_FIRST = 5;
+
 function Readable({ title, lessons }: { title: string; lessons: ListedLesson[] }) {
   if (lessons.length === 0) return null;
   return (
-    <List title={title}>
-      {lessons.map(({ id, order, title, isDone }) => (
-        <Row key={id} to={`/home/lessons/${id}`} icon={isDone ? checkmark : undefined}>
-          {order}. {title}
-        </Row>
-      ))}
-    </List>
+    <Group title={title}>
+      <FirstFew items={lessons} count={SHOWN_AT_FIRST} moreLabel={`${lessons.length - SHOWN_AT_FIRST} more`}>
+        {({ id, order, title, isDone }) => (
+          <Row key={id} to={`/home/lessons/${id}`} icon={isDone ? checkmark : undefined}>
+            {order}. {title}
+          </Row>
+        )}
+      </FirstFew>
+    </Group>
   );
 }
 

@@ -11,6 +11,7 @@ import { SupportEntry } from "../parts/support/SupportEntry";
 import { Choices } from "../parts/ui/Choices";
 import { Cell, Disclosure, Facts, Group, Row } from "../parts/ui/Group";
 import { CrashReports } from "./CrashReports";
+import { RemindersRow } from "./RemindersRow";
 import { SyncState } from "./SyncState";
 
 export function SettingsPage() {
@@ -25,6 +26,7 @@ export function SettingsPage() {
         value={unit}
         onChange={(chosen) => attempt(setUnit(chosen))}
       />
+      <RemindersRow />
       <SupportEntry to="/settings/support" />
       <Group title="Medical history">
         <Disclosure label="Your answers">

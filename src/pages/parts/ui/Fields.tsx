@@ -14,7 +14,7 @@ export function Field({ name, label, hint, isLabelHidden, ...props }: FieldProps
 }
 
 /** The system's date or time picker. Its own way of writing the value is covered with the app's, so that screens agree. */
-function PickerField({ type, ...props }: TextProps & { type: "date" | "time" }) {
+export function PickerField({ type, ...props }: TextProps & { type: "date" | "time" }) {
   const text = useText(props);
   const { today } = useClock();
   // While a year is being typed it can have six digits, which no formatter takes.
