@@ -40,7 +40,7 @@ export function MonthGrid({ days, today, onPick }: Props) {
             onClick={() => onPick(date)}
           >
             {Number(date.slice(8))}
-            {!isAhead && <DayMark kind={kind}>{entry?.intensity}</DayMark>}
+            {!isAhead && <DayMark kind={kind} intensity={entry?.intensity} />}
             <span className="day-extras">
               {tookMedicine && <DayMark kind="medicine" />}
               {hasHeadache(entry) && entry?.period && <DayMark kind="period" />}

@@ -45,7 +45,9 @@
   background: var(--accent-wash);
 }
 
-.month-grid .day-mark {
+/* Part of the picture: as text it would join the day's number, which is what voice control calls the button. */
+.month-grid [data-intensity]::after {
+  content: attr(data-intensity);
   font-size: 13px;
   font-weight: 600;
   line-height: 1;

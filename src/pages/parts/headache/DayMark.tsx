@@ -4,10 +4,8 @@ import { DAY_KINDS, type DayKind } from "../../../data/therapy/headache/days";
 import "./headache.css";
 
 /** Told apart by shape alone: a full square, a half-filled one, a dash, a dotted outline, a capsule and a dot. */
-export const DayMark = ({ kind, children }: { kind: DayKind | "medicine" | "period"; children?: ReactNode }) => (
-  <span className="day-mark" data-mark={kind} aria-hidden="true">
-    {children}
-  </span>
+export const DayMark = ({ kind, intensity }: { kind: DayKind | "medicine" | "period"; intensity?: number | null }) => (
+  <span className="day-mark" data-mark={kind} data-intensity={intensity} aria-hidden="true" />
 );
 
 export function MarkLegend({ children }: { children?: ReactNode }) {
