@@ -1,0 +1,58 @@
+import { TEST_CODE } from "../server/testing/testServer";
+import { putDatabase, VERSION_1 } from "../src/data/store/testing/version1";
+import { pdfText } from "./support/diaries";
+import { expect, test } from "./support/fixtures";
+import { day, newAddress } from "./support/Phone";
+
+/** Puts on the phone what release 0.1.0 left there, under a new address, and opens the app on it. */
+async function upgrade(phone, request, database = VERSION_1.database) {
+  const email = newAddress();
+  await request.post("/api/auth/otp", { data: { email } });
+  const { token, user } = await (await request.post("/api/auth/verify", { data: { email, code: TEST_CODE } })).json();
+  await phone.page.evaluate(putDatabase, { ...database, name: `diary:${email}` });
+  await phone.page.evaluate((json) => (localStorage.session = json), JSON.stringify({ email, userId: user.id, token }));
+  await phone.setClock(`${day(15)}T10:00`);
+  await phone.page.reload();
+  return email;
+}
+
+test("a 0.1.0 phone opens whole, and its report and unsent entries reach another phone", async ({
+  phone,
+  page,
+  request,
+  anotherPhone,
+}) => {
+  const email = await upgrade(phone, request);
+  await expect(phone.text("Week 1 of 12")).toBeVisible();
+  await expect(phone.text("Migraine day, intensity 7 of 10")).toBeVisible();
+  for (const tab of ["Home", "Diary", "Glucose", "Settings", "Report"]) {
+    await page.goto(`/${tab.toLowerCase()}`);
+    await expect(page.getByRole("heading", { level: 1 })).toHaveText([tab]);
+  }
+  expect(await pdfText(await phone.download("Export it as it is"))).toMatch(/żurek.*3000/);
+  await phone.syncNow();
+
+  const other = await anotherPhone();
+  await other.setClock(`${day(15)}T10:00`);
+  await other.signIn(email);
+  await other.syncNow();
+  const { meals, readings, migraineDays, reports, recommendations, history, testStart } = VERSION_1.exported;
+  for (const one of [phone, other]) {
+    const kept = { meals, readings, migraineDays, reports, recommendations, history, testStart };
+    expect(await one.exportedData()).toMatchObject(kept);
+  }
+});
+
+test("a patient who upgrades before her report goes on to it without a question", async ({ phone, request }) => {
+  const { stores } = VERSION_1.database;
+  await upgrade(phone, request, {
+    ...VERSION_1.database,
+    stores: { ...stores, report: { ...stores.report, rows: [] } },
+  });
+  await expect(phone.text("8 meals rated")).toBeVisible();
+  await phone.tap("Go to your report");
+  await phone.makeReport();
+  await phone.goTo("Home");
+  await phone.tap("My diet");
+  await expect(phone.text("What to eat tomorrow")).toBeVisible();
+});
