@@ -18,7 +18,7 @@ import { SAMPLE_DAYS, sampleHeadaches, sampleWeeks } from "./sampleWeeks";
 
 const ANSWERS: Omit<History, "completedAt"> = {
   ...SAMPLE_ANSWERS,
-  name: "Alex Sample",
+  name: "Sample Patient",
   birthDate: "1991-04-12",
   sex: "female",
   otherHeadacheDaysPerMonth: 3,

@@ -57,7 +57,7 @@ export type Edit = z.infer<typeof editSchema>;
 export const lineageSchema = list(editSchema, 400);
 
 /** A tombstone keeps nothing of its record, except that an undone import left it. */
-export type TombstoneData = { undone: true } | null;
+type TombstoneData = { undone: true } | null;
 
 export type Content<K extends Kind> = { deleted: false; data: DataOf<K> } | { deleted: true; data: TombstoneData };
 

@@ -1,5 +1,5 @@
 import { addDays, wallClock } from "../time/calendar";
-import { LOCALE, once } from "./words";
+import { listed, LOCALE, once } from "./words";
 
 /** A calendar date or a time of day belongs to no zone, so it is read and written as UTC. */
 function formatter(options: Intl.DateTimeFormatOptions) {
@@ -20,11 +20,18 @@ export const weekdayAndDate = (date: string) => `${weekday(date)} ${dayAndMonth(
 
 const isSameYear = (a: string, b: string) => a.slice(0, 4) === b.slice(0, 4);
 
+/** With the year only if it is not this one. */
+export const weekdayAndYear = (date: string, today: string) =>
+  isSameYear(date, today) ? weekdayAndDate(date) : `${weekday(date)} ${fullDate(date)}`;
+
 export function dayName(date: string, today: string) {
   if (date === today) return "Today";
-  if (date === addDays(today, -1)) return "Yesterday";
-  return isSameYear(date, today) ? weekdayAndDate(date) : `${weekday(date)} ${fullDate(date)}`;
+  return date === addDays(today, -1) ? "Yesterday" : weekdayAndYear(date, today);
 }
+
+/** Dates in order, each year named once, after its last. */
+export const dateList = (dates: readonly string[]) =>
+  listed(dates.map((date, index) => (isSameYear(date, dates[index + 1] ?? "") ? dayAndMonth : fullDate)(date)));
 
 export function dateRange(from: string, to: string) {
   if (from === to) return fullDate(to);

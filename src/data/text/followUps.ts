@@ -3,15 +3,14 @@ import { formatGlucoseWithUnit, type Unit } from "../schema/units";
 import type { FollowUp } from "../therapy/followUps";
 import { MEDICINE_WINDOW_DAYS } from "../therapy/headache/medicineDays";
 import { HIGH_FROM_MGDL, LOW_BELOW_MGDL } from "../therapy/unusualGlucose";
-import { dayAndMonth } from "./dates";
+import { dateList } from "./dates";
 import { medicineUseText, OVERUSE_EXPLAINED } from "./medicines";
-import { listed } from "./words";
 
 const DAYS_NAMED = 5;
 
 function someDays(dates: string[]) {
-  const named = dates.slice(-DAYS_NAMED).map(dayAndMonth);
-  return dates.length > DAYS_NAMED ? `${dates.length} days, most recently ${listed(named)}` : listed(named);
+  const named = dateList(dates.slice(-DAYS_NAMED));
+  return dates.length > DAYS_NAMED ? `${dates.length} days, most recently ${named}` : named;
 }
 
 function unusualGlucose({ low, high }: OffScaleDays, unit: Unit) {

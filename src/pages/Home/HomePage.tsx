@@ -28,6 +28,9 @@ export function HomePage() {
           <HeadacheBlock date={today} title="How is your head?">
             <WeekQuestion />
           </HeadacheBlock>
+          <AllergyNote />
+          <DoctorNotes />
+          <RefusalNote />
           <List>
             {!report && (
               <Row icon={flaskOutline} to="/home/test">
@@ -44,9 +47,6 @@ export function HomePage() {
               Progress
             </Row>
           </List>
-          <AllergyNote />
-          <DoctorNotes />
-          <RefusalNote />
         </>
       )}
     </TabScreen>

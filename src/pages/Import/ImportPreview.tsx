@@ -94,7 +94,7 @@ function Curve({ preview: { shownSamples, unit } }: { preview: Preview }) {
     <Group>
       <ChartFigure
         samples={shownSamples}
-        mealTimesMs={[]}
+        meals={[]}
         ticks={[firstMs, lastMs].map((atMs) => ({ atMs, label: moment(atMs) }))}
         unit={unit}
       />

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from "react";
 import { formatGlucose, formatGlucoseWithUnit } from "../../../data/schema/units";
 import { counted } from "../../../data/text/words";
 import { deferred } from "../shell/deferred";
@@ -6,7 +7,7 @@ import type { GlucoseChartProps } from "./GlucoseChart";
 const GlucoseChart = deferred(async () => (await import("./GlucoseChart")).GlucoseChart);
 
 /** A glucose chart with its text equivalent. It needs at least one sample. */
-export function ChartFigure({ mealsText, ...chart }: Omit<GlucoseChartProps, "description"> & { mealsText?: string }) {
+export function ChartFigure({ children, ...chart }: PropsWithChildren<Omit<GlucoseChartProps, "description">>) {
   const values = chart.samples.map((sample) => sample.valueMgdl);
   const lowest = formatGlucose(
     values.reduce((a, b) => Math.min(a, b)),
@@ -23,12 +24,8 @@ export function ChartFigure({ mealsText, ...chart }: Omit<GlucoseChartProps, "de
         <GlucoseChart {...chart} description={`Glucose chart: ${summary}`} />
       </div>
       <figcaption className="detail">
+        {children}
         <p>{summary}</p>
-        {mealsText && (
-          <p>
-            <span className="meal-marker" /> {mealsText}
-          </p>
-        )}
       </figcaption>
     </figure>
   );

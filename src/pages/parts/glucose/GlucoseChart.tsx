@@ -5,6 +5,7 @@ import { fromMgdl, type Unit } from "../../../data/schema/units";
 import type { Sample } from "../../../data/schema/vocabulary";
 import { MAX_GAP_MIN } from "../../../data/therapy/rating";
 import { MINUTE_MS } from "../../../data/time/calendar";
+import { MEAL_MARKS_HEIGHT, mealMarks, type MealMark, type MealMarkOptions } from "./mealMarks";
 
 ChartJs.register(LineController, LineElement, PointElement, LinearScale);
 
@@ -38,7 +39,7 @@ function thinned(samples: readonly Sample[]) {
 
 export interface GlucoseChartProps {
   samples: readonly Sample[];
-  mealTimesMs: number[];
+  meals: MealMark[];
   /** The labelled times, in order. The first and the last are the ends of the axis. */
   ticks: { atMs: number; label: string }[];
   unit: Unit;
@@ -46,7 +47,7 @@ export interface GlucoseChartProps {
   description: string;
 }
 
-export function GlucoseChart({ samples, mealTimesMs, ticks, unit, description }: GlucoseChartProps) {
+export function GlucoseChart({ samples, meals, ticks, unit, description }: GlucoseChartProps) {
   const theme = useThemeValue();
   const shown = thinned(samples);
   const [min, max] = [ticks[0]!.atMs, ticks.at(-1)!.atMs];
@@ -56,11 +57,24 @@ export function GlucoseChart({ samples, mealTimesMs, ticks, unit, description }:
 
   const labels = { color: theme("--soft-ink"), font: { family: theme("--ion-font-family"), size: 12 } };
   const axis = { type: "linear", grid: { color: theme("--hairline") }, border: { display: false } } as const;
+  const marks: MealMarkOptions = {
+    meals,
+    colours: {
+      green: theme("--green"),
+      amber: theme("--amber"),
+      red: theme("--red"),
+      unrated: labels.color,
+      ink: theme("--ink"),
+    },
+    font: `${labels.font.size}px ${labels.font.family}`,
+  };
   const options: ChartOptions<"line"> = {
     animation: false,
     parsing: false,
     events: [],
     maintainAspectRatio: false,
+    layout: { padding: { top: meals.length > 0 ? MEAL_MARKS_HEIGHT : 0 } },
+    plugins: { [mealMarks.id]: marks },
     scales: {
       x: {
         ...axis,
@@ -75,7 +89,6 @@ export function GlucoseChart({ samples, mealTimesMs, ticks, unit, description }:
         suggestedMax: fromMgdl(USUAL_AXIS_MGDL.to, unit),
         ticks: { ...labels, maxTicksLimit: 7 },
       },
-      meals: { type: "linear", axis: "y", display: false, min: 0, max: 1 },
     },
   };
 
@@ -98,21 +111,13 @@ export function GlucoseChart({ samples, mealTimesMs, ticks, unit, description }:
     showLine: false,
     pointRadius: 2.5,
   };
-  const meals = {
-    label: "meals",
-    data: mealTimesMs.map((x) => ({ x, y: 0.04 })),
-    yAxisID: "meals",
-    showLine: false,
-    pointStyle: "rect",
-    pointRadius: 6,
-    backgroundColor: theme("--ink"),
-  };
 
   return (
     <Chart
       type="line"
       options={options}
-      data={{ datasets: [line, dots, meals].filter(({ data }) => data.length > 0) }}
+      plugins={[mealMarks]}
+      data={{ datasets: [line, dots].filter(({ data }) => data.length > 0) }}
       role="img"
       aria-label={description}
     />

@@ -5,12 +5,7 @@ import type { Rating } from "../../../data/schema/vocabulary";
 import { formatIauc, iaucUnit } from "../../../data/text/findings";
 import { RATING_LABELS } from "../../../data/text/meals";
 import "./rating.css";
-
-const SHAPES: Record<Rating, string> = {
-  green: "M6 1a5 5 0 1 0 0 10A5 5 0 0 0 6 1z",
-  amber: "M6 0l6 6-6 6-6-6z",
-  red: "M6 .5 12 11H0z",
-};
+import { SHAPES } from "./shapes";
 
 export const RatingShape = ({ rating }: { rating: Rating }) => (
   <svg className={`shape ${rating}`} viewBox="0 0 12 12" aria-hidden="true">

@@ -257,14 +257,12 @@ strong {
 
 .chart {
   position: relative;
-  height: 200px;
+  height: 230px;
 }
 
-.meal-marker {
-  display: inline-block;
-  width: 9px;
-  height: 9px;
-  background: var(--ink);
+.chart + figcaption {
+  display: grid;
+  gap: 4px;
 }
 
 .with-action {

@@ -1,0 +1,53 @@
+import type { Plugin } from "chart.js";
+import type { Rating } from "../../../data/schema/vocabulary";
+import { windowEndMs } from "../../../data/therapy/rating";
+import { SHAPES } from "../meals/shapes";
+
+export interface MealMark {
+  atMs: number;
+  name: string;
+  /** Null while it is hidden or missing. */
+  rating: Rating | null;
+}
+
+export interface MealMarkOptions {
+  meals: MealMark[];
+  colours: Record<Rating | "unrated" | "ink", string>;
+  font: string;
+}
+
+/** Neighbours take turns between the lines, which gives each name room up to the next meal but one. */
+const LINES = 2;
+const LINE_HEIGHT = 17;
+const SHAPE_WIDTH = 15;
+
+export const MEAL_MARKS_HEIGHT = LINES * LINE_HEIGHT;
+
+function shortened(context: CanvasRenderingContext2D, name: string, width: number) {
+  const fits = (text: string) => context.measureText(text).width <= width;
+  if (fits(name)) return name;
+  const letters = [...name];
+  while (letters.length > 0 && !fits(`${letters.join("")}…`)) letters.pop();
+  return letters.length > 0 ? `${letters.join("").trimEnd()}…` : "";
+}
+
+/** Shades each meal's two hours, and writes its rating's shape and its name above them. */
+export const mealMarks: Plugin<"line", MealMarkOptions> = {
+  id: "mealMarks",
+  beforeDatasetsDraw({ ctx, chartArea, scales, width }, _args, { meals, colours, font }) {
+    const xOf = (atMs: number) => Math.min(chartArea.right, scales.x!.getPixelForValue(atMs));
+    meals.forEach(({ atMs, name, rating }, index) => {
+      const [left, top] = [xOf(atMs), (index % LINES) * LINE_HEIGHT];
+      const next = meals[index + LINES];
+      ctx.save();
+      ctx.translate(left, top);
+      ctx.fillStyle = colours[rating ?? "unrated"];
+      ctx.fill(new Path2D(SHAPES[rating ?? "unrated"]));
+      ctx.globalAlpha = 0.14;
+      ctx.fillRect(0, LINE_HEIGHT - 2, xOf(windowEndMs(atMs)) - left, chartArea.bottom - top - LINE_HEIGHT + 2);
+      Object.assign(ctx, { globalAlpha: 1, fillStyle: colours.ink, font, textBaseline: "middle" });
+      ctx.fillText(shortened(ctx, name, (next ? xOf(next.atMs) - 4 : width) - left - SHAPE_WIDTH), SHAPE_WIDTH, 7);
+      ctx.restore();
+    });
+  },
+};
