@@ -1,3 +1,4 @@
+import { EIGHT_MEALS, enterMeals } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
 import { day } from "./support/Phone";
 import { cameraJpeg, LOCATION, logPhoto, photoOn, pickPhoto } from "./support/photos";
@@ -108,4 +109,20 @@ test("a file that is no picture is refused, and the meal saves without it", asyn
   await expect(page.getByRole("alert")).toContainText("cannot read this file as a picture");
   await phone.closeSheet("Save");
   expect(await phone.exportedData()).toMatchObject({ meals: [{ items: [{ name: "Toast" }] }], photos: [] });
+});
+
+test("a meal's photo stands beside the evidence that it gave", async ({ phone, page }) => {
+  await phone.startTest();
+  await enterMeals(phone, EIGHT_MEALS);
+  await phone.makeReport();
+  await phone.goTo("Diary");
+  await phone.fill("Day", day(3));
+  await phone.openSheet(/Cornflakes/);
+  await pickPhoto(phone, await cameraJpeg(phone));
+  await expect(photoOn(phone)).toBeVisible();
+  await phone.closeSheet("Save");
+  await page.goto("/home/diet");
+  await phone.tap(/^Cornflakes/);
+  await page.getByRole("article").last().scrollIntoViewIfNeeded();
+  await expect(page.getByRole("article").filter({ has: photoOn(phone) })).toHaveText(/Wed 3 Mar/);
 });

@@ -3,6 +3,7 @@ import { writeLibreView, sensorSeries } from "../../src/data/import/testing/writ
 import { EIGHT_MEALS, enterMeals } from "./diaries";
 import { fileQuestions } from "./fileTour";
 import { day, newAddress, type Phone } from "./Phone";
+import { cameraJpeg, photoOn, pickPhoto } from "./photos";
 import { startOfWeek } from "./weeks";
 
 type Look = (name: string) => Promise<void>;
@@ -86,6 +87,9 @@ async function firstDay(phone: Phone, look: Look) {
   await phone.setClock(`${day(1)}T12:30`);
   await phone.fillMeal(["Lentil soup", "Rye bread"]);
   await look("log-meal");
+  await pickPhoto(phone, await cameraJpeg(phone));
+  await expect(photoOn(phone)).toBeVisible();
+  await look("meal-photo");
   await phone.tap("Taken as rye bread. Change");
   await look("correct-food");
   await phone.closeSheet("Save");

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { calendarDate, count, filledText, instant, list, text, timeZone, valueMgdl } from "./fields";
+import { MAX_SPANS } from "./protocol";
 import { MEAL_TYPES } from "./vocabulary";
 
 /** Where an entry was made. It keeps that place's day and clock time. One without follows the phone's zone. */
@@ -46,8 +47,6 @@ export const MAX_DAYS = 10_000;
 /** Days on which a file said Low or High, or held a value outside the accepted range. */
 export const offScaleDaysSchema = z.object({ low: list(calendarDate, MAX_DAYS), high: list(calendarDate, MAX_DAYS) });
 export type OffScaleDays = z.infer<typeof offScaleDaysSchema>;
-
-export const MAX_SPANS = 100;
 
 export const importSchema = z.object({
   importedAt: instant,

@@ -9,6 +9,9 @@ export const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
 /** What a new phone gives as `lacksBefore`. It sorts after every imported reading's id, which begins with its year. */
 export const LACKS_ALL = "all";
 
+/** The most stretches of readings that an import records. */
+export const MAX_SPANS = 100;
+
 export const LOWEST_STAMP = "1970-01-01T00:00:00.000Z";
 
 /** 401: the token belonged to an account that has been deleted. */

@@ -1,6 +1,6 @@
-import { MAX_SPANS, type OffScaleDays } from "../schema/diary";
+import type { OffScaleDays } from "../schema/diary";
 import { importedReadingId } from "../schema/ids";
-import { LOWEST_STAMP } from "../schema/protocol";
+import { LOWEST_STAMP, MAX_SPANS } from "../schema/protocol";
 import type { StoredRecord } from "../schema/records";
 import type { Sample } from "../schema/vocabulary";
 import { DAY_MS, MINUTE_MS, startOfDate, toInstant } from "../time/calendar";

@@ -41,7 +41,7 @@ ion-button[data-kind="danger"] {
   cursor: pointer;
 }
 
-:is(.row, .icon-button, .chip, .tick):active {
+:is(.row, .icon-button, .chip):active {
   background: var(--accent-wash);
 }
 
@@ -192,25 +192,6 @@ ion-item.problem > ion-icon {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-}
-
-.tick {
-  display: flex;
-  align-items: center;
-  gap: 10px;
-  cursor: pointer;
-}
-
-.tick input {
-  flex: none;
-  width: 20px;
-  height: 20px;
-  margin: 0;
-}
-
-.tick {
-  min-height: 48px;
-  padding: 11px 14px;
 }
 
 progress {
