@@ -21,7 +21,7 @@ const compileEagerly: Plugin = {
 };
 
 /** Files that use only such Ionic components as share no React context with the rest. */
-const USES_STANDALONE_IONIC = /pages\/parts\/\w+\/(Fields|LongField|Choices|Tick|Modal)\.tsx$/;
+const USES_STANDALONE_IONIC = /pages\/parts\/\w+\/(Fields|LongField|Choices|Tick|Modal|Alert)\.tsx$/;
 
 /**
  * Ionic's React package is one module, so every component that any screen uses would be in the first load. These files

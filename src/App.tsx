@@ -3,6 +3,7 @@ import { useSession } from "./data/account";
 import { deferred } from "./pages/parts/shell/deferred";
 import { ErrorBoundary } from "./pages/parts/shell/ErrorBoundary";
 import { Gate } from "./pages/parts/shell/Gate";
+import { Questions } from "./pages/parts/shell/Questions";
 import { Screen } from "./pages/parts/shell/Screen";
 import { Toasts } from "./pages/parts/shell/Toasts";
 
@@ -16,13 +17,15 @@ export function App() {
     <IonApp>
       <ErrorBoundary frame={Screen}>
         <Toasts>
-          {session ? (
-            <SignedIn key={session.email} />
-          ) : (
-            <Gate>
-              <WelcomePage />
-            </Gate>
-          )}
+          <Questions>
+            {session ? (
+              <SignedIn key={session.email} />
+            ) : (
+              <Gate>
+                <WelcomePage />
+              </Gate>
+            )}
+          </Questions>
         </Toasts>
       </ErrorBoundary>
     </IonApp>

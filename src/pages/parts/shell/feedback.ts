@@ -1,30 +1,18 @@
-import { useIonAlert } from "@ionic/react";
 import { createContext, useContext, useState } from "react";
 import { describeFailure } from "../../../data/failure";
 
-interface Confirmation {
+export interface Confirmation {
   question: string;
   detail?: string;
   yes: string;
   no?: string;
 }
 
-export function useConfirm() {
-  const [present] = useIonAlert();
-  return ({ question, detail, yes, no = "Cancel" }: Confirmation) =>
-    new Promise<boolean>((resolve) => {
-      void present({
-        header: question,
-        message: detail,
-        cssClass: "confirmation",
-        buttons: [
-          { text: no, role: "cancel" },
-          { text: yes, role: "destructive" },
-        ],
-        onDidDismiss: (event) => resolve(event.detail.role === "destructive"),
-      });
-    });
-}
+export type Confirm = (confirmation: Confirmation) => Promise<boolean>;
+
+export const ConfirmContext = createContext<Confirm | null>(null);
+
+export const useConfirm = () => useContext(ConfirmContext)!;
 
 export type Undo = () => Promise<unknown>;
 

@@ -1,0 +1,23 @@
+import { IonAlert } from "@ionic/react";
+import type { Confirmation } from "./feedback";
+
+/** In a file of its own, so that Ionic's alert can stay out of the first load. */
+export const Alert = ({
+  question,
+  detail,
+  yes,
+  no = "Cancel",
+  onAnswer,
+}: Confirmation & { onAnswer: (isYes: boolean) => void }) => (
+  <IonAlert
+    isOpen
+    header={question}
+    message={detail}
+    cssClass="confirmation"
+    buttons={[
+      { text: no, role: "cancel" },
+      { text: yes, role: "destructive" },
+    ]}
+    onDidDismiss={({ detail: { role } }) => onAnswer(role === "destructive")}
+  />
+);
