@@ -70,7 +70,9 @@ test("a forecast comes only after the test, and learns from later readings", asy
   await phone.fillMeal(["Water"]);
   await expect(phone.text("Too slight to count as a meal")).toBeVisible();
   await type("Salmon");
-  await expect(phone.text("When to measure")).toBeVisible();
+  await expect(phone.text("Too slight to count as a meal")).toHaveCount(0);
+  // Long enough for a forecast to appear, if there were one.
+  await page.waitForTimeout(1000);
   await expect(forecast).toHaveCount(0);
   await type("Water");
   await phone.closeSheet("Save");
