@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { filledText } from "./fields";
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 
 export const messageFormSchema = z.object({ text: filledText(MAX_MESSAGE_LENGTH, "Write your message first.") });
 
