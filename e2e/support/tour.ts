@@ -4,6 +4,7 @@ import { EIGHT_MEALS, enterMeals } from "./diaries";
 import { fileQuestions } from "./fileTour";
 import { day, newAddress, type Phone } from "./Phone";
 import { cameraJpeg, photoOn, pickPhoto } from "./photos";
+import { writeToSupport } from "./supportTour";
 import { startOfWeek } from "./weeks";
 
 type Look = (name: string) => Promise<void>;
@@ -14,6 +15,7 @@ export async function tour(phone: Phone, look: Look) {
   await firstDay(phone, look);
   await importing(phone, look);
   await results(phone, look);
+  await writeToSupport(phone, look);
   await laterWeeks(phone, look);
 }
 
