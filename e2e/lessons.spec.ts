@@ -44,8 +44,12 @@ test("restarting the test locks no lesson again, and later lessons say to wait f
   await openOn(phone, await seedPatient(server, 17, [restartedOn(16)]), 17);
   await openNextLesson(phone, 1);
   await expect(phone.text("once you have your report")).toHaveCount(0);
+  await finishLesson(phone);
+  await phone.tap("Next: Measuring well");
+  await expectScreen(phone, "Lesson 2");
+  await expect(phone.text("The most useful reading")).toBeInViewport();
   await openAllLessons(phone);
-  await phone.tap("12 more");
+  await phone.tap("11 more");
   await expect(lessonLinks(phone)).toHaveCount(17);
   await phone.tap("17. Regular meals");
   await expect(phone.text("One thing to do once you have your report")).toBeVisible();

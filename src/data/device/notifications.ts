@@ -1,7 +1,7 @@
 import { Capacitor } from "@capacitor/core";
 import { LocalNotifications } from "@capacitor/local-notifications";
 
-export interface PlannedNotification {
+interface PlannedNotification {
   /** A 32-bit number. Android takes a shown notification away when its id is planned again. */
   id: number;
   atMs: number;

@@ -58,7 +58,7 @@ function Reader({ lesson, next }: Props) {
       <Group note={LESSONS_NOT_REVIEWED}>
         <Disclosure label="Sources">
           <Cell>
-            <ul className="bullets detail">
+            <ul className="bullets detail sources">
               {lesson.sources.map((source) => (
                 <li key={source}>{source}</li>
               ))}

@@ -93,3 +93,8 @@
   flex: none;
   font-size: 20px;
 }
+
+/* A DOI has no place to break. */
+.sources {
+  overflow-wrap: anywhere;
+}
