@@ -109,6 +109,9 @@ test("from Welcome to a meal, a reading and a migraine day by keyboard alone", a
   await type("Height in cm", "1,70");
   await type("Weight in kg", "70\n");
 
+  await press("button", /finger-prick meter/);
+  await type("How many unused strips do you have?", "50\n");
+  await expect(phone.sheet).toHaveCount(0);
   await press("button", "Log meal");
   await type("Food or drink", "Eggs\n");
   await type("Food or drink 2", "Tea");

@@ -6,11 +6,14 @@ import { addressesWithDiary, databaseName, session, welcomeNotice, type Session 
 import { createStoredSignal, useSignal } from "./store/signal";
 import { api } from "./sync/api";
 import { ApiError } from "./sync/apiError";
-import { errands, leave, removeDiary, runErrands } from "./sync/leaving";
+import { errands, isDeletionConfirmed, leave, removeDiary, runErrands } from "./sync/leaving";
 
 export const useSession = () => useSignal(session);
 
-export const useWelcomeNotice = () => useSignal(welcomeNotice);
+export function useWelcomeNotice() {
+  const stored = useSignal(welcomeNotice);
+  return useSignal(isDeletionConfirmed) ? "deleted" : stored;
+}
 
 /** Kept from the last time that the server answered, so that the support address is there offline too. */
 export const serverInfo = createStoredSignal<Omit<HealthReply, "status">>("server");

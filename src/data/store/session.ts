@@ -10,9 +10,7 @@ export type Session = { email: string; userId: string; token: string } | { email
 export const session = createLastingSignal<Session>("session");
 
 /** What Welcome has to say about the end of the last session. */
-export const welcomeNotice = createStoredSignal<"expired" | "deleted" | "deletedElsewhere" | "deletionRefused">(
-  "notice",
-);
+export const welcomeNotice = createStoredSignal<"expired" | "deletedElsewhere" | "deletionRefused">("notice");
 
 const DIARY_PREFIX = "diary:";
 

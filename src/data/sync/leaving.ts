@@ -2,6 +2,7 @@ import { Dexie } from "dexie";
 import { removeSharedFiles } from "../device/files";
 import { createLastingSignal } from "../store/lastingSignal";
 import { databaseName, session, welcomeNotice, type Session } from "../store/session";
+import { createSignal } from "../store/signal";
 import { api } from "./api";
 import { ApiError } from "./apiError";
 import { keepTrying } from "./retrying";
@@ -14,6 +15,10 @@ interface Errand {
 }
 
 export const errands = createLastingSignal<Errand[]>("errands");
+
+/** Not stored: the next person to open the app must not learn that someone had an account. */
+export const isDeletionConfirmed = createSignal(false);
+session.subscribe(() => isDeletionConfirmed.set(false));
 
 function update({ id }: Errand, done: Partial<Errand>) {
   const left = (errands.get() ?? [])
@@ -37,7 +42,7 @@ async function tellServer() {
     const { action, token } = errand.request;
     try {
       await api[action](token);
-      if (action === "deleteAccount" && !session.get()) welcomeNotice.set("deleted");
+      if (action === "deleteAccount" && !session.get()) isDeletionConfirmed.set(true);
     } catch (error) {
       // Only a dead token is final. Anything else is tried again, until the server has confirmed.
       if (!(error instanceof ApiError) || error.status !== 401) throw new Error("Not confirmed yet.", { cause: error });
