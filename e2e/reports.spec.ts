@@ -99,6 +99,7 @@ test("during a new test the last report can be updated, and no meal is in both t
   expect(await exportedText(phone)).toMatch(/Entries up to 29 Mar 2027.*1 Mar to 15 Mar 2027/);
 
   await phone.goTo("Home");
+  await phone.tap(/^I wear a sensor/);
   await phone.tap("Go to your report");
   await phone.tap("Finish and make my report");
   await expect(phone.text("Glucose test, 15 Mar to 28 Mar 2027")).toBeVisible();
