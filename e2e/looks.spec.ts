@@ -1,0 +1,23 @@
+import { expect, test } from "./support/fixtures";
+
+test("Welcome's curve is a line from the first frame, before any other screen's styles have come", async ({ page }) => {
+  await page.route(/\/assets\/(?!index|Welcome|useText|fields)[\w-]+\.css$/, () => undefined);
+  await page.goto("/");
+  await expect(page.locator(".motif .line")).toHaveCSS("fill", "none");
+});
+
+test.describe("on an American phone", () => {
+  test.use({ locale: "en-US" });
+
+  test("a form writes its time and its day as the Diary does", async ({ phone }) => {
+    await phone.startTest();
+    await phone.setClock("2027-03-05T19:05");
+    await phone.openSheet("Log meal");
+    await phone.fill("Date", "2027-03-02");
+    const shown = () =>
+      phone.sheet
+        .locator("[data-picker] .native-wrapper")
+        .evaluateAll((fields) => fields.map((field) => getComputedStyle(field, "::after").content));
+    await expect.poll(shown).toEqual([expect.stringMatching(/^"7:05\spm"$/i), '"Tue 2 Mar"']);
+  });
+});
