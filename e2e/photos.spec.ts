@@ -123,6 +123,7 @@ test("a meal's photo stands beside the evidence that it gave", async ({ phone, p
   await phone.closeSheet("Save");
   await page.goto("/home/diet");
   await phone.tap(/^Cornflakes/);
+  await phone.tap("The meals behind this");
   await page.getByRole("article").last().scrollIntoViewIfNeeded();
   await expect(page.getByRole("article").filter({ has: photoOn(phone) })).toHaveText(/Wed 3 Mar/);
 });
