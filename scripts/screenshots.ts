@@ -4,7 +4,7 @@ import { findChromium } from "./chromium.js";
 
 const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage({ viewport: { width: 390, height: 780 }, deviceScaleFactor: 1.5, locale: "en-GB" });
-const tap = (role: "button" | "tab", name: string) => page.getByRole(role, { name }).click();
+const tap = (role: "button" | "link" | "tab", name: string) => page.getByRole(role, { name }).click();
 
 async function save(name: string, colorScheme: "light" | "dark") {
   await page.emulateMedia({ colorScheme });
@@ -15,14 +15,13 @@ async function save(name: string, colorScheme: "light" | "dark") {
 
 await page.goto(process.argv[2] ?? "http://127.0.0.1:3000");
 await tap("button", "sample patient");
-await page.getByText("Your results are in").waitFor();
+await page.getByText("Week 9 of 12").waitFor();
 await save("home", "light");
-await tap("tab", "Diary");
-await tap("button", "Previous day");
-await save("diary", "dark");
-await tap("tab", "Glucose");
-await tap("button", "Go to the readings");
-await save("glucose", "light");
+await tap("link", "My diet");
+await save("diet", "dark");
+await tap("button", "Back");
+await tap("link", "Progress");
+await save("progress", "light");
 await tap("tab", "Report");
 await save("report", "dark");
 await browser.close();
