@@ -47,7 +47,10 @@ function isSmallAndStorable(fields: object) {
 export function parseChange(input: unknown): { change: Change } | { message: string } {
   const envelope = envelopeSchema.safeParse(input, withPlainMessages);
   if (!envelope.success) return { message: describe(envelope.error) };
-  const { deleted, data, ...name } = envelope.data;
+  const { deleted, data, lineage, ...key } = envelope.data;
+  // A program that edits a pulled record sends its lineage back under a new stamp. That lineage lacks the edit.
+  const isOwnLineage = lineage?.some(({ stampMs }) => stampMs === Date.parse(key.updatedAt));
+  const name = isOwnLineage ? { ...key, lineage } : key;
   if (deleted) return { change: { ...name, deleted, data: undoneSchema.safeParse(data).data ?? null } };
 
   const parsed = dataSchemas[name.kind].safeParse(data, withPlainMessages);

@@ -113,3 +113,17 @@ test("a program that writes whole records replaces what it names, and leaves the
   await phone.sync();
   expect(await allEntries(phone.db, "meal")).toEqual([{ ...meal("m", "Egg").data, id: "m", zone: "Europe/Berlin" }]);
 });
+
+test("a program that edits a pulled record and sends all of it back is heard", async () => {
+  const phone = await newPhone(server.url, `${randomUUID()}@example.org`);
+  await eat("Toast")(phone.db);
+  await phone.sync();
+  const [pulled] = (await phone.exchange([], null)).serverChanges;
+  await phone.exchange([{ ...pulled, ...meal("m", "Egg", "2998-01-01T00:00:00.000Z") }], null);
+  await phone.sync();
+  expect((await allEntries(phone.db, "meal"))[0].items).toMatchObject([{ name: "Egg" }]);
+
+  await phone.exchange([{ ...meal("m", "Rice", "2999-01-01T00:00:00.000Z"), lineage: [] }], null);
+  await phone.sync();
+  expect((await allEntries(phone.db, "meal"))[0].items).toMatchObject([{ name: "Rice" }]);
+});
