@@ -64,7 +64,7 @@ test("50 strips give a report with advice", async ({ phone, page }) => {
 
   await phone.tap(/^Your test/);
   await expect(phone.text("2 strips left")).toBeVisible();
-  await expect(phone.text("✓ Measured 2 times")).toHaveCount(4);
+  await expect(phone.text("✓ Measured twice")).toHaveCount(4);
   await phone.tap("Back");
   await phone.setClock(`${day(14)}T10:00`);
   await expect(nextStep(page)).toHaveText("Finish your test");

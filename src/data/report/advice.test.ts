@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { reportSchema } from "../schema/report";
-import { LIGHT_NOTE, WITHHELD } from "../text/advice";
+import { dishName, LIGHT_NOTE, WITHHELD } from "../text/advice";
 import { diaryOf, foodsOf, HISTORY, reportOn, sampleReport, START } from "../therapy/testing/diaries";
 import { addDays } from "../time/calendar";
 import { adviceOutline, itemsOf } from "./advice";
@@ -27,6 +27,12 @@ describe("a diet", () => {
       "Salmon and broccoli instead of white rice and tofu",
     ]);
     expect(advice.withheld).toBeNull();
+  });
+
+  test("keeps the capitals that belong to a name", () => {
+    const advice = adviceOn([...SALMON, ...eaten(["BBQ pizza"], "red red", "dinner")]);
+    expect(titles(advice, "limit")).toEqual(["BBQ pizza"]);
+    expect(dishName([{ name: "Rice with BBQ sauce" }, { name: "Big Mac" }])).toBe("rice with BBQ sauce and Big Mac");
   });
 
   test("says that a light meal is light, and swaps no dinner for it", () => {
@@ -72,7 +78,7 @@ describe("a diet", () => {
     }
     const bySize = withPortions("80 g", "100 g", "300 g", "350 g");
     expect(itemsOf(bySize.lists, "portions", "unconfirmed", "limit")).toMatchObject([
-      { title: "Pasta", evidence: "Mostly gentle up to 100 g, mostly steep from 300 g" },
+      { title: "Pasta", evidence: "Mostly a small rise up to 100 g, and a large rise from 300 g" },
     ]);
     expect(itemsOf(withPortions("80 g", "300 g", "100 g", "350 g").lists, "portions", "unconfirmed")).toMatchObject([
       { title: "Pasta", evidence: "Small rise twice, large rise twice" },

@@ -1,3 +1,4 @@
+import { plainName } from "../food/foodName";
 import type { Dish, Forecast, Idea, PortionFinding, Swap } from "../schema/advice";
 import type { MixedFoods, RatedMeal, Tip } from "../schema/report";
 import type { MealType, Rating } from "../schema/vocabulary";
@@ -50,6 +51,9 @@ export function itemsAmong(meals: readonly RatedMeal[]) {
   const side = (label: string, ids: readonly string[]): Side => ({ label, meals: mealsWithIds(ids, meals) });
   const sideOf = (dish: Dish) => side(capitalised(text.dishName(dish.items)), dish.ratedIds);
   const seen = (dish: Dish) => text.risesSeen(countRatings(sideOf(dish).meals));
+  // Tips name foods in lower case, which would turn "BBQ" into "Bbq".
+  const typed = new Map(meals.flatMap(({ items }) => items.map(({ name }) => [plainName(name), name] as const)));
+  const spelt = (food: string) => text.inSentence(typed.get(food) ?? food);
 
   return {
     meal: (dish: Dish, note?: string): AdviceItem => ({
@@ -103,29 +107,32 @@ export function itemsAmong(meals: readonly RatedMeal[]) {
     portion: (finding: PortionFinding): AdviceItem => ({
       // It takes the place of a tip to limit the food, and so inherits that tip's marks.
       ...marked(foodMarkId("limit", finding.food)),
-      title: capitalised(finding.food),
+      title: capitalised(spelt(finding.food)),
       evidence: text.portionEvidence(finding),
-      change: text.portionTitle(finding),
+      change: text.portionTitle(spelt(finding.food)),
       sides: [side("Large portions", finding.large.mealIds), side("Small portions", finding.small.mealIds)],
     }),
 
-    tip: (tip: Tip): AdviceItem => ({
-      ...marked(...tipMarkIds(tip)),
-      title: text.tipTitle(tip),
-      rating: tip.kind === "prefer" ? "green" : "red",
-      evidence: text.tipEvidence(tip),
-      note: text.tipNote(tip),
-      change: text.tipChange(tip),
-      suggested: tip.kind === "prefer" ? tip.foods : [],
-      sides: [side(tip.kind === "pattern" ? "Breakfasts" : text.tipTitle(tip), tip.mealIds)],
-    }),
+    tip(tip: Tip): AdviceItem {
+      const shown = { ...tip, foods: tip.foods.map(spelt) };
+      return {
+        ...marked(...tipMarkIds(tip)),
+        title: text.tipTitle(shown),
+        rating: tip.kind === "prefer" ? "green" : "red",
+        evidence: text.tipEvidence(tip),
+        note: text.tipNote(tip),
+        change: text.tipChange(shown),
+        suggested: tip.kind === "prefer" ? tip.foods : [],
+        sides: [side(tip.kind === "pattern" ? "Breakfasts" : text.tipTitle(shown), tip.mealIds)],
+      };
+    },
 
     mixed: ({ foods, counts, mealIds }: MixedFoods): AdviceItem => ({
       id: foodMarkId("mixed", foods[0]!),
       markIds: [],
-      title: text.foodsTitle(foods),
+      title: text.foodsTitle(foods.map(spelt)),
       evidence: text.risesSeen(counts),
-      sides: [side(text.foodsTitle(foods), mealIds)],
+      sides: [side(text.foodsTitle(foods.map(spelt)), mealIds)],
     }),
   };
 }

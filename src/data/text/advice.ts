@@ -4,14 +4,14 @@ import type { Tip } from "../schema/report";
 import { RATINGS, type Rating } from "../schema/vocabulary";
 import { MEALS_FOR_A_TIP, supportOf } from "../therapy/evidence";
 import { RATING_LABELS } from "./meals";
-import { capitalised, listed, LOCALE, once } from "./words";
+import { capitalised, listed, LOCALE, once, timesOf } from "./words";
 
 export const LIST_HEADINGS = {
   breakfast: "Steady breakfasts",
   main: "Steady main meals",
   snack: "Steady snacks",
   swaps: "Swaps",
-  ideas: "Ideas for steep meals",
+  ideas: "Ideas for a smaller rise",
   portions: "Foods to keep small",
   prefer: "Foods to prefer",
   limit: "Foods to limit",
@@ -29,10 +29,11 @@ export const LIST_NOTES: Partial<Record<ListKind, string>> = {
 const NAMES_IN_A_TITLE = 4;
 
 /** "Eggs" loses its capital inside a sentence, while "Big Mac" and "M&Ms" keep theirs. */
-function inSentence(name: string) {
-  const tidy = name.trim().replace(/\s+/g, " ");
-  return /^\p{Lu}\P{Lu}*$/u.test(tidy) ? tidy.toLowerCase() : tidy;
-}
+export const inSentence = (name: string) =>
+  name
+    .trim()
+    .replace(/\s+/g, " ")
+    .replace(/^\p{Lu}[^ \p{Lu}]*(?=$| \P{Lu})/u, (word) => word.toLowerCase());
 
 /** Such as "eggs, bacon and toast". */
 export function dishName(items: readonly Pick<MealItem, "name">[]) {
@@ -73,20 +74,18 @@ export const tipNote = (tip: Tip) =>
     .filter((sentence) => sentence !== false)
     .join(" ");
 
-const timesOf = (count: number) => ["once", "twice"][count - 1] ?? `${count} times`;
-
 /** Such as "Small rise twice, medium rise once". */
 export function risesSeen(counts: Record<Rating, number>) {
   const rises = RATINGS.filter((rating) => counts[rating] > 0).map(
     (rating) => `${RATING_LABELS[rating].toLowerCase()} ${timesOf(counts[rating])}`,
   );
-  return rises.length > 0 ? capitalised(rises.join(", ")) : "Not measured, but probably gentle";
+  return rises.length > 0 ? capitalised(rises.join(", ")) : "Not measured, but probably a small rise";
 }
 
 export const LIGHT_NOTE = "It is light, so add vegetables or protein rather than go hungry.";
-export const GENTLEST_NOTE = "The gentlest of its kind so far, though it can still rise steeply.";
+export const GENTLEST_NOTE = "The smallest rise of its kind so far, though it can still be large.";
 export const STARTER_EVIDENCE = "General advice, not measured";
-export const STARTER_NOTE = "Too few of your own meals at this time of day were gentle and fit your diet.";
+export const STARTER_NOTE = "Too few of your own meals at this time of day gave a small rise and fit your diet.";
 
 export const swapEvidence = (instead: string, option: string) =>
   `${option}. The meal that it replaces: ${instead.toLowerCase()}`;
@@ -100,11 +99,11 @@ export function ideaText({ food, gentler }: Pick<Idea, "food" | "gentler">) {
   return gentler.length > 0 ? `${less}, or try ${alternatives().format(gentler)}` : less;
 }
 
-export const portionTitle = ({ food }: PortionFinding) => `Keep the portion of ${food} small`;
+export const portionTitle = (food: string) => `Keep the portion of ${food} small`;
 
 export function portionEvidence({ small, large }: PortionFinding) {
-  const gentle = small.portion ? `up to ${small.portion}` : "in small portions";
-  return `Mostly gentle ${gentle}, mostly steep ${large.portion ? `from ${large.portion}` : "in large portions"}`;
+  const upTo = small.portion ? `up to ${small.portion}` : "in small portions";
+  return `Mostly a small rise ${upTo}, and a large rise ${large.portion ? `from ${large.portion}` : "in large portions"}`;
 }
 
 export const NO_ADVICE = "Nothing stood out in the rated meals. More meals with readings would help.";

@@ -19,6 +19,8 @@ export const plural = (count: number, one: string, many = `${one}s`) =>
 export const counted = (count: number, one: string, many?: string) =>
   `${formatNumber(count)} ${plural(count, one, many)}`;
 
+export const timesOf = (count: number) => ["once", "twice"][count - 1] ?? `${count} times`;
+
 export const listed = (names: readonly string[]) => lists().format(names);
 
 export const capitalised = (text: string) => text.replace(/^./u, (first) => first.toUpperCase());

@@ -53,7 +53,7 @@ function Evidence({ item, listNote, report }: { item: DietItem; listNote?: strin
   const sides = item.sides.filter(({ meals }) => meals.length > 0);
   // On its own, a flat line says little.
   const steepest = report.meals.slice(-1).filter(({ rating }) => item.rating === "green" && rating !== "green");
-  const forScale = steepest.map((meal) => ({ label: "Your steepest meal, to compare", meals: [meal] }));
+  const forScale = steepest.map((meal) => ({ label: "Your largest rise, to compare", meals: [meal] }));
   return (
     <>
       <div className="stack tight">

@@ -26,7 +26,7 @@ function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }>
       {(swap ?? idea) && (
         <Cell>
           <div>
-            <p className="detail">For a gentler rise another time{idea && " (general advice, not measured)"}</p>
+            <p className="detail">For a smaller rise another time{idea && " (general advice, not measured)"}</p>
             <p>{idea ? `${ideaText(idea)}.` : swap && `You could have ${dishName(swap)}.`}</p>
           </div>
         </Cell>

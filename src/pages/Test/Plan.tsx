@@ -1,5 +1,5 @@
 import { foodNames } from "../../data/text/meals";
-import { capitalised, counted } from "../../data/text/words";
+import { capitalised, counted, timesOf } from "../../data/text/words";
 import type { StripPlan } from "../../data/therapy/stripPlan";
 import { useSheets } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
@@ -10,7 +10,7 @@ export function Plan({ plan: { stripsLeft, dishes, toRepeat, toChoose } }: { pla
   const rows = [
     ...dishes.map((dish): [string, string] => [
       capitalised(foodNames(dish.items)),
-      toRepeat.includes(dish) ? "Measure once more" : `✓ Measured ${dish.times === 1 ? "once" : `${dish.times} times`}`,
+      toRepeat.includes(dish) ? "Measure once more" : `✓ Measured ${timesOf(dish.times)}`,
     ]),
     ...toChoose.map((type, index): [string, string] => [
       `${toChoose.indexOf(type) < index ? "Another" : "A"} usual ${type}`,
