@@ -15,6 +15,12 @@ import { EmptyState, Loading } from "../parts/ui/States";
 import { DayChart } from "./DayChart";
 import { ImportList } from "./ImportList";
 
+const HOW_TO_ADD = {
+  sensor: "They appear when you import your sensor's file.",
+  meter: "Add one from your meter.",
+  none: "They appear once you have a sensor or a meter.",
+};
+
 function NoReadings({ date, onGoTo }: { date: string; onGoTo: (date: string) => void }) {
   const { today } = useClock();
   const { device } = usePatient();
@@ -22,7 +28,7 @@ function NoReadings({ date, onGoTo }: { date: string; onGoTo: (date: string) => 
   return (
     <>
       <EmptyState title="No readings on this day">
-        {device === "meter" ? "Add one from your meter." : "Import your sensor's file, or add a reading."}
+        {device ? HOW_TO_ADD[device] : "Import a sensor's file, or add a reading from a meter."}
       </EmptyState>
       {earlier && <Row onClick={() => onGoTo(earlier)}>Go to the readings of {weekdayAndYear(earlier, today)}</Row>}
     </>
@@ -45,17 +51,21 @@ export function GlucosePage() {
         <Loading />
       )}
       <div className="side-by-side">
-        <Button icon={addOutline} onClick={() => open({ sheet: "reading", day: day?.place })}>
+        <Button
+          kind={device === "sensor" ? "secondary" : "primary"}
+          icon={addOutline}
+          onClick={() => open({ sheet: "reading", day: day?.place })}
+        >
           Add reading
         </Button>
-        <ImportButton kind="secondary" />
+        <ImportButton kind={device === "sensor" ? "primary" : "secondary"} />
       </div>
+      {device !== "meter" && device !== "none" && <FileHelp />}
       {day && day.readings.length > 0 && (
         <Group title="Readings">
           <ReadingList key={day.date} readings={day.readings} />
         </Group>
       )}
-      {device !== "meter" && <FileHelp />}
       <ImportList />
     </TabScreen>
   );

@@ -2,8 +2,9 @@ import { createOutline } from "ionicons/icons";
 import { setUnit, usePatient } from "../../data/patient";
 import { UNIT_LABELS } from "../../data/schema/units";
 import { historyRows } from "../../data/text/findings";
-import { APP_NAME, DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../../data/text/notices";
+import { APP_NAME, DISCLAIMER, INTENDED_USE } from "../../data/text/notices";
 import { AccountActions } from "../parts/account/AccountActions";
+import { EmergencySigns } from "../parts/headache/EmergencySigns";
 import { useAttempt } from "../parts/shell/feedback";
 import { useSheets } from "../parts/shell/sheets";
 import { TabScreen } from "../parts/shell/TabScreen";
@@ -40,10 +41,12 @@ export function SettingsPage() {
       <CrashReports />
       <AccountActions withExport />
       <Group title="About this app" note={`${APP_NAME} ${import.meta.env.VITE_APP_VERSION}`}>
+        <Disclosure label="What it is for">
+          <Cell>{INTENDED_USE}</Cell>
+        </Disclosure>
+        <EmergencySigns />
         <Cell>
-          <p>{INTENDED_USE}</p>
-          <p>{DISCLAIMER}</p>
-          <p>{URGENT_CARE}</p>
+          <p className="detail">{DISCLAIMER}</p>
         </Cell>
       </Group>
     </TabScreen>

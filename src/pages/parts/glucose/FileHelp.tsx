@@ -30,15 +30,20 @@ const SOURCES = [
 
 export function FileHelp() {
   return (
-    <Group
-      title="How to get your sensor's file"
-      note="Only times and glucose values are kept. Names and notes stay in the file."
-    >
-      {SOURCES.map(({ name, steps }) => (
-        <Disclosure key={name} label={name}>
-          <Cell>{steps}</Cell>
-        </Disclosure>
-      ))}
+    <Group>
+      <Disclosure label="How to get your sensor's file">
+        {SOURCES.map(({ name, steps }) => (
+          <Cell key={name}>
+            <div>
+              <strong>{name}</strong>
+              <p>{steps}</p>
+            </div>
+          </Cell>
+        ))}
+        <Cell>
+          <p className="detail">Only times and glucose values are kept. Names and notes stay in the file.</p>
+        </Cell>
+      </Disclosure>
     </Group>
   );
 }
