@@ -55,6 +55,8 @@ export function useDiaryDay(date: string) {
         zone: entry.zone ?? zone,
         mark: marks.get(entry.id) ?? null,
         role: roles.get(entry.id)!,
+        // Once its test is over, a day without readings is a plain food diary, and nothing is missing from it.
+        isMeasured: readings.length > 0 || !isRatingShown(entry, tests),
         begins: meals.find(({ id }) => id === entry.id),
       }));
     const dayZone = (entries[0] ?? readings[0])?.zone ?? zone;

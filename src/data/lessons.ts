@@ -1,4 +1,5 @@
 import { useClock } from "./clock";
+import { usePhase } from "./currentTest";
 import { usePatient } from "./patient";
 import type { Database } from "./store/database";
 import { allEntries } from "./store/queries";
@@ -6,7 +7,7 @@ import { currentDb, useQuery } from "./store/session";
 import { useSignal } from "./store/signal";
 import { save } from "./store/write";
 import { lessonFailure, refreshLessons } from "./sync/lessonCache";
-import { lessonsStart, opensOn, stateOf } from "./therapy/lessons";
+import { isOnlyForTest, lessonsStart, opensOn, stateOf } from "./therapy/lessons";
 import { toInstant } from "./time/calendar";
 
 export async function loadLessons(db: Database) {
@@ -17,18 +18,21 @@ export async function loadLessons(db: Database) {
 /** In order. Undefined while loading, and empty until this phone has fetched them. */
 export function useLessons() {
   const start = lessonsStart(usePatient().testStart);
+  const { report } = usePhase();
   const { today } = useClock();
   return useQuery(loadLessons, [])?.map((lesson) => ({
     ...lesson,
     state: stateOf(lesson.order, lesson.isDone, start, today),
     opensOn: opensOn(lesson.order, start),
+    isOvertaken: report !== undefined && isOnlyForTest(lesson.order),
   }));
 }
 
 export type ListedLesson = NonNullable<ReturnType<typeof useLessons>>[number];
 
-/** The first that is not done. It may still be locked. */
-export const nextLesson = (lessons: readonly ListedLesson[]) => lessons.find(({ state }) => state !== "done");
+/** The first that is not done and still applies. It may still be locked. */
+export const nextLesson = (lessons: readonly ListedLesson[]) =>
+  lessons.find(({ state, isOvertaken }) => state !== "done" && !isOvertaken);
 
 export const useLessonFailure = () => useSignal(lessonFailure);
 

@@ -44,11 +44,20 @@ function distinct<T>(list: T[], keyOf: (one: T) => string) {
   return [...firsts.values()];
 }
 
-/** The patient's own earlier dishes and foods, latest first. */
+function mostEatenFirst(meals: SavedMeal[]) {
+  const times = new Map<string, number>();
+  for (const key of meals.map(dishKey)) times.set(key, (times.get(key) ?? 0) + 1);
+  return distinct(meals, dishKey)
+    .map((meal) => ({ meal, count: times.get(dishKey(meal))! }))
+    .sort((a, b) => b.count - a.count)
+    .map(({ meal }) => meal);
+}
+
+/** The patient's own earlier dishes, the usual ones first, and her foods. Otherwise the latest come first. */
 export const useEatenBefore = () =>
   useQuery(async (db) => {
     const latest = await db.indexed("meal").orderBy("data.eatenAt").reverse().limit(MEALS_REMEMBERED).toArray();
     const meals = toEntries<"meal">(latest).filter(({ items }) => items.length > 0);
     const names = meals.flatMap((meal) => meal.items.map((item) => item.name));
-    return { dishes: distinct(meals, dishKey), foods: distinct(names, foodKey) };
+    return { dishes: mostEatenFirst(meals), foods: distinct(names, foodKey) };
   }, []);

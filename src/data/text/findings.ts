@@ -68,3 +68,5 @@ export function historyRows(answers: Answers) {
   ];
   return rows.filter((row): row is [label: string, answer: string] => Boolean(row[1]));
 }
+
+export const iaucText = (iaucMgdlMin: number, unit: Unit) => `iAUC ${formatIauc(iaucMgdlMin, unit)} ${iaucUnit(unit)}`;

@@ -25,3 +25,6 @@ export function stateOf(order: number, isDone: boolean, start: string, today: st
 
 /** The later lessons ask for changes, which would spoil a test of the patient's usual meals. */
 export const waitsForReport = (order: number) => order > TEST_DAYS;
+
+/** These say how to go about a test. "Eat as usual" would contradict the advice that follows it. */
+export const isOnlyForTest = (order: number) => [1, 2, TEST_DAYS].includes(order);

@@ -37,6 +37,11 @@ describe("before the patient has said how she measures", () => {
     ["Home asks", { device: null }, "device"],
     ["a file answers for her", { device: null, importTimes: [toInstant(NOW_MS)] }, "nextMeal"],
     ["a finger prick that is due comes first", { device: null, meals: [[-10, [0]]] }, "pricks"],
+    [
+      "a sensor that has run out does not hold up the report",
+      { device: "none", testDay: 14, meals: rated(6) },
+      "finish",
+    ],
     ["with nothing yet, the test waits", { device: "none", testDay: 20 }, "equip"],
   ])("%s", (_, situation, step) => expect(guidance(situation).next.step).toBe(step));
 });

@@ -69,7 +69,9 @@ export function guidanceFor(situation: Situation) {
   const { nowMs, testDay, meals, importTimes } = situation;
   const device = situation.device ?? (importTimes.length > 0 ? "sensor" : null);
   const rated = meals.filter(({ assessment }) => assessment.evaluable);
-  const missing = missingForReport(testDay, rated.length);
+  // Days that were spent waiting for something to measure with are no days of the test.
+  const hasBegun = device !== "none" || rated.length > 0;
+  const missing = missingForReport(hasBegun ? testDay : 0, rated.length);
   const plan = device === "meter" ? stripPlan(rated, situation.stripsLeft, testDay) : null;
   // Only a sensor measures unasked, so no other meal waits for anything.
   const waiting = device === "sensor" ? meals.filter((meal) => meal.isWaiting) : [];
@@ -77,7 +79,7 @@ export function guidanceFor(situation: Situation) {
   const pricking = device === "sensor" ? [] : prickSteps(situation, plan);
 
   function next(): NextStep {
-    if (device === "none") return { step: "equip" };
+    if (device === "none") return { step: missing.nothing ? "finish" : "equip" };
     const prick = pricking.find(({ state }) => state !== "done");
     if (prick) return prick;
     if (device === null) return { step: "device" };
@@ -101,6 +103,7 @@ export function guidanceFor(situation: Situation) {
 
   return {
     device,
+    hasBegun,
     plan,
     missing,
     evaluableMeals: rated.length,

@@ -1,6 +1,7 @@
 import type { DiaryMeal, DiaryRow } from "../../data/diary";
 import { usePatient } from "../../data/patient";
 import type { CurveScale } from "../../data/report/curveScale";
+import { riseText } from "../../data/report/riseText";
 import { formatTime } from "../../data/text/dates";
 import { foodsWithPortions, mealTypeLabel, NO_MEAL } from "../../data/text/meals";
 import { whyUnrated } from "../../data/text/measuring";
@@ -16,8 +17,8 @@ function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
   const { assessment } = meal;
   if (meal.isBeforeTest) return <span className="detail">From before your test, so it does not count.</span>;
   if (assessment.evaluable) {
-    if (meal.showsRating) return <MealResult meal={assessment} scale={scale} unit={unit} />;
-    return <strong className="detail">✓ Rated</strong>;
+    if (!meal.showsRating) return <strong className="detail">✓ Rated</strong>;
+    return <MealResult meal={assessment} scale={scale} unit={unit} detail={riseText([assessment], unit)} />;
   }
   const at = (minute: number) => formatTime(Date.parse(meal.eatenAt) + minute * MINUTE_MS, meal.zone);
   const [status, reason] = whyUnrated(assessment, { isWaiting: meal.isWaiting, device }, at);
@@ -28,7 +29,13 @@ function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
   );
 }
 
-export function MealRow({ row: { entry, zone, mark, role, begins }, scale }: { row: DiaryRow; scale: CurveScale }) {
+export function MealRow({
+  row: { entry, zone, mark, role, begins, isMeasured },
+  scale,
+}: {
+  row: DiaryRow;
+  scale: CurveScale;
+}) {
   const { open } = useSheets();
   return (
     <Row onClick={() => open({ sheet: "meal", edited: entry })}>
@@ -43,13 +50,13 @@ export function MealRow({ row: { entry, zone, mark, role, begins }, scale }: { r
         <MealThumbnail mealId={entry.id} />
         <span>{foodsWithPortions(entry.items)}</span>
       </span>
-      {begins && <Status meal={begins} scale={scale} />}
+      {begins && (isMeasured || begins.assessment.evaluable) && <Status meal={begins} scale={scale} />}
       {role.countedAs === "part" && (
         <span className="detail">
           Part of your {role.meal.type} of {formatTime(role.meal.eatenAt, zone)}.
         </span>
       )}
-      {role.countedAs === "nothing" && <span className="detail">{NO_MEAL}</span>}
+      {isMeasured && role.countedAs === "nothing" && <span className="detail">{NO_MEAL}</span>}
     </Row>
   );
 }

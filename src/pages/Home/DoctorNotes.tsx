@@ -1,4 +1,5 @@
 import { acknowledgeNotes, declineInvitation, useDoctorNotes, useIsInvitedToHistory } from "../../data/doctorNotes";
+import { useUnclearAllergies } from "../../data/foods";
 import { usePatient } from "../../data/patient";
 import { followUpText } from "../../data/text/followUps";
 import { useAttempt, useToast } from "../parts/shell/feedback";
@@ -9,6 +10,8 @@ import { Notice } from "../parts/ui/States";
 function Invitation() {
   const { open } = useSheets();
   const attempt = useAttempt();
+  // The question about an allergy opens the same form, and matters more.
+  if (useUnclearAllergies()?.length !== 0) return null;
   return (
     <Notice title="A few more questions for your doctor">
       <p>Medicines, contraception and other headaches make your report more useful. All are optional.</p>

@@ -32,7 +32,7 @@ export function HomePage() {
           <DoctorNotes />
           <RefusalNote />
           <List>
-            {!report && (
+            {(progress?.device === "sensor" || progress?.device === "meter") && (
               <Row icon={flaskOutline} to="/home/test">
                 Your test
               </Row>

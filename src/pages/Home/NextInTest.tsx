@@ -90,7 +90,7 @@ export function NextInTest({ progress: { next, device, missing, mealsForImport }
     case "import":
       return (
         <NextCard title="Import your sensor's file" action={howToImport}>
-          <p>{counted(mealsForImport, "meal is", "meals are")} waiting for readings.</p>
+          <p>Its readings can rate {counted(mealsForImport, "more meal")}.</p>
         </NextCard>
       );
     case "moreMeals":

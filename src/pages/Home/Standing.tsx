@@ -6,7 +6,7 @@ import { MIN_EVALUABLE_MEALS, TEST_DAYS } from "../../data/therapy/phase";
 export function Standing() {
   const { phase, testDay } = usePhase();
   const progress = useTestProgress();
-  if (progress?.device === "none") return <h2 className="headline">Your test starts when you can measure</h2>;
+  if (progress?.hasBegun === false) return <h2 className="headline">Your test starts when you can measure</h2>;
 
   const [phaseName, headline] =
     phase === "test"

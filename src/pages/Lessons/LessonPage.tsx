@@ -49,6 +49,7 @@ function Reader({ lesson, next }: Props) {
     <>
       <h2 className="headline">{lesson.title}</h2>
       {mustWait && <Notice>{WAIT_FOR_REPORT}</Notice>}
+      {lesson.isOvertaken && <Notice>This lesson is for the days of a test. Yours is finished.</Notice>}
       <LessonText lesson={lesson} />
       <Notice title={mustWait ? "One thing to do once you have your report" : "One thing to do"}>
         <p>{lesson.action}</p>

@@ -1,6 +1,8 @@
 import { addOutline, closeOutline, repeatOutline } from "ionicons/icons";
 import { useMemo, useState, type KeyboardEvent } from "react";
 import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
+import { useTestProgress } from "../../data/currentTest";
+import { dishKey } from "../../data/food/foodName";
 import { searchable } from "../../data/food/search";
 import { useFoodContext } from "../../data/foods";
 import { toItemFields, type MealFields } from "../../data/forms/meal";
@@ -16,7 +18,10 @@ const DISHES_SHOWN = 4;
 
 function EarlierDishes({ dishes, onPick }: { dishes: Meal[]; onPick: (dish: Meal) => void }) {
   const type = useWatch<MealFields, "type">({ name: "type" });
-  const sorted = dishes.toSorted((a, b) => Number(b.type === type) - Number(a.type === type));
+  const due = useTestProgress()?.plan?.toRepeat.map(dishKey) ?? [];
+  // What the plan for the strips wants measured again leads the meals of this time of day.
+  const fitOf = (dish: Meal) => (dish.type === type ? 1 + Number(due.length > 0 && due.includes(dishKey(dish))) : 0);
+  const sorted = dishes.toSorted((a, b) => fitOf(b) - fitOf(a));
   return (
     <Group title="Or repeat an earlier meal">
       <FirstFew items={sorted} count={DISHES_SHOWN} moreLabel="More earlier meals">

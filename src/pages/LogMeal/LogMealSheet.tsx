@@ -23,6 +23,7 @@ import { FoodLines } from "./FoodLines";
 import { Forecast } from "./Forecast";
 import "./logMeal.css";
 import { Measuring } from "./Measuring";
+import { Outcome } from "./Outcome";
 import { PhotoField } from "./PhotoField";
 import { PlacementNotice } from "./PlacementNotice";
 
@@ -73,6 +74,8 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
     <Button onClick={save}>Save</Button>
   );
 
+  const forecast = <Forecast meal={placement?.kind === "nothing" ? undefined : placement?.whole} />;
+
   return (
     <Sheet footer={footer}>
       <Form form={form} onSubmit={join ?? save}>
@@ -86,7 +89,7 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
           options={labelled(MEAL_TYPES)}
           onChoose={() => setFollowsClock(false)}
         />
-        <Forecast meal={placement?.kind === "nothing" ? undefined : placement?.whole} />
+        {edited ? <Outcome entry={edited}>{forecast}</Outcome> : forecast}
         {atMs !== null && placement?.kind === "alone" && <Measuring eatenAtMs={atMs} meal={placement.whole} />}
       </Form>
       {edited && <DeleteButton what="meal" remove={() => deleteMeal(edited.id)} />}

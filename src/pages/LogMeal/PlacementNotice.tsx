@@ -1,4 +1,5 @@
 import { useClock } from "../../data/clock";
+import { useTestProgress } from "../../data/currentTest";
 import type { Meal } from "../../data/schema/diary";
 import { formatTime } from "../../data/text/dates";
 import { foodNames, NO_MEAL } from "../../data/text/meals";
@@ -16,7 +17,10 @@ const CONSEQUENCES = {
 /** What the entry will count as, if that is anything but a meal on its own. */
 export function PlacementNotice({ placement }: { placement: Placement<Meal> }) {
   const { zone } = useClock();
+  const isTesting = useTestProgress()?.hasBegun;
   if (placement.kind === "alone") return null;
+  // These two only concern ratings, which nobody is waiting for outside a test.
+  if (!isTesting && (placement.kind === "nothing" || placement.kind === "overlaps")) return null;
   if (placement.kind === "nothing") return <p className="detail">{NO_MEAL}</p>;
   const { kind, other } = placement;
   return (

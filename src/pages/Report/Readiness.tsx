@@ -1,5 +1,6 @@
 import { useClock } from "../../data/clock";
 import type { TestProgress } from "../../data/currentTest";
+import { usePatient } from "../../data/patient";
 import { weekdayAndDate } from "../../data/text/dates";
 import { leftOutReasons } from "../../data/text/findings";
 import { counted } from "../../data/text/words";
@@ -16,12 +17,13 @@ export function Readiness({ progress }: { progress: TestProgress }) {
   const { obstacles, missing, evaluableMeals, mealsForImport } = progress;
   const { today } = useClock();
   const { make, isMaking, problem } = useMakeReport();
+  const report = usePatient().reports.length > 0 ? "new report" : "report";
   const unrated = leftOutReasons(obstacles);
 
   return (
     <>
       <div className="stack tight">
-        <h2 className="headline">{missing.nothing ? "Ready for your report" : "Your report is not ready yet"}</h2>
+        <h2 className="headline">{missing.nothing ? `Ready for your ${report}` : `Your ${report} is not ready yet`}</h2>
         <p>It will rank your meals, suggest foods, and give you a PDF for your doctor.</p>
       </div>
       <Group
@@ -33,9 +35,9 @@ export function Readiness({ progress }: { progress: TestProgress }) {
             <strong>{missing.days > 0 ? counted(missing.days, "more day") : `✓ ${TEST_DAYS} days`}</strong>
             {missing.days > 0 && (
               <p className="detail">
-                {progress.device === "none"
-                  ? "They begin once you can measure."
-                  : `You can finish on ${weekdayAndDate(addDays(today, missing.days))}.`}
+                {progress.hasBegun
+                  ? `You can finish on ${weekdayAndDate(addDays(today, missing.days))}.`
+                  : "They begin once you can measure."}
               </p>
             )}
           </div>

@@ -9,12 +9,11 @@ import { Group, Row } from "../parts/ui/Group";
 
 export function TestActions() {
   const { testStart } = usePatient();
-  const { testDay, report } = usePhase();
-  const { ask } = useStartAgain();
+  const { report } = usePhase();
+  const { canRestart, ask } = useStartAgain();
   const confirm = useConfirm();
   const attempt = useAttempt();
 
-  const canRestart = testDay > 1;
   const previousStart = report ? undefined : testStart.earlier.at(-1);
 
   async function askToUndo(start: string) {

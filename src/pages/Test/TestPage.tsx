@@ -1,31 +1,42 @@
 import { refreshOutline } from "ionicons/icons";
-import { usePhase, useTestProgress } from "../../data/currentTest";
+import { usePhase, useTestProgress, type TestProgress } from "../../data/currentTest";
 import { DeviceRows } from "../parts/glucose/DeviceRows";
 import { useStartAgain } from "../parts/glucose/useStartAgain";
 import { useAttempt } from "../parts/shell/feedback";
 import { BackButton } from "../parts/shell/Screen";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { List, Row } from "../parts/ui/Group";
+import { EmptyState } from "../parts/ui/States";
 import { Coverage } from "./Coverage";
 import { Plan } from "./Plan";
 
-export function TestPage() {
-  const progress = useTestProgress();
-  const { testDay } = usePhase();
+function Running({ progress: { device, plan } }: { progress: TestProgress }) {
   const attempt = useAttempt();
-  const { ask } = useStartAgain();
+  const { canRestart, ask } = useStartAgain();
   return (
-    <TabScreen title="Your test" start={<BackButton to="/home" />}>
-      {progress?.device === "sensor" && <Coverage />}
-      {progress?.plan && <Plan plan={progress.plan} />}
-      <List title="Has something changed?">
-        <DeviceRows chosen={progress?.device ?? null} />
-        {testDay > 1 && (
+    <>
+      {device === "sensor" && <Coverage />}
+      {plan && <Plan plan={plan} />}
+      {device === "none" && <h2 className="headline">You have nothing to measure with yet</h2>}
+      <List title={device ? "Has something changed?" : "How will you measure your glucose?"}>
+        <DeviceRows chosen={device} />
+        {canRestart && (
           <Row icon={refreshOutline} onClick={() => void attempt(ask())}>
             Start the test again
           </Row>
         )}
       </List>
+    </>
+  );
+}
+
+export function TestPage() {
+  const progress = useTestProgress();
+  const { report } = usePhase();
+  return (
+    <TabScreen title="Your test" start={<BackButton to="/home" />}>
+      {progress && <Running progress={progress} />}
+      {report && <EmptyState title="Your test is finished">Go back to see what comes next.</EmptyState>}
     </TabScreen>
   );
 }

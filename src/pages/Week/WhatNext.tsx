@@ -28,8 +28,8 @@ export function WhatNext() {
         <Row icon={refreshOutline} onClick={() => choose(restartTest(testStart))}>
           <span>Start a new test</span>
           <span className="detail">
-            {TEST_DAYS} more days of measuring, for advice on the way you eat now. Its report compares the two tests,
-            though only roughly.
+            {TEST_DAYS} more days of measuring, for advice on the way you eat now. My diet rests until its report, which
+            roughly compares the two tests.
           </span>
         </Row>
       </List>

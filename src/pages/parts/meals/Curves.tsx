@@ -1,6 +1,7 @@
 import type { Side } from "../../../data/report/adviceItems";
-import { fitCurve, peakOf, sharedScale } from "../../../data/report/curveScale";
-import { formatGlucoseWithUnit, type Unit } from "../../../data/schema/units";
+import { fitCurve, sharedScale } from "../../../data/report/curveScale";
+import { riseText } from "../../../data/report/riseText";
+import type { Unit } from "../../../data/schema/units";
 import "./curves.css";
 import "./rating.css";
 
@@ -39,13 +40,6 @@ export function Overlay({ sides }: { sides: readonly Side[] }) {
   );
 }
 
-function riseText(side: Side, unit: Unit) {
-  const riseMgdl = Math.max(...latest(side).map((meal) => peakOf(meal)[1] - meal.baselineMgdl));
-  return riseMgdl < 1
-    ? "No rise"
-    : `Up by ${side.meals.length > 1 ? "at most " : ""}${formatGlucoseWithUnit(riseMgdl, unit)}`;
-}
-
 /** The overlay with its axis, and a key that says in words what it shows. */
 export function Curves({ sides, unit }: { sides: readonly Side[]; unit: Unit }) {
   return (
@@ -63,7 +57,7 @@ export function Curves({ sides, unit }: { sides: readonly Side[]; unit: Unit }) 
             </svg>
             <span className="row-text">
               <span>{side.label}</span>
-              <span className="detail">{riseText(side, unit)}</span>
+              <span className="detail">{riseText(latest(side), unit)}</span>
             </span>
           </span>
         ))}

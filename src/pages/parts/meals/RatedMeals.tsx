@@ -1,6 +1,7 @@
 import type { RankedOutline } from "../../../data/report/rankedMeals";
 import type { RatedMeal } from "../../../data/schema/report";
 import { formatTimeOfDay } from "../../../data/text/dates";
+import { iaucText } from "../../../data/text/findings";
 import { Paged } from "../ui/Group";
 import { MealThumbnail } from "./MealPhoto";
 import { MealResult } from "./Rating";
@@ -25,7 +26,12 @@ export function RatedMeals({ ranked, meals }: { ranked: RankedOutline; meals: re
               <p className="detail">
                 {type}, {day}, {formatTimeOfDay(time)}
               </p>
-              <MealResult meal={meal} scale={ranked.scale} unit={ranked.unit} />
+              <MealResult
+                meal={meal}
+                scale={ranked.scale}
+                unit={ranked.unit}
+                detail={iaucText(meal.iaucMgdlMin, ranked.unit)}
+              />
             </div>
           </article>
         );

@@ -2,7 +2,6 @@ import { fitCurve, peakOf, type CurveScale } from "../../../data/report/curveSca
 import type { RatedMeal } from "../../../data/schema/report";
 import { formatGlucose, formatGlucoseWithUnit, type Unit } from "../../../data/schema/units";
 import type { Rating } from "../../../data/schema/vocabulary";
-import { formatIauc, iaucUnit } from "../../../data/text/findings";
 import { RATING_LABELS } from "../../../data/text/meals";
 import "./rating.css";
 import { SHAPES } from "./shapes";
@@ -24,7 +23,7 @@ const WIDTH = 96;
 const HEIGHT = 44;
 
 interface Props {
-  meal: Pick<RatedMeal, "curve" | "baselineMgdl" | "rating" | "iaucMgdlMin">;
+  meal: Pick<RatedMeal, "curve" | "baselineMgdl" | "rating">;
   scale: CurveScale;
   unit: Unit;
 }
@@ -52,16 +51,13 @@ function MealCurve({ meal, scale, unit }: Props) {
   );
 }
 
-/** A meal's rating as colour, shape and word, with the figure and the curve behind it. */
-export function MealResult(props: Props) {
-  const { meal, unit } = props;
+/** A meal's rating as colour, shape and word, with a line of detail and its curve. */
+export function MealResult({ detail, ...props }: Props & { detail: string }) {
   return (
     <span className="result">
       <span className="row-text">
-        <RatingLabel rating={meal.rating} />
-        <span className="detail">
-          iAUC {formatIauc(meal.iaucMgdlMin, unit)} {iaucUnit(unit)}
-        </span>
+        <RatingLabel rating={props.meal.rating} />
+        <span className="detail">{detail}</span>
       </span>
       <MealCurve {...props} />
     </span>
