@@ -34,6 +34,12 @@ describe("what an entry counts as", () => {
     expect(entries[1].items).toHaveLength(1);
   });
 
+  test("an apple does not answer for the dinner beside it that is only a photo", () => {
+    const itemsOf = (...entries) => formDiary(entries, FOODS).meals.map(({ items }) => items);
+    expect(itemsOf(at(0, []), at(20, ["Apple"]))).toEqual([[]]);
+    expect(itemsOf(at(0, ["Olives"]), at(10, []), at(20, ["Apple"]))).toEqual([[]]);
+  });
+
   test("the half hour runs from the first bite, not from the latest entry", () => {
     expect(countedAs(at(0, ["Soup"]), at(25, ["Bread"]), at(31, ["Cake"]))).toBe("meal part meal");
   });

@@ -27,7 +27,8 @@ export function formMeals<E extends DiaryEntry>(entries: readonly E[], isNoMeal:
     if (isNoMeal(entry)) {
       roles.set(entry.id, { countedAs: "nothing" });
     } else if (last && Date.parse(entry.eatenAt) - Date.parse(last.eatenAt) <= SAME_MEAL_MIN * MINUTE_MS) {
-      last.items = [...last.items, ...entry.items];
+      // While a photo's foods are not named, the other foods must not take the blame or the credit for its rise.
+      last.items = last.items.length > 0 && entry.items.length > 0 ? [...last.items, ...entry.items] : [];
       // Olives before a dinner do not make it a snack.
       if (isSnack(last)) last.type = entry.type;
       roles.set(entry.id, { countedAs: "part", meal: last });

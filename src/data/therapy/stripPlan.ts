@@ -21,7 +21,7 @@ type Dish = Pick<Meal, "type" | "items">;
 /** Which meals a meter's strips are spent on. `stripsLeft` is null if they have not been counted. */
 export function stripPlan(rated: readonly Dish[], stripsLeft: number | null, testDay: number) {
   const byKey = new Map<string, Dish & { times: number }>();
-  for (const { type, items } of rated) {
+  for (const { type, items } of rated.filter((meal) => meal.items.length > 0)) {
     const key = dishKey({ items });
     byKey.set(key, { type, items, times: (byKey.get(key)?.times ?? 0) + 1 });
   }
