@@ -127,6 +127,10 @@ export const identify = (item: TypedItem, context: FoodContext) => read(item, co
 
 export const dishesOf = (item: TypedItem, context: FoodContext): readonly Dish[] => read(item, context).dishes;
 
+/** What a name says beyond doubt, whatever the patient has corrected it to. */
+export const dishesSpeltOut = (name: string, context: FoodContext) =>
+  isCorrected(name, context) ? readName(name, knowledgeOf(context).ownMedicines).filter(({ sure }) => sure) : [];
+
 /** Whether the patient has said what this name stands for. */
 export const isCorrected = (name: string, context: FoodContext) =>
   knowledgeOf(context).meanings.has(correctionKey(name));

@@ -112,6 +112,14 @@ describe("allergies", () => {
     expect(refusalOf("Durian rice", context)).toBe("allergy");
   });
 
+  test("a correction settles a guess, but hides no allergen that the name spells out", () => {
+    const corrected = (name, food) => ({ name, meaning: { is: "food", food } });
+    const corrections = [corrected("rice with peanuts", "white-rice"), corrected("penut rice", "white-rice")];
+    expect(allowed(["Rice with peanuts", "Penut rice"], { allergies: ["Peanuts"], corrections })).toEqual([
+      "Penut rice",
+    ]);
+  });
+
   test("every food is refused to someone who lists any of its names as an allergy", () => {
     const missed = FOODS.flatMap((food) => food.names.filter((name) => allowed([name], { allergies: [name] }).length));
     expect(missed).toEqual([]);

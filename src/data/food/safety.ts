@@ -1,8 +1,9 @@
 import type { DietType } from "../schema/vocabulary";
 import { readAllergy } from "./allergies";
 import { possibleContents, usualContents } from "./contents";
-import { dishesOf, type TypedItem } from "./identify";
+import { dishesOf, dishesSpeltOut, type TypedItem } from "./identify";
 import { spelt } from "./lexicon";
+import type { Dish } from "./readName";
 import { FOODS } from "./table";
 import type { Food, FoodContext, Refusal, Trait } from "./types";
 
@@ -51,15 +52,17 @@ function refusalAmong(candidates: Candidate[], sure: boolean, words: string[], c
   return allergies.length > 0 && (!sure || hasTrait("varied")) ? "uncertainFood" : null;
 }
 
+const candidatesIn = (dishes: readonly Dish[]) =>
+  dishes.flatMap(({ main, extras, madeFor }) => (main ? [main, ...extras].map((food) => ({ food, madeFor })) : []));
+
 /** The one filter for all that is suggested: why a name may not be, or null. A portion can give a medicine away. */
 export function refusalOf(name: string, context: FoodContext, portion: string | null = null): Refusal | null {
   const dishes = dishesOf({ name, portion }, context);
   if (dishes.some((dish) => dish.medicine)) return "medicine";
-  const candidates = dishes.flatMap(({ main, extras, madeFor }) =>
-    main ? [main, ...extras].map((food) => ({ food, madeFor })) : [],
-  );
+  // A correction picks one food, and advice repeats the name: "rice with peanuts" may stand for rice.
+  if (refusalAmong(candidatesIn(dishesSpeltOut(name, context)), true, [], context) === "allergy") return "allergy";
   const sure = dishes.every((dish) => dish.sure);
-  return refusalAmong(candidates, sure, context.allergies.length > 0 ? spelt(name) : [], context);
+  return refusalAmong(candidatesIn(dishes), sure, context.allergies.length > 0 ? spelt(name) : [], context);
 }
 
 const GOES_IN_COFFEE = ["milk", "cream", "sugar", "seasoning"];

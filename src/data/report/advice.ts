@@ -1,5 +1,6 @@
 import { unclearAllergies } from "../food/allergies";
 import { dishKey } from "../food/foodName";
+import { refusalOf } from "../food/safety";
 import type { FoodContext } from "../food/types";
 import type { Dish } from "../schema/advice";
 import type { Report, Tip } from "../schema/report";
@@ -47,6 +48,8 @@ function listsOf(report: Report, safe: SafeAdvice, foods: FoodContext): AdviceLi
   }
   const tipsOf = (kind: Tip["kind"]) => safe.tips.filter((tip) => tip.kind === kind);
   const isBacked = ({ id }: Tip) => safe.backed.includes(id);
+  // "Less often" would say that some is fine.
+  const isAllergen = (tip: Tip) => tip.foods.some((food) => refusalOf(food, foods) === "allergy");
   // A food that is a steady meal by itself would be advised above and doubted below.
   const steadyKeys = [...safe.steady, ...safe.light].map(dishKey);
   const isSteadyMeal = (tip: Tip) => steadyKeys.includes(dishKey({ items: tip.foods.map((name) => ({ name })) }));
@@ -60,7 +63,7 @@ function listsOf(report: Report, safe: SafeAdvice, foods: FoodContext): AdviceLi
     ideas: safe.ideas.map(item.idea),
     portions: safe.portions.map(item.portion),
     prefer: tipsOf("prefer").filter(isBacked).map(item.tip),
-    limit: tipsOf("limit").map(item.tip),
+    limit: tipsOf("limit").map((tip) => ({ ...item.tip(tip), ...(isAllergen(tip) && { change: undefined }) })),
     pattern: tipsOf("pattern").map(item.tip),
     unconfirmed: [...unbacked.map((tip) => ({ ...item.tip(tip), change: undefined })), ...safe.mixed.map(item.mixed)],
   };

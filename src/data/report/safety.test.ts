@@ -107,3 +107,10 @@ test("nor does the PDF", async () => {
     { ...SEEDED, numRuns: 20 },
   );
 }, 30_000);
+
+test("a food to limit that has since become an allergy is not one to have less often", () => {
+  const report = reportOn(diaryOf(Array(3).fill(["red", ["bagel"], "lunch"])));
+  const changes = (allergies) => myDiet(report, foodsOf({ allergies }), []).changes.map(({ sentence }) => sentence);
+  expect(changes([])).toContain("Have bagel less often");
+  expect(changes(["Gluten"]).join()).not.toContain("bagel less");
+});
