@@ -58,13 +58,20 @@ export function unknownDays({ length, answered, unknown }: DayCounts) {
 }
 
 /** How a period stands against the baseline, or why that cannot be said. Addressed to the patient. */
-export function comparedWithBaseline({ comparison, answered }: Summary, { migraineDaysPerMonth }: Baseline) {
+export function comparedWithBaseline(
+  { comparison, answered, medicineAlone }: Summary,
+  { migraineDaysPerMonth }: Baseline,
+) {
   const recalled = `the ${migraineDaysPerMonth} a month that you recalled`;
   if (!comparison) return `Comparing with ${recalled} takes ${MIN_ANSWERED_DAYS} answered days.`;
   const { migraineRate, direction } = comparison;
   const verdict = { fewer: "fewer than", more: "more than", unclear: "no clear change from" }[direction];
   if (answered === PERIOD_DAYS) return `That is ${verdict} ${recalled}.`;
-  return `At that pace it is about ${Math.round(migraineRate)} in four weeks: ${verdict} ${recalled}.`;
+  const premise =
+    medicineAlone > 0
+      ? `You took medicine on ${counted(medicineAlone, "unknown day")}. If you had a migraine then,`
+      : "At that pace";
+  return `${premise} it is about ${Math.round(migraineRate)} in four weeks: ${verdict} ${recalled}.`;
 }
 
 export const CHANGE_CAVEAT =

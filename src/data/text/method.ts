@@ -8,6 +8,7 @@ export const COUNTING =
   "The patient marks each day as migraine, another headache or free of headache; the app checks no diagnostic " +
   "criteria. Headache days include migraine days. Medicine days and lost days are those marked, and intensity is the " +
   `mean of the migraine days. With ${MIN_ANSWERED_DAYS} answered days, migraine days are scaled to ${PERIOD_DAYS}. ` +
+  "In that rate alone, an unanswered day with a medicine counts as a migraine day. " +
   "Skipped days tend to be good ones, so a rise is given from the logged days alone. Under a day is no clear change.";
 
 export const SENSOR_FIGURES =

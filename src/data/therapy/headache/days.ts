@@ -37,6 +37,7 @@ export function countDays(diary: HeadacheDiary, { from, to }: Span) {
   const ofKind = (kind: DayKind) => days.filter((day) => kindOf(day) === kind);
   const attacks = ofKind("migraine");
   const [migraine, otherHeadache, free] = [attacks.length, ofKind("otherHeadache").length, ofKind("free").length];
+  const medicineDates = datesOf(within(diary.intakes, { from, to }));
   const length = Math.max(0, daysBetween(from, to) + 1);
   return {
     from,
@@ -50,7 +51,9 @@ export function countDays(diary: HeadacheDiary, { from, to }: Span) {
     headache: migraine + otherHeadache,
     /** Days on which it is known whether there was a migraine. It includes those that say only "no migraine". */
     answered: days.length,
-    medicine: datesOf(within(diary.intakes, { from, to })).length,
+    medicine: medicineDates.length,
+    /** Unanswered days with a medicine. They probably had a headache, unlike most days that are skipped. */
+    medicineAlone: medicineDates.filter((date) => !days.some((day) => day.date === date)).length,
     lost: days.filter((day) => hasHeadache(day) && day.dayLost).length,
     /** Of the migraine days. */
     meanIntensity: migraine === 0 ? null : attacks.reduce((sum, day) => sum + day.intensity!, 0) / migraine,

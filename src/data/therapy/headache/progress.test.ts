@@ -3,15 +3,15 @@ import { expect, test } from "vitest";
 import { comparedWithBaseline, migraineCount, unknownDays } from "../../text/headache";
 import { datesBetween } from "../../time/calendar";
 import { SEEDED } from "../testing/diaries";
-import { anyDiary, attack, day, diaryOf, freeDays, noMigraine, numbers } from "../testing/headaches";
+import { anyDiary, attack, day, diaryOf, freeDays, intake, noMigraine, numbers } from "../testing/headaches";
 import { baselineOf, leadingPeriod, periodsOf, summarise } from "./progress";
 
 const SIX = baselineOf({ migraineDaysPerMonth: 6 });
 const FOUR_WEEKS = { from: day(1), to: day(28) };
 const attacks = (from, to) => numbers(from, to).map((number) => attack(number));
 
-function said(days) {
-  const summary = summarise(diaryOf(days), FOUR_WEEKS, SIX);
+function said(days, intakes = []) {
+  const summary = summarise(diaryOf(days, intakes), FOUR_WEEKS, SIX);
   return [migraineCount(summary), unknownDays(summary), comparedWithBaseline(summary, SIX)];
 }
 
@@ -39,6 +39,14 @@ test("a rate takes 20 answered days, and “no migraine” is an answer", () => 
   const rateWith = (days) => summarise(diaryOf([...attacks(1, 2), ...days]), FOUR_WEEKS, SIX).comparison;
   expect(rateWith(freeDays(3, 19))).toBeNull();
   expect(rateWith([...freeDays(3, 19), noMigraine(20)])).toMatchObject({ migraineRate: 2.8, direction: "fewer" });
+});
+
+test("logging only the tablets on bad days does not read as a cure", () => {
+  const tablets = [...numbers(1, 6).map((number) => intake(number)), intake(6, "simple"), intake(7)];
+  expect(said(freeDays(7, 28), tablets)[2]).toBe(
+    "You took medicine on 6 unknown days. If you had a migraine then, it is about 6 in four weeks: " +
+      "no clear change from the 6 a month that you recalled.",
+  );
 });
 
 test("skipping good days does not make an unchanged migraine read as worse", () => {

@@ -37,9 +37,10 @@ function directionOf(count: number, rate: number, expected: number) {
 }
 
 /** Null with too few answered days: a diary of attacks alone would read as chronic, and an abandoned one as a cure. */
-function compare({ migraine, answered }: DayCounts, baseline: Baseline) {
+function compare({ migraine, answered, medicineAlone }: DayCounts, baseline: Baseline) {
   if (answered < MIN_ANSWERED_DAYS) return null;
-  const migraineRate = (migraine * PERIOD_DAYS) / answered;
+  // Or a patient who logs only the tablet on a bad day would seem cured.
+  const migraineRate = ((migraine + medicineAlone) * PERIOD_DAYS) / (answered + medicineAlone);
   const expected = perPeriod(baseline.migraineDaysPerMonth);
   return {
     /** Migraine days per 28 days. */
