@@ -9,7 +9,7 @@ import type { assessEvidence } from "./therapy/assessDiary";
 import { guidanceFor } from "./therapy/nextStep";
 import { isStartMisdated, phaseOf, testDayOf } from "./therapy/phase";
 import { countObstacles } from "./therapy/rating";
-import { testOf, testsOf } from "./therapy/testMeals";
+import { testOf, testsOf, unreportedSince } from "./therapy/testMeals";
 import { dateOf, toInstant } from "./time/calendar";
 import { dateOfMeal } from "./time/places";
 
@@ -96,9 +96,10 @@ export const TestProgressContext = createContext<TestProgress | null>(null);
 export const useTestProgress = () => useContext(TestProgressContext);
 
 export function useUnusualDays() {
-  const { date } = usePatient().testStart;
+  const patient = usePatient();
   const { zone } = useClock();
-  return useQuery((db) => loadUnusualDays(db, date, zone), [date, zone]);
+  const from = unreportedSince(patient.testStart.date, testsOf(patient, zone));
+  return useQuery((db) => loadUnusualDays(db, from, zone), [from, zone]);
 }
 
 export const restartTest = ({ date, earlier }: Patient["testStart"]) =>

@@ -1,27 +1,19 @@
 import { usePatient } from "./patient";
 import type { Intake } from "./schema/headache";
 import type { MedicineClass, Relief } from "./schema/headacheVocabulary";
-import { toEntries, type Database } from "./store/database";
-import { intakesBetween } from "./store/queries";
+import { toEntries } from "./store/database";
+import { intakesBetween, recentIntakes } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { remove, save } from "./store/write";
 import { lastDays } from "./therapy/headache/days";
 import { MEDICINE_WINDOW_DAYS, medicineKey, medicinesTaken, medicineUse } from "./therapy/headache/medicineDays";
 import { recogniseMedicine } from "./therapy/headache/medicineNames";
 
-/** Enough to tell which medicine is the usual one, and few enough for a new one to take over. */
-const RECENT_INTAKES = 40;
-
 /** The same on every phone, so that a medicine entered twice on one day is stored once. */
 export const intakeId = ({ date, name }: Pick<Intake, "date" | "name">) =>
   `${date}_${[...medicineKey(name)].slice(0, 44).join("")}`;
 
 const isNamed = (name: string) => (other: { name: string }) => medicineKey(other.name) === medicineKey(name);
-
-async function recentIntakes(db: Database) {
-  const live = db.indexed("intake").orderBy("data.date").reverse();
-  return toEntries<"intake">(await live.limit(RECENT_INTAKES).toArray());
-}
 
 /** A day's medicines, the patient's own with the usual one first, and their use in the 30 days up to that day. */
 export function useMedicines(date: string) {

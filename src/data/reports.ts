@@ -17,7 +17,7 @@ import { lastDays } from "./therapy/headache/days";
 import { MIN_EVALUABLE_MEALS, missingForReport, TEST_DAYS, testDayOf } from "./therapy/phase";
 import { buildReport, figuresOf, findingsIn, testFindings } from "./therapy/report";
 import { changesBetween } from "./therapy/reportChanges";
-import { testsOf } from "./therapy/testMeals";
+import { testsOf, unreportedSince } from "./therapy/testMeals";
 
 type Clock = ReturnType<typeof readClock>;
 
@@ -58,7 +58,7 @@ async function draftReport(db: Database, { nowMs, today, ...clock }: Clock, rene
     loadFirstTest(db, start, reports, last),
     loadHeadacheDiary(db, lastDays(REPORT_DIARY_DAYS, today)),
     allEntries(db, "week"),
-    loadUnusualDays(db, start, zone),
+    loadUnusualDays(db, unreportedSince(start, tests), zone),
   ]);
   const fresh = buildReport({
     // The new report must be the latest, even if the clock has been set back.

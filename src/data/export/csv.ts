@@ -16,6 +16,7 @@ import { howItWent, impressionScore } from "../text/programme";
 import { capitalised } from "../text/words";
 import { spanOfWeeks } from "../therapy/programme/weeks";
 import { MINUTE_MS, toInstant } from "../time/calendar";
+import { zoneOfReading } from "../time/places";
 import { writeReadings, type Everything } from "./everything";
 
 const COLUMNS = ["Time", "Entry", "Glucose (mg/dL)", "Details", "Note"];
@@ -108,9 +109,9 @@ function* rowsOf(
 
 export async function csvParts(db: Database, all: Everything, phoneZone: string): Promise<BlobPart[]> {
   const local = (instant: string, zone = phoneZone) => localTime(instant, zone);
-  const importZones = new Map<string | undefined, string | undefined>(all.imports.map(({ id, zone }) => [id, zone]));
-  const readingRow = ({ takenAt, valueMgdl, source, importId, zone }: Reading): Row => [
-    local(takenAt, zone ?? importZones.get(importId)),
+  const zoneOf = zoneOfReading(all.imports);
+  const readingRow = ({ takenAt, valueMgdl, source, ...place }: Reading): Row => [
+    local(takenAt, zoneOf(place)),
     "Reading",
     valueMgdl,
     source === "manual" ? "Typed" : "Imported",

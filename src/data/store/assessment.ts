@@ -4,7 +4,7 @@ import { toSample } from "../schema/vocabulary";
 import { readingSpan, WINDOW_MIN } from "../therapy/rating";
 import { unusualDays, USUAL_RANGE } from "../therapy/unusualGlucose";
 import { dateOf, DAY_MS, MINUTE_MS, toInstant } from "../time/calendar";
-import { dateOfMeal, spanOfDates } from "../time/places";
+import { dateOfMeal, spanOfDates, zoneOfReading } from "../time/places";
 import { toEntries, type Database } from "./database";
 import { allEntries, mealsBetween, readingRecordsBetween } from "./queries";
 
@@ -72,6 +72,7 @@ export async function loadUnusualDays(db: Database, from: string, zone: string) 
     ...imports.map((one) => one.offScaleDays),
     ...typed.map((one) => ({ low: [], high: [], [one.side]: [dateOf(Date.parse(one.takenAt), one.zone)] })),
   ];
-  const samples = toEntries<"reading">(readings).map((reading) => ({ ...toSample(reading), zone: reading.zone }));
+  const zoneOf = zoneOfReading(imports);
+  const samples = toEntries<"reading">(readings).map((reading) => ({ ...toSample(reading), zone: zoneOf(reading) }));
   return unusualDays(samples, offScale, from, zone, Date.now());
 }

@@ -1,4 +1,4 @@
-import { onDate, SAME_PLACE_MS, spanOfDates, zoneNear } from "../time/places";
+import { onDate, SAME_PLACE_MS, spanOfDates, zoneNear, zoneOfReading } from "../time/places";
 import type { Database } from "./database";
 import { allEntries, mealsBetween, readingsBetween } from "./queries";
 
@@ -11,11 +11,11 @@ export async function readingsOfDate(db: Database, date: string, phoneZone: stri
     allEntries(db, "import"),
   ]);
   const places = meals.map(({ eatenAt, zone = phoneZone }) => ({ atMs: Date.parse(eatenAt), zone }));
-  const importZones = new Map<string | undefined, string | undefined>(imports.map(({ id, zone }) => [id, zone]));
+  const zoneOf = zoneOfReading(imports);
   const isOnDate = onDate(date);
   return readings.flatMap((reading) => {
-    const { takenAt, importId } = reading;
-    const zone = reading.zone ?? zoneNear(Date.parse(takenAt), places) ?? importZones.get(importId) ?? phoneZone;
+    const { takenAt } = reading;
+    const zone = reading.zone ?? zoneNear(Date.parse(takenAt), places) ?? zoneOf(reading) ?? phoneZone;
     return isOnDate(takenAt, zone) ? { ...reading, zone } : [];
   });
 }

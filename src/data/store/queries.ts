@@ -21,6 +21,14 @@ export const migraineDaysBetween = async (db: Database, from: string, to: string
 export const intakesBetween = async (db: Database, from: string, to: string) =>
   toEntries<"intake">(await db.indexed("intake").where("data.date").between(from, to, true, true).toArray());
 
+/** Enough to tell which medicine is the usual one, and few enough for a new one to take over. */
+const RECENT_INTAKES = 40;
+
+export async function recentIntakes(db: Database) {
+  const live = db.indexed("intake").orderBy("data.date").reverse();
+  return toEntries<"intake">(await live.limit(RECENT_INTAKES).toArray());
+}
+
 export async function loadHeadacheDiary(db: Database, { from, to }: { from: string; to: string }) {
   const [days, intakes] = await Promise.all([migraineDaysBetween(db, from, to), intakesBetween(db, from, to)]);
   return { days, intakes };

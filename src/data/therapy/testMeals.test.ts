@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { isRatingShown, testOf } from "./testMeals";
+import { isRatingShown, testOf, unreportedSince } from "./testMeals";
 
 const [FIRST, SECOND] = ["2026-03-01", "2026-03-15"];
 const meal = (date, time = "12:00") => ({ eatenAt: `${date}T${time}:00.000Z` });
@@ -38,4 +38,10 @@ describe("a meal's colour", () => {
   test("stays when its test's report is deleted in favour of a later test's", () => {
     expect(isRatingShown(meal("2026-03-05"), tests([FIRST, SECOND], report(SECOND, "2026-03-29T10:00")))).toBe(true);
   });
+});
+
+test("a test that was started again without a report hands its unusual readings on to the next", () => {
+  const [third, fourth] = ["2026-03-18", "2026-03-20"];
+  const all = tests([FIRST, SECOND, third, fourth], onDay15);
+  expect([FIRST, SECOND, fourth].map((start) => unreportedSince(start, all))).toEqual([FIRST, SECOND, SECOND]);
 });

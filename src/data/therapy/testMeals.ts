@@ -33,3 +33,10 @@ export function isRatingShown(meal: { eatenAt: string; zone?: string }, tests: T
   const itsTest = testOf(meal, tests);
   return itsTest !== undefined && tests.reports.some(({ testStart }) => testStart >= itsTest);
 }
+
+/** Day 1 of this test, or of those just before it that were started again without a report to tell the doctor of them. */
+export function unreportedSince(start: string, { starts, reports }: Pick<Tests, "starts" | "reports">) {
+  const before = starts.filter((one) => one < start);
+  const lastReported = before.findLastIndex((one) => reports.some(({ testStart }) => testStart === one));
+  return before[lastReported + 1] ?? start;
+}

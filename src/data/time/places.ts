@@ -37,3 +37,9 @@ export function zoneNear(atMs: number, meals: readonly { atMs: number; zone: str
   }
   return nearest.zone;
 }
+
+/** Looks up a typed reading's own zone, or else the one in which its file was read. */
+export function zoneOfReading(imports: readonly { id: string; zone?: string }[]) {
+  const importZones = new Map<string | undefined, string | undefined>(imports.map(({ id, zone }) => [id, zone]));
+  return ({ zone, importId }: { zone?: string; importId?: string }) => zone ?? importZones.get(importId);
+}
