@@ -13,7 +13,7 @@ test("a diary that release 0.1.0 stored opens whole, with what was still to be s
   const db = new Database(database.name);
 
   const all = await loadEverything(db, exported.email, Date.parse(exported.exportedAt));
-  expect(JSON.parse(await new Blob(await jsonParts(db, all)).text())).toMatchObject({ ...exported, version: 2 });
+  expect(JSON.parse(await new Blob(await jsonParts(db, all, [])).text())).toMatchObject({ ...exported, version: 2 });
 
   const unsent = database.stores.outbox.rows;
   expect(await db.outbox.toArray()).toEqual(unsent);
