@@ -113,7 +113,7 @@ export function itemsAmong(meals: readonly RatedMeal[]) {
       sides: [side("Large portions", finding.large.mealIds), side("Small portions", finding.small.mealIds)],
     }),
 
-    tip(tip: Tip): AdviceItem {
+    tip: (tip: Tip): AdviceItem => {
       const shown = { ...tip, foods: tip.foods.map(spelt) };
       return {
         ...marked(...tipMarkIds(tip)),
