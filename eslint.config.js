@@ -21,6 +21,8 @@ const layers = {
   report: [...groundFloor, "food", "therapy", "text"],
 };
 const pure = Object.keys(layers);
+/** The folders of src/data that have effects. Each may import the pure ones, and those before it here. */
+const effectful = ["device", "store", "sync", "export"];
 const screens = readdirSync(new URL("src/pages", import.meta.url)).filter((name) => name !== "parts");
 
 const forbidPackages = (message, ...group) => ["error", { patterns: [{ group, message }] }];
@@ -44,6 +46,12 @@ const zones = [
     from: "src/data",
     except: [folder, ...below].map((allowed) => `./${allowed}`),
     message: "A pure folder imports only the pure folders below it.",
+  })),
+  ...effectful.map((folder, index) => ({
+    target: `src/data/${folder}`,
+    from: "src/data",
+    except: [...pure, ...effectful.slice(0, index + 1)].map((allowed) => `./${allowed}`),
+    message: `Imports run down the order ${effectful.join(", ")}, and never to a per-subject file.`,
   })),
   {
     target: ["src/pages/parts/ui", "src/pages/parts/shell"],

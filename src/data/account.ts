@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { NotAllowed } from "./failure";
 import type { HealthReply } from "./schema/api";
+import { NotAllowed } from "./schema/notAllowed";
 import { Database } from "./store/database";
 import { addressesWithDiary, databaseName, session, welcomeNotice, type Session } from "./store/session";
 import { createStoredSignal, useSignal } from "./store/signal";

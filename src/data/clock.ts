@@ -1,11 +1,8 @@
+import { readClock } from "./device/readClock";
 import { createSignal, useSignal } from "./store/signal";
-import { dateOf, MINUTE_MS } from "./time/calendar";
+import { MINUTE_MS } from "./time/calendar";
 
-export function readClock() {
-  const nowMs = Date.now();
-  const zone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-  return { nowMs, zone, today: dateOf(nowMs, zone) };
-}
+export { readClock };
 
 const clock = createSignal(readClock());
 

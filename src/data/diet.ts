@@ -1,7 +1,7 @@
-import { loadFoodContext } from "./foods";
 import { usePatient } from "./patient";
 import type { DietItem } from "./report/myDiet";
 import type { Database } from "./store/database";
+import { loadFoodContext } from "./store/foodContext";
 import { allEntries, entryById } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { save } from "./store/write";

@@ -1,6 +1,6 @@
-import { loadFoodContext } from "./foods";
 import type { Meal } from "./schema/diary";
 import { entriesAround } from "./store/assessment";
+import { loadFoodContext } from "./store/foodContext";
 import { useQuery } from "./store/session";
 import { isNoMeal } from "./therapy/diet/plate";
 import type { DiaryEntry } from "./therapy/forming";

@@ -1,7 +1,7 @@
 import { useClock } from "./clock";
-import { loadFoodContext } from "./foods";
 import { usePatient } from "./patient";
 import type { PickedChange, Week } from "./schema/programme";
+import { loadFoodContext } from "./store/foodContext";
 import { allEntries, loadHeadacheDiary } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { save } from "./store/write";

@@ -1,14 +1,14 @@
 import { readClock } from "./clock";
 import { shareFile } from "./device/files";
 import { deviceLettering } from "./device/lettering";
-import { NotAllowed } from "./failure";
-import { loadFoodContext } from "./foods";
 import { loadPatient } from "./patient";
 import type { Outline } from "./report/outline";
+import { NotAllowed } from "./schema/notAllowed";
 import type { Report } from "./schema/report";
 import { REPORT_DIARY_DAYS } from "./schema/reportParts";
 import { loadUnusualDays } from "./store/assessment";
 import type { Database } from "./store/database";
+import { loadFoodContext } from "./store/foodContext";
 import { allEntries, entryById, loadHeadacheDiary } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { loadTestEvidence } from "./store/testEvidence";

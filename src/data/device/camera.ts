@@ -1,5 +1,5 @@
 import { Camera, type MediaResult } from "@capacitor/camera";
-import { NotAllowed } from "../failure";
+import { NotAllowed } from "../schema/notAllowed";
 
 export type PhotoSource = "camera" | "gallery";
 

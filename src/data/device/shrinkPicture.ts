@@ -1,4 +1,4 @@
-import { NotAllowed } from "../failure";
+import { NotAllowed } from "../schema/notAllowed";
 import { MAX_PHOTO_BYTES, PHOTO_TYPE } from "../schema/photo";
 import { NOT_A_PICTURE } from "./camera";
 

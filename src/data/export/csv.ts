@@ -1,12 +1,12 @@
 import { tzOffset } from "@date-fns/tz";
 import Papa from "papaparse";
 import type { FoodContext } from "../food/types";
-import { loadFoodContext } from "../foods";
 import { myDiet } from "../report/myDiet";
 import { changeToday } from "../report/pickedChange";
 import type { Reading } from "../schema/diary";
 import { formatGlucose, UNIT_LABELS } from "../schema/units";
 import type { Database } from "../store/database";
+import { loadFoodContext } from "../store/foodContext";
 import { historyRows } from "../text/findings";
 import { dayDetails, dayTitle } from "../text/headache";
 import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../text/meals";

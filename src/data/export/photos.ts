@@ -1,7 +1,7 @@
-import { loadPhoto } from "../photos";
 import type { Database } from "../store/database";
 import { namedPhotoIds } from "../store/photos";
 import { ApiError } from "../sync/apiError";
+import { loadPhoto } from "../sync/loadPhoto";
 
 /**
  * The elements of the JSON export's `photos`, each as a blob, which the browser keeps outside the page's memory. A photo

@@ -1,16 +1,13 @@
 import "fake-indexeddb/auto";
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { refusalOf } from "../food/safety";
-import { loadFoodContext } from "../foods";
 import { HISTORY } from "../therapy/testing/diaries";
 import { intake } from "../therapy/testing/headaches";
 import { loadUnusualDays } from "./assessment";
+import { loadFoodContext } from "./foodContext";
 import { storeImport } from "./importedReadings";
 import { newDatabase } from "./testing/diary";
 import { save, saveSingle } from "./write";
-
-// The session lives in the browser's storage, and each database here is passed by hand.
-vi.mock("./session", () => ({}));
 
 test("a sensor's low keeps its day after a journey west", async () => {
   const db = newDatabase();

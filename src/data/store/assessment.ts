@@ -1,4 +1,3 @@
-import { loadFoodContext } from "../foods";
 import type { Meal } from "../schema/diary";
 import { toSample } from "../schema/vocabulary";
 import { readingSpan, WINDOW_MIN } from "../therapy/rating";
@@ -6,6 +5,7 @@ import { unusualDays, USUAL_RANGE } from "../therapy/unusualGlucose";
 import { dateOf, DAY_MS, MINUTE_MS, toInstant } from "../time/calendar";
 import { dateOfMeal, spanOfDates, zoneOfReading } from "../time/places";
 import { toEntries, type Database } from "./database";
+import { loadFoodContext } from "./foodContext";
 import { allEntries, mealsBetween, readingRecordsBetween } from "./queries";
 
 const LAST_DATE = "9998-12-31";

@@ -1,5 +1,5 @@
 import "fake-indexeddb/auto";
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { generateDiary } from "../sample/generateDiary";
 import { morningOfDay, START, ZONE } from "../therapy/testing/diaries";
 import { day } from "../therapy/testing/headaches";
@@ -8,9 +8,6 @@ import { dateOfMeal } from "../time/places";
 import { storeImport } from "./importedReadings";
 import { loadTestEvidence } from "./testEvidence";
 import { newDatabase } from "./testing/diary";
-
-// The session lives in the browser's storage, and each database here is passed by hand.
-vi.mock("./session", () => ({}));
 
 /** Meals on every day up to `lastDay`, and a sensor on the stretches of days given. */
 async function evidenceOf(lastDay, stretches, tests = { starts: [START], reports: [] }) {

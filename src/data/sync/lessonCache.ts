@@ -1,4 +1,4 @@
-import { readClock } from "../clock";
+import { readClock } from "../device/readClock";
 import { currentDb, session } from "../store/session";
 import { createSignal } from "../store/signal";
 import { api } from "./api";

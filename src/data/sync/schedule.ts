@@ -1,10 +1,10 @@
 import { liveQuery } from "dexie";
-import { describeFailure } from "../failure";
 import { ACCOUNT_DELETED } from "../schema/protocol";
 import { currentDb, session, welcomeNotice, type Session } from "../store/session";
 import { createSignal } from "../store/signal";
 import { api } from "./api";
 import { ApiError } from "./apiError";
+import { describeFailure } from "./describeFailure";
 import { leave, runErrands } from "./leaving";
 import { Pace } from "./pace";
 import { keepTrying } from "./retrying";

@@ -1,10 +1,10 @@
-import { describeFailure } from "../failure";
 import { PHOTO_UNUSED } from "../schema/photo";
 import type { Database } from "../store/database";
 import { dropUnusedPhotos, photosDue } from "../store/photos";
 import { createSignal } from "../store/signal";
 import type { PhotoApi } from "./api";
 import { ApiError } from "./apiError";
+import { describeFailure } from "./describeFailure";
 import { keepTrying } from "./retrying";
 
 /**
