@@ -1,8 +1,8 @@
+import { HOUR_MS } from "../time/calendar";
 import type { Entry } from "./entries";
 import { EXPORT_AGAIN, Refusal } from "./refusal";
 import type { ReadFile } from "./result";
 
-const HOUR_MS = 3_600_000;
 /** Fewer rows than this are not a pattern. */
 const PATTERN_ROWS = 10;
 const SAMPLES_PER_INSTANT = 3;

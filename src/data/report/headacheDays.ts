@@ -113,7 +113,7 @@ function fromDiary(report: Report, diary: ReportDiary) {
     ...diary.intakes,
     { date: diary.start < held.from ? held.from : diary.start },
   ]);
-  const partial = periods.reduce((sum, { unknown, length, answered }) => sum + unknown - (length - answered), 0);
+  const partial = periods.reduce((sum, { partlyAnswered }) => sum + partlyAnswered, 0);
   const note = [
     `Change is in migraine days per ${PERIOD_DAYS}, of which the baseline has ${perPeriod(baseline.migraineDaysPerMonth).toFixed(1)}.`,
     `It needs ${MIN_ANSWERED_DAYS} answered days. An unanswered day is unknown, not free.`,

@@ -1,14 +1,12 @@
 import type { GlucoseSummary } from "../schema/reportParts";
 import type { Sample } from "../schema/vocabulary";
-import { DAY_MS, MINUTE_MS } from "../time/calendar";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/calendar";
 import { MAX_GAP_MIN } from "./rating";
 
 /** Where people without diabetes spend nearly all of their day (Shah et al. 2019). Both ends are included. */
 export const TIGHT_RANGE = { fromMgdl: 70, toMgdl: 140 };
 export const COVERED_SHARE = 0.7;
 export const MIN_SENSOR_DAYS = 3;
-
-const HOUR_MS = 60 * MINUTE_MS;
 
 const rounded = (value: number, decimals: number) => Number(value.toFixed(decimals));
 

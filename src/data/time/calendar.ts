@@ -1,7 +1,8 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
 
 export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** No glucose diary is older. An earlier date is a typing mistake. */
 export const EARLIEST_DATE = "2000-01-01";

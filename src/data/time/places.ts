@@ -1,8 +1,6 @@
-import { addDays, dateOf, DAY_MS, MINUTE_MS, startOfDate, toInstant } from "./calendar";
+import { addDays, dateOf, DAY_MS, HOUR_MS, startOfDate, toInstant } from "./calendar";
 
 // An entry keeps the day and the clock time of the place where it was made. One that names no zone follows the phone.
-
-const HOUR_MS = 60 * MINUTE_MS;
 
 export const dateOfMeal = ({ eatenAt, zone }: { eatenAt: string; zone?: string }, phoneZone: string) =>
   dateOf(Date.parse(eatenAt), zone ?? phoneZone);

@@ -51,6 +51,8 @@ export function countDays(diary: HeadacheDiary, { from, to }: Span) {
     headache: migraine + otherHeadache,
     /** Days on which it is known whether there was a migraine. It includes those that say only "no migraine". */
     answered: days.length,
+    /** Those that say only "no migraine". */
+    partlyAnswered: ofKind("unknown").length,
     medicine: medicineDates.length,
     /** Unanswered days with a medicine. They probably had a headache, unlike most days that are skipped. */
     medicineAlone: medicineDates.filter((date) => !days.some((day) => day.date === date)).length,
