@@ -80,6 +80,9 @@ function* rowsOf(
     if (week.impression) yield [week.reviewedOn ?? "", "Own view", null, impressionScore(week.impression)];
   }
   for (const { id, completedAt } of all.lessonProgress) yield [local(completedAt), "Lesson done", null, id];
+  for (const { sentAt, fromSupport, text } of all.supportMessages) {
+    yield [local(sentAt), fromSupport ? "Reply from support" : "Message to support", null, text];
+  }
   for (const report of all.reports) {
     const { createdAt, testStart, testEnd, meals } = report;
     yield [local(createdAt), "Report", null, `Test from ${testStart} to ${testEnd}`];
