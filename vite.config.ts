@@ -8,7 +8,7 @@ import manifest from "./package.json" with { type: "json" };
  * Has Chromium compile each file whole and off the main thread, not function by function at the first call. The hint
  * counts only as the first line, where Vite puts code of its own after any banner.
  */
-const compileEagerly: Plugin = {
+export const compileEagerly: Plugin = {
   name: "compile-eagerly",
   generateBundle: {
     order: "post",
@@ -44,12 +44,17 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: mode === "phone" ? "dist/phone" : "dist/web",
     chunkSizeWarningLimit: 1000,
+    // A style sheet that arrives later has the whole page styled again.
+    cssCodeSplit: false,
     rolldownOptions: {
       checks: { bundlerTimings: false },
       // jsPDF would load these to draw HTML and SVG, which the report does not use.
       external: ["html2canvas", "canvg", "dompurify"],
       // Ionic does not declare its components free of side effects, so without this all of them are bundled.
-      treeshake: { moduleSideEffects: [{ test: /@ionic[\\/]core[\\/]components[\\/]/, sideEffects: false }] },
+      treeshake: {
+        manualPureFunctions: ["createReactComponent", "createForwardRef"],
+        moduleSideEffects: [{ test: /@ionic[\\/]core[\\/]components[\\/]/, sideEffects: false }],
+      },
     },
   },
   plugins: [

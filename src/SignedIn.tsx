@@ -1,5 +1,7 @@
+import type { ReactNode } from "react";
 import { TestProgressContext, useLoadedTestProgress } from "./data/currentTest";
 import { PatientContext, useStoredPatient, type Patient, type StoredPatient } from "./data/patient";
+import { OutboxContext, useLoadedOutbox } from "./data/syncStatus";
 import { exclusionsOf } from "./data/therapy/phase";
 import { deferred } from "./pages/parts/shell/deferred";
 import { Gate } from "./pages/parts/shell/Gate";
@@ -24,16 +26,24 @@ function screenFor(patient: StoredPatient) {
   return <Gate>{gate}</Gate>;
 }
 
+/** These two change often. Here that draws only the parts that use them again, and not the router with all its screens. */
+function WithProgress({ patient, children }: { patient: Patient | null; children: ReactNode }) {
+  return (
+    <TestProgressContext value={useLoadedTestProgress(patient)}>
+      <OutboxContext value={useLoadedOutbox()}>{children}</OutboxContext>
+    </TestProgressContext>
+  );
+}
+
 export function SignedIn() {
   const patient = useStoredPatient();
-  const inTherapy = patient && hasBegun(patient) ? patient : null;
-  const progress = useLoadedTestProgress(inTherapy);
   if (!patient) return null;
+  const inTherapy = hasBegun(patient) ? patient : null;
   return (
     <PatientContext value={inTherapy}>
-      <TestProgressContext value={progress}>
+      <WithProgress patient={inTherapy}>
         <Sheets>{screenFor(patient)}</Sheets>
-      </TestProgressContext>
+      </WithProgress>
     </PatientContext>
   );
 }

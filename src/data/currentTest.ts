@@ -3,9 +3,11 @@ import { readClock, useClock } from "./clock";
 import { loadStripsLeft } from "./measuring";
 import { usePatient, type Patient } from "./patient";
 import { loadEvidenceOfDates, loadUnusualDays, type Evidence } from "./store/assessment";
+import { remembered } from "./store/remembered";
 import { currentDb, useQuery } from "./store/session";
 import { saveSingle } from "./store/write";
-import type { assessEvidence } from "./therapy/assessDiary";
+import { assessFormed } from "./therapy/assessFormed";
+import { formMeals } from "./therapy/forming";
 import { guidanceFor } from "./therapy/nextStep";
 import { isStartMisdated, phaseOf, testDayOf } from "./therapy/phase";
 import { countObstacles } from "./therapy/rating";
@@ -26,12 +28,12 @@ interface Loaded {
   start: string;
   evidence: Evidence;
   stripsLeft: number | null;
-  assess: typeof assessEvidence;
+  noMealIds: string[];
 }
 
 function progressOf(loaded: Loaded, device: Patient["device"], { nowMs, zone, today }: ReturnType<typeof readClock>) {
-  const { start, evidence, stripsLeft, assess } = loaded;
-  const meals = assess(evidence, nowMs);
+  const { start, evidence, stripsLeft, noMealIds } = loaded;
+  const meals = assessFormed(formMeals(evidence.meals, ({ id }) => noMealIds.includes(id)).meals, evidence, nowMs);
   const typed = evidence.readings.filter(({ source }) => source === "manual");
   const guidance = guidanceFor({
     nowMs,
@@ -75,8 +77,17 @@ export function useLoadedTestProgress(patient: Patient | null) {
       const tests = testsOf(patient, clock.zone);
       for (const meal of evidence.meals) if (testOf(meal, tests) !== start) evidence.wantedIds.delete(meal.id);
       const stripsLeft = await loadStripsLeft(db);
-      // The food table comes with it. Last, because Dexie stops watching what a query reads after such a wait.
-      return { start, evidence, stripsLeft, assess: (await import("./therapy/assessDiary")).assessEvidence };
+      const { meals, foods } = evidence;
+      const noMealIds = await remembered(
+        db,
+        "noMeals",
+        [foods, meals.map(({ id, items }) => [id, items])],
+        async () => {
+          const { isNoMeal } = await import("./therapy/diet/plate");
+          return meals.filter(({ items }) => isNoMeal(items, foods)).map(({ id }) => id);
+        },
+      );
+      return { start, evidence, stripsLeft, noMealIds };
     },
     [start, clock.zone, patient],
   );

@@ -3,7 +3,6 @@ import { usePatient } from "./patient";
 import type { ExampleKind } from "./schema/lesson";
 import { loadEvidenceOfDates } from "./store/assessment";
 import { useQuery } from "./store/session";
-import { assessEvidence } from "./therapy/assessDiary";
 import { exampleMeals } from "./therapy/exampleMeals";
 import { TEST_DAYS } from "./therapy/phase";
 import { addDays } from "./time/calendar";
@@ -16,6 +15,8 @@ export function useExampleMeals(kind: ExampleKind | undefined) {
       if (!kind) return [];
       const { nowMs, zone } = readClock();
       const evidence = await loadEvidenceOfDates(db, zone, start, addDays(start, TEST_DAYS - 1));
+      // The food table comes with it. Last, because Dexie stops watching what a query reads after such a wait.
+      const { assessEvidence } = await import("./therapy/assessDiary");
       return exampleMeals(kind, assessEvidence(evidence, nowMs));
     },
     [kind, start],

@@ -1,10 +1,11 @@
+import { lull } from "./store/lull";
 import { once } from "./text/words";
 
-/** Long enough for the first screen to be drawn and filled. */
-const LOAD_AFTER_MS = 1200;
+/** Short, because a migraine day that is entered at once must silence its reminders before the phone is put away. */
+const AFTER_QUIET_MS = 50;
 
 /** Keeps reminders out of the first load. Null if their code cannot be fetched, which must not stop the app. */
 export const loadReminders = once(async () => {
-  await new Promise((resolve) => setTimeout(resolve, LOAD_AFTER_MS));
+  await lull(AFTER_QUIET_MS);
   return import("./reminders").catch(() => null);
 });

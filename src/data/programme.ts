@@ -3,6 +3,7 @@ import { usePatient } from "./patient";
 import type { PickedChange, Week } from "./schema/programme";
 import { loadFoodContext } from "./store/foodContext";
 import { allEntries, loadHeadacheDiary } from "./store/queries";
+import { remembered } from "./store/remembered";
 import { currentDb, useQuery } from "./store/session";
 import { save } from "./store/write";
 import { baselineOf, periodsOf } from "./therapy/headache/progress";
@@ -34,9 +35,8 @@ export function useChangeToday(change: PickedChange) {
   const checked = useQuery(
     async (db) => {
       const foods = await loadFoodContext(db);
-      // The food table comes with it. Last, because Dexie stops watching what a query reads after such a wait.
-      const { changeToday } = await import("./report/pickedChange");
-      return { key, ...changeToday(change, foods) };
+      const check = async () => (await import("./report/pickedChange")).changeToday(change, foods);
+      return { key, ...(await remembered(db, `change ${change.id}`, [change, foods], check)) };
     },
     [key],
   );

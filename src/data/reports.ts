@@ -5,7 +5,7 @@ import { loadPatient } from "./patient";
 import type { Outline } from "./report/outline";
 import { NotAllowed } from "./schema/notAllowed";
 import type { Report } from "./schema/report";
-import { REPORT_DIARY_DAYS } from "./schema/reportParts";
+import { REPORT_DIARY_DAYS } from "./schema/reportLimits";
 import { loadUnusualDays } from "./store/assessment";
 import type { Database } from "./store/database";
 import { loadFoodContext } from "./store/foodContext";

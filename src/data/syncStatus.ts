@@ -1,3 +1,4 @@
+import { createContext, useContext } from "react";
 import type { Kind } from "./schema/records";
 import { lacksBefore } from "./store/arrival";
 import { outboxKey, parseOutboxKey, type Database } from "./store/database";
@@ -32,16 +33,20 @@ const countUnsent = async (db: Database) =>
   (await unsentPhotos(db).count()) +
   (await db.supportMessages.filter(({ unsent }) => unsent !== undefined).count());
 
-export const useAreReadingsArriving = () =>
-  useQuery(async (db) => Boolean(await lacksBefore(db.table("syncState"))), []);
+async function loadOutbox(db: Database) {
+  const refused = (await refusedEntries(db)).map(({ key, refusal }) => ({ ...parseOutboxKey(key), refusal }));
+  const areReadingsArriving = Boolean(await lacksBefore(db.table("syncState")));
+  return { pendingCount: hasAccount() ? await countUnsent(db) : 0, refused, areReadingsArriving };
+}
+
+export const useLoadedOutbox = () => useQuery(loadOutbox, []);
+
+/** Every screen shows it, and Ionic keeps them all alive, so it is loaded once, above them. */
+export const OutboxContext = createContext<ReturnType<typeof useLoadedOutbox>>(undefined);
 
 export function useSyncStatus() {
   const [ofEntries, ofPhotos] = [useSignal(syncFailure), useSignal(photoFailure)];
-  const outbox = useQuery(async (db) => {
-    const refused = (await refusedEntries(db)).map(({ key, refusal }) => ({ ...parseOutboxKey(key), refusal }));
-    return { pendingCount: hasAccount() ? await countUnsent(db) : 0, refused };
-  }, []);
-  return { failure: ofEntries ?? ofPhotos, pendingCount: 0, refused: [], ...outbox };
+  return { failure: ofEntries ?? ofPhotos, pendingCount: 0, refused: [], ...useContext(OutboxContext) };
 }
 
 /** Sends everything now, refused entries included. Returns the number of entries that the server still lacks. */

@@ -1,7 +1,8 @@
 import { DAY_DETAILS } from "../schema/headacheVocabulary";
 import { PROGRAMME_WEEKS } from "../schema/programmeVocabulary";
 import type { Report } from "../schema/report";
-import { REPORT_DIARY_DAYS, type ReportDiary } from "../schema/reportParts";
+import { REPORT_DIARY_DAYS } from "../schema/reportLimits";
+import type { ReportDiary } from "../schema/reportParts";
 import { dateRange, fullDate } from "../text/dates";
 import { DETAIL_LABELS, DURATION_LABELS } from "../text/headache";
 import { impressionScore } from "../text/programme";

@@ -1,13 +1,8 @@
 import * as z from "zod";
 import { mealItemSchema } from "./diary";
 import { count, list, text } from "./fields";
+import { ADVICE_OF_A_KIND, FOODS_IN_A_MEAL, MAX_MEALS, MEALS_AS_EVIDENCE } from "./reportLimits";
 import { MEAL_TYPES } from "./vocabulary";
-
-/** A meal can be formed from several entries, so it can hold more foods than one entry does. */
-export const FOODS_IN_A_MEAL = 200;
-export const MAX_MEALS = 20_000;
-export const MEALS_AS_EVIDENCE = 20;
-export const ADVICE_OF_A_KIND = 30;
 
 const chance = z.number().min(0).max(1);
 

@@ -1,8 +1,9 @@
 import * as z from "zod";
-import { adviceSchema, FOODS_IN_A_MEAL, MAX_MEALS } from "./advice";
+import { adviceSchema } from "./advice";
 import { MAX_DAYS, mealItemSchema, mealSchema, offScaleDaysSchema } from "./diary";
 import { calendarDate, count, instant, list, text } from "./fields";
 import { historySchema } from "./history";
+import { FOODS_IN_A_MEAL, MAX_MEALS } from "./reportLimits";
 import { glucoseSummarySchema, reportDiarySchema, testFiguresSchema } from "./reportParts";
 import { UNITS } from "./units";
 import { OBSTACLES, RATINGS } from "./vocabulary";

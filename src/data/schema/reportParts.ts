@@ -3,10 +3,9 @@ import { calendarDate, count, list } from "./fields";
 import { headacheDaySchema, intakeSchema } from "./headache";
 import { weekSchema } from "./programme";
 import { PROGRAMME_WEEKS } from "./programmeVocabulary";
+import { REPORT_DIARY_DAYS } from "./reportLimits";
 import { RATINGS } from "./vocabulary";
 
-/** Fifteen periods of 28 days: a test, its twelve weeks and most of a year after them. */
-export const REPORT_DIARY_DAYS = 420;
 const MAX_INTAKES = 20_000;
 
 /** The entries themselves, so that a report counts them as the rest of the app does. */

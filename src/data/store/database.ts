@@ -53,6 +53,7 @@ export class Database extends Dexie {
   declare supportMessages: Table<StoredMessage, string>;
   /** Of meals: those taken on this phone, and those that it has shown. */
   declare photos: Table<StoredPhoto, string>;
+  declare remembered: Table<{ topic: string; question: string; answer: unknown }, string>;
 
   constructor(name: string) {
     // The cache would copy every query result, and would show a write before it has committed.

@@ -111,12 +111,12 @@ export class ReadingTable {
 
   /** Every reading outside this range from `since` on, and some others. */
   async ofDaysOutside({ fromMgdl, belowMgdl }: { fromMgdl: number; belowMgdl: number }, since: string) {
-    const [days, typed] = await Promise.all([
-      this.days.where("lowestMgdl").below(fromMgdl).or("highestMgdl").aboveOrEqual(belowMgdl).toArray(),
+    const [dates, typed] = await Promise.all([
+      this.days.where("lowestMgdl").below(fromMgdl).or("highestMgdl").aboveOrEqual(belowMgdl).primaryKeys(),
       this.typed.where("data.valueMgdl").below(fromMgdl).or("data.valueMgdl").aboveOrEqual(belowMgdl).toArray(),
       this.requireSince(since),
     ]);
-    return [...readingsOf(days), ...typed];
+    return [...readingsOf(await this.days.bulkGet(dates.filter((date) => date >= dateOfId(since)))), ...typed];
   }
 
   countTypedSince(instant: string) {

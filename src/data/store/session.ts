@@ -2,6 +2,7 @@ import { useLiveQuery } from "dexie-react-hooks";
 import { StillArriving } from "./arrival";
 import { Database } from "./database";
 import { createLastingSignal } from "./lastingSignal";
+import { awaited } from "./lull";
 import { createStoredSignal } from "./signal";
 
 /** The sample patient has no account, and lives on this phone only. */
@@ -45,5 +46,5 @@ function whileArriving(error: unknown) {
 
 /** Undefined while loading, and while readings that it needs are on their way. Runs again whenever what it read changes. */
 export function useQuery<T>(query: (db: Database) => Promise<T>, deps: unknown[]) {
-  return useLiveQuery(async () => (session.get() ? query(currentDb()).catch(whileArriving) : undefined), deps);
+  return useLiveQuery(async () => (session.get() ? awaited(query(currentDb())).catch(whileArriving) : undefined), deps);
 }

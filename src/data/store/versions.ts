@@ -31,6 +31,7 @@ export function declareVersions(db: Dexie) {
       lessons: "order",
       supportMessages: "id, sentAt",
       photos: "id, isSent",
+      remembered: "topic",
     })
     .upgrade(moveTypedReadings);
 }

@@ -1,10 +1,11 @@
 import { readClock } from "../device/readClock";
+import { lull } from "../store/lull";
 import { currentDb, session } from "../store/session";
 import { createSignal } from "../store/signal";
 import { api } from "./api";
 import { keepTrying } from "./retrying";
 
-const AFTER_START_MS = 1500;
+const AFTER_QUIET_MS = 500;
 
 /** Why the lessons could not be fetched, or null if nothing has gone wrong. */
 export const lessonFailure = createSignal<unknown>(null);
@@ -35,5 +36,5 @@ export const refreshLessons = () => (runner ??= keepTrying(fetchLessons)).run();
 export function followLessons() {
   session.subscribe(() => void refreshLessons());
   // As with syncing, Home is drawn from what the phone has before the network gets any time.
-  setTimeout(() => void refreshLessons(), AFTER_START_MS);
+  void lull(AFTER_QUIET_MS).then(refreshLessons);
 }

@@ -1,5 +1,6 @@
 import { liveQuery } from "dexie";
 import { ACCOUNT_DELETED } from "../schema/protocol";
+import { lull } from "../store/lull";
 import { currentDb, session, welcomeNotice, type Session } from "../store/session";
 import { createSignal } from "../store/signal";
 import { api } from "./api";
@@ -15,7 +16,7 @@ import { syncThread } from "./thread";
 /** Lets a form finish closing first, and gathers the writes of a few quick taps into one request. */
 const AFTER_SAVE_MS = 400;
 /** Lets Home be drawn from what the phone has, before the network gets any time. */
-const AFTER_START_MS = 800;
+const AFTER_QUIET_MS = 500;
 const PULL_EVERY_MS = 60_000;
 
 /** Why the last round failed, or null if it did not. */
@@ -97,8 +98,8 @@ export function followSession() {
     syncing = current?.token ? startSyncing(current) : undefined;
   }
   session.subscribe(restart);
-  setTimeout(() => {
+  void lull(AFTER_QUIET_MS).then(() => {
     if (!syncing) restart();
     void runErrands();
-  }, AFTER_START_MS);
+  });
 }

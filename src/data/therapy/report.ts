@@ -1,8 +1,8 @@
 import type { FoodContext } from "../food/types";
-import { FOODS_IN_A_MEAL } from "../schema/advice";
 import type { Meal, Reading } from "../schema/diary";
 import type { History } from "../schema/history";
 import type { RatedMeal, Report } from "../schema/report";
+import { FOODS_IN_A_MEAL } from "../schema/reportLimits";
 import type { GlucoseSummary, ReportDiary, TestFigures } from "../schema/reportParts";
 import { addDays, toInstant } from "../time/calendar";
 import { dateOfMeal } from "../time/places";

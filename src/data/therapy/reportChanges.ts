@@ -1,6 +1,6 @@
 import { dequal } from "dequal/lite";
 import type { Report } from "../schema/report";
-import { REPORT_DIARY_DAYS } from "../schema/reportParts";
+import { REPORT_DIARY_DAYS } from "../schema/reportLimits";
 import { lastDays, within } from "./headache/days";
 
 export type ReportChange = "headaches" | "weeks" | "meals" | "advice" | "history" | "unit";

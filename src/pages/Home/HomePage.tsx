@@ -19,15 +19,19 @@ export function HomePage() {
   const { report } = usePhase();
   const progress = useTestProgress();
   const { today } = useClock();
+  const hasNextStep = Boolean(report ?? progress);
   return (
     <TabScreen title="Home">
       {report ? <Weeks /> : <Standing />}
       {!report && (progress ? <NextInTest progress={progress} /> : <Loading />)}
-      {(report ?? progress) && (
+      {/* It loads beside the next step, and shows with it so that it never moves under a finger. */}
+      <div style={{ display: hasNextStep ? "contents" : "none" }}>
+        <HeadacheBlock date={today} title="How is your head?">
+          <WeekQuestion />
+        </HeadacheBlock>
+      </div>
+      {hasNextStep && (
         <>
-          <HeadacheBlock date={today} title="How is your head?">
-            <WeekQuestion />
-          </HeadacheBlock>
           <AllergyNote />
           <DoctorNotes />
           <RefusalNote />

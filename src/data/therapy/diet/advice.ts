@@ -1,8 +1,9 @@
 import { mean } from "simple-statistics";
 import { foodKey } from "../../food/foodName";
 import type { FoodContext } from "../../food/types";
-import { ADVICE_OF_A_KIND, type Advice } from "../../schema/advice";
+import type { Advice } from "../../schema/advice";
 import type { RatedMeal, Report, Tip } from "../../schema/report";
+import { ADVICE_OF_A_KIND } from "../../schema/reportLimits";
 import type { DiaryEntry } from "../forming";
 import { RED_FROM_MGDL_MIN } from "../rating";
 import { culpritsOf } from "./blame";

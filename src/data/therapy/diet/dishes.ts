@@ -1,9 +1,10 @@
 import { dishKey } from "../../food/foodName";
 import { identify } from "../../food/identify";
 import type { FoodContext } from "../../food/types";
-import { FOODS_IN_A_MEAL, MEALS_AS_EVIDENCE, type Dish } from "../../schema/advice";
+import type { Dish } from "../../schema/advice";
 import type { MealItem } from "../../schema/diary";
 import type { RatedMeal } from "../../schema/report";
+import { FOODS_IN_A_MEAL, MEALS_AS_EVIDENCE } from "../../schema/reportLimits";
 import type { DiaryEntry } from "../forming";
 import { fitModel, MEALS_LEARNT_FROM, type Prediction } from "./model";
 import { isNoMeal, plateOf, type Plate } from "./plate";

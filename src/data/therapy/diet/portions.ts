@@ -2,8 +2,9 @@ import { sum } from "simple-statistics";
 import { foodKey, plainName } from "../../food/foodName";
 import { identify } from "../../food/identify";
 import type { FoodContext } from "../../food/types";
-import { MEALS_AS_EVIDENCE, type PortionFinding } from "../../schema/advice";
+import type { PortionFinding } from "../../schema/advice";
 import type { RatedMeal } from "../../schema/report";
+import { MEALS_AS_EVIDENCE } from "../../schema/reportLimits";
 import { MEALS_FOR_A_TIP } from "../evidence";
 import { isCulprit, mayCutDown } from "./blame";
 

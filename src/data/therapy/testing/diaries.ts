@@ -1,5 +1,5 @@
 import { generateDiary, SAMPLE_ANSWERS } from "../../sample/generateDiary";
-import { REPORT_DIARY_DAYS } from "../../schema/reportParts";
+import { REPORT_DIARY_DAYS } from "../../schema/reportLimits";
 import {
   addDays,
   dateOf,

@@ -1,14 +1,13 @@
 import type { ComponentProps } from "react";
 import { usePatient } from "../../../data/patient";
-import { useAreReadingsArriving, useSyncStatus } from "../../../data/syncStatus";
+import { useSyncStatus } from "../../../data/syncStatus";
 import { formatNumber } from "../../../data/text/words";
 import { SampleFooter } from "./SampleFooter";
 import { Screen } from "./Screen";
 
 function PendingCount() {
-  const { pendingCount, refused } = useSyncStatus();
+  const { pendingCount, refused, areReadingsArriving } = useSyncStatus();
   const waitingCount = pendingCount - refused.length;
-  const areReadingsArriving = useAreReadingsArriving();
   return (
     <>
       {areReadingsArriving && <span className="badge">Fetching older readings</span>}

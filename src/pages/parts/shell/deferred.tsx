@@ -1,17 +1,23 @@
 import { useEffect, useState, type ComponentType } from "react";
+import { awaited, lull } from "../../../data/background";
 
-/** Long enough for the first screen to be drawn and filled. */
-const PRELOAD_AFTER_MS = 1200;
+const PRELOAD_AFTER_QUIET_MS = 50;
+
+/** One at a time, in the order of their declaration, so that a tap never waits behind more than one. */
+let preloading: Promise<unknown> = Promise.resolve();
 
 /**
- * A component whose code stays out of the first load and is fetched shortly after it. Unlike React's `lazy`, it renders
+ * A component whose code stays out of the first load and is fetched in a lull after it. Unlike React's `lazy`, it renders
  * at once if the code is there, without the pause that Suspense adds.
  */
 export function deferred<Props extends object>(load: () => Promise<ComponentType<Props>>) {
   let preloaded: ComponentType<Props> | undefined;
   const preload = async () => (preloaded = await load());
   // If this fails, the component tries again when it is needed, and reports the failure then.
-  setTimeout(() => void preload().catch(() => undefined), PRELOAD_AFTER_MS);
+  preloading = preloading
+    .then(() => lull(PRELOAD_AFTER_QUIET_MS))
+    .then(preload)
+    .catch(() => undefined);
 
   return function Deferred(props: Props) {
     const [{ Loaded, error }, setState] = useState<{ Loaded?: ComponentType<Props>; error?: Error }>({
@@ -19,7 +25,7 @@ export function deferred<Props extends object>(load: () => Promise<ComponentType
     });
     useEffect(() => {
       if (Loaded) return;
-      preload().then(
+      awaited(preload()).then(
         (component) => setState({ Loaded: component }),
         (failure: Error) => setState({ error: failure }),
       );

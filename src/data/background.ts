@@ -1,0 +1,1 @@
+export { awaited, lull } from "./store/lull";

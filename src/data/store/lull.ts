@@ -1,0 +1,27 @@
+/** A timer that is later than this was held up by other work. */
+const LATE_MS = 30;
+
+let runningCount = 0;
+let endedCount = 0;
+
+/** Marks what a screen waits for: its code, or a query. */
+export function awaited<T>(work: Promise<T>) {
+  runningCount += 1;
+  return work.finally(() => {
+    runningCount -= 1;
+    endedCount += 1;
+  });
+}
+
+/**
+ * Resolves once no screen has waited for anything for `quietMs`. Work in the background begins with it: after a fixed
+ * delay it would, on a slow phone, fall into the start or into a tap. Safari has no `requestIdleCallback`.
+ */
+export async function lull(quietMs: number) {
+  let isQuiet = false;
+  while (!isQuiet) {
+    const [endedBefore, dueMs] = [endedCount, performance.now() + quietMs];
+    await new Promise((resolve) => setTimeout(resolve, quietMs));
+    isQuiet = runningCount === 0 && endedCount === endedBefore && performance.now() < dueMs + LATE_MS;
+  }
+}

@@ -1,0 +1,16 @@
+import "fake-indexeddb/auto";
+import { expect, test, vi } from "vitest";
+import { Database } from "./database";
+import { remembered } from "./remembered";
+
+test("an answer outlasts a restart, but not a change of what it follows from or of the app", async () => {
+  const before = new Database("remembering");
+  await remembered(before, "safe", ["Milk"], async () => "first");
+  await vi.waitFor(async () => expect(await before.remembered.count()).toBe(1));
+
+  const db = new Database("remembering");
+  expect(await remembered(db, "safe", ["Milk"], async () => "second")).toBe("first");
+  expect(await remembered(db, "safe", ["Milk", "Peanuts"], async () => "third")).toBe("third");
+  vi.stubEnv("VITE_APP_VERSION", "99.0.0");
+  expect(await remembered(db, "safe", ["Milk", "Peanuts"], async () => "fourth")).toBe("fourth");
+});
