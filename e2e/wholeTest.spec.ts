@@ -80,7 +80,7 @@ test("a report keeps its copy through edits and a restart, and earlier meals kee
   await phone.fill("Food or drink", "Goulash");
   await phone.fill("Time of first bite", "15:00");
   await phone.closeSheet("Save");
-  await expect(page.getByRole("button", { name: /Goulash/ })).toHaveAccessibleName(/Not evaluable/);
+  await expect(page.getByRole("button", { name: /Goulash/ })).toHaveAccessibleName(/Not rated/);
 
   await phone.goTo("Report");
   await phone.tap(/^1 Mar to 14 Mar 2027/);
