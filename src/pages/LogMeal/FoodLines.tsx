@@ -36,7 +36,7 @@ function EarlierDishes({ dishes, onPick }: { dishes: Meal[]; onPick: (dish: Meal
 }
 
 export function FoodLines() {
-  const { setValue, setFocus, clearErrors } = useFormContext<MealFields>();
+  const { getValues, setValue, setFocus, clearErrors } = useFormContext<MealFields>();
   const { fields, append, insert, remove, replace } = useFieldArray<MealFields, "items">({ name: "items" });
   const typed = useWatch<MealFields, "items">({ name: "items" });
   const { dishes = [], foods } = useEatenBefore() ?? {};
@@ -48,7 +48,8 @@ export function FoodLines() {
 
   // Saving on Enter would store each food as a meal of its own.
   function nextLineOnEnter(event: KeyboardEvent, index: number) {
-    if (event.key !== "Enter" || event.nativeEvent.isComposing || !typed[index]?.name.trim()) return;
+    // `typed` can be a drawing behind quick fingers.
+    if (event.key !== "Enter" || event.nativeEvent.isComposing || !getValues(`items.${index}.name`).trim()) return;
     event.preventDefault();
     if (index + 1 < fields.length) setFocus(`items.${index + 1}.name`);
     else addLine();
