@@ -1,5 +1,6 @@
 import { EIGHT_MEALS, enterMeals, pdfText } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
+import { byKeyboard } from "./support/keyboard";
 import { day, newAddress } from "./support/Phone";
 
 test("a newcomer reaches a finished report in two taps, marked as a sample", async ({ phone, server }) => {
@@ -79,15 +80,7 @@ test("no confirmed diagnosis and 15 migraine days exclude nobody, but bring advi
 
 test("from Welcome to a meal, a reading and a migraine day by keyboard alone", async ({ phone, page }) => {
   const { keyboard } = page;
-  async function tabTo(role, name) {
-    const target = page.getByRole(role, { name }).first();
-    await expect(target).toBeVisible();
-    const hasFocus = () => target.evaluate((element) => element.matches(":focus"));
-    for (let presses = 0; presses < 40 && !(await hasFocus()); presses++) await keyboard.press("Tab");
-    expect(await hasFocus(), `Tab reaches ${name}`).toBe(true);
-  }
-  const type = (name, text) => tabTo("textbox", name).then(() => keyboard.type(text));
-  const press = (role, name, key = "Enter") => tabTo(role, name).then(() => keyboard.press(key));
+  const { type, press } = byKeyboard(page);
   const pressAll = async (...keys) => {
     for (const key of keys) await keyboard.press(key);
   };

@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 import { writeLibreView, sensorSeries } from "../../src/data/import/testing/writers";
 import { EIGHT_MEALS, enterMeals } from "./diaries";
 import { fileQuestions } from "./fileTour";
+import { lessonsAndReminders } from "./lessonTour";
 import { day, newAddress, type Phone } from "./Phone";
 import { cameraJpeg, photoOn, pickPhoto } from "./photos";
 import { writeToSupport } from "./supportTour";
@@ -14,6 +15,7 @@ export async function tour(phone: Phone, look: Look) {
   await onboarding(phone, look);
   await firstDay(phone, look);
   await importing(phone, look);
+  await lessonsAndReminders(phone, look);
   await results(phone, look);
   await writeToSupport(phone, look);
   await laterWeeks(phone, look);
@@ -115,6 +117,7 @@ async function firstDay(phone: Phone, look: Look) {
 async function importing(phone: Phone, look: Look) {
   await enterMeals(phone, EIGHT_MEALS);
   await phone.pickFile("Shopping list\nmilk");
+  await phone.tap("How to get your sensor's file");
   await look("import-refused");
   await phone.pickFile("time,glucose\n03/04/2027 08:00,95\n03/04/2027 08:15,99", "Pick another file");
   await look("import-question");
@@ -192,6 +195,12 @@ async function results(phone: Phone, look: Look) {
     await phone.goTo(tab);
     await look(`${tab.toLowerCase()}-after`);
   }
+  await phone.goTo("Diary");
+  await phone.fill("Day", day(3));
+  await phone.openSheet(/Cornflakes Large rise/);
+  await expect(phone.text("What was measured")).toBeVisible();
+  await look("rated-meal");
+  await phone.closeSheet("Close");
   await phone.goTo("Home");
   await phone.fillMeal(["Cornflakes"]);
   await expect(phone.text(/^Measured before/)).toBeVisible();

@@ -1,6 +1,8 @@
 import { useClock } from "../../data/clock";
 import { useExampleMeals } from "../../data/lessonCurves";
+import { usePatient } from "../../data/patient";
 import { fitCurve, sharedScale } from "../../data/report/curveScale";
+import { riseText } from "../../data/report/riseText";
 import type { Bars, Curves } from "../../data/schema/lesson";
 import { dayName } from "../../data/text/dates";
 import { foodNames } from "../../data/text/meals";
@@ -37,6 +39,7 @@ const sketched = ({ label, riseMgdl }: Curves["curves"][number]) => ({
 
 function CurveFigure({ curves, own, caption }: Curves & { caption: string }) {
   const { today, zone } = useClock();
+  const { unit } = usePatient();
   const examples = useExampleMeals(own);
   const ownCurves = (examples ?? []).map(({ meal, ...curve }) => ({
     ...curve,
@@ -65,12 +68,13 @@ function CurveFigure({ curves, own, caption }: Curves & { caption: string }) {
         <span>First bite</span> <span>2 hours</span>
       </p>
       <ul className="figure-key">
-        {shown.map(({ label }, index) => (
+        {shown.map(({ label, ...curve }, index) => (
           <li key={index}>
             <svg viewBox="0 0 28 6" aria-hidden="true">
               <path className="line" d="M1 3h26" strokeDasharray={DASHES[index]} />
             </svg>
             {label}
+            {ownCurves.length > 0 && <span className="visually-hidden">. {riseText([curve], unit)}</span>}
           </li>
         ))}
       </ul>
