@@ -60,3 +60,26 @@ test("a usual meal is offered for a repeat before later ones that were eaten onc
   await phone.goTo("Diary");
   await expect(phone.text("Lentil dal")).toBeVisible();
 });
+
+test("advice that was left open rests during a new test, and is back when that is undone", async ({
+  phone,
+  server,
+}) => {
+  await withFirstReport(phone, server);
+  await phone.setClock(`${day(30)}T09:00`);
+  await phone.goTo("Home");
+  await phone.tap("My diet");
+  await expect(phone.text("What to eat tomorrow")).toBeVisible();
+  await phone.goTo("Report");
+  await phone.tap(/^Start the test again/);
+  await expect(phone.text("My diet, forecasts and weekly changes rest")).toBeVisible();
+  await phone.answer("Start today");
+  await phone.goTo("Home", "My diet");
+  await expect(phone.text("My diet rests during your test")).toBeVisible();
+
+  await phone.goTo("Report");
+  await phone.tap("Undo the restart");
+  await phone.answer("Undo restart");
+  await phone.goTo("Home", "My diet");
+  await expect(phone.text("What to eat tomorrow")).toBeVisible();
+});

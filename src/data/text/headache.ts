@@ -59,14 +59,14 @@ export function unknownDays({ length, answered, unknown }: DayCounts) {
 
 /** How a period stands against the baseline, or why that cannot be said. Addressed to the patient. */
 export function comparedWithBaseline(
-  { comparison, answered, medicineAlone }: Summary,
+  { comparison, answered, migraine, medicineAlone }: Summary,
   { migraineDaysPerMonth }: Baseline,
 ) {
   const recalled = `the ${migraineDaysPerMonth} a month that you recalled`;
   if (!comparison) return `Comparing with ${recalled} takes ${MIN_ANSWERED_DAYS} answered days.`;
   const { migraineRate, direction } = comparison;
   const verdict = { fewer: "fewer than", more: "more than", unclear: "no clear change from" }[direction];
-  if (answered === PERIOD_DAYS) return `That is ${verdict} ${recalled}.`;
+  if (answered === PERIOD_DAYS || Math.round(migraineRate) === migraine) return `That is ${verdict} ${recalled}.`;
   const premise =
     medicineAlone > 0
       ? `You took medicine on ${counted(medicineAlone, "unknown day")}. If you had a migraine then,`

@@ -1,5 +1,6 @@
 import { moonOutline, nutritionOutline, partlySunnyOutline, sunnyOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
+import { usePhase } from "../../data/currentTest";
 import { useDiet } from "../../data/diet";
 import { itemsOf } from "../../data/report/advice";
 import { menuFor, type DietItem, type MyDiet } from "../../data/report/myDiet";
@@ -110,6 +111,7 @@ function Diet({ diet, path }: Props) {
 /** `tab` is the address of the tab that it is opened in. */
 export function DietPage({ tab }: { tab: string }) {
   const diet = useDiet();
+  const isTesting = !usePhase().report;
   return (
     <TabScreen title="My diet" start={<BackButton to={tab} />}>
       {diet === undefined && <Loading />}
@@ -118,7 +120,12 @@ export function DietPage({ tab }: { tab: string }) {
           Finish the test, and this shows which of your own meals keep your glucose steady.
         </EmptyState>
       )}
-      {diet && <Diet diet={diet} path={`${tab}/diet`} />}
+      {diet && isTesting && (
+        <EmptyState title="My diet rests during your test">
+          Eat as you usually do now. Your new report brings it back, with fresh advice.
+        </EmptyState>
+      )}
+      {diet && !isTesting && <Diet diet={diet} path={`${tab}/diet`} />}
     </TabScreen>
   );
 }

@@ -17,7 +17,7 @@ export function LessonRow() {
       </Row>
     );
   }
-  const withoutNext = lessons.length > 0 ? "All done, and here to read again" : "Two minutes a day";
+  const withoutNext = lessons.length > 0 ? "Here to read at any time" : "Two minutes a day";
   return (
     <Row icon={schoolOutline} to="/home/lessons">
       <span>Lessons</span>

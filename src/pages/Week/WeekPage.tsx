@@ -1,3 +1,4 @@
+import { usePhase } from "../../data/currentTest";
 import { useProgramme, type Programme } from "../../data/programme";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
 import { dateRange } from "../../data/text/dates";
@@ -58,14 +59,16 @@ function TriedSoFar({ programme: { weeks, week } }: { programme: Programme }) {
 }
 
 export function WeekPage() {
-  const programme = useProgramme();
+  const stored = useProgramme();
+  // A change would spoil a test of the usual meals.
+  const programme = usePhase().report ? stored : null;
   const title = programme && programme.week <= PROGRAMME_WEEKS ? weekTitle(programme.week) : "Twelve weeks";
   const step = programme?.next.step;
   return (
     <TabScreen title={title} start={<BackButton to="/home" />} scrollKey={step}>
       {programme === undefined && <Loading />}
       {programme === null && (
-        <EmptyState title="Your twelve weeks begin with your report">Until then, eat as you usually do.</EmptyState>
+        <EmptyState title="Weekly changes wait for your report">Until then, eat as you usually do.</EmptyState>
       )}
       {programme && <Step programme={programme} />}
       {programme && (step === "practise" || step === "review" || step === "diary") && (
