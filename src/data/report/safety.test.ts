@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { refusalOf } from "../food/safety";
+import { weekSchema } from "../schema/programme";
 import { DIET_TYPES, MEAL_TYPES, RATINGS } from "../schema/vocabulary";
 import { ideaText } from "../text/advice";
 import { learn } from "../therapy/diet/dishes";
@@ -113,4 +114,11 @@ test("a food to limit that has since become an allergy is not one to have less o
   const changes = (allergies) => myDiet(report, foodsOf({ allergies }), []).changes.map(({ sentence }) => sentence);
   expect(changes([])).toContain("Have bagel less often");
   expect(changes(["Gluten"]).join()).not.toContain("bagel less");
+});
+
+test("advice on foods with the longest names makes a week that the server takes", () => {
+  const wordy = [1, 2, 3, 4, 5].map((count) => `${count} eggs`.padEnd(300, "."));
+  const { changes } = myDiet(reportOn(diaryOf(Array(4).fill(["green", wordy]))), foodsOf(), []);
+  expect(Math.max(...changes.map(({ sentence }) => sentence.length))).toBeGreaterThan(1500);
+  expect(changes.filter((change) => !weekSchema.safeParse({ number: 1, change }).success)).toEqual([]);
 });

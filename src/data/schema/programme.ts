@@ -8,7 +8,8 @@ export const programmeSchema = z.object({ start: calendarDate });
 /** A copy, since the report that advised it can be replaced. */
 const pickedChangeSchema = z.object({
   id: filledText(100),
-  sentence: filledText(1000),
+  /** Room for a swap, which names up to ten foods of the longest kind. */
+  sentence: filledText(4000),
   /** What the sentence says to eat, so that it can be checked against later allergies. */
   foods: list(filledText(1000), 1000),
 });
