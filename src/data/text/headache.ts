@@ -47,8 +47,8 @@ export function migraineCount({ migraine, answered, length }: DayCounts) {
 export const sinceThen = (counts: DayCounts) =>
   `In the ${counts.length === 1 ? "day" : `${counts.length} days`} since: ${migraineCount(counts).toLowerCase()}.`;
 
-export function unknownDays({ length, answered, unknown }: DayCounts) {
-  const [blank, partial] = [length - answered, unknown - (length - answered)];
+export function unknownDays({ length, answered, partlyAnswered: partial }: DayCounts) {
+  const blank = length - answered;
   return [
     blank > 0 && `${blank} of ${counted(length, "day")} ${plural(blank, "is", "are")} unknown.`,
     partial > 0 && `${counted(partial, "day")} had no migraine, but other headaches were not asked about.`,
