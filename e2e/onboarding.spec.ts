@@ -47,7 +47,7 @@ test("the history is saved at each step, and decides nothing until it is submitt
   await phone.tap("Next");
   await expect(phone.text("Step 2 of 4")).toBeVisible();
 
-  await page.reload();
+  await phone.restart();
   await expect(phone.text("Step 2 of 4")).toBeVisible();
   await phone.tap("Back");
   await expect(page.getByLabel("Migraine days per month")).toHaveValue("1");
@@ -67,7 +67,8 @@ test("an exclusion hides all advice, and reversing it brings the same test back"
 
   await phone.openSheet("Review my answers");
   await phone.giveHistory();
-  await expect(phone.text("From your test of 1 Mar to 14 Mar 2027")).toBeVisible();
+  await phone.goTo("Report");
+  await expect(phone.text("Glucose test, 1 Mar to 14 Mar 2027")).toBeVisible();
 });
 
 test("no confirmed diagnosis and 15 migraine days exclude nobody, but bring advice to see a doctor", async ({
