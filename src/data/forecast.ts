@@ -1,3 +1,4 @@
+import { useHasSettled } from "./background";
 import { usePhase } from "./currentTest";
 import { loadDietSources } from "./diet";
 import type { Meal, MealItem } from "./schema/diary";
@@ -35,9 +36,11 @@ async function latestRatedMeals(db: Database, nowMs: number) {
  */
 export function useForecaster() {
   const reportId = usePhase().report?.id;
+  const hasSettled = useHasSettled();
   return useQuery(
     async (db) => {
       if (reportId === undefined) return null;
+      if (!hasSettled) return undefined;
       const { report, foods, marks } = await loadDietSources(db, reportId);
       if (!report) return null;
       const learnt = learn([], await latestRatedMeals(db, Date.now()), foods);
@@ -46,6 +49,6 @@ export function useForecaster() {
       const options = swapOptions(learnt, safeToday(report, foods), isDismissed);
       return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, options) };
     },
-    [reportId],
+    [reportId, hasSettled],
   );
 }

@@ -17,7 +17,7 @@ export function awaited<T>(work: Promise<T>) {
  * Resolves once no screen has waited for anything for `quietMs`. Work in the background begins with it: after a fixed
  * delay it would, on a slow phone, fall into the start or into a tap. Safari has no `requestIdleCallback`.
  */
-export async function lull(quietMs: number) {
+export async function lull(quietMs = 50) {
   let isQuiet = false;
   while (!isQuiet) {
     const [endedBefore, dueMs] = [endedCount, performance.now() + quietMs];

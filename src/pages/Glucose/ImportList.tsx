@@ -5,8 +5,9 @@ import { dateRange, dayAndMonth, formatTime } from "../../data/text/dates";
 import { counted, listed } from "../../data/text/words";
 import { dateOf } from "../../data/time/calendar";
 import { useAttempt, useConfirm, useToast } from "../parts/shell/feedback";
-import { Group } from "../parts/ui/Group";
+import { FirstFew, Group } from "../parts/ui/Group";
 
+const IMPORTS_SHOWN = 3;
 const SPANS_NAMED = 3;
 
 export function ImportList() {
@@ -31,32 +32,34 @@ export function ImportList() {
   if (!imports?.length) return null;
   return (
     <Group title="Imported files">
-      {imports.map(({ id, importedAt, firstAt, lastAt, spans = [{ firstAt, lastAt }], readingCount }) => {
-        const period =
-          spans.length <= SPANS_NAMED
-            ? listed(spans.map((span) => dateRange(day(span.firstAt), day(span.lastAt))))
-            : `${dateRange(day(firstAt), day(lastAt))}, with gaps`;
-        return (
-          <div key={id} className="with-action">
-            <div className="row-text">
-              <p>{period}</p>
-              <p className="detail">
-                {readingCount > 0 ? counted(readingCount, "reading") : "Only “Low” or “High”"}, imported{" "}
-                {dayAndMonth(day(importedAt))} at {formatTime(importedAt, zone)}
-              </p>
+      <FirstFew items={imports} count={IMPORTS_SHOWN} moreLabel="Older imports">
+        {({ id, importedAt, firstAt, lastAt, spans = [{ firstAt, lastAt }], readingCount }) => {
+          const period =
+            spans.length <= SPANS_NAMED
+              ? listed(spans.map((span) => dateRange(day(span.firstAt), day(span.lastAt))))
+              : `${dateRange(day(firstAt), day(lastAt))}, with gaps`;
+          return (
+            <div key={id} className="with-action">
+              <div className="row-text">
+                <p>{period}</p>
+                <p className="detail">
+                  {readingCount > 0 ? counted(readingCount, "reading") : "Only “Low” or “High”"}, imported{" "}
+                  {dayAndMonth(day(importedAt))} at {formatTime(importedAt, zone)}
+                </p>
+              </div>
+              <button
+                type="button"
+                className="link"
+                aria-label={`Undo the import of ${period}`}
+                disabled={undoing !== null}
+                onClick={() => askToUndo(id)}
+              >
+                {undoing === id ? "Undoing…" : "Undo"}
+              </button>
             </div>
-            <button
-              type="button"
-              className="link"
-              aria-label={`Undo the import of ${period}`}
-              disabled={undoing !== null}
-              onClick={() => askToUndo(id)}
-            >
-              {undoing === id ? "Undoing…" : "Undo"}
-            </button>
-          </div>
-        );
-      })}
+          );
+        }}
+      </FirstFew>
     </Group>
   );
 }

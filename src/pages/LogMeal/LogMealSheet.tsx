@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
+import type * as z from "zod";
 import type { DayInView } from "../../data/diary";
-import { itemsSoFar, mealForm, toItemFields } from "../../data/forms/meal";
+import { itemsSoFar, mealForm, toItemFields, type MealFields } from "../../data/forms/meal";
 import { instantOfMoment } from "../../data/forms/moment";
 import { usePlacement } from "../../data/mealPlacement";
 import { deleteMeal, saveMeal, type SavedMeal } from "../../data/meals";
@@ -29,8 +30,9 @@ import { PlacementNotice } from "./PlacementNotice";
 
 export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedMeal }) {
   const { clock, when, dateFor, confirmDate } = useFormClock(day, edited?.eatenAt, edited?.zone);
-  const form = useKeptForm({
-    resolver: zodResolver(mealForm(clock)),
+  const form = useKeptForm<MealFields, z.output<ReturnType<typeof mealForm>>>({
+    // The schema is built when it is needed, and not for each key.
+    resolver: (...typed) => zodResolver(mealForm(clock))(...typed),
     defaultValues: {
       when,
       type: edited?.type ?? suggestMealType(clock.shownMs, clock.zone),

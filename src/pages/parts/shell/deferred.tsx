@@ -1,8 +1,6 @@
 import { useEffect, useState, type ComponentType } from "react";
 import { awaited, lull } from "../../../data/background";
 
-const PRELOAD_AFTER_QUIET_MS = 50;
-
 /** One at a time, in the order of their declaration, so that a tap never waits behind more than one. */
 let preloading: Promise<unknown> = Promise.resolve();
 
@@ -15,7 +13,7 @@ export function deferred<Props extends object>(load: () => Promise<ComponentType
   const preload = async () => (preloaded = await load());
   // If this fails, the component tries again when it is needed, and reports the failure then.
   preloading = preloading
-    .then(() => lull(PRELOAD_AFTER_QUIET_MS))
+    .then(() => lull())
     .then(preload)
     .catch(() => undefined);
 
