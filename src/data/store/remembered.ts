@@ -3,12 +3,16 @@ import type { Database } from "./database";
 // Read once, so that a live query does not run again for an answer that it has stored itself.
 const copies = new WeakMap<Database, Map<string, { question: string; answer: unknown }>>();
 
+export async function loadRemembered(db: Database) {
+  copies.set(db, new Map((await db.remembered.toArray()).map((one) => [one.topic, one])));
+}
+
 /**
  * The food table takes longer to load than all that Home does besides, so its last answer on each topic is kept until
  * `inputs` or the app change. It must come last in a query: Dexie stops watching what is read after an `import()`.
  */
 export async function remembered<T>(db: Database, topic: string, inputs: unknown, work: () => Promise<T>) {
-  if (!copies.has(db)) copies.set(db, new Map((await db.remembered.toArray()).map((one) => [one.topic, one])));
+  if (!copies.has(db)) await loadRemembered(db);
   const question = JSON.stringify([import.meta.env.VITE_APP_VERSION, inputs]);
   const known = copies.get(db)!.get(topic);
   if (known?.question === question) return known.answer as T;
