@@ -53,12 +53,12 @@ const zones = [
     except: [...pure, ...effectful.slice(0, index + 1)].map((allowed) => `./${allowed}`),
     message: `Imports run down the order ${effectful.join(", ")}, and never to a per-subject file.`,
   })),
-  {
-    target: ["src/pages/parts/ui", "src/pages/parts/shell"],
+  ...["ui", "shell", "forms"].map((folder, index, inOrder) => ({
+    target: `src/pages/parts/${folder}`,
     from: "src/pages/parts",
-    except: ["./ui", "./shell"],
-    message: "Controls and the shell know nothing of a subject's parts.",
-  },
+    except: inOrder.slice(0, index + 1).map((allowed) => `./${allowed}`),
+    message: "Controls, the shell and forms import only those before them, and no subject's parts.",
+  })),
   ...[...screens, "parts"].map((screen) => ({
     target: `src/pages/${screen}`,
     from: "src/pages",

@@ -2,14 +2,14 @@ import type { FoodContext } from "../src/data/food/types";
 import type { Dish } from "../src/data/schema/advice";
 import type { Tip } from "../src/data/schema/report";
 import type { Sample } from "../src/data/schema/vocabulary";
-import { formDiary } from "../src/data/therapy/assessDiary";
 import { adviceBeside } from "../src/data/therapy/diet/advice";
 import { learn } from "../src/data/therapy/diet/dishes";
 import { plateOf } from "../src/data/therapy/diet/plate";
 import { deriveTips } from "../src/data/therapy/diet/tips";
 import type { DiaryEntry } from "../src/data/therapy/forming";
 import { assessMeals } from "../src/data/therapy/rating";
-import { rankMeals } from "../src/data/therapy/report";
+import { formDiary } from "../src/data/therapy/results/assessDiary";
+import { rankMeals } from "../src/data/therapy/results/report";
 
 const UNRATED = { iaucMgdlMin: null, rating: "not_evaluable" };
 

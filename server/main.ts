@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { fileURLToPath } from "node:url";
 import { setFlagsFromString } from "node:v8";
-import { HELP, readSettings, type Settings } from "./settings";
-import { StartError } from "./StartError";
+import { HELP, readSettings, type Settings } from "./config/settings";
+import { StartError } from "./config/StartError";
 
 /** The bundle is dist/server/main.js, and the web app dist/web. */
 const webDir = fileURLToPath(new URL("../web", import.meta.url));

@@ -4,10 +4,10 @@ import { setTimeout } from "node:timers/promises";
 import { mailSender, terminalSender } from "./accounts/codeSenders";
 import { deleteExpired } from "./accounts/erasure";
 import { buildApp } from "./app";
+import { mailer } from "./config/mail";
+import { httpUrl, type Settings } from "./config/settings";
+import { reasonOf, StartError } from "./config/StartError";
 import { openDatabase } from "./database/open";
-import { mailer } from "./mail";
-import { httpUrl, type Settings } from "./settings";
-import { reasonOf, StartError } from "./StartError";
 import { leaveTrialAccess, mailedOperator, trialOperator } from "./support/operators";
 
 const CLEAN_UP_INTERVAL_MS = 60 * 60 * 1000;

@@ -1,5 +1,5 @@
 import { CODE_DIGITS } from "../../src/data/schema/api";
-import type { SendMail } from "../mail";
+import type { SendMail } from "../config/mail";
 import { randomCode, type CodeSender } from "./codes";
 
 /** A long code is read in groups of four. */

@@ -1,9 +1,9 @@
 import { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyInstance } from "fastify";
 import { otpRequestSchema, verifyRequestSchema } from "../../src/data/schema/api";
+import { MailError } from "../config/mail";
 import type { Database } from "../database/database";
 import { ApiError } from "../http/errors";
-import { MailError } from "../mail";
 import { sendCode, type CodeSender } from "./codes";
 import { deleteAccount } from "./erasure";
 import { deletionLine } from "./restore";

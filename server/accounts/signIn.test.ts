@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
-import { mailer } from "../mail";
+import { mailer } from "../config/mail";
 import { clientOf, newAddress, signIn, times } from "../testing/client";
 import { startMailbox } from "../testing/mailbox";
 import { logInto, shareServer } from "../testing/sharedServer";

@@ -1,9 +1,9 @@
 import { open } from "node:fs/promises";
 import { deletionLine, finishRestore, marksIn, storedMarks } from "../accounts/restore";
+import type { Settings } from "../config/settings";
+import { reasonOf, StartError } from "../config/StartError";
 import type { Database } from "../database/database";
 import { openDatabase } from "../database/open";
-import type { Settings } from "../settings";
-import { reasonOf, StartError } from "../StartError";
 
 async function withDatabase<Result>(settings: Settings, work: (db: Database) => Promise<Result>) {
   const { db, close } = await openDatabase(settings);

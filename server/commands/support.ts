@@ -1,8 +1,8 @@
 import { text as readAll } from "node:stream/consumers";
 import type { ErrorReply } from "../../src/data/schema/api";
 import { THREADS_PER_PAGE, type SupportThread } from "../../src/data/schema/support";
-import type { Settings } from "../settings";
-import { reasonOf, StartError } from "../StartError";
+import type { Settings } from "../config/settings";
+import { reasonOf, StartError } from "../config/StartError";
 import { readTrialAccess, type OperatorAccess } from "../support/operators";
 
 const USAGE = "Use: support list, support show USER_ID, or support reply USER_ID TEXT.";

@@ -1,8 +1,8 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
+import { reasonOf, StartError } from "../config/StartError";
 import { migrationsFolder } from "../migrationsFolder";
-import { reasonOf, StartError } from "../StartError";
 import type { Database, OpenDatabase } from "./database";
 
 const POOL_SIZE = 10;

@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import type { SendMail } from "../mail";
+import type { SendMail } from "../config/mail";
 import type { Operator } from "./routes";
 
 const howToRead = (userId: string) => `migraine-nutrition-therapy support show ${userId}`;

@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test, vi } from "vitest";
-import { mailer } from "../mail";
+import { mailer } from "../config/mail";
 import { meal } from "../testing/changes";
 import { clientOf, signIn, times } from "../testing/client";
 import { startMailbox } from "../testing/mailbox";

@@ -1,7 +1,7 @@
 import { fileURLToPath } from "node:url";
 import type { CodeSender } from "../accounts/codes";
 import { buildApp, type AppOptions } from "../app";
-import { readSettings } from "../settings";
+import { readSettings } from "../config/settings";
 import { backUp, openTestDatabase, restore, type Backup } from "./testDatabase";
 
 export const TEST_CODE = "000000";

@@ -6,7 +6,7 @@ import { readingsOfDate } from "./store/dayReadings";
 import { allEntries } from "./store/queries";
 import { useQuery } from "./store/session";
 import { withSyncMarks } from "./syncStatus";
-import { assessEvidence, formDiary } from "./therapy/assessDiary";
+import { assessEvidence, formDiary } from "./therapy/results/assessDiary";
 import { isRatingShown, testOf, testsOf } from "./therapy/testMeals";
 import { dateOf, startOfDate, toInstant } from "./time/calendar";
 

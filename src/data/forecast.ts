@@ -6,13 +6,13 @@ import type { RatedMeal } from "./schema/report";
 import { loadEvidence } from "./store/assessment";
 import type { Database } from "./store/database";
 import { useQuery } from "./store/session";
-import { assessEvidence } from "./therapy/assessDiary";
 import { learn } from "./therapy/diet/dishes";
 import { dishMarkId, marksAmong } from "./therapy/diet/marks";
 import { MEALS_LEARNT_FROM } from "./therapy/diet/model";
 import { outlookOf, swapOptions } from "./therapy/diet/outlook";
 import { safeToday } from "./therapy/diet/safeToday";
-import { rankMeals } from "./therapy/report";
+import { assessEvidence } from "./therapy/results/assessDiary";
+import { rankMeals } from "./therapy/results/report";
 import { DAY_MS, toInstant } from "./time/calendar";
 
 const DAYS_AT_A_TIME = 28;

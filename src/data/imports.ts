@@ -9,8 +9,8 @@ import type { Database } from "./store/database";
 import { newOffScaleDays, removeImport, sortOutKnown, storeImport, type FreshReading } from "./store/importedReadings";
 import { allEntries } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
-import { assessEvidence } from "./therapy/assessDiary";
 import { readingSpan, WINDOW_MIN } from "./therapy/rating";
+import { assessEvidence } from "./therapy/results/assessDiary";
 import { MINUTE_MS } from "./time/calendar";
 
 /** An hour of a sensor's readings. Fewer beside an earlier file's are the edges of a gap being filled. */

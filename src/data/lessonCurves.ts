@@ -16,7 +16,7 @@ export function useExampleMeals(kind: ExampleKind | undefined) {
       const { nowMs, zone } = readClock();
       const evidence = await loadEvidenceOfDates(db, zone, start, addDays(start, TEST_DAYS - 1));
       // The food table comes with it. Last, because Dexie stops watching what a query reads after such a wait.
-      const { assessEvidence } = await import("./therapy/assessDiary");
+      const { assessEvidence } = await import("./therapy/results/assessDiary");
       return exampleMeals(kind, assessEvidence(evidence, nowMs));
     },
     [kind, start],

@@ -15,8 +15,8 @@ import { loadTestEvidence } from "./store/testEvidence";
 import { remove, save, saveSingle } from "./store/write";
 import { lastDays } from "./therapy/headache/days";
 import { MIN_EVALUABLE_MEALS, missingForReport, TEST_DAYS, testDayOf } from "./therapy/phase";
-import { buildReport, figuresOf, findingsIn, testFindings } from "./therapy/report";
 import { changesBetween } from "./therapy/reportChanges";
+import { buildReport, figuresOf, findingsIn, testFindings } from "./therapy/results/report";
 import { testsOf, unreportedSince } from "./therapy/testMeals";
 
 type Clock = ReturnType<typeof readClock>;

@@ -8,6 +8,8 @@ import type { Intake } from "../data/schema/headache";
 import { RELIEFS, type MedicineClass } from "../data/schema/headacheVocabulary";
 import { dayName } from "../data/text/dates";
 import { MEDICINE_CLASS_CHOICES, MEDICINE_GROUP_LABELS, RELIEF_LABELS } from "../data/text/medicines";
+import { Field } from "./parts/forms/Fields";
+import { Form, useKeptForm, useSubmit } from "./parts/forms/Form";
 import "./parts/headache/headache.css";
 import { MedicineDays } from "./parts/headache/MedicineDays";
 import { useAttempt, useToast } from "./parts/shell/feedback";
@@ -16,8 +18,6 @@ import { useSheets } from "./parts/shell/sheets";
 import { Button, IconButton } from "./parts/ui/Button";
 import { Chip } from "./parts/ui/Chip";
 import { Choices } from "./parts/ui/Choices";
-import { Field } from "./parts/ui/Fields";
-import { Form, useKeptForm, useSubmit } from "./parts/ui/Form";
 import { Cell, Group } from "./parts/ui/Group";
 
 function Taken({ intake }: { intake: Intake & { id: string } }) {

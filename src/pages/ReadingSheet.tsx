@@ -7,15 +7,15 @@ import { usePatient } from "../data/patient";
 import { deleteReading, saveReading, type SavedReading } from "../data/readings";
 import { formatGlucose, UNIT_LABELS } from "../data/schema/units";
 import { OFF_SCALE_ADVICE, OFF_SCALE_LABELS } from "../data/text/measuring";
+import { ChoiceField } from "./parts/forms/ChoiceField";
+import { DeleteButton } from "./parts/forms/DeleteButton";
+import { Field, MomentFields } from "./parts/forms/Fields";
+import { Form, useKeptForm, useSubmit } from "./parts/forms/Form";
+import { useFormClock } from "./parts/forms/useFormClock";
 import { Sheet } from "./parts/shell/Screen";
 import { useSheets } from "./parts/shell/sheets";
 import { Button } from "./parts/ui/Button";
-import { ChoiceField } from "./parts/ui/ChoiceField";
-import { DeleteButton } from "./parts/ui/DeleteButton";
-import { Field, MomentFields } from "./parts/ui/Fields";
-import { Form, useKeptForm, useSubmit } from "./parts/ui/Form";
 import { Notice } from "./parts/ui/States";
-import { useFormClock } from "./parts/ui/useFormClock";
 
 /** A number pad has no letters, so these fill the field in. */
 function BeyondRange() {

@@ -4,12 +4,12 @@ import { stripsForm } from "../data/forms/strips";
 import { countStrips } from "../data/measuring";
 import { usePatient } from "../data/patient";
 import { stripsSummary } from "../data/text/measuring";
+import { Field } from "./parts/forms/Fields";
+import { Form, useKeptForm, useSubmit } from "./parts/forms/Form";
 import { useStartAgain } from "./parts/glucose/useStartAgain";
 import { Sheet } from "./parts/shell/Screen";
 import { useSheets } from "./parts/shell/sheets";
 import { Button } from "./parts/ui/Button";
-import { Field } from "./parts/ui/Fields";
-import { Form, useKeptForm, useSubmit } from "./parts/ui/Form";
 
 export function StripsSheet() {
   const form = useKeptForm({ resolver: zodResolver(stripsForm), defaultValues: { count: "" } });

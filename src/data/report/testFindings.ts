@@ -7,7 +7,7 @@ import { completeness, formatIauc, iaucUnit } from "../text/findings";
 import { RATING_LABELS } from "../text/meals";
 import { counted, listed } from "../text/words";
 import { TIGHT_RANGE } from "../therapy/glucoseSummary";
-import { figuresOf } from "../therapy/report";
+import { figuresOf } from "../therapy/results/report";
 import { peakOf } from "./curveScale";
 
 const percent = (share: number) => (share > 0 && share < 0.005 ? "under 1%" : `${Math.round(100 * share)}%`);

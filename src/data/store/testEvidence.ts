@@ -1,7 +1,7 @@
 import { toSample } from "../schema/vocabulary";
-import { assessEvidence } from "../therapy/assessDiary";
 import { summariseGlucose } from "../therapy/glucoseSummary";
 import { TEST_DAYS } from "../therapy/phase";
+import { assessEvidence } from "../therapy/results/assessDiary";
 import { testOf, type Tests } from "../therapy/testMeals";
 import { addDays, dateOf, datesBetween, DAY_MS, startOfDate, toInstant } from "../time/calendar";
 import { dateOfMeal } from "../time/places";

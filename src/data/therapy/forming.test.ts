@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { MINUTE_MS } from "../time/calendar";
-import { formDiary } from "./assessDiary";
 import { isNoMeal } from "./diet/plate";
 import { placementOf } from "./placement";
+import { formDiary } from "./results/assessDiary";
 import { foodsOf, mealAt, SEEDED } from "./testing/diaries";
 
 const FOODS = foodsOf({ preventiveMeds: ["Zorvatan 40 mg"] });

@@ -6,9 +6,9 @@ import { foodKey } from "../../data/food/foodName";
 import { searchable, searchAmong, searchFoods } from "../../data/food/search";
 import { splitList } from "../../data/forms/typed";
 import { foundFoodLabel } from "../../data/text/foods";
+import { LongField } from "../parts/forms/LongField";
 import { FoodPicker } from "../parts/meals/FoodPicker";
 import { Chip } from "../parts/ui/Chip";
-import { LongField } from "../parts/ui/LongField";
 
 const allergens = searchable(COMMON_ALLERGENS);
 

@@ -4,10 +4,10 @@ import { SEXES } from "../../data/schema/headacheVocabulary";
 import { DIET_TYPES } from "../../data/schema/vocabulary";
 import { CONTRACEPTION_LABELS } from "../../data/text/medicines";
 import { labelled } from "../../data/text/words";
+import { ChoiceField } from "../parts/forms/ChoiceField";
+import { Field } from "../parts/forms/Fields";
+import { LongField } from "../parts/forms/LongField";
 import type { HistoryPart } from "../parts/shell/sheets";
-import { ChoiceField } from "../parts/ui/ChoiceField";
-import { Field } from "../parts/ui/Fields";
-import { LongField } from "../parts/ui/LongField";
 import { AllergyField } from "./AllergyField";
 
 const YES_OR_NO = { yes: "Yes", no: "No" };

@@ -5,11 +5,11 @@ import { useClock } from "../../data/clock";
 import { historyFormOn, toHistoryFields, validAnswers, type Question } from "../../data/forms/history";
 import { submitHistory } from "../../data/patient";
 import type { HistoryDraft } from "../../data/schema/history";
+import { Form, useKeptForm, useSubmit } from "../parts/forms/Form";
 import { useKept } from "../parts/shell/draft";
 import { useAttempt } from "../parts/shell/feedback";
 import type { HistoryPart } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
-import { Form, useKeptForm, useSubmit } from "../parts/ui/Form";
 import { allSteps, PARTS } from "./steps";
 
 interface Options {

@@ -9,8 +9,8 @@ import { toItemFields, type MealFields } from "../../data/forms/meal";
 import { useEatenBefore } from "../../data/meals";
 import type { Meal } from "../../data/schema/diary";
 import { foodsWithPortions } from "../../data/text/meals";
+import { Field } from "../parts/forms/Fields";
 import { Button, IconButton } from "../parts/ui/Button";
-import { Field } from "../parts/ui/Fields";
 import { FirstFew, Group, Row } from "../parts/ui/Group";
 import { LineHelp } from "./LineHelp";
 

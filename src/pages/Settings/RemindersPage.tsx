@@ -11,10 +11,10 @@ import {
 import type { ReminderChoices } from "../../data/schema/reminders";
 import { REMINDER_LIMITS } from "../../data/text/reminders";
 import type { ReminderKind } from "../../data/therapy/reminders";
+import { PickerField } from "../parts/forms/Fields";
 import { useAttempt } from "../parts/shell/feedback";
 import { BackButton } from "../parts/shell/Screen";
 import { TabScreen } from "../parts/shell/TabScreen";
-import { PickerField } from "../parts/ui/Fields";
 import { Cell, Group } from "../parts/ui/Group";
 import { EmptyState, Loading, Notice } from "../parts/ui/States";
 import { Tick } from "../parts/ui/Tick";

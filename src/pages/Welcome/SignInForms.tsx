@@ -2,11 +2,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useForm, type Resolver } from "react-hook-form";
 import { sendCode, signIn } from "../../data/account";
+import { Field } from "../parts/forms/Fields";
+import { Form, useKeptForm, useSubmit } from "../parts/forms/Form";
 import { useDraft } from "../parts/shell/draft";
 import { useAttempt, useToast } from "../parts/shell/feedback";
 import { Button } from "../parts/ui/Button";
-import { Field } from "../parts/ui/Fields";
-import { Form, useKeptForm, useSubmit } from "../parts/ui/Form";
 
 // Loaded at the first submit, which keeps zod out of a newcomer's first load.
 const schemas = () => import("../../data/schema/api");

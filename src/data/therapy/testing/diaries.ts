@@ -12,7 +12,7 @@ import {
 import { summariseGlucose } from "../glucoseSummary";
 import { lastDays, within } from "../headache/days";
 import { assessMeals } from "../rating";
-import { buildReport, testFindings } from "../report";
+import { buildReport, testFindings } from "../results/report";
 
 export const START = "2026-03-02";
 export const ZONE = "Europe/Berlin";

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type KeyboardEvent } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
-import { Field } from "../ui/Fields";
+import { Field } from "../forms/Fields";
 import { Cell, Group } from "../ui/Group";
 
 const FOODS_SHOWN = 5;

@@ -2,7 +2,7 @@ import envPaths from "env-paths";
 import { isIPv6 } from "node:net";
 import { resolve } from "node:path";
 import * as z from "zod";
-import { emailAddress } from "../src/data/schema/fields";
+import { emailAddress } from "../../src/data/schema/fields";
 import { StartError } from "./StartError";
 
 const TRIAL_SUPPORT_EMAIL = "support@example.org";

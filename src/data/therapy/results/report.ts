@@ -1,18 +1,18 @@
-import type { FoodContext } from "../food/types";
-import type { Meal, Reading } from "../schema/diary";
-import type { History } from "../schema/history";
-import type { RatedMeal, Report } from "../schema/report";
-import { FOODS_IN_A_MEAL } from "../schema/reportLimits";
-import type { GlucoseSummary, ReportDiary, TestFigures } from "../schema/reportParts";
-import { addDays, toInstant } from "../time/calendar";
-import { dateOfMeal } from "../time/places";
-import { deriveDiet } from "./diet/advice";
-import { countRatings } from "./evidence";
-import { quantile } from "./glucoseSummary";
-import { countDays, lastDays, type Span } from "./headache/days";
-import { baselineOf, PERIOD_DAYS, summarise } from "./headache/progress";
-import { TEST_DAYS } from "./phase";
-import { countObstacles, type Assessed, type CurvePoint } from "./rating";
+import type { FoodContext } from "../../food/types";
+import type { Meal, Reading } from "../../schema/diary";
+import type { History } from "../../schema/history";
+import type { RatedMeal, Report } from "../../schema/report";
+import { FOODS_IN_A_MEAL } from "../../schema/reportLimits";
+import type { GlucoseSummary, ReportDiary, TestFigures } from "../../schema/reportParts";
+import { addDays, toInstant } from "../../time/calendar";
+import { dateOfMeal } from "../../time/places";
+import { deriveDiet } from "../diet/advice";
+import { countRatings } from "../evidence";
+import { quantile } from "../glucoseSummary";
+import { countDays, lastDays, type Span } from "../headache/days";
+import { baselineOf, PERIOD_DAYS, summarise } from "../headache/progress";
+import { TEST_DAYS } from "../phase";
+import { countObstacles, type Assessed, type CurvePoint } from "../rating";
 
 type AssessedMeal = Assessed<Meal & { id: string }>;
 

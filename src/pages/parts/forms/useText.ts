@@ -1,5 +1,5 @@
 import { useController } from "react-hook-form";
-import "./fields.css";
+import "../ui/fields.css";
 
 export interface TextProps {
   name: string;

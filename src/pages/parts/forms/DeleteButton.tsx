@@ -2,7 +2,7 @@ import { trashOutline } from "ionicons/icons";
 import { capitalised } from "../../../data/text/words";
 import { useAttempt, type Undo } from "../shell/feedback";
 import { useSheets } from "../shell/sheets";
-import { Button } from "./Button";
+import { Button } from "../ui/Button";
 
 /** Deletes the entry that a sheet shows. It asks no question, as the message that follows can undo it. */
 export function DeleteButton({ what, remove }: { what: string; remove: () => Promise<Undo> }) {

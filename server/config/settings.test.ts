@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
+import { inProject } from "../testing/serverProcess";
 import { HELP, readSettings } from "./settings";
-import { inProject } from "./testing/serverProcess";
 
 const deployed = {
   DATABASE_URL: "postgres://app:secret@db.example.org/diary",

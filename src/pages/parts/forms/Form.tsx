@@ -12,7 +12,7 @@ import {
 } from "react-hook-form";
 import { describeFailure } from "../../../data/failure";
 import { useDraft, useKept } from "../shell/draft";
-import { Problem } from "./States";
+import { Problem } from "../ui/States";
 
 interface KeptFormOptions<Fields extends FieldValues, Result> {
   resolver: Resolver<Fields, unknown, Result>;

@@ -1,10 +1,10 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { reportOutline } from "../report/outline";
-import { reportSchema } from "../schema/report";
-import { MEAL_TYPES } from "../schema/vocabulary";
-import { completeness } from "../text/findings";
-import { instantOfWallClock, MINUTE_MS } from "../time/calendar";
+import { reportOutline } from "../../report/outline";
+import { reportSchema } from "../../schema/report";
+import { MEAL_TYPES } from "../../schema/vocabulary";
+import { completeness } from "../../text/findings";
+import { instantOfWallClock, MINUTE_MS } from "../../time/calendar";
 import {
   diaryOf,
   foodsOf,
@@ -15,7 +15,7 @@ import {
   samplesAfter,
   SEEDED,
   ZONE,
-} from "./testing/diaries";
+} from "../testing/diaries";
 
 const followUps = (report) => reportOutline(report, foodsOf()).followUps.points;
 

@@ -1,7 +1,7 @@
-import type { FoodContext } from "../food/types";
-import { assessFormed, type Measurements } from "./assessFormed";
-import { isNoMeal } from "./diet/plate";
-import { formMeals, type DiaryEntry } from "./forming";
+import type { FoodContext } from "../../food/types";
+import { assessFormed, type Measurements } from "../assessFormed";
+import { isNoMeal } from "../diet/plate";
+import { formMeals, type DiaryEntry } from "../forming";
 
 // This file brings the food table with it, so the first screen reaches it only through import().
 
