@@ -12,12 +12,11 @@ import { currentDb, session } from "./data/store/session";
 import { followLessons } from "./data/sync/lessonCache";
 import { followSession } from "./data/sync/schedule";
 import { absorbDoubleTaps } from "./pages/parts/shell/doubleTap";
-import { pageFade } from "./pages/parts/shell/motion";
 
 setupIonicReact({
-  animated: !matchMedia("(prefers-reduced-motion: reduce)").matches,
+  // Moving surfaces are hard on a headache, and a tap during a transition can leave the old page on top.
+  animated: false,
   rippleEffect: false,
-  navAnimation: pageFade,
   focusManagerPriority: ["heading", "content"],
 });
 setUpShell();

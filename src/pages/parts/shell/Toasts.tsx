@@ -29,7 +29,6 @@ export function Toasts({ children }: { children: ReactNode }) {
         <IonToast
           key={key}
           isOpen
-          animated={false}
           message={message}
           duration={durationMs}
           // Ionic's own -1 would take the button out of the keyboard's reach.
