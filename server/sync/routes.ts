@@ -10,6 +10,7 @@ import { ownRouteOf } from "../../src/data/schema/routes";
 import { accountFull } from "../accounts/quota";
 import { requireAccount, userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
+import { parseBoundedJson } from "../http/boundedJson";
 import { ApiError } from "../http/errors";
 import { createBacklog } from "./backlog";
 import { exchange } from "./exchange";
@@ -49,6 +50,7 @@ async function* documentsAsJson(db: Database, userId: string, kind: Kind) {
 
 export function recordRoutes(app: FastifyInstance, db: Database) {
   requireAccount(app, db);
+  parseBoundedJson(app);
   const inBacklog = createBacklog();
 
   app.post("/sync", { bodyLimit: MAX_SYNC_BODY_BYTES }, async (request): Promise<SyncReply> => {
