@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect } from "react";
+import { memo, useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import type * as z from "zod";
 import type { DayInView } from "../../data/diary";
@@ -27,6 +27,17 @@ import { Measuring } from "./Measuring";
 import { Outcome } from "./Outcome";
 import { PhotoField } from "./PhotoField";
 import { PlacementNotice } from "./PlacementNotice";
+
+/** The sheet is drawn again at each key, and Ionic's radios are the slowest part of it. */
+const MealTypeField = memo(function MealTypeField({
+  setFollowsClock,
+}: {
+  setFollowsClock: (follows: boolean) => void;
+}) {
+  return (
+    <ChoiceField name="type" label="Meal type" options={labelled(MEAL_TYPES)} onChoose={() => setFollowsClock(false)} />
+  );
+});
 
 export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedMeal }) {
   const { clock, when, dateFor, confirmDate } = useFormClock(day, edited?.eatenAt, edited?.zone);
@@ -85,12 +96,7 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
         <PhotoField />
         <FoodLines />
         {placement && <PlacementNotice placement={placement} />}
-        <ChoiceField
-          name="type"
-          label="Meal type"
-          options={labelled(MEAL_TYPES)}
-          onChoose={() => setFollowsClock(false)}
-        />
+        <MealTypeField setFollowsClock={setFollowsClock} />
         {edited ? <Outcome entry={edited}>{forecast}</Outcome> : forecast}
         {atMs !== null && placement?.kind === "alone" && <Measuring eatenAtMs={atMs} meal={placement.whole} />}
       </Form>
