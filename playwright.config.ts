@@ -7,6 +7,8 @@ export default defineConfig({
   forbidOnly: true,
   // Each worker has a server of its own, whose embedded database takes most of a gigabyte.
   workers: 2,
+  // A test that passes only when repeated is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: "list",
