@@ -1,9 +1,8 @@
 import type { Outline } from "../../data/report/outline";
 import { Cell, Disclosure, Facts, Group } from "../parts/ui/Group";
+import { percent } from "../parts/ui/percent";
 
 type Test = Outline["test"];
-
-const percent = (share: number) => `${(100 * share).toFixed(1)}%`;
 
 function Profile({ median, band, levels, times, note }: NonNullable<Test["profile"]>) {
   const pointsOf = (points: typeof median) => points.map(({ x, y }) => `${x},${y}`).join(" ");

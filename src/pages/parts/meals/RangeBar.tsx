@@ -2,12 +2,12 @@ import type { Forecast } from "../../../data/schema/advice";
 import { RATINGS } from "../../../data/schema/vocabulary";
 import { rangeText } from "../../../data/text/forecast";
 import { AMBER_FROM_MGDL_MIN } from "../../../data/therapy/rating";
+import { percent } from "../ui/percent";
 import "./curves.css";
 import { RatingLabel } from "./Rating";
 
 /** Each rating has a third of the width, which makes the scale even: the limits are one and two steps from zero. */
 const shareOf = (iaucMgdlMin: number) => Math.min(1, iaucMgdlMin / (RATINGS.length * AMBER_FROM_MGDL_MIN));
-const percent = (share: number) => `${(100 * share).toFixed(1)}%`;
 
 /** Where the next rise will probably lie, across the three ratings. */
 export function RangeBar({ forecast }: { forecast: Forecast }) {
