@@ -13,7 +13,7 @@ import {
   timestamp,
   uuid,
 } from "drizzle-orm/pg-core";
-import type { Kind } from "../../src/data/schema/protocol";
+import type { Kind } from "../../src/data/schema/records";
 
 const expiresAt = () => timestamp("expires_at", { withTimezone: true }).notNull();
 

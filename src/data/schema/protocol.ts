@@ -1,5 +1,3 @@
-export type { Kind } from "./records";
-
 /** The most changes in one request, and the most unseen changes in one reply. */
 export const PAGE_SIZE = 1000;
 
