@@ -34,7 +34,7 @@ interface Loaded {
 function progressOf(loaded: Loaded, device: Patient["device"], { nowMs, zone, today }: ReturnType<typeof readClock>) {
   const { start, evidence, stripsLeft, noMealIds } = loaded;
   const meals = assessFormed(formMeals(evidence.meals, ({ id }) => noMealIds.includes(id)).meals, evidence, nowMs);
-  const typed = evidence.readings.filter(({ source }) => source === "manual");
+  const typed = evidence.samples.filter(({ source }) => source === "manual");
   const guidance = guidanceFor({
     nowMs,
     testDay: testDayOf(start, today),
@@ -42,7 +42,7 @@ function progressOf(loaded: Loaded, device: Patient["device"], { nowMs, zone, to
     stripsLeft,
     meals,
     hasMealToday: meals.some((meal) => dateOfMeal(meal, zone) === today),
-    typedReadingTimesMs: typed.map(({ takenAt }) => Date.parse(takenAt)),
+    typedReadingTimesMs: typed.map(({ atMs }) => atMs),
     importTimes: evidence.imported.filter(({ toMs }) => dateOf(toMs, zone) >= start).map((one) => one.importedAt),
   });
   return { ...guidance, obstacles: countObstacles(meals) };

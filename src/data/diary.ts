@@ -8,7 +8,7 @@ import { useQuery } from "./store/session";
 import { withSyncMarks } from "./syncStatus";
 import { assessEvidence, formDiary } from "./therapy/results/assessDiary";
 import { isRatingShown, testOf, testsOf } from "./therapy/testMeals";
-import { dateOf, startOfDate, toInstant } from "./time/calendar";
+import { dateOf, startOfDate } from "./time/calendar";
 
 /** What a form needs to know of the day on whose page it was opened. */
 export interface DayInView {
@@ -75,8 +75,8 @@ export function useLastDayWithReadings(date: string) {
   const { zone } = useClock();
   return useQuery(
     async (db) => {
-      const last = await db.readings.lastBefore(toInstant(startOfDate(date, zone)));
-      return last ? dateOf(Date.parse(last.data.takenAt), last.data.zone ?? zone) : null;
+      const last = await db.readings.lastSampleBefore(startOfDate(date, zone));
+      return last ? dateOf(last.atMs, last.zone ?? zone) : null;
     },
     [date, zone],
   );

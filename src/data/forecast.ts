@@ -13,7 +13,7 @@ import { outlookOf, swapOptions } from "./therapy/diet/outlook";
 import { safeToday } from "./therapy/diet/safeToday";
 import { assessEvidence } from "./therapy/results/assessDiary";
 import { rankMeals } from "./therapy/results/report";
-import { DAY_MS, toInstant } from "./time/calendar";
+import { DAY_MS } from "./time/calendar";
 
 const DAYS_AT_A_TIME = 28;
 
@@ -21,11 +21,10 @@ const DAYS_AT_A_TIME = 28;
 async function latestRatedMeals(db: Database, nowMs: number) {
   const rated: RatedMeal[] = [];
   for (let beforeMs = nowMs; rated.length < MEALS_LEARNT_FROM;) {
-    const last = await db.readings.lastBefore(toInstant(beforeMs));
+    const last = await db.readings.lastSampleBefore(beforeMs);
     if (!last) break;
-    const toMs = Date.parse(last.data.takenAt);
-    beforeMs = toMs - DAYS_AT_A_TIME * DAY_MS;
-    rated.push(...rankMeals(assessEvidence(await loadEvidence(db, beforeMs, toMs), nowMs)));
+    beforeMs = last.atMs - DAYS_AT_A_TIME * DAY_MS;
+    rated.push(...rankMeals(assessEvidence(await loadEvidence(db, beforeMs, last.atMs), nowMs)));
   }
   return rated;
 }

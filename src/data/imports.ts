@@ -3,7 +3,6 @@ import { openInWorker } from "./device/readFile";
 import type { Period, TakenFile } from "./import/period";
 import type { OnProgress, ReadOptions } from "./import/result";
 import { adoptUnit } from "./patient";
-import type { Reading } from "./schema/diary";
 import { loadEvidence } from "./store/assessment";
 import type { Database } from "./store/database";
 import { newOffScaleDays, removeImport, sortOutKnown, storeImport, type FreshReading } from "./store/importedReadings";
@@ -24,10 +23,8 @@ async function effectOnMeals(db: Database, { samples }: TakenFile, fresh: FreshR
   const unrated = new Set(before.filter(({ assessment }) => !assessment.evaluable).map(({ id }) => id));
 
   const { fromMs } = readingSpan(Date.parse(before[0]?.eatenAt ?? ""));
-  const added = fresh
-    .filter(({ atMs }) => atMs >= fromMs)
-    .map(({ id, takenAt, valueMgdl }): Reading & { id: string } => ({ id, takenAt, valueMgdl, source: "import" }));
-  const after = assessEvidence({ ...evidence, readings: [...evidence.readings, ...added] }, nowMs);
+  const added = fresh.filter(({ atMs }) => atMs >= fromMs);
+  const after = assessEvidence({ ...evidence, samples: [...evidence.samples, ...added] }, nowMs);
   return {
     mealsCovered: before.length,
     mealsGained: after.filter(({ id, assessment }) => assessment.evaluable && unrated.has(id)).length,

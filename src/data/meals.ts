@@ -1,3 +1,4 @@
+import { group } from "d3-array";
 import { foodKey, dishKey } from "./food/foodName";
 import type { Meal } from "./schema/diary";
 import { toEntries, type Entry } from "./store/database";
@@ -38,20 +39,8 @@ export function deleteMeal(id: string) {
 /** About two months of meals: enough for a patient's habits, and as quick after a year as after a week. */
 const MEALS_REMEMBERED = 200;
 
-function distinct<T>(list: T[], keyOf: (one: T) => string) {
-  const firsts = new Map<string, T>();
-  for (const one of list) if (!firsts.has(keyOf(one))) firsts.set(keyOf(one), one);
-  return [...firsts.values()];
-}
-
-function mostEatenFirst(meals: SavedMeal[]) {
-  const times = new Map<string, number>();
-  for (const key of meals.map(dishKey)) times.set(key, (times.get(key) ?? 0) + 1);
-  return distinct(meals, dishKey)
-    .map((meal) => ({ meal, count: times.get(dishKey(meal))! }))
-    .sort((a, b) => b.count - a.count)
-    .map(({ meal }) => meal);
-}
+const mostEatenFirst = (meals: SavedMeal[]) =>
+  [...group(meals, dishKey).values()].sort((a, b) => b.length - a.length).map(([latest]) => latest!);
 
 /** The patient's own earlier dishes, the usual ones first, and her foods. Otherwise the latest come first. */
 export const useEatenBefore = () =>
@@ -59,5 +48,5 @@ export const useEatenBefore = () =>
     const latest = await db.indexed("meal").orderBy("data.eatenAt").reverse().limit(MEALS_REMEMBERED).toArray();
     const meals = toEntries<"meal">(latest).filter(({ items }) => items.length > 0);
     const names = meals.flatMap((meal) => meal.items.map((item) => item.name));
-    return { dishes: mostEatenFirst(meals), foods: distinct(names, foodKey) };
+    return { dishes: mostEatenFirst(meals), foods: Array.from(group(new Set(names), foodKey).values(), ([latest]) => latest!) };
   }, []);

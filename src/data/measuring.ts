@@ -2,7 +2,6 @@ import { readClock, useClock } from "./clock";
 import { usePatient } from "./patient";
 import type { Measuring, OffScale } from "./schema/measuring";
 import type { Database } from "./store/database";
-import { readingsBetween } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { remove, save, saveSingle } from "./store/write";
 import { hoursCovered } from "./therapy/coverage";
@@ -25,8 +24,8 @@ export async function loadStripsLeft(db: Database) {
 }
 
 export async function hasReadingsSince(date: string) {
-  const last = await currentDb().readings.lastBefore(toInstant(Date.now()));
-  return last !== undefined && Date.parse(last.data.takenAt) >= startOfDate(date, readClock().zone);
+  const last = await currentDb().readings.lastSampleBefore(Date.now());
+  return last !== undefined && last.atMs >= startOfDate(date, readClock().zone);
 }
 
 export function setUnmeasured(mealId: string, isUnmeasured: boolean) {
@@ -46,14 +45,13 @@ export function useCoverage() {
   const start = usePatient().testStart.date;
   const { today, zone } = useClock();
   return useQuery(
-    (db) =>
-      Promise.all(
-        datesBetween(start, addDays(start, TEST_DAYS - 1)).map(async (date) => {
-          if (date > today) return { date, hours: null };
-          const readings = await readingsBetween(db, startOfDate(date, zone), startOfDate(addDays(date, 1), zone));
-          return { date, hours: hoursCovered(readings.map(({ takenAt }) => Date.parse(takenAt))) };
-        }),
-      ),
+    async (db) => {
+      const dates = datesBetween(start, addDays(start, TEST_DAYS - 1));
+      const edgesMs = [...dates, addDays(start, TEST_DAYS)].map((date) => startOfDate(date, zone));
+      const timesMs = (await db.readings.samplesBetween(edgesMs[0]!, edgesMs.at(-1)!)).map(({ atMs }) => atMs);
+      const ofDay = (day: number) => timesMs.filter((atMs) => atMs >= edgesMs[day]! && atMs <= edgesMs[day + 1]!);
+      return dates.map((date, day) => ({ date, hours: date > today ? null : hoursCovered(ofDay(day)) }));
+    },
     [start, today, zone],
   );
 }

@@ -1,3 +1,4 @@
+import { group } from "d3-array";
 import { DAY_DETAILS } from "../schema/headacheVocabulary";
 import { PROGRAMME_WEEKS } from "../schema/programmeVocabulary";
 import type { Report } from "../schema/report";
@@ -100,8 +101,7 @@ function impressionOf({ weeks }: ReportDiary) {
 }
 
 function byMonth(days: CalendarDay[]) {
-  const months = new Map<string, CalendarDay[]>();
-  for (const day of days) months.set(day.date.slice(0, 7), [...(months.get(day.date.slice(0, 7)) ?? []), day]);
+  const months = group(days, ({ date }) => date.slice(0, 7));
   return [...months.values()].map((own) => ({ name: fullDate(own[0]!.date).replace(/^\d+ /, ""), days: own }));
 }
 

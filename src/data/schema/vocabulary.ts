@@ -17,6 +17,10 @@ export interface Sample {
   valueMgdl: number;
 }
 
+export interface SourcedSample extends Sample {
+  source: "manual" | "import";
+}
+
 export const toSample = ({ takenAt, valueMgdl }: { takenAt: string; valueMgdl: number }): Sample => ({
   atMs: Date.parse(takenAt),
   valueMgdl,

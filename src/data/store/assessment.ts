@@ -1,12 +1,12 @@
 import type { Meal } from "../schema/diary";
-import { toSample } from "../schema/vocabulary";
+import type { SourcedSample } from "../schema/vocabulary";
 import { readingSpan, WINDOW_MIN } from "../therapy/rating";
 import { unusualDays, USUAL_RANGE } from "../therapy/unusualGlucose";
 import { dateOf, DAY_MS, MINUTE_MS, toInstant } from "../time/calendar";
 import { dateOfMeal, spanOfDates, zoneOfReading } from "../time/places";
-import { toEntries, type Database } from "./database";
+import type { Database } from "./database";
 import { loadFoodContext } from "./foodContext";
-import { allEntries, mealsBetween, readingRecordsBetween } from "./queries";
+import { allEntries, mealsBetween } from "./queries";
 
 const LAST_DATE = "9998-12-31";
 
@@ -15,19 +15,15 @@ export const entriesAround = (db: Database, fromMs: number, toMs: number) =>
   mealsBetween(db, fromMs - DAY_MS, toMs + WINDOW_MIN * MINUTE_MS);
 
 /** The readings that bear on these meals. Both lists are in time order. */
-async function readingsAround(db: Database, meals: { eatenAt: string }[]) {
+async function samplesAround(db: Database, meals: { eatenAt: string }[]): Promise<SourcedSample[]> {
   const spans = meals.map(({ eatenAt }) => readingSpan(Date.parse(eatenAt)));
   if (spans.length === 0) return [];
-  const all = await readingRecordsBetween(db, spans[0]!.fromMs, spans.at(-1)!.toMs);
-  const bounds = spans.map(({ fromMs, toMs }) => ({ from: toInstant(fromMs), to: toInstant(toMs) }));
+  const all = await db.readings.samplesBetween(spans[0]!.fromMs, spans.at(-1)!.toMs);
   let next = 0;
-  return toEntries<"reading">(
-    all.filter((record) => {
-      if (record.deleted) return false;
-      while (bounds[next]!.to < record.data.takenAt) next += 1;
-      return record.data.takenAt >= bounds[next]!.from;
-    }),
-  );
+  return all.filter(({ atMs }) => {
+    while (spans[next]!.toMs < atMs) next += 1;
+    return atMs >= spans[next]!.fromMs;
+  });
 }
 
 /** All that it takes to assess the meals of a period: their neighbours, and the readings around them but no others. */
@@ -48,7 +44,7 @@ async function readEvidence(db: Database, fromMs: number, toMs: number, isWanted
   ]);
   const [from, to] = [toInstant(fromMs), toInstant(toMs)];
   const wanted = near.filter((meal) => meal.eatenAt >= from && meal.eatenAt <= to && isWanted(meal));
-  const readings = await readingsAround(db, wanted);
+  const samples = await samplesAround(db, wanted);
   // A file read in the wrong zone can reach into the future, but it cannot cover a meal eaten after its import.
   const imported = imports
     .filter(({ readingCount }) => readingCount > 0)
@@ -57,14 +53,14 @@ async function readEvidence(db: Database, fromMs: number, toMs: number, isWanted
       toMs: Math.min(Date.parse(lastAt), Date.parse(importedAt)),
       importedAt,
     }));
-  return { wantedIds: new Set(wanted.map(({ id }) => id)), meals: near, foods, readings, imported };
+  return { wantedIds: new Set(wanted.map(({ id }) => id)), meals: near, foods, samples, imported };
 }
 
 export type Evidence = Awaited<ReturnType<typeof loadEvidence>>;
 
 export async function loadUnusualDays(db: Database, from: string, zone: string) {
-  const [readings, imports, typed] = await Promise.all([
-    db.readings.ofDaysOutside(USUAL_RANGE, toInstant(spanOfDates(from, from)[0])),
+  const [outside, imports, typed] = await Promise.all([
+    db.readings.samplesOutside(USUAL_RANGE, toInstant(spanOfDates(from, from)[0])),
     allEntries(db, "import"),
     allEntries(db, "offScale"),
   ]);
@@ -73,6 +69,6 @@ export async function loadUnusualDays(db: Database, from: string, zone: string) 
     ...typed.map((one) => ({ low: [], high: [], [one.side]: [dateOf(Date.parse(one.takenAt), one.zone)] })),
   ];
   const zoneOf = zoneOfReading(imports);
-  const samples = toEntries<"reading">(readings).map((reading) => ({ ...toSample(reading), zone: zoneOf(reading) }));
+  const samples = outside.map((sample) => ({ ...sample, zone: zoneOf(sample) }));
   return unusualDays(samples, offScale, from, zone, Date.now());
 }

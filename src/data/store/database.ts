@@ -62,9 +62,7 @@ export class Database extends Dexie {
   }
 
   get readings() {
-    return new ReadingTable(this.table("reading"), this.table("typedReading"), (from) =>
-      requireArrivedSince(this.table("syncState"), from),
-    );
+    return new ReadingTable(this, (from) => requireArrivedSince(this.table("syncState"), from));
   }
 
   /** A kind's table with its indexes. */

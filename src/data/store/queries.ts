@@ -1,6 +1,7 @@
 import type { Kind } from "../schema/records";
 import { toInstant } from "../time/calendar";
 import { toEntries, type Database } from "./database";
+import { remembered } from "./remembered";
 
 // Every period here includes both its ends.
 
@@ -40,22 +41,12 @@ export const allEntries = async <K extends Kind>(db: Database, kind: K) =>
 export const entryById = async <K extends Kind>(db: Database, kind: K, id: string) =>
   toEntries<K>(await db.records(kind).bulkGet([id]))[0] ?? null;
 
-interface ReportSummary {
-  id: string;
-  createdAt: string;
-  testStart: string;
-  testEnd: string;
-}
-
-/** Newest first. Read from the index alone, as the reports themselves are large. */
+/** Newest first. Reports are large and never change, so their index is walked only when one has come or gone. */
 export async function reportSummaries(db: Database) {
-  const summaries: ReportSummary[] = [];
-  await db
-    .indexed("report")
-    .orderBy("[data.createdAt+data.testStart+data.testEnd]")
-    .eachKey((key, { primaryKey }) => {
-      const [createdAt, testStart, testEnd] = key as unknown as [string, string, string];
-      summaries.unshift({ id: primaryKey, createdAt, testStart, testEnd });
-    });
-  return summaries;
+  const oldestFirst = () => db.indexed("report").orderBy("[data.createdAt+data.testStart+data.testEnd]");
+  const ids = await oldestFirst().primaryKeys();
+  return remembered(db, "reports", ids, async () => {
+    const keys = (await oldestFirst().keys()) as unknown as [string, string, string][];
+    return keys.map(([createdAt, testStart, testEnd], at) => ({ id: ids[at]!, createdAt, testStart, testEnd })).reverse();
+  });
 }

@@ -1,34 +1,28 @@
+import { group } from "d3-array";
 import type { Table } from "dexie";
 import { isImportedReadingId, readingId } from "../schema/ids";
 import type { StoredRecord } from "../schema/records";
+import { toSample } from "../schema/vocabulary";
+import { toInstant } from "../time/calendar";
+import { putSensorDay, samplesOf, type SensorDays, type StoredSample } from "./sensorDays";
 
 type Reading = StoredRecord<"reading">;
 
-/** The imported readings of one UTC day, in order of id. The extremes are indexed; a day of tombstones has none. */
+/** The imported readings of one UTC day, in order of id. */
 export interface ReadingDay {
   date: string;
   readings: Reading[];
-  lowestMgdl?: number;
-  highestMgdl?: number;
 }
 
 export const READING_STORES = {
-  reading: "date, lowestMgdl, highestMgdl",
+  reading: "date",
+  sensorDay: "date, lowestMgdl, highestMgdl",
   typedReading: "id, data.takenAt, data.valueMgdl",
 };
 
 const dateOfId = (id: string) => id.slice(0, "2027-01-05".length);
 
 const readingsOf = (days: (ReadingDay | undefined)[]) => days.flatMap((day) => day?.readings ?? []);
-
-function toDay(date: string, readings: Reading[]): ReadingDay {
-  const valuesMgdl = readings.flatMap((reading) => (reading.deleted ? [] : reading.data.valueMgdl));
-  const extremes = valuesMgdl.length > 0 && {
-    lowestMgdl: valuesMgdl.reduce((a, b) => Math.min(a, b)),
-    highestMgdl: valuesMgdl.reduce((a, b) => Math.max(a, b)),
-  };
-  return { date, readings: readings.sort((a, b) => (a.id < b.id ? -1 : 1)), ...extremes };
-}
 
 const isImported = ({ id }: Reading) => isImportedReadingId(id);
 
@@ -38,17 +32,31 @@ const timeOf = (reading: Reading) => (reading.deleted ? reading.id : reading.dat
 const inTimeOrder = (imported: Reading[], typed: Reading[]) =>
   typed.length === 0 ? imported : [...imported, ...typed].sort((a, b) => (timeOf(a) < timeOf(b) ? -1 : 1));
 
+function withTyped(imported: StoredSample[], typed: Reading[]) {
+  const standing = typed.filter((record) => !record.deleted).map(({ data }) => data);
+  return imported
+    .concat(standing.map((reading) => ({ ...toSample(reading), source: reading.source, zone: reading.zone })))
+    .sort((a, b) => a.atMs - b.atMs);
+}
+
 /**
  * Readings behave as any other records. Imported ones are stored a day to a row: IndexedDB charges by the row, and a
  * sensor takes 288 readings a day. Typed ones have a row each, so that they keep their id when their time is corrected.
  */
 export class ReadingTable {
+  private readonly days: Table<ReadingDay, string>;
+  private readonly sensorDays: SensorDays;
+  private readonly typed: Table<Reading, string>;
+
   constructor(
-    private readonly days: Table<ReadingDay, string>,
-    private readonly typed: Table<Reading, string>,
+    tables: { table: <Row>(name: keyof typeof READING_STORES) => Table<Row, string> },
     /** Fails unless this phone has all readings from that instant on. */
     private readonly requireSince: (from: string) => Promise<unknown> = () => Promise.resolve(),
-  ) {}
+  ) {
+    this.days = tables.table("reading");
+    this.sensorDays = tables.table("sensorDay");
+    this.typed = tables.table("typedReading");
+  }
 
   private async daysOf(ids: string[]) {
     const dates = [...new Set(ids.map(dateOfId))];
@@ -70,12 +78,14 @@ export class ReadingTable {
     const imported = readings.filter(isImported);
     const byId = await this.daysOf(imported.map(({ id }) => id));
     for (const reading of imported) byId.set(reading.id, reading);
-    const byDate = new Map<string, Reading[]>();
-    for (const [id, reading] of byId) {
-      if (!byDate.get(dateOfId(id))?.push(reading)) byDate.set(dateOfId(id), [reading]);
-    }
+    const inOrder = [...byId.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
+    const days = Array.from(
+      group(inOrder, ({ id }) => dateOfId(id)),
+      ([date, readings]) => ({ date, readings }),
+    );
     await Promise.all([
-      this.days.bulkPut([...byDate].map((day) => toDay(...day))),
+      this.days.bulkPut(days),
+      ...days.map(({ date, readings }) => putSensorDay(this.sensorDays, date, readings)),
       this.typed.bulkPut(readings.filter((reading) => !isImported(reading))),
     ]);
   }
@@ -109,30 +119,52 @@ export class ReadingTable {
     visit(typed);
   }
 
-  /** Every reading outside this range from `since` on, and some others. */
-  async ofDaysOutside({ fromMgdl, belowMgdl }: { fromMgdl: number; belowMgdl: number }, since: string) {
-    const [dates, typed] = await Promise.all([
-      this.days.where("lowestMgdl").below(fromMgdl).or("highestMgdl").aboveOrEqual(belowMgdl).primaryKeys(),
-      this.typed.where("data.valueMgdl").below(fromMgdl).or("data.valueMgdl").aboveOrEqual(belowMgdl).toArray(),
+  /** What `between` would give of the standing readings, for rules that need no ids. */
+  async samplesBetween(fromMs: number, toMs: number) {
+    const [from, to] = [toInstant(fromMs), toInstant(toMs)];
+    const [days, typed] = await Promise.all([
+      this.sensorDays.where("date").between(dateOfId(from), dateOfId(to), true, true).toArray(),
+      this.typed.where("data.takenAt").between(from, to, true, true).toArray(),
+      this.requireSince(from),
+    ]);
+    return withTyped(
+      samplesOf(days, (atMs) => atMs >= fromMs && atMs <= toMs),
+      typed,
+    );
+  }
+
+  /** Every reading outside this range from `since` on, and some earlier ones. */
+  async samplesOutside({ fromMgdl, belowMgdl }: { fromMgdl: number; belowMgdl: number }, since: string) {
+    // Dexie's `or` would walk a cursor, at a round trip for each row.
+    const [lowDates, highDates, typedLow, typedHigh] = await Promise.all([
+      this.sensorDays.where("lowestMgdl").below(fromMgdl).primaryKeys(),
+      this.sensorDays.where("highestMgdl").aboveOrEqual(belowMgdl).primaryKeys(),
+      this.typed.where("data.valueMgdl").below(fromMgdl).toArray(),
+      this.typed.where("data.valueMgdl").aboveOrEqual(belowMgdl).toArray(),
       this.requireSince(since),
     ]);
-    return [...readingsOf(await this.days.bulkGet(dates.filter((date) => date >= dateOfId(since)))), ...typed];
+    const dates = [...new Set([...lowDates, ...highDates])].filter((date) => date >= dateOfId(since));
+    const days = await this.sensorDays.bulkGet(dates);
+    const imported = samplesOf(days, (_atMs, valueMgdl) => valueMgdl < fromMgdl || valueMgdl >= belowMgdl);
+    return withTyped(imported, [...typedLow, ...typedHigh]);
   }
 
   countTypedSince(instant: string) {
     return this.typed.where("data.takenAt").aboveOrEqual(instant).count();
   }
 
-  async lastBefore(instant: string) {
-    const isWanted = (one: Reading | undefined): one is Reading & { deleted: false } =>
-      one?.deleted === false && one.data.takenAt < instant;
-    const earlier = this.days.where("date").belowOrEqual(dateOfId(instant));
-    const [day, typed] = await Promise.all([
-      earlier.filter(({ readings }) => readings.some(isWanted)).last(),
-      this.typed.where("data.takenAt").below(instant).last(),
+  async lastSampleBefore(limitMs: number) {
+    const limit = toInstant(limitMs);
+    const [days, typed] = await Promise.all([
+      // All of the first day's readings may come after the limit.
+      this.sensorDays.where("date").belowOrEqual(dateOfId(limit)).reverse().limit(2).toArray(),
+      this.typed.where("data.takenAt").below(limit).reverse().limit(1).toArray(),
     ]);
-    const last = inTimeOrder(day?.readings ?? [], typed ? [typed] : []).findLast(isWanted);
-    await this.requireSince(last?.data.takenAt ?? "");
+    const last = withTyped(
+      samplesOf(days, (atMs) => atMs < limitMs),
+      typed,
+    ).at(-1);
+    await this.requireSince(last ? toInstant(last.atMs) : "");
     return last;
   }
 }

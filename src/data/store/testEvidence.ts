@@ -1,13 +1,11 @@
-import { toSample } from "../schema/vocabulary";
 import { summariseGlucose } from "../therapy/glucoseSummary";
 import { TEST_DAYS } from "../therapy/phase";
 import { assessEvidence } from "../therapy/results/assessDiary";
 import { testOf, type Tests } from "../therapy/testMeals";
-import { addDays, dateOf, datesBetween, DAY_MS, startOfDate, toInstant } from "../time/calendar";
+import { addDays, dateOf, datesBetween, DAY_MS, startOfDate } from "../time/calendar";
 import { dateOfMeal } from "../time/places";
 import { loadEvidenceOfDates } from "./assessment";
 import type { Database } from "./database";
-import { readingsBetween } from "./queries";
 
 // A test that is never restarted goes on for years. Its report holds the latest meals: at least three weeks of them,
 // and then a week more at a time until there are enough.
@@ -25,8 +23,8 @@ async function latestMeals(db: Database, start: string, tests: Tests, nowMs: num
 
   /** The last day up to `limit` that may have a meal to count. A meal's own zone can be a day ahead. */
   async function lastDayUpTo(limit: string, limitMs: number) {
-    const reading = await db.readings.lastBefore(toInstant(limitMs));
-    const measured = reading ? addDays(dateOf(Date.parse(reading.data.takenAt), zone), 1) : lastTestDay;
+    const reading = await db.readings.lastSampleBefore(limitMs);
+    const measured = reading ? addDays(dateOf(reading.atMs, zone), 1) : lastTestDay;
     return earlier(limit, later(measured, lastTestDay));
   }
 
@@ -37,7 +35,7 @@ async function latestMeals(db: Database, start: string, tests: Tests, nowMs: num
     const evidence = await loadEvidenceOfDates(db, zone, from, to);
     const meals = assessEvidence(evidence, nowMs).filter((meal) => testOf(meal, tests) === start);
     rated += meals.filter(({ assessment }) => assessment.evaluable).length;
-    stretches.unshift({ from, to, meals, readings: evidence.readings });
+    stretches.unshift({ from, to, meals, samples: evidence.samples });
     to = await lastDayUpTo(addDays(from, -1), startOfDate(from, zone) + DAY_MS);
   }
   return stretches;
@@ -56,13 +54,13 @@ export async function loadTestEvidence(db: Database, start: string, tests: Tests
   const dayStartsMs = [...zoneOfDay].map(([date, zone]) => startOfDate(date, zone));
   const ofStretches = await Promise.all(
     stretches.map(({ from, to }) =>
-      readingsBetween(db, startOfDate(from, tests.zone), startOfDate(addDays(to, 1), tests.zone) - 1),
+      db.readings.samplesBetween(startOfDate(from, tests.zone), startOfDate(addDays(to, 1), tests.zone) - 1),
     ),
   );
   return {
     meals: all.filter((meal) => zoneOfDay.has(dateOfMeal(meal, tests.zone))),
-    readings: stretches.flatMap(({ readings }) => readings),
-    glucose: summariseGlucose(ofStretches.flat().map(toSample), dayStartsMs),
+    samples: stretches.flatMap(({ samples }) => samples),
+    glucose: summariseGlucose(ofStretches.flat(), dayStartsMs),
     ...(from > start && { mealsFrom: from }),
   };
 }

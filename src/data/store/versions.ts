@@ -1,27 +1,28 @@
 import type { Dexie, Transaction } from "dexie";
 import { isImportedReadingId } from "../schema/ids";
 import { KINDS, rulesOf } from "../schema/kinds";
-import type { StoredRecord } from "../schema/records";
 import { READING_STORES, ReadingTable, type ReadingDay } from "./readingTable";
+import { putSensorDay } from "./sensorDays";
 
 const kindStores = Object.fromEntries(
   KINDS.map((kind) => [kind, ["id", rulesOf(kind).indexes].filter(Boolean).join(", ")]),
 );
 
-/** Version 1 kept typed readings in the rows of their days. */
-async function moveTypedReadings(tx: Transaction) {
+/** Version 1 kept typed readings in the rows of their days, and no version before 3 had the days' bare numbers. */
+async function sortReadings(tx: Transaction) {
   const days = tx.table<ReadingDay, string>("reading");
-  const hasTyped = ({ readings }: ReadingDay) => readings.some(({ id }) => !isImportedReadingId(id));
-  const mixed = await days.filter(hasTyped).toArray();
+  const mixed: ReadingDay[] = [];
+  await days.each((day) => {
+    if (day.readings.some(({ id }) => !isImportedReadingId(id))) mixed.push(day);
+    else void putSensorDay(tx.table("sensorDay"), day.date, day.readings);
+  });
   await days.bulkDelete(mixed.map(({ date }) => date));
-  await new ReadingTable(days, tx.table<StoredRecord<"reading">, string>("typedReading")).bulkPut(
-    mixed.flatMap(({ readings }) => readings),
-  );
+  await new ReadingTable(tx).bulkPut(mixed.flatMap(({ readings }) => readings));
 }
 
 /** Dexie adds the tables and indexes that an older database lacks, and then runs the upgrades above its version. */
 export function declareVersions(db: Dexie) {
-  db.version(2)
+  db.version(3)
     .stores({
       ...kindStores,
       ...READING_STORES,
@@ -33,5 +34,5 @@ export function declareVersions(db: Dexie) {
       photos: "id, isSent",
       remembered: "topic",
     })
-    .upgrade(moveTypedReadings);
+    .upgrade(sortReadings);
 }

@@ -40,9 +40,14 @@ const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0)
 
 /** In time order, with readings at the same instant counted as one, their mean. */
 function toSeries(samples: readonly Sample[]): Sample[] {
-  const byInstant = new Map<number, number[]>();
-  for (const { atMs, valueMgdl } of samples) byInstant.set(atMs, [...(byInstant.get(atMs) ?? []), valueMgdl]);
-  return [...byInstant].map(([atMs, values]) => ({ atMs, valueMgdl: mean(values) })).sort((a, b) => a.atMs - b.atMs);
+  const series: Sample[] = [];
+  const inOrder = samples.toSorted((a, b) => a.atMs - b.atMs);
+  for (let start = 0, end = 1; start < inOrder.length; start = end++) {
+    const { atMs } = inOrder[start]!;
+    while (inOrder[end]?.atMs === atMs) end++;
+    series.push({ atMs, valueMgdl: mean(inOrder.slice(start, end).map(({ valueMgdl }) => valueMgdl)) });
+  }
+  return series;
 }
 
 function firstIndexFrom(series: Sample[], fromMs: number) {

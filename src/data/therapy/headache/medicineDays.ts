@@ -1,3 +1,4 @@
+import { group } from "d3-array";
 import type { Intake } from "../../schema/headache";
 import { MEDICINE_CLASSES, type MedicineClass } from "../../schema/headacheVocabulary";
 import { datesOf, lastDays, within } from "./days";
@@ -54,11 +55,8 @@ export const medicineKey = (name: string) =>
 
 /** Each medicine with its days and how often it helped, the most used first. The latest entry gives name and class. */
 export function medicinesTaken(intakes: readonly Intake[]) {
-  const byKey = new Map<string, Intake[]>();
-  for (const intake of intakes.toSorted((a, b) => b.date.localeCompare(a.date))) {
-    const key = medicineKey(intake.name);
-    byKey.set(key, [...(byKey.get(key) ?? []), intake]);
-  }
+  const latestFirst = intakes.toSorted((a, b) => b.date.localeCompare(a.date));
+  const byKey = group(latestFirst, ({ name }) => medicineKey(name));
   return [...byKey.values()]
     .map((taken) => {
       const { name, medicineClass } = taken[0]!;

@@ -1,9 +1,10 @@
 import type { FoodContext } from "../../food/types";
-import type { Meal, Reading } from "../../schema/diary";
+import type { Meal } from "../../schema/diary";
 import type { History } from "../../schema/history";
 import type { RatedMeal, Report } from "../../schema/report";
 import { FOODS_IN_A_MEAL } from "../../schema/reportLimits";
 import type { GlucoseSummary, ReportDiary, TestFigures } from "../../schema/reportParts";
+import type { SourcedSample } from "../../schema/vocabulary";
 import { addDays, toInstant } from "../../time/calendar";
 import { dateOfMeal } from "../../time/places";
 import { deriveDiet } from "../diet/advice";
@@ -49,7 +50,7 @@ interface TestInput {
   mealsFrom?: string;
   meals: readonly AssessedMeal[];
   /** The readings around those meals. */
-  readings: readonly Reading[];
+  samples: readonly SourcedSample[];
   glucose: GlucoseSummary;
 }
 
@@ -72,16 +73,16 @@ type Findings = Pick<Report, (typeof FINDINGS)[number]>;
 export const findingsIn = (report: Report) =>
   Object.fromEntries(FINDINGS.filter((key) => key in report).map((key) => [key, report[key]])) as Findings;
 
-export function testFindings({ zone, foods, meals, readings, ...copied }: TestInput): Findings {
+export function testFindings({ zone, foods, meals, samples, ...copied }: TestInput): Findings {
   const rated = rankMeals(meals);
-  const manualCount = readings.filter((reading) => reading.source === "manual").length;
+  const manualCount = samples.filter(({ source }) => source === "manual").length;
   const lastTestDay = addDays(copied.testStart, TEST_DAYS - 1);
   return {
     ...copied,
     testEnd: rated.map((meal) => dateOfMeal(meal, zone)).reduce((a, b) => (a > b ? a : b), lastTestDay),
     meals: rated,
     leftOut: countObstacles(meals),
-    readingCounts: { manual: manualCount, import: readings.length - manualCount },
+    readingCounts: { manual: manualCount, import: samples.length - manualCount },
     ...deriveDiet(meals, rated, foods),
   };
 }

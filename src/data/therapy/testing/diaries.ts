@@ -60,7 +60,7 @@ export function reportOn({ meals, samples, migraineDays = [], intakes = [], week
   const findings = testFindings({
     ...{ zone, foods, testStart: START },
     meals: assessMeals(meals, samples, nowMs),
-    readings: readings ?? samples.map(() => ({ source: "import" })),
+    samples: readings ?? samples.map(() => ({ source: "import" })),
     glucose: summariseGlucose(
       samples.toSorted((a, b) => a.atMs - b.atMs),
       datesBetween(START, addDays(START, 13)).map((date) => startOfDate(date, zone)),
