@@ -8,8 +8,8 @@ import { Screen } from "./pages/parts/shell/Screen";
 import { Toasts } from "./pages/parts/shell/Toasts";
 
 // A start needs only one of the two: Welcome's fields, or the router and Home.
-const WelcomePage = deferred(async () => (await import("./pages/Welcome/WelcomePage")).WelcomePage);
-const SignedIn = deferred(async () => (await import("./SignedIn")).SignedIn);
+const WelcomePage = deferred(() => import("./pages/Welcome/WelcomePage"))("WelcomePage");
+const SignedIn = deferred(() => import("./SignedIn"))("SignedIn");
 
 export function App() {
   const session = useSession();

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { diaryDraft } from "./data/drafts";
-import { deferred } from "./pages/parts/shell/deferred";
+import { far, near } from "./later";
 import { createDraft, DraftContext, type Draft } from "./pages/parts/shell/draft";
 import { ErrorBoundary } from "./pages/parts/shell/ErrorBoundary";
 import { useConfirm, useToast } from "./pages/parts/shell/feedback";
@@ -8,14 +8,14 @@ import { Sheet } from "./pages/parts/shell/Screen";
 import { SheetsContext, sheetTitle, type SheetControls, type SheetRequest } from "./pages/parts/shell/sheets";
 import { useBackToClose } from "./pages/parts/shell/useBackToClose";
 
-const Modal = deferred(async () => (await import("./pages/parts/shell/Modal")).Modal);
-const LogMeal = deferred(async () => (await import("./pages/LogMeal/LogMealSheet")).LogMealSheet);
-const Reading = deferred(async () => (await import("./pages/ReadingSheet")).ReadingSheet);
-const Migraine = deferred(async () => (await import("./pages/Migraine/MigraineSheet")).MigraineSheet);
-const Medicine = deferred(async () => (await import("./pages/MedicineSheet")).MedicineSheet);
-const Import = deferred(async () => (await import("./pages/Import/ImportSheet")).ImportSheet);
-const Strips = deferred(async () => (await import("./pages/StripsSheet")).StripsSheet);
-const History = deferred(async () => (await import("./pages/History/HistorySheet")).HistorySheet);
+const Modal = near("Modal");
+const LogMeal = near("LogMealSheet");
+const Reading = far("ReadingSheet");
+const Migraine = near("MigraineSheet");
+const Medicine = near("MedicineSheet");
+const Import = far("ImportSheet");
+const Strips = far("StripsSheet");
+const History = far("HistorySheet");
 
 const SHEET_DRAFT = diaryDraft("sheet");
 

@@ -3,15 +3,22 @@ import { TestProgressContext, useLoadedTestProgress } from "./data/currentTest";
 import { PatientContext, useStoredPatient, type Patient, type StoredPatient } from "./data/patient";
 import { OutboxContext, useLoadedOutbox } from "./data/syncStatus";
 import { exclusionsOf } from "./data/therapy/phase";
-import { deferred } from "./pages/parts/shell/deferred";
+import { far } from "./later";
+import { FirstSyncPage } from "./pages/FirstSyncPage";
 import { Gate } from "./pages/parts/shell/Gate";
 import { Sheets } from "./Sheets";
 import { Tabs } from "./Tabs";
 
-const FirstSyncPage = deferred(async () => (await import("./pages/FirstSyncPage")).FirstSyncPage);
-const ConsentPage = deferred(async () => (await import("./pages/ConsentPage")).ConsentPage);
-const NotSuitablePage = deferred(async () => (await import("./pages/NotSuitablePage")).NotSuitablePage);
-const HistoryPage = deferred(async () => (await import("./pages/History/HistoryPage")).HistoryPage);
+const ConsentPage = far("ConsentPage");
+const NotSuitablePage = far("NotSuitablePage");
+const HistoryPage = far("HistoryPage");
+const AccountActions = far("AccountActions");
+
+const firstSync = (
+  <FirstSyncPage>
+    <AccountActions />
+  </FirstSyncPage>
+);
 
 const hasBegun = (patient: StoredPatient): patient is Patient => Boolean(patient.history && patient.testStart);
 
@@ -19,7 +26,7 @@ const hasBegun = (patient: StoredPatient): patient is Patient => Boolean(patient
 function screenFor(patient: StoredPatient) {
   const exclusions = patient.history ? exclusionsOf(patient.history) : [];
   let gate = <HistoryPage />;
-  if (!patient.isCaughtUp) gate = <FirstSyncPage />;
+  if (!patient.isCaughtUp) gate = firstSync;
   else if (!patient.hasConsented) gate = <ConsentPage />;
   else if (exclusions.length > 0) gate = <NotSuitablePage exclusions={exclusions} />;
   else if (hasBegun(patient)) return <Tabs />;

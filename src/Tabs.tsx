@@ -1,29 +1,29 @@
-import { IonIcon, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react";
+import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react";
 import { IonReactRouter } from "@ionic/react-router";
 import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOutline } from "ionicons/icons";
 import { Navigate, Route } from "react-router-dom";
+import { far, LessonPage, near } from "./later";
 import { HomePage } from "./pages/Home/HomePage";
-import { deferred } from "./pages/parts/shell/deferred";
 import { HardwareBack } from "./pages/parts/shell/HardwareBack";
 import { PlannedReminders } from "./pages/parts/shell/PlannedReminders";
 import { ScreenTrail } from "./pages/parts/shell/ScreenTrail";
 import { UnreadDot } from "./pages/parts/support/UnreadDot";
+import { Icon } from "./pages/parts/ui/Icon";
 
-const DiaryPage = deferred(async () => (await import("./pages/Diary/DiaryPage")).DiaryPage);
-const CalendarPage = deferred(async () => (await import("./pages/Calendar/CalendarPage")).CalendarPage);
-const ProgressPage = deferred(async () => (await import("./pages/ProgressPage")).ProgressPage);
-const WeekPage = deferred(async () => (await import("./pages/Week/WeekPage")).WeekPage);
-const GlucosePage = deferred(async () => (await import("./pages/Glucose/GlucosePage")).GlucosePage);
-const ReportPage = deferred(async () => (await import("./pages/Report/ReportPage")).ReportPage);
-const EarlierReportPage = deferred(async () => (await import("./pages/Report/EarlierReportPage")).EarlierReportPage);
-const DietPage = deferred(async () => (await import("./pages/Diet/DietPage")).DietPage);
-const EvidencePage = deferred(async () => (await import("./pages/Diet/EvidencePage")).EvidencePage);
-const LessonsPage = deferred(async () => (await import("./pages/Lessons/LessonsPage")).LessonsPage);
-const LessonPage = deferred(async () => (await import("./pages/Lessons/LessonPage")).LessonPage);
-const TestPage = deferred(async () => (await import("./pages/Test/TestPage")).TestPage);
-const SettingsPage = deferred(async () => (await import("./pages/Settings/SettingsPage")).SettingsPage);
-const RemindersPage = deferred(async () => (await import("./pages/Settings/RemindersPage")).RemindersPage);
-const SupportPage = deferred(async () => (await import("./pages/SupportPage")).SupportPage);
+const DiaryPage = near("DiaryPage");
+const CalendarPage = far("CalendarPage");
+const ProgressPage = near("ProgressPage");
+const WeekPage = near("WeekPage");
+const GlucosePage = near("GlucosePage");
+const ReportPage = near("ReportPage");
+const EarlierReportPage = far("EarlierReportPage");
+const DietPage = near("DietPage");
+const EvidencePage = far("EvidencePage");
+const LessonsPage = far("LessonsPage");
+const TestPage = near("TestPage");
+const SettingsPage = near("SettingsPage");
+const RemindersPage = far("RemindersPage");
+const SupportPage = far("SupportPage");
 
 const TABS = [
   { tab: "home", label: "Home", icon: homeOutline, page: <HomePage /> },
@@ -62,7 +62,7 @@ export function Tabs() {
         <IonTabBar slot="bottom">
           {TABS.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>
-              <IonIcon icon={icon} aria-hidden="true" />
+              <Icon icon={icon} />
               <span>{label}</span>
               {tab === "settings" && <UnreadDot />}
             </IonTabButton>

@@ -159,8 +159,7 @@ ion-tab-button.tab-selected {
   box-shadow: inset 0 2px 0 var(--accent);
 }
 
-ion-tab-button ion-icon {
-  margin: 0;
+ion-tab-button .icon {
   font-size: 24px;
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { lull } from "./store/lull";
 
-export { awaited, lull } from "./store/lull";
+export { awaited, inLull } from "./store/lull";
 
 /** False until the screen has all that it waits for, so that long work for later does not hold up its opening. */
 export function useHasSettled() {

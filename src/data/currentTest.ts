@@ -83,7 +83,7 @@ export function useLoadedTestProgress(patient: Patient | null) {
         "noMeals",
         [foods, meals.map(({ id, items }) => [id, items])],
         async () => {
-          const { isNoMeal } = await import("./therapy/diet/plate");
+          const { isNoMeal } = await import("./foodRules");
           return meals.filter(({ items }) => isNoMeal(items, foods)).map(({ id }) => id);
         },
       );

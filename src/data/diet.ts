@@ -1,5 +1,5 @@
 import { usePatient } from "./patient";
-import type { DietItem } from "./report/myDiet";
+import { myDiet, type DietItem } from "./report/myDiet";
 import type { Database } from "./store/database";
 import { loadFoodContext } from "./store/foodContext";
 import { allEntries, entryById } from "./store/queries";
@@ -23,8 +23,6 @@ export function useDiet() {
     async (db) => {
       if (reportId === undefined) return null;
       const { report, foods, marks } = await loadDietSources(db, reportId);
-      // The food table comes with it. Last, because Dexie stops watching what a query reads after such a wait.
-      const { myDiet } = await import("./report/myDiet");
       return report && myDiet(report, foods, marks);
     },
     [reportId],

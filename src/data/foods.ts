@@ -7,6 +7,6 @@ export const useFoodContext = () => useQuery(loadFoodContext, []);
 export const useUnclearAllergies = () =>
   useQuery(async (db) => {
     const allergies = (await db.single("history"))?.allergies ?? [];
-    const check = async () => (await import("./food/allergies")).unclearAllergies(allergies);
+    const check = async () => (await import("./foodRules")).unclearAllergies(allergies);
     return allergies.length > 0 ? remembered(db, "unclearAllergies", allergies, check) : [];
   }, []);

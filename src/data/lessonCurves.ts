@@ -5,6 +5,7 @@ import { loadEvidenceOfDates } from "./store/assessment";
 import { useQuery } from "./store/session";
 import { exampleMeals } from "./therapy/exampleMeals";
 import { TEST_DAYS } from "./therapy/phase";
+import { assessEvidence } from "./therapy/results/assessDiary";
 import { addDays } from "./time/calendar";
 
 /** The meals of the patient's test that show a lesson's point. Empty if there are none, undefined while loading. */
@@ -15,8 +16,6 @@ export function useExampleMeals(kind: ExampleKind | undefined) {
       if (!kind) return [];
       const { nowMs, zone } = readClock();
       const evidence = await loadEvidenceOfDates(db, zone, start, addDays(start, TEST_DAYS - 1));
-      // The food table comes with it. Last, because Dexie stops watching what a query reads after such a wait.
-      const { assessEvidence } = await import("./therapy/results/assessDiary");
       return exampleMeals(kind, assessEvidence(evidence, nowMs));
     },
     [kind, start],

@@ -35,7 +35,7 @@ export function useChangeToday(change: PickedChange) {
   const checked = useQuery(
     async (db) => {
       const foods = await loadFoodContext(db);
-      const check = async () => (await import("./report/pickedChange")).changeToday(change, foods);
+      const check = async () => (await import("./foodRules")).changeToday(change, foods);
       return { key, ...(await remembered(db, `change ${change.id}`, [change, foods], check)) };
     },
     [key],

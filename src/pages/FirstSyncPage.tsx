@@ -1,10 +1,11 @@
+import type { ReactNode } from "react";
 import { syncEverything, useSyncStatus } from "../data/syncStatus";
-import { AccountActions } from "./parts/account/AccountActions";
 import { Screen } from "./parts/shell/Screen";
 import { Button } from "./parts/ui/Button";
 import { EmptyState } from "./parts/ui/States";
 
-export function FirstSyncPage() {
+/** `children` are the ways out if the diary does not arrive. */
+export function FirstSyncPage({ children }: { children: ReactNode }) {
   const { failure } = useSyncStatus();
   return (
     <Screen title="Signing in">
@@ -16,7 +17,7 @@ export function FirstSyncPage() {
       {failure && (
         <>
           <Button onClick={() => void syncEverything()}>Try again</Button>
-          <AccountActions />
+          {children}
         </>
       )}
     </Screen>

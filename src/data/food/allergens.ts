@@ -22,3 +22,6 @@ export const UNLISTED_FOOD = "another food";
 
 /** Keeps the patient's own word, for her and her doctor, beside what it means. */
 export const explained = (allergy: string, meaning: string) => `${allergy} (${meaning})`;
+
+/** Stands among the ids for "pollen", "penicillin" or "none": it is understood, and rules out nothing. */
+export const NO_FOOD = "(no-food)";

@@ -1,8 +1,8 @@
-import { explained, NOT_A_FOOD, UNLISTED_FOOD } from "./allergens";
-import { recipeOf } from "./contents";
-import { commaSeparated, FOOD_NAMES, phraseKey, spelt, termsOf } from "./lexicon";
-import { rowsOf, spaced } from "./table";
-import { ALLERGY_FILLERS, ALLERGY_WORDS, NOT_FOODS } from "./table/allergyWords";
+import { explained, NO_FOOD, NOT_A_FOOD, UNLISTED_FOOD } from "./allergens";
+import { ALLERGY_MEANINGS } from "./allergyMeanings.precomputed";
+import { termsOf } from "./lexicon";
+import { phraseKey, spelt } from "./spelling";
+import { spaced } from "./table/cells";
 import { GROUPS } from "./table/ingredients";
 import { nearestWord } from "./typos";
 
@@ -22,36 +22,15 @@ const LETTERS_FOR_A_SURE_TYPO = 7;
 /** German, Dutch and the Nordic languages write "nut allergy" as one word. */
 const JOINED_FILLER = /(allergi|allergien|unvertraglichkeit|intoleranz|intoleranti|intoleran)$/;
 
-/** The food and its main ingredient all the way down, so cheddar means milk, and walnuts mean all tree nuts. */
-function withMainIngredients(id: string): string[] {
-  const main = recipeOf(id)?.usually[0];
-  return main && recipeOf(main) ? [id, ...withMainIngredients(main)] : [id];
-}
-
-/** Stands among the ids for "pollen", "penicillin" or "none": it is understood, and rules out nothing. */
-const NO_FOOD = "";
-
 /** The last word of "kiwi fruit" or "sesame seeds" is no allergy of its own. */
 const isGroup = (id: string) => spaced(GROUPS).includes(id);
 
-const keyOf = (phrase: string) => phraseKey(spelt(phrase));
+const meanings = new Map(ALLERGY_MEANINGS);
 
-function buildMeanings() {
-  return new Map<string, readonly string[]>([
-    ...FOOD_NAMES.map(({ words, food }) => [phraseKey(words), withMainIngredients(food.id)] as const),
-    ...commaSeparated(ALLERGY_FILLERS).map((phrase) => [keyOf(phrase), []] as const),
-    ...commaSeparated(NOT_FOODS).map((phrase) => [keyOf(phrase), [NO_FOOD]] as const),
-    ...rowsOf(ALLERGY_WORDS).flatMap(([ids = "", phrases = ""]) =>
-      commaSeparated(phrases).map((phrase) => [keyOf(phrase), spaced(ids)] as const),
-    ),
-  ]);
+function meaningOf(words: readonly string[]) {
+  const ids = meanings.get(phraseKey(words));
+  return ids === undefined ? undefined : spaced(ids);
 }
-
-// Most patients have no allergy, and never wait for this.
-let meanings: ReturnType<typeof buildMeanings> | undefined;
-
-const allMeanings = () => (meanings ??= buildMeanings());
-const meaningOf = (words: readonly string[]) => allMeanings().get(phraseKey(words));
 
 function readWords(words: readonly string[]) {
   const ids: string[] = [];
@@ -76,7 +55,7 @@ function readWords(words: readonly string[]) {
 const saidToBe = (allergy: string, meaning: string) => allergy.endsWith(explained("", meaning));
 
 function withoutTypo(word: string) {
-  const nearest = word.length >= LETTERS_FOR_A_SURE_TYPO ? nearestWord(word, allMeanings().keys()) : undefined;
+  const nearest = word.length >= LETTERS_FOR_A_SURE_TYPO ? nearestWord(word, meanings.keys()) : undefined;
   return nearest ?? word;
 }
 

@@ -1,4 +1,5 @@
-import { foodById, rowsOf, toRecipe } from "./table";
+import { foodById } from "./table";
+import { rowsOf, toRecipe } from "./table/cells";
 import { INGREDIENTS } from "./table/ingredients";
 import type { Recipe } from "./types";
 

@@ -16,7 +16,7 @@ function rememberedStemOf(word: string) {
   return stems.get(word)!;
 }
 
-/** Nine in ten of the table's names are such, and all of them are read when the app starts. */
+/** Nine names in ten are such, and need none of the slower work. */
 const ONLY_LETTERS = /^[a-z]+([ -][a-z]+)*$/i;
 
 const WORD = /\d*[.,]?\d+(\/\d+)?|[\p{L}\p{M}]+|\p{Extended_Pictographic}|[%,+()]/gu;

@@ -1,9 +1,11 @@
 import type { Meaning } from "../schema/foodCorrection";
 import { foodKey } from "./foodName";
-import { commaSeparated, isFamiliar, spelt, termsOf } from "./lexicon";
+import { isFamiliar, termsOf } from "./lexicon";
 import { gramsOf, isAmountWord, plausibleWeight, weightOf } from "./portions";
 import { readName, type Dish } from "./readName";
+import { spelt } from "./spelling";
 import { foodById } from "./table";
+import { commaSeparated } from "./table/cells";
 import { ABOUT_MEDICINES } from "./table/medicines";
 import type { Food, FoodContext, FoodPart, IdentifiedItem, Nutrients } from "./types";
 

@@ -1,6 +1,7 @@
 import type { DietType } from "../schema/vocabulary";
 import { usualContents } from "./contents";
-import { foodInAnyOrder, isFamiliar, spelt, termsOf, withoutTypo, type Term } from "./lexicon";
+import { foodInAnyOrder, isFamiliar, termsOf, withoutTypo, type Term } from "./lexicon";
+import { spelt } from "./spelling";
 import { foodById } from "./table";
 import type { Food } from "./types";
 

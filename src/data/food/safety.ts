@@ -2,8 +2,8 @@ import type { DietType } from "../schema/vocabulary";
 import { readAllergy } from "./allergies";
 import { possibleContents, usualContents } from "./contents";
 import { dishesOf, dishesSpeltOut, type TypedItem } from "./identify";
-import { spelt } from "./lexicon";
 import type { Dish } from "./readName";
+import { spelt } from "./spelling";
 import { FOODS } from "./table";
 import type { Food, FoodContext, Refusal, Trait } from "./types";
 

@@ -1,7 +1,9 @@
 import { foodKey } from "./foodName";
-import { FOOD_NAMES, spelt, withoutTypo } from "./lexicon";
+import { FOOD_NAMES, withoutTypo } from "./lexicon";
 import { isAmountWord } from "./portions";
-import { foodById, FOODS, rowsOf, spaced } from "./table";
+import { spelt } from "./spelling";
+import { foodById, FOODS } from "./table";
+import { rowsOf, spaced } from "./table/cells";
 import { OTHER_MEANINGS } from "./table/words";
 import type { Food } from "./types";
 import { slipsBetween } from "./typos";

@@ -41,9 +41,10 @@ export const list = <Element extends z.ZodType>(element: Element, max: number, w
   });
 
 /** Building a formatter is slow, so only a name that is not on this list, such as an alias, is tried that way. */
-const listedZones = new Set(Intl.supportedValuesOf("timeZone")).add("UTC");
+let listedZones: Set<string> | undefined;
 
 function isZone(timeZone: string) {
+  listedZones ??= new Set(Intl.supportedValuesOf("timeZone")).add("UTC");
   try {
     return listedZones.has(timeZone) || Boolean(new Intl.DateTimeFormat("en", { timeZone }));
   } catch {

@@ -25,3 +25,13 @@ export async function lull(quietMs = 50) {
     isQuiet = runningCount === 0 && endedCount === endedBefore && performance.now() < dueMs + LATE_MS;
   }
 }
+
+let queue: Promise<unknown> = Promise.resolve();
+
+/** Prepares something that a later tap will need. One at a time, so that a tap never waits behind more than one. */
+export function inLull(prepare: () => unknown) {
+  queue = queue
+    .then(() => lull())
+    .then(prepare)
+    .catch(() => undefined);
+}

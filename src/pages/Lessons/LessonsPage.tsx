@@ -1,4 +1,3 @@
-import { IonIcon } from "@ionic/react";
 import { checkmark, lockClosedOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { useLessons, type ListedLesson } from "../../data/lessons";
@@ -6,6 +5,7 @@ import { LESSONS_NOT_REVIEWED, openingDay } from "../../data/text/lessons";
 import { BackButton } from "../parts/shell/Screen";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { Disclosure, FirstFew, Group, Row } from "../parts/ui/Group";
+import { Icon } from "../parts/ui/Icon";
 import { Loading } from "../parts/ui/States";
 import "./lessons.css";
 import { NotFetched } from "./NotFetched";
@@ -31,7 +31,7 @@ function Locked({ lesson }: { lesson: ListedLesson }) {
   const { today } = useClock();
   return (
     <div className="locked-lesson">
-      <IonIcon icon={lockClosedOutline} aria-hidden="true" />
+      <Icon icon={lockClosedOutline} />
       <span className="row-text">
         <span>
           {lesson.order}. {lesson.title}

@@ -89,8 +89,7 @@
   color: var(--soft-ink);
 }
 
-.locked-lesson ion-icon {
-  flex: none;
+.locked-lesson .icon {
   font-size: 20px;
 }
 

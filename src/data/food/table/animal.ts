@@ -1,4 +1,4 @@
-// The columns are explained in ../table.ts.
+// The columns are explained in foods.precomputed.ts.
 export default `
 # egg
 egg | egg, boiled egg, hard-boiled egg, soft-boiled egg, poached egg, eier, huevos, pickled egg, 🥚 | 31103010 | 1 0 143 | 100 cup=135 slice=5 piece=50

@@ -1,4 +1,4 @@
-// The columns are explained in ../table.ts.
+// The columns are explained in foods.precomputed.ts.
 export default `
 # soup
 lentil-soup | lentil soup, red lentil soup | 41603010 | 10 3.7 60 | 300 cup=255 | lentils stock ? tomato spices milk bacon | gentle

@@ -1,4 +1,4 @@
-// The columns are explained in ../table.ts.
+// The columns are explained in foods.precomputed.ts.
 export default `
 # water
 water | water, tap water, still water, mineral water, bottled water, ice water, H2O, Evian, Volvic, spring water, ice, ice cubes, wasser, agua, eau, acqua, Dasani, Aquafina, Smartwater, leitungswasser, 💧 | 94000100 | 0 0 0 | 300 cup=240

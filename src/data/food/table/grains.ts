@@ -1,4 +1,4 @@
-// The columns are explained in ../table.ts.
+// The columns are explained in foods.precomputed.ts.
 export default `
 # bread
 pumpernickel | pumpernickel, pumpernickel bread, vollkornbrot, schwarzbrot | 51404010 | 48 6.5 250 | 50 slice=40 piece=40 | rye dough ? mixed-seeds | gentle

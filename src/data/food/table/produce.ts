@@ -1,4 +1,4 @@
-// The columns are explained in ../table.ts.
+// The columns are explained in foods.precomputed.ts.
 export default `
 # fruit
 apple | apple, green apple, red apple, granny smith, gala apple, fuji apple, honeycrisp apple, pink lady | 63101000 | 15 2.1 61 | 170 cup=125 slice=25 | fruit | gentle

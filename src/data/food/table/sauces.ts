@@ -1,4 +1,4 @@
-// The columns are explained in ../table.ts.
+// The columns are explained in foods.precomputed.ts.
 export default `
 # fat
 butter | butter, ~buttered, salted butter, unsalted butter, Lurpak, Kerrygold | 81100500 | 0.1 0 743 | 10 cup=224 | milk

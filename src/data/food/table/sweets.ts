@@ -1,4 +1,4 @@
-// The columns are explained in ../table.ts.
+// The columns are explained in foods.precomputed.ts.
 export default `
 # snack
 popcorn | popcorn, salted popcorn, microwave popcorn, air-popped popcorn, SkinnyPop | 54403001 | 55 10 518 | 28 cup=14 | sweetcorn ? butter soy

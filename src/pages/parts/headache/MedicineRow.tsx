@@ -1,4 +1,3 @@
-import { IonIcon } from "@ionic/react";
 import { addOutline, ellipsisHorizontal, medkitOutline } from "ionicons/icons";
 import { takeMedicine, useMedicines } from "../../../data/medicines";
 import { medicineUseText } from "../../../data/text/medicines";
@@ -7,6 +6,7 @@ import { mostPressing } from "../../../data/therapy/headache/medicineDays";
 import { useAttempt } from "../shell/feedback";
 import { IconButton } from "../ui/Button";
 import { Row } from "../ui/Group";
+import { Icon } from "../ui/Icon";
 import "./headache.css";
 
 /** A day's medicines in one line, or one tap for the usual one. `onOpen` leads to the rest. */
@@ -37,7 +37,7 @@ export function MedicineRow({ date, onOpen }: { date: string; onOpen: () => unkn
   return (
     <div className="usual-medicine">
       <button type="button" className="row" onClick={() => attempt(take())}>
-        <IonIcon icon={addOutline} aria-hidden="true" />
+        <Icon icon={addOutline} />
         <span className="row-text">Log {usual}</span>
       </button>
       <IconButton icon={ellipsisHorizontal} label="Other medicines" onClick={onOpen} />

@@ -1,7 +1,7 @@
-import { IonIcon } from "@ionic/react";
 import { imageOutline } from "ionicons/icons";
 import { useEffect, useRef, useState } from "react";
 import { usePhoto, usePhotoIdOf } from "../../../data/photos";
+import { Icon } from "../ui/Icon";
 import "./photo.css";
 
 const ALT = "Photo of the meal";
@@ -13,7 +13,7 @@ export function SavedPhoto({ id }: { id: string }) {
   if (dataUrl !== null) return dataUrl && <Picture dataUrl={dataUrl} />;
   return (
     <span className="photo-absent">
-      <IonIcon icon={imageOutline} aria-hidden="true" />
+      <Icon icon={imageOutline} />
       <span className="detail">The photo has not reached this phone yet.</span>
     </span>
   );

@@ -1,34 +1,28 @@
-import { useEffect, useState, type ComponentType } from "react";
-import { awaited, lull } from "../../../data/background";
-
-/** One at a time, in the order of their declaration, so that a tap never waits behind more than one. */
-let preloading: Promise<unknown> = Promise.resolve();
+import { useEffect, useState, type JSXElementConstructor } from "react";
+import { awaited, inLull } from "../../../data/background";
 
 /**
- * A component whose code stays out of the first load and is fetched in a lull after it. Unlike React's `lazy`, it renders
- * at once if the code is there, without the pause that Suspense adds.
+ * Gives the components of a file that stays out of the first load, and is fetched in a lull after it. Unlike React's
+ * `lazy`, they render at once if the code is there, without the pause that Suspense adds.
  */
-export function deferred<Props extends object>(load: () => Promise<ComponentType<Props>>) {
-  let preloaded: ComponentType<Props> | undefined;
+export function deferred<File extends object>(load: () => Promise<File>) {
+  let preloaded: File | undefined;
   const preload = async () => (preloaded = await load());
-  // If this fails, the component tries again when it is needed, and reports the failure then.
-  preloading = preloading
-    .then(() => lull())
-    .then(preload)
-    .catch(() => undefined);
+  // If this fails, a component tries again when it is needed, and reports the failure then.
+  inLull(preload);
 
-  return function Deferred(props: Props) {
-    const [{ Loaded, error }, setState] = useState<{ Loaded?: ComponentType<Props>; error?: Error }>({
-      Loaded: preloaded,
-    });
-    useEffect(() => {
-      if (Loaded) return;
-      awaited(preload()).then(
-        (component) => setState({ Loaded: component }),
-        (failure: Error) => setState({ error: failure }),
-      );
-    }, [Loaded]);
-    if (error) throw error;
-    return Loaded ? <Loaded {...props} /> : null;
-  };
+  return <Name extends keyof File>(name: Name) =>
+    function Deferred(props: object) {
+      const [{ file, error }, setState] = useState<{ file?: File; error?: Error }>({ file: preloaded });
+      useEffect(() => {
+        if (file) return;
+        awaited(preload()).then(
+          (loaded) => setState({ file: loaded }),
+          (failure: Error) => setState({ error: failure }),
+        );
+      }, [file]);
+      if (error) throw error;
+      const Loaded = file?.[name] as JSXElementConstructor<object> | undefined;
+      return Loaded ? <Loaded {...props} /> : null;
+    } as File[Name];
 }

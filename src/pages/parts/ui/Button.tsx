@@ -1,6 +1,7 @@
-import { IonButton, IonIcon } from "@ionic/react";
+import { IonButton } from "@ionic/react";
 import type { ComponentProps } from "react";
 import "./controls.css";
+import { Icon } from "./Icon";
 
 const FILLS = { primary: "solid", secondary: "outline", quiet: "clear", danger: "clear" } as const;
 
@@ -12,7 +13,7 @@ interface Props extends ComponentProps<typeof IonButton> {
 export function Button({ kind = "primary", icon, children, ...props }: Props) {
   return (
     <IonButton fill={FILLS[kind]} data-kind={kind} {...props}>
-      {icon && <IonIcon slot="start" icon={icon} aria-hidden="true" />}
+      {icon && <Icon slot="start" icon={icon} />}
       {children}
     </IonButton>
   );
@@ -26,7 +27,7 @@ interface IconButtonProps extends ComponentProps<"button"> {
 export function IconButton({ icon, label, ...props }: IconButtonProps) {
   return (
     <button type="button" className="icon-button" aria-label={label} {...props}>
-      <IonIcon icon={icon} aria-hidden="true" />
+      <Icon icon={icon} />
     </button>
   );
 }

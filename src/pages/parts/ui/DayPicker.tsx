@@ -1,10 +1,10 @@
-import { IonIcon } from "@ionic/react";
 import { calendarOutline, chevronBack, chevronForward } from "ionicons/icons";
 import { useState } from "react";
 import { useClock } from "../../../data/clock";
 import { dayName } from "../../../data/text/dates";
 import { addDays, EARLIEST_DATE } from "../../../data/time/calendar";
 import { IconButton } from "./Button";
+import { Icon } from "./Icon";
 
 /** While today is chosen, the choice moves on at midnight. */
 export function useChosenDay() {
@@ -29,7 +29,7 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
       <IconButton icon={chevronBack} label="Previous day" data-repeatable onClick={() => onChange(addDays(date, -1))} />
       <div className="day-name">
         <h2 aria-live="polite">{dayName(date, today)}</h2>
-        <IonIcon icon={calendarOutline} aria-hidden="true" />
+        <Icon icon={calendarOutline} />
         <input
           type="date"
           aria-label="Day"

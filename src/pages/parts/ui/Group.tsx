@@ -1,7 +1,8 @@
-import { IonIcon, IonItem, IonList } from "@ionic/react";
+import { IonItem, IonList } from "@ionic/react";
 import { chevronDown, chevronForward } from "ionicons/icons";
 import { createContext, useContext, useId, useState, type ReactNode } from "react";
 import { formatNumber } from "../../../data/text/words";
+import { Icon } from "./Icon";
 
 interface GroupProps {
   title?: string;
@@ -49,9 +50,9 @@ export function Row({ onClick, to, icon, isDanger, children }: RowProps) {
   const isPlain = useContext(InLongList);
   const content = (
     <>
-      {icon && <IonIcon slot="start" icon={icon} aria-hidden="true" />}
+      {icon && <Icon slot="start" icon={icon} />}
       <span className="row-text">{children}</span>
-      <IonIcon slot="end" icon={chevronForward} className="chevron" aria-hidden="true" />
+      <Icon slot="end" icon={chevronForward} className="chevron" />
     </>
   );
   if (isPlain && to === undefined) {
@@ -75,7 +76,7 @@ export function Disclosure({ label, children }: { label: ReactNode; children: Re
     <>
       <button type="button" className="row" aria-expanded={isOpen} onClick={() => setOpen(!isOpen)}>
         <span className="row-text">{label}</span>
-        <IonIcon icon={chevronDown} className="chevron" aria-hidden="true" />
+        <Icon icon={chevronDown} className="chevron" />
       </button>
       {isOpen && children}
     </>

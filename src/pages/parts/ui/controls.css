@@ -18,8 +18,8 @@ ion-button[data-kind]:active {
   opacity: 0.7;
 }
 
-ion-button[data-kind] ion-icon {
-  flex: none;
+ion-button[data-kind] .icon {
+  margin-inline: -0.3em 0.3em;
   font-size: 20px;
 }
 
@@ -89,19 +89,18 @@ ion-item > [slot="end"] {
   margin-inline: 12px 0;
 }
 
-:is(.row, ion-item) > ion-icon {
-  flex: none;
+:is(.row, ion-item) > .icon {
   margin-block: 0;
   color: var(--accent);
   font-size: 21px;
 }
 
 ion-item.problem,
-ion-item.problem > ion-icon {
+ion-item.problem > .icon {
   color: var(--red);
 }
 
-:is(.row, ion-item) > ion-icon.chevron {
+:is(.row, ion-item) > .chevron {
   color: var(--outline);
   font-size: 16px;
 }
@@ -222,8 +221,7 @@ progress {
   text-align: center;
 }
 
-.day-name ion-icon {
-  flex: none;
+.day-name .icon {
   color: var(--accent);
   font-size: 20px;
 }

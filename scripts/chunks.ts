@@ -1,0 +1,67 @@
+// Which file each module is shipped in. On a slow phone a request costs as much as 30 kB of code, and left alone the
+// bundler makes a small file of whatever two later imports share.
+import { fileURLToPath } from "node:url";
+import type { Plugin, Rolldown } from "vite";
+
+/** Files that use only such Ionic components as share no React context with the rest. */
+const IONIC_COPIES = {
+  welcome: /pages\/parts\/forms\/Fields\.tsx$/,
+  near: /pages\/parts\/\w+\/(LongField|Choices|Tick|Modal)\.tsx$/,
+  alert: /pages\/parts\/shell\/Alert\.tsx$/,
+};
+
+/**
+ * Ionic's React package is one module, so every component that any screen uses would be in the first load. Each of these
+ * sets of files gets a copy of it, which is shaken down to what they import and is loaded with them.
+ */
+export const splitIonic: Plugin = {
+  name: "split-ionic",
+  apply: "build",
+  enforce: "pre",
+  async resolveId(source, importer) {
+    const [copy] = Object.entries(IONIC_COPIES).find(([, files]) => files.test(importer ?? "")) ?? [];
+    return copy && source === "@ionic/react" ? `${(await this.resolve(source, importer))!.id}?${copy}` : null;
+  },
+};
+
+type Graph = Rolldown.ChunkingContext;
+
+/** Before tree-shaking, each copy of Ionic's package imports all components. Only those that its users name count. */
+function importsOf(id: string, graph: Graph) {
+  const { importedIds, importers } = graph.getModuleInfo(id)!;
+  if (!id.includes("/@ionic/react/")) return importedIds;
+  const named = importers.flatMap((user) => graph.getModuleInfo(user)?.code?.match(/\bIon[A-Z]\w+/g) ?? []);
+  const used = new Set(["IonTab", ...named].map((name) => name.toLowerCase()));
+  return importedIds.filter((next) => {
+    const component = /@ionic\/core\/components\/(ion-[\w-]+)\.js$/.exec(next)?.[1];
+    return !component || used.has(component.replaceAll("-", ""));
+  });
+}
+
+function loadedWith(graph: Graph, ...sources: string[]) {
+  const ids = new Set(sources.map((source) => fileURLToPath(new URL(`../src/${source}`, import.meta.url))));
+  for (const id of ids) for (const next of importsOf(id, graph)) ids.add(next);
+  return ids;
+}
+
+/** A module goes into the first file that needs it. What none needs here is left to the bundler. */
+function filesOf(graph: Graph) {
+  const home = loadedWith(graph, "SignedIn.tsx");
+  const welcome = loadedWith(graph, "pages/Welcome/WelcomePage.tsx");
+  return Object.entries({
+    start: new Set([...loadedWith(graph, "../index.html"), ...[...home].filter((id) => welcome.has(id))]),
+    home,
+    welcome,
+    foods: loadedWith(graph, "data/foodRules.ts"),
+    near: loadedWith(graph, "nearScreens.ts"),
+    far: loadedWith(graph, "farScreens.ts"),
+  });
+}
+
+export function filesByFirstUse(): Rolldown.CodeSplittingGroup {
+  let files: ReturnType<typeof filesOf> | undefined;
+  return {
+    includeDependenciesRecursively: false,
+    name: (id, graph) => (files ??= filesOf(graph)).find(([, ids]) => ids.has(id))?.[0],
+  };
+}

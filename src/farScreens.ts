@@ -1,0 +1,15 @@
+// What takes two taps or more from Home, or comes before it. These too load as one file.
+export { CalendarPage } from "./pages/Calendar/CalendarPage";
+export { ConsentPage } from "./pages/ConsentPage";
+export { EvidencePage } from "./pages/Diet/EvidencePage";
+export { HistoryPage } from "./pages/History/HistoryPage";
+export { HistorySheet } from "./pages/History/HistorySheet";
+export { ImportSheet } from "./pages/Import/ImportSheet";
+export { LessonsPage } from "./pages/Lessons/LessonsPage";
+export { NotSuitablePage } from "./pages/NotSuitablePage";
+export { ReadingSheet } from "./pages/ReadingSheet";
+export { EarlierReportPage } from "./pages/Report/EarlierReportPage";
+export { RemindersPage } from "./pages/Settings/RemindersPage";
+export { StripsSheet } from "./pages/StripsSheet";
+export { SupportPage } from "./pages/SupportPage";
+export { AccountActions } from "./pages/parts/account/AccountActions";

@@ -1,0 +1,7 @@
+import { deferred } from "./pages/parts/shell/deferred";
+
+// The screens that stay out of the first load, in the order in which they follow it.
+export const near = deferred(() => import("./nearScreens"));
+/** Apart, for the size of its Markdown reader. */
+export const LessonPage = deferred(() => import("./pages/Lessons/LessonPage"))("LessonPage");
+export const far = deferred(() => import("./farScreens"));

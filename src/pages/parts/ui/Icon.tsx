@@ -1,0 +1,19 @@
+import type { ComponentProps } from "react";
+import "./icon.css";
+
+/**
+ * One of the Ionicons, as a decoration. They are SVG as plain text in a data URL. IonIcon would parse that into a
+ * document and a shadow root of its own each time, which is a fifth of a screen's drawing.
+ */
+export const Icon = ({
+  icon,
+  className = "",
+  slot,
+}: { icon: string } & Pick<ComponentProps<"span">, "className" | "slot">) => (
+  <span
+    className={`icon ${className}`}
+    slot={slot}
+    aria-hidden="true"
+    dangerouslySetInnerHTML={{ __html: icon.slice(icon.indexOf("<svg")) }}
+  />
+);
