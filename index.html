@@ -10,6 +10,7 @@
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#e9edf1" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#11161c" />
     <meta name="format-detection" content="telephone=no" />
+    <script async src="/warmUpIntl.js"></script>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <title>Migraine Nutrition Therapy</title>

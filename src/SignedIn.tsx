@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { TestProgressContext, useLoadedTestProgress } from "./data/currentTest";
+import { useHasHomeLoaded } from "./data/home";
 import { PatientContext, useStoredPatient, type Patient, type StoredPatient } from "./data/patient";
 import { OutboxContext, useLoadedOutbox } from "./data/syncStatus";
 import { exclusionsOf } from "./data/therapy/phase";
@@ -20,6 +21,10 @@ const firstSync = (
   </FirstSyncPage>
 );
 
+const tabs = <Tabs />;
+
+const Therapy = () => useHasHomeLoaded() && tabs;
+
 const hasBegun = (patient: StoredPatient): patient is Patient => Boolean(patient.history && patient.testStart);
 
 /** Stored state alone decides what is shown, so neither a link nor a restart can skip a step. */
@@ -29,7 +34,7 @@ function screenFor(patient: StoredPatient) {
   if (!patient.isCaughtUp) gate = firstSync;
   else if (!patient.hasConsented) gate = <ConsentPage />;
   else if (exclusions.length > 0) gate = <NotSuitablePage exclusions={exclusions} />;
-  else if (hasBegun(patient)) return <Tabs />;
+  else if (hasBegun(patient)) return <Therapy />;
   return <Gate>{gate}</Gate>;
 }
 

@@ -1,12 +1,11 @@
 import { loadFoodContext } from "./store/foodContext";
 import { remembered } from "./store/remembered";
-import { useQuery } from "./store/session";
+import { sharedQuery } from "./store/sharedQuery";
 
-export const useFoodContext = () => useQuery(loadFoodContext, []);
+export const useFoodContext = sharedQuery(loadFoodContext);
 
-export const useUnclearAllergies = () =>
-  useQuery(async (db) => {
-    const allergies = (await db.single("history"))?.allergies ?? [];
-    const check = async () => (await import("./foodRules")).unclearAllergies(allergies);
-    return allergies.length > 0 ? remembered(db, "unclearAllergies", allergies, check) : [];
-  }, []);
+export const useUnclearAllergies = sharedQuery(async (db) => {
+  const allergies = (await db.single("history"))?.allergies ?? [];
+  const check = async () => (await import("./foodRules")).unclearAllergies(allergies);
+  return allergies.length > 0 ? remembered(db, "unclearAllergies", allergies, check) : [];
+});

@@ -3,7 +3,8 @@ import { usePhase } from "./currentTest";
 import { usePatient } from "./patient";
 import type { Database } from "./store/database";
 import { allEntries } from "./store/queries";
-import { currentDb, useQuery } from "./store/session";
+import { currentDb } from "./store/session";
+import { sharedQuery } from "./store/sharedQuery";
 import { useSignal } from "./store/signal";
 import { save } from "./store/write";
 import { lessonFailure, refreshLessons } from "./sync/lessonCache";
@@ -15,12 +16,14 @@ export async function loadLessons(db: Database) {
   return lessons.map((lesson) => ({ ...lesson, isDone: progress.some(({ id }) => id === lesson.id) }));
 }
 
+const useStoredLessons = sharedQuery(loadLessons);
+
 /** In order. Undefined while loading, and empty until this phone has fetched them. */
 export function useLessons() {
   const start = lessonsStart(usePatient().testStart);
   const { report } = usePhase();
   const { today } = useClock();
-  return useQuery(loadLessons, [])?.map((lesson) => ({
+  return useStoredLessons()?.map((lesson) => ({
     ...lesson,
     state: stateOf(lesson.order, lesson.isDone, start, today),
     opensOn: opensOn(lesson.order, start),

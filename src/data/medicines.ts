@@ -3,7 +3,8 @@ import type { Intake } from "./schema/headache";
 import type { MedicineClass, Relief } from "./schema/headacheVocabulary";
 import { toEntries } from "./store/database";
 import { intakesBetween, recentIntakes } from "./store/queries";
-import { currentDb, useQuery } from "./store/session";
+import { currentDb } from "./store/session";
+import { sharedQuery } from "./store/sharedQuery";
 import { remove, save } from "./store/write";
 import { lastDays } from "./therapy/headache/days";
 import { MEDICINE_WINDOW_DAYS, medicineKey, medicinesTaken, medicineUse } from "./therapy/headache/medicineDays";
@@ -15,23 +16,17 @@ export const intakeId = ({ date, name }: Pick<Intake, "date" | "name">) =>
 
 const isNamed = (name: string) => (other: { name: string }) => medicineKey(other.name) === medicineKey(name);
 
+const useMedicinesAmong = sharedQuery(async (db, date: string, acuteMeds: string[]) => {
+  const { from, to } = lastDays(MEDICINE_WINDOW_DAYS, date);
+  const [inWindow, recent] = await Promise.all([intakesBetween(db, from, to), recentIntakes(db)]);
+  const taken = inWindow.filter((intake) => intake.date === date);
+  const named = [...medicinesTaken(recent), ...acuteMeds.map((name) => ({ name }))];
+  const untaken = named.filter(({ name }, at) => named.findIndex(isNamed(name)) === at && !taken.some(isNamed(name)));
+  return { taken, others: untaken.map(({ name }) => name), uses: medicineUse(inWindow, date) };
+});
+
 /** A day's medicines, the patient's own with the usual one first, and their use in the 30 days up to that day. */
-export function useMedicines(date: string) {
-  const { acuteMeds } = usePatient().history;
-  return useQuery(
-    async (db) => {
-      const { from, to } = lastDays(MEDICINE_WINDOW_DAYS, date);
-      const [inWindow, recent] = await Promise.all([intakesBetween(db, from, to), recentIntakes(db)]);
-      const taken = inWindow.filter((intake) => intake.date === date);
-      const named = [...medicinesTaken(recent), ...(acuteMeds ?? []).map((name) => ({ name }))];
-      const untaken = named.filter(
-        ({ name }, at) => named.findIndex(isNamed(name)) === at && !taken.some(isNamed(name)),
-      );
-      return { taken, others: untaken.map(({ name }) => name), uses: medicineUse(inWindow, date) };
-    },
-    [date, acuteMeds],
-  );
-}
+export const useMedicines = (date: string) => useMedicinesAmong(date, usePatient().history.acuteMeds ?? []);
 
 /** A medicine that is neither known nor recognised is saved all the same, and its kind is asked afterwards. */
 export function takeMedicine(date: string, name: string) {

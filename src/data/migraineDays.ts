@@ -6,19 +6,16 @@ import { acknowledge, acknowledgedFacts } from "./store/acknowledgements";
 import type { Database } from "./store/database";
 import { entryById, loadHeadacheDiary, migraineDaysBetween } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
+import { sharedQuery } from "./store/sharedQuery";
 import { remove, save } from "./store/write";
 import { withSyncMarks } from "./syncStatus";
 import { calendarDays, countDays, kindOf, lastDays, openWeek, type Span } from "./therapy/headache/days";
 
 /** Null if the day has no entry. */
-export const useHeadacheDay = (date: string) =>
-  useQuery(
-    async (db) => {
-      const [entry] = await withSyncMarks(db, "migraineDay", await migraineDaysBetween(db, date, date));
-      return entry ?? null;
-    },
-    [date],
-  );
+export const useHeadacheDay = sharedQuery(async (db, date: string) => {
+  const [entry] = await withSyncMarks(db, "migraineDay", await migraineDaysBetween(db, date, date));
+  return entry ?? null;
+});
 
 export const useCalendar = ({ from, to }: Span, today: string) =>
   useQuery(

@@ -5,16 +5,19 @@ import { loadFoodContext } from "./store/foodContext";
 import { allEntries, loadHeadacheDiary } from "./store/queries";
 import { remembered } from "./store/remembered";
 import { currentDb, useQuery } from "./store/session";
+import { sharedQuery } from "./store/sharedQuery";
 import { save } from "./store/write";
 import { baselineOf, periodsOf } from "./therapy/headache/progress";
 import { spanOfWeeks, weekOf, weekStep } from "./therapy/programme/weeks";
 import { addDays } from "./time/calendar";
 
+const useWeeks = sharedQuery((db) => allEntries(db, "week"));
+
 /** The twelve weeks as they stand today. Null before the first report, and undefined while loading. */
 export function useProgramme() {
   const { programme, testStart } = usePatient();
   const { today } = useClock();
-  const weeks = useQuery((db) => allEntries(db, "week"), []);
+  const weeks = useWeeks();
   const { start } = programme;
   if (start === null) return null;
   return (
@@ -29,18 +32,17 @@ export function useProgramme() {
 
 export type Programme = NonNullable<ReturnType<typeof useProgramme>>;
 
+const useCheckedChange = sharedQuery(async (db, change: PickedChange | null) => {
+  if (!change) return undefined;
+  const foods = await loadFoodContext(db);
+  const check = async () => (await import("./foodRules")).changeToday(change, foods);
+  return { change, ...(await remembered(db, `change ${change.id}`, [change, foods], check)) };
+});
+
 /** A picked change as it may be shown today. Undefined until it has been checked. */
-export function useChangeToday(change: PickedChange) {
-  const key = JSON.stringify(change);
-  const checked = useQuery(
-    async (db) => {
-      const foods = await loadFoodContext(db);
-      const check = async () => (await import("./foodRules")).changeToday(change, foods);
-      return { key, ...(await remembered(db, `change ${change.id}`, [change, foods], check)) };
-    },
-    [key],
-  );
-  return checked?.key === key ? checked : undefined;
+export function useChangeToday(change: PickedChange | null) {
+  const checked = useCheckedChange(change);
+  return JSON.stringify(checked?.change) === JSON.stringify(change) ? checked : undefined;
 }
 
 /** The periods from the start of the advice to the end of `lastWeek`, however long ago that was. */

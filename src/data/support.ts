@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import type { Database } from "./store/database";
 import { currentDb, useQuery } from "./store/session";
+import { sharedQuery } from "./store/sharedQuery";
 import { nextStamp, saveSingle } from "./store/write";
 import { syncThreadNow } from "./sync/schedule";
 
@@ -12,11 +13,15 @@ const readUpTo = async (db: Database) => (await db.single("supportRead"))?.upTo 
 
 export const useHasThread = () => useQuery(async (db) => (await db.supportMessages.count()) > 0, []) ?? false;
 
-export const useUnreadReplyCount = () =>
-  useQuery(async (db) => {
-    const newer = db.supportMessages.where("sentAt").above(await readUpTo(db));
-    return newer.filter(({ fromSupport }) => fromSupport).count();
-  }, []) ?? 0;
+const useUnreadReplies = sharedQuery(async (db) => {
+  const newer = await db.supportMessages
+    .where("sentAt")
+    .above(await readUpTo(db))
+    .toArray();
+  return newer.filter(({ fromSupport }) => fromSupport);
+});
+
+export const useUnreadReplyCount = () => useUnreadReplies()?.length ?? 0;
 
 /** Oldest first. What the server has is in its order, and what it lacks comes last, whatever the phone's clock says. */
 export function useThread() {

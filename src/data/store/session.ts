@@ -44,7 +44,10 @@ function whileArriving(error: unknown) {
   throw error;
 }
 
+export const runQuery = async <T>(query: (db: Database) => Promise<T>) =>
+  session.get() ? awaited(query(currentDb())).catch(whileArriving) : undefined;
+
 /** Undefined while loading, and while readings that it needs are on their way. Runs again whenever what it read changes. */
 export function useQuery<T>(query: (db: Database) => Promise<T>, deps: unknown[]) {
-  return useLiveQuery(async () => (session.get() ? awaited(query(currentDb())).catch(whileArriving) : undefined), deps);
+  return useLiveQuery(async () => runQuery(query), deps);
 }
