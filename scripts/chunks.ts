@@ -54,6 +54,7 @@ function filesOf(graph: Graph) {
     welcome,
     foods: loadedWith(graph, "data/foodRules.ts"),
     near: loadedWith(graph, "nearScreens.ts"),
+    lesson: loadedWith(graph, "pages/Lessons/LessonPage.tsx"),
     far: loadedWith(graph, "farScreens.ts"),
   });
 }

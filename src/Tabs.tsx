@@ -2,6 +2,7 @@ import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react"
 import { IonReactRouter } from "@ionic/react-router";
 import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOutline } from "ionicons/icons";
 import { Navigate, Route } from "react-router-dom";
+import { useHasSettled } from "./data/background";
 import { far, LessonPage, near } from "./later";
 import { HomePage } from "./pages/Home/HomePage";
 import { HardwareBack } from "./pages/parts/shell/HardwareBack";
@@ -24,6 +25,10 @@ const TestPage = near("TestPage");
 const SettingsPage = near("SettingsPage");
 const RemindersPage = far("RemindersPage");
 const SupportPage = far("SupportPage");
+
+const Upcoming = near("Upcoming");
+
+const UpcomingOnceSettled = () => useHasSettled() && <Upcoming />;
 
 const TABS = [
   { tab: "home", label: "Home", icon: homeOutline, page: <HomePage /> },
@@ -59,6 +64,7 @@ export function Tabs() {
         <HardwareBack />
         <ScreenTrail />
         <PlannedReminders />
+        <UpcomingOnceSettled />
         <IonTabBar slot="bottom">
           {TABS.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>

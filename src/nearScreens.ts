@@ -11,3 +11,4 @@ export { SettingsPage } from "./pages/Settings/SettingsPage";
 export { TestPage } from "./pages/Test/TestPage";
 export { WeekPage } from "./pages/Week/WeekPage";
 export { Modal } from "./pages/parts/shell/Modal";
+export { Upcoming } from "./pages/parts/shell/Upcoming";

@@ -1,9 +1,13 @@
+import { useMemo } from "react";
+import { useFoodContext } from "./foods";
 import { usePatient } from "./patient";
 import { myDiet, type DietItem } from "./report/myDiet";
+import { useReport } from "./reports";
 import type { Database } from "./store/database";
 import { loadFoodContext } from "./store/foodContext";
 import { allEntries, entryById } from "./store/queries";
-import { currentDb, useQuery } from "./store/session";
+import { currentDb } from "./store/session";
+import { sharedQuery } from "./store/sharedQuery";
 import { save } from "./store/write";
 import type { Marks } from "./therapy/diet/marks";
 
@@ -16,17 +20,18 @@ export async function loadDietSources(db: Database, reportId: string) {
   return { report, foods, marks };
 }
 
+const useMarks = sharedQuery((db) => allEntries(db, "recommendation"));
+
+export const useDietSources = () => ({
+  report: useReport(usePatient().reports[0]?.id ?? null),
+  foods: useFoodContext(),
+  marks: useMarks(),
+});
+
 /** The latest report's advice as it may be given today, with the patient's marks. Null while there is no report. */
 export function useDiet() {
-  const reportId = usePatient().reports[0]?.id;
-  return useQuery(
-    async (db) => {
-      if (reportId === undefined) return null;
-      const { report, foods, marks } = await loadDietSources(db, reportId);
-      return report && myDiet(report, foods, marks);
-    },
-    [reportId],
-  );
+  const { report, foods, marks } = useDietSources();
+  return useMemo(() => report && foods && marks && myDiet(report, foods, marks), [report, foods, marks]);
 }
 
 export function saveMarks(item: DietItem, changed: Partial<Marks>) {

@@ -3,7 +3,8 @@ import { foodKey, dishKey } from "./food/foodName";
 import type { Meal } from "./schema/diary";
 import { toEntries, type Entry } from "./store/database";
 import { entryById } from "./store/queries";
-import { currentDb, useQuery } from "./store/session";
+import { currentDb } from "./store/session";
+import { sharedQuery } from "./store/sharedQuery";
 import { remove, save } from "./store/write";
 
 export type SavedMeal = Entry<"meal">;
@@ -43,10 +44,12 @@ const mostEatenFirst = (meals: SavedMeal[]) =>
   [...group(meals, dishKey).values()].sort((a, b) => b.length - a.length).map(([latest]) => latest!);
 
 /** The patient's own earlier dishes, the usual ones first, and her foods. Otherwise the latest come first. */
-export const useEatenBefore = () =>
-  useQuery(async (db) => {
-    const latest = await db.indexed("meal").orderBy("data.eatenAt").reverse().limit(MEALS_REMEMBERED).toArray();
-    const meals = toEntries<"meal">(latest).filter(({ items }) => items.length > 0);
-    const names = meals.flatMap((meal) => meal.items.map((item) => item.name));
-    return { dishes: mostEatenFirst(meals), foods: Array.from(group(new Set(names), foodKey).values(), ([latest]) => latest!) };
-  }, []);
+export const useEatenBefore = sharedQuery(async (db) => {
+  const latest = await db.indexed("meal").orderBy("data.eatenAt").reverse().limit(MEALS_REMEMBERED).toArray();
+  const meals = toEntries<"meal">(latest).filter(({ items }) => items.length > 0);
+  const names = meals.flatMap((meal) => meal.items.map((item) => item.name));
+  return {
+    dishes: mostEatenFirst(meals),
+    foods: Array.from(group(new Set(names), foodKey).values(), ([latest]) => latest!),
+  };
+});

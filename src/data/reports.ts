@@ -11,6 +11,7 @@ import type { Database } from "./store/database";
 import { loadFoodContext } from "./store/foodContext";
 import { allEntries, entryById, loadHeadacheDiary } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
+import { sharedQuery } from "./store/sharedQuery";
 import { loadTestEvidence } from "./store/testEvidence";
 import { remove, save, saveSingle } from "./store/write";
 import { lastDays } from "./therapy/headache/days";
@@ -21,7 +22,7 @@ import { testsOf, unreportedSince } from "./therapy/testMeals";
 
 type Clock = ReturnType<typeof readClock>;
 
-export const useReport = (id: string) => useQuery((db) => entryById(db, "report", id), [id]);
+export const useReport = sharedQuery(async (db, id: string | null) => (id ? entryById(db, "report", id) : null));
 
 /** Each report hands these figures on to the next, so they outlast the first test's own reports. */
 async function loadFirstTest(db: Database, start: string, reports: { id: string; testStart: string }[], last?: Report) {

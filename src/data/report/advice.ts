@@ -87,8 +87,7 @@ function summaryOf(lists: AdviceList[]) {
   return points.map(({ label, items }) => ({ label, text: items.map(({ title }) => title).join("; ") }));
 }
 
-/** A report's advice as it may be given today. My diet, the report's screen, the PDF and the CSV all draw this. */
-export function adviceOutline(report: Report, foods: FoodContext): AdviceOutline {
+function outlineAnew(report: Report, foods: FoodContext): AdviceOutline {
   const safe = safeToday(report, foods);
   const lists = listsOf(report, safe, foods);
   const unclear = unclearAllergies(foods.allergies);
@@ -99,4 +98,12 @@ export function adviceOutline(report: Report, foods: FoodContext): AdviceOutline
     withheld: unclear.length > 0 ? text.unclearAllergiesText(unclear) : safe.isWithheld ? text.WITHHELD : null,
     lists,
   };
+}
+
+const outlines = new WeakMap<Report, { foods: FoodContext; outline: AdviceOutline }>();
+
+/** A report's advice as it may be given today. My diet, the report's screen, the PDF and the CSV all draw this. */
+export function adviceOutline(report: Report, foods: FoodContext) {
+  if (outlines.get(report)?.foods !== foods) outlines.set(report, { foods, outline: outlineAnew(report, foods) });
+  return outlines.get(report)!.outline;
 }

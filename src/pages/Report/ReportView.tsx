@@ -1,11 +1,11 @@
-import { useDeferredValue, useMemo, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useFoodContext } from "../../data/foods";
 import { reportOutline, type Outline } from "../../data/report/outline";
 import { useReport } from "../../data/reports";
 import { Advice } from "../parts/meals/Advice";
 import { RatedMeals } from "../parts/meals/RatedMeals";
 import { Button } from "../parts/ui/Button";
-import { Group } from "../parts/ui/Group";
+import { Below, Group } from "../parts/ui/Group";
 import { Loading, Notice, ReportNotFound } from "../parts/ui/States";
 import { Comparison, Details } from "./Details";
 import { HeadacheDays } from "./HeadacheDays";
@@ -37,8 +37,6 @@ export function ReportView({ id, onShow, children }: Props) {
   const report = useReport(id);
   const foods = useFoodContext();
   const outline = useMemo(() => foods && report && reportOutline(report, foods), [report, foods]);
-  // The long list lies below the fold, so it is drawn after the rest.
-  const ranked = useDeferredValue(outline)?.ranked;
   if (report === null) return <ReportNotFound />;
   if (!outline || report?.id !== id) return <Loading />;
   return (
@@ -55,15 +53,17 @@ export function ReportView({ id, onShow, children }: Props) {
       <FollowUps {...outline.followUps} />
       {outline.test.comparison && <Comparison {...outline.test.comparison} />}
       <Advice advice={outline.advice} />
-      <HeadacheDays {...outline.headaches} />
-      <Details outline={outline} />
-      {children}
-      <Group title={outline.ranked.heading} note={outline.ranked.note}>
-        {ranked && <RatedMeals ranked={ranked} meals={ranked.meals} />}
-      </Group>
-      <p className="detail">
-        Made on {outline.madeOn}. {outline.disclaimer}
-      </p>
+      <Below>
+        <HeadacheDays {...outline.headaches} />
+        <Details outline={outline} />
+        {children}
+        <Group title={outline.ranked.heading} note={outline.ranked.note}>
+          <RatedMeals ranked={outline.ranked} meals={outline.ranked.meals} />
+        </Group>
+        <p className="detail">
+          Made on {outline.madeOn}. {outline.disclaimer}
+        </p>
+      </Below>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { IonItem, IonList } from "@ionic/react";
 import { chevronDown, chevronForward } from "ionicons/icons";
-import { createContext, useContext, useId, useState, type ReactNode } from "react";
+import { createContext, useContext, useDeferredValue, useId, useState, type ReactNode } from "react";
 import { formatNumber } from "../../../data/text/words";
 import { Icon } from "./Icon";
 
@@ -69,6 +69,9 @@ export function Row({ onClick, to, icon, isDanger, children }: RowProps) {
   );
 }
 
+/** For what lies below the first screenful. It is drawn after that, in steps that leave room for a tap. */
+export const Below = ({ children }: { children: ReactNode }) => useDeferredValue(true, false) && children;
+
 /** Its content is built only while it is open, so a long list costs nothing until it is asked for. */
 export function Disclosure({ label, children }: { label: ReactNode; children: ReactNode }) {
   const [isOpen, setOpen] = useState(false);
@@ -121,13 +124,16 @@ interface PagedProps<T> {
 }
 
 const PAGE_LENGTH = 50;
+/** No screen has room for more. */
+const FIRST_DRAWN = 12;
 
 /** A list of any length, built a page at a time. */
 export function Paged<T>({ items, children }: PagedProps<T>) {
   const [shown, setShown] = useState(PAGE_LENGTH);
+  const drawn = useDeferredValue(shown, FIRST_DRAWN);
   return (
     <>
-      <InLongList value>{items.slice(0, shown).map(children)}</InLongList>
+      <InLongList value>{items.slice(0, drawn).map(children)}</InLongList>
       {items.length > shown && (
         <button type="button" className="row more" onClick={() => setShown(shown * 3)}>
           Show more ({formatNumber(items.length - shown)} left)

@@ -1,0 +1,6 @@
+import { useUpcoming } from "../../../data/upcoming";
+
+export function Upcoming() {
+  useUpcoming();
+  return null;
+}
