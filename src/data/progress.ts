@@ -22,7 +22,7 @@ export function useProgress(periodCount: number) {
       const from = addDays(today, -periodCount * PERIOD_DAYS);
       const diary = await loadHeadacheDiary(db, { from, to: today });
       const baseline = baselineOf(patient.history);
-      const periods = periodsOf(diary, { start, adviceFrom, today }, baseline).filter((period) => period.from >= from);
+      const periods = periodsOf(diary, { start, adviceFrom, today }, baseline, from);
       const medicines = medicinesTaken(diary.intakes.filter(({ date }) => date >= (periods[0]?.from ?? from)));
       return { baseline, periods, hasEarlier: start < from, uses: medicineUse(diary.intakes, today), medicines };
     },

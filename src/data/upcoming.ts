@@ -1,5 +1,4 @@
 import { useEffect } from "react";
-import { inLull } from "./background";
 import { useDietSources } from "./diet";
 import { useEatenBefore } from "./meals";
 import { adviceOutline } from "./report/advice";
@@ -8,5 +7,8 @@ import { adviceOutline } from "./report/advice";
 export function useUpcoming() {
   useEatenBefore();
   const { report, foods } = useDietSources();
-  useEffect(() => inLull(() => report && foods && adviceOutline(report, foods)), [report, foods]);
+  useEffect(() => {
+    // Outside the drawing, so that a fault in it does not take Home down.
+    if (report && foods) setTimeout(() => adviceOutline(report, foods));
+  }, [report, foods]);
 }

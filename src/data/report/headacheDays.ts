@@ -108,7 +108,7 @@ function byMonth(days: CalendarDay[]) {
 function fromDiary(report: Report, diary: ReportDiary) {
   const baseline = baselineOf(report.history);
   const held = lastDays(REPORT_DIARY_DAYS, diary.today);
-  const periods = periodsOf(diary, diary, baseline).filter(({ from }) => from >= held.from);
+  const periods = periodsOf(diary, diary, baseline, held.from);
   const [first = diary.today] = datesOf([
     ...diary.days,
     ...diary.intakes,

@@ -11,7 +11,7 @@ import { counted } from "../../data/text/words";
 import { addDays } from "../../data/time/calendar";
 import { BackButton } from "../parts/shell/Screen";
 import { TabScreen } from "../parts/shell/TabScreen";
-import { Cell, Disclosure, FirstFew, Group, Paged } from "../parts/ui/Group";
+import { Below, Cell, Disclosure, FirstFew, Group, Paged } from "../parts/ui/Group";
 import { EmptyState, Loading, Notice } from "../parts/ui/States";
 import "./diet.css";
 import { ItemRow, SwapRow } from "./rows";
@@ -68,9 +68,23 @@ function Folded({ label, note, items, path }: { label: string; note?: string; it
   );
 }
 
+function OpenList({ kind, heading, note, items, path }: MyDiet["lists"][number] & { path: string }) {
+  const RowOfKind = kind === "swaps" ? SwapRow : ItemRow;
+  return (
+    <Group title={heading} note={note}>
+      <FirstFew items={items} count={ITEMS_SHOWN} moreLabel={`${items.length - ITEMS_SHOWN} more`}>
+        {(item) => <RowOfKind key={item.id} item={item} path={path} />}
+      </FirstFew>
+    </Group>
+  );
+}
+
 function Diet({ diet, path }: Props) {
   const { report, lists, dismissed, withheld, caveat } = diet;
   const unconfirmed = itemsOf(lists, "unconfirmed");
+  const [first, ...others] = lists
+    .filter(({ kind }) => OPEN_LISTS.includes(kind))
+    .map((list) => <OpenList key={list.kind} {...list} path={path} />);
   const hasMenu = itemsOf(lists, ...STEADY_LISTS).length > 0;
   return (
     <>
@@ -85,25 +99,17 @@ function Diet({ diet, path }: Props) {
         {!withheld && diet.all.length === 0 && <p>{NO_ADVICE}</p>}
         <Tomorrow diet={diet} path={path} />
       </div>
-      {lists
-        .filter(({ kind }) => OPEN_LISTS.includes(kind))
-        .map(({ kind, heading, note, items }) => {
-          const RowOfKind = kind === "swaps" ? SwapRow : ItemRow;
-          return (
-            <Group key={kind} title={heading} note={note}>
-              <FirstFew items={items} count={ITEMS_SHOWN} moreLabel={`${items.length - ITEMS_SHOWN} more`}>
-                {(item) => <RowOfKind key={item.id} item={item} path={path} />}
-              </FirstFew>
-            </Group>
-          );
-        })}
-      {unconfirmed.length + dismissed.length > 0 && (
-        <Group>
-          <Folded label={LIST_HEADINGS.unconfirmed} note={LIST_NOTES.unconfirmed} items={unconfirmed} path={path} />
-          <Folded label="Dismissed" items={dismissed} path={path} />
-        </Group>
-      )}
-      <p className="detail">{caveat}</p>
+      {first}
+      <Below>
+        {others}
+        {unconfirmed.length + dismissed.length > 0 && (
+          <Group>
+            <Folded label={LIST_HEADINGS.unconfirmed} note={LIST_NOTES.unconfirmed} items={unconfirmed} path={path} />
+            <Folded label="Dismissed" items={dismissed} path={path} />
+          </Group>
+        )}
+        <p className="detail">{caveat}</p>
+      </Below>
     </>
   );
 }

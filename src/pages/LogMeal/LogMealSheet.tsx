@@ -20,6 +20,7 @@ import { useKept } from "../parts/shell/draft";
 import { Sheet } from "../parts/shell/Screen";
 import { useSheets } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
+import { Below } from "../parts/ui/Group";
 import { FoodLines } from "./FoodLines";
 import { Forecast } from "./Forecast";
 import "./logMeal.css";
@@ -96,9 +97,11 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
         <PhotoField />
         <FoodLines />
         {placement && <PlacementNotice placement={placement} />}
-        <MealTypeField setFollowsClock={setFollowsClock} />
-        {edited ? <Outcome entry={edited}>{forecast}</Outcome> : forecast}
-        {atMs !== null && placement?.kind === "alone" && <Measuring eatenAtMs={atMs} meal={placement.whole} />}
+        <Below>
+          <MealTypeField setFollowsClock={setFollowsClock} />
+          {edited ? <Outcome entry={edited}>{forecast}</Outcome> : forecast}
+          {atMs !== null && placement?.kind === "alone" && <Measuring eatenAtMs={atMs} meal={placement.whole} />}
+        </Below>
       </Form>
       {edited && <DeleteButton what="meal" remove={() => deleteMeal(edited.id)} />}
     </Sheet>

@@ -74,14 +74,20 @@ export interface Timeline {
   today: string;
 }
 
-/** Oldest first. Periods begin anew with the advice, so that none mixes days before and after it. */
-export function periodsOf(diary: HeadacheDiary, { start, adviceFrom, today }: Timeline, baseline: Baseline) {
+/**
+ * Oldest first, from `heldFrom` on if the diary holds no earlier days. Periods begin anew with the advice, so that none
+ * mixes days before and after it.
+ */
+export function periodsOf(diary: HeadacheDiary, timeline: Timeline, baseline: Baseline, heldFrom = "") {
+  const { start, adviceFrom, today } = timeline;
   // Today is not a gap while it can still be answered.
   const hasToday = [...diary.days, ...diary.intakes].some(({ date }) => date === today);
   const last = hasToday ? today : addDays(today, -1);
   const split = adviceFrom === null || adviceFrom > last ? addDays(last, 1) : adviceFrom < start ? start : adviceFrom;
   const summarised = (spans: Span[], isBeforeAdvice: boolean) =>
-    spans.map((span) => ({ ...summarise(diary, span, baseline), isBeforeAdvice }));
+    spans
+      .filter(({ from }) => from >= heldFrom)
+      .map((span) => ({ ...summarise(diary, span, baseline), isBeforeAdvice }));
   return [...summarised(inPeriods(start, addDays(split, -1)), true), ...summarised(inPeriods(split, last), false)];
 }
 

@@ -1,6 +1,6 @@
 import { IonItem, IonList } from "@ionic/react";
 import { chevronDown, chevronForward } from "ionicons/icons";
-import { createContext, useContext, useDeferredValue, useId, useState, type ReactNode } from "react";
+import { createContext, startTransition, useContext, useEffect, useId, useState, type ReactNode } from "react";
 import { formatNumber } from "../../../data/text/words";
 import { Icon } from "./Icon";
 
@@ -69,8 +69,15 @@ export function Row({ onClick, to, icon, isDanger, children }: RowProps) {
   );
 }
 
-/** For what lies below the first screenful. It is drawn after that, in steps that leave room for a tap. */
-export const Below = ({ children }: { children: ReactNode }) => useDeferredValue(true, false) && children;
+/** False at first. What follows from its turning true is drawn in steps that leave room for a tap. */
+function useIsDrawn() {
+  const [isDrawn, setDrawn] = useState(false);
+  useEffect(() => startTransition(() => setDrawn(true)), []);
+  return isDrawn;
+}
+
+/** For what lies below the first screenful, which need not wait for it. */
+export const Below = ({ children }: { children: ReactNode }) => useIsDrawn() && children;
 
 /** Its content is built only while it is open, so a long list costs nothing until it is asked for. */
 export function Disclosure({ label, children }: { label: ReactNode; children: ReactNode }) {
@@ -130,7 +137,7 @@ const FIRST_DRAWN = 12;
 /** A list of any length, built a page at a time. */
 export function Paged<T>({ items, children }: PagedProps<T>) {
   const [shown, setShown] = useState(PAGE_LENGTH);
-  const drawn = useDeferredValue(shown, FIRST_DRAWN);
+  const drawn = useIsDrawn() ? shown : FIRST_DRAWN;
   return (
     <>
       <InLongList value>{items.slice(0, drawn).map(children)}</InLongList>
