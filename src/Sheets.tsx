@@ -1,11 +1,18 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { diaryDraft } from "./data/drafts";
 import { far, near } from "./later";
 import { createDraft, DraftContext, type Draft } from "./pages/parts/shell/draft";
 import { ErrorBoundary } from "./pages/parts/shell/ErrorBoundary";
 import { useConfirm, useToast } from "./pages/parts/shell/feedback";
 import { Sheet } from "./pages/parts/shell/Screen";
-import { SheetsContext, sheetTitle, type SheetControls, type SheetRequest } from "./pages/parts/shell/sheets";
+import {
+  OpenSheetContext,
+  SheetContext,
+  sheetTitle,
+  type OpenSheet,
+  type SheetControls,
+  type SheetRequest,
+} from "./pages/parts/shell/sheets";
 import { useBackToClose } from "./pages/parts/shell/useBackToClose";
 
 const Modal = near("Modal");
@@ -62,16 +69,20 @@ export function Sheets({ children }: { children: ReactNode }) {
   const shown = useRef(opened);
   useEffect(() => void (shown.current = opened), [opened]);
 
+  const open = useCallback<OpenSheet>(
+    (request) => {
+      // A message about the last entry would cover this one's buttons.
+      toast(null);
+      const draft = createDraft(SHEET_DRAFT, null);
+      draft.keep("request", request);
+      setOpened({ request, draft });
+    },
+    [toast],
+  );
+
   const controls = useMemo(
     (): SheetControls => ({
       title: opened ? sheetTitle(opened.request) : "",
-      open(request) {
-        // A message about the last entry would cover this one's buttons.
-        toast(null);
-        const draft = createDraft(SHEET_DRAFT, null);
-        draft.keep("request", request);
-        setOpened({ request, draft });
-      },
       async close(message, options) {
         // A long import can finish after its sheet has gone, and must not close the next one.
         if (modal.current && shown.current === opened) {
@@ -95,7 +106,7 @@ export function Sheets({ children }: { children: ReactNode }) {
   }
 
   return (
-    <SheetsContext value={controls}>
+    <OpenSheetContext value={open}>
       {children}
       {opened && (
         <Modal
@@ -105,11 +116,13 @@ export function Sheets({ children }: { children: ReactNode }) {
           onDidPresent={() => void modal.current?.querySelector<HTMLIonInputElement>("[data-autofocus]")?.setFocus()}
           onDidDismiss={() => setOpened(null)}
         >
-          <ErrorBoundary frame={Sheet}>
-            <DraftContext value={opened.draft}>{contentOf(opened.request)}</DraftContext>
-          </ErrorBoundary>
+          <SheetContext value={controls}>
+            <ErrorBoundary frame={Sheet}>
+              <DraftContext value={opened.draft}>{contentOf(opened.request)}</DraftContext>
+            </ErrorBoundary>
+          </SheetContext>
         </Modal>
       )}
-    </SheetsContext>
+    </OpenSheetContext>
   );
 }

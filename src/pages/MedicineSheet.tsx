@@ -14,7 +14,7 @@ import "./parts/headache/headache.css";
 import { MedicineDays } from "./parts/headache/MedicineDays";
 import { useAttempt, useToast } from "./parts/shell/feedback";
 import { Sheet } from "./parts/shell/Screen";
-import { useSheets } from "./parts/shell/sheets";
+import { useSheet } from "./parts/shell/sheets";
 import { Button, IconButton } from "./parts/ui/Button";
 import { Chip } from "./parts/ui/Chip";
 import { Choices } from "./parts/ui/Choices";
@@ -73,7 +73,7 @@ export function MedicineSheet({ date }: { date: string }) {
   const form = useKeptForm({ resolver: zodResolver(medicineForm), defaultValues: { name: "" } });
   const submit = useSubmit(form);
   const attempt = useAttempt();
-  const { close } = useSheets();
+  const { close } = useSheet();
   const { today } = useClock();
   const typed = form.watch("name").trim();
   if (!medicines) return null;

@@ -4,7 +4,7 @@ import { MIN_MIGRAINE_DAYS_PER_MONTH, type Exclusion } from "../data/therapy/pha
 import { AccountActions } from "./parts/account/AccountActions";
 import { SampleFooter } from "./parts/shell/SampleFooter";
 import { Screen } from "./parts/shell/Screen";
-import { useSheets } from "./parts/shell/sheets";
+import { useOpenSheet } from "./parts/shell/sheets";
 import { useBackToClose } from "./parts/shell/useBackToClose";
 import { SupportEntry } from "./parts/support/SupportEntry";
 import { Thread } from "./parts/support/Thread";
@@ -19,7 +19,7 @@ const REASONS: Record<Exclusion, string> = {
 };
 
 export function NotSuitablePage({ exclusions }: { exclusions: Exclusion[] }) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   // This screen stands before the tabs and their router, so it shows the thread itself.
   const [isWriting, setWriting] = useState(false);
   const closeThread = () => setWriting(false);

@@ -13,7 +13,7 @@ import { Field, MomentFields } from "./parts/forms/Fields";
 import { Form, useKeptForm, useSubmit } from "./parts/forms/Form";
 import { useFormClock } from "./parts/forms/useFormClock";
 import { Sheet } from "./parts/shell/Screen";
-import { useSheets } from "./parts/shell/sheets";
+import { useSheet } from "./parts/shell/sheets";
 import { Button } from "./parts/ui/Button";
 import { Notice } from "./parts/ui/States";
 
@@ -47,7 +47,7 @@ export function ReadingSheet({ day, at, edited }: { day?: DayInView; at?: string
     defaultValues: { when, glucose: { value: edited ? formatGlucose(edited.valueMgdl, unit) : "", unit } },
   });
   const submit = useSubmit(form);
-  const { close } = useSheets();
+  const { close } = useSheet();
 
   const save = () =>
     submit(async (reading) => {

@@ -8,13 +8,13 @@ import { Field } from "./parts/forms/Fields";
 import { Form, useKeptForm, useSubmit } from "./parts/forms/Form";
 import { useStartAgain } from "./parts/glucose/useStartAgain";
 import { Sheet } from "./parts/shell/Screen";
-import { useSheets } from "./parts/shell/sheets";
+import { useSheet } from "./parts/shell/sheets";
 import { Button } from "./parts/ui/Button";
 
 export function StripsSheet() {
   const form = useKeptForm({ resolver: zodResolver(stripsForm), defaultValues: { count: "" } });
   const submit = useSubmit(form);
-  const { close } = useSheets();
+  const { close } = useSheet();
   const isNewMeter = usePatient().device !== "meter";
   const { offerIfUnmeasured } = useStartAgain();
   const typed = stripsForm.safeParse(useWatch({ control: form.control })).data;

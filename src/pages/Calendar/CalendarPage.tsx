@@ -8,7 +8,7 @@ import { hasHeadache } from "../../data/therapy/headache/days";
 import { addDays, monthOf } from "../../data/time/calendar";
 import { DayMark, MarkLegend } from "../parts/headache/DayMark";
 import { BackButton } from "../parts/shell/Screen";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { IconButton } from "../parts/ui/Button";
 import { Cell, Group, Paged, Row } from "../parts/ui/Group";
@@ -18,7 +18,7 @@ import { MonthGrid } from "./MonthGrid";
 
 function Month({ month, today }: { month: ReturnType<typeof monthOf>; today: string }) {
   const calendar = useCalendar(month, today);
-  const { open } = useSheets();
+  const open = useOpenSheet();
   if (!calendar) return <Loading />;
 
   const { days, counts } = calendar;

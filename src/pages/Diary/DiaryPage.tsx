@@ -4,7 +4,7 @@ import { usePatient } from "../../data/patient";
 import { sharedScale } from "../../data/report/curveScale";
 import { ReadingList } from "../parts/glucose/ReadingList";
 import { HeadacheBlock } from "../parts/headache/HeadacheBlock";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { DayPicker, useChosenDay } from "../parts/ui/DayPicker";
 import { Group, Row } from "../parts/ui/Group";
@@ -13,7 +13,7 @@ import { MealRow } from "./MealRow";
 import { OffScaleRow } from "./OffScaleRow";
 
 function Day({ day: { date, place, entries, meals, readings, offScale } }: { day: DiaryDay }) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const scale = sharedScale(meals.flatMap(({ assessment }) => (assessment.evaluable ? [assessment] : [])));
   const isInTest = date >= usePatient().testStart.date;
   const hidesRatings = isInTest && meals.some((meal) => meal.assessment.evaluable && !meal.showsRating);

@@ -8,7 +8,7 @@ import { whyUnrated } from "../../data/text/measuring";
 import { MINUTE_MS } from "../../data/time/calendar";
 import { MealThumbnail } from "../parts/meals/MealPhoto";
 import { MealResult } from "../parts/meals/Rating";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { Row } from "../parts/ui/Group";
 import { PendingBadge } from "../parts/ui/States";
 
@@ -36,7 +36,7 @@ export function MealRow({
   row: DiaryRow;
   scale: CurveScale;
 }) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   return (
     <Row onClick={() => open({ sheet: "meal", edited: entry })}>
       <span className="spread">

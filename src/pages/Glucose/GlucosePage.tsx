@@ -6,11 +6,11 @@ import { weekdayAndYear } from "../../data/text/dates";
 import { FileHelp } from "../parts/glucose/FileHelp";
 import { ImportButton } from "../parts/glucose/ImportButton";
 import { ReadingList } from "../parts/glucose/ReadingList";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { Button } from "../parts/ui/Button";
 import { DayPicker, useChosenDay } from "../parts/ui/DayPicker";
-import { Group, Row } from "../parts/ui/Group";
+import { Below, Group, Row } from "../parts/ui/Group";
 import { EmptyState, Loading } from "../parts/ui/States";
 import { DayChart } from "./DayChart";
 import { ImportList } from "./ImportList";
@@ -38,7 +38,7 @@ function NoReadings({ date, onGoTo }: { date: string; onGoTo: (date: string) => 
 export function GlucosePage() {
   const [date, setDate] = useChosenDay();
   const day = useDiaryDay(date);
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const { device } = usePatient();
   return (
     <TabScreen title="Glucose">
@@ -66,7 +66,11 @@ export function GlucosePage() {
           <ReadingList key={day.date} readings={day.readings} />
         </Group>
       )}
-      <ImportList />
+      {day && (
+        <Below>
+          <ImportList />
+        </Below>
+      )}
     </TabScreen>
   );
 }

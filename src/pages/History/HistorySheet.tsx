@@ -1,11 +1,11 @@
 import { useStoredPatient } from "../../data/patient";
 import type { Answers } from "../../data/schema/history";
 import { Sheet } from "../parts/shell/Screen";
-import { useSheets, type HistoryPart } from "../parts/shell/sheets";
+import { useSheet, type HistoryPart } from "../parts/shell/sheets";
 import { useHistoryForm } from "./useHistoryForm";
 
 function EditedHistory({ answers, part }: { answers: Answers; part?: HistoryPart }) {
-  const { close } = useSheets();
+  const { close } = useSheet();
   const { content, footer } = useHistoryForm(
     { step: 0, answers },
     { occasion: part ?? "edit", onSubmitted: () => close("Your history is saved.") },

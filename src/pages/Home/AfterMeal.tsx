@@ -8,14 +8,14 @@ import { windowEndMs } from "../../data/therapy/rating";
 import { MINUTE_MS } from "../../data/time/calendar";
 import { MeasuringTimes } from "../parts/meals/MeasuringTimes";
 import { useAttempt, useToast } from "../parts/shell/feedback";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { NextCard } from "./NextCard";
 
 const EAT_IF_UNWELL = "Water is fine, and do eat if you feel unwell.";
 
 export function Pricks({ next: { state, dueMs, meal } }: { next: PrickStep }) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const { nowMs, zone } = useClock();
   const attempt = useAttempt();
   const toast = useToast();
@@ -63,7 +63,7 @@ export function Pricks({ next: { state, dueMs, meal } }: { next: PrickStep }) {
 }
 
 export function Pause({ next: { meal, untilMs, why } }: { next: PauseStep }) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const attempt = useAttempt();
   const until = formatTime(untilMs, useClock().zone);
 

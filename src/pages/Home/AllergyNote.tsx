@@ -1,12 +1,12 @@
 import { useUnclearAllergies } from "../../data/foods";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { Notice } from "../parts/ui/States";
 
 /** The history form asks about these itself, but an earlier version stored allergies without asking. */
 export function AllergyNote() {
   const [allergy] = useUnclearAllergies() ?? [];
-  const { open } = useSheets();
+  const open = useOpenSheet();
   if (!allergy) return null;
   return (
     <Notice title={`What is your allergy “${allergy}”?`}>

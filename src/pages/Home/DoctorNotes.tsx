@@ -3,12 +3,12 @@ import { useUnclearAllergies } from "../../data/foods";
 import { usePatient } from "../../data/patient";
 import { followUpText } from "../../data/text/followUps";
 import { useAttempt, useToast } from "../parts/shell/feedback";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { Notice } from "../parts/ui/States";
 
 function Invitation() {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const attempt = useAttempt();
   // The question about an allergy opens the same form, and matters more.
   if (useUnclearAllergies()?.length !== 0) return null;

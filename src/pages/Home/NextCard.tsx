@@ -1,6 +1,6 @@
 import { restaurantOutline } from "ionicons/icons";
 import type { ReactNode } from "react";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 
 /** The next step, and Log meal whether or not that is it. */
 export function NextCard({ title, action, children }: Props) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const logMeal = (
     <Button kind={action ? "secondary" : "primary"} icon={restaurantOutline} onClick={() => open({ sheet: "meal" })}>
       Log meal

@@ -4,7 +4,7 @@ import { counted } from "../../data/text/words";
 import { STRIPS_FOR_A_REPORT, type StripPlan } from "../../data/therapy/stripPlan";
 import { DeviceRows } from "../parts/glucose/DeviceRows";
 import { ImportButton } from "../parts/glucose/ImportButton";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { TabLink } from "../parts/shell/TabLink";
 import { Button } from "../parts/ui/Button";
 import { List } from "../parts/ui/Group";
@@ -27,7 +27,7 @@ function Planned({ plan: { toRepeat, toChoose, takesAny } }: { plan: StripPlan }
 }
 
 export function NextInTest({ progress: { next, device, missing, mealsForImport } }: { progress: TestProgress }) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const devices = (
     <List>
       <DeviceRows chosen={device} />

@@ -9,7 +9,7 @@ import { FileHelp } from "../parts/glucose/FileHelp";
 import { ImportButton } from "../parts/glucose/ImportButton";
 import { useConfirm } from "../parts/shell/feedback";
 import { Sheet } from "../parts/shell/Screen";
-import { useSheets } from "../parts/shell/sheets";
+import { useSheet } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { Problem } from "../parts/ui/States";
 import { ImportPreview } from "./ImportPreview";
@@ -40,7 +40,7 @@ function FileImport({ file }: { file: File }) {
   const { step, isReading, fraction } = useImportStep(file, zone, answers, period);
   const [savedFraction, setSavedFraction] = useState<number | null>(null);
   const [problem, setProblem] = useState<string>();
-  const { close, cancel } = useSheets();
+  const { close, cancel } = useSheet();
   const confirm = useConfirm();
   const change = useCallback(
     (changed: { zone: string } | { period: Period }) =>

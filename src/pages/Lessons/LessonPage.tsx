@@ -8,7 +8,7 @@ import { useAttempt } from "../parts/shell/feedback";
 import { BackButton } from "../parts/shell/Screen";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { Button } from "../parts/ui/Button";
-import { Cell, Disclosure, Group } from "../parts/ui/Group";
+import { Below, Cell, Disclosure, Group } from "../parts/ui/Group";
 import { EmptyState, Loading, Notice } from "../parts/ui/States";
 import "./lessons.css";
 import { LessonText } from "./LessonText";
@@ -54,7 +54,9 @@ function Reader({ lesson, next }: Props) {
       <Notice title={mustWait ? "One thing to do once you have your report" : "One thing to do"}>
         <p>{lesson.action}</p>
       </Notice>
-      <Quiz questions={lesson.quiz} />
+      <Below>
+        <Quiz questions={lesson.quiz} />
+      </Below>
       <Finish lesson={lesson} next={next} />
       <Group note={LESSONS_NOT_REVIEWED}>
         <Disclosure label="Sources">

@@ -18,7 +18,7 @@ import { Form, useKeptForm, useSubmit } from "../parts/forms/Form";
 import { useFormClock } from "../parts/forms/useFormClock";
 import { useKept } from "../parts/shell/draft";
 import { Sheet } from "../parts/shell/Screen";
-import { useSheets } from "../parts/shell/sheets";
+import { useSheet } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { Below } from "../parts/ui/Group";
 import { FoodLines } from "./FoodLines";
@@ -53,7 +53,7 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
     },
   });
   const submit = useSubmit(form);
-  const { close } = useSheets();
+  const { close } = useSheet();
 
   const atMs = instantOfMoment(useWatch({ control: form.control, name: "when" }), clock.zone, clock.shownMs);
   const [followsClock, setFollowsClock] = useKept("followsClock", !edited);

@@ -15,7 +15,7 @@ import { MedicineRow } from "../parts/headache/MedicineRow";
 import { useKept } from "../parts/shell/draft";
 import { useAttempt } from "../parts/shell/feedback";
 import { Sheet } from "../parts/shell/Screen";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet, useSheet } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { Chip } from "../parts/ui/Chip";
 import { Group } from "../parts/ui/Group";
@@ -55,7 +55,8 @@ function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
   const form = useKeptForm({ resolver: zodResolver(migraineForm), defaultValues: { note: openedNote ?? "" } });
   const submit = useSubmit(form);
   const attempt = useAttempt();
-  const { open, close } = useSheets();
+  const open = useOpenSheet();
+  const { close } = useSheet();
   const { today } = useClock();
 
   const change = (changes: Partial<HeadacheDay>) => attempt(changeDay(date, entry, changes));

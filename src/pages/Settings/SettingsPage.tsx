@@ -6,7 +6,7 @@ import { APP_NAME, DISCLAIMER, INTENDED_USE } from "../../data/text/notices";
 import { AccountActions } from "../parts/account/AccountActions";
 import { EmergencySigns } from "../parts/headache/EmergencySigns";
 import { useAttempt } from "../parts/shell/feedback";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { SupportEntry } from "../parts/support/SupportEntry";
 import { Choices } from "../parts/ui/Choices";
@@ -17,7 +17,7 @@ import { SyncState } from "./SyncState";
 
 export function SettingsPage() {
   const { email, unit, history } = usePatient();
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const attempt = useAttempt();
   return (
     <TabScreen title="Settings">

@@ -1,12 +1,12 @@
 import { foodNames } from "../../data/text/meals";
 import { capitalised, counted, timesOf } from "../../data/text/words";
 import type { StripPlan } from "../../data/therapy/stripPlan";
-import { useSheets } from "../parts/shell/sheets";
+import { useOpenSheet } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { Facts, Group } from "../parts/ui/Group";
 
 export function Plan({ plan: { stripsLeft, dishes, toRepeat, toChoose } }: { plan: StripPlan }) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const rows = [
     ...dishes.map((dish): [string, string] => [
       capitalised(foodNames(dish.items)),

@@ -1,12 +1,12 @@
 import { trashOutline } from "ionicons/icons";
 import { capitalised } from "../../../data/text/words";
 import { useAttempt, type Undo } from "../shell/feedback";
-import { useSheets } from "../shell/sheets";
+import { useSheet } from "../shell/sheets";
 import { Button } from "../ui/Button";
 
 /** Deletes the entry that a sheet shows. It asks no question, as the message that follows can undo it. */
 export function DeleteButton({ what, remove }: { what: string; remove: () => Promise<Undo> }) {
-  const { close } = useSheets();
+  const { close } = useSheet();
   const attempt = useAttempt();
   const removeAndClose = async () => close(`${capitalised(what)} deleted.`, { undo: await remove() });
 

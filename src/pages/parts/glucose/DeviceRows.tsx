@@ -2,13 +2,13 @@ import { hourglassOutline, pulseOutline, waterOutline } from "ionicons/icons";
 import { setDevice } from "../../../data/measuring";
 import type { Device } from "../../../data/schema/measuring";
 import { useAttempt } from "../shell/feedback";
-import { useSheets } from "../shell/sheets";
+import { useOpenSheet } from "../shell/sheets";
 import { Row } from "../ui/Group";
 import { useStartAgain } from "./useStartAgain";
 
 /** The ways to measure, without the one that the patient has chosen already. */
 export function DeviceRows({ chosen }: { chosen: Device | null }) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const attempt = useAttempt();
   const { offerIfUnmeasured } = useStartAgain();
   return (

@@ -1,6 +1,6 @@
 import { documentAttachOutline } from "ionicons/icons";
 import { useRef, type ComponentProps } from "react";
-import { useSheets } from "../shell/sheets";
+import { useOpenSheet } from "../shell/sheets";
 import { Button } from "../ui/Button";
 
 interface Props {
@@ -13,7 +13,7 @@ const NOT_MEDIA = "text/*,application/*,.csv,.tsv,.txt,.xlsx,.xls,.zip,.xml";
 
 /** Opens the system's file picker. */
 export function ImportButton({ kind, children = "Import a file" }: Props) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const picker = useRef<HTMLInputElement>(null);
 
   function take(input: HTMLInputElement) {

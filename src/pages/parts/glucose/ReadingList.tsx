@@ -3,12 +3,12 @@ import { usePatient } from "../../../data/patient";
 import { formatGlucoseWithUnit } from "../../../data/schema/units";
 import { formatTime } from "../../../data/text/dates";
 import { counted } from "../../../data/text/words";
-import { useSheets } from "../shell/sheets";
+import { useOpenSheet } from "../shell/sheets";
 import { Disclosure, Paged, Row } from "../ui/Group";
 import { PendingBadge } from "../ui/States";
 
 function ReadingRow({ reading }: { reading: DiaryReading }) {
-  const { open } = useSheets();
+  const open = useOpenSheet();
   return (
     <Row onClick={() => open({ sheet: "reading", edited: reading })}>
       <span className="spread">

@@ -5,7 +5,7 @@ import { changeDay, fieldsOf, useHeadacheDay, type DayAnswer } from "../../../da
 import { DAY_KIND_LABELS, dayDetails, dayTitle } from "../../../data/text/headache";
 import { hasHeadache, kindOf } from "../../../data/therapy/headache/days";
 import { useAttempt } from "../shell/feedback";
-import { useSheets } from "../shell/sheets";
+import { useOpenSheet } from "../shell/sheets";
 import { Group, Row } from "../ui/Group";
 import { PendingBadge } from "../ui/States";
 import "./headache.css";
@@ -15,7 +15,7 @@ import { MedicineRow } from "./MedicineRow";
 export function HeadacheBlock({ date, title, children }: { date: string; title: string; children?: ReactNode }) {
   const entry = useHeadacheDay(date);
   const isToday = useClock().today === date;
-  const { open } = useSheets();
+  const open = useOpenSheet();
   const attempt = useAttempt();
   const edit = () => open({ sheet: "migraine", date });
   const answer = (given: DayAnswer) => attempt(changeDay(date, null, fieldsOf(given)));

@@ -3,7 +3,7 @@ import { chevronBack, close } from "ionicons/icons";
 import type { ReactNode } from "react";
 import { IconButton } from "../ui/Button";
 import "./layout.css";
-import { useSheets } from "./sheets";
+import { useSheet } from "./sheets";
 
 interface Props {
   title: string;
@@ -52,7 +52,7 @@ export function Screen(props: Props) {
 }
 
 export function Sheet(props: Pick<Props, "footer" | "children">) {
-  const { title, cancel } = useSheets();
+  const { title, cancel } = useSheet();
   return <Frame title={title} end={<IconButton icon={close} label="Close" onClick={cancel} />} {...props} />;
 }
 

@@ -28,14 +28,21 @@ export function sheetTitle(request: SheetRequest) {
   }[request.sheet];
 }
 
+export type OpenSheet = (request: SheetRequest) => void;
+
+/** It never changes, so that the screens behind a sheet are not drawn again when it opens. */
+export const OpenSheetContext = createContext<OpenSheet | null>(null);
+
+export const useOpenSheet = () => useContext(OpenSheetContext)!;
+
 export interface SheetControls {
   title: string;
-  open: (request: SheetRequest) => void;
   /** Closes without a question once the work is saved, and then shows the message. */
   close: (message?: string, options?: ToastOptions) => Promise<void>;
   cancel: () => void;
 }
 
-export const SheetsContext = createContext<SheetControls | null>(null);
+export const SheetContext = createContext<SheetControls | null>(null);
 
-export const useSheets = () => useContext(SheetsContext)!;
+/** The sheet that the caller is in. */
+export const useSheet = () => useContext(SheetContext)!;

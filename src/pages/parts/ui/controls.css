@@ -236,6 +236,11 @@ progress {
   cursor: pointer;
 }
 
+/* Such a picker lies unseen until it has the focus, but its icon would still be loaded and drawn. */
+:is(.day-name, [data-picker]) :not(:focus)::-webkit-calendar-picker-indicator {
+  background-image: none;
+}
+
 .day-name:has(:focus-visible) {
   outline: 2px solid var(--accent);
 }

@@ -96,11 +96,6 @@
   opacity: 0;
 }
 
-/* Unseen, its picture would still be loaded and drawn. */
-[data-picker] .native-input:not(:focus)::-webkit-calendar-picker-indicator {
-  background-image: none;
-}
-
 [data-picker] .native-wrapper::after {
   content: var(--shown);
   box-sizing: border-box;
