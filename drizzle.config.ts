@@ -1,3 +1,7 @@
 import { defineConfig } from "drizzle-kit";
 
-export default defineConfig({ dialect: "postgresql", schema: "server/database/tables.ts", out: "server/migrations" });
+export default defineConfig({
+  dialect: "postgresql",
+  schema: "server/database/tables.ts",
+  out: "server/database/migrations",
+});

@@ -48,7 +48,7 @@ test("a test's readings travel both ways at 96 kbit/s", async ({ phone, page, se
   await throttle(page, 96);
   await phone.signIn(account.email);
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible({ timeout: 60_000 });
-  await expect(phone.text("Fetching older readings")).toHaveCount(0, { timeout: 60_000 });
+  await expect(phone.text("Fetching older entries")).toHaveCount(0, { timeout: 60_000 });
 
   await phone.goTo("Glucose");
   await phone.importFile(writePlain(sensorSeries(Date.parse(day(15)), 14 * 288, 5), { zone: phone.zone }));
@@ -69,7 +69,7 @@ test("a new phone opens before its older readings, and concludes nothing from th
     route.request().postDataJSON().lacksBefore < day(20) ? route.abort() : route.continue(),
   );
   await phone.signIn(account.email);
-  await expect(phone.text("Fetching older readings")).toBeVisible();
+  await expect(phone.text("Fetching older entries")).toBeVisible();
   await phone.restart();
   await phone.goTo("Diary");
   await phone.logMeal(["Toast"]);
@@ -88,7 +88,7 @@ test("a new phone opens before its older readings, and concludes nothing from th
   await page.unroute("**/api/sync");
   await phone.setClock(`${day(41)}T10:05`);
   await expect(phone.text("porridge")).toBeVisible();
-  await expect(phone.text("Fetching older readings")).toHaveCount(0);
+  await expect(phone.text("Fetching older entries")).toHaveCount(0);
   await phone.makeReport();
   expect((await phone.exportedData()).reports[0].meals).toHaveLength(8);
 });

@@ -20,7 +20,7 @@ export default defineConfig({
     {
       name: "copy-folders",
       async writeBundle({ dir }) {
-        for (const folder of ["migrations", "lessons/texts"]) {
+        for (const folder of ["database/migrations", "lessons/texts"]) {
           if (dir) await cp(join(root, folder), join(dir, basename(folder)), { recursive: true });
         }
       },

@@ -5,9 +5,9 @@ import { existsSync, statfsSync } from "node:fs";
 import { mkdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { reasonOf, StartError } from "../config/StartError";
-import { migrationsFolder } from "../migrationsFolder";
 import type { OpenDatabase } from "./database";
 import { lockFolder } from "./folderLock";
+import { migrationsFolder } from "./migrationsFolder";
 
 /** Room for two more files of PostgreSQL's log, and for the largest request. */
 const RESERVE_BYTES = 64 * 1024 * 1024;

@@ -2,8 +2,8 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { reasonOf, StartError } from "../config/StartError";
-import { migrationsFolder } from "../migrationsFolder";
 import type { Database, OpenDatabase } from "./database";
+import { migrationsFolder } from "./migrationsFolder";
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;

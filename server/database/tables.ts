@@ -42,6 +42,11 @@ const owner = () =>
 /** Nearly all of a long diary. A query must use these very words for PostgreSQL to choose the index without them. */
 export const isImportedReading = sql.raw(`(kind = 'reading' and id ~ '^[0-9].*Z_[0-9]+$')`);
 
+export const isStandingMeal = sql.raw(`(kind = 'meal' and not deleted)`);
+
+/** Sorts among the imported readings' ids, which begin with their instant too. */
+export const mealTimeKey = sql.raw(`((data ->> 'eatenAt') || '_' || id)`);
+
 export const records = pgTable(
   "records",
   {
@@ -62,6 +67,7 @@ export const records = pgTable(
     primaryKey({ columns: [table.userId, table.kind, table.id] }),
     index("records_by_position").on(table.userId, table.position),
     index("records_but_imported").on(table.userId, table.position).where(not(isImportedReading)),
+    index("meals_by_time").on(table.userId, mealTimeKey).where(isStandingMeal),
   ],
 );
 

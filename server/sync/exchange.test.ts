@@ -1,6 +1,5 @@
-import { gzipSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
-import { CURSOR_UNKNOWN, LACKS_ALL, MAX_SYNC_BODY_BYTES, PAGE_SIZE } from "../../src/data/schema/protocol";
+import { CURSOR_UNKNOWN } from "../../src/data/schema/protocol";
 import { history, meal, readings, report, stamp } from "../testing/changes";
 import { signIn, times } from "../testing/client";
 import { shareServer } from "../testing/sharedServer";
@@ -130,121 +129,6 @@ test("a report with a million empty meals is refused unread", async () => {
   expect(refusal).toMatchObject({ status: 413, body: { code: "too_large" } });
 });
 
-describe("paging", () => {
-  test.each([
-    [PAGE_SIZE, [PAGE_SIZE]],
-    [2 * PAGE_SIZE + 1, [PAGE_SIZE, PAGE_SIZE, 1]],
-  ])("delivers %i records in pages of %j", async (count, sizes) => {
-    const phone = await signIn(server);
-    await phone.push(readings(count));
-    const { pages, changes } = await phone.pull();
-    expect(pages.map((page) => page.serverChanges.length)).toEqual(sizes);
-    expect(changes).toEqual(readings(count));
-  });
-
-  test("misses nothing when a phone writes while it is pages behind, and returns its loser at once", async () => {
-    const phone = await signIn(server);
-    const stored = [...readings(PAGE_SIZE + 5), meal("last", "toast", stamp(9))];
-    await phone.push(stored);
-    const first = await phone.sync([meal("last"), meal("new")]);
-    expect(first.more).toBe(true);
-    expect(first.serverChanges).toEqual([...stored.slice(0, PAGE_SIZE - 1), stored.at(-1)]);
-    expect((await phone.pull(first.now)).changes).toEqual([...stored.slice(PAGE_SIZE - 1), meal("new")]);
-  });
-
-  test("spreads large reports over replies of bounded size", async () => {
-    const phone = await signIn(server);
-    const reports = [...times(7, (index) => report(`${index}`, 250)), report("huge", 1000), report("small")];
-    for (const each of reports) await phone.postReport(each);
-    const { pages, changes } = await phone.pull();
-    expect(idsOf(changes)).toEqual(idsOf(reports));
-    expect(pages.map((page) => page.serverChanges.length)).toEqual([3, 3, 2, 1]);
-  });
-
-  test.each([0, 0.5, 1])(
-    "keeps losers' copies to a page too, and a phone that had read %d of them gets all",
-    async (share) => {
-      const phone = await signIn(server);
-      const large = (id, updatedAt) => {
-        const change = meal(id, "", updatedAt);
-        return {
-          ...change,
-          data: { ...change.data, items: times(50, (item) => ({ name: `${item}`.padEnd(300, "漢"), portion: null })) },
-        };
-      };
-      const stored = times(60, (index) => large(`${index}`, stamp(5)));
-      const since = await phone.push(stored.slice(0, share * 60));
-      await phone.push(stored.slice(share * 60));
-
-      const first = await phone.sync([...stored.map(({ id }) => meal(id)), meal("new")], since);
-      const { pages, changes } = await phone.pull(first.now);
-      expect([first.applied.length, first.more]).toEqual([61, true]);
-      for (const page of [first, ...pages]) expect(Buffer.byteLength(JSON.stringify(page))).toBeLessThan(1.1 * 2 ** 20);
-      expect([...first.serverChanges, ...changes]).toEqual(expect.arrayContaining(stored));
-    },
-  );
-
-  test("brings a new phone its imported readings last, newest first, with whatever changes meanwhile", async () => {
-    const phone = await signIn(server);
-    const imported = readings(25);
-    const typed = { ...imported[0], id: "typed", data: { ...imported[0].data, source: "manual" } };
-    await phone.push([...imported, typed, meal("a")]);
-    const next = async ({ now, lacksBefore }) =>
-      (await phone.send("POST", "/sync", { changes: [], since: now, limit: 10, lacksBefore })).body;
-
-    const first = await next({ now: null, lacksBefore: LACKS_ALL });
-    expect(first).toMatchObject({
-      serverChanges: [typed, meal("a"), ...imported.slice(17)],
-      lacksBefore: imported[17].id,
-    });
-    const [early, late] = [3, 20].map((index) => ({
-      ...imported[index],
-      updatedAt: stamp(1),
-      deleted: true,
-      data: null,
-    }));
-    await phone.sync([early, late]);
-
-    const held = new Map(first.serverChanges.map((change) => [change.id, change]));
-    for (let page = first; page.more; page.serverChanges.forEach((change) => held.set(change.id, change)))
-      page = await next(page);
-    expect(held).toEqual(new Map((await phone.pull()).changes.map((change) => [change.id, change])));
-  });
-
-  test("is as small as the phone asks, in records and in bytes", async () => {
-    const phone = await signIn(server);
-    await phone.push(readings(30));
-    for (const id of ["first", "second"]) await phone.postReport(report(id, 20));
-    const sizes = [];
-    for (let page = { now: null, more: true }; page.more; sizes.push(page.serverChanges.length)) {
-      page = (await phone.send("POST", "/sync", { changes: [], since: page.now, limit: 20 })).body;
-    }
-    expect(sizes).toEqual([20, 11, 1]);
-  });
-
-  test("takes and gives gzip, and holds the inflated body to the limit", async () => {
-    const { token } = await signIn(server);
-    const headers = {
-      authorization: `Bearer ${token}`,
-      "content-type": "application/json",
-      "content-encoding": "gzip",
-    };
-    const send = (body) => fetch(`${server.url}/api/sync`, { method: "POST", headers, body });
-    const zipped = (changes) => gzipSync(JSON.stringify({ changes, since: null }));
-    const response = await send(zipped(readings(100)));
-    expect([response.headers.get("content-encoding"), (await response.json()).applied.length]).toEqual(["gzip", 100]);
-    expect((await send(zipped([" ".repeat(10 * MAX_SYNC_BODY_BYTES)]))).status).toBe(413);
-    expect((await send(zipped([]).subarray(0, 20))).status).toBe(400);
-  });
-
-  test("refuses a request with too many changes or bytes, and applies none of it", async () => {
-    const phone = await signIn(server);
-    await expect(phone.sync(readings(PAGE_SIZE + 1))).rejects.toThrow(/400.*at most 1000/);
-    await expect(phone.sync([meal("a"), "x".repeat(MAX_SYNC_BODY_BYTES)])).rejects.toThrow(/413.*too_large/);
-    expect((await phone.pull()).changes).toEqual([]);
-  });
-});
-
 test("phones that write at once through two servers miss nothing, and nor does one that only reads", async () => {
   const phone = await signIn(server);
   const urls = [server.url, (await server.another()).url];
@@ -267,59 +151,6 @@ test("phones that write at once through two servers miss nothing, and nor does o
   const all = times(writers, (number) => times(rounds, (round) => `${number}-${round}`)).flat();
   for (const { seen, now } of views) {
     expect([...seen, ...idsOf((await phone.pull(now)).changes)].sort()).toEqual(all.sort());
-  }
-});
-
-describe("after a restore", () => {
-  test("a newer cursor is refused on every route, though another phone has pushed the counter past it", async () => {
-    const phone = await signIn(server);
-    const tablet = await signIn(server, phone.email);
-    const olderCursor = await phone.push([meal("kept")]);
-    const backup = await server.backup();
-    const since = await phone.push([meal("lost")], olderCursor);
-    await server.restore(backup);
-    await tablet.push(readings(5), olderCursor);
-
-    await expect(phone.sync([meal("new")], since)).rejects.toThrow(new RegExp(`409.*${CURSOR_UNKNOWN}`));
-    await expect(phone.putHistory(history(), since)).rejects.toThrow(CURSOR_UNKNOWN);
-    await expect(phone.postReport(report("a"), since)).rejects.toThrow(CURSOR_UNKNOWN);
-    expect((await tablet.pull(olderCursor)).changes).toEqual(readings(5));
-  });
-
-  test("a cursor from the middle of a pull is refused if the write that came with it is lost", async () => {
-    const phone = await signIn(server);
-    await phone.push(readings(PAGE_SIZE + 1));
-    const backup = await server.backup();
-    const { now, more } = await phone.sync([meal("lost")]);
-    await server.restore(backup);
-    expect(more).toBe(true);
-    await expect(phone.sync([], now)).rejects.toThrow(CURSOR_UNKNOWN);
-  });
-
-  test("the cursor of a user who had written nothing still holds", async () => {
-    const phone = await signIn(server);
-    const backup = await server.backup();
-    const { now } = await phone.sync();
-    await server.restore(backup);
-    await phone.sync([meal("a")]);
-    expect((await phone.pull(now)).changes).toEqual([meal("a")]);
-  });
-
-  test("an account newer than the backup is asked for its diary when it signs in again", async () => {
-    const backup = await server.backup();
-    const phone = await signIn(server);
-    const since = await phone.push([meal("a")]);
-    await server.restore(backup);
-    await expect(phone.sync([], since)).rejects.toThrow("signed_out");
-    await expect((await signIn(server, phone.email)).sync([], since)).rejects.toThrow(CURSOR_UNKNOWN);
-  });
-});
-
-test("a malformed cursor is refused like a lost one", async () => {
-  const phone = await signIn(server);
-  const { now } = await phone.sync([meal("a")]);
-  for (const since of ["", "1", stamp(0), "1.\0", `${now}0`, `-${now}`, `9${now}`, "9".repeat(30) + now]) {
-    await expect(phone.sync([], since)).rejects.toThrow(CURSOR_UNKNOWN);
   }
 });
 

@@ -9,7 +9,7 @@ import type { Database } from "../database/database";
 import { checkpoints, users } from "../database/tables";
 import { positionOf, toCursor } from "./cursor";
 import { Page } from "./page";
-import { keyOf, locateImportedBefore, locateSpan, moveToEnd, readAt, readSpan } from "./recordStore";
+import { keyOf, locateTimelineBefore, locateSpan, moveToEnd, readAt, readSpan } from "./recordStore";
 import { write } from "./write";
 
 /** Returns the checkpoint that vouches for the new position. */
@@ -23,11 +23,11 @@ async function advance(tx: Database, userId: string, head: { position: number; s
   return checkpoint;
 }
 
-/** Fills the page with the newest of the imported readings that a new phone still lacks. */
+/** Fills the page with the newest of the meals and imported readings that a new phone still lacks. */
 async function readOlder(tx: Database, userId: string, page: Page, before: string, limit: number) {
-  const waiting = await locateImportedBefore(tx, userId, before, limit + 1);
+  const waiting = await locateTimelineBefore(tx, userId, before, limit + 1);
   const taken = page.take(waiting);
-  const lacksBefore = taken.length < waiting.length ? (taken.at(-1)?.id ?? before) : undefined;
+  const lacksBefore = taken.length < waiting.length ? (taken.at(-1)?.timeKey ?? before) : undefined;
   return { changes: await readAt(tx, userId, taken), lacksBefore };
 }
 
@@ -54,14 +54,14 @@ export function exchange(db: Database, userId: string, changes: Change[], { sinc
       position > user.position ? await advance(tx, userId, { position, storedBytes }) : user.checkpoint;
 
     // The page ends where this request's own writes begin, so the last page does not echo them.
-    const span = { first: seenPosition + 1, last: user.position, skipsImported: lacksBefore === LACKS_ALL };
+    const span = { first: seenPosition + 1, last: user.position, skipsTimeline: lacksBefore === LACKS_ALL };
     const waiting = await locateSpan(tx, userId, span, limit + 1);
     const taken = page.take(waiting);
     const readTo = taken.at(-1)?.position ?? seenPosition;
     const unseen = await readSpan(tx, userId, { ...span, last: readTo });
     const isCut = taken.length < waiting.length || copied.length < owed.length;
 
-    // Only at the end of the log, so that whatever changes these readings from now on lies beyond the cursor.
+    // Only at the end of the log, so that whatever changes these from now on lies beyond the cursor.
     const older =
       lacksBefore && !isCut ? await readOlder(tx, userId, page, lacksBefore, limit) : { changes: [], lacksBefore };
     const once = new Map([...unseen, ...copies, ...older.changes].map((change) => [keyOf(change), change]));

@@ -1,7 +1,8 @@
 import { and, between, desc, eq, lt, not, sql, type SQL } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
 import type { Change, Kind } from "../../src/data/schema/records";
 import type { Database } from "../database/database";
-import { isImportedReading, records } from "../database/tables";
+import { isImportedReading, isStandingMeal, mealTimeKey, records } from "../database/tables";
 
 type Key = Pick<Change, "kind" | "id">;
 
@@ -76,11 +77,12 @@ const placeOf = { kind: records.kind, id: records.id, position: records.position
 interface Span {
   first: number;
   last: number;
-  skipsImported: boolean;
+  /** Leaves out what a new phone gets by its time: imported readings and meals. */
+  skipsTimeline: boolean;
 }
 
-const isIn = ({ first, last, skipsImported }: Span) =>
-  and(between(records.position, first, last), skipsImported ? not(isImportedReading) : undefined)!;
+const isIn = ({ first, last, skipsTimeline }: Span) =>
+  and(between(records.position, first, last), ...(skipsTimeline ? [not(isImportedReading), not(isStandingMeal)] : []))!;
 
 export const locateSpan = async (db: Database, userId: string, span: Span, limit: number) =>
   span.first > span.last
@@ -95,14 +97,19 @@ export const locateSpan = async (db: Database, userId: string, span: Span, limit
 export const readSpan = async (db: Database, userId: string, span: Span) =>
   span.first > span.last ? [] : selectChanges(db, userId, isIn(span));
 
-/** Newest first. */
-export const locateImportedBefore = (db: Database, userId: string, id: string, limit: number) =>
-  db
-    .select(placeOf)
-    .from(records)
-    .where(and(eq(records.userId, userId), isImportedReading, lt(records.id, id)))
-    .orderBy(desc(records.id))
+/** Imported readings and meals, newest first. */
+export function locateTimelineBefore(db: Database, userId: string, before: string, limit: number) {
+  const newest = (isWanted: SQL, key: SQL) =>
+    db
+      .select({ ...placeOf, timeKey: sql<string>`${key}`.as("time_key") })
+      .from(records)
+      .where(and(eq(records.userId, userId), isWanted, lt(key, before)))
+      .orderBy(desc(key))
+      .limit(limit);
+  return unionAll(newest(isImportedReading, sql`${records.id}`), newest(isStandingMeal, mealTimeKey))
+    .orderBy(sql`time_key desc`)
     .limit(limit);
+}
 
 /** Keys must not repeat. */
 export async function store(tx: Database, userId: string, versions: (Placed & { version: Change })[]) {

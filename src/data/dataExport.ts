@@ -9,6 +9,8 @@ import { currentDb, session } from "./store/session";
 export async function exportData(format: "json" | "csv") {
   const { nowMs, zone, today } = readClock();
   const db = currentDb();
+  // Or the photos of meals that arrive meanwhile would be missing.
+  await db.requireSince("");
   const read = (write: (all: Everything) => Promise<BlobPart[]>) =>
     db.consistently(async () => write(await loadEverything(db, session.get()?.email ?? null, nowMs)));
   const share = (parts: BlobPart[], type: string) =>

@@ -9,13 +9,13 @@ import { useSyncStatus } from "./syncStatus";
 export function useHasHomeLoaded() {
   const { report } = usePhase();
   const progress = useTestProgress();
-  const { areReadingsArriving } = useSyncStatus();
+  const { areEntriesArriving } = useSyncStatus();
   const next = useProgramme()?.next;
   const change = next?.step === "practise" ? next.change : null;
   const changeToday = useChangeToday(change);
   const day = useHeadacheDay(useClock().today);
 
-  const hasNextStep = report ? next && (!change || changeToday) : (progress ?? areReadingsArriving);
+  const hasNextStep = report ? next && (!change || changeToday) : (progress ?? areEntriesArriving);
   const [hasLoaded, setLoaded] = useState(false);
   if (!hasLoaded && hasNextStep && day !== undefined) setLoaded(true);
   return hasLoaded;

@@ -35,8 +35,8 @@ const countUnsent = async (db: Database) =>
 
 async function loadOutbox(db: Database) {
   const refused = (await refusedEntries(db)).map(({ key, refusal }) => ({ ...parseOutboxKey(key), refusal }));
-  const areReadingsArriving = Boolean(await lacksBefore(db.table("syncState")));
-  return { pendingCount: hasAccount() ? await countUnsent(db) : 0, refused, areReadingsArriving };
+  const areEntriesArriving = Boolean(await lacksBefore(db.table("syncState")));
+  return { pendingCount: hasAccount() ? await countUnsent(db) : 0, refused, areEntriesArriving };
 }
 
 export const useLoadedOutbox = () => useQuery(loadOutbox, []);

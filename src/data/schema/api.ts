@@ -29,7 +29,7 @@ const pullSchema = z.object({
   /** A phone on a slow connection asks for smaller pages. */
   limit: z.int().min(1).max(PAGE_SIZE).default(PAGE_SIZE),
   /** The phone lacks the imported readings before this id, and wants them last, newest first. */
-  lacksBefore: text(100).optional(),
+  lacksBefore: text(200).optional(),
 });
 export type Pull = z.infer<typeof pullSchema>;
 

@@ -4,7 +4,7 @@ export const PAGE_SIZE = 1000;
 /** The largest body of a request that carries records. */
 export const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
 
-/** What a new phone gives as `lacksBefore`. It sorts after every imported reading's id, which begins with its year. */
+/** What a new phone gives as `lacksBefore`. It sorts after every other value, as those begin with an instant. */
 export const LACKS_ALL = "all";
 
 /** The most stretches of readings that an import records. */

@@ -1,8 +1,8 @@
 import type { Table } from "dexie";
 
 /*
- * A new phone gets its imported readings last, newest first. Until it has them all, one key says before which id it
- * lacks them. The id is in the key so that a live query runs again only while its own period is incomplete.
+ * A new phone gets its meals and imported readings last, newest first. Until it has them all, one key says before when
+ * it lacks them. That is in the key so that a live query runs again only while its own period is incomplete.
  */
 
 const PREFIX = "lacksBefore/";
@@ -23,10 +23,10 @@ export async function setLacksBefore(state: State, id: string | undefined) {
 
 export class StillArriving extends Error {
   override message =
-    "This needs glucose readings that are still on their way to this phone. Stay online, and try again shortly.";
+    "This needs meals and readings that are still on their way to this phone. Stay online, and try again shortly.";
 }
 
-/** Nothing may be concluded from a period whose readings are incomplete, so reading one fails. */
+/** Nothing may be concluded from a period that is incomplete, so reading one fails. */
 export async function requireArrivedSince(state: State, from: string) {
   if (await lacksBefore(state, from)) throw new StillArriving();
 }

@@ -43,7 +43,8 @@ export class Database extends Dexie {
   declare outbox: Table<OutboxEntry, string>;
   /**
    * "cursor" is where the next pull starts, and "pulledKinds" the kinds that were known on the way there. "caughtUp"
-   * exists once a pull has brought all but older readings. "owner" is the id of the account that the diary was last synced with.
+   * exists once a pull has brought all but older meals and readings. "owner" is the id of the account that the diary was
+   * last synced with.
    */
   declare syncState: Table<string, "cursor" | "pulledKinds" | "caughtUp" | "phoneId" | "owner">;
   /** Half-filled forms. They stay on this phone. */
@@ -61,8 +62,13 @@ export class Database extends Dexie {
     declareVersions(this);
   }
 
+  /** Fails unless this phone has all meals and readings from that instant on. */
+  requireSince(from: string) {
+    return requireArrivedSince(this.table("syncState"), from);
+  }
+
   get readings() {
-    return new ReadingTable(this, (from) => requireArrivedSince(this.table("syncState"), from));
+    return new ReadingTable(this, (from) => this.requireSince(from));
   }
 
   /** A kind's table with its indexes. */

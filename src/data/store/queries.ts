@@ -1,3 +1,4 @@
+import type { Table } from "dexie";
 import type { Kind } from "../schema/records";
 import { toInstant } from "../time/calendar";
 import { toEntries, type Database } from "./database";
@@ -13,7 +14,8 @@ export const readingsBetween = async (db: Database, fromMs: number, toMs: number
 
 export async function mealsBetween(db: Database, fromMs: number, toMs: number) {
   const inPeriod = db.indexed("meal").where("data.eatenAt").between(toInstant(fromMs), toInstant(toMs), true, true);
-  return toEntries<"meal">(await inPeriod.toArray());
+  const [records] = await Promise.all([inPeriod.toArray(), db.requireSince(toInstant(fromMs))]);
+  return toEntries<"meal">(records);
 }
 
 export const migraineDaysBetween = async (db: Database, from: string, to: string) =>
@@ -35,6 +37,13 @@ export async function loadHeadacheDiary(db: Database, { from, to }: { from: stri
   return { days, intakes };
 }
 
+/** Those of `keys` that the table holds. It takes one request, where a look-up of each would take as many as there are. */
+export async function keysAmong<Row>(table: Table<Row, string>, keys: string[]) {
+  const sorted = keys.toSorted();
+  const held = new Set(await table.where(":id").between(sorted[0], sorted.at(-1), true, true).primaryKeys());
+  return keys.filter((key) => held.has(key));
+}
+
 export const allEntries = async <K extends Kind>(db: Database, kind: K) =>
   toEntries<K>(await db.records(kind).toArray());
 
@@ -47,6 +56,8 @@ export async function reportSummaries(db: Database) {
   const ids = await oldestFirst().primaryKeys();
   return remembered(db, "reports", ids, async () => {
     const keys = (await oldestFirst().keys()) as unknown as [string, string, string][];
-    return keys.map(([createdAt, testStart, testEnd], at) => ({ id: ids[at]!, createdAt, testStart, testEnd })).reverse();
+    return keys
+      .map(([createdAt, testStart, testEnd], at) => ({ id: ids[at]!, createdAt, testStart, testEnd }))
+      .reverse();
   });
 }

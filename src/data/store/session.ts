@@ -47,7 +47,7 @@ function whileArriving(error: unknown) {
 export const runQuery = async <T>(query: (db: Database) => Promise<T>) =>
   session.get() ? awaited(query(currentDb())).catch(whileArriving) : undefined;
 
-/** Undefined while loading, and while readings that it needs are on their way. Runs again whenever what it read changes. */
+/** Undefined while loading, and while entries that it needs are on their way. Runs again whenever what it read changes. */
 export function useQuery<T>(query: (db: Database) => Promise<T>, deps: unknown[]) {
   return useLiveQuery(async () => runQuery(query), deps);
 }

@@ -2,6 +2,7 @@ import "fake-indexeddb/auto";
 import { expect, test } from "vitest";
 import { loadEverything } from "../export/everything";
 import { jsonParts } from "../export/json";
+import { toSample } from "../schema/vocabulary";
 import { Database, outboxKey } from "./database";
 import { readingsBetween } from "./queries";
 import { allRecords } from "./testing/diary";
@@ -24,4 +25,7 @@ test("a diary that release 0.1.0 stored opens whole, with what was still to be s
     expect(await db.readings.bulkGet([reading.id])).toEqual([reading]);
   }
   expect(await readingsBetween(db, 0, Date.parse(exported.exportedAt))).toEqual(exported.readings);
+  expect(await db.readings.samplesBetween(0, Date.parse(exported.exportedAt))).toMatchObject(
+    exported.readings.map(toSample),
+  );
 });

@@ -2,7 +2,7 @@ import type { Dexie, Transaction } from "dexie";
 import { isImportedReadingId } from "../schema/ids";
 import { KINDS, rulesOf } from "../schema/kinds";
 import { READING_STORES, ReadingTable, type ReadingDay } from "./readingTable";
-import { putSensorDay } from "./sensorDays";
+import { putSensorDay, type SensorDay } from "./sensorDays";
 
 const kindStores = Object.fromEntries(
   KINDS.map((kind) => [kind, ["id", rulesOf(kind).indexes].filter(Boolean).join(", ")]),
@@ -14,7 +14,7 @@ async function sortReadings(tx: Transaction) {
   const mixed: ReadingDay[] = [];
   await days.each((day) => {
     if (day.readings.some(({ id }) => !isImportedReadingId(id))) mixed.push(day);
-    else void putSensorDay(tx.table("sensorDay"), day.date, day.readings);
+    else void putSensorDay(tx.table<SensorDay, string>("sensorDay"), day.date, day.readings);
   });
   await days.bulkDelete(mixed.map(({ date }) => date));
   await new ReadingTable(tx).bulkPut(mixed.flatMap(({ readings }) => readings));

@@ -6,6 +6,7 @@ import { ownRouteOf } from "../schema/routes";
 import { lacksBefore, setLacksBefore } from "../store/arrival";
 import { outboxKey, parseOutboxKey, type Database } from "../store/database";
 import { readingsOutlivingUndo } from "../store/importedReadings";
+import { keysAmong } from "../store/queries";
 import { markPending, writeStamped } from "../store/write";
 import { DAY_MS, toInstant } from "../time/calendar";
 import { ApiError, TIMED_OUT } from "./apiError";
@@ -17,8 +18,8 @@ export type Exchange = (changes: Change[], since: string | null, wishes?: Omit<P
 /** A batch's share for each change. A character takes up to three bytes, and the last change may overshoot. */
 const CHARACTERS_PER_CHANGE = MAX_SYNC_BODY_BYTES / 8 / PAGE_SIZE;
 
-/** A new phone opens once it has this much of the readings, which covers a running test. The rest follow behind. */
-const RECENT_MS = 16 * DAY_MS;
+/** A new phone opens once it has this much of the diary, which covers a running test. The rest follows behind. */
+const RECENT_MS = 17 * DAY_MS;
 
 async function pendingChanges(db: Database, kind: Kind, limit: number) {
   const refusedCount = await db.outbox.orderBy("refusal").count();
@@ -79,10 +80,18 @@ const toRecord = ({ id, updatedAt, deleted, data, lineage }: Change) =>
 async function takeServerChanges(db: Database, changes: Change[]) {
   for (const [kind, own] of byKind(changes)) {
     const ids = own.map(({ id }) => id);
-    const pending = await db.outbox.bulkGet(ids.map((id) => outboxKey(kind, id)));
-    const local = await db.records(kind).bulkGet(ids);
+    const pending = new Set(
+      await keysAmong(
+        db.outbox,
+        ids.map((id) => outboxKey(kind, id)),
+      ),
+    );
+    const local = await db.records(kind).bulkGet(kind === "reading" ? ids : await keysAmong(db.indexed(kind), ids));
+    const stamps = new Map(local.map((record) => [record?.id, record?.updatedAt]));
     // A pending record stays: once it is sent, the server answers with what it has made of both.
-    const taken = own.filter(({ updatedAt }, index) => !pending[index] && updatedAt >= (local[index]?.updatedAt ?? ""));
+    const taken = own.filter(
+      ({ id, updatedAt }) => !pending.has(outboxKey(kind, id)) && updatedAt >= (stamps.get(id) ?? ""),
+    );
     const records = taken.map(toRecord);
     const outlived = kind === "reading" ? await readingsOutlivingUndo(db, records) : [];
     await db.records(kind).bulkPut(records);

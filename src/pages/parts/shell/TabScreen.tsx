@@ -6,11 +6,11 @@ import { SampleFooter } from "./SampleFooter";
 import { Screen } from "./Screen";
 
 function PendingCount() {
-  const { pendingCount, refused, areReadingsArriving } = useSyncStatus();
+  const { pendingCount, refused, areEntriesArriving } = useSyncStatus();
   const waitingCount = pendingCount - refused.length;
   return (
     <>
-      {areReadingsArriving && <span className="badge">Fetching older readings</span>}
+      {areEntriesArriving && <span className="badge">Fetching older entries</span>}
       {waitingCount > 0 && <span className="badge">{formatNumber(waitingCount)} pending</span>}
       {refused.length > 0 && <span className="badge problem">{refused.length} refused</span>}
     </>

@@ -1,0 +1,1 @@
+CREATE INDEX "meals_by_time" ON "records" USING btree ("user_id",((data ->> 'eatenAt') || '_' || id)) WHERE (kind = 'meal' and not deleted);
