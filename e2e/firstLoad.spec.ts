@@ -5,24 +5,28 @@ import { day } from "./support/Phone";
 
 const BUDGET_KB = 260;
 
-/** The scripts that a start fetches until `text` shows. What the app fetches later, in lulls, is held back. */
-async function firstLoadKb({ page }, text: string) {
+/** Starts the app, and leaves every request for a script unanswered from the one that passes the budget. */
+async function startWithinBudget({ page }) {
+  // What the app fetches in lulls is held back, or on a slow machine it would use the budget up.
   await page.addInitScript(() => {
     const start = setTimeout;
     window.setTimeout = (work, delayMs, ...rest) => (delayMs >= 50 ? 0 : start(work, delayMs, ...rest));
   });
   await page.goto("about:blank");
-  const requested = new Set<string>();
-  page.on("request", (request) => requested.add(request.url()));
-  await page.goto("/");
-  await expect(page.getByText(text).first()).toBeVisible();
-  const files = [...requested].filter((url) => url.endsWith(".js")).map((url) => `dist/web${new URL(url).pathname}`);
-  expect(files).not.toEqual([]);
-  return files.reduce((sum, file) => sum + gzipSync(readFileSync(file)).length, 0) / 1000;
+  const requestedKb = new Map<string, number>();
+  const totalKb = () => [...requestedKb.values()].reduce((sum, kb) => sum + kb, 0);
+  await page.route("**/assets/*.js", (route) => {
+    const file = `dist/web${new URL(route.request().url()).pathname}`;
+    requestedKb.set(file, gzipSync(readFileSync(file)).length / 1000);
+    return totalKb() < BUDGET_KB ? route.continue() : undefined;
+  });
+  await page.goto("/", { waitUntil: "commit" });
+  await expect.poll(totalKb).toBeGreaterThan(0);
 }
 
 test("Welcome's first load keeps to its budget", async ({ phone }) => {
-  expect(await firstLoadKb(phone, "Look around with a sample patient")).toBeLessThan(BUDGET_KB);
+  await startWithinBudget(phone);
+  await expect(phone.text("Look around with a sample patient")).toBeVisible();
 });
 
 test("Home shows its next step within the budget, which leaves no room for the food table", async ({ phone }) => {
@@ -33,5 +37,6 @@ test("Home shows its next step within the budget, which leaves no room for the f
   await phone.setClock(`${day(1)}T15:00`);
   await phone.page.reload();
   await expect(phone.text("Log your next meal")).toBeVisible();
-  expect(await firstLoadKb(phone, "Log your next meal")).toBeLessThan(BUDGET_KB);
+  await startWithinBudget(phone);
+  await expect(phone.text("Log your next meal")).toBeVisible();
 });

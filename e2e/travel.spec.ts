@@ -1,6 +1,8 @@
 import { sensorSeries, writePlain } from "../src/data/import/testing/writers";
 import { expect, test } from "./support/fixtures";
+import { openOn, seedPatient } from "./support/headaches";
 import { day } from "./support/Phone";
+import { measuredDays } from "./support/weeks";
 
 const NEW_YORK = "America/New_York";
 
@@ -91,4 +93,18 @@ test("a history given with the clock in 2031 becomes a running test once the clo
   await phone.setClock(`${day(3)}T09:00`);
   await phone.goTo("Home");
   await expect(phone.text("day 3 of 14")).toBeVisible();
+});
+
+test("a first report made with the clock in 2031 starts the twelve weeks once the clock is right", async ({
+  phone,
+  server,
+}) => {
+  await openOn(phone, await seedPatient(server, 15, measuredDays(1, 14)), 15);
+  await phone.setClock("2031-06-01T09:00");
+  await phone.makeReport();
+  await phone.setClock(`${day(15)}T21:00`);
+  await expect.poll(async () => (await phone.exportedData()).programme.start).toBe(day(15));
+  await phone.setClock(`${day(23)}T09:00`);
+  await phone.goTo("Home");
+  await expect(phone.text("Week 2 of 12")).toBeVisible();
 });

@@ -38,25 +38,32 @@ function importsOf(id: string, graph: Graph) {
   });
 }
 
-function loadedWith(graph: Graph, ...sources: string[]) {
-  const ids = new Set(sources.map((source) => fileURLToPath(new URL(`../src/${source}`, import.meta.url))));
+function loadedWith(graph: Graph, entries: string[]) {
+  const ids = new Set(entries);
   for (const id of ids) for (const next of importsOf(id, graph)) ids.add(next);
   return ids;
 }
 
 /** A module goes into the first file that needs it. What none needs here is left to the bundler. */
 function filesOf(graph: Graph) {
-  const home = loadedWith(graph, "SignedIn.tsx");
-  const welcome = loadedWith(graph, "pages/Welcome/WelcomePage.tsx");
-  return Object.entries({
-    start: new Set([...loadedWith(graph, "../index.html"), ...[...home].filter((id) => welcome.has(id))]),
-    home,
-    welcome,
-    foods: loadedWith(graph, "data/foodRules.ts"),
-    near: loadedWith(graph, "nearScreens.ts"),
-    lesson: loadedWith(graph, "pages/Lessons/LessonPage.tsx"),
-    far: loadedWith(graph, "farScreens.ts"),
-  });
+  const from = (path: string) => loadedWith(graph, [fileURLToPath(new URL(`../${path}`, import.meta.url))]);
+  const home = from("src/SignedIn.tsx");
+  const welcome = from("src/pages/Welcome/WelcomePage.tsx");
+  const start = new Set([...from("index.html"), ...[...home].filter((id) => welcome.has(id))]);
+  const helpersOfIonApp = [...start]
+    .filter((id) => id.endsWith("/ion-app.js"))
+    .flatMap((id) => graph.getModuleInfo(id)!.dynamicallyImportedIds);
+  return [
+    ["start", start],
+    // Ionic fetches some of these while the app starts, and must not get a later file along with them.
+    [undefined, loadedWith(graph, helpersOfIonApp)],
+    ["home", home],
+    ["welcome", welcome],
+    ["foods", from("src/data/foodRules.ts")],
+    ["near", from("src/nearScreens.ts")],
+    ["lesson", from("src/pages/Lessons/LessonPage.tsx")],
+    ["far", from("src/farScreens.ts")],
+  ] as const;
 }
 
 export function filesByFirstUse(): Rolldown.CodeSplittingGroup {

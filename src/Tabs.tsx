@@ -2,9 +2,9 @@ import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react"
 import { IonReactRouter } from "@ionic/react-router";
 import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOutline } from "ionicons/icons";
 import { Navigate, Route } from "react-router-dom";
-import { useHasSettled } from "./data/background";
 import { far, LessonPage, near } from "./later";
 import { HomePage } from "./pages/Home/HomePage";
+import { AfterFirstScreen } from "./pages/parts/shell/AfterFirstScreen";
 import { HardwareBack } from "./pages/parts/shell/HardwareBack";
 import { PlannedReminders } from "./pages/parts/shell/PlannedReminders";
 import { ScreenTrail } from "./pages/parts/shell/ScreenTrail";
@@ -27,8 +27,6 @@ const RemindersPage = far("RemindersPage");
 const SupportPage = far("SupportPage");
 
 const Upcoming = near("Upcoming");
-
-const UpcomingOnceSettled = () => useHasSettled() && <Upcoming />;
 
 const TABS = [
   { tab: "home", label: "Home", icon: homeOutline, page: <HomePage /> },
@@ -64,7 +62,9 @@ export function Tabs() {
         <HardwareBack />
         <ScreenTrail />
         <PlannedReminders />
-        <UpcomingOnceSettled />
+        <AfterFirstScreen>
+          <Upcoming />
+        </AfterFirstScreen>
         <IonTabBar slot="bottom">
           {TABS.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>

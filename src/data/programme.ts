@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useClock } from "./clock";
 import { usePatient } from "./patient";
 import type { PickedChange, Week } from "./schema/programme";
@@ -6,8 +7,9 @@ import { allEntries, loadHeadacheDiary } from "./store/queries";
 import { remembered } from "./store/remembered";
 import { currentDb, useQuery } from "./store/session";
 import { sharedQuery } from "./store/sharedQuery";
-import { save } from "./store/write";
+import { save, saveSingle } from "./store/write";
 import { baselineOf, periodsOf } from "./therapy/headache/progress";
+import { isStartMisdated } from "./therapy/phase";
 import { spanOfWeeks, weekOf, weekStep } from "./therapy/programme/weeks";
 import { addDays } from "./time/calendar";
 
@@ -19,6 +21,11 @@ export function useProgramme() {
   const { today } = useClock();
   const weeks = useWeeks();
   const { start } = programme;
+  // A first report made by a wrong clock would hold the patient in week 1 until that day has come.
+  const isMisdated = start !== null && isStartMisdated(start, today);
+  useEffect(() => {
+    if (isMisdated) void saveSingle(currentDb(), "programme", { start: today });
+  }, [isMisdated, today]);
   if (start === null) return null;
   return (
     weeks && {

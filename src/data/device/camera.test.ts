@@ -5,6 +5,8 @@ import { pickPicture } from "./camera";
 // The plugin as it is on a phone: it resolves with a path that the web view serves, and rejects with a code.
 const plugin = vi.hoisted(() => ({ takePhoto: vi.fn(), chooseFromGallery: vi.fn() }));
 vi.mock("@capacitor/camera", () => ({ Camera: plugin }));
+const deleteFile = vi.hoisted(() => vi.fn());
+vi.mock("@capacitor/filesystem", () => ({ Filesystem: { deleteFile } }));
 
 const WEB_PATH = "https://localhost/_capacitor_file_/data/user/0/app/cache/1.jpg";
 const taken = { type: 0, uri: "file:///data/user/0/app/cache/1.jpg", webPath: WEB_PATH, saved: false };
@@ -23,6 +25,19 @@ test("a photo is read from the path that the plugin gives, and is not put into t
   for (const source of ["camera", "gallery"] as const) expect(await (await pickPicture(source)).text()).toBe("pixels");
   expect(plugin.takePhoto.mock.calls[0][0].saveToGallery).toBe(false);
 });
+
+test.each([taken.uri, taken.uri.replace("file://", "")])(
+  "the camera's file %s is removed, and no picture of the gallery",
+  async (uri) => {
+    vi.stubGlobal("fetch", async () => new Response("pixels"));
+    plugin.takePhoto.mockResolvedValue({ ...taken, uri });
+    plugin.chooseFromGallery.mockResolvedValue({ results: [{ ...taken, uri }] });
+    deleteFile.mockRejectedValue(new Error("The file is in use."));
+    for (const source of ["camera", "gallery"] as const)
+      expect(await (await pickPicture(source)).text()).toBe("pixels");
+    expect(deleteFile.mock.calls).toEqual([[{ path: taken.uri }]]);
+  },
+);
 
 test.each([
   ["camera", "0006"],

@@ -23,6 +23,12 @@ const open = async (source: PhotoSource): Promise<MediaResult | undefined> =>
     ? Camera.takePhoto({ webUseInput: true, saveToGallery: false })
     : (await Camera.chooseFromGallery({ limit: 1 })).results[0];
 
+/** The plugin's file holds the place of the photo, and would outlast the meal and the account. Android names a bare path. */
+async function removeOriginal(uri: string) {
+  const { Filesystem } = await import("@capacitor/filesystem");
+  await Filesystem.deleteFile({ path: new URL(uri, "file://").href });
+}
+
 /** The picture at its full size and with all its metadata, or null if the patient backed out. */
 export async function pickPicture(source: PhotoSource) {
   const picked = await open(source).catch((error: Error & { code?: string }) => {
@@ -35,5 +41,7 @@ export async function pickPicture(source: PhotoSource) {
   if (!picked?.webPath) throw new NotAllowed(NOT_A_PICTURE);
   const picture = await (await fetch(picked.webPath)).blob();
   URL.revokeObjectURL(picked.webPath);
+  // A picture from the gallery may be the patient's own file. And a file that stays must not cost her the photo.
+  if (source === "camera" && picked.uri) await removeOriginal(picked.uri).catch(() => undefined);
   return picture;
 }

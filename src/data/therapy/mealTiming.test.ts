@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { suggestMealType } from "./mealTiming";
+import { firstToCome, suggestMealType } from "./mealTiming";
 
 const EATEN_MS = Date.parse("2026-03-13T08:00:00Z");
 
@@ -10,4 +10,13 @@ test.each([
   ["America/Los_Angeles", "snack"],
 ])("the meal type follows the patient's clock: 08:00 UTC in %s is %s", (zone, type) => {
   expect(suggestMealType(EATEN_MS, zone)).toBe(type);
+});
+
+test.each([
+  ["12:00", ["dinner", "lunch"], "lunch"],
+  ["15:00", ["breakfast", "lunch", "dinner"], "dinner"],
+  ["22:00", ["dinner", "lunch"], "lunch"],
+  ["12:00", [], undefined],
+])("at %s, of %j the meal to measure next is %s", (time, types, type) => {
+  expect(firstToCome(types, Date.parse(`2027-01-05T${time}Z`), "UTC")).toBe(type);
 });

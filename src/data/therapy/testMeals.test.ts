@@ -45,3 +45,10 @@ test("a test that was started again without a report hands its unusual readings 
   const all = tests([FIRST, SECOND, third, fourth], onDay15);
   expect([FIRST, SECOND, fourth].map((start) => unreportedSince(start, all))).toEqual([FIRST, SECOND, SECOND]);
 });
+
+test("a low in the weeks between a report and the next test goes into the next report", () => {
+  const june = "2026-06-10";
+  const updated = (clock) => tests([FIRST, june], onDay15, report(FIRST, clock));
+  expect(unreportedSince(june, updated("2026-04-20T09:00"))).toBe("2026-04-20");
+  expect(unreportedSince(june, updated("2026-06-12T09:00"))).toBe(june);
+});

@@ -34,9 +34,14 @@ export function isRatingShown(meal: { eatenAt: string; zone?: string }, tests: T
   return itsTest !== undefined && tests.reports.some(({ testStart }) => testStart >= itsTest);
 }
 
-/** Day 1 of this test, or of those just before it that were started again without a report to tell the doctor of them. */
-export function unreportedSince(start: string, { starts, reports }: Pick<Tests, "starts" | "reports">) {
-  const before = starts.filter((one) => one < start);
-  const lastReported = before.findLastIndex((one) => reports.some(({ testStart }) => testStart === one));
-  return before[lastReported + 1] ?? start;
+/**
+ * From when a test's report tells of unusual readings: from the newest report on an earlier test, or else from the very
+ * first test's day 1, so that no day falls between two reports.
+ */
+export function unreportedSince(start: string, { starts, reports, zone }: Tests) {
+  const told = reports
+    .filter(({ testStart }) => testStart < start)
+    .map(({ createdAt }) => dateOf(Date.parse(createdAt), zone));
+  const since = told.sort().at(-1) ?? starts[0] ?? start;
+  return since < start ? since : start;
 }

@@ -1,6 +1,8 @@
+import { useClock } from "../../data/clock";
 import type { TestProgress } from "../../data/currentTest";
 import { foodNames } from "../../data/text/meals";
 import { counted } from "../../data/text/words";
+import { firstToCome } from "../../data/therapy/mealTiming";
 import { STRIPS_FOR_A_REPORT, type StripPlan } from "../../data/therapy/stripPlan";
 import { DeviceRows } from "../parts/glucose/DeviceRows";
 import { ImportButton } from "../parts/glucose/ImportButton";
@@ -14,13 +16,14 @@ import { NextCard } from "./NextCard";
 const PRICK_FIRST = "Prick your finger just before the first bite, then log the meal.";
 
 function Planned({ plan: { toRepeat, toChoose, takesAny } }: { plan: StripPlan }) {
+  const { nowMs, zone } = useClock();
   if (takesAny) return <NextCard title="Measure your next main meal or breakfast">{PRICK_FIRST}</NextCard>;
+  const type = firstToCome(toChoose, nowMs, zone);
   const [again] = toRepeat;
   return (
-    <NextCard title={toChoose[0] ? `Measure a usual ${toChoose[0]}` : `Measure ${foodNames(again!.items)} again`}>
+    <NextCard title={type ? `Measure a usual ${type}` : `Measure ${foodNames(again!.items)} again`}>
       <p>
-        {toChoose[0] ? "Choose one that you will eat again this fortnight." : "Whenever you next have it."}{" "}
-        {PRICK_FIRST}
+        {type ? "Choose one that you will eat again this fortnight." : "Whenever you next have it."} {PRICK_FIRST}
       </p>
     </NextCard>
   );
