@@ -86,8 +86,8 @@ export function Sheets({ children }: { children: ReactNode }) {
       async close(message, options) {
         // A long import can finish after its sheet has gone, and must not close the next one.
         if (modal.current && shown.current === opened) {
-          // A second Enter must not save again.
-          modal.current.inert = true;
+          // Ionic takes some frames to put it away. Hidden, it cannot be saved again by a second Enter either.
+          modal.current.hidden = true;
           await modal.current.dismiss(undefined, "done");
         }
         if (message) toast(message, options);

@@ -167,6 +167,18 @@ ion-modal {
   --backdrop-opacity: 0.5;
 }
 
+ion-modal[hidden] {
+  display: none;
+}
+
+/* Until a hidden sheet has also left the browser's history, a tap must not open anything. */
+ion-app:has(> ion-modal[hidden])::after {
+  content: "";
+  position: absolute;
+  inset: 0;
+  z-index: 1000;
+}
+
 @media (min-width: 768px) and (min-height: 600px) {
   ion-modal {
     --height: min(46rem, 92%);

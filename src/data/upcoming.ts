@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { usePhase } from "./currentTest";
 import { useDietSources } from "./diet";
 import { useEatenBefore } from "./meals";
 import { adviceOutline } from "./report/advice";
@@ -7,8 +8,9 @@ import { adviceOutline } from "./report/advice";
 export function useUpcoming() {
   useEatenBefore();
   const { report, foods } = useDietSources();
+  const isAdvised = usePhase().report !== undefined;
   useEffect(() => {
     // Outside the drawing, so that a fault in it does not take Home down.
-    if (report && foods) setTimeout(() => adviceOutline(report, foods));
-  }, [report, foods]);
+    if (isAdvised && report && foods) setTimeout(() => adviceOutline(report, foods));
+  }, [isAdvised, report, foods]);
 }

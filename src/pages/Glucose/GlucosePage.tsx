@@ -21,10 +21,9 @@ const HOW_TO_ADD = {
   none: "They appear once you have a sensor or a meter.",
 };
 
-function NoReadings({ date, onGoTo }: { date: string; onGoTo: (date: string) => void }) {
+function NoReadings({ earlier, onGoTo }: { earlier: string | null | undefined; onGoTo: (date: string) => void }) {
   const { today } = useClock();
   const { device } = usePatient();
-  const earlier = useLastDayWithReadings(date);
   return (
     <>
       <EmptyState title="No readings on this day">
@@ -38,6 +37,7 @@ function NoReadings({ date, onGoTo }: { date: string; onGoTo: (date: string) => 
 export function GlucosePage() {
   const [date, setDate] = useChosenDay();
   const day = useDiaryDay(date);
+  const earlier = useLastDayWithReadings(date);
   const open = useOpenSheet();
   const { device } = usePatient();
   return (
@@ -45,7 +45,7 @@ export function GlucosePage() {
       <DayPicker date={date} onChange={setDate} />
       {day ? (
         <Group>
-          {day.readings.length > 0 ? <DayChart day={day} /> : <NoReadings date={day.date} onGoTo={setDate} />}
+          {day.readings.length > 0 ? <DayChart day={day} /> : <NoReadings earlier={earlier} onGoTo={setDate} />}
         </Group>
       ) : (
         <Loading />

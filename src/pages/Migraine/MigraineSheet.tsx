@@ -18,7 +18,7 @@ import { Sheet } from "../parts/shell/Screen";
 import { useOpenSheet, useSheet } from "../parts/shell/sheets";
 import { Button } from "../parts/ui/Button";
 import { Chip } from "../parts/ui/Chip";
-import { Group } from "../parts/ui/Group";
+import { Below, Group } from "../parts/ui/Group";
 import "./migraine.css";
 
 const INTENSITIES = Array.from({ length: 11 }, (_, intensity) => intensity);
@@ -97,7 +97,11 @@ function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
         <Group>
           <MedicineRow date={date} onOpen={() => leave(() => open({ sheet: "medicine", date }))} />
         </Group>
-        {entry && <LongField name="note" label="Note (optional)" />}
+        {entry && (
+          <Below>
+            <LongField name="note" label="Note (optional)" />
+          </Below>
+        )}
       </Form>
       {entry && <DeleteButton what="entry" remove={() => deleteDay(date)} />}
     </Sheet>

@@ -5,7 +5,7 @@ import { usePatient } from "../../data/patient";
 import { dateRange, formatTime, fullDate } from "../../data/text/dates";
 import { dateOf } from "../../data/time/calendar";
 import { TabScreen } from "../parts/shell/TabScreen";
-import { FirstFew, Group, Row } from "../parts/ui/Group";
+import { Below, FirstFew, Group, Row } from "../parts/ui/Group";
 import { Loading } from "../parts/ui/States";
 import { Readiness } from "./Readiness";
 import { ReportView } from "./ReportView";
@@ -40,7 +40,9 @@ export function ReportPage() {
   const otherTests = (
     <>
       <TestActions />
-      <EarlierReports shownId={report?.id} />
+      <Below>
+        <EarlierReports shownId={report?.id} />
+      </Below>
     </>
   );
   return (

@@ -115,7 +115,7 @@ interface FirstFewProps<T> extends PagedProps<T> {
 export function FirstFew<T>({ items, count, moreLabel, children }: FirstFewProps<T>) {
   return (
     <>
-      {items.slice(0, count).map(children)}
+      <InLongList value>{items.slice(0, count).map(children)}</InLongList>
       {items.length > count && (
         <Disclosure label={moreLabel}>
           <Paged items={items.slice(count)}>{(item, index) => children(item, count + index)}</Paged>
