@@ -40,3 +40,12 @@ test("Home shows its next step within the budget, which leaves no room for the f
   await startWithinBudget(phone);
   await expect(phone.text("Log your next meal")).toBeVisible();
 });
+
+test("Home still takes an answer if the other screens cannot be fetched", async ({ phone, page }) => {
+  await phone.startTest();
+  await page.route("**/assets/near-*.js", (route) => route.abort());
+  await Promise.all([page.waitForEvent("requestfailed"), page.reload()]);
+  await phone.tap("No headache");
+  await expect(page.getByRole("button", { name: "Migraine today" })).toHaveCount(0);
+  await expect(phone.text("day 1 of 14")).toBeVisible();
+});

@@ -4,8 +4,8 @@ import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOut
 import { Navigate, Route } from "react-router-dom";
 import { far, LessonPage, near } from "./later";
 import { HomePage } from "./pages/Home/HomePage";
-import { AfterFirstScreen } from "./pages/parts/shell/AfterFirstScreen";
 import { HardwareBack } from "./pages/parts/shell/HardwareBack";
+import { InBackground } from "./pages/parts/shell/InBackground";
 import { PlannedReminders } from "./pages/parts/shell/PlannedReminders";
 import { ScreenTrail } from "./pages/parts/shell/ScreenTrail";
 import { UnreadDot } from "./pages/parts/support/UnreadDot";
@@ -62,9 +62,9 @@ export function Tabs() {
         <HardwareBack />
         <ScreenTrail />
         <PlannedReminders />
-        <AfterFirstScreen>
+        <InBackground>
           <Upcoming />
-        </AfterFirstScreen>
+        </InBackground>
         <IonTabBar slot="bottom">
           {TABS.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>

@@ -1,7 +1,7 @@
 import { unavailable } from "../http/errors";
 
-/** About a second of work, and 30 MB. Only a crowd of long imports comes near it. */
-const MAX_WAITING_CHANGES = 40_000;
+/** Two full pages for each connection to the database. Only a crowd of long imports comes near it. */
+const MAX_WAITING_CHANGES = 20_000;
 
 /** A saved meal does not wait for other people's imports. */
 const FEW_CHANGES = 10;

@@ -3,7 +3,7 @@ import { recipeOf } from "./contents";
 import { FOOD_NAMES } from "./lexicon";
 import { phraseKey, spelt } from "./spelling";
 import { ALLERGY_FILLERS, ALLERGY_WORDS, NOT_FOODS } from "./table/allergyWords";
-import { commaSeparated, rowsOf, spaced } from "./table/cells";
+import { commaSeparated, rowsOf } from "./table/cells";
 
 /** The food and its main ingredient all the way down, so cheddar means milk, and walnuts mean all tree nuts. */
 function withMainIngredients(id: string): string[] {

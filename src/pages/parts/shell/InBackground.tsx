@@ -1,7 +1,13 @@
 import { useEffect, useState, type ReactNode } from "react";
+import { ErrorBoundary } from "./ErrorBoundary";
 
-/** Its children begin once the router's first screen has been painted, so that they cannot hold that up. */
-export function AfterFirstScreen({ children }: { children: ReactNode }) {
+const Unseen = () => null;
+
+/**
+ * For work that nobody has asked for yet. It begins once the router's first screen has been painted, and that screen
+ * stays if it fails.
+ */
+export function InBackground({ children }: { children: ReactNode }) {
   const [isPainted, setPainted] = useState(false);
   useEffect(() => {
     const onEntered = () => requestAnimationFrame(() => setTimeout(() => setPainted(true)));
@@ -9,5 +15,5 @@ export function AfterFirstScreen({ children }: { children: ReactNode }) {
     document.addEventListener("ionViewDidEnter", onEntered, { capture: true, once: true });
     return () => document.removeEventListener("ionViewDidEnter", onEntered, { capture: true });
   }, []);
-  return isPainted && children;
+  return isPainted && <ErrorBoundary frame={Unseen}>{children}</ErrorBoundary>;
 }
