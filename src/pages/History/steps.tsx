@@ -5,7 +5,7 @@ import { DIET_TYPES } from "../../data/schema/vocabulary";
 import { CONTRACEPTION_LABELS } from "../../data/text/medicines";
 import { labelled } from "../../data/text/words";
 import { ChoiceField } from "../parts/forms/ChoiceField";
-import { Field } from "../parts/forms/Fields";
+import { Field, PickerField } from "../parts/forms/Fields";
 import { LongField } from "../parts/forms/LongField";
 import type { HistoryPart } from "../parts/shell/sheets";
 import { AllergyField } from "./AllergyField";
@@ -23,7 +23,7 @@ const OPTIONAL = {
   name: (name) => (
     <Field name={name} label="Name (optional)" hint="For the top of your doctor's PDF." autocomplete="name" />
   ),
-  birthDate: (name) => <Field name={name} type="date" label="Date of birth (optional)" autocomplete="bday" />,
+  birthDate: (name) => <PickerField name={name} type="date" label="Date of birth (optional)" />,
   sex: (name) => <ChoiceField name={name} label="Sex (optional)" options={{ ...labelled(SEXES), "": "Not given" }} />,
   otherHeadacheDaysPerMonth: (name) => (
     <Field
