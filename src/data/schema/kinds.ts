@@ -75,7 +75,7 @@ const RULES = {
   lessonProgress: { name: "A finished lesson", exportKey: "lessonProgress" },
   reminders: { name: "Your reminders", exportKey: "reminders", isSingle: true },
   offScale: { name: "A meter's HI or LO", exportKey: "offScale" },
-  import: { name: "An import", exportKey: "imports" },
+  import: { name: "An import", exportKey: "imports", indexes: "data.lastAt" },
   reading: { name: "A reading", exportKey: "readings" },
 } as const satisfies { [K in Kind]: KindRules<DataOf<K>> };
 

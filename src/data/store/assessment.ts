@@ -6,7 +6,7 @@ import { dateOf, DAY_MS, MINUTE_MS, toInstant } from "../time/calendar";
 import { dateOfMeal, spanOfDates, zoneOfReading } from "../time/places";
 import type { Database } from "./database";
 import { loadFoodContext } from "./foodContext";
-import { allEntries, mealsBetween } from "./queries";
+import { allEntries, importsSince, mealsBetween } from "./queries";
 
 const LAST_DATE = "9998-12-31";
 
@@ -39,7 +39,7 @@ export function loadEvidenceOfDates(db: Database, phoneZone: string, from: strin
 async function readEvidence(db: Database, fromMs: number, toMs: number, isWanted: (meal: Meal) => boolean) {
   const [near, imports, foods] = await Promise.all([
     entriesAround(db, fromMs, toMs),
-    allEntries(db, "import"),
+    importsSince(db, fromMs - DAY_MS),
     loadFoodContext(db),
   ]);
   const [from, to] = [toInstant(fromMs), toInstant(toMs)];

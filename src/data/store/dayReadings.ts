@@ -1,6 +1,6 @@
 import { onDate, SAME_PLACE_MS, spanOfDates, zoneNear, zoneOfReading } from "../time/places";
 import type { Database } from "./database";
-import { allEntries, mealsBetween, readingsBetween } from "./queries";
+import { importsSince, mealsBetween, readingsBetween } from "./queries";
 
 /** The readings that were taken on `date` where the patient was, each with that place's zone. */
 export async function readingsOfDate(db: Database, date: string, phoneZone: string) {
@@ -8,7 +8,7 @@ export async function readingsOfDate(db: Database, date: string, phoneZone: stri
   const [readings, meals, imports] = await Promise.all([
     readingsBetween(db, fromMs, toMs),
     mealsBetween(db, fromMs - SAME_PLACE_MS, toMs + SAME_PLACE_MS),
-    allEntries(db, "import"),
+    importsSince(db, fromMs),
   ]);
   const places = meals.map(({ eatenAt, zone = phoneZone }) => ({ atMs: Date.parse(eatenAt), zone }));
   const zoneOf = zoneOfReading(imports);

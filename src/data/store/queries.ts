@@ -24,6 +24,10 @@ export const migraineDaysBetween = async (db: Database, from: string, to: string
 export const intakesBetween = async (db: Database, from: string, to: string) =>
   toEntries<"intake">(await db.indexed("intake").where("data.date").between(from, to, true, true).toArray());
 
+/** Those whose readings reach up to this time, or beyond it. */
+export const importsSince = async (db: Database, fromMs: number) =>
+  toEntries<"import">(await db.indexed("import").where("data.lastAt").aboveOrEqual(toInstant(fromMs)).toArray());
+
 /** Enough to tell which medicine is the usual one, and few enough for a new one to take over. */
 const RECENT_INTAKES = 40;
 

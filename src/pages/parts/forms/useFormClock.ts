@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { readClock } from "../../../data/clock";
 import type { DayInView } from "../../../data/diary";
 import { dateMeant, toMoment, type FormClock } from "../../../data/forms/moment";
@@ -14,7 +15,7 @@ const UNQUESTIONED_DAYS = 31;
  * an earlier day the time is left empty, as any guess would be wrong.
  */
 export function useFormClock(day: DayInView | undefined, at: string | undefined, zoneOfEntry: string | undefined) {
-  const [opened] = useKept("openedAt", readClock());
+  const [opened] = useKept("openedAt", useState(readClock)[0]);
   const confirm = useConfirm();
   const earlierDay = day?.date === opened.today ? undefined : day;
   const zone = zoneOfEntry ?? earlierDay?.zone ?? opened.zone;
