@@ -1,7 +1,7 @@
-// Which file each module is shipped in. On a slow phone a request costs as much as 30 kB of code, and left alone the
-// bundler makes a small file of whatever two later imports share.
+// Which file each module is shipped in. Each request takes a slow phone milliseconds, and left alone the bundler
+// makes a small file of whatever two later imports share.
 import { fileURLToPath } from "node:url";
-import type { Plugin, Rolldown } from "vite";
+import { normalizePath, type Plugin, type Rolldown } from "vite";
 
 /** Files that use only such Ionic components as share no React context with the rest. */
 const IONIC_COPIES = {
@@ -31,6 +31,7 @@ function importsOf(id: string, graph: Graph) {
   const { importedIds, importers } = graph.getModuleInfo(id)!;
   if (!id.includes("/@ionic/react/")) return importedIds;
   const named = importers.flatMap((user) => graph.getModuleInfo(user)?.code?.match(/\bIon[A-Z]\w+/g) ?? []);
+  // IonTabs defines this one itself.
   const used = new Set(["IonTab", ...named].map((name) => name.toLowerCase()));
   return importedIds.filter((next) => {
     const component = /@ionic\/core\/components\/(ion-[\w-]+)\.js$/.exec(next)?.[1];
@@ -46,7 +47,8 @@ function loadedWith(graph: Graph, entries: string[]) {
 
 /** A module goes into the first file that needs it. What none needs here is left to the bundler. */
 function filesOf(graph: Graph) {
-  const from = (path: string) => loadedWith(graph, [fileURLToPath(new URL(`../${path}`, import.meta.url))]);
+  const from = (path: string) =>
+    loadedWith(graph, [normalizePath(fileURLToPath(new URL(`../${path}`, import.meta.url)))]);
   const home = from("src/SignedIn.tsx");
   const welcome = from("src/pages/Welcome/WelcomePage.tsx");
   const start = new Set([...from("index.html"), ...[...home].filter((id) => welcome.has(id))]);

@@ -3,7 +3,7 @@ import type { Table } from "dexie";
 import type { StoredRecord } from "../schema/records";
 import type { SourcedSample } from "../schema/vocabulary";
 
-/** The standing imported readings of one UTC day, as numbers alone. They load ten times as fast as their records. */
+/** The standing imported readings of one UTC day, as numbers alone. They load far faster than their records. */
 export interface SensorDay {
   date: string;
   series: { importId?: string; timesMs: Float64Array; valuesMgdl: Float64Array }[];

@@ -80,12 +80,9 @@ const toRecord = ({ id, updatedAt, deleted, data, lineage }: Change) =>
 async function takeServerChanges(db: Database, changes: Change[]) {
   for (const [kind, own] of byKind(changes)) {
     const ids = own.map(({ id }) => id);
-    const pending = new Set(
-      await keysAmong(
-        db.outbox,
-        ids.map((id) => outboxKey(kind, id)),
-      ),
-    );
+    const keys = ids.map((id) => outboxKey(kind, id));
+    const pending = new Set(await keysAmong(db.outbox, keys));
+    // Readings are looked up a day at a time as it is.
     const local = await db.records(kind).bulkGet(kind === "reading" ? ids : await keysAmong(db.indexed(kind), ids));
     const stamps = new Map(local.map((record) => [record?.id, record?.updatedAt]));
     // A pending record stays: once it is sent, the server answers with what it has made of both.

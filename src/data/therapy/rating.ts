@@ -45,8 +45,8 @@ function toSeries(samples: readonly Sample[]): Sample[] {
   for (let start = 0, end = 1; start < inOrder.length; start = end++) {
     const { atMs } = inOrder[start]!;
     while (inOrder[end]?.atMs === atMs) end++;
-    const meanMgdl = () => mean(inOrder.slice(start, end).map(({ valueMgdl }) => valueMgdl));
-    series.push(end - start === 1 ? inOrder[start]! : { atMs, valueMgdl: meanMgdl() });
+    if (end === start + 1) series.push(inOrder[start]!);
+    else series.push({ atMs, valueMgdl: mean(inOrder.slice(start, end).map(({ valueMgdl }) => valueMgdl)) });
   }
   return series;
 }

@@ -3,7 +3,7 @@ import "./icon.css";
 
 /**
  * One of the Ionicons, as a decoration. They are SVG as plain text in a data URL. IonIcon would parse that into a
- * document and a shadow root of its own each time, which is a fifth of a screen's drawing.
+ * document and a shadow root of its own each time.
  */
 export const Icon = ({
   icon,
