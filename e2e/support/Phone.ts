@@ -54,7 +54,7 @@ export class Phone {
 
   /** Searches the open sheet if there is one, as nothing under it can be tapped. */
   async #control(name: string | RegExp) {
-    const scope = (await this.sheet.count()) > 0 ? this.sheet : this.page;
+    const scope = (await this.sheet.isVisible()) ? this.sheet : this.page;
     const options = { name, exact: true };
     return scope.getByRole("button", options).or(scope.getByRole("link", options));
   }
@@ -87,6 +87,8 @@ export class Phone {
   async closeSheet(name: string | RegExp) {
     await this.tap(name);
     await expect(this.sheet).toHaveCount(0);
+    // The app then takes the sheet out of the history, which would abort a navigation begun meanwhile.
+    await expect.poll(() => this.page.evaluate(() => history.state?.isSheet)).toBeFalsy();
   }
 
   async answer(name: string) {
