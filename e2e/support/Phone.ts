@@ -85,10 +85,12 @@ export class Phone {
   }
 
   async closeSheet(name: string | RegExp) {
+    const placeInHistory = () => this.page.evaluate(() => navigation.currentEntry.index);
+    const withSheet = await placeInHistory();
     await this.tap(name);
     await expect(this.sheet).toHaveCount(0);
     // The app then takes the sheet out of the history, which would abort a navigation begun meanwhile.
-    await expect.poll(() => this.page.evaluate(() => history.state?.isSheet)).toBeFalsy();
+    await expect.poll(placeInHistory).toBeLessThan(withSheet);
   }
 
   async answer(name: string) {
