@@ -24,14 +24,12 @@ export function HomePage() {
     <TabScreen title="Home">
       {report ? <Weeks /> : <Standing />}
       {!report && (progress ? <NextInTest progress={progress} /> : <Loading />)}
-      {/* It loads beside the next step, and shows with it so that it never moves under a finger. */}
-      <div style={{ display: hasNextStep ? "contents" : "none" }}>
-        <HeadacheBlock date={today} title="How is your head?">
-          <WeekQuestion />
-        </HeadacheBlock>
-      </div>
+      {/* All this waits for the next step, so that it never moves under a finger. */}
       {hasNextStep && (
         <>
+          <HeadacheBlock date={today} title="How is your head?">
+            <WeekQuestion />
+          </HeadacheBlock>
           <AllergyNote />
           <DoctorNotes />
           <RefusalNote />
