@@ -1,3 +1,4 @@
+import { group } from "d3-array";
 import type { PickedChange, Week } from "../../schema/programme";
 import { PROGRAMME_WEEKS } from "../../schema/programmeVocabulary";
 import { addDays, daysBetween } from "../../time/calendar";
@@ -53,13 +54,9 @@ export function weekStep({ start, today, testStart, weeks }: Standing): WeekStep
 
 /** Each change with the weeks in which it was picked, in the order of their first weeks. */
 export function changesTried(weeks: readonly Week[]) {
-  const tried = new Map<string, { change: PickedChange; weeks: Week[] }>();
-  for (const week of weeks.toSorted((a, b) => a.number - b.number)) {
-    const { change } = week;
-    if (!change) continue;
-    tried.set(change.sentence, { change, weeks: [...(tried.get(change.sentence)?.weeks ?? []), week] });
-  }
-  return [...tried.values()];
+  const picked = weeks.filter(({ change }) => change).sort((a, b) => a.number - b.number);
+  const bySentence = group(picked, ({ change }) => change!.sentence);
+  return Array.from(bySentence.values(), (own) => ({ change: own.at(-1)!.change!, weeks: own }));
 }
 
 /** The changes to offer in a week: those not picked yet come first, and each week begins at another one. */
