@@ -53,7 +53,6 @@
   --ion-color-primary-shade: var(--accent);
   --ion-color-primary-tint: var(--accent);
   --ion-border-color: var(--hairline);
-  --ion-item-background: var(--group);
   --ion-toolbar-background: var(--ground);
   --ion-overlay-background-color: var(--group);
   --ion-tab-bar-background: var(--group);
@@ -99,14 +98,14 @@ a {
 
 :focus-visible,
 ion-button.ion-focused::part(native),
-:is(ion-item, ion-back-button)::part(native):focus-visible,
+ion-back-button::part(native):focus-visible,
 ion-toast::part(button):focus-visible,
 ion-tab-button::part(native):focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
 
-:is(ion-item, ion-tab-button)::part(native):focus-visible {
+ion-tab-button::part(native):focus-visible {
   outline-offset: -4px;
 }
 

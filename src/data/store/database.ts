@@ -8,6 +8,9 @@ import { requireArrivedSince } from "./arrival";
 import { ReadingTable } from "./readingTable";
 import { declareVersions } from "./versions";
 
+// Dexie takes any page on localhost for a developer's, and records a stack for each request. Android serves the app there.
+Dexie.debug = false;
+
 /** Marks a record that the server has not acknowledged. The record itself is what gets sent. */
 export interface OutboxEntry {
   key: string;

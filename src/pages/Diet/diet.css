@@ -8,7 +8,7 @@ h3.eyebrow {
   padding: 14px 14px 6px;
 }
 
-.menu > ion-item strong {
+.menu > .row strong {
   font-size: var(--title);
   letter-spacing: -0.01em;
   line-height: 1.2;

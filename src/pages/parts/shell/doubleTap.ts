@@ -1,6 +1,6 @@
 const DOUBLE_TAP_MS = 450;
 
-const CONTROLS = "button, a, ion-button, ion-item, ion-tab-button, ion-checkbox, ion-radio, ion-toggle, ion-backdrop";
+const CONTROLS = "button, a, ion-button, ion-tab-button, ion-checkbox, ion-radio, ion-toggle, ion-backdrop";
 
 const passes = (event: Event, selector: string) =>
   event.composedPath().some((target) => target instanceof Element && target.matches(selector));

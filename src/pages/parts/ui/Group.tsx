@@ -1,6 +1,6 @@
-import { IonItem, IonList } from "@ionic/react";
 import { chevronDown, chevronForward } from "ionicons/icons";
 import { createContext, startTransition, useContext, useEffect, useId, useState, type ReactNode } from "react";
+import { Link } from "react-router-dom";
 import { formatNumber } from "../../../data/text/words";
 import { Icon } from "./Icon";
 
@@ -29,44 +29,37 @@ export const Group = ({ children, ...props }: GroupProps) => (
   </Section>
 );
 
+const InList = createContext(false);
+
 /** A Group of a few Rows and nothing else, which screen readers announce as a list. */
 export const List = ({ children, ...props }: GroupProps) => (
   <Section {...props}>
-    <IonList className="group">{children}</IonList>
+    <ul className="group rows">
+      <InList value>{children}</InList>
+    </ul>
   </Section>
 );
 
 export const Cell = ({ children }: { children: ReactNode }) => <div className="cell">{children}</div>;
 
-/** Ionic's items take three times as long to draw as plain ones, which shows from a few dozen on. */
-const InLongList = createContext(false);
-
 type RowProps = { icon?: string; isDanger?: boolean; children: ReactNode } & (
   { onClick: () => void; to?: never } | { to: string; onClick?: never }
 );
 
-/** Does something, or with `to` leads to a route. */
+/** Does something, or with `to` leads to a route. An IonItem would take three times as long to draw. */
 export function Row({ onClick, to, icon, isDanger, children }: RowProps) {
-  const isPlain = useContext(InLongList);
-  const content = (
-    <>
-      {icon && <Icon slot="start" icon={icon} />}
-      <span className="row-text">{children}</span>
-      <Icon slot="end" icon={chevronForward} className="chevron" />
-    </>
-  );
-  if (isPlain && to === undefined) {
-    return (
-      <button type="button" className="row" onClick={onClick}>
-        {content}
-      </button>
-    );
-  }
-  return (
-    <IonItem button routerLink={to} onClick={onClick} detail={false} lines="none" className={isDanger ? "problem" : ""}>
-      {content}
-    </IonItem>
-  );
+  const props = {
+    className: isDanger ? "row problem" : "row",
+    children: (
+      <>
+        {icon && <Icon icon={icon} className="leading" />}
+        <span className="row-text">{children}</span>
+        <Icon icon={chevronForward} className="chevron" />
+      </>
+    ),
+  };
+  const row = to === undefined ? <button type="button" onClick={onClick} {...props} /> : <Link to={to} {...props} />;
+  return useContext(InList) ? <li>{row}</li> : row;
 }
 
 /** False at first. What follows from its turning true is drawn in steps that leave room for a tap. */
@@ -115,7 +108,7 @@ interface FirstFewProps<T> extends PagedProps<T> {
 export function FirstFew<T>({ items, count, moreLabel, children }: FirstFewProps<T>) {
   return (
     <>
-      <InLongList value>{items.slice(0, count).map(children)}</InLongList>
+      {items.slice(0, count).map(children)}
       {items.length > count && (
         <Disclosure label={moreLabel}>
           <Paged items={items.slice(count)}>{(item, index) => children(item, count + index)}</Paged>
@@ -140,7 +133,7 @@ export function Paged<T>({ items, children }: PagedProps<T>) {
   const drawn = useIsDrawn() ? shown : FIRST_DRAWN;
   return (
     <>
-      <InLongList value>{items.slice(0, drawn).map(children)}</InLongList>
+      {items.slice(0, drawn).map(children)}
       {items.length > shown && (
         <button type="button" className="row more" onClick={() => setShown(shown * 3)}>
           Show more ({formatNumber(items.length - shown)} left)

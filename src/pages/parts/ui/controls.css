@@ -52,55 +52,31 @@ ion-button[data-kind="danger"] {
   width: 100%;
   min-height: 48px;
   padding: 11px 14px;
+  color: inherit;
   text-align: start;
+  text-decoration: none;
   outline-offset: -3px;
 }
 
-.group > * + :is(.row, ion-item) {
+.group > * + .row {
   border-top: 1px solid var(--hairline);
 }
 
-:root ion-list {
-  padding: 0;
+.rows {
+  list-style: none;
 }
 
-ion-item {
-  --min-height: 48px;
-  --padding-start: 14px;
-  --inner-padding-end: 14px;
-  --background-activated: var(--accent-wash);
-  --background-activated-opacity: 1;
-  --background-focused-opacity: 0;
-  --background-hover-opacity: 0;
-  --transition: none;
-  font-size: 1rem;
-}
-
-ion-item > .row-text {
-  line-height: 1.4;
-  padding-block: 11px;
-}
-
-ion-item > [slot="start"] {
-  margin-inline: 0 12px;
-}
-
-ion-item > [slot="end"] {
-  margin-inline: 12px 0;
-}
-
-:is(.row, ion-item) > .icon {
-  margin-block: 0;
+.row > .icon {
   color: var(--accent);
   font-size: 21px;
 }
 
-ion-item.problem,
-ion-item.problem > .icon {
+.row.problem,
+.row.problem > .icon {
   color: var(--red);
 }
 
-:is(.row, ion-item) > .chevron {
+.row > .icon.chevron {
   color: var(--outline);
   font-size: 16px;
 }
@@ -255,7 +231,7 @@ progress {
 }
 
 @container (max-width: 12rem) {
-  :is(.row, ion-item) > [slot="start"] {
+  .row > .leading {
     display: none;
   }
 }
