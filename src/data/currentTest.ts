@@ -76,7 +76,7 @@ export function useLoadedTestProgress(patient: Patient | null) {
       const evidence = await loadEvidenceOfDates(db, clock.zone, start);
       const tests = testsOf(patient, clock.zone);
       for (const meal of evidence.meals) if (testOf(meal, tests) !== start) evidence.wantedIds.delete(meal.id);
-      const stripsLeft = await loadStripsLeft(db);
+      const stripsLeft = await loadStripsLeft(db, patient.strips);
       const { meals, foods } = evidence;
       const noMealIds = await remembered(
         db,

@@ -18,10 +18,8 @@ export const countStrips = (count: number) =>
   });
 
 /** Null if the strips have not been counted. */
-export async function loadStripsLeft(db: Database) {
-  const strips = (await db.single("measuring"))?.strips;
-  return strips ? Math.max(0, strips.count - (await db.readings.countTypedSince(strips.countedAt))) : null;
-}
+export const loadStripsLeft = async (db: Database, strips: Measuring["strips"]) =>
+  strips ? Math.max(0, strips.count - (await db.readings.countTypedSince(strips.countedAt))) : null;
 
 export async function hasReadingsSince(date: string) {
   const last = await currentDb().readings.lastSampleBefore(Date.now());

@@ -33,6 +33,7 @@ export async function loadPatient(db: Database) {
     testStart,
     unit: unit?.unit ?? "mgdl",
     device: measuring?.device,
+    strips: measuring?.strips,
     reports,
     programme: { start: programme?.start ?? firstReportOn },
   };

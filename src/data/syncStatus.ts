@@ -28,18 +28,29 @@ export async function withSyncMarks<T extends { id: string }>(db: Database, kind
 
 const refusedEntries = (db: Database) => db.outbox.orderBy("refusal").toArray();
 
-const countUnsent = async (db: Database) =>
-  (await db.outbox.count()) +
-  (await unsentPhotos(db).count()) +
-  (await db.supportMessages.filter(({ unsent }) => unsent !== undefined).count());
-
-async function loadOutbox(db: Database) {
-  const refused = (await refusedEntries(db)).map(({ key, refusal }) => ({ ...parseOutboxKey(key), refusal }));
-  const areEntriesArriving = Boolean(await lacksBefore(db.table("syncState")));
-  return { pendingCount: hasAccount() ? await countUnsent(db) : 0, refused, areEntriesArriving };
+async function countUnsent(db: Database) {
+  const [entryCount, photoCount, messages] = await Promise.all([
+    db.outbox.count(),
+    unsentPhotos(db).count(),
+    db.supportMessages.toArray(),
+  ]);
+  return entryCount + photoCount + messages.filter(({ unsent }) => unsent).length;
 }
 
-export const useLoadedOutbox = () => useQuery(loadOutbox, []);
+async function loadOutbox(db: Database) {
+  const [refused, lackingBefore, pendingCount] = await Promise.all([
+    refusedEntries(db),
+    lacksBefore(db.table("syncState")),
+    hasAccount() ? countUnsent(db) : 0,
+  ]);
+  return {
+    pendingCount,
+    refused: refused.map(({ key, refusal }) => ({ ...parseOutboxKey(key), refusal })),
+    areEntriesArriving: Boolean(lackingBefore),
+  };
+}
+
+export const useLoadedOutbox = () => useQuery((db) => db.consistently(() => loadOutbox(db)), []);
 
 /** Every screen shows it, and Ionic keeps them all alive, so it is loaded once, above them. */
 export const OutboxContext = createContext<ReturnType<typeof useLoadedOutbox>>(undefined);

@@ -1,4 +1,3 @@
-import { tzOffset } from "@date-fns/tz";
 import Papa from "papaparse";
 import type { FoodContext } from "../food/types";
 import { myDiet } from "../report/myDiet";
@@ -15,7 +14,7 @@ import { MEDICINE_GROUP_LABELS, RELIEF_LABELS } from "../text/medicines";
 import { howItWent, impressionScore } from "../text/programme";
 import { capitalised } from "../text/words";
 import { spanOfWeeks } from "../therapy/programme/weeks";
-import { MINUTE_MS, toInstant } from "../time/calendar";
+import { offsetIn, toInstant } from "../time/calendar";
 import { zoneOfReading } from "../time/places";
 import { writeReadings, type Everything } from "./everything";
 
@@ -31,10 +30,10 @@ const asText = (cell: string) => cell.replace(/(^|[;\t\r\n])(?=[ "\t]*[=+\-@ÔºùÔ
 
 /** The local time with its offset: people read the first part, and programs get the exact instant. */
 function localTime(instant: string, zone: string) {
-  const at = new Date(instant);
-  const offsetMin = tzOffset(zone, at);
-  const offset = toInstant(Math.abs(offsetMin) * MINUTE_MS).slice(11, 16);
-  return `${toInstant(at.getTime() + offsetMin * MINUTE_MS).slice(0, 19)}${offsetMin < 0 ? "-" : "+"}${offset}`;
+  const atMs = Date.parse(instant);
+  const offsetMs = offsetIn(zone)(atMs);
+  const offset = toInstant(Math.abs(offsetMs)).slice(11, 16);
+  return `${toInstant(atMs + offsetMs).slice(0, 19)}${offsetMs < 0 ? "-" : "+"}${offset}`;
 }
 
 function* rowsOf(

@@ -1,9 +1,9 @@
 import { isInRange, toMgdl, type Unit } from "../schema/units";
 import type { Sample } from "../schema/vocabulary";
+import { remember } from "../time/remember";
 import { unreadableTime, type Entry } from "./entries";
 import { refuseTooManyRows, refuseTooManySources } from "./limits";
 import { quote, Refusal, shown } from "./refusal";
-import { remember } from "./remember";
 import type { ReadOptions, SkippedRow, Source } from "./result";
 import { instantFinder, toSamples, withoutDuplicates } from "./samples";
 import { timestampParser } from "./timestamps";

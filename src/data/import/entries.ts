@@ -1,8 +1,8 @@
 import type { Unit } from "../schema/units";
+import { remember } from "../time/remember";
 import { looksLikeHeader } from "./frame";
 import { refuseTooManySources } from "./limits";
 import { quote, Refusal } from "./refusal";
-import { remember } from "./remember";
 import type { OnProgress, SkippedRow } from "./result";
 import { cellAt, looksLikeRow, type Row } from "./rows";
 import type { Table } from "./table";

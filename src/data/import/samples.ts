@@ -1,11 +1,11 @@
 import { isInRange, RANGE_LABELS, toMgdl, toTenthsMgdl, type Unit } from "../schema/units";
 import type { Sample } from "../schema/vocabulary";
 import { dateOf, MINUTE_MS } from "../time/calendar";
+import { remember } from "../time/remember";
 import type { DateOrder } from "./dates";
 import { unreadableTime, type Entry } from "./entries";
 import { offScaleSides, type Scale, type Side } from "./offScale";
 import { quote } from "./refusal";
-import { remember } from "./remember";
 import type { Clock, SkippedRow } from "./result";
 import { zoneClock } from "./zoneClock";
 

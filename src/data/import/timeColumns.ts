@@ -1,7 +1,7 @@
 import { MINUTE_MS, toInstant } from "../time/calendar";
+import { remember } from "../time/remember";
 import { DATE_ORDERS } from "./dates";
 import { holds, spread, type Column } from "./frame";
-import { remember } from "./remember";
 import { cellAt } from "./rows";
 import {
   dateTextOf,

@@ -1,6 +1,6 @@
 import { DAY_MS } from "../time/calendar";
+import { remember } from "../time/remember";
 import { certainDate, parseDate, type WrittenDate } from "./dates";
-import { remember } from "./remember";
 
 export interface Timestamp {
   date: WrittenDate;

@@ -1,6 +1,6 @@
 import { tzOffset } from "@date-fns/tz";
+import { remember } from "../time/remember";
 import { holds, type Column } from "./frame";
-import { remember } from "./remember";
 import { cellAt } from "./rows";
 import { parseOffsetMin } from "./timestamps";
 import { OFFSET, ZONE } from "./words";

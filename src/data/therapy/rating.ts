@@ -63,13 +63,18 @@ function firstIndexFrom(series: Sample[], fromMs: number) {
 
 const neighbours = <T>(list: T[]) => list.slice(1).map((next, index): [T, T] => [list[index]!, next]);
 
+// Home rates every meal of the test while the app starts. Code that has not run yet is slow at taking pairs apart, so
+// these loops go by index.
+
 /** A segment that crosses the baseline counts only its triangle above (Brouns et al. 2005). */
 function areaAbove(baselineMgdl: number, curve: CurvePoint[]) {
   let area = 0;
-  for (const [[fromMin, fromMgdl], [toMin, toMgdl]] of neighbours(curve)) {
-    const high = Math.max(fromMgdl, toMgdl) - baselineMgdl;
-    const low = Math.min(fromMgdl, toMgdl) - baselineMgdl;
-    if (high > 0) area += ((toMin - fromMin) * (low >= 0 ? high + low : (high * high) / (high - low))) / 2;
+  for (let index = 1; index < curve.length; index++) {
+    const from = curve[index - 1]!;
+    const to = curve[index]!;
+    const high = Math.max(from[1], to[1]) - baselineMgdl;
+    const low = Math.min(from[1], to[1]) - baselineMgdl;
+    if (high > 0) area += ((to[0] - from[0]) * (low >= 0 ? high + low : (high * high) / (high - low))) / 2;
   }
   return area;
 }
@@ -97,8 +102,9 @@ export function shortfallOf(minutes: readonly number[]): NoEvaluation | null {
   if (inside.length < MIN_READINGS) return { evaluable: false, obstacle: "tooFewReadings" };
 
   // Both ends count as gaps, or four readings in the first 20 minutes would rate a steep meal green.
-  const gap = neighbours([0, ...inside, WINDOW_MIN]).find((pair) => isGap(...pair));
-  return gap ? { evaluable: false, obstacle: "gap", fromMin: gap[0], toMin: gap[1] } : null;
+  const edges = [0, ...inside, WINDOW_MIN];
+  const end = edges.findIndex((minute, index) => index > 0 && isGap(edges[index - 1]!, minute));
+  return end < 0 ? null : { evaluable: false, obstacle: "gap", fromMin: edges[end - 1]!, toMin: edges[end]! };
 }
 
 /**
@@ -114,19 +120,17 @@ export const takesMoreReadings = (minutes: readonly number[], nowMin: number) =>
 export const typedMinute = (eatenAtMs: number, nowMs: number) => (startOfMinute(nowMs) - eatenAtMs) / MINUTE_MS;
 
 function assessReadings(points: CurvePoint[], nowMin: number): Assessment {
-  const minutes = points.map(([minute]) => minute);
+  const minutes = points.map((point) => point[0]);
   if (takesMoreReadings(minutes, nowMin)) return { evaluable: false, obstacle: "inProgress" };
   const shortfall = shortfallOf(minutes);
   if (shortfall) return shortfall;
 
-  const before = points.filter(([minute]) => isBefore(minute));
-  const inside = points.filter(([minute]) => isInside(minute));
-  const baselineMgdl = mean(before.map(([, valueMgdl]) => valueMgdl));
-  const last = inside.at(-1)!;
-  const next = points.find(([minute]) => minute > WINDOW_MIN);
-  const curve = [...inside];
-  if (inside[0]![0] > 0) curve.unshift([0, baselineMgdl]);
-  if (last[0] < WINDOW_MIN) curve.push([WINDOW_MIN, valueAtEnd(last, next)]);
+  const baselineMgdl = mean(points.slice(0, minutes.findLastIndex(isBefore) + 1).map((point) => point[1]));
+  const end = minutes.findLastIndex(isInside) + 1;
+  const curve = points.slice(minutes.findIndex(isInside), end);
+  const last = curve.at(-1)!;
+  if (curve[0]![0] > 0) curve.unshift([0, baselineMgdl]);
+  if (last[0] < WINDOW_MIN) curve.push([WINDOW_MIN, valueAtEnd(last, points[end])]);
 
   // Float noise must not decide which way an exact half is rounded: at 1999.5 that is the rating.
   const iaucMgdlMin = Math.round(Number(areaAbove(baselineMgdl, curve).toFixed(6)));

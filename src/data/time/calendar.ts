@@ -1,4 +1,5 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
+import { remember } from "./remember";
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -14,10 +15,22 @@ export const startOfMinute = (atMs: number) => Math.floor(atMs / MINUTE_MS) * MI
 
 export const toInstant = (atMs: number) => new Date(atMs).toISOString();
 
+/**
+ * Gives a function from an instant to the milliseconds that the clocks of `zone` are then ahead of UTC. Asking `Intl` is
+ * slow, so it is asked once for each day, and for each instant only on the day of a clock change.
+ */
+export const offsetIn = remember((zone: string) => {
+  const ask = (atMs: number) => Math.round(tzOffset(zone, new Date(atMs)) * MINUTE_MS);
+  const atStartOf = remember((day: number) => ask(day * DAY_MS));
+  return (atMs: number) => {
+    const day = Math.floor(atMs / DAY_MS);
+    const offsetMs = atStartOf(day);
+    return offsetMs === atStartOf(day + 1) ? offsetMs : ask(atMs);
+  };
+});
+
 /** What a clock in `zone` shows, as `2027-01-05T08:30`. */
-export function wallClock(atMs: number, zone: string) {
-  return toInstant(atMs + tzOffset(zone, new Date(atMs)) * MINUTE_MS).slice(0, 16);
-}
+export const wallClock = (atMs: number, zone: string) => toInstant(atMs + offsetIn(zone)(atMs)).slice(0, 16);
 
 export const dateOf = (atMs: number, zone: string) => wallClock(atMs, zone).slice(0, 10);
 

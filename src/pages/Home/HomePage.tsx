@@ -3,7 +3,7 @@ import { useClock } from "../../data/clock";
 import { usePhase, useTestProgress } from "../../data/currentTest";
 import { HeadacheBlock } from "../parts/headache/HeadacheBlock";
 import { TabScreen } from "../parts/shell/TabScreen";
-import { List, Row } from "../parts/ui/Group";
+import { Below, List, Row } from "../parts/ui/Group";
 import { Loading } from "../parts/ui/States";
 import { AllergyNote } from "./AllergyNote";
 import { DoctorNotes } from "./DoctorNotes";
@@ -30,25 +30,27 @@ export function HomePage() {
           <HeadacheBlock date={today} title="How is your head?">
             <WeekQuestion />
           </HeadacheBlock>
-          <AllergyNote />
-          <DoctorNotes />
-          <RefusalNote />
-          <List>
-            {(progress?.device === "sensor" || progress?.device === "meter") && (
-              <Row icon={flaskOutline} to="/home/test">
-                Your test
+          <Below>
+            <AllergyNote />
+            <DoctorNotes />
+            <RefusalNote />
+            <List>
+              {(progress?.device === "sensor" || progress?.device === "meter") && (
+                <Row icon={flaskOutline} to="/home/test">
+                  Your test
+                </Row>
+              )}
+              {report && (
+                <Row icon={nutritionOutline} to="/home/diet">
+                  My diet
+                </Row>
+              )}
+              <LessonRow />
+              <Row icon={statsChartOutline} to="/home/progress">
+                Progress
               </Row>
-            )}
-            {report && (
-              <Row icon={nutritionOutline} to="/home/diet">
-                My diet
-              </Row>
-            )}
-            <LessonRow />
-            <Row icon={statsChartOutline} to="/home/progress">
-              Progress
-            </Row>
-          </List>
+            </List>
+          </Below>
         </>
       )}
     </TabScreen>
