@@ -102,6 +102,21 @@ test("the form survives a restart while the camera is open, and then with its ph
   await expect(page.getByLabel("Food or drink")).toHaveAccessibleDescription(/at least one food/);
 });
 
+test("Save waits for a photo that is still being made small", async ({ phone, page }) => {
+  await phone.startTest();
+  let letThrough;
+  const slowPhone = new Promise((resolve) => (letThrough = resolve));
+  await page.context().route(/shrinkPicture/, (route) => slowPhone.then(() => route.continue()));
+  await phone.fillMeal(["Toast"]);
+  await pickPhoto(phone, await cameraJpeg(phone));
+  await expect(phone.text("Adding the photo…")).toBeVisible();
+  await phone.tap("Save");
+  letThrough();
+  await expect(phone.text("Meal saved.")).toBeVisible();
+  await phone.goTo("Diary");
+  await expect(photoOn(phone)).toBeVisible();
+});
+
 test("a file that is no picture is refused, and the meal saves without it", async ({ phone, page }) => {
   await phone.startTest();
   await phone.fillMeal(["Toast"]);

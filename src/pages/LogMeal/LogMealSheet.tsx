@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { memo, useEffect } from "react";
+import { memo, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import type * as z from "zod";
 import type { DayInView } from "../../data/diary";
@@ -64,12 +64,18 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
   const [type, lines] = useWatch({ control: form.control, name: ["type", "items"] });
   const placement = usePlacement(atMs, { type, items: itemsSoFar(lines) }, edited?.id);
 
-  const saveAt = (eatenAt?: string) =>
-    submit(async (meal) => {
+  // A quick Save waits for a photo that is still being made small, and stops if that fails.
+  const [addingPhoto, setAddingPhoto] = useState<Promise<boolean> | null>(null);
+  const waitFor = (work: Promise<boolean>) => setAddingPhoto(work.finally(() => setAddingPhoto(null)));
+
+  async function saveAt(eatenAt?: string) {
+    if ((await addingPhoto) === false) return;
+    await submit(async (meal) => {
       if (!(await confirmDate(meal.eatenAt))) return;
       await saveMeal({ ...meal, eatenAt: eatenAt ?? meal.eatenAt }, edited);
       await close("Meal saved.");
     });
+  }
   const save = () => saveAt();
 
   // An entry just before a meal would move that meal's first bite, so the patient chooses. Enter leaves it where it is.
@@ -94,7 +100,7 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
     <Sheet footer={footer}>
       <Form form={form} onSubmit={join ?? save}>
         <MomentFields timeLabel="Time of first bite" dateFor={dateFor} />
-        <PhotoField />
+        <PhotoField isAdding={addingPhoto !== null} onAdding={waitFor} />
         <FoodLines />
         {placement && <PlacementNotice placement={placement} />}
         <Below>

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { describeFailure } from "../../data/failure";
 import type { MealFields } from "../../data/forms/meal";
-import { newPhoto, type PhotoSource } from "../../data/newPhoto";
+import { newPhoto, pickPicture, type PhotoSource } from "../../data/newPhoto";
 import { Picture, SavedPhoto } from "../parts/meals/MealPhoto";
 import { useDraft } from "../parts/shell/draft";
 import { Button, IconButton } from "../parts/ui/Button";
@@ -11,7 +11,13 @@ import { Problem } from "../parts/ui/States";
 
 const FAILED = "The photo could not be added. Try again, or save the meal without it.";
 
-export function PhotoField() {
+interface Props {
+  isAdding: boolean;
+  /** Is given the work on a picked photo, which resolves to whether the form then has it. */
+  onAdding: (work: Promise<boolean>) => void;
+}
+
+export function PhotoField({ isAdding, onAdding }: Props) {
   // With a photo, the meal no longer needs a food.
   const { field } = useController<MealFields, "photo">({ name: "photo", rules: { deps: "items" } });
   const draft = useDraft();
@@ -19,14 +25,21 @@ export function PhotoField() {
   const photo = field.value;
   const hasFood = useWatch<MealFields, "items">({ name: "items" }).some(({ name }) => name);
 
+  function fail(error: unknown) {
+    setProblem(describeFailure(error, FAILED));
+    return null;
+  }
+
+  async function keep(picture: Blob) {
+    const added = await newPhoto(picture).catch(fail);
+    if (added) field.onChange(added);
+    return added !== null;
+  }
+
   async function add(source: PhotoSource) {
     setProblem(undefined);
-    try {
-      const added = await draft.whileAway(() => newPhoto(source));
-      if (added) field.onChange(added);
-    } catch (error) {
-      setProblem(describeFailure(error, FAILED));
-    }
+    const picture = await draft.whileAway(() => pickPicture(source)).catch(fail);
+    if (picture) onAdding(keep(picture));
   }
 
   if (photo) {
@@ -43,13 +56,18 @@ export function PhotoField() {
   return (
     <div className="stack tight">
       <div className="side-by-side">
-        <Button kind="secondary" icon={cameraOutline} onClick={() => add("camera")}>
+        <Button kind="secondary" icon={cameraOutline} disabled={isAdding} onClick={() => add("camera")}>
           Take photo
         </Button>
-        <Button kind="secondary" icon={imagesOutline} onClick={() => add("gallery")}>
+        <Button kind="secondary" icon={imagesOutline} disabled={isAdding} onClick={() => add("gallery")}>
           From gallery
         </Button>
       </div>
+      {isAdding && (
+        <p role="status" className="detail">
+          Adding the photo…
+        </p>
+      )}
       <Problem>{problem}</Problem>
     </div>
   );
