@@ -2,6 +2,7 @@ import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react"
 import { IonReactRouter } from "@ionic/react-router";
 import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOutline } from "ionicons/icons";
 import { Navigate, Route } from "react-router-dom";
+import { useEatenBefore } from "./data/meals";
 import { far, LessonPage, near } from "./later";
 import { HomePage } from "./pages/Home/HomePage";
 import { HardwareBack } from "./pages/parts/shell/HardwareBack";
@@ -27,6 +28,12 @@ const RemindersPage = far("RemindersPage");
 const SupportPage = far("SupportPage");
 
 const Upcoming = near("Upcoming");
+
+/** Log meal lists these. They need none of its code, so they load while that is on its way. */
+function EarlierMeals() {
+  useEatenBefore();
+  return null;
+}
 
 const TABS = [
   { tab: "home", label: "Home", icon: homeOutline, page: <HomePage /> },
@@ -64,6 +71,7 @@ export function Tabs() {
         <PlannedReminders />
         <InBackground>
           <Upcoming />
+          <EarlierMeals />
         </InBackground>
         <IonTabBar slot="bottom">
           {TABS.map(({ tab, label, icon }) => (

@@ -1,12 +1,10 @@
 import { useEffect } from "react";
 import { usePhase } from "./currentTest";
 import { useDietSources } from "./diet";
-import { useEatenBefore } from "./meals";
 import { adviceOutline } from "./report/advice";
 
 /** Keeps ready what the slowest screens behind Home need, so that each opens in one drawing. */
 export function useUpcoming() {
-  useEatenBefore();
   const { report, foods } = useDietSources();
   const isAdvised = usePhase().report !== undefined;
   useEffect(() => {
