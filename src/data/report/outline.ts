@@ -1,9 +1,11 @@
 import type { FoodContext } from "../food/types";
 import type { Report } from "../schema/report";
+import { RATINGS } from "../schema/vocabulary";
 import { ADVICE_METHOD } from "../text/advice";
 import { fullDate } from "../text/dates";
 import { IAUC_EXPLAINED, iaucUnit, ratingLimits } from "../text/findings";
 import { followUpText } from "../text/followUps";
+import { RATING_LABELS } from "../text/meals";
 import { CALCULATION, COUNTING, followUpMethod, INCLUSION, LIMITS, SENSOR_FIGURES } from "../text/method";
 import { APP_NAME, DISCLAIMER } from "../text/notices";
 import { followUpsOf, NOTE_WINDOW_DAYS } from "../therapy/followUps";
@@ -29,7 +31,9 @@ function followUpOutline({ history, unusualDays, diary, unit }: Report) {
 }
 
 function methodOutline({ unit, diary, glucose }: Report) {
-  const limits = Object.entries(ratingLimits(unit)).map(([rating, limit]) => `${rating} ${limit}`);
+  const limits = RATINGS.map(
+    (rating) => `${RATING_LABELS[rating].toLowerCase()} (${rating}) ${ratingLimits(unit)[rating]}`,
+  );
   const topics = [
     diary && { name: "Days", text: COUNTING },
     { name: "Ratings", text: `By iAUC in ${iaucUnit(unit)}: ${limits.join(", ")}. ${IAUC_EXPLAINED}` },

@@ -124,7 +124,7 @@ export const ADVICE_METHOD =
   "Entries within 30 minutes of a first bite are one meal; water, black coffee and medicines are none. A model " +
   "forecasts a meal's rise from its estimated carbohydrate and the patient's rated meals. A steady meal has a chance " +
   "of a large rise of at most 10%, and a swap a chance of 70% or more of rising less. A food in " +
-  `${MEALS_FOR_A_TIP} or more green meals is one to prefer if the model agrees; one that brought much of the ` +
-  `carbohydrate to ${MEALS_FOR_A_TIP} or more red meals is one to limit. Allergens, foods against the diet, alcohol, ` +
-  "sweets, sugary drinks, caffeine and medicines are never suggested. The food table's names and allergens are " +
-  "model-labelled and can be wrong; its nutrients are from USDA.";
+  `${MEALS_FOR_A_TIP} or more meals with a small rise is one to prefer if the model agrees; one that brought much of ` +
+  `the carbohydrate to ${MEALS_FOR_A_TIP} or more with a large rise is one to limit. Allergens, foods against the diet, ` +
+  "alcohol, sweets, sugary drinks, caffeine and medicines are never suggested. The food table's names and allergens " +
+  "are model-labelled and can be wrong; its nutrients are from USDA.";

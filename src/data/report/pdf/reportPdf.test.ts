@@ -188,7 +188,9 @@ describe("the ranked meals and the method", () => {
 
   test("name the colours, the limits as the app's own, and the source", async () => {
     const { text } = await readPdf(reportOn(diary));
-    expect(text).toMatch(/green below 2000, amber 2000 to below 4000, red 4000 or more/);
+    expect(text).toContain(
+      "small rise (green) below 2000, medium rise (amber) 2000 to below 4000, large rise (red) 4000 or more",
+    );
     expect(text).toMatch(/app's own.*Brouns et al\. 2005/);
   });
 });
