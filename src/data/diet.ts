@@ -3,22 +3,11 @@ import { useFoodContext } from "./foods";
 import { usePatient } from "./patient";
 import { myDiet, type DietItem } from "./report/myDiet";
 import { useReport } from "./reports";
-import type { Database } from "./store/database";
-import { loadFoodContext } from "./store/foodContext";
-import { allEntries, entryById } from "./store/queries";
+import { allEntries } from "./store/queries";
 import { currentDb } from "./store/session";
 import { sharedQuery } from "./store/sharedQuery";
 import { save } from "./store/write";
 import type { Marks } from "./therapy/diet/marks";
-
-export async function loadDietSources(db: Database, reportId: string) {
-  const [report, foods, marks] = await Promise.all([
-    entryById(db, "report", reportId),
-    loadFoodContext(db),
-    allEntries(db, "recommendation"),
-  ]);
-  return { report, foods, marks };
-}
 
 const useMarks = sharedQuery((db) => allEntries(db, "recommendation"));
 

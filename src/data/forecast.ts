@@ -1,6 +1,6 @@
 import { useHasSettled } from "./background";
 import { usePhase } from "./currentTest";
-import { loadDietSources } from "./diet";
+import { useDietSources } from "./diet";
 import type { Meal, MealItem } from "./schema/diary";
 import type { RatedMeal } from "./schema/report";
 import { loadEvidence } from "./store/assessment";
@@ -34,20 +34,19 @@ async function latestRatedMeals(db: Database, nowMs: number) {
  * costs one prediction. Null during a test: a forecast would change what is eaten.
  */
 export function useForecaster() {
-  const reportId = usePhase().report?.id;
+  const isAdvised = usePhase().report !== undefined;
+  const { report, foods, marks } = useDietSources();
   const hasSettled = useHasSettled();
   return useQuery(
     async (db) => {
-      if (reportId === undefined) return null;
-      if (!hasSettled) return undefined;
-      const { report, foods, marks } = await loadDietSources(db, reportId);
-      if (!report) return null;
+      if (!isAdvised) return null;
+      if (!hasSettled || !report || !foods || !marks) return undefined;
       const learnt = learn([], await latestRatedMeals(db, Date.now()), foods);
       const marksOf = marksAmong(marks);
       const isDismissed = (items: readonly MealItem[]) => marksOf([dishMarkId("meal", items)]).dismissed;
       const options = swapOptions(learnt, safeToday(report, foods), isDismissed);
       return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, options) };
     },
-    [reportId, hasSettled],
+    [isAdvised, hasSettled, report, foods, marks],
   );
 }

@@ -1,12 +1,13 @@
 import { readClock } from "../clock";
-import { loadDietSources } from "../diet";
 import { intakeId } from "../medicines";
 import { myDiet } from "../report/myDiet";
 import { storeReport } from "../reports";
 import type { History } from "../schema/history";
 import type { DataOf, Kind } from "../schema/records";
 import type { Database } from "../store/database";
+import { loadFoodContext } from "../store/foodContext";
 import { storeImport } from "../store/importedReadings";
+import { entryById } from "../store/queries";
 import { HABITS } from "../text/habits";
 import { CONSENT_VERSION } from "../text/notices";
 import { TEST_DAYS } from "../therapy/phase";
@@ -63,7 +64,7 @@ export async function fillSample(db: Database) {
       nowMs: instantOfWallClock(`${adviceFrom}T09:00`, zone),
     });
 
-    const { report, foods } = await loadDietSources(db, firstId!);
+    const [report, foods] = await Promise.all([entryById(db, "report", firstId!), loadFoodContext(db)]);
     const [first, second] = myDiet(report!, foods, []).changes;
     const habit = (id: string) => ({ ...HABITS.find((one) => one.id === id)!, foods: [] });
     const weeks = sampleWeeks(adviceFrom, [first!, habit("walk"), habit("waking-time"), second!]);
