@@ -26,6 +26,16 @@ test.each([
   expect(daysBetween(date, next)).toBe(1);
 });
 
+test.each([
+  ["Europe/Berlin", "2026-03-29T01:00Z", "01:59", "03:00"],
+  ["America/New_York", "2026-11-01T06:00Z", "01:59", "01:00"],
+  ["Africa/Cairo", "2026-04-23T22:00Z", "23:59", "01:00"],
+  ["Asia/Jerusalem", "2026-03-27T00:00Z", "01:59", "03:00"],
+])("in %s, the clock changes at %s to the minute", (zone, instant, before, after) => {
+  const shown = [-60_000, 0].map((offsetMs) => wallClock(Date.parse(instant) + offsetMs, zone).slice(11));
+  expect(shown).toEqual([before, after]);
+});
+
 test("a time that the clock change omits moves forward", () => {
   expect(wallClock(instantOfWallClock("2026-03-29T02:30", "Europe/Berlin"), "Europe/Berlin")).toBe("2026-03-29T03:30");
 });
