@@ -24,6 +24,7 @@
 }
 
 .day-tally .day-mark {
+  display: block;
   width: calc(100% - 2px);
 }
 
