@@ -61,7 +61,7 @@ test("90, 120, 110, 100 and 95 mg/dL rate a meal green with an iAUC of 1875", as
   await expect(porridge).toContainText("Small rise");
   await expect(porridge).toContainText("iAUC 1875 mg/dL·min");
   await phone.tap("Method");
-  await expect(phone.text("green below 2000")).toBeVisible();
+  await expect(phone.text("small rise (green) below 2000")).toBeVisible();
 });
 
 test("two meals 60 minutes apart are both not evaluable, until one is deleted", async ({ phone }) => {
