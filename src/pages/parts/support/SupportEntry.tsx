@@ -5,7 +5,17 @@ import { useHasThread, useUnreadReplyCount } from "../../../data/support";
 import { counted } from "../../../data/text/words";
 import { List, Row } from "../ui/Group";
 
-const linkTo = (address: string) => <a href={`mailto:${address}`}>{address}</a>;
+/** With large text an address takes two lines, and parts at its @. */
+function linkTo(address: string) {
+  const at = address.lastIndexOf("@");
+  return (
+    <a href={`mailto:${address}`} aria-label={address}>
+      {address.slice(0, at)}
+      <wbr />
+      {address.slice(at)}
+    </a>
+  );
+}
 
 export function SupportAddress() {
   const address = useServerInfo()?.supportEmail;
