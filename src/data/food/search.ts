@@ -1,3 +1,4 @@
+import { remember } from "../time/remember";
 import { foodKey } from "./foodName";
 import { FOOD_NAMES, withoutTypo } from "./lexicon";
 import { isAmountWord } from "./portions";
@@ -40,12 +41,8 @@ function penaltyFor(typed: string, word: string) {
 }
 
 function remembered(typed: string) {
-  const known = new Map<string, number>();
-  return (word: string) => {
-    if (typed[0] !== word[0]) return Infinity;
-    if (!known.has(word)) known.set(word, penaltyFor(typed, word));
-    return known.get(word)!;
-  };
+  const penaltyOf = remember((word: string) => penaltyFor(typed, word));
+  return (word: string) => (typed[0] === word[0] ? penaltyOf(word) : Infinity);
 }
 
 /** Those that hold every typed word, best first. Equals keep their order. */

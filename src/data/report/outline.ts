@@ -31,9 +31,8 @@ function followUpOutline({ history, unusualDays, diary, unit }: Report) {
 }
 
 function methodOutline({ unit, diary, glucose }: Report) {
-  const limits = RATINGS.map(
-    (rating) => `${RATING_LABELS[rating].toLowerCase()} (${rating}) ${ratingLimits(unit)[rating]}`,
-  );
+  const ranges = ratingLimits(unit);
+  const limits = RATINGS.map((rating) => `${RATING_LABELS[rating].toLowerCase()} (${rating}) ${ranges[rating]}`);
   const topics = [
     diary && { name: "Days", text: COUNTING },
     { name: "Ratings", text: `By iAUC in ${iaucUnit(unit)}: ${limits.join(", ")}. ${IAUC_EXPLAINED}` },
