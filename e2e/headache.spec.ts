@@ -106,6 +106,14 @@ test("the weekly answer fills unknown days only, and can be undone", async ({ ph
   await expect(phone.text("free of headache?")).toHaveCount(0);
 });
 
+test("the weekly question waits until a note for the doctor has been put away", async ({ phone, server }) => {
+  await openOn(phone, await seedPatient(server, 9, [], { doctorDiagnosis: false }), 9);
+  await expect(phone.text("Please see your doctor about this")).toBeVisible();
+  await expect(phone.text("free of headache?")).toHaveCount(0);
+  await phone.tap("Got it");
+  await expect(phone.text("Was last week free of headache?")).toBeVisible();
+});
+
 test("an offline phone's weekly answer drops no headache or medicine of another", async ({
   phone,
   anotherPhone,

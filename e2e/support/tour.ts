@@ -177,6 +177,8 @@ async function results(phone: Phone, look: Look) {
   await phone.tap("Back");
   await phone.setClock(`${day(15)}T11:00`);
   await phone.goTo("Home");
+  await phone.tap("Got it");
+  await phone.text("free of headache?").waitFor();
   await look("home-week");
   await phone.tap("Pick a change");
   await look("week-pick");

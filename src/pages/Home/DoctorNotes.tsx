@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { acknowledgeNotes, declineInvitation, useDoctorNotes, useIsInvitedToHistory } from "../../data/doctorNotes";
 import { useUnclearAllergies } from "../../data/foods";
 import { usePatient } from "../../data/patient";
@@ -27,15 +28,22 @@ function Invitation() {
   );
 }
 
-/** At most one notice: the invitation waits while there is something to tell the doctor. */
-export function DoctorNotes() {
+/** At most one notice: `children` and the invitation wait while there is something to tell the doctor. */
+export function DoctorNotes({ children }: { children: ReactNode }) {
   const { unit } = usePatient();
   const notes = useDoctorNotes();
   const isInvited = useIsInvitedToHistory();
   const attempt = useAttempt();
   const toast = useToast();
   if (!notes) return null;
-  if (notes.length === 0) return isInvited && <Invitation />;
+  if (notes.length === 0) {
+    return (
+      <>
+        {children}
+        {isInvited && <Invitation />}
+      </>
+    );
+  }
 
   const putAway = async () => toast("Put away. Your report still says it.", { undo: await acknowledgeNotes(notes) });
   return (

@@ -27,12 +27,12 @@ export function HomePage() {
       {/* All this waits for the next step, so that it never moves under a finger. */}
       {hasNextStep && (
         <>
-          <HeadacheBlock date={today} title="How is your head?">
-            <WeekQuestion />
-          </HeadacheBlock>
+          <HeadacheBlock date={today} title="How is your head?" />
           <Below>
             <AllergyNote />
-            <DoctorNotes />
+            <DoctorNotes>
+              <WeekQuestion />
+            </DoctorNotes>
             <RefusalNote />
             <List>
               {(progress?.device === "sensor" || progress?.device === "meter") && (

@@ -3,7 +3,7 @@ import { dayAndMonth } from "../../data/text/dates";
 import { counted, plural } from "../../data/text/words";
 import { useAttempt, useToast } from "../parts/shell/feedback";
 import { Button } from "../parts/ui/Button";
-import { Cell } from "../parts/ui/Group";
+import { Cell, Group } from "../parts/ui/Group";
 
 export function WeekQuestion() {
   const week = useOpenWeek();
@@ -17,21 +17,23 @@ export function WeekQuestion() {
   const sayNo = async () =>
     toast("They stay unknown. The Diary's calendar can fill them in.", { undo: await leaveWeekOpen(week) });
   return (
-    <Cell>
-      <div>
-        <p>{dates.length === 7 ? "Was last week free of headache?" : "Were the other days free of headache?"}</p>
-        <p className="detail">
-          {days} from {dayAndMonth(from)} to {dayAndMonth(to)} {plural(dates.length, "has", "have")} no answer.
-        </p>
-      </div>
-      <div className="side-by-side">
-        <Button kind="secondary" onClick={() => attempt(sayYes())}>
-          Yes, all free
-        </Button>
-        <Button kind="secondary" onClick={() => attempt(sayNo())}>
-          No, or not sure
-        </Button>
-      </div>
-    </Cell>
+    <Group>
+      <Cell>
+        <div>
+          <p>{dates.length === 7 ? "Was last week free of headache?" : "Were the other days free of headache?"}</p>
+          <p className="detail">
+            {days} from {dayAndMonth(from)} to {dayAndMonth(to)} {plural(dates.length, "has", "have")} no answer.
+          </p>
+        </div>
+        <div className="side-by-side">
+          <Button kind="secondary" onClick={() => attempt(sayYes())}>
+            Yes, all free
+          </Button>
+          <Button kind="secondary" onClick={() => attempt(sayNo())}>
+            No, or not sure
+          </Button>
+        </div>
+      </Cell>
+    </Group>
   );
 }
