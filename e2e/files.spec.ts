@@ -82,6 +82,17 @@ test("after undoing the first of two overlapping imports, its days are gone and 
   await phone.closeSheet("Import 576 readings");
 });
 
+test("an undone import takes its unit with it", async ({ phone }) => {
+  await phone.importFile(`time,glucose (mmol/L)\n${day(2)} 08:00,5.3`);
+  await phone.tap("Add reading");
+  await expect(phone.page.getByRole("radio", { name: "mmol/L" })).toBeChecked();
+  await phone.closeSheet("Close");
+  await phone.tap("Undo the import of 2 Mar 2027");
+  await phone.answer("Undo import");
+  await phone.tap("Add reading");
+  await expect(phone.page.getByRole("radio", { name: "mg/dL" })).toBeChecked();
+});
+
 test("a file's only news, a Low, reaches the doctor's note, and a low reading in the future does not", async ({
   phone,
 }) => {

@@ -2,15 +2,15 @@ import { readClock } from "./clock";
 import { openInWorker } from "./device/readFile";
 import type { Period, TakenFile } from "./import/period";
 import type { OnProgress, ReadOptions } from "./import/result";
-import { adoptUnit } from "./patient";
 import { loadEvidence } from "./store/assessment";
 import type { Database } from "./store/database";
-import { newOffScaleDays, removeImport, sortOutKnown, storeImport, type FreshReading } from "./store/importedReadings";
+import { removeImport, sortOutKnown, storeImport, type FreshReading } from "./store/importedReadings";
+import { newOffScaleSpans } from "./store/offScaleMarks";
 import { allEntries } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { readingSpan, WINDOW_MIN } from "./therapy/rating";
 import { assessEvidence } from "./therapy/results/assessDiary";
-import { MINUTE_MS } from "./time/calendar";
+import { dateOf, MINUTE_MS } from "./time/calendar";
 
 /** An hour of a sensor's readings. Fewer beside an earlier file's are the edges of a gap being filled. */
 const OVERLAP_FROM_READINGS = 12;
@@ -35,7 +35,7 @@ async function effectOnMeals(db: Database, { samples }: TakenFile, fresh: FreshR
 async function previewOf(db: Database, file: TakenFile, fileZone: string) {
   const { nowMs, zone } = readClock();
   const { fresh, alreadyStored, deletedEarlier, besideImported } = await sortOutKnown(db, file.samples);
-  const newDays = await newOffScaleDays(db, file.offScaleDays);
+  const newSpans = await newOffScaleSpans(db, file.offScale);
   return {
     ...file,
     ...(await effectOnMeals(db, file, fresh, nowMs)),
@@ -46,7 +46,7 @@ async function previewOf(db: Database, file: TakenFile, fileZone: string) {
     // The same readings in another zone are no duplicates, and two series in one would flatten every curve.
     mixesWithEarlier: besideImported >= Math.max(OVERLAP_FROM_READINGS, alreadyStored),
     newCount: fresh.length,
-    newOffScaleDayCount: new Set(newDays.map(({ date }) => date)).size,
+    newOffScaleDayCount: new Set(newSpans.map(({ firstAt }) => dateOf(Date.parse(firstAt), zone))).size,
     duplicateCount: file.duplicates + alreadyStored,
     deletedEarlier,
   };
@@ -71,13 +71,8 @@ export type OpenFile = ReturnType<typeof openGlucoseFile>;
 export type ImportStep = Awaited<ReturnType<OpenFile["preview"]>>;
 
 /** Returns the number of readings added. */
-export function confirmImport(preview: Preview, onProgress: OnProgress) {
-  const db = currentDb();
-  return db.atomically(async () => {
-    await adoptUnit(db, preview.unit);
-    return storeImport(db, preview, onProgress);
-  });
-}
+export const confirmImport = (preview: Preview, onProgress: OnProgress) =>
+  storeImport(currentDb(), preview, onProgress);
 
 export const undoImport = (id: string) => removeImport(currentDb(), id);
 

@@ -3,7 +3,7 @@ import { readClock } from "./clock";
 import type { Answers, HistoryDraft } from "./schema/history";
 import type { Unit } from "./schema/units";
 import type { Database } from "./store/database";
-import { reportSummaries } from "./store/queries";
+import { reportSummaries, unitInUse } from "./store/queries";
 import { currentDb, session, useQuery } from "./store/session";
 import { remove, saveSingle } from "./store/write";
 import { CONSENT_VERSION } from "./text/notices";
@@ -15,7 +15,7 @@ export async function loadPatient(db: Database) {
     db.single("consent"),
     db.single("history"),
     db.single("testStart"),
-    db.single("unit"),
+    unitInUse(db),
     db.single("measuring"),
     reportSummaries(db),
     db.single("programme"),
@@ -31,7 +31,7 @@ export async function loadPatient(db: Database) {
     hasConsented: consent !== null && consent.wordingVersion >= CONSENT_VERSION,
     history,
     testStart,
-    unit: unit?.unit ?? "mgdl",
+    unit: unit ?? "mgdl",
     device: measuring?.device,
     strips: measuring?.strips,
     reports,
@@ -59,7 +59,7 @@ export const giveConsent = () =>
 
 export const setUnit = (unit: Unit) => saveSingle(currentDb(), "unit", { unit });
 
-/** Until the patient has chosen a unit, the first one that they use is it. */
+/** Until the patient has chosen a unit, the first one that they type is it. */
 export async function adoptUnit(db: Database, unit: Unit) {
   if (!(await db.single("unit"))) await saveSingle(db, "unit", { unit });
 }

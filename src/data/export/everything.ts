@@ -1,7 +1,7 @@
 import { KINDS, rulesOf, type ExportKey, type SingleKind } from "../schema/kinds";
 import type { DataOf, Kind } from "../schema/records";
 import { toEntries, type Database, type Entry } from "../store/database";
-import { allEntries } from "../store/queries";
+import { allEntries, unitInUse } from "../store/queries";
 import { toInstant } from "../time/calendar";
 
 const EXPORT_VERSION = 2;
@@ -28,7 +28,7 @@ export async function loadEverything(db: Database, email: string | null, nowMs: 
     email,
     ...records,
     supportMessages: await db.supportMessages.orderBy("sentAt").toArray(),
-    unit: records.unit?.unit ?? null,
+    unit: (await unitInUse(db)) ?? null,
     meals: records.meals.sort((a, b) => a.eatenAt.localeCompare(b.eatenAt)),
   };
 }

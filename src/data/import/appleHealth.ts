@@ -4,7 +4,7 @@ import { remember } from "../time/remember";
 import { unreadableTime, type Entry } from "./entries";
 import { refuseTooManyRows, refuseTooManySources } from "./limits";
 import { quote, Refusal, shown } from "./refusal";
-import type { ReadOptions, SkippedRow, Source } from "./result";
+import type { SkippedRow, Source } from "./result";
 import { instantFinder, toSamples, withoutDuplicates } from "./samples";
 import { timestampParser } from "./timestamps";
 import { parseValue, unitIn } from "./values";
@@ -23,8 +23,8 @@ export const isAppleHealth = (start: string) => /<(!DOCTYPE )?HealthData\b/.test
 interface Series {
   unit: Unit;
   samples: Sample[];
-  /** Values outside the range. Which day they mark depends on the zone, which may change. */
-  offScale: Entry[];
+  /** Records whose value is no reading. */
+  unusable: Entry[];
   skipped: SkippedRow[];
 }
 
@@ -79,7 +79,7 @@ export function appleHealthReader() {
     for (const [, name = "", text = ""] of tag.matchAll(ATTRIBUTE)) attributes[name] ??= text;
     const { sourceName = "", unit: unitText = "", startDate: timeText = "", value: valueText = "" } = attributes;
     const unit = unitNamed(unitText);
-    const series = sources.get(sourceName) ?? { unit: unit ?? "mgdl", samples: [], offScale: [], skipped: [] };
+    const series = sources.get(sourceName) ?? { unit: unit ?? "mgdl", samples: [], unusable: [], skipped: [] };
     refuseTooManySources(sources.set(sourceName, series).size);
 
     const time = parseTime(timeText);
@@ -100,7 +100,7 @@ export function appleHealthReader() {
       };
       const valueMgdl = toMgdl(amount ?? NaN, unit);
       if (isInRange(valueMgdl)) series.samples.push({ atMs: instantsOf(entry)[0] ?? NaN, valueMgdl });
-      else series.offScale.push(entry);
+      else series.unusable.push(entry);
     }
   });
 
@@ -110,17 +110,17 @@ export function appleHealthReader() {
       throw new Refusal(
         "This Apple Health export has no glucose readings. Allow your sensor's app to write blood glucose to Health, or export a file from that app.",
       );
-    return (options: ReadOptions) => [...sources].map(([name, series]) => toSource(name, series, options));
+    return () => [...sources].map(([name, series]) => toSource(name, series));
   }
   return { push: (chunk: string) => scanner.push(chunk), finish };
 }
 
-function toSource(escapedName: string, series: Series, { zone }: ReadOptions): Source {
+function toSource(escapedName: string, series: Series): Source {
   const name = escapedName.replace(/&(\w+);/g, (entity, word: string) => ENTITIES[word] ?? entity);
   const { unit } = series;
   const samples = withoutDuplicates(series.samples);
-  const offScale = toSamples(series.offScale, { zone, dateOrder: "ymd", clock: "local", unit });
-  const skipped = series.skipped.concat(offScale.skipped).sort((a, b) => a.line - b.line);
+  const unusable = toSamples(series.unusable, { zone: "UTC", dateOrder: "ymd", clock: "local", unit });
+  const skipped = series.skipped.concat(unusable.skipped).sort((a, b) => a.line - b.line);
   if (samples.length === 0) {
     const message = `This file has no usable glucose readings. Line ${skipped[0]?.line}: ${skipped[0]?.reason}`;
     return { name, result: { status: "refused", message } };
@@ -136,7 +136,7 @@ function toSource(escapedName: string, series: Series, { zone }: ReadOptions): S
       duplicates: series.samples.length - samples.length,
       skipped,
       otherRows: 0,
-      offScaleDays: offScale.offScaleDays,
+      offScale: unusable.offScale,
     },
   };
 }

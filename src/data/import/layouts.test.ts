@@ -76,10 +76,18 @@ describe("a Clarity file", () => {
     ["Niedrig", "Hoch"],
     ["低", "高"],
     ["Below 40", "Above 400"],
-  ])("tells %s from %s and notes their days", (low, high) => {
-    const { offScaleDays, skipped } = read(file(low, 62, 380, high, high, 390));
-    expect(offScaleDays).toEqual({ low: ["2026-03-13"], high: ["2026-03-16", "2026-03-17"] });
+  ])("tells %s from %s and keeps their times", (low, high) => {
+    const { offScale, skipped } = read(file(low, 62, 380, high, high, 390));
+    expect(offScale).toEqual([
+      { side: "low", atMs: Date.UTC(2026, 2, 13, 8) },
+      { side: "high", atMs: Date.UTC(2026, 2, 16, 8) },
+      { side: "high", atMs: Date.UTC(2026, 2, 17, 8) },
+    ]);
     expect(skipped[0]).toEqual({ line: 5, reason: `“${low}” is too low for the device to measure.` });
+  });
+
+  it("takes no error for a Low, even between low readings", () => {
+    expect(read(file(60, "Sensor Error", 58, "E-3", 55, 5, 60, 120, "paused", 125)).offScale).toEqual([]);
   });
 });
 
@@ -88,9 +96,18 @@ describe("a Nightscout file", () => {
     `"2026-03-13T09:0${minute}:00.000+0100",${Date.UTC(2026, 2, 13, 8, minute)},${value},"Flat","${device}"`;
 
   it("needs no header or unit, keeps its uploaders together, and takes no error code for a low", () => {
-    const lines = [row(0, 95, "xDrip-DexcomG5"), row(1, 5, "xDrip-DexcomG5"), row(5, 99, "xDrip-DexcomG5 Backfill")];
+    const lines = [
+      row(0, 95, "xDrip-DexcomG5"),
+      row(1, 5, "xDrip-DexcomG5"),
+      row(2, 38, "xDrip-DexcomG5"),
+      row(5, 99, "xDrip-DexcomG5 Backfill"),
+    ];
     expect(readings(lines)).toEqual(["2026-03-13T08:00 95", "2026-03-13T08:05 99"]);
-    expect(read(lines)).toMatchObject({ layoutName: "Nightscout", skipped: [{ line: 2 }], offScaleDays: { low: [] } });
+    expect(read(lines)).toMatchObject({
+      layoutName: "Nightscout",
+      skipped: [{ line: 2 }, { reason: "“38” is an error code of the sensor." }],
+      offScale: [],
+    });
   });
 });
 

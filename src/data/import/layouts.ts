@@ -18,9 +18,7 @@ export interface Layout {
   sourceColumn?: number;
   /** A reading leaves the cell after its value empty, so digits there are decimals that a comma split off. */
   nextCellIsEmpty?: boolean;
-  /** The only words among the values are Low and High, in some language. */
-  wordsAreOffScale?: boolean;
-  /** Small numbers are a sensor's error codes, and no low glucose. */
+  /** The values are a sensor's as it sent them, so those below its scale are error codes. */
   hasErrorCodes?: boolean;
   /** Times are in UTC, and a zone column only says where the phone was. */
   timesAreUtc?: boolean;
@@ -112,7 +110,6 @@ function clarity({ header, columns, examples }: Frame): Layout | undefined {
     valueColumn: (cells) => (typeOf(cells) === readingType ? value.index : undefined),
     unitOf: () => unit,
     nextCellIsEmpty: isUnedited,
-    wordsAreOffScale: true,
   };
 }
 

@@ -21,11 +21,14 @@ const take = (period, testStart) => {
 test("the test's period begins at midnight by the patient's clock, and nothing in the future is taken", () => {
   expect(take("test", "2027-03-02")).toMatchObject({
     values: [91, 92],
-    offScaleDays: { low: [], high: ["2027-03-03"] },
+    offScale: [{ side: "high" }],
     futureSamples: [{ valueMgdl: 45 }],
     choice: { testCount: 2, allCount: 3 },
   });
-  expect(take("all", "2027-03-02")).toMatchObject({ values: [90, 91, 92], offScaleDays: { low: ["2027-03-01"] } });
+  expect(take("all", "2027-03-02")).toMatchObject({
+    values: [90, 91, 92],
+    offScale: [{ side: "low" }, { side: "high" }],
+  });
 });
 
 test("a file wholly within the test, or wholly before it, is taken whole with no choice", () => {

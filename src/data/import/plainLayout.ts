@@ -3,7 +3,7 @@ import { findUnitColumn, glucoseKindColumns, isGlucoseKind } from "./glucoseColu
 import type { Layout } from "./layouts";
 import { cellAt } from "./rows";
 import { factorOf, parseValue, unitIn } from "./values";
-import { FREE_TEXT, GLUCOSE, NO_READING, OTHER_SUBSTANCE, ROW_KIND, WRITING_APP } from "./words";
+import { FREE_TEXT, GLUCOSE, NO_READING, OTHER_SUBSTANCE, ROW_KIND, SENSOR_AS_SENT, WRITING_APP } from "./words";
 
 /** A column with more different words than this holds notes, not kinds of row. */
 const MAX_KINDS = 30;
@@ -56,7 +56,7 @@ export function plainLayout(frame: Frame, value: Column): Layout {
     unitOf: (cells) => headerUnit ?? rowUnit(cells) ?? (isStoredAsMmol ? "mmol" : undefined),
     factorOf: (cells) => factorOf(headerUnit ? value.name : cellAt(cells, unitColumn)),
     sourceColumn: (unknownKinds ?? columns.find(({ name }) => WRITING_APP.test(name)))?.index,
-    hasErrorCodes: /sgv/i.test(value.name),
+    hasErrorCodes: SENSOR_AS_SENT.test(value.name),
     timesAreUtc: isSamsung,
   };
 }

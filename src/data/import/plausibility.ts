@@ -2,22 +2,22 @@ import { HOUR_MS } from "../time/calendar";
 import type { Entry } from "./entries";
 import { EXPORT_AGAIN, Refusal } from "./refusal";
 import type { ReadFile } from "./result";
+import { SENSOR_FLOOR_MGDL } from "./samples";
 
 /** Fewer rows than this are not a pattern. */
 const PATTERN_ROWS = 10;
 const SAMPLES_PER_INSTANT = 3;
 /** Enough for a pattern that a true file hardly ever shows. */
 const TELLING_ROWS = 3;
-const SENSOR_FLOOR_MGDL = 39;
 
 /** Refuses a file whose rows, taken together, show that it was not understood. */
-export function refuseImplausible(entries: Entry[], { samples, skipped, offScaleDays, unit }: ReadFile) {
+export function refuseImplausible(entries: Entry[], { samples, skipped, offScale, unit }: ReadFile) {
   // Words, bounds and zeros mark a sensor's gaps, and say nothing against the rest.
   const gapLines = new Set(
     entries.filter(({ valueText }) => !/^[^<>≤≥]*[1-9]/.test(valueText)).map(({ line }) => line),
   );
   const misfits = skipped.filter(({ line }) => !gapLines.has(line));
-  const isOnlyOffScale = misfits.length === 0 && offScaleDays.low.length + offScaleDays.high.length > 0;
+  const isOnlyOffScale = misfits.length === 0 && offScale.length > 0;
   if ((samples.length === 0 && !isOnlyOffScale) || misfits.length > Math.max(PATTERN_ROWS, samples.length)) {
     const example = misfits[0] ?? skipped[0];
     const verdict =

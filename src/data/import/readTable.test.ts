@@ -101,18 +101,18 @@ describe("the rows of a file", () => {
   it("may all be Low or High, unless they are numbers in the wrong unit", () => {
     expect(read([HEADER, `${at(0)},Low`, `${at(5)},<40`])).toMatchObject({
       samples: [],
-      offScaleDays: { low: ["2026-03-13"] },
+      offScale: [{ side: "low" }, { side: "low" }],
     });
     expect(refusal([HEADER, `${at(0)},5.4`])).toMatch(/no usable glucose readings/);
   });
 
-  it("give a day to the doctor's note for an off-scale value, and none for a gap", () => {
-    const values = ["LO", "15", "0", "n/a", "100", "paused", "110", ">600", "700"];
+  it("mark a Low or High in words, but no gap, and no number that a device cannot show", () => {
+    const values = ["LO", "10", "0", "n/a", "100", "paused", "110", ">600", "999"];
     const lines = [HEADER, ...values.map((value, index) => `2026-03-1${index}T23:30Z,${value}`)];
-    expect(read(lines, { zone: "Europe/Berlin" }).offScaleDays).toEqual({
-      low: ["2026-03-11", "2026-03-12"],
-      high: ["2026-03-18", "2026-03-19"],
-    });
+    expect(read(lines).offScale).toEqual([
+      { side: "low", atMs: Date.UTC(2026, 2, 10, 23, 30) },
+      { side: "high", atMs: Date.UTC(2026, 2, 17, 23, 30) },
+    ]);
   });
 });
 
@@ -213,7 +213,7 @@ describe("for any input", () => {
       return;
     }
     expect(result.otherRows).toBeGreaterThanOrEqual(0);
-    expect(result.samples.length + Object.values(result.offScaleDays).flat().length).toBeGreaterThan(0);
+    expect(result.samples.length + result.offScale.length).toBeGreaterThan(0);
     for (const { atMs, valueMgdl } of result.samples) {
       expect(Number.isInteger(atMs) && valueMgdl >= 20 && valueMgdl <= 600).toBe(true);
     }

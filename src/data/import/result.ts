@@ -1,6 +1,5 @@
-import type { OffScaleDays } from "../schema/diary";
 import type { Unit } from "../schema/units";
-import type { Sample } from "../schema/vocabulary";
+import type { OffScaleMark, Sample } from "../schema/vocabulary";
 import type { DateOrder } from "./dates";
 
 /** The patient's answers to the questions of a `ReadResult`. Columns are counted from 0. */
@@ -43,7 +42,8 @@ export interface ReadFile {
   skipped: SkippedRow[];
   /** Titles, headers, blank rows, events and unused scans. */
   otherRows: number;
-  offScaleDays: OffScaleDays;
+  /** Sorted by time. */
+  offScale: OffScaleMark[];
 }
 
 export interface ColumnQuestion {

@@ -1,10 +1,11 @@
 import { isInRange, RANGE_LABELS, toMgdl, toTenthsMgdl, type Unit } from "../schema/units";
-import type { Sample } from "../schema/vocabulary";
-import { dateOf, MINUTE_MS } from "../time/calendar";
+import type { OffScaleMark, Sample } from "../schema/vocabulary";
+import { MINUTE_MS } from "../time/calendar";
 import { remember } from "../time/remember";
 import type { DateOrder } from "./dates";
 import { unreadableTime, type Entry } from "./entries";
-import { offScaleSides, type Scale, type Side } from "./offScale";
+import type { Layout } from "./layouts";
+import { offScaleSides } from "./offScale";
 import { quote } from "./refusal";
 import type { Clock, SkippedRow } from "./result";
 import { zoneClock } from "./zoneClock";
@@ -26,20 +27,28 @@ export function instantFinder({ zone, dateOrder, clock }: Timing) {
   };
 }
 
-interface Settings extends Timing, Scale {
+interface Settings extends Timing, Pick<Layout, "hasErrorCodes"> {
   /** For entries that name none. */
   unit: Unit;
 }
 
+/** Such a sensor sends 39 for Low, and smaller numbers for its errors. */
+export const SENSOR_FLOOR_MGDL = 39;
+
 export function toSamples(entries: Entry[], settings: Settings) {
-  const { zone, dateOrder, unit } = settings;
-  const mgdlOf = (entry: Entry | undefined) =>
-    entry?.amount === undefined ? undefined : toMgdl(entry.amount, entry.unit ?? unit);
-  const sideOf = offScaleSides(entries, mgdlOf, settings);
+  const { dateOrder, unit, hasErrorCodes } = settings;
+  // A number that no device shows is an error code or a typing mistake, and says nothing of the glucose.
+  function mgdlOf(entry: Entry | undefined) {
+    const valueMgdl = toMgdl(entry?.amount ?? NaN, entry?.unit ?? unit);
+    return isInRange(valueMgdl) && !(hasErrorCodes && Math.round(valueMgdl) < SENSOR_FLOOR_MGDL)
+      ? valueMgdl
+      : undefined;
+  }
+  const sideOf = offScaleSides(entries, mgdlOf);
   const instantsOf = instantFinder(settings);
   const found: Sample[] = [];
   const skipped: SkippedRow[] = [];
-  const days = { low: new Set<string>(), high: new Set<string>() };
+  const offScale: OffScaleMark[] = [];
 
   for (const entry of entries) {
     const { line, timeText, date, clockMs } = entry;
@@ -52,9 +61,9 @@ export function toSamples(entries: Entry[], settings: Settings) {
     const atMs = instants[0] ?? wallMs;
     const valueMgdl = mgdlOf(entry);
 
-    if (valueMgdl === undefined || !isInRange(valueMgdl)) {
+    if (valueMgdl === undefined) {
       const side = sideOf(entry);
-      if (side) days[side].add(instants.length === 0 ? dateOf(wallMs, "UTC") : dateOf(atMs, zone));
+      if (side && instants.length > 0) offScale.push({ atMs, side });
       skipped.push({ line, reason: unusableValue(entry, side, entry.unit ?? unit) });
     } else if (instants.length === 1) found.push({ atMs, valueMgdl });
     else {
@@ -64,12 +73,16 @@ export function toSamples(entries: Entry[], settings: Settings) {
   }
 
   const samples = withoutDuplicates(found);
-  const offScaleDays = { low: [...days.low].sort(), high: [...days.high].sort() };
-  return { samples, duplicates: found.length - samples.length, skipped, offScaleDays };
+  offScale.sort((a, b) => a.atMs - b.atMs);
+  return { samples, duplicates: found.length - samples.length, skipped, offScale };
 }
 
-function unusableValue({ valueText, amount }: Entry, side: Side | undefined, unit: Unit) {
-  if (amount !== undefined) return `${quote(valueText)} is outside ${RANGE_LABELS[unit]}.`;
+function unusableValue({ valueText, amount }: Entry, side: OffScaleMark["side"] | undefined, unit: Unit) {
+  if (amount !== undefined) {
+    return isInRange(toMgdl(amount, unit))
+      ? `${quote(valueText)} is an error code of the sensor.`
+      : `${quote(valueText)} is outside ${RANGE_LABELS[unit]}.`;
+  }
   if (side) return `${quote(valueText)} is too ${side} for the device to measure.`;
   return valueText ? `${quote(valueText)} is not a glucose value.` : "The value is missing.";
 }

@@ -7,6 +7,9 @@ export const GLUCOSE =
 
 export const SENSOR = /cgm|sensor|sgv/i;
 
+/** As Nightscout and xDrip name the sensor's column. */
+export const SENSOR_AS_SENT = /sgv|udt_cgms/i;
+
 export const ANY_VALUE = /^(value|reading|result|measurement|level|(mess)?wert|val(eu|o)re?)$/i;
 
 export const OTHER_SUBSTANCE =
@@ -32,6 +35,13 @@ export const FREE_TEXT = /not[aei]|comment|remark|bemerk|descr|food|meal/i;
 
 /** Kinds of row that have a glucose value and are no reading. */
 export const NO_READING = /[ck]alibr|alert|alarm|target|average/i;
+
+export const LOW = /^([<≤]|(low?|niedrig|bas|(nivel )?bajo|basso|baixo|laag|låg|lav|matala|niski)$)/i;
+
+export const HIGH = /^([>≥]|(hi(gh)?|hoch|haut|élevé|(nivel )?alto|hoog|hög|høy|høj|korkea|wysoki)$)/i;
+
+/** What a device or a spreadsheet writes for a reading that failed. */
+export const NO_VALUE = /^(#|e-?\d|(n\/?an?|null|none)$)|err|fehl|fault|signal/i;
 
 /** The header of a column that names the app which wrote a row to a health store. */
 export const WRITING_APP = /^(source.?name|sources|pkg_name)$/i;

@@ -57,7 +57,7 @@ export async function fillSample(db: Database) {
       storeSampleLessons(db, start, zone),
       storeSampleThread(db, start, zone),
     ]);
-    await storeImport(db, { samples, offScaleDays: { low: [], high: [] } });
+    await storeImport(db, { samples });
     const firstId = await storeReport(db, {
       zone,
       today: adviceFrom,

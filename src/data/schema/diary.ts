@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { calendarDate, count, filledText, instant, list, text, timeZone, valueMgdl } from "./fields";
-import { MAX_SPANS } from "./protocol";
+import { MAX_OFF_SCALE_SPANS, MAX_SPANS } from "./protocol";
+import { UNITS } from "./units";
 import { MEAL_TYPES } from "./vocabulary";
 
 /** Where an entry was made. It keeps that place's day and clock time. One without follows the phone's zone. */
@@ -44,9 +45,13 @@ export type Reading = z.infer<typeof readingSchema>;
 /** Over 27 years. */
 export const MAX_DAYS = 10_000;
 
-/** Days on which a file said Low or High, or held a value outside the accepted range. */
+/** Days on which a file said Low or High. */
 export const offScaleDaysSchema = z.object({ low: list(calendarDate, MAX_DAYS), high: list(calendarDate, MAX_DAYS) });
 export type OffScaleDays = z.infer<typeof offScaleDaysSchema>;
+
+/** From the first to the last of a run of Low or High. For a single one, both are the same. */
+const offScaleSpanSchema = z.object({ side: z.enum(["low", "high"]), firstAt: instant, lastAt: instant });
+export type OffScaleSpan = z.infer<typeof offScaleSpanSchema>;
 
 export const importSchema = z.object({
   importedAt: instant,
@@ -54,8 +59,12 @@ export const importSchema = z.object({
   lastAt: instant,
   /** The stretches between the two in which it added readings. */
   spans: list(z.object({ firstAt: instant, lastAt: instant }), MAX_SPANS).optional(),
-  /** Zero if its only news was a day off the scale. */
+  /** Zero if its only news was a Low or a High. */
   readingCount: count,
   offScaleDays: offScaleDaysSchema,
+  /** In time order. Imports made before 0.3.0 have only the days, and a longer history only the latest runs. */
+  offScaleSpans: list(offScaleSpanSchema, MAX_OFF_SCALE_SPANS).optional(),
+  /** The unit of the file. */
+  unit: z.enum(UNITS).optional(),
   zone,
 });

@@ -10,6 +10,9 @@ export const LACKS_ALL = "all";
 /** The most stretches of readings that an import records. */
 export const MAX_SPANS = 100;
 
+/** The most runs of Low or High that an import records. */
+export const MAX_OFF_SCALE_SPANS = 1000;
+
 export const LOWEST_STAMP = "1970-01-01T00:00:00.000Z";
 
 /** 401: the token belonged to an account that has been deleted. */

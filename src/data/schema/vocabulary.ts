@@ -21,6 +21,12 @@ export interface SourcedSample extends Sample {
   source: "manual" | "import";
 }
 
+/** A file's Low or High: glucose was beyond what the device can measure. */
+export interface OffScaleMark {
+  atMs: number;
+  side: "low" | "high";
+}
+
 export const toSample = ({ takenAt, valueMgdl }: { takenAt: string; valueMgdl: number }): Sample => ({
   atMs: Date.parse(takenAt),
   valueMgdl,

@@ -12,7 +12,7 @@ import { save, saveSingle } from "./write";
 test("a sensor's low keeps its day after a journey west", async () => {
   const db = newDatabase();
   const samples = [{ atMs: Date.parse("2026-03-05T03:00+01:00"), valueMgdl: 45 }];
-  await storeImport(db, { samples, offScaleDays: { low: [], high: [] }, zone: "Europe/Berlin" });
+  await storeImport(db, { samples, zone: "Europe/Berlin" });
   expect((await loadUnusualDays(db, "2026-03-02", "America/New_York")).low).toEqual(["2026-03-05"]);
 });
 

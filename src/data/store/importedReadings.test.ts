@@ -2,9 +2,9 @@ import "fake-indexeddb/auto";
 import { expect, test } from "vitest";
 import { readingId } from "../schema/ids";
 import { removeImport, sortOutKnown, storeImport } from "./importedReadings";
-import { allEntries } from "./queries";
+import { allEntries, unitInUse } from "./queries";
 import { allRecords, glucoseValues, newDatabase, sensorFile } from "./testing/diary";
-import { remove, save } from "./write";
+import { remove, save, saveSingle } from "./write";
 
 const idsOf = async (db, kind) => (await allEntries(db, kind)).map(({ id }) => id);
 
@@ -81,14 +81,46 @@ test("an import around an undone one claims none of its days, and its file is no
   expect((await sortOutKnown(db, shifted)).besideImported).toBe(100);
 });
 
-test("a file whose only news is a Low is kept once, and can be undone", async () => {
+test("a file whose only news is a Low is kept once with its times, and can be undone", async () => {
   const db = newDatabase();
   await storeImport(db, sensorFile(0, 3));
-  const withLow = { ...sensorFile(0, 3), offScaleDays: { low: ["2027-01-06"], high: [] } };
-  const lowDays = async () => (await allEntries(db, "import")).flatMap(({ offScaleDays }) => offScaleDays.low);
-  for (let turn = 0; turn < 2; turn++) await storeImport(db, withLow);
-  expect(await lowDays()).toEqual(["2027-01-06"]);
+  const offScale = ["22:50", "22:55", "23:10", "23:45"].map((time) => ({
+    atMs: Date.parse(`2027-01-06T${time}Z`),
+    side: "low",
+  }));
+  for (let turn = 0; turn < 2; turn++) await storeImport(db, { ...sensorFile(0, 3), offScale, zone: "Europe/Berlin" });
+  const [first, ...others] = await allEntries(db, "import");
+  expect(others).toMatchObject([
+    {
+      offScaleDays: { low: ["2027-01-06", "2027-01-07"], high: [] },
+      offScaleSpans: [
+        { side: "low", firstAt: "2027-01-06T22:50:00.000Z", lastAt: "2027-01-06T23:10:00.000Z" },
+        { side: "low", firstAt: "2027-01-06T23:45:00.000Z", lastAt: "2027-01-06T23:45:00.000Z" },
+      ],
+    },
+  ]);
 
-  await removeImport(db, (await idsOf(db, "import"))[1]);
-  expect([await lowDays(), await glucoseValues(db)]).toEqual([[], [80, 81, 82]]);
+  await removeImport(db, others[0].id);
+  expect([await allEntries(db, "import"), await glucoseValues(db)]).toEqual([[first], [80, 81, 82]]);
+});
+
+test("of more runs of Low than an import holds, the latest are kept, and the file is then no news", async () => {
+  const db = newDatabase();
+  const offScale = Array.from({ length: 1200 }, (_, hour) => ({ atMs: Date.UTC(2027, 0, 1, hour), side: "low" }));
+  for (let turn = 0; turn < 2; turn++) await storeImport(db, { samples: [], offScale });
+  const [{ offScaleSpans, offScaleDays }, ...others] = await allEntries(db, "import");
+  expect([offScaleSpans.length, offScaleDays.low.length, others]).toEqual([1000, 50, []]);
+  expect(offScaleSpans.at(-1).lastAt).toBe("2027-02-19T23:00:00.000Z");
+});
+
+test("a file's unit is in use until its import is undone, or the patient chooses one", async () => {
+  const db = newDatabase();
+  await storeImport(db, { ...sensorFile(0, 3), unit: "mmol" });
+  expect(await unitInUse(db)).toBe("mmol");
+  await removeImport(db, (await idsOf(db, "import"))[0]);
+  expect(await unitInUse(db)).toBeUndefined();
+
+  await storeImport(db, { ...sensorFile(0, 3), unit: "mmol" });
+  await saveSingle(db, "unit", { unit: "mgdl" });
+  expect(await unitInUse(db)).toBe("mgdl");
 });

@@ -1,10 +1,11 @@
-import type { OffScaleDays } from "../schema/diary";
 import { importedReadingId } from "../schema/ids";
 import { LOWEST_STAMP, MAX_SPANS } from "../schema/protocol";
 import type { StoredRecord } from "../schema/records";
-import type { Sample } from "../schema/vocabulary";
-import { DAY_MS, MINUTE_MS, startOfDate, toInstant } from "../time/calendar";
+import type { Unit } from "../schema/units";
+import type { OffScaleMark, Sample } from "../schema/vocabulary";
+import { DAY_MS, MINUTE_MS, toInstant } from "../time/calendar";
 import type { Database } from "./database";
+import { newOffScaleSpans, offScaleDaysOf, offScaleSpansOf } from "./offScaleMarks";
 import { allEntries, readingRecordsBetween } from "./queries";
 import { nextStamp, remove, save, writeStamped } from "./write";
 
@@ -65,17 +66,6 @@ export async function sortOutKnown(db: Database, samples: readonly Sample[]) {
   };
 }
 
-/** A file's days with a Low or a High that no import has yet, earliest first. */
-export async function newOffScaleDays(db: Database, days: OffScaleDays) {
-  const imports = await allEntries(db, "import");
-  return (["low", "high"] as const)
-    .flatMap((side) => {
-      const known = new Set(imports.flatMap(({ offScaleDays }) => offScaleDays[side]));
-      return days[side].filter((date) => !known.has(date)).map((date) => ({ side, date }));
-    })
-    .sort((a, b) => a.date.localeCompare(b.date));
-}
-
 /** The stretches without a gap of a day. What lies in a gap may belong to another import, and go when that is undone. */
 function spansOf(fresh: FreshReading[]) {
   const spans: { firstAt: string; lastAt: string }[] = [];
@@ -91,27 +81,33 @@ function spansOf(fresh: FreshReading[]) {
  * An import's id and period, or null if it adds nothing. The id follows from what it adds, so that one file imported on
  * two phones is one import.
  */
-async function newsOf(db: Database, fresh: FreshReading[], offScaleDays: OffScaleDays, zone = "UTC") {
+async function newsOf(db: Database, fresh: FreshReading[], offScale: readonly OffScaleMark[]) {
   const [first, last] = [fresh[0], fresh.at(-1)];
   if (first && last) {
     return { id: `${first.id}_${fresh.length}`, firstAt: first.takenAt, lastAt: last.takenAt, spans: spansOf(fresh) };
   }
-  const days = await newOffScaleDays(db, offScaleDays);
-  const [firstDay, lastDay] = [days[0], days.at(-1)];
-  if (!firstDay || !lastDay) return null;
-  const noonOf = (date: string) => toInstant(startOfDate(date, zone) + DAY_MS / 2);
-  return { id: `${firstDay.date}_${firstDay.side}`, firstAt: noonOf(firstDay.date), lastAt: noonOf(lastDay.date) };
+  const spans = await newOffScaleSpans(db, offScale);
+  const [firstSpan, lastSpan] = [spans[0], spans.at(-1)];
+  if (!firstSpan || !lastSpan) return null;
+  return { id: `${firstSpan.firstAt}_${lastSpan.lastAt}`, firstAt: firstSpan.firstAt, lastAt: lastSpan.lastAt };
 }
 
-/** Saves a file's new readings and its days off the scale, whole or not at all. Returns the number of readings. */
+interface FileToStore {
+  samples: readonly Sample[];
+  offScale?: readonly OffScaleMark[];
+  zone?: string;
+  unit?: Unit;
+}
+
+/** Saves a file's new readings and its Lows and Highs, whole or not at all. Returns the number of readings. */
 export function storeImport(
   db: Database,
-  file: { samples: readonly Sample[]; offScaleDays: OffScaleDays; zone?: string },
+  { samples, offScale = [], zone, unit }: FileToStore,
   onProgress?: (fraction: number) => void,
 ) {
   return db.atomically(async () => {
-    const { fresh } = await sortOutKnown(db, file.samples);
-    const news = await newsOf(db, fresh, file.offScaleDays, file.zone);
+    const { fresh } = await sortOutKnown(db, samples);
+    const news = await newsOf(db, fresh, offScale);
     if (!news) return 0;
 
     const { id: importId, ...period } = news;
@@ -119,8 +115,10 @@ export function storeImport(
       importedAt: toInstant(Date.now()),
       ...period,
       readingCount: fresh.length,
-      offScaleDays: file.offScaleDays,
-      zone: file.zone,
+      offScaleDays: offScaleDaysOf(offScale, zone ?? "UTC"),
+      offScaleSpans: offScaleSpansOf(offScale),
+      zone,
+      unit,
     });
     let saved = 0;
     for (const chunk of chunksOf(fresh)) {

@@ -28,6 +28,14 @@ export const intakesBetween = async (db: Database, from: string, to: string) =>
 export const importsSince = async (db: Database, fromMs: number) =>
   toEntries<"import">(await db.indexed("import").where("data.lastAt").aboveOrEqual(toInstant(fromMs)).toArray());
 
+/** The unit that the patient chose or first typed. Until then it is the first file's, and so goes with an undo. */
+export async function unitInUse(db: Database) {
+  const chosen = await db.single("unit");
+  if (chosen) return chosen.unit;
+  const imports = await allEntries(db, "import");
+  return imports.sort((a, b) => a.importedAt.localeCompare(b.importedAt)).find(({ unit }) => unit)?.unit;
+}
+
 /** Enough to tell which medicine is the usual one, and few enough for a new one to take over. */
 const RECENT_INTAKES = 40;
 

@@ -16,7 +16,7 @@ async function evidenceOf(lastDay, stretches, tests = { starts: [START], reports
   await db.records("meal").bulkPut(meals.map((data) => ({ id: data.eatenAt, updatedAt: "", deleted: false, data })));
   const isWorn = ({ atMs }) =>
     stretches.some(([from, to]) => atMs >= morningOfDay(from, "00:00") && atMs < morningOfDay(to + 1, "00:00"));
-  await storeImport(db, { samples: samples.filter(isWorn), offScaleDays: { low: [], high: [] } });
+  await storeImport(db, { samples: samples.filter(isWorn) });
   const evidence = await loadTestEvidence(db, tests.starts.at(-1), { ...tests, zone: ZONE }, morningOfDay(lastDay + 1));
   return { ...evidence, dates: [...new Set(evidence.meals.map((meal) => dateOfMeal(meal, ZONE)))] };
 }

@@ -13,7 +13,6 @@ export const sensorFile = (firstIndex: number, count: number) => ({
     const index = firstIndex + offset;
     return { atMs: Date.UTC(2027, 0, 5, 0, index * 5), valueMgdl: 80 + (index % 70) };
   }),
-  offScaleDays: { low: [], high: [] },
 });
 
 export const glucoseValues = async (db: Database) =>
