@@ -101,23 +101,87 @@ test("a meal that is logged late, a late prick and a missed one each get the rig
   expect((await phone.exportedData()).readings).toMatchObject([{ takenAt: `${day(1)}T12:00:00.000Z` }]);
 });
 
-test("a meter's HI reaches the note for the doctor, until it is deleted", async ({ phone }) => {
+test("a meter's HI uses a strip, is listed, and reaches the note for the doctor until it is corrected", async ({
+  phone,
+}) => {
+  await haveMeter(phone, "50");
   await phone.goTo("Glucose");
   await phone.openSheet("Add reading");
   await phone.fill("Glucose", "hi");
   await expect(phone.text("If it still shows HI")).toBeVisible();
   await phone.closeSheet("Save");
-  await phone.openSheet("Add reading");
-  await phone.tap("LO");
-  await phone.closeSheet("Save");
+  await expect(phone.text("No readings on this day")).toHaveCount(0);
   await phone.goTo("Home");
   await expect(phone.text(/200 mg\/dL or more.*1 Mar/)).toBeVisible();
-  await expect(phone.text(/below 54 mg\/dL.*1 Mar/)).toBeVisible();
+  await phone.tap(/^Your test/);
+  await expect(phone.text("49 strips left")).toBeVisible();
+  await phone.tap("Back");
 
-  await phone.goTo("Diary");
-  await phone.tap("Delete HI of 07:00");
+  await phone.goTo("Glucose");
+  await phone.openSheet(/^07:00.*HI$/);
+  await phone.fill("Glucose", "111");
+  await phone.closeSheet("Save");
   await phone.goTo("Home");
   await expect(phone.text(/200 mg\/dL or more/)).toHaveCount(0);
+  expect(await phone.exportedData()).toMatchObject({ offScale: [], readings: [{ valueMgdl: 111 }] });
+});
+
+test("a low that was just measured gets advice before anything else, and an older or imported one none", async ({
+  phone,
+  page,
+}) => {
+  const advice = page.getByRole("region", { name: "Low glucose" });
+  const inSheet = phone.sheet.locator(advice);
+  async function save(value) {
+    await phone.fill("Glucose", value);
+    await phone.tap("Save");
+  }
+  await haveMeter(phone, "50");
+  await phone.goTo("Glucose");
+  await phone.addReading("LO", `${day(1)}T06:29`);
+  await phone.importFile(writePlain([{ atMs: Date.parse(`${day(1)}T05:55Z`), valueMgdl: 45 }], { zone: phone.zone }));
+  await phone.goTo("Home");
+  await expect(phone.text(/below 54 mg\/dL.*1 Mar/)).toBeVisible();
+  await expect(advice).toHaveCount(0);
+
+  await phone.setClock(`${day(1)}T08:00`);
+  await phone.logMeal(["Porridge"]);
+  await startingValue(phone, "90");
+  await expect(phone.text("Eat nothing until 10:00")).toBeVisible();
+  await phone.setClock(`${day(1)}T08:20`);
+  await phone.openSheet("Add reading");
+  await save("62");
+  await expect(inSheet).toContainText(/a little low.*If you feel shaky.*15 g of sugar/);
+  await expect(inSheet).not.toContainText(/Wash|doctor/);
+  await phone.closeSheet("Done");
+  await expect(nextStep(page)).toHaveText("Measure in 25 minutes");
+  await expect(phone.text("Eat nothing")).toHaveCount(0);
+
+  await phone.setClock(`${day(1)}T08:45`);
+  await phone.goTo("Diary");
+  await phone.openSheet("Add reading");
+  await phone.choose("Unit", "mmol/L");
+  await save("2,1");
+  await expect(inSheet).toContainText(/very low.*15 g of sugar.*Wash and dry.*emergency number/);
+  await phone.restart();
+  await phone.goTo("Home");
+  await expect(page.getByRole("heading", { level: 2 }).first()).toHaveText("Your glucose is very low");
+  await expect(nextStep(page)).toHaveCount(0);
+
+  await phone.setClock(`${day(1)}T08:47`);
+  await phone.openSheet("Add the next reading");
+  await phone.tap("LO");
+  await phone.tap("Save");
+  await expect(inSheet).toContainText(/still low.*15 g of sugar.*Do not drive.*doctor today/);
+  await phone.setClock(`${day(1)}T09:02`);
+  await phone.tap("Add the next reading");
+  await expect(phone.sheet.getByLabel("Glucose", { exact: true })).toBeFocused();
+  await save("85");
+  await expect(inSheet).toContainText(/no longer low.*85 mg\/dL at 09:02.*doctor today/);
+  await phone.closeSheet("Close");
+  await phone.setClock(`${day(1)}T09:33`);
+  await expect(advice).toHaveCount(0);
+  expect((await phone.exportedData()).readings).toHaveLength(5);
 });
 
 test("a sensor that comes on day 6 still gets its 14 days, and an early import", async ({ phone, page }) => {

@@ -18,6 +18,7 @@ import { useBackToClose } from "./pages/parts/shell/useBackToClose";
 const Modal = near("Modal");
 const LogMeal = near("LogMealSheet");
 const Reading = far("ReadingSheet");
+const Low = far("LowSheet");
 const Migraine = near("MigraineSheet");
 const Medicine = near("MedicineSheet");
 const Import = far("ImportSheet");
@@ -34,6 +35,8 @@ function contentOf(request: SheetRequest) {
       return <LogMeal day={request.day} edited={request.edited} />;
     case "reading":
       return <Reading day={request.day} at={request.at} edited={request.edited} />;
+    case "low":
+      return <Low />;
     case "migraine":
       return <Migraine date={request.date} />;
     case "medicine":
@@ -73,6 +76,7 @@ export function Sheets({ children }: { children: ReactNode }) {
     (request) => {
       // A message about the last entry would cover this one's buttons.
       toast(null);
+      void shown.current?.draft.end();
       const draft = createDraft(SHEET_DRAFT, null);
       draft.keep("request", request);
       setOpened({ request, draft });
@@ -98,6 +102,14 @@ export function Sheets({ children }: { children: ReactNode }) {
   );
   useBackToClose(opened !== null, controls.cancel);
 
+  function focusContent() {
+    const field = modal.current?.querySelector<HTMLIonInputElement>("[data-autofocus]");
+    if (field) void field.getInputElement().then((input) => input.focus());
+    else if (!modal.current?.contains(document.activeElement)) modal.current?.focus();
+  }
+  // A sheet that takes another's place is not presented again.
+  useEffect(focusContent, [opened]);
+
   async function canDismiss(_data: unknown, role?: string) {
     const mustAsk = role !== "done" && opened?.draft.isChanged();
     if (mustAsk && !(await confirm(DISCARD))) return false;
@@ -113,7 +125,7 @@ export function Sheets({ children }: { children: ReactNode }) {
           ref={modal}
           aria-label={controls.title}
           canDismiss={canDismiss}
-          onDidPresent={() => void modal.current?.querySelector<HTMLIonInputElement>("[data-autofocus]")?.setFocus()}
+          onDidPresent={focusContent}
           onDidDismiss={() => setOpened(null)}
         >
           <SheetContext value={controls}>

@@ -6,6 +6,7 @@ export { HistoryPage } from "./pages/History/HistoryPage";
 export { HistorySheet } from "./pages/History/HistorySheet";
 export { ImportSheet } from "./pages/Import/ImportSheet";
 export { LessonsPage } from "./pages/Lessons/LessonsPage";
+export { LowSheet } from "./pages/LowSheet";
 export { NotSuitablePage } from "./pages/NotSuitablePage";
 export { ReadingSheet } from "./pages/ReadingSheet";
 export { EarlierReportPage } from "./pages/Report/EarlierReportPage";

@@ -104,6 +104,11 @@ async function firstDay(phone: Phone, look: Look) {
   await phone.tap("Close");
   await look("confirmation");
   await phone.answer("Keep editing");
+  await phone.fill("Glucose", "42");
+  await phone.tap("Save");
+  await expect(phone.sheet.getByText("Your glucose is very low")).toBeVisible();
+  await look("low");
+  await phone.tap("Mistyped?");
   await phone.fill("Glucose", "92");
   await phone.closeSheet("Save");
   await look("home-measuring");

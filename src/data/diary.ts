@@ -27,9 +27,9 @@ export function useDiaryDay(date: string) {
       const [evidence, readings, offScale] = await Promise.all([
         loadEvidenceOfDates(db, zone, date, date),
         readingsOfDate(db, date, zone).then((entries) => withSyncMarks(db, "reading", entries)),
-        allEntries(db, "offScale").then((all) =>
-          all.filter((one) => dateOf(Date.parse(one.takenAt), one.zone) === date),
-        ),
+        allEntries(db, "offScale")
+          .then((all) => all.filter((one) => dateOf(Date.parse(one.takenAt), one.zone) === date))
+          .then((entries) => withSyncMarks(db, "offScale", entries)),
       ]);
       const marked = await withSyncMarks(db, "meal", evidence.meals);
       return { date, evidence, readings, offScale, marks: new Map(marked.map(({ id, mark }) => [id, mark])) };
@@ -68,7 +68,7 @@ export function useDiaryDay(date: string) {
 export type DiaryDay = NonNullable<ReturnType<typeof useDiaryDay>>;
 export type DiaryMeal = DiaryDay["meals"][number];
 export type DiaryRow = DiaryDay["entries"][number];
-export type DiaryReading = DiaryDay["readings"][number];
+export type DiaryReading = DiaryDay["readings" | "offScale"][number];
 
 /** The day of the latest reading before `date`, for a day that has none. */
 export function useLastDayWithReadings(date: string) {

@@ -1,11 +1,12 @@
 import { useState } from "react";
 import { useClock } from "./clock";
 import { usePhase, useTestProgress } from "./currentTest";
+import { useRecentLow } from "./lows";
 import { useHeadacheDay } from "./migraineDays";
 import { useChangeToday, useProgramme } from "./programme";
 import { useSyncStatus } from "./syncStatus";
 
-/** Turns true, and stays so, once Home's next step and today's answer have loaded. Home is then drawn once, not thrice. */
+/** Turns true, and stays so, once all that Home shows at first has loaded. Home is then drawn once, not four times. */
 export function useHasHomeLoaded() {
   const { report } = usePhase();
   const progress = useTestProgress();
@@ -14,9 +15,10 @@ export function useHasHomeLoaded() {
   const change = next?.step === "practise" ? next.change : null;
   const changeToday = useChangeToday(change);
   const day = useHeadacheDay(useClock().today);
+  const low = useRecentLow();
 
   const hasNextStep = report ? next && (!change || changeToday) : (progress ?? areEntriesArriving);
   const [hasLoaded, setLoaded] = useState(false);
-  if (!hasLoaded && hasNextStep && day !== undefined) setLoaded(true);
+  if (!hasLoaded && hasNextStep && day !== undefined && low !== undefined) setLoaded(true);
   return hasLoaded;
 }

@@ -1,9 +1,10 @@
 import { readClock, useClock } from "./clock";
 import { usePatient } from "./patient";
-import type { Measuring, OffScale } from "./schema/measuring";
+import type { Measuring } from "./schema/measuring";
 import type { Database } from "./store/database";
+import { meterResultsSince } from "./store/meterResults";
 import { currentDb, useQuery } from "./store/session";
-import { remove, save, saveSingle } from "./store/write";
+import { save, saveSingle } from "./store/write";
 import { hoursCovered } from "./therapy/coverage";
 import { TEST_DAYS } from "./therapy/phase";
 import { addDays, datesBetween, startOfDate, startOfMinute, toInstant } from "./time/calendar";
@@ -19,7 +20,7 @@ export const countStrips = (count: number) =>
 
 /** Null if the strips have not been counted. */
 export const loadStripsLeft = async (db: Database, strips: Measuring["strips"]) =>
-  strips ? Math.max(0, strips.count - (await db.readings.countTypedSince(strips.countedAt))) : null;
+  strips ? Math.max(0, strips.count - (await meterResultsSince(db, strips.countedAt)).length) : null;
 
 export async function hasReadingsSince(date: string) {
   const last = await currentDb().readings.lastSampleBefore(Date.now());
@@ -33,10 +34,6 @@ export function setUnmeasured(mealId: string, isUnmeasured: boolean) {
     if (meal && !meal.deleted) await save(db, "meal", mealId, { ...meal.data, isUnmeasured });
   });
 }
-
-export const saveOffScale = (reading: OffScale) => save(currentDb(), "offScale", crypto.randomUUID(), reading);
-
-export const deleteOffScale = (id: string) => remove(currentDb(), "offScale", id);
 
 /** The hours of each of the test's days that have readings. Null for a day that is still to come. */
 export function useCoverage() {

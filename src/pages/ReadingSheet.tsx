@@ -1,27 +1,31 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { DayInView } from "../data/diary";
+import { instantOfMoment, type FormClock, type Moment } from "../data/forms/moment";
 import { readingForm, typedOffScale } from "../data/forms/reading";
-import { saveOffScale } from "../data/measuring";
+import { loadRecentLow } from "../data/lows";
 import { usePatient } from "../data/patient";
 import { deleteReading, saveReading, type SavedReading } from "../data/readings";
-import { formatGlucose, UNIT_LABELS } from "../data/schema/units";
+import { formatGlucose, UNIT_LABELS, type Unit } from "../data/schema/units";
 import { OFF_SCALE_ADVICE, OFF_SCALE_LABELS } from "../data/text/measuring";
+import { isRecent } from "../data/therapy/recentLow";
 import { ChoiceField } from "./parts/forms/ChoiceField";
 import { DeleteButton } from "./parts/forms/DeleteButton";
 import { Field, MomentFields } from "./parts/forms/Fields";
 import { Form, useKeptForm, useSubmit } from "./parts/forms/Form";
 import { useFormClock } from "./parts/forms/useFormClock";
 import { Sheet } from "./parts/shell/Screen";
-import { useSheet } from "./parts/shell/sheets";
+import { useOpenSheet, useSheet } from "./parts/shell/sheets";
 import { Button } from "./parts/ui/Button";
 import { Notice } from "./parts/ui/States";
 
 /** A number pad has no letters, so these fill the field in. */
-function BeyondRange() {
+function BeyondRange({ clock }: { clock: FormClock }) {
   const { setValue } = useFormContext();
   const side = typedOffScale(useWatch<Record<string, string>>({ name: "glucose.value" }));
-  if (side) return <Notice title="This is noted for your doctor">{OFF_SCALE_ADVICE[side]}</Notice>;
+  const atMs = instantOfMoment(useWatch<{ when: Moment }, "when">({ name: "when" }), clock.zone, clock.shownMs);
+  const isNow = atMs !== null && isRecent(atMs, clock.now());
+  if (side) return <Notice title="This is noted for your doctor">{isNow && OFF_SCALE_ADVICE[side]}</Notice>;
   return (
     <p className="detail">
       No number on your meter?
@@ -39,33 +43,38 @@ function BeyondRange() {
   );
 }
 
+const toTyped = (reading: SavedReading, unit: Unit) =>
+  "side" in reading ? OFF_SCALE_LABELS[reading.side] : formatGlucose(reading.valueMgdl, unit);
+
 export function ReadingSheet({ day, at, edited }: { day?: DayInView; at?: string; edited?: SavedReading }) {
   const { unit } = usePatient();
   const { clock, when, dateFor, confirmDate } = useFormClock(day, edited?.takenAt ?? at, edited?.zone);
   const form = useKeptForm({
     resolver: zodResolver(readingForm(clock, edited)),
-    defaultValues: { when, glucose: { value: edited ? formatGlucose(edited.valueMgdl, unit) : "", unit } },
+    defaultValues: { when, glucose: { value: edited ? toTyped(edited, unit) : "", unit } },
   });
   const submit = useSubmit(form);
   const { close } = useSheet();
+  const open = useOpenSheet();
 
   const save = () =>
     submit(async (reading) => {
-      const { takenAt, zone } = reading;
-      if (!(await confirmDate(takenAt))) return;
-      await (reading.side ? saveOffScale({ takenAt, zone, side: reading.side }) : saveReading(reading, edited));
-      await close("Reading saved.");
+      if (!(await confirmDate(reading.takenAt))) return;
+      await saveReading(reading, edited);
+      const hasAdvice = isRecent(Date.parse(reading.takenAt), clock.now()) && (await loadRecentLow());
+      if (hasAdvice) open({ sheet: "low" });
+      else await close("Reading saved.");
     });
 
   return (
     <Sheet footer={<Button onClick={save}>Save</Button>}>
       <Form form={form} onSubmit={save}>
         <Field name="glucose.value" label="Glucose" inputmode="decimal" data-autofocus={edited ? undefined : ""} />
-        {!edited && <BeyondRange />}
+        <BeyondRange clock={clock} />
         <ChoiceField name="glucose.unit" label="Unit" options={UNIT_LABELS} revalidates="glucose.value" />
         <MomentFields timeLabel="Time" dateFor={dateFor} />
       </Form>
-      {edited && <DeleteButton what="reading" remove={() => deleteReading(edited.id)} />}
+      {edited && <DeleteButton what="reading" remove={() => deleteReading(edited)} />}
     </Sheet>
   );
 }

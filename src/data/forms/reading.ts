@@ -17,14 +17,16 @@ export function typedOffScale(typed: string): OffScale["side"] | undefined {
   return /^\s*low?\s*$/i.test(typed) ? "low" : undefined;
 }
 
-export const readingForm = (clock: FormClock, edited?: Reading) =>
+export const readingForm = (clock: FormClock, edited?: Reading | OffScale) =>
   z
     .object({
       when: momentField(clock),
       glucose: z.object({ value: z.string(), unit: z.enum(UNITS) }).transform(({ value, unit }, context) => {
         // The field shows a rounded value; saving it untouched must not round the stored one.
-        if (edited && value === formatGlucose(edited.valueMgdl, unit)) return { valueMgdl: edited.valueMgdl, unit };
-        const side = edited ? undefined : typedOffScale(value);
+        if (edited && "valueMgdl" in edited && value === formatGlucose(edited.valueMgdl, unit)) {
+          return { valueMgdl: edited.valueMgdl, unit };
+        }
+        const side = typedOffScale(value);
         if (side) return { side };
         const number = typedNumber(value, UNIT_LABELS[unit]);
         const example = formatGlucose(101, unit);

@@ -149,8 +149,8 @@ export class ReadingTable {
     return withTyped(imported, [...typedLow, ...typedHigh]);
   }
 
-  countTypedSince(instant: string) {
-    return this.typed.where("data.takenAt").aboveOrEqual(instant).count();
+  typedSince(instant: string) {
+    return this.typed.where("data.takenAt").aboveOrEqual(instant).toArray();
   }
 
   async lastSampleBefore(limitMs: number) {

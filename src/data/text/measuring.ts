@@ -1,4 +1,5 @@
 import type { Device, OffScale } from "../schema/measuring";
+import { formatGlucoseWithUnit, type Unit } from "../schema/units";
 import { PRICKS_PER_MEAL } from "../therapy/pricks";
 import { BASELINE_MIN, MAX_GAP_MIN, MIN_READINGS, WINDOW_MIN, type NoEvaluation } from "../therapy/rating";
 import { stripPlan, STRIPS_FOR_A_REPORT } from "../therapy/stripPlan";
@@ -12,9 +13,13 @@ export function stripsSummary(count: number | undefined) {
 
 export const OFF_SCALE_LABELS: Record<OffScale["side"], string> = { high: "HI", low: "LO" };
 
+export const meterDisplay = (result: Pick<OffScale, "side"> | { valueMgdl: number }, unit: Unit) =>
+  "side" in result ? OFF_SCALE_LABELS[result.side] : formatGlucoseWithUnit(result.valueMgdl, unit);
+
+/** Shown in the form at once. For LO, the whole advice follows the save. */
 export const OFF_SCALE_ADVICE: Record<OffScale["side"], string> = {
   high: "Wash and dry your hands, and measure again. If it still shows HI, or you feel unwell, get medical help now.",
-  low: "If you feel shaky, sweaty or confused, have something sweet now. Measure again, and if it still shows LO, get medical help.",
+  low: "If you feel shaky, sweaty or unwell, have sugar now. Save this to see what to do next.",
 };
 
 /** Why a meal has no rating, and what would help. `at` names the clock time of a minute of the meal. */

@@ -10,7 +10,6 @@ import { DayPicker, useChosenDay } from "../parts/ui/DayPicker";
 import { Group, Row } from "../parts/ui/Group";
 import { EmptyState, Loading } from "../parts/ui/States";
 import { MealRow } from "./MealRow";
-import { OffScaleRow } from "./OffScaleRow";
 
 function Day({ day: { date, place, entries, meals, readings, offScale } }: { day: DiaryDay }) {
   const open = useOpenSheet();
@@ -41,10 +40,7 @@ function Day({ day: { date, place, entries, meals, readings, offScale } }: { day
         </Row>
       </HeadacheBlock>
       <Group title="Readings">
-        <ReadingList key={date} readings={readings} />
-        {offScale.map((reading) => (
-          <OffScaleRow key={reading.id} reading={reading} />
-        ))}
+        <ReadingList key={date} readings={readings} offScale={offScale} />
         <Row icon={addOutline} onClick={() => open({ sheet: "reading", day: place })}>
           Add reading
         </Row>

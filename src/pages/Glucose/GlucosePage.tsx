@@ -40,15 +40,20 @@ export function GlucosePage() {
   const earlier = useLastDayWithReadings(date);
   const open = useOpenSheet();
   const { device } = usePatient();
+  const hasReadings = day && day.readings.length + day.offScale.length > 0;
   return (
     <TabScreen title="Glucose">
       <DayPicker date={date} onChange={setDate} />
-      {day ? (
+      {!day && <Loading />}
+      {day && day.readings.length > 0 && (
         <Group>
-          {day.readings.length > 0 ? <DayChart day={day} /> : <NoReadings earlier={earlier} onGoTo={setDate} />}
+          <DayChart day={day} />
         </Group>
-      ) : (
-        <Loading />
+      )}
+      {day && !hasReadings && (
+        <Group>
+          <NoReadings earlier={earlier} onGoTo={setDate} />
+        </Group>
       )}
       <div className="side-by-side">
         <Button
@@ -61,9 +66,9 @@ export function GlucosePage() {
         <ImportButton kind={device === "sensor" ? "primary" : "secondary"} />
       </div>
       {device !== "meter" && device !== "none" && <FileHelp />}
-      {day && day.readings.length > 0 && (
+      {hasReadings && (
         <Group title="Readings">
-          <ReadingList key={day.date} readings={day.readings} />
+          <ReadingList key={day.date} readings={day.readings} offScale={day.offScale} />
         </Group>
       )}
       {day && (

@@ -1,5 +1,6 @@
 import { addOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
+import { useRecentLow } from "../../data/lows";
 import { setUnmeasured } from "../../data/measuring";
 import { formatTime } from "../../data/text/dates";
 import { counted } from "../../data/text/words";
@@ -19,6 +20,7 @@ export function Pricks({ next: { state, dueMs, meal } }: { next: PrickStep }) {
   const { nowMs, zone } = useClock();
   const attempt = useAttempt();
   const toast = useToast();
+  const low = useRecentLow();
 
   async function waveOff() {
     await setUnmeasured(meal.id, true);
@@ -53,9 +55,11 @@ export function Pricks({ next: { state, dueMs, meal } }: { next: PrickStep }) {
       ) : (
         <>
           <MeasuringTimes timesMs={dueMs} />
-          <p className="detail">
-            Eat nothing until {formatTime(windowEndMs(Date.parse(meal.eatenAt)), zone)}. {EAT_IF_UNWELL}
-          </p>
+          {!low && (
+            <p className="detail">
+              Eat nothing until {formatTime(windowEndMs(Date.parse(meal.eatenAt)), zone)}. {EAT_IF_UNWELL}
+            </p>
+          )}
         </>
       )}
     </NextCard>
@@ -66,12 +70,15 @@ export function Pause({ next: { meal, untilMs, why } }: { next: PauseStep }) {
   const open = useOpenSheet();
   const attempt = useAttempt();
   const until = formatTime(untilMs, useClock().zone);
+  const low = useRecentLow();
 
   async function measure() {
     if (meal.isUnmeasured) await setUnmeasured(meal.id, false);
     else open({ sheet: "reading", at: meal.eatenAt });
   }
 
+  // No rating is worth going without food then.
+  if (low) return <NextCard title="Log whatever you eat or drink" />;
   switch (why) {
     case "counts":
       return (

@@ -1,6 +1,9 @@
 import { flaskOutline, nutritionOutline, statsChartOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { usePhase, useTestProgress } from "../../data/currentTest";
+import { useRecentLow } from "../../data/lows";
+import { isUrgent } from "../../data/therapy/recentLow";
+import { LowAdvice } from "../parts/glucose/LowAdvice";
 import { HeadacheBlock } from "../parts/headache/HeadacheBlock";
 import { TabScreen } from "../parts/shell/TabScreen";
 import { Below, List, Row } from "../parts/ui/Group";
@@ -19,11 +22,14 @@ export function HomePage() {
   const { report } = usePhase();
   const progress = useTestProgress();
   const { today } = useClock();
+  const low = useRecentLow();
+  const isLowUrgent = low && isUrgent(low.state);
   const hasNextStep = Boolean(report ?? progress);
   return (
     <TabScreen title="Home">
-      {report ? <Weeks /> : <Standing />}
-      {!report && (progress ? <NextInTest progress={progress} /> : <Loading />)}
+      {low && <LowAdvice low={low} />}
+      {!isLowUrgent && (report ? <Weeks /> : <Standing />)}
+      {!isLowUrgent && !report && (progress ? <NextInTest progress={progress} /> : <Loading />)}
       {/* All this waits for the next step, so that it never moves under a finger. */}
       {hasNextStep && (
         <>

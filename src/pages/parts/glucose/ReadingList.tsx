@@ -1,7 +1,7 @@
-import type { DiaryReading } from "../../../data/diary";
+import type { DiaryDay, DiaryReading } from "../../../data/diary";
 import { usePatient } from "../../../data/patient";
-import { formatGlucoseWithUnit } from "../../../data/schema/units";
 import { formatTime } from "../../../data/text/dates";
+import { meterDisplay } from "../../../data/text/measuring";
 import { counted } from "../../../data/text/words";
 import { useOpenSheet } from "../shell/sheets";
 import { Disclosure, Paged, Row } from "../ui/Group";
@@ -14,15 +14,18 @@ function ReadingRow({ reading }: { reading: DiaryReading }) {
       <span className="spread">
         <span className="detail">{formatTime(reading.takenAt, reading.zone)}</span>
         <PendingBadge mark={reading.mark} />
-        <span>{formatGlucoseWithUnit(reading.valueMgdl, usePatient().unit)}</span>
+        <span>{meterDisplay(reading, usePatient().unit)}</span>
       </span>
     </Row>
   );
 }
 
 /** Typed readings stand in the open. A sensor's hundreds fold into one row. */
-export function ReadingList({ readings }: { readings: DiaryReading[] }) {
+export function ReadingList({ readings, offScale }: Pick<DiaryDay, "readings" | "offScale">) {
   const toRow = (reading: DiaryReading) => <ReadingRow key={reading.id} reading={reading} />;
+  const typed = [...readings.filter(({ source }) => source === "manual"), ...offScale].sort(
+    (a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt),
+  );
   const imported = readings.filter(({ source }) => source === "import");
   const label = (
     <span className="spread">
@@ -32,7 +35,7 @@ export function ReadingList({ readings }: { readings: DiaryReading[] }) {
   );
   return (
     <>
-      <Paged items={readings.filter(({ source }) => source === "manual")}>{toRow}</Paged>
+      <Paged items={typed}>{toRow}</Paged>
       {imported.length > 0 && (
         <Disclosure label={label}>
           <Paged items={imported}>{toRow}</Paged>

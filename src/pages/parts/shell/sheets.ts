@@ -13,7 +13,7 @@ export type SheetRequest =
   | { sheet: "reading"; day?: DayInView; at?: string; edited?: SavedReading }
   | { sheet: "migraine" | "medicine"; date: string }
   | { sheet: "import"; file: File }
-  | { sheet: "strips" }
+  | { sheet: "strips" | "low" }
   | { sheet: "history"; part?: HistoryPart };
 
 export function sheetTitle(request: SheetRequest) {
@@ -24,10 +24,12 @@ export function sheetTitle(request: SheetRequest) {
     medicine: "Medicines",
     import: "Import readings",
     strips: "Your strips",
+    low: "Reading saved",
     history: "Your history",
   }[request.sheet];
 }
 
+/** Called within a sheet, it takes that one's place, whose form counts as finished. */
 export type OpenSheet = (request: SheetRequest) => void;
 
 /** It never changes, so that the screens behind a sheet are not drawn again when it opens. */
