@@ -13,12 +13,13 @@ const groundFloor = ["time", "schema"];
 const layers = {
   time: [],
   schema: ["time"],
-  food: groundFloor,
+  medicine: groundFloor,
+  food: [...groundFloor, "medicine"],
   import: groundFloor,
   therapy: [...groundFloor, "food"],
   text: [...groundFloor, "food", "therapy"],
   forms: [...groundFloor, "food", "therapy", "text"],
-  report: [...groundFloor, "food", "therapy", "text"],
+  report: [...groundFloor, "medicine", "food", "therapy", "text"],
 };
 const pure = Object.keys(layers);
 /** The folders of src/data that have effects. Each may import the pure ones, and those before it here. */

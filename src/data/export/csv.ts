@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 import type { FoodContext } from "../food/types";
+import { withNumbersRead } from "../medicine/numbers";
 import { myDiet } from "../report/myDiet";
 import { changeToday } from "../report/pickedChange";
 import type { Reading } from "../schema/diary";
@@ -60,7 +61,7 @@ function* rowsOf(
       day.intensity === null ? [dayTitle(day)] : ["Migraine day", `Intensity ${day.intensity} of 10`];
     yield [day.date, entry, null, [...strength, ...dayDetails(day)].join(", "), day.note ?? ""];
   }
-  for (const { date, name, medicineClass, helped } of all.intakes) {
+  for (const { date, name, medicineClass, helped } of all.intakes.map(withNumbersRead)) {
     yield [
       date,
       "Medicine",

@@ -1,8 +1,7 @@
-import { LONGEST_PHRASE, NAME_WORDS, SENSES, VOCABULARY, type ListName } from "./phrases.precomputed";
+import { GENERIC_ENDINGS, LONGEST_PHRASE, NAME_WORDS, SENSES, VOCABULARY, type ListName } from "./phrases.precomputed";
 import { isAmountWord } from "./portions";
 import { phraseKey } from "./spelling";
 import { FOODS } from "./table";
-import { GENERIC_ENDING } from "./table/medicines";
 import type { Food } from "./types";
 import { nearestWord } from "./typos";
 
@@ -18,6 +17,7 @@ for (const food of FOODS) {
 
 const senses = new Map<string, number | ListName>(SENSES);
 const vocabulary = new Set(VOCABULARY);
+const genericEnding = new RegExp(`.(${GENERIC_ENDINGS})$`);
 
 function listedSense(words: readonly string[]): Sense | undefined {
   const sense = senses.get(phraseKey(words));
@@ -30,7 +30,7 @@ function senseOf(words: readonly string[]): Sense | undefined {
   const listed = listedSense(words);
   if (listed || words.length > 1) return listed;
   if (isAmountWord(words[0]!)) return { is: "amount" };
-  return { is: GENERIC_ENDING.test(words[0]!) ? "medicine" : "unknown" };
+  return { is: genericEnding.test(words[0]!) ? "medicine" : "unknown" };
 }
 
 const costOf = (sense: Sense) => (sense.is === "unknown" ? 3 : 1);
@@ -66,4 +66,11 @@ export function foodInAnyOrder(words: readonly string[]): Term | undefined {
 /** Whether the word occurs in any name or list, as "wholemeal" and "brown" do. */
 export const isFamiliar = (word: string) => vocabulary.has(word) || isAmountWord(word);
 
-export const withoutTypo = (word: string) => (isFamiliar(word) ? word : (nearestWord(word, vocabulary) ?? word));
+const SHORTEST_MISSPELT_MEDICINE = 7;
+
+/** A short brand is too near to ordinary words: "total" is no slip for "Togal". */
+const respellings = VOCABULARY.filter(
+  (word) => word.length >= SHORTEST_MISSPELT_MEDICINE || senses.get(word) !== "medicine",
+);
+
+export const withoutTypo = (word: string) => (isFamiliar(word) ? word : (nearestWord(word, respellings) ?? word));

@@ -1,7 +1,8 @@
+import { ENDINGS, NAMES } from "../medicine/names";
 import { phraseKey, spelt } from "./spelling";
 import { FOODS } from "./table";
 import { commaSeparated } from "./table/cells";
-import { DOSE_UNITS, MEDICINE_FORMS, MEDICINES } from "./table/medicines";
+import { DOSE_UNITS, MEDICINE_FORMS } from "./table/medicines";
 import { HARMLESS, JOINERS, NEGATIONS, VEGAN, VEGETARIAN, WITHOUT_SUGAR } from "./table/words";
 
 const LISTS = {
@@ -12,7 +13,7 @@ const LISTS = {
   withoutSugar: WITHOUT_SUGAR,
   vegan: VEGAN,
   vegetarian: VEGETARIAN,
-  medicine: `${MEDICINES},${DOSE_UNITS}`,
+  medicine: [...Object.values(NAMES).flat(), DOSE_UNITS].join(","),
   medicineForm: MEDICINE_FORMS,
 };
 
@@ -31,6 +32,11 @@ const phrases = [
 /** Each phrase with its list, or with its place among the table's names. Of two that are alike, the later holds. */
 export const SENSES = phrases.map(({ words, sense }) => [phraseKey(words), sense] as const);
 
-export const VOCABULARY = [...new Set(phrases.flatMap(({ words }) => words))];
+/** The later words of a medicine's name are ordinary ones: "Night Nurse", "Bayer Back and Body". */
+export const VOCABULARY = [
+  ...new Set(phrases.flatMap(({ words, sense }) => (sense === "medicine" ? words[0]! : words))),
+];
 
 export const LONGEST_PHRASE = Math.max(...phrases.map(({ words }) => words.length));
+
+export const GENERIC_ENDINGS = Object.values(ENDINGS).join("|");

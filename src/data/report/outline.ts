@@ -1,4 +1,5 @@
 import type { FoodContext } from "../food/types";
+import { withNumbersRead } from "../medicine/numbers";
 import type { Report } from "../schema/report";
 import { RATINGS } from "../schema/vocabulary";
 import { ADVICE_METHOD } from "../text/advice";
@@ -49,7 +50,8 @@ function methodOutline({ unit, diary, glucose }: Report) {
  * Every section, list and sentence of a report. The screen and the PDF only draw it.
  * All comes from the stored copy, except that `foods` withholds advice and picked changes that have become unsafe.
  */
-export function reportOutline(report: Report, foods: FoodContext) {
+export function reportOutline({ diary, ...stored }: Report, foods: FoodContext) {
+  const report = { ...stored, diary: diary && { ...diary, intakes: diary.intakes.map(withNumbersRead) } };
   const madeOn = report.diary?.today ?? dateOf(Date.parse(report.createdAt), report.zone);
   return {
     title: "Migraine diary and glucose test",

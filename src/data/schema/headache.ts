@@ -27,6 +27,8 @@ export const intakeSchema = z.object({
   date: calendarDate,
   name: filledText(100, "Name the medicine."),
   medicineClass: z.enum(MEDICINE_CLASSES, "Choose what kind of medicine it is."),
+  /** The patient has said so, and the name no longer decides. */
+  isClassChosen: flag,
   helped: z.enum(RELIEFS).nullable(),
 });
 export type Intake = z.infer<typeof intakeSchema>;

@@ -1,4 +1,5 @@
 import type { Table } from "dexie";
+import { withNumbersRead } from "../medicine/numbers";
 import type { Kind } from "../schema/records";
 import { toInstant } from "../time/calendar";
 import { toEntries, type Database } from "./database";
@@ -22,7 +23,9 @@ export const migraineDaysBetween = async (db: Database, from: string, to: string
   toEntries<"migraineDay">(await db.indexed("migraineDay").where("id").between(from, to, true, true).toArray());
 
 export const intakesBetween = async (db: Database, from: string, to: string) =>
-  toEntries<"intake">(await db.indexed("intake").where("data.date").between(from, to, true, true).toArray());
+  toEntries<"intake">(await db.indexed("intake").where("data.date").between(from, to, true, true).toArray()).map(
+    withNumbersRead,
+  );
 
 /** Those whose readings reach up to this time, or beyond it. */
 export const importsSince = async (db: Database, fromMs: number) =>
@@ -41,7 +44,7 @@ const RECENT_INTAKES = 40;
 
 export async function recentIntakes(db: Database) {
   const live = db.indexed("intake").orderBy("data.date").reverse();
-  return toEntries<"intake">(await live.limit(RECENT_INTAKES).toArray());
+  return toEntries<"intake">(await live.limit(RECENT_INTAKES).toArray()).map(withNumbersRead);
 }
 
 export async function loadHeadacheDiary(db: Database, { from, to }: { from: string; to: string }) {

@@ -39,7 +39,7 @@ export const LIMITS_EXPLAINED =
 export const MEDICINE_CLASS_CHOICES: Record<MedicineClass, string> = {
   triptan: "Triptan, such as sumatriptan",
   simple: "Simple painkiller, such as ibuprofen, aspirin or paracetamol",
-  combination: "Painkiller with caffeine or a second painkiller in it",
+  combination: "Painkiller with caffeine or codeine in it",
   opioid: "Opioid, such as tramadol",
   ergot: "Ergot, such as ergotamine",
   gepant: "Gepant, such as rimegepant",

@@ -2,7 +2,6 @@ import { expect, test } from "vitest";
 import { medicineUseText } from "../../text/medicines";
 import { day, intake, numbers } from "../testing/headaches";
 import { medicinesTaken, medicineUse, mostPressing } from "./medicineDays";
-import { recogniseMedicine } from "./medicineNames";
 
 const taken = (medicineClass, from, to) => numbers(from, to).map((number) => intake(number, medicineClass));
 const levels = (intakes, today = 30) =>
@@ -55,25 +54,4 @@ test("the most used medicine comes first, however it was spelt", () => {
     intake(3, "simple"),
   ];
   expect(medicinesTaken(intakes)[0]).toMatchObject({ name: "Maxalt", days: 2, helped: { yes: 1, partly: 0, no: 0 } });
-});
-
-test.each([
-  ["Sumatriptan 50mg", "triptan"],
-  ["Imigran (sumatriptan) nasal spray", "triptan"],
-  ["Ibuprofène", null],
-  ["Paracétamol 1 g", "simple"],
-  ["paracetamol + caffeine", "combination"],
-  ["Paracetamol with codeine", "combination"],
-  ["Co-codamol 30/500", "combination"],
-  ["Ergotamine and caffeine", "ergot"],
-  ["Nurtec ODT", "gepant"],
-  ["Metoclopramide", "other"],
-  ["Panadol Extra", null],
-  ["Nurofen Plus", null],
-  ["aspirin paracetamol", null],
-  ["sumatriptan naproxen", null],
-  ["caffeine", null],
-  ["50 mg", null],
-])("%s is recognised as %s", (name, expected) => {
-  expect(recogniseMedicine(name)).toBe(expected);
 });
