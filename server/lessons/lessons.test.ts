@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { EMERGENCY_SIGNS } from "../../src/data/text/emergency";
 import { HABITS } from "../../src/data/text/habits";
 import { toMgdl } from "../../src/data/schema/units";
 import { clientOf, times } from "../testing/client";
@@ -60,6 +61,20 @@ test("neither its place nor its length gives the right answer away", () => {
   const isShortest = ({ options, answer }) => options.every((option) => option.length >= options[answer].length);
   expect(share(isLongest)).toBeLessThan(0.45);
   expect(share(isShortest)).toBeLessThan(0.45);
+});
+
+const textOf = (id) => lessons.find((lesson) => lesson.id === id).bodyMarkdown;
+
+test.each(["numbness", "double vision", "drowsiness", "rash", "pregnant"])(
+  "the lesson and the diary both give %s as a reason to call the emergency number",
+  (sign) => {
+    expect(textOf("red-flags").split("## ")[1]).toContain(sign);
+    expect(EMERGENCY_SIGNS[0].signs.join()).toContain(sign);
+  },
+);
+
+test.each(["measuring-well", "rises-are-normal"])("%s says what to do at once about a low", (id) => {
+  expect(textOf(id)).toMatch(/15 g of sugar.*after 15 minutes.*emergency number/s);
 });
 
 test("each habit names the lesson that teaches it", () => {
