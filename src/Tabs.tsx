@@ -29,7 +29,7 @@ const SupportPage = far("SupportPage");
 
 const Upcoming = near("Upcoming");
 
-/** Log meal lists these. They need none of its code, so they load while that is on its way. */
+/** Log meal lists these, so they load while its code is on its way. */
 function EarlierMeals() {
   useEatenBefore();
   return null;

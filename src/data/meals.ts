@@ -2,10 +2,12 @@ import { group } from "d3-array";
 import { foodKey, dishKey } from "./food/foodName";
 import type { Meal } from "./schema/diary";
 import { toEntries, type Entry } from "./store/database";
+import { loadFoodContext } from "./store/foodContext";
 import { entryById } from "./store/queries";
 import { currentDb } from "./store/session";
 import { sharedQuery } from "./store/sharedQuery";
 import { remove, save } from "./store/write";
+import { formMeals } from "./therapy/forming";
 
 export type SavedMeal = Entry<"meal">;
 
@@ -43,13 +45,23 @@ const MEALS_REMEMBERED = 200;
 const mostEatenFirst = (meals: SavedMeal[]) =>
   [...group(meals, dishKey).values()].sort((a, b) => b.length - a.length).map(([latest]) => latest!);
 
-/** The patient's own earlier dishes, the usual ones first, and her foods. Otherwise the latest come first. */
+/**
+ * What the patient has logged lately. `dishes` are her whole meals, and `extras` the drinks and tablets that were no
+ * meal, each with the usual ones first. Otherwise the latest come first.
+ */
 export const useEatenBefore = sharedQuery(async (db) => {
-  const latest = await db.indexed("meal").orderBy("data.eatenAt").reverse().limit(MEALS_REMEMBERED).toArray();
-  const meals = toEntries<"meal">(latest).filter(({ items }) => items.length > 0);
-  const names = meals.flatMap((meal) => meal.items.map((item) => item.name));
+  const [latest, context] = await Promise.all([
+    db.indexed("meal").orderBy("data.eatenAt").reverse().limit(MEALS_REMEMBERED).toArray(),
+    loadFoodContext(db),
+  ]);
+  const entries = toEntries<"meal">(latest);
+  const { isNoMeal } = await import("./foodRules");
+  const { meals, roles } = formMeals(entries, ({ items }) => isNoMeal(items, context));
+  const names = entries.flatMap((entry) => entry.items.map((item) => item.name));
   return {
-    dishes: mostEatenFirst(meals),
+    meals,
+    dishes: mostEatenFirst(meals.filter(({ items }) => items.length > 0).reverse()),
+    extras: mostEatenFirst(entries.filter(({ id }) => roles.get(id)!.countedAs === "nothing")),
     foods: Array.from(group(new Set(names), foodKey).values(), ([latest]) => latest!),
   };
 });

@@ -1,7 +1,8 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useClock } from "../data/clock";
 import type { DayInView } from "../data/diary";
-import { instantOfMoment, type FormClock, type Moment } from "../data/forms/moment";
+import { instantOfMoment, type Moment } from "../data/forms/moment";
 import { readingForm, typedOffScale } from "../data/forms/reading";
 import { loadRecentLow } from "../data/lows";
 import { usePatient } from "../data/patient";
@@ -11,20 +12,22 @@ import { OFF_SCALE_ADVICE, OFF_SCALE_LABELS } from "../data/text/measuring";
 import { isRecent } from "../data/therapy/recentLow";
 import { ChoiceField } from "./parts/forms/ChoiceField";
 import { DeleteButton } from "./parts/forms/DeleteButton";
-import { Field, MomentFields } from "./parts/forms/Fields";
+import { Field } from "./parts/forms/Fields";
 import { Form, useKeptForm, useSubmit } from "./parts/forms/Form";
-import { useFormClock } from "./parts/forms/useFormClock";
+import { MomentFields } from "./parts/forms/MomentFields";
+import { useEntryTime } from "./parts/forms/useEntryTime";
 import { Sheet } from "./parts/shell/Screen";
 import { useOpenSheet, useSheet } from "./parts/shell/sheets";
 import { Button } from "./parts/ui/Button";
 import { Notice } from "./parts/ui/States";
 
 /** A number pad has no letters, so these fill the field in. */
-function BeyondRange({ clock }: { clock: FormClock }) {
+function BeyondRange() {
   const { setValue } = useFormContext();
+  const { nowMs } = useClock();
   const side = typedOffScale(useWatch<Record<string, string>>({ name: "glucose.value" }));
-  const atMs = instantOfMoment(useWatch<{ when: Moment }, "when">({ name: "when" }), clock.zone, clock.shownMs);
-  const isNow = atMs !== null && isRecent(atMs, clock.now());
+  const atMs = instantOfMoment(useWatch<{ when: Moment }, "when">({ name: "when" }));
+  const isNow = atMs !== null && isRecent(atMs, nowMs);
   if (side) return <Notice title="This is noted for your doctor">{isNow && OFF_SCALE_ADVICE[side]}</Notice>;
   return (
     <p className="detail">
@@ -48,20 +51,22 @@ const toTyped = (reading: SavedReading, unit: Unit) =>
 
 export function ReadingSheet({ day, at, edited }: { day?: DayInView; at?: string; edited?: SavedReading }) {
   const { unit } = usePatient();
-  const { clock, when, dateFor, confirmDate } = useFormClock(day, edited?.takenAt ?? at, edited?.zone);
+  const entryTime = useEntryTime({ day, at: edited?.takenAt ?? at, zone: edited?.zone, relatedMs: day?.mealTimesMs });
   const form = useKeptForm({
-    resolver: zodResolver(readingForm(clock, edited)),
-    defaultValues: { when, glucose: { value: edited ? toTyped(edited, unit) : "", unit } },
+    resolver: zodResolver(readingForm(Date.now, edited)),
+    defaultValues: { when: entryTime.initial, glucose: { value: edited ? toTyped(edited, unit) : "", unit } },
   });
   const submit = useSubmit(form);
+  const isBlank = !useWatch({ control: form.control, name: "glucose.value" });
   const { close } = useSheet();
   const open = useOpenSheet();
 
   const save = () =>
     submit(async (reading) => {
-      if (!(await confirmDate(reading.takenAt))) return;
-      await saveReading(reading, edited);
-      const hasAdvice = isRecent(Date.parse(reading.takenAt), clock.now()) && (await loadRecentLow());
+      const takenAt = await entryTime.confirmed(reading.takenAt, reading.zone);
+      if (!takenAt) return;
+      await saveReading({ ...reading, takenAt }, edited);
+      const hasAdvice = isRecent(Date.parse(takenAt), Date.now()) && (await loadRecentLow());
       if (hasAdvice) open({ sheet: "low" });
       else await close("Reading saved.");
     });
@@ -70,9 +75,9 @@ export function ReadingSheet({ day, at, edited }: { day?: DayInView; at?: string
     <Sheet footer={<Button onClick={save}>Save</Button>}>
       <Form form={form} onSubmit={save}>
         <Field name="glucose.value" label="Glucose" inputmode="decimal" data-autofocus={edited ? undefined : ""} />
-        <BeyondRange clock={clock} />
+        <BeyondRange />
         <ChoiceField name="glucose.unit" label="Unit" options={UNIT_LABELS} revalidates="glucose.value" />
-        <MomentFields timeLabel="Time" dateFor={dateFor} />
+        <MomentFields timeLabel="Time" entryTime={entryTime} isBlank={isBlank} />
       </Form>
       {edited && <DeleteButton what="reading" remove={() => deleteReading(edited)} />}
     </Sheet>

@@ -1,18 +1,19 @@
 import { describe, expect, test } from "vitest";
 import { historyForm } from "./history";
 import { mealForm } from "./meal";
-import { dateMeant } from "./moment";
+import { acrossMidnight, recentDateOf } from "./moment";
 import { readingForm } from "./reading";
 
 const NOW_MS = Date.parse("2027-11-01T12:00:00Z");
-const clock = { zone: "Europe/Berlin", now: () => NOW_MS, shownMs: NOW_MS };
-const NOON = { date: "2027-11-01", time: "12:00" };
+const now = () => NOW_MS;
+const zone = "Europe/Berlin";
+const NOON = { date: "2027-11-01", time: "12:00", zone };
 
 const outcome = (result) => result.data ?? result.error.issues[0].message;
 
 describe("a typed reading", () => {
   const typed = (value, unit, edited?) =>
-    outcome(readingForm(clock, edited).safeParse({ when: NOON, glucose: { value, unit } }));
+    outcome(readingForm(now, edited).safeParse({ when: NOON, glucose: { value, unit } }));
 
   test.each(["5,6", "5.6", " 5.60 ", "５．６", "5,6 mmol/L", "5.6mmol"])("%j is 5.6 mmol/L", (value) => {
     expect(typed(value, "mmol").valueMgdl).toBeCloseTo(100.89, 2);
@@ -54,7 +55,7 @@ describe("a typed reading", () => {
 describe("a typed meal", () => {
   const line = (name, portion = "") => ({ name, portion });
   const typed = (when, items = [line("Rice")], shownMs = NOW_MS) =>
-    outcome(mealForm({ ...clock, shownMs }).safeParse({ when, type: "lunch", items, photo: null }));
+    outcome(mealForm(now).safeParse({ when: { zone, shownMs, ...when }, type: "lunch", items, photo: null }));
 
   test("drops empty lines and outer spaces", () => {
     expect(typed(NOON, [line(" "), line(" Rice ", " 1 cup"), line("")]).items).toEqual([
@@ -77,6 +78,8 @@ describe("a typed meal", () => {
       expect(typed({ date: "2027-10-31", time: "02:30" }, undefined, Date.parse(eatenAt)).eatenAt).toBe(eatenAt);
     }
   });
+
+  test("a time without its zone is asked about", () => expect(typed({ ...NOON, zone: "" })).toMatch(/where you were/));
 
   test("a two-digit year is not taken for antiquity", () => {
     expect(typed({ date: "0027-11-01", time: "12:00" })).toMatch(/year 2000/);
@@ -105,15 +108,24 @@ describe("typed history answers", () => {
 describe("a typed time", () => {
   const berlin = (clock) => Date.parse(`2027-03-${clock}+01:00`);
 
+  const moment = (day, time) => ({ date: `2027-03-${day}`, time, zone });
+
   test.each([
-    ["after midnight on a late dinner's page is that night", "01", "00:10", "01T23:00", "05T09:00", "02"],
-    ["after midnight in a form opened before it is the new day", "01", "00:05", "01T23:58", "02T00:05", "02"],
-    ["before midnight in a form opened after it is last night", "02", "23:30", "02T00:10", "02T00:10", "01"],
-    ["that has not come yet stays on its day", "01", "00:30", "01T23:00", "01T23:00", "01"],
-    ["far from anything in view stays on its day", "01", "00:10", "01T19:00", "05T09:00", "01"],
-    ["that is still empty changes nothing", "01", "", "01T23:00", "05T09:00", "01"],
-  ])("%s", (_, day, time, inView, now, meant) => {
-    const ownClock = { ...clock, now: () => berlin(now) };
-    expect(dateMeant({ date: `2027-03-${day}`, time }, ownClock, [berlin(inView)])).toBe(`2027-03-${meant}`);
+    ["19:30", "02T00:10", "2027-03-01"],
+    ["00:05", "02T00:10", "2027-03-02"],
+    ["00:05", "01T23:58", "2027-03-02"],
+    ["12:30", "02T12:00", undefined],
+    ["", "02T12:00", undefined],
+  ])("of %j, at %s, was lately on %s", (time, now, date) => {
+    expect(recentDateOf(moment("01", time), berlin(now))).toBe(date);
+  });
+
+  test.each([
+    ["just after midnight may belong to a late dinner", "00:10", ["01T23:00"], "05T09:00", "2027-03-02"],
+    ["that has not come yet does not", "00:30", ["01T23:00"], "01T23:00", undefined],
+    ["long after a dinner does not", "00:10", ["01T19:00"], "05T09:00", undefined],
+    ["that has a meal on its own day does not", "00:40", ["01T00:30", "01T23:00"], "05T09:00", undefined],
+  ])("%s", (_, time, meals, now, date) => {
+    expect(acrossMidnight(moment("01", time), meals.map(berlin), berlin(now))?.date).toBe(date);
   });
 });

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { mealItemSchema, mealSchema, NEEDS_FOOD_OR_PHOTO, type MealItem } from "../schema/diary";
-import { momentField, type FormClock } from "./moment";
+import { momentField } from "./moment";
 import { refuse, trimmedOrNull } from "./typed";
 
 const typedItem = z
@@ -8,10 +8,10 @@ const typedItem = z
   .transform((item) => (item.name || item.portion ? item : null))
   .pipe(mealItemSchema.nullable());
 
-export const mealForm = (clock: FormClock) =>
+export const mealForm = (now: () => number) =>
   z
     .object({
-      when: momentField(clock),
+      when: momentField(now),
       type: mealSchema.shape.type,
       items: z.array(typedItem).transform((lines, context) => {
         const items = mealSchema.shape.items.safeParse(lines.filter((line) => line !== null));
@@ -27,10 +27,10 @@ export const mealForm = (clock: FormClock) =>
       when: ({ issues }) => !issues.some(({ path }) => path?.[0] === "items"),
     })
     .transform(({ when, type, items, photo }) => ({
-      eatenAt: when,
+      eatenAt: when.at,
       type,
       items,
-      zone: clock.zone,
+      zone: when.zone,
       photoId: photo?.id ?? null,
       newPhoto: photo?.dataUrl,
     }));

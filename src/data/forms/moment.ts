@@ -2,71 +2,86 @@ import * as z from "zod";
 import { calendarDate } from "../schema/fields";
 import {
   addDays,
+  dateOf,
   EARLIEST_DATE,
+  HOUR_MS,
   instantOfWallClock,
   isInFuture,
-  MINUTE_MS,
   toInstant,
   wallClock,
 } from "../time/calendar";
 import { refuse } from "./typed";
 
-export interface Moment {
-  date: string;
-  time: string;
-}
+const momentSchema = z.object({
+  date: z.string(),
+  time: z.string(),
+  /** Empty while the patient has yet to choose among several. */
+  zone: z.string(),
+  /** The instant from which the app filled these in. */
+  shownMs: z.number().optional(),
+});
+export type Moment = z.infer<typeof momentSchema>;
 
 export function toMoment(atMs: number, zone: string): Moment {
   const [date = "", time = ""] = wallClock(atMs, zone).split("T");
-  return { date, time };
+  return { date, time, zone, shownMs: atMs };
 }
 
-const isDate = (date: string) => calendarDate.safeParse(date).success && date >= EARLIEST_DATE;
+export const isDate = (date: string) => calendarDate.safeParse(date).success && date >= EARLIEST_DATE;
+
+export const isComplete = ({ date, time }: Moment) => isDate(date) && /^\d\d:\d\d$/.test(time);
+
+export const isAsShown = ({ date, time, zone, shownMs }: Moment) =>
+  shownMs !== undefined && Boolean(zone) && `${date}T${time}` === wallClock(shownMs, zone);
 
 /**
- * Null while the date or the time is incomplete. An untouched time keeps its instant: its seconds, and its side of a
- * clock change that repeats an hour.
+ * Null while a part is missing. An untouched time keeps its instant: its seconds, and its side of a clock change that
+ * repeats an hour.
  */
-export function instantOfMoment({ date, time }: Moment, zone: string, shownMs: number) {
-  if (!isDate(date) || !/^\d\d:\d\d$/.test(time)) return null;
-  const clock = `${date}T${time}`;
-  return clock === wallClock(shownMs, zone) ? shownMs : instantOfWallClock(clock, zone);
+export function instantOfMoment(moment: Moment) {
+  if (!isComplete(moment) || !moment.zone) return null;
+  return isAsShown(moment) ? moment.shownMs! : instantOfWallClock(`${moment.date}T${moment.time}`, moment.zone);
 }
 
-export interface FormClock {
-  zone: string;
-  now: () => number;
-  /** The instant that the form opened with. */
-  shownMs: number;
+/** A time that comes without a date means the last such time, if that is no longer ago than this. */
+export const LATELY_MS = 12 * HOUR_MS;
+
+/** The date on which the clock has lately shown this time, if it has: at 00:10, 19:30 was yesterday. */
+export function recentDateOf(moment: Moment, nowMs: number) {
+  return [-1, 0, 1]
+    .map((days) => addDays(dateOf(nowMs, moment.zone), days))
+    .find((date) => {
+      const atMs = instantOfMoment({ ...moment, date });
+      return atMs !== null && atMs >= nowMs - LATELY_MS && !isInFuture(atMs, nowMs);
+    });
 }
 
-/** A meal's readings, and a meal that is logged late, lie within this of it. */
-const SAME_NIGHT_MS = 180 * MINUTE_MS;
+/** A meal's readings, and a corrected time, lie within this of it. */
+const SAME_NIGHT_MS = 3 * HOUR_MS;
 
-/**
- * The date that a typed time means: the form's own, unless the other side of midnight is close to something that the
- * patient has in view, such as a late dinner or the present moment.
- */
-export function dateMeant({ date, time }: Moment, { zone, now, shownMs }: FormClock, inViewMs: readonly number[]) {
-  function distanceOn(day: string) {
-    const atMs = instantOfMoment({ date: day, time }, zone, shownMs);
-    return atMs === null || isInFuture(atMs, now()) ? Infinity : Math.min(...inViewMs.map((ms) => Math.abs(ms - atMs)));
+/** The same time on the other side of midnight, if only there it is close to something that it may belong to. */
+export function acrossMidnight(moment: Moment, relatedMs: readonly number[], nowMs: number) {
+  function isClose(candidate: Moment) {
+    const atMs = instantOfMoment(candidate);
+    return atMs !== null && !isInFuture(atMs, nowMs) && relatedMs.some((ms) => Math.abs(ms - atMs) < SAME_NIGHT_MS);
   }
-  const limitMs = Math.min(SAME_NIGHT_MS, distanceOn(date));
-  return [addDays(date, -1), addDays(date, 1)].find((day) => distanceOn(day) < limitMs) ?? date;
+  if (isClose(moment)) return undefined;
+  return [-1, 1].map((days) => ({ ...moment, date: addDays(moment.date, days) })).find(isClose);
 }
 
-export const momentField = ({ zone, now, shownMs }: FormClock) =>
-  z.object({ date: z.string(), time: z.string() }).transform((moment, context) => {
-    if (!isDate(moment.date)) return refuse(context, "Enter a date from the year 2000 on.", "date");
-    const atMs = instantOfMoment(moment, zone, shownMs);
-    if (atMs === null) return refuse(context, "Enter the time.", "time");
-    if (toMoment(atMs, zone).time !== moment.time) {
+export const momentField = (now: () => number) =>
+  momentSchema.transform((moment, context) => {
+    const { date, time, zone } = moment;
+    if (!isDate(date)) return refuse(context, "Enter a date from the year 2000 on.", "date");
+    if (!isComplete(moment)) return refuse(context, "Enter the time.", "time");
+    const atMs = instantOfMoment(moment);
+    if (atMs === null) return refuse(context, "Choose where you were at that time.", "zone");
+    if (toMoment(atMs, zone).time !== time) {
       return refuse(context, "The clocks went forward that night, so this time did not exist.", "time");
     }
     if (isInFuture(atMs, now())) {
-      const field = moment.date > toMoment(now(), zone).date ? "date" : "time";
+      const field = date > dateOf(now(), zone) ? "date" : "time";
       return refuse(context, "This is in the future. Check the date and the time.", field);
     }
-    return toInstant(atMs);
+    return { at: toInstant(atMs), zone };
   });

@@ -2,7 +2,7 @@ import * as z from "zod";
 import type { Reading } from "../schema/diary";
 import type { OffScale } from "../schema/measuring";
 import { formatGlucose, isInRange, RANGE_LABELS, toMgdl, UNIT_LABELS, UNITS, type Unit } from "../schema/units";
-import { momentField, type FormClock } from "./moment";
+import { momentField } from "./moment";
 import { refuse, typedNumber } from "./typed";
 
 function rangeMessage(value: number, unit: Unit) {
@@ -17,10 +17,10 @@ export function typedOffScale(typed: string): OffScale["side"] | undefined {
   return /^\s*low?\s*$/i.test(typed) ? "low" : undefined;
 }
 
-export const readingForm = (clock: FormClock, edited?: Reading | OffScale) =>
+export const readingForm = (now: () => number, edited?: Reading | OffScale) =>
   z
     .object({
-      when: momentField(clock),
+      when: momentField(now),
       glucose: z.object({ value: z.string(), unit: z.enum(UNITS) }).transform(({ value, unit }, context) => {
         // The field shows a rounded value; saving it untouched must not round the stored one.
         if (edited && "valueMgdl" in edited && value === formatGlucose(edited.valueMgdl, unit)) {
@@ -36,4 +36,4 @@ export const readingForm = (clock: FormClock, edited?: Reading | OffScale) =>
         return isInRange(valueMgdl) ? { valueMgdl, unit } : refuse(context, rangeMessage(number, unit), "value");
       }),
     })
-    .transform(({ when, glucose }) => ({ takenAt: when, zone: clock.zone, ...glucose }));
+    .transform(({ when, glucose }) => ({ takenAt: when.at, zone: when.zone, ...glucose }));

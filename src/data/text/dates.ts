@@ -47,3 +47,6 @@ export const formatTimeOfDay = (time: string) =>
 
 export const formatTime = (at: number | string, zone: string) =>
   formatTimeOfDay(wallClock(new Date(at).getTime(), zone).slice(11));
+
+/** "New York" for `America/New_York`. */
+export const cityOf = (zone: string) => zone.slice(zone.lastIndexOf("/") + 1).replaceAll("_", " ");

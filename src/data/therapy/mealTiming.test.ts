@@ -13,6 +13,19 @@ test.each([
 });
 
 test.each([
+  ["10:35", {}, "breakfast"],
+  ["10:35", { had: ["breakfast"] }, "snack"],
+  ["10:35", { had: ["breakfast"], repeated: "breakfast" }, "breakfast"],
+  ["11:15", { had: ["breakfast"] }, "lunch"],
+  ["15:00", { repeated: "snack" }, "snack"],
+  ["19:00", { repeated: "lunch" }, "dinner"],
+  ["21:35", { had: ["lunch"] }, "dinner"],
+  ["21:35", { had: ["dinner"] }, "snack"],
+])("at %s, given %j, a meal is taken for %s", (time, hints, type) => {
+  expect(suggestMealType(Date.parse(`2027-01-05T${time}Z`), "UTC", hints)).toBe(type);
+});
+
+test.each([
   ["12:00", ["dinner", "lunch"], "lunch"],
   ["15:00", ["breakfast", "lunch", "dinner"], "dinner"],
   ["22:00", ["dinner", "lunch"], "lunch"],

@@ -9,6 +9,8 @@ export const dateOfMeal = ({ eatenAt, zone }: { eatenAt: string; zone?: string }
 export const spanOfDates = (from: string, to: string) =>
   [Date.parse(from) - 14 * HOUR_MS, Date.parse(to) + DAY_MS + 12 * HOUR_MS] as const;
 
+export const lastDateOnEarth = (nowMs: number) => dateOf(nowMs + 14 * HOUR_MS, "UTC");
+
 /** Tells whether an instant falls on `date` in a zone. Each zone is worked out once, as a sensor's day has 288. */
 export function onDate(date: string) {
   const days = new Map<string, string[]>();

@@ -16,12 +16,14 @@ import { LineHelp } from "./LineHelp";
 
 const DISHES_SHOWN = 4;
 
-function EarlierDishes({ dishes, onPick }: { dishes: Meal[]; onPick: (dish: Meal) => void }) {
+function EarlierDishes({ onPick }: { onPick: (dish: Meal) => void }) {
+  const { dishes = [], extras = [] } = useEatenBefore() ?? {};
   const type = useWatch<MealFields, "type">({ name: "type" });
   const due = useTestProgress()?.plan?.toRepeat.map(dishKey) ?? [];
   // What the plan for the strips wants measured again leads the meals of this time of day.
   const fitOf = (dish: Meal) => (dish.type === type ? 1 + Number(due.length > 0 && due.includes(dishKey(dish))) : 0);
-  const sorted = dishes.toSorted((a, b) => fitOf(b) - fitOf(a));
+  const sorted = [...dishes.toSorted((a, b) => fitOf(b) - fitOf(a)), ...extras];
+  if (sorted.length === 0) return null;
   return (
     <Group title="Or repeat an earlier meal">
       <FirstFew items={sorted} count={DISHES_SHOWN} moreLabel="More earlier meals">
@@ -35,11 +37,11 @@ function EarlierDishes({ dishes, onPick }: { dishes: Meal[]; onPick: (dish: Meal
   );
 }
 
-export function FoodLines() {
+export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void }) {
   const { getValues, setValue, setFocus, clearErrors } = useFormContext<MealFields>();
   const { fields, append, insert, remove, replace } = useFieldArray<MealFields, "items">({ name: "items" });
   const typed = useWatch<MealFields, "items">({ name: "items" });
-  const { dishes = [], foods } = useEatenBefore() ?? {};
+  const foods = useEatenBefore()?.foods;
   const ownFoods = useMemo(() => searchable(foods ?? []), [foods]);
   const context = useFoodContext();
   const [activeId, setActiveId] = useState<string | null>(null);
@@ -69,7 +71,8 @@ export function FoodLines() {
     );
   }
 
-  function pickDish({ items }: Meal) {
+  function pickDish({ items, type }: Meal) {
+    onRepeat(type);
     replace(toItemFields(items));
     clearErrors("items");
   }
@@ -118,7 +121,7 @@ export function FoodLines() {
           </Button>
         )}
       </div>
-      {isEmpty && dishes.length > 0 && <EarlierDishes dishes={dishes} onPick={pickDish} />}
+      {isEmpty && <EarlierDishes onPick={pickDish} />}
     </>
   );
 }

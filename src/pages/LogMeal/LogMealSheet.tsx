@@ -1,21 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { memo, useEffect, useState } from "react";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import type * as z from "zod";
+import { readClock } from "../../data/clock";
 import type { DayInView } from "../../data/diary";
 import { itemsSoFar, mealForm, toItemFields, type MealFields } from "../../data/forms/meal";
 import { instantOfMoment } from "../../data/forms/moment";
 import { usePlacement } from "../../data/mealPlacement";
 import { deleteMeal, saveMeal, type SavedMeal } from "../../data/meals";
-import { MEAL_TYPES } from "../../data/schema/vocabulary";
+import type { MealType } from "../../data/schema/vocabulary";
 import { formatTime } from "../../data/text/dates";
-import { labelled } from "../../data/text/words";
 import { suggestMealType } from "../../data/therapy/mealTiming";
-import { ChoiceField } from "../parts/forms/ChoiceField";
 import { DeleteButton } from "../parts/forms/DeleteButton";
-import { MomentFields } from "../parts/forms/Fields";
 import { Form, useKeptForm, useSubmit } from "../parts/forms/Form";
-import { useFormClock } from "../parts/forms/useFormClock";
+import { MomentFields } from "../parts/forms/MomentFields";
+import { useEntryTime } from "../parts/forms/useEntryTime";
 import { useKept } from "../parts/shell/draft";
 import { Sheet } from "../parts/shell/Screen";
 import { useSheet } from "../parts/shell/sheets";
@@ -24,30 +23,22 @@ import { Below } from "../parts/ui/Group";
 import { FoodLines } from "./FoodLines";
 import { Forecast } from "./Forecast";
 import "./logMeal.css";
+import { MealTypeField } from "./MealTypeField";
 import { Measuring } from "./Measuring";
 import { Outcome } from "./Outcome";
 import { PhotoField } from "./PhotoField";
 import { PlacementNotice } from "./PlacementNotice";
 
-/** The sheet is drawn again at each key, and Ionic's radios are the slowest part of it. */
-const MealTypeField = memo(function MealTypeField({
-  setFollowsClock,
-}: {
-  setFollowsClock: (follows: boolean) => void;
-}) {
-  return (
-    <ChoiceField name="type" label="Meal type" options={labelled(MEAL_TYPES)} onChoose={() => setFollowsClock(false)} />
-  );
-});
-
 export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedMeal }) {
-  const { clock, when, dateFor, confirmDate } = useFormClock(day, edited?.eatenAt, edited?.zone);
+  const entryTime = useEntryTime({ day, at: edited?.eatenAt, zone: edited?.zone });
   const form = useKeptForm<MealFields, z.output<ReturnType<typeof mealForm>>>({
     // The schema is built when it is needed, and not for each key.
-    resolver: (...typed) => zodResolver(mealForm(clock))(...typed),
+    resolver: (...typed) => zodResolver(mealForm(Date.now))(...typed),
     defaultValues: {
-      when,
-      type: edited?.type ?? suggestMealType(clock.shownMs, clock.zone),
+      when: entryTime.initial,
+      type:
+        edited?.type ??
+        suggestMealType(instantOfMoment(entryTime.initial) ?? readClock().nowMs, entryTime.initial.zone),
       items: toItemFields(edited?.items.length ? edited.items : [{ name: "", portion: null }]),
       photo: edited?.photoId ? { id: edited.photoId } : null,
     },
@@ -55,24 +46,22 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
   const submit = useSubmit(form);
   const { close } = useSheet();
 
-  const atMs = instantOfMoment(useWatch({ control: form.control, name: "when" }), clock.zone, clock.shownMs);
-  const [followsClock, setFollowsClock] = useKept("followsClock", !edited);
-  useEffect(() => {
-    if (followsClock && atMs !== null) form.setValue("type", suggestMealType(atMs, clock.zone));
-  }, [followsClock, atMs, clock.zone, form]);
-
-  const [type, lines] = useWatch({ control: form.control, name: ["type", "items"] });
+  const [when, type, lines, photo] = useWatch({ control: form.control, name: ["when", "type", "items", "photo"] });
+  const atMs = instantOfMoment(when);
+  const isBlank = !photo && lines.every(({ name, portion }) => !name && !portion);
+  const [repeated, setRepeated] = useKept<MealType | undefined>("repeatedType", undefined);
   const placement = usePlacement(atMs, { type, items: itemsSoFar(lines) }, edited?.id);
 
   // A quick Save waits for a photo that is still being made small, and stops if that fails.
   const [addingPhoto, setAddingPhoto] = useState<Promise<boolean> | null>(null);
   const waitFor = (work: Promise<boolean>) => setAddingPhoto(work.finally(() => setAddingPhoto(null)));
 
-  async function saveAt(eatenAt?: string) {
+  async function saveAt(joinedAt?: string) {
     if ((await addingPhoto) === false) return;
     await submit(async (meal) => {
-      if (!(await confirmDate(meal.eatenAt))) return;
-      await saveMeal({ ...meal, eatenAt: eatenAt ?? meal.eatenAt }, edited);
+      const eatenAt = await entryTime.confirmed(joinedAt ?? meal.eatenAt, meal.zone);
+      if (!eatenAt) return;
+      await saveMeal({ ...meal, eatenAt }, edited);
       await close("Meal saved.");
     });
   }
@@ -84,10 +73,10 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
   const footer = join ? (
     <>
       <Button className="wide" onClick={join}>
-        Add it at {formatTime(moving.other.eatenAt, clock.zone)}
+        Add it at {formatTime(moving.other.eatenAt, when.zone)}
       </Button>
       <Button className="wide" kind="quiet" onClick={save}>
-        Start the meal at {formatTime(moving.whole.eatenAt, clock.zone)}
+        Start the meal at {formatTime(moving.whole.eatenAt, when.zone)}
       </Button>
     </>
   ) : (
@@ -99,12 +88,12 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
   return (
     <Sheet footer={footer}>
       <Form form={form} onSubmit={join ?? save}>
-        <MomentFields timeLabel="Time of first bite" dateFor={dateFor} />
+        <MomentFields timeLabel="Time of first bite" entryTime={entryTime} isBlank={isBlank} />
         <PhotoField isAdding={addingPhoto !== null} onAdding={waitFor} />
-        <FoodLines />
+        <FoodLines onRepeat={setRepeated} />
         {placement && <PlacementNotice placement={placement} />}
+        <MealTypeField atMs={atMs} zone={when.zone} repeated={repeated} isNew={!edited} />
         <Below>
-          <MealTypeField setFollowsClock={setFollowsClock} />
           {edited ? <Outcome entry={edited}>{forecast}</Outcome> : forecast}
           {atMs !== null && placement?.kind === "alone" && <Measuring eatenAtMs={atMs} meal={placement.whole} />}
         </Below>

@@ -1,12 +1,14 @@
 import { dequal } from "dequal";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useCallback, useEffect, useRef, type ReactNode } from "react";
 import {
   FormProvider,
   useForm,
+  useFormContext,
   useFormState,
   type DefaultValues,
   type FieldValues,
   type Path,
+  type PathValue,
   type Resolver,
   type UseFormReturn,
 } from "react-hook-form";
@@ -31,11 +33,26 @@ export function useKeptForm<Fields extends FieldValues, Result>(options: KeptFor
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => draft.keep("values", values, !dequal(values, opened)),
+        callback: ({ values }) =>
+          draft.keep("values", values, !dequal(values, { ...opened, ...draft.recall("presets", {}) })),
       }),
     [form, draft, opened],
   );
   return form;
+}
+
+/** Sets a field on the app's own account. That is no change which Close would ask about, or a restart bring back. */
+export function usePreset<Fields extends FieldValues>() {
+  const { getValues, setValue } = useFormContext<Fields>();
+  const draft = useDraft();
+  return useCallback(
+    <Name extends keyof Fields & Path<Fields>>(name: Name, value: PathValue<Fields, Name>) => {
+      if (dequal(getValues(name), value)) return;
+      draft.keep("presets", { ...draft.recall("presets", {}), [name]: structuredClone(value) });
+      setValue(name, value);
+    },
+    [draft, getValues, setValue],
+  );
 }
 
 /**

@@ -12,7 +12,7 @@ export interface TextProps {
 type TextElement = { getInputElement: () => Promise<HTMLElement> };
 
 /** Ties an Ionic text field to the nearest Form, where it finds its value and its error by name. */
-export function useText({ name, label, hint, isLabelHidden }: TextProps) {
+export function useText({ name, label, hint, isLabelHidden }: TextProps, onTyped?: (value: string) => void) {
   const { field, fieldState } = useController<Record<string, string>>({ name });
   // Ionic draws the native field a moment after React has drawn its host.
   const focus = async (element: TextElement) => (await element.getInputElement()).focus();
@@ -25,7 +25,10 @@ export function useText({ name, label, hint, isLabelHidden }: TextProps) {
     errorText: fieldState.error?.message,
     className: [fieldState.error && "ion-invalid ion-touched", isLabelHidden && "unlabelled"].filter(Boolean).join(" "),
     value: field.value,
-    onIonInput: (event: CustomEvent<{ value?: string | null }>) => field.onChange(event.detail.value ?? ""),
+    onIonInput: ({ detail }: CustomEvent<{ value?: string | null }>) => {
+      onTyped?.(detail.value ?? "");
+      field.onChange(detail.value ?? "");
+    },
     onIonBlur: field.onBlur,
     ref: (element: TextElement | null) => void (element && field.ref({ focus: () => void focus(element) })),
   } as const;

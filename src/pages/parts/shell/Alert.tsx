@@ -7,6 +7,7 @@ export const Alert = ({
   detail,
   yes,
   no = "Cancel",
+  isHarmless,
   onAnswer,
 }: Confirmation & { onAnswer: (isYes: boolean) => void }) => (
   <IonAlert
@@ -16,8 +17,8 @@ export const Alert = ({
     cssClass="confirmation"
     buttons={[
       { text: no, role: "cancel" },
-      { text: yes, role: "destructive" },
+      { text: yes, role: isHarmless ? "confirm" : "destructive" },
     ]}
-    onDidDismiss={({ detail: { role } }) => onAnswer(role === "destructive")}
+    onDidDismiss={({ detail: { role } }) => onAnswer(role === "confirm" || role === "destructive")}
   />
 );

@@ -6,6 +6,8 @@ export interface Confirmation {
   detail?: string;
   yes: string;
   no?: string;
+  /** A yes loses nothing, and is not drawn as a warning. */
+  isHarmless?: boolean;
 }
 
 export type Confirm = (confirmation: Confirmation) => Promise<boolean>;

@@ -1,6 +1,7 @@
 import { calendarOutline, chevronBack, chevronForward } from "ionicons/icons";
 import { useState } from "react";
 import { useClock } from "../../../data/clock";
+import { useLastDiaryDate } from "../../../data/places";
 import { dayName } from "../../../data/text/dates";
 import { addDays, EARLIEST_DATE } from "../../../data/time/calendar";
 import { IconButton } from "./Button";
@@ -15,11 +16,12 @@ export function useChosenDay() {
 
 export function DayPicker({ date, onChange }: { date: string; onChange: (date: string) => void }) {
   const { today } = useClock();
+  const last = useLastDiaryDate();
   // While a year is being typed it is no day to show yet, but it must stay in the field.
   const [typed, setTyped] = useState<string | null>(null);
 
   function take(value: string) {
-    const isDay = value.length === today.length && value >= EARLIEST_DATE && value <= today;
+    const isDay = value.length === today.length && value >= EARLIEST_DATE && value <= last;
     setTyped(isDay ? null : value);
     if (isDay) onChange(value);
   }
@@ -34,7 +36,7 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
           type="date"
           aria-label="Day"
           value={typed ?? date}
-          max={today}
+          max={last}
           onChange={({ target }) => take(target.value)}
           onBlur={() => setTyped(null)}
           onClick={({ currentTarget }) => currentTarget.showPicker()}
@@ -49,7 +51,7 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
         icon={chevronForward}
         label="Next day"
         data-repeatable
-        disabled={date >= today}
+        disabled={date >= last}
         onClick={() => onChange(addDays(date, 1))}
       />
     </div>
