@@ -5,12 +5,12 @@ import { cameraJpeg, LOCATION, logPhoto, photoOn, pickPhoto } from "./support/ph
 
 const PHOTO = /\/api\/photos\/[\da-f-]{36}$/;
 
-/** The bytes of one patient's photos, as the server's tables hold them. */
+/** The bytes of one patient's photos that are in use, as the server's tables hold them. */
 async function onServer(server, email) {
   const { users, photos } = await server.backup();
   const userId = JSON.parse(users).find((user) => user.email === email)?.id;
   return JSON.parse(photos)
-    .filter(({ user_id }) => user_id === userId)
+    .filter(({ user_id, expires_at }) => user_id === userId && !expires_at)
     .map(({ jpeg }) => Buffer.from(jpeg.slice(2), "hex"));
 }
 

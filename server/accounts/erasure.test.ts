@@ -162,7 +162,9 @@ describe("deleting an account", () => {
   test("stops a sync whose token was checked just before", async () => {
     const phone = await signIn(server);
     await phone.send("DELETE", "/account");
-    await expect(exchange(server.db, phone.userId, [meal("late")], { since: null, limit: 1 })).rejects.toMatchObject({
+    await expect(
+      exchange(server.db, { userId: phone.userId, writer: "" }, [meal("late")], { since: null, limit: 1 }),
+    ).rejects.toMatchObject({
       code: ACCOUNT_DELETED,
     });
   });

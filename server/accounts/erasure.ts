@@ -1,6 +1,6 @@
 import { and, eq, not } from "drizzle-orm";
 import { isUnexpired, minutesFromNow, MINUTES_PER_DAY, type Database } from "../database/database";
-import { attempts, deletedAccounts, longCodes, sessions, signInCodes, users } from "../database/tables";
+import { attempts, deletedAccounts, longCodes, photos, sessions, signInCodes, users } from "../database/tables";
 import { forgetAttempts, lockSubject } from "./attempts";
 import { forgetCodes } from "./codes";
 import { hash } from "./hash";
@@ -51,7 +51,7 @@ export async function deleteAccount(db: Database, userId: string, announce: (mar
 }
 
 export async function deleteExpired(db: Database) {
-  for (const table of [sessions, signInCodes, longCodes, attempts]) {
+  for (const table of [sessions, signInCodes, longCodes, attempts, photos]) {
     await db.delete(table).where(not(isUnexpired(table)));
   }
 }

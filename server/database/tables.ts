@@ -62,6 +62,8 @@ export const records = pgTable(
     /** Lets a reply be cut to size without reading the data. */
     sizeBytes: integer("size_bytes").notNull(),
     position: bigint({ mode: "number" }).notNull(),
+    /** Tells what a client without lineage had seen. It is never sent. Null if there is nothing to tell. */
+    trail: jsonb().$type<{ position: number; writer?: string; prints?: string[] }[]>(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.kind, table.id] }),
@@ -77,9 +79,17 @@ const bytea = customType<{ data: Buffer; driverData: Uint8Array }>({
   fromDriver: (bytes) => Buffer.from(bytes),
 });
 
-export const photos = pgTable("photos", { userId: owner(), id: text().notNull(), jpeg: bytea().notNull() }, (table) => [
-  primaryKey({ columns: [table.userId, table.id] }),
-]);
+export const photos = pgTable(
+  "photos",
+  {
+    userId: owner(),
+    id: text().notNull(),
+    jpeg: bytea().notNull(),
+    /** Set while no meal names the photo. */
+    expiresAt: timestamp("expires_at", { withTimezone: true }),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
 
 /** One row for each transaction that wrote records. A database that lacks a row has lost that transaction. */
 export const checkpoints = pgTable("checkpoints", { userId: owner(), id: uuid().notNull() }, (table) => [

@@ -1,7 +1,8 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { MAX_PHOTO_BYTES } from "../../src/data/schema/photo";
+import { deleteExpired } from "../accounts/erasure";
 import { QUOTA_BYTES } from "../accounts/quota";
 import { photos, users } from "../database/tables";
 import { meal, stamp } from "../testing/changes";
@@ -73,26 +74,53 @@ test("a meal needs a food or a photo", async () => {
   expect(rejected).toMatchObject([{ message: expect.stringContaining("at least one food") }]);
 });
 
-test("a photo goes when it is replaced, with its meal and with the account, and frees its room", async () => {
+const deletion = (minute) => ({ ...mealWith(null, minute), deleted: true, data: null });
+
+test("a photo is out of reach and frees its room once it is replaced or its meal deleted, and returns with it", async () => {
   const { phone, id } = await phoneWithMeal();
   const withoutPhoto = await storedBytesOf(phone);
   await put(phone, id);
-  expect(await storedBytesOf(phone)).toBeGreaterThan(withoutPhoto + 1000);
+  const withPhoto = await storedBytesOf(phone);
+  expect(withPhoto).toBeGreaterThan(withoutPhoto + 1000);
 
+  await phone.sync([mealWith(randomUUID(), 1)]);
+  expect([(await ask(phone, id)).status, await storedBytesOf(phone)]).toEqual([404, withoutPhoto]);
+  await phone.sync([mealWith(id, 2)]);
+  await phone.sync([deletion(3)]);
+  expect([(await ask(phone, id)).status, await put(phone, id)]).toEqual([404, 409]);
+
+  await phone.sync([mealWith(id, 4)]);
+  expect([await bytesOf(phone, id), await missing(phone), await storedBytesOf(phone)]).toEqual([jpeg(), [], withPhoto]);
+});
+
+test("a deleted meal's photo is erased after 30 days, and at once with the account", async () => {
+  const [waiting, leaving, keeping] = [await phoneWithMeal(), await phoneWithMeal(), await phoneWithMeal()];
+  for (const { phone, id } of [waiting, leaving, keeping]) await put(phone, id);
+  for (const { phone } of [waiting, leaving]) await phone.sync([deletion(1)]);
+  await leaving.phone.send("DELETE", "/account");
+  expect(await heldFor(leaving.phone)).toBe(0);
+
+  const heldAfter = async (days) => {
+    await server.db.update(photos).set({ expiresAt: sql`expires_at - make_interval(days => ${days})` });
+    await deleteExpired(server.db);
+    return [await heldFor(waiting.phone), await heldFor(keeping.phone)];
+  };
+  expect([await heldAfter(29), await heldAfter(1)]).toEqual([
+    [1, 1],
+    [0, 1],
+  ]);
+});
+
+test("deleted photos give way to a new one rather than outgrow the quota", async () => {
+  const { phone, id } = await phoneWithMeal();
+  await put(phone, id);
   const next = randomUUID();
   await phone.sync([mealWith(next, 1)]);
-  expect([await heldFor(phone), await storedBytesOf(phone)]).toEqual([0, withoutPhoto]);
-
-  await put(phone, next);
-  await phone.sync([{ ...mealWith(next, 2), deleted: true, data: null }]);
-  expect(await heldFor(phone)).toBe(0);
-
-  await phone.sync([mealWith(next, 3), meal("dinner")]);
-  await put(phone, next);
-  await phone.sync([meal("dinner", "soup", stamp(4))]);
-  expect(await heldFor(phone)).toBe(1);
-  await phone.send("DELETE", "/account");
-  expect(await heldFor(phone)).toBe(0);
+  await server.db
+    .update(users)
+    .set({ storedBytes: QUOTA_BYTES - 2000 })
+    .where(eq(users.id, phone.userId));
+  expect([await put(phone, next), await heldFor(phone)]).toEqual([204, 1]);
 });
 
 test("a full account takes no photo", async () => {

@@ -7,24 +7,43 @@ import { ApiError } from "../http/errors";
 /** The cursor of a user without any write. It vouches for nothing, so no restore can make it false. */
 const START = "0";
 
-const CURSOR_FORM = /^(\d{1,15})\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
+const CURSOR_FORM = /^(\d{1,15})\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})(?:\.(\d{1,15}|null))?$/;
+
+interface Progress {
+  /** How far the client has read. */
+  position: number;
+  /**
+   * Its position when it was last told that nothing more waits, or null if it began without a cursor. What came since
+   * may be unknown to its changes: a phone passes over news of a record that it has yet to send.
+   */
+  seenPosition: number | null;
+}
 
 /**
- * The position says how far the phone has read, and the checkpoint which writes the server held at that time.
- * A position alone would not show lost writes: after a restore, another phone can push the counter past it again.
+ * The checkpoint says which writes the server held at the time. A position alone would not show lost writes: after a
+ * restore, another phone can push the counter past it again.
  */
-export const toCursor = (position: number, checkpoint: string | null) =>
-  checkpoint ? `${position}.${checkpoint}` : START;
+export function toCursor({ position, seenPosition }: Progress, checkpoint: string | null) {
+  if (!checkpoint) return START;
+  return seenPosition === position ? `${position}.${checkpoint}` : `${position}.${checkpoint}.${seenPosition}`;
+}
 
-/** The cursor's position, provided that the server still holds every write that the cursor vouches for. */
-export async function positionOf(tx: Database, user: typeof users.$inferSelect, cursor: string | null) {
-  if (cursor === null || cursor === START) return 0;
+/** Fails unless the server still holds every write that the cursor vouches for. */
+export async function readCursor(
+  tx: Database,
+  user: typeof users.$inferSelect,
+  cursor: string | null,
+): Promise<Progress> {
+  if (cursor === null) return { position: 0, seenPosition: null };
+  if (cursor === START) return { position: 0, seenPosition: 0 };
 
-  const [, position, checkpoint] = CURSOR_FORM.exec(cursor) ?? [];
+  const [, position, checkpoint, seen = position] = CURSOR_FORM.exec(cursor) ?? [];
   const isHeld = async (id: string) =>
     id === user.checkpoint ||
     (await tx.$count(checkpoints, and(eq(checkpoints.userId, user.id), eq(checkpoints.id, id)))) > 0;
 
-  if (checkpoint && Number(position) <= user.position && (await isHeld(checkpoint))) return Number(position);
+  if (checkpoint && Number(position) <= user.position && (await isHeld(checkpoint))) {
+    return { position: Number(position), seenPosition: seen === "null" ? null : Number(seen) };
+  }
   throw new ApiError(409, CURSOR_UNKNOWN, "The server needs your diary again. The app will send it.");
 }

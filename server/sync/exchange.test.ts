@@ -8,6 +8,7 @@ const server = await shareServer();
 
 const receipt = ({ kind, id, updatedAt }) => ({ kind, id, updatedAt });
 const withData = (fields) => ({ ...meal("bad"), data: { ...meal("bad").data, ...fields } });
+const unknownFields = (count) => Object.fromEntries(times(count, (index) => [`later${index}`, index]));
 const reportWith = (fields) => ({ ...report("a"), data: { ...report("a").data, ...fields } });
 const idsOf = (changes) => changes.map(({ id }) => id);
 
@@ -51,6 +52,12 @@ describe("a change", () => {
     expect((await phone.pull()).changes).toEqual([versions[1]]);
   });
 
+  test("keeps 100 unknown fields", async () => {
+    const phone = await signIn(server);
+    await phone.sync([withData(unknownFields(100))]);
+    expect((await phone.pull()).changes).toEqual([withData(unknownFields(100))]);
+  });
+
   test("does not replace a record of another kind with the same id", async () => {
     const phone = await signIn(server);
     await phone.postReport(report("a"));
@@ -82,6 +89,8 @@ describe("a change", () => {
     ["no record at all", null, "not a record"],
     ["an unknown zone", withData({ zone: "Mars/Olympus" }), "“zone”"],
     ["a NUL in an unknown field", withData({ later: { a: ["\0"] } }), "more than this server can keep"],
+    ["101 unknown fields", withData(unknownFields(101)), "more than this server can keep"],
+    ["150 unknown fields", withData(unknownFields(150)), "more than this server can keep"],
     ["a large unknown field", withData({ later: "x".repeat(5000) }), "more than this server can keep"],
   ])("that holds %s is rejected by name and holds up no other", async (_, bad, message) => {
     const phone = await signIn(server);

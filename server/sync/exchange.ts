@@ -3,11 +3,10 @@ import { randomUUID } from "node:crypto";
 import type { Pull, SyncReply } from "../../src/data/schema/api";
 import { LACKS_ALL } from "../../src/data/schema/protocol";
 import type { Change } from "../../src/data/schema/records";
-import { ACCOUNT_FULL } from "../accounts/quota";
 import { accountDeleted } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { checkpoints, users } from "../database/tables";
-import { positionOf, toCursor } from "./cursor";
+import { readCursor, toCursor } from "./cursor";
 import { Page } from "./page";
 import { keyOf, locateTimelineBefore, locateSpan, moveToEnd, readAt, readSpan } from "./recordStore";
 import { write } from "./write";
@@ -31,8 +30,19 @@ async function readOlder(tx: Database, userId: string, page: Page, before: strin
   return { changes: await readAt(tx, userId, taken), lacksBefore };
 }
 
+/** `writer` stands for the session. */
+interface Client {
+  userId: string;
+  writer: string;
+}
+
 /** Takes a phone's valid changes, and returns what that phone has not seen. */
-export function exchange(db: Database, userId: string, changes: Change[], { since, limit, lacksBefore }: Pull) {
+export function exchange(
+  db: Database,
+  { userId, writer }: Client,
+  changes: Change[],
+  { since, limit, lacksBefore }: Pull,
+) {
   return db.transaction(async (tx): Promise<SyncReply> => {
     // Writers take turns on the user's row, so positions become visible in order and no cursor can skip one.
     // A reader needs no lock: whatever is written meanwhile lies beyond the position that it has read here.
@@ -40,24 +50,25 @@ export function exchange(db: Database, userId: string, changes: Change[], { sinc
     const [user] = await (changes.length ? findUser.for("no key update") : findUser);
     if (!user) throw accountDeleted();
 
-    const seenPosition = await positionOf(tx, user, since);
-    const { applied, refused, owed, storedBytes, position: writtenTo } = await write(tx, user, changes);
+    const { position: readFrom, seenPosition } = await readCursor(tx, user, since);
+    const written = await write(tx, user, changes, { writer, seenPosition });
+    const { applied, rejected, owed, storedBytes, position: writtenTo } = written;
 
     const page = new Page(limit);
     const copied = page.take(owed);
     const copies = await readAt(tx, userId, copied);
     // A copy that does not fit must come with a later page, so it may not stay behind the cursor.
-    const behind = owed.slice(copied.length).filter(({ position }) => position <= seenPosition);
+    const behind = owed.slice(copied.length).filter(({ position }) => position <= readFrom);
     if (behind.length > 0) await moveToEnd(tx, userId, behind, writtenTo);
     const position = writtenTo + behind.length;
     const checkpoint =
       position > user.position ? await advance(tx, userId, { position, storedBytes }) : user.checkpoint;
 
     // The page ends where this request's own writes begin, so the last page does not echo them.
-    const span = { first: seenPosition + 1, last: user.position, skipsTimeline: lacksBefore === LACKS_ALL };
+    const span = { first: readFrom + 1, last: user.position, skipsTimeline: lacksBefore === LACKS_ALL };
     const waiting = await locateSpan(tx, userId, span, limit + 1);
     const taken = page.take(waiting);
-    const readTo = taken.at(-1)?.position ?? seenPosition;
+    const readTo = taken.at(-1)?.position ?? readFrom;
     const unseen = await readSpan(tx, userId, { ...span, last: readTo });
     const isCut = taken.length < waiting.length || copied.length < owed.length;
 
@@ -66,12 +77,18 @@ export function exchange(db: Database, userId: string, changes: Change[], { sinc
       lacksBefore && !isCut ? await readOlder(tx, userId, page, lacksBefore, limit) : { changes: [], lacksBefore };
     const once = new Map([...unseen, ...copies, ...older.changes].map((change) => [keyOf(change), change]));
 
+    // A phone that is sending may have more to send, made before it got this news. A request without changes shows that
+    // it has not.
+    const sentKeys = new Set(changes.map(keyOf));
+    const hasNews = seenPosition !== readFrom || unseen.some((change) => !sentKeys.has(keyOf(change)));
+    const more = isCut || older.lacksBefore !== undefined || (changes.length > 0 && seenPosition !== null && hasNews);
+
     return {
       applied: applied.map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt })),
-      rejected: refused.map(({ kind, id }) => ({ kind, id, message: ACCOUNT_FULL })),
+      rejected,
       serverChanges: [...once.values()],
-      now: toCursor(isCut ? readTo : position, checkpoint),
-      more: isCut || older.lacksBefore !== undefined,
+      now: toCursor({ position: isCut ? readTo : position, seenPosition: more ? seenPosition : position }, checkpoint),
+      more,
       lacksBefore: older.lacksBefore,
     };
   });

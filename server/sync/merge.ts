@@ -1,89 +1,78 @@
 import { parseChange } from "../../src/data/schema/changes";
+import { filledIn } from "../../src/data/schema/formChanges";
 import { rulesOf } from "../../src/data/schema/kinds";
-import { hasSeen, lineageAfter, lineageOf, partsOfRecord, pruned, wholeEdit } from "../../src/data/schema/lineage";
-import { fromParts, withChanges, type Part } from "../../src/data/schema/parts";
-import type { Change, Edit } from "../../src/data/schema/records";
-
-/** A change without a lineage claims to have seen everything, so its stamp alone decides. */
-function overwrite(stored: Change, sent: Change): Change {
-  if (sent.updatedAt <= stored.updatedAt) return stored;
-  if (!stored.lineage) return sent;
-  const { kind } = sent;
-  // Its author may not know every field, and cannot mean to erase those.
-  const next =
-    stored.deleted || sent.deleted ? sent : { ...sent, data: withChanges(kind, stored.data, stored.data, sent.data) };
-  return { ...next, lineage: lineageAfter(kind, stored, next, wholeEdit(sent)) };
-}
-
-interface Side {
-  version: Change;
-  lineage: Edit[];
-}
-
-/** By the phones' clocks and not by their stamps, which one wrong clock pushes ahead for good. */
-const isLater = (a: Edit, b: Edit) => a.atMs > b.atMs;
-
-const unseenBy = (other: Side, { lineage }: Side) => lineage.filter((edit) => !hasSeen(other.lineage, edit));
-
-const latestOf = (edits: Edit[]) => edits.reduce((latest, edit) => (isLater(edit, latest) ? edit : latest));
-
-function partsWithEdits({ version, lineage }: Side) {
-  const editOf = (key: string) => lineage.find(({ parts }) => parts.includes(key)) ?? latestOf(lineage);
-  return new Map([...partsOfRecord(version.kind, version)].map(([key, part]) => [key, { part, edit: editOf(key) }]));
-}
-
-/** A part falls only to a version that has seen it, or to a later value for the same part. */
-function survivingParts(first: Side, second: Side) {
-  const [ofFirst, ofSecond] = [partsWithEdits(first), partsWithEdits(second)];
-  const survivors = new Map<string, { part: Part; edit: Edit }>();
-  for (const key of new Set([...ofFirst.keys(), ...ofSecond.keys()])) {
-    const [a, b] = [ofFirst.get(key), ofSecond.get(key)];
-    const news = [a && !hasSeen(second.lineage, a.edit) && a, b && !hasSeen(first.lineage, b.edit) && b];
-    const rivals = news.some(Boolean) ? news.filter((one) => !!one) : a && b ? [a, b] : [];
-    if (rivals.length > 0)
-      survivors.set(
-        key,
-        rivals.reduce((one, other) => (isLater(other.edit, one.edit) ? other : one)),
-      );
-  }
-  return survivors;
-}
+import { editsOf, latestOf, lineageAfter, newsTo, partsOf, toLineage, wholeEdit } from "../../src/data/schema/lineage";
+import { mergeParts } from "../../src/data/schema/merge";
+import type { Change } from "../../src/data/schema/records";
+import { toInstant } from "../../src/data/time/calendar";
+import { asEditOf } from "./trail";
 
 /** Of two versions that each hold an edit which the other has not seen. `first` has the later of those edits. */
-function reconcile(first: Side, second: Side): Change {
-  const [a, b] = [first.version, second.version];
-  const edits = [...first.lineage, ...second.lineage];
-  const updatedAt = a.updatedAt > b.updatedAt ? a.updatedAt : b.updatedAt;
-  const whole = ({ version, lineage }: Side) => ({
+function reconcile(first: Change, second: Change) {
+  const { kind } = first;
+  const updatedAt = first.updatedAt > second.updatedAt ? first.updatedAt : second.updatedAt;
+  const whole = (version: Change): Change => ({
     ...version,
     updatedAt,
-    lineage: pruned(edits, (edit) => lineage.includes(edit)),
+    lineage: toLineage(partsOf(kind, version), [...editsOf(first), ...editsOf(second)]),
   });
 
   // A deletion does not take what it has not seen.
-  if (a.deleted || b.deleted) return whole(a.deleted && !b.deleted ? second : first);
-  const { outranks } = rulesOf(a.kind);
-  if (outranks) return whole(outranks(b.data, a.data) ? second : first);
+  if (first.deleted || second.deleted) return whole(first.deleted && !second.deleted ? second : first);
+  const { outranks, worse } = rulesOf(kind);
+  if (outranks) return whole(outranks(second.data, first.data) ? second : first);
 
-  const survivors = survivingParts(first, second);
-  const parts = [...survivors.values()].map(({ part }) => part);
-  const merged = {
-    ...a,
-    updatedAt,
-    data: fromParts(a.kind, parts, [b.data, a.data]),
-    lineage: pruned(edits, (edit, key) => survivors.get(key)?.edit === edit),
-  };
-  // Two valid edits can add up to an invalid record, such as a meal from which each took another food.
-  return "change" in parseChange(merged) ? merged : whole(first);
+  // Two valid edits can take too much away, as from a meal of which each removed another food.
+  for (const keepsFirstWhole of [false, true]) {
+    const merged = { ...first, updatedAt, ...mergeParts(kind, first, second, { worse, keepsFirstWhole }) } as Change;
+    if ("change" in parseChange(merged)) return merged;
+  }
+  return null;
 }
 
-/** What the server should hold once `sent` has arrived. It is `stored` or `sent` itself if one of them stands whole. */
-export function merge(stored: Change | undefined, sent: Change): Change {
-  if (!stored) return sent;
-  if (!sent.lineage) return overwrite(stored, sent);
-  const [ours, theirs] = [stored, sent].map((version) => ({ version, lineage: lineageOf(version.kind, version) }));
-  const [kept, news] = [unseenBy(theirs!, ours!), unseenBy(ours!, theirs!)];
+function mergeByLineage(stored: Change, sent: Change) {
+  const [kept, news] = [newsTo(sent)(editsOf(stored)), newsTo(stored)(editsOf(sent))];
   if (news.length === 0) return stored;
   if (kept.length === 0) return sent;
-  return isLater(latestOf(kept), latestOf(news)) ? reconcile(ours!, theirs!) : reconcile(theirs!, ours!);
+  return latestOf(kept).atMs > latestOf(news).atMs ? reconcile(stored, sent) : reconcile(sent, stored);
+}
+
+/** Its author may not know every field, and cannot mean to erase those. */
+const withUnnamedFields = (stored: Change, sent: Change) =>
+  (stored.deleted || sent.deleted ? sent : { ...sent, data: filledIn(sent.kind, stored.data, sent.data) }) as Change;
+
+/** The version that follows `stored`, by an edit of someone who sends no lineage. */
+function following(stored: Change, { kind, id, deleted, data }: Change, sent: Change) {
+  const edit = wholeEdit(sent);
+  const stampMs = Math.max(edit.stampMs, Date.parse(stored.updatedAt) + 1);
+  const next = { kind, id, updatedAt: toInstant(stampMs), deleted, data } as Change;
+  return stored.lineage ? { ...next, lineage: lineageAfter(kind, stored, next, { ...edit, stampMs }) } : next;
+}
+
+/** The sender had seen what is stored, or does not say. So the stamps alone decide. */
+function overwrite(stored: Change, sent: Change) {
+  if (sent.updatedAt <= stored.updatedAt) return stored;
+  return stored.lineage ? following(stored, withUnnamedFields(stored, sent), sent) : sent;
+}
+
+/** The sender had an earlier version, with these prints. What differs from that is what each side has changed. */
+function mergeByPrints(stored: Change, sent: Change, prints: Set<string>) {
+  const isRepeatOrOlder = newsTo(stored)(editsOf(sent)).length === 0;
+  if (isRepeatOrOlder) return stored;
+  if (stored.deleted) return overwrite(stored, sent);
+  const merged = mergeByLineage(
+    asEditOf(prints, stored, "stored"),
+    asEditOf(prints, withUnnamedFields(stored, sent), "sent"),
+  );
+  return merged && following(stored, merged, sent);
+}
+
+/**
+ * What the server should hold once `sent` has arrived. It is `stored` or `sent` itself if one of them stands whole, and
+ * null if both together are more than a record can hold. `seenPrints` is for a change without a lineage.
+ */
+export function merge(stored: Change | undefined, sent: Change, seenPrints: Set<string> | null) {
+  if (!stored) return sent;
+  if (sent.lineage) return mergeByLineage(stored, sent);
+  return seenPrints ? mergeByPrints(stored, sent, seenPrints) : overwrite(stored, sent);
 }

@@ -3,6 +3,7 @@ import { unionAll } from "drizzle-orm/pg-core";
 import type { Change, Kind } from "../../src/data/schema/records";
 import type { Database } from "../database/database";
 import { isImportedReading, isStandingMeal, mealTimeKey, records } from "../database/tables";
+import type { Trail } from "./trail";
 
 type Key = Pick<Change, "kind" | "id">;
 
@@ -43,7 +44,7 @@ export const readAt = async (db: Database, userId: string, places: Placed[]) =>
 
 export async function locate(db: Database, userId: string, keys: Key[]) {
   if (keys.length === 0) return [];
-  const { kind, id, position, sizeBytes, updatedAt } = records;
+  const { kind, id, position, sizeBytes, updatedAt, trail } = records;
   // One look-up for each key. Left to choose, the planner reads a whole diary whose size it does not know yet.
   const found = db
     .select({
@@ -52,6 +53,7 @@ export async function locate(db: Database, userId: string, keys: Key[]) {
       position,
       sizeBytes,
       updatedAt,
+      trail,
       hasLineage: sql<boolean>`${records.lineage} is not null`.as("has_lineage"),
     })
     .from(records)
@@ -66,6 +68,7 @@ export async function locate(db: Database, userId: string, keys: Key[]) {
       position: found.position,
       sizeBytes: found.sizeBytes,
       updatedAt: found.updatedAt,
+      trail: found.trail,
       hasLineage: found.hasLineage,
     })
     .from(sql`jsonb_to_recordset(${wanted}) as wanted (wanted_kind text, wanted_id text)`)
@@ -112,18 +115,24 @@ export function locateTimelineBefore(db: Database, userId: string, before: strin
 }
 
 /** Keys must not repeat. */
-export async function store(tx: Database, userId: string, versions: (Placed & { version: Change })[]) {
-  const rows = versions.map(({ version: { updatedAt, ...fields }, sizeBytes, position }) => ({
+export async function store(
+  tx: Database,
+  userId: string,
+  versions: (Placed & { version: Change; trail: Trail | null })[],
+) {
+  const rows = versions.map(({ version: { updatedAt, ...fields }, sizeBytes, position, trail }) => ({
     ...fields,
     updated_at: updatedAt,
     size_bytes: sizeBytes,
     position,
+    trail,
   }));
   await tx
     .insert(records)
     .select(
       sql`select ${userId}::uuid, * from jsonb_to_recordset(${asJson(rows)}) as sent
-        (kind text, id text, updated_at text, deleted boolean, data jsonb, lineage jsonb, size_bytes integer, position bigint)`,
+        (kind text, id text, updated_at text, deleted boolean, data jsonb, lineage jsonb, size_bytes integer,
+        position bigint, trail jsonb)`,
     )
     .onConflictDoUpdate({
       target: [records.userId, records.kind, records.id],
@@ -134,6 +143,7 @@ export async function store(tx: Database, userId: string, versions: (Placed & { 
         lineage: sql`excluded.lineage`,
         sizeBytes: sql`excluded.size_bytes`,
         position: sql`excluded.position`,
+        trail: sql`excluded.trail`,
       },
     });
 }

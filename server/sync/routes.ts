@@ -1,4 +1,4 @@
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyRequest } from "fastify";
 import { Readable } from "node:stream";
 import * as z from "zod";
 import { documentRequestSchema, syncRequestSchema, type SyncReply } from "../../src/data/schema/api";
@@ -7,8 +7,9 @@ import { KINDS, rulesOf } from "../../src/data/schema/kinds";
 import { MAX_SYNC_BODY_BYTES } from "../../src/data/schema/protocol";
 import type { Change, Kind } from "../../src/data/schema/records";
 import { ownRouteOf } from "../../src/data/schema/routes";
-import { accountFull } from "../accounts/quota";
-import { requireAccount, userIdOf } from "../accounts/sessions";
+import { hash } from "../accounts/hash";
+import { ACCOUNT_FULL, accountFull } from "../accounts/quota";
+import { bearerOf, requireAccount, userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { parseBoundedJson } from "../http/boundedJson";
 import { ApiError } from "../http/errors";
@@ -48,6 +49,11 @@ async function* documentsAsJson(db: Database, userId: string, kind: Kind) {
   yield "]";
 }
 
+const clientOf = (request: FastifyRequest) => ({
+  userId: userIdOf(request),
+  writer: hash(bearerOf(request.headers.authorization)).slice(0, 8),
+});
+
 export function recordRoutes(app: FastifyInstance, db: Database) {
   requireAccount(app, db);
   parseBoundedJson(app);
@@ -57,7 +63,7 @@ export function recordRoutes(app: FastifyInstance, db: Database) {
     const { changes, ...pull } = syncRequestSchema.parse(request.body);
     return inBacklog(changes.length, async () => {
       const { valid, rejected } = sortOut(changes);
-      const reply = await exchange(db, userIdOf(request), valid, pull);
+      const reply = await exchange(db, clientOf(request), valid, pull);
       return { ...reply, rejected: [...rejected, ...reply.rejected] };
     });
   });
@@ -72,8 +78,9 @@ export function recordRoutes(app: FastifyInstance, db: Database) {
         const { since, limit, lacksBefore, ...document } = documentRequestSchema.parse(request.body);
         const parsed = parseChange({ ...document, kind, deleted: false });
         if ("message" in parsed) throw new ApiError(400, "invalid_record", parsed.message);
-        const reply = await exchange(db, userIdOf(request), [parsed.change], { since, limit, lacksBefore });
-        if (reply.rejected.length > 0) throw accountFull();
+        const reply = await exchange(db, clientOf(request), [parsed.change], { since, limit, lacksBefore });
+        const message = reply.rejected[0]?.message;
+        if (message) throw message === ACCOUNT_FULL ? accountFull() : new ApiError(400, "invalid_record", message);
         return reply;
       },
     });

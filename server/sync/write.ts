@@ -1,59 +1,94 @@
+import { isImportedReadingId } from "../../src/data/schema/ids";
 import type { Change } from "../../src/data/schema/records";
-import { hasRoom, ROW_BYTES } from "../accounts/quota";
+import { ACCOUNT_FULL, hasRoom, ROW_BYTES } from "../accounts/quota";
 import type { Database } from "../database/database";
 import type { users } from "../database/tables";
 import { tooLarge } from "../http/errors";
-import { eraseUnusedPhotos } from "../photos/photoStore";
+import { setUnusedPhotosAside } from "../photos/photoStore";
 import { merge } from "./merge";
 import { keyOf, locate, readAt, sizeOf, store, type Placed } from "./recordStore";
+import { printsSeenBy, trailAfter, type Sender, type Trail } from "./trail";
 
 /** Merging reads the stored copies whole. A phone answers the refusal with smaller batches. */
 const MAX_MERGED_BYTES = 16 * 1024 * 1024;
 
-type Stored = Map<string, Awaited<ReturnType<typeof locate>>[number]>;
+const TOO_MUCH_TO_MERGE =
+  "Together with what another phone has added, this is too long. Shorten it on either phone, and send it again.";
 
-/** What each record becomes, once each, without those that stay as they are. */
-async function newVersions(tx: Database, userId: string, changes: Change[], stored: Stored) {
-  // Where neither side has a lineage, the stamps settle it and the stored copy stays unread.
-  const edited = new Set(changes.filter(({ lineage }) => lineage).map(keyOf));
-  const needed = [...stored.values()].filter((place) => place.hasLineage || edited.has(keyOf(place)));
-  if (needed.length > 1 && needed.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > MAX_MERGED_BYTES)
+type Place = Awaited<ReturnType<typeof locate>>[number];
+
+/** It never changes, and a file must not revive one that was deleted. So its stamp alone decides. */
+const isImportedReading = ({ kind, id }: Change) => kind === "reading" && isImportedReadingId(id);
+
+const trailOf = (place: Place | undefined): Trail => (place ? (place.trail ?? [{ position: place.position }]) : []);
+
+/** The stored copies that the changes meet, but for those where the stamps settle it. */
+async function readRivals(tx: Database, userId: string, changes: Change[], stored: Map<string, Place>) {
+  const mayChange = (change: Change, place: Place) =>
+    change.lineage || place.hasLineage || (!isImportedReading(change) && change.updatedAt > place.updatedAt);
+  const needed = new Set<Place>();
+  for (const change of changes) {
+    const place = stored.get(keyOf(change));
+    if (place && mayChange(change, place)) needed.add(place);
+  }
+  if (needed.size > 1 && [...needed].reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > MAX_MERGED_BYTES)
     throw tooLarge();
+  return new Map((await readAt(tx, userId, [...needed])).map((rival) => [keyOf(rival), rival]));
+}
 
-  const rivals = new Map((await readAt(tx, userId, needed)).map((rival) => [keyOf(rival), rival]));
-  const versions = new Map(rivals);
-  for (const change of changes) versions.set(keyOf(change), merge(versions.get(keyOf(change)), change));
-  return [...versions]
-    .filter(([key, version]) =>
-      rivals.has(key) ? version !== rivals.get(key) : version.updatedAt > (stored.get(key)?.updatedAt ?? ""),
-    )
-    .map(([, version]) => version);
+/** What each record becomes, without those that stay as they are, and why some changes cannot be taken. */
+async function mergeAll(tx: Database, userId: string, changes: Change[], stored: Map<string, Place>, sender: Sender) {
+  const rivals = await readRivals(tx, userId, changes, stored);
+  const outcomes = new Map<string, { version: Change; replaced?: Change; writer?: string }>();
+  const refusals = new Map<string, string>();
+  for (const change of changes) {
+    const key = keyOf(change);
+    const [place, replaced] = [stored.get(key), rivals.get(key)];
+    if (place && !replaced && change.updatedAt <= place.updatedAt) continue;
+
+    const goesByCursor = !change.lineage && !isImportedReading(change);
+    const seenPrints = goesByCursor ? printsSeenBy(sender, trailOf(place)) : null;
+    const current = outcomes.get(key)?.version ?? replaced;
+    const version = merge(current, change, seenPrints);
+    const writer = goesByCursor && !seenPrints ? sender.writer : undefined;
+    if (!version) refusals.set(key, TOO_MUCH_TO_MERGE);
+    else if (version !== current) outcomes.set(key, { version, replaced, writer });
+  }
+  for (const key of refusals.keys()) outcomes.delete(key);
+  return { outcomes, refusals };
 }
 
 /** Stores what wins and has room. `owed` is where the records lie that now differ from what the phone sent. */
-export async function write(tx: Database, user: typeof users.$inferSelect, changes: Change[]) {
-  const stored: Stored = new Map((await locate(tx, user.id, changes)).map((place) => [keyOf(place), place]));
-  const written = new Map<string, Placed & { version: Change }>();
-  const keysWithoutRoom = new Set<string>();
+export async function write(tx: Database, user: typeof users.$inferSelect, changes: Change[], sender: Sender) {
+  const stored = new Map((await locate(tx, user.id, changes)).map((place) => [keyOf(place), place]));
+  const { outcomes, refusals } = await mergeAll(tx, user.id, changes, stored, sender);
+  const written = new Map<string, Placed & { version: Change; trail: Trail | null }>();
   let { position, storedBytes } = user;
 
-  const versions = await newVersions(tx, user.id, changes, stored);
-  for (const version of versions) {
+  for (const [key, { version, replaced, writer }] of outcomes) {
+    const place = stored.get(key);
     const { kind, id, deleted } = version;
-    const [key, sizeBytes] = [keyOf(version), sizeOf(version)];
-    const growthBytes = sizeBytes - (stored.get(key)?.sizeBytes ?? -ROW_BYTES);
-    if (hasRoom(storedBytes, growthBytes, deleted)) {
-      storedBytes += growthBytes;
-      written.set(key, { kind, id, version, sizeBytes, position: ++position });
-    } else keysWithoutRoom.add(key);
+    const sizeBytes = sizeOf(version);
+    const growthBytes = sizeBytes - (place?.sizeBytes ?? -ROW_BYTES);
+    if (!hasRoom(storedBytes, growthBytes, deleted)) {
+      refusals.set(key, ACCOUNT_FULL);
+      continue;
+    }
+    storedBytes += growthBytes;
+    position += 1;
+    const trail = trailAfter(trailOf(place), replaced, { position, writer, deleted });
+    written.set(key, { kind, id, version, sizeBytes, position, trail });
   }
   if (written.size > 0) await store(tx, user.id, [...written.values()]);
   const changesMeal = [...written].some(([key, { kind }]) => kind === "meal" && stored.has(key));
-  if (changesMeal) storedBytes -= await eraseUnusedPhotos(tx, user.id);
+  if (changesMeal) storedBytes += await setUnusedPhotosAside(tx, user.id);
 
-  const applied = changes.filter((change) => !keysWithoutRoom.has(keyOf(change)));
-  const refused = changes.filter((change) => keysWithoutRoom.has(keyOf(change)));
+  const applied = changes.filter((change) => !refusals.has(keyOf(change)));
+  const rejected = changes.flatMap(({ kind, id }) => {
+    const message = refusals.get(keyOf({ kind, id }));
+    return message ? [{ kind, id, message }] : [];
+  });
   const owedKeys = new Set(applied.filter((change) => written.get(keyOf(change))?.version !== change).map(keyOf));
   const owed = [...owedKeys].map((key): Placed => written.get(key) ?? stored.get(key)!);
-  return { applied, refused, owed, position, storedBytes };
+  return { applied, rejected, owed, position, storedBytes };
 }

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { unclearAllergies } from "../food/allergies";
-import { answersSchema, type Answers } from "../schema/history";
+import { answersSchema, typedNamesSchema, type Answers } from "../schema/history";
 import { refuse, splitList, trimmedOrNull, typedNumber } from "./typed";
 
 const yesOrNo = z.preprocess((choice: string | null) => (choice ? choice === "yes" : null), answersSchema.shape.aura);
@@ -11,7 +11,7 @@ const typedNames = z
   .string()
   .transform((typed) => splitList(typed).filter((name) => !MEANS_NOTHING.test(name)))
   .transform((names, context) => {
-    const checked = answersSchema.shape.allergies.safeParse(names);
+    const checked = typedNamesSchema.safeParse(names);
     return checked.data ?? refuse(context, checked.error.issues[0]!.message);
   });
 

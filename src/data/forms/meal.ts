@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { mealItemSchema, mealSchema, NEEDS_FOOD_OR_PHOTO, type MealItem } from "../schema/diary";
+import { mealItemSchema, mealSchema, NEEDS_FOOD_OR_PHOTO, typedItemsSchema, type MealItem } from "../schema/diary";
 import { momentField } from "./moment";
 import { refuse, trimmedOrNull } from "./typed";
 
@@ -14,7 +14,7 @@ export const mealForm = (now: () => number) =>
       when: momentField(now),
       type: mealSchema.shape.type,
       items: z.array(typedItem).transform((lines, context) => {
-        const items = mealSchema.shape.items.safeParse(lines.filter((line) => line !== null));
+        const items = typedItemsSchema.safeParse(lines.filter((line) => line !== null));
         return items.data ?? refuse(context, items.error.issues[0]!.message, 0, "name");
       }),
       /** A photo that the meal had already is known by its id alone. */

@@ -30,15 +30,14 @@ function isSmallAndStorable(fields: object) {
   const values: unknown[] = [fields];
   let characters = 0;
   for (const value of values) {
-    if (typeof value === "string") {
-      characters += value.length;
-      if (characters > MAX_UNKNOWN_CHARACTERS || !isStorable(value)) return false;
-    } else if (typeof value === "object" && value !== null) {
-      const keys = Array.isArray(value) ? [] : Object.keys(value);
-      const length = Array.isArray(value) ? value.length : keys.length;
-      if (values.length + length > 2 * MAX_UNKNOWN_VALUES) return false;
-      values.push(...keys, ...(Object.values(value) as unknown[]));
+    if (Array.isArray(value) && value.length > MAX_UNKNOWN_VALUES) return false;
+    const keys = typeof value === "object" && value !== null ? Object.keys(value) : [];
+    if (values.length - 1 + keys.length > MAX_UNKNOWN_VALUES) return false;
+    for (const text of typeof value === "string" ? [value] : Array.isArray(value) ? [] : keys) {
+      characters += text.length;
+      if (characters > MAX_UNKNOWN_CHARACTERS || !isStorable(text)) return false;
     }
+    values.push(...keys.map((key) => (value as Record<string, unknown>)[key]));
   }
   return true;
 }

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { calendarDate, count, filledText, instant, list, text, timeZone, valueMgdl } from "./fields";
-import { MAX_OFF_SCALE_SPANS, MAX_SPANS } from "./protocol";
+import { MAX_OFF_SCALE_SPANS, MAX_SPANS, ROOM_TO_MERGE } from "./protocol";
 import { UNITS } from "./units";
 import { MEAL_TYPES } from "./vocabulary";
 
@@ -13,10 +13,13 @@ export const mealItemSchema = z.object({
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
 
+const MAX_FOODS = 50;
+export const typedItemsSchema = list(mealItemSchema, MAX_FOODS, `A meal holds at most ${MAX_FOODS} foods.`);
+
 export const mealSchema = z.object({
   eatenAt: instant,
   type: z.enum(MEAL_TYPES),
-  items: list(mealItemSchema, 50, "A meal holds at most 50 foods."),
+  items: list(mealItemSchema, MAX_FOODS * ROOM_TO_MERGE),
   photoId: z.uuid().nullish(),
   zone,
   /** The patient spends no finger pricks on it. */

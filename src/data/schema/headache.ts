@@ -1,16 +1,20 @@
 import * as z from "zod";
 import { calendarDate, filledText, list, text } from "./fields";
 import { DURATIONS, MAX_FACTS, MEDICINE_CLASSES, RELIEFS } from "./headacheVocabulary";
+import { ROOM_TO_MERGE } from "./protocol";
 
 /** Set or empty, never false: in a merge a value beats an empty field, so no phone clears what it had not seen. */
 const flag = z.literal(true).nullish();
+
+const MAX_NOTE_LENGTH = 2000;
+export const typedNoteSchema = text(MAX_NOTE_LENGTH).nullable();
 
 /** Each answer has a field of its own. Where two phones answered differently, the worse answer counts. */
 export const headacheDaySchema = z.object({
   date: calendarDate,
   /** Null is no migraine. Zero is a migraine day without pain, such as aura alone. */
   intensity: z.int().min(0).max(10).nullable(),
-  note: text(2000).nullable(),
+  note: text(MAX_NOTE_LENGTH * ROOM_TO_MERGE).nullable(),
   otherHeadache: flag,
   headacheFree: flag,
   duration: z.enum(DURATIONS).nullish(),

@@ -1,10 +1,13 @@
 import * as z from "zod";
 import { calendarDate, filledText, instant, list } from "./fields";
 import { CONTRACEPTIONS, SEXES } from "./headacheVocabulary";
+import { ROOM_TO_MERGE } from "./protocol";
 import { DIET_TYPES } from "./vocabulary";
 
 const yesOrNo = z.boolean("Choose yes or no.");
-const names = list(filledText(100), 30);
+const MAX_NAMES = 30;
+export const typedNamesSchema = list(filledText(100), MAX_NAMES);
+const names = list(filledText(100), MAX_NAMES * ROOM_TO_MERGE);
 
 const daysMessage = "Enter a whole number from 0 to 31.";
 const heightMessage = "Enter your height in centimetres, from 100 to 250.";

@@ -1,4 +1,11 @@
+import { DURATIONS } from "./headacheVocabulary";
 import type { DataOf, Kind } from "./records";
+
+/**
+ * When an edit has changed an element of a list, and not replaced it: never, if the new name is like the old one, or
+ * with any name in the old one's place. Two changes of one element give one result, while two replacements both stay.
+ */
+export type Renaming = "never" | "similarName" | "anyName";
 
 export interface KindRules<Data> {
   /** How messages name a record of this kind. */
@@ -11,13 +18,15 @@ export interface KindRules<Data> {
   indexes?: string;
   /** It travels alone through this route, not through `POST /sync`. */
   route?: { method: "PUT" | "POST"; url: string };
-  /** Lists that merge element by element, each with what tells its elements apart. Other fields merge whole. */
-  lists?: { [F in keyof Data]?: NonNullable<Data[F]> extends (infer E)[] ? (element: E) => string : never };
+  /** Lists that merge element by element. Other fields merge whole. */
+  lists?: { [F in keyof Data]?: NonNullable<Data[F]> extends (string | { name: string })[] ? Renaming : never };
+  /** Of two phones' answers in these fields the worse stands, and not the later. */
+  worse?: { [F in keyof Data]?: (a: NonNullable<Data[F]>, b: NonNullable<Data[F]>) => Data[F] };
+  /** Of two phones' texts in these fields both stand. */
+  notes?: (keyof Data & string)[];
   /** For a record whose fields make sense only together: whether `a` stands if `b` was written without seeing it. */
   outranks?: (a: Data, b: Data) => boolean;
 }
-
-const itself = (name: string) => name;
 
 /**
  * Tables, sync, merging and the export all follow from this, and a schema without an entry here does not compile. The
@@ -39,17 +48,27 @@ const RULES = {
     exportKey: "history",
     isSingle: true,
     route: { method: "PUT", url: "/anamnesis" },
-    lists: { allergies: itself, preventiveMeds: itself, acuteMeds: itself, earlierPreventives: itself },
+    lists: {
+      allergies: "never",
+      preventiveMeds: "similarName",
+      acuteMeds: "similarName",
+      earlierPreventives: "similarName",
+    },
   },
   historyDraft: { name: "Your unfinished history", exportKey: "historyDraft", isSingle: true },
   meal: {
     name: "A meal",
     exportKey: "meals",
     indexes: "data.eatenAt, data.photoId",
-    lists: { items: ({ name }) => name },
+    lists: { items: "anyName" },
   },
   foodCorrection: { name: "A correction of a food's name", exportKey: "foodCorrections" },
-  migraineDay: { name: "A migraine entry", exportKey: "migraineDays" },
+  migraineDay: {
+    name: "A migraine entry",
+    exportKey: "migraineDays",
+    worse: { intensity: Math.max, duration: (a, b) => (DURATIONS.indexOf(a) > DURATIONS.indexOf(b) ? a : b) },
+    notes: ["note"],
+  },
   intake: { name: "A medicine entry", exportKey: "intakes", indexes: "data.date" },
   acknowledgement: { name: "A note that you have read", exportKey: "acknowledgements" },
   programme: {

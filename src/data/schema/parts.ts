@@ -1,75 +1,104 @@
-import { dequal } from "dequal/lite";
-import { rulesOf } from "./kinds";
-import type { DataOf, Kind } from "./records";
+import { rulesOf, type Renaming } from "./kinds";
+import type { Edit, Kind } from "./records";
 
-// A part is the least of a record that an edit can change: a field, or one element of a list.
+// A part is the least of a record that an edit can change: a field, a field of a list's element, or a list's order.
 
 export interface Part {
-  field: string;
   value: unknown;
+  /** The edits that wrote it: more than one if phones did so without seeing each other. */
+  edits: Edit[];
 }
 
-type Lists = Record<string, ((element: unknown) => string) | undefined>;
+export type Fields = Map<string, Part>;
 
-const listsOf = (kind: Kind) => (rulesOf(kind).lists ?? {}) as Lists;
+/** One food of a meal, or one name in a list. Its `edits` are the last that changed anything in it. */
+export interface Element extends Part {
+  /** Follows from the key under which it entered the list, so it is the same on every phone. It outlasts a renaming. */
+  id: string;
+  fields: Fields;
+}
+
+export interface List {
+  elements: Element[];
+  orderedBy: Edit[];
+}
+
+export interface Parts {
+  fields: Fields;
+  lists: Map<string, List>;
+}
+
+export const renamingOf = (kind: Kind, field: string) =>
+  (rulesOf(kind).lists as Record<string, Renaming> | undefined)?.[field];
 
 /** These say nothing, so they are no part, and can never overwrite what another phone has said. */
 const isBlank = (value: unknown) => value === null || value === undefined || value === false;
 
-/** By a key that is the same on every phone. A list's elements come in their order. */
-export function partsOf(kind: Kind, data: object) {
-  const parts = new Map<string, Part>();
-  for (const [field, value] of Object.entries(data) as [string, unknown][]) {
-    const nameOf = listsOf(kind)[field];
-    if (nameOf && Array.isArray(value)) {
-      for (const element of value) {
-        let repeat = 0;
-        while (parts.has(`${field}/${repeat}/${nameOf(element)}`)) repeat += 1;
-        parts.set(`${field}/${repeat}/${nameOf(element)}`, { field, value: element });
-      }
-    } else if (!isBlank(value)) parts.set(field, { field, value });
+/** A list holds names, or objects with a name. */
+export const asObject = (element: unknown) =>
+  (typeof element === "string" ? { name: element } : element) as { name: string };
+
+export const nameOf = ({ value }: Pick<Part, "value">) => asObject(value).name;
+
+/** Such as `allergies/0/Kiwi`, for the first of that name. Phones of release 0.2.0 know elements by these keys too. */
+export function keysOf(field: string, elements: Pick<Part, "value">[]) {
+  const names = elements.map(nameOf);
+  return names.map((name, at) => `${field}/${names.slice(0, at).filter((other) => other === name).length}/${name}`);
+}
+
+/** A hash (FNV-1a), so that a name which the patient has corrected is gone. */
+const hashOf = (text: string) =>
+  ([...text].reduce((hash, one) => Math.imul(hash ^ one.codePointAt(0)!, 0x01000193), 0x811c9dc5) >>> 0).toString(36);
+
+/** The id of an element that enters a list under this key. */
+export function firstId(key: string) {
+  const [, repeat, ...name] = key.split("/");
+  return `${repeat}/${hashOf(name.join("/"))}`;
+}
+
+export const isRenamed = (element: Element) => !element.id.endsWith(`/${hashOf(nameOf(element))}`);
+
+export const keyWithin = (elementKey: string, field: string) => `${field}@${elementKey}`;
+
+/** Where the parts of a record came from. A list's order has the key of its field, and its keys as its value. */
+export interface Origins {
+  editsOf: (key: string, value: unknown) => Edit[];
+  idOf?: (key: string) => string | undefined;
+}
+
+export function takeApart(kind: Kind, data: object, { editsOf, idOf }: Origins): Parts {
+  const filled = (object: object) => (Object.entries(object) as [string, unknown][]).filter(([, one]) => !isBlank(one));
+
+  function toElement(key: string, element: unknown): Element {
+    const edits = editsOf(key, element);
+    const fields = filled(asObject(element)).map(([field, value]) => {
+      const own = editsOf(keyWithin(key, field), value);
+      return [field, { value, edits: own.length > 0 ? own : edits }] as const;
+    });
+    return { id: idOf?.(key) ?? firstId(key), value: element, edits, fields: new Map(fields) };
+  }
+
+  const parts: Parts = { fields: new Map(), lists: new Map() };
+  for (const [field, value] of filled(data)) {
+    if (renamingOf(kind, field) && Array.isArray(value)) {
+      const keys = keysOf(
+        field,
+        value.map((element: unknown) => ({ value: element })),
+      );
+      const elements = keys.map((key, at) => toElement(key, value[at]));
+      parts.lists.set(field, { elements, orderedBy: editsOf(field, keys) });
+    } else parts.fields.set(field, { value, edits: editsOf(field, value) });
   }
   return parts;
 }
 
-/** The record that holds these parts. A field without any is as blank as it is in the `versions` they came from. */
-export function fromParts<K extends Kind>(kind: K, parts: Iterable<Part>, versions: object[]) {
-  const data: Record<string, unknown> = {};
-  const isList = (field: string) => listsOf(kind)[field] !== undefined;
-  for (const [field, value] of versions.flatMap<[string, unknown]>(Object.entries)) {
-    if (isList(field) && Array.isArray(value)) data[field] = [];
-    else if (value === null || value === false) data[field] = value;
-  }
-  for (const { field, value } of parts) {
-    data[field] = isList(field) ? [...(data[field] as unknown[]), value] : value;
-  }
-  return data as DataOf<K>;
+/** The object with these fields. One that has no part is as blank as it is in the `versions` that they came from. */
+export function withFields(fields: Fields, versions: object[]): Record<string, unknown> {
+  const blanks = versions.flatMap<[string, unknown]>(Object.entries).filter(([, one]) => one === null || one === false);
+  return Object.fromEntries([...blanks, ...Array.from(fields, ([field, { value }]) => [field, value] as const)]);
 }
 
-const isObject = (value: unknown): value is object => typeof value === "object" && !Array.isArray(value);
-
-/** A form knows only this release's fields of a list's element. Any others stay. */
-const over = (kind: Kind, old: Part | undefined, typed: Part): Part =>
-  listsOf(kind)[typed.field] && isObject(old?.value) && isObject(typed.value)
-    ? { ...typed, value: { ...old.value, ...typed.value } }
-    : typed;
-
-/**
- * Applies to `current` only what differs between `opened` and `typed`, so that whatever arrived while a form was open
- * survives. So does any field that `typed` does not name.
- */
-export function withChanges<K extends Kind>(kind: K, current: DataOf<K>, opened: object, typed: Partial<DataOf<K>>) {
-  const [now, before] = [partsOf(kind, current), partsOf(kind, opened)];
-  const next = new Map<string, Part>();
-  const wanted = partsOf(kind, typed);
-  for (const [key, part] of wanted) {
-    const isChanged = !dequal(over(kind, before.get(key), part), before.get(key));
-    const kept = isChanged ? over(kind, now.get(key), part) : now.get(key);
-    if (kept) next.set(key, kept);
-  }
-  for (const [key, part] of now) {
-    const isRemoved = before.has(key) && part.field in typed;
-    if (!wanted.has(key) && !isRemoved) next.set(key, part);
-  }
-  return fromParts(kind, next.values(), [current, typed]);
-}
+export const putTogether = ({ fields, lists }: Parts, versions: object[]): object => ({
+  ...withFields(fields, versions),
+  ...Object.fromEntries(Array.from(lists, ([field, { elements }]) => [field, elements.map(({ value }) => value)])),
+});

@@ -13,6 +13,9 @@ export const MAX_SPANS = 100;
 /** The most runs of Low or High that an import records. */
 export const MAX_OFF_SCALE_SPANS = 1000;
 
+/** A record takes this many times the list or note that its form does, so that merging full ones drops nothing. */
+export const ROOM_TO_MERGE = 4;
+
 export const LOWEST_STAMP = "1970-01-01T00:00:00.000Z";
 
 /** 401: the token belonged to an account that has been deleted. */

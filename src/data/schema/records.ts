@@ -41,6 +41,9 @@ export const dataSchemas = {
 export type Kind = keyof typeof dataSchemas;
 export type DataOf<K extends Kind> = z.infer<(typeof dataSchemas)[K]>;
 
+const MAX_PARTS = 1000;
+const partKey = filledText(400);
+
 const editSchema = z.object({
   /** The phone that made it. Empty for a record that was written whole. */
   by: text(20),
@@ -49,7 +52,9 @@ const editSchema = z.object({
   /** What that phone's clock showed. */
   atMs: z.int(),
   /** The parts of the record that still hold what this edit wrote. */
-  parts: list(filledText(400), 200),
+  parts: list(partKey, MAX_PARTS),
+  /** Pairs of a renamed element's key and the id that it kept. */
+  renamed: list(z.tuple([partKey, filledText(20)]), MAX_PARTS).optional(),
 });
 export type Edit = z.infer<typeof editSchema>;
 

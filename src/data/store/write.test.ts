@@ -33,6 +33,19 @@ test("a form writes only what was changed in it, and a save that changes nothing
   expect((await db.records("meal").get("lunch")).data).toEqual(expected);
 });
 
+test("a form and what arrived while it was open can change one food, or one note", async () => {
+  const db = newDatabase();
+  const withSoup = (name, portion) => ({ ...data, items: [{ name, portion }] });
+  await save(db, "meal", "lunch", withSoup("Minestrone", null));
+  await save(db, "meal", "lunch", withSoup("Soup", "2 bowls"), { ...withSoup("Soup", null), id: "lunch", mark: null });
+  expect((await db.records("meal").get("lunch")).data).toEqual(withSoup("Minestrone", "2 bowls"));
+
+  const day = (note) => ({ date: "2027-01-05", intensity: 5, note });
+  await save(db, "migraineDay", "2027-01-05", day("Wine\nSick"));
+  await save(db, "migraineDay", "2027-01-05", day("Wine, two glasses"), day("Wine"));
+  expect((await db.records("migraineDay").get("2027-01-05")).data).toEqual(day("Sick\nWine, two glasses"));
+});
+
 test("a deleted record keeps none of its content and waits to be sent", async () => {
   const db = newDatabase();
   await save(db, "meal", "lunch", data);

@@ -1,8 +1,8 @@
 import { dequal } from "dequal/lite";
 import type { SingleKind } from "../schema/kinds";
-import { lineageAfter } from "../schema/lineage";
-import { withChanges } from "../schema/parts";
-import type { Content, DataOf, Kind, StoredRecord } from "../schema/records";
+import { withChanges } from "../schema/formChanges";
+import { editsOf, lineageAfter, partsOf, toLineage } from "../schema/lineage";
+import type { Content, DataOf, Edit, Kind, StoredRecord } from "../schema/records";
 import { toInstant } from "../time/calendar";
 import { outboxKey, type Database } from "./database";
 
@@ -30,18 +30,21 @@ async function phoneId(db: Database) {
   return fresh;
 }
 
-/** Resolves to what the record held before, if anything. */
-function write<K extends Kind>(db: Database, kind: K, id: string, contentOf: (current?: DataOf<K>) => Content<K>) {
+type Version<K extends Kind> = Content<K> & { lineage: Edit[] };
+
+/** `versionAfter` gives null to leave the record as it is. Resolves to the record as it was. */
+function write<K extends Kind>(
+  db: Database,
+  kind: K,
+  id: string,
+  versionAfter: (previous: StoredRecord<K> | undefined, edit: Edit) => Version<K> | null,
+) {
   return db.atomically(async () => {
     const [[previous], by] = await Promise.all([db.records(kind).bulkGet([id]), phoneId(db)]);
-    const current = previous && !previous.deleted ? previous.data : undefined;
-    const content = contentOf(current);
-    // A save that changes nothing is no edit, and must not outlive a deletion on another phone.
-    if (current && dequal(content.data, current)) return current;
     const updatedAt = nextStamp(previous);
-    const lineage = lineageAfter(kind, previous, content, { by, stampMs: Date.parse(updatedAt), atMs: Date.now() });
-    await writeStamped(db, kind, [{ id, updatedAt, ...content, lineage }]);
-    return current;
+    const version = versionAfter(previous, { by, stampMs: Date.parse(updatedAt), atMs: Date.now(), parts: [] });
+    if (version) await writeStamped(db, kind, [{ id, updatedAt, ...version }]);
+    return previous;
   });
 }
 
@@ -50,19 +53,34 @@ function write<K extends Kind>(db: Database, kind: K, id: string, contentOf: (cu
  * only its differences are then written.
  */
 export async function save<K extends Kind>(db: Database, kind: K, id: string, data: DataOf<K>, opened?: object) {
-  await write(db, kind, id, (current) => ({
-    deleted: false,
-    data: current ? withChanges(kind, current, opened ?? current, data) : data,
-  }));
+  await write(db, kind, id, (previous, edit) => {
+    const current = previous && !previous.deleted ? previous.data : undefined;
+    const content = {
+      deleted: false,
+      data: current ? withChanges(kind, current, opened ?? current, data) : data,
+    } as const;
+    // A save that changes nothing is no edit, and must not outlive a deletion on another phone.
+    return dequal(content.data, current) ? null : { ...content, lineage: lineageAfter(kind, previous, content, edit) };
+  });
 }
 
 export const saveSingle = <K extends SingleKind>(db: Database, kind: K, data: DataOf<K>, opened?: object) =>
   save(db, kind, kind, data, opened);
 
-/** Resolves to a function that brings the record back. */
+const TOMBSTONE = { deleted: true, data: null } as const;
+
+/** Resolves to a function that brings the record back, unless another phone's edit has done so meanwhile. */
 export async function remove<K extends Kind>(db: Database, kind: K, id: string) {
-  const removed = await write(db, kind, id, () => ({ deleted: true, data: null }));
+  const removed = await write(db, kind, id, (previous, edit) => ({
+    ...TOMBSTONE,
+    lineage: lineageAfter(kind, previous, TOMBSTONE, edit),
+  }));
   return async () => {
-    if (removed) await save(db, kind, id, removed, {});
+    await write(db, kind, id, (tombstone, edit) => {
+      if (!removed || removed.deleted || !tombstone?.deleted) return null;
+      // The parts return as the work of their own edits. As news, they would undo what other phones have changed.
+      const lineage = toLineage(partsOf(kind, removed), [...editsOf(removed), ...editsOf(tombstone), edit]);
+      return { deleted: false, data: removed.data, lineage };
+    });
   };
 }

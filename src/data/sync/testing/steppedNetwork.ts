@@ -54,8 +54,13 @@ export function steppedNetwork(phone: Phone) {
       }
     });
 
+  async function finishRound() {
+    while (release) await step("arrives");
+  }
+
   return {
     step,
+    finishRound,
 
     async deliverLateRequests() {
       for (const request of lateRequests.splice(0)) {
@@ -67,7 +72,7 @@ export function steppedNetwork(phone: Phone) {
 
     /** Lets the round under way finish, then runs a whole one on a sound network. */
     async syncFully() {
-      while (release) await step("arrives");
+      await finishRound();
       if (!(await round(phone.exchange))) await phone.sync();
     },
   };
