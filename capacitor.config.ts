@@ -9,7 +9,12 @@ const config: CapacitorConfig = {
   // The oldest that the build targets. Without a page to show, Capacitor would only log that a web view is older.
   android: { minWebViewVersion: 111 },
   server: { errorPath: "cannot-start.html" },
-  plugins: { SystemBars: { initialViewportFitValueHint: "cover" }, LocalNotifications: { smallIcon: "ic_reminder" } },
+  plugins: {
+    SystemBars: { initialViewportFitValueHint: "cover" },
+    LocalNotifications: { smallIcon: "ic_reminder" },
+    // On iOS the window behind the keyboard would be black.
+    Keyboard: { autoBackdropColor: "dom" },
+  },
 };
 
 export default config;

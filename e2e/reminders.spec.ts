@@ -87,7 +87,7 @@ test("finger-prick reminders follow a meal that is moved, and go with one that i
   expect(await remindersWithin(phone, 180)).toEqual([]);
 });
 
-test("once notifications are denied, Settings offers no reminders", async ({ phone, page, context }) => {
+test("once notifications are denied, Settings tells how to get reminders back", async ({ phone, context }) => {
   await phone.startTest();
   await phone.goTo("Settings");
   await expect(phone.text(/^Reminders$/)).toBeVisible();
@@ -95,7 +95,9 @@ test("once notifications are denied, Settings offers no reminders", async ({ pho
   await context.clearPermissions();
   await context.grantPermissions([]);
   await phone.setClock(`${day(1)}T07:05`);
-  await expect(phone.text(/reminders/i)).toHaveCount(0);
-  await page.goto("/settings/reminders");
-  await expect(phone.text("Notifications are turned off")).toBeVisible();
+  await phone.tap(/^Reminders Not allowed/);
+  await expect(phone.text("allow notifications for this site")).toBeVisible();
+  await context.grantPermissions(["notifications"]);
+  await phone.setClock(`${day(1)}T07:06`);
+  await tick(phone, "The evening question");
 });

@@ -30,3 +30,14 @@ test("Android refuses a web view older than the manual names, with a page that s
   ]);
   expect(valuesIn(`public/${capacitor.server.errorPath}`, /update “(.*)”/g)).toEqual(["Android System WebView"]);
 });
+
+test("iOS's privacy manifest declares the name, and the date of birth and sex, that the history asks for", () => {
+  const declared = valuesIn("ios/App/App/PrivacyInfo.xcprivacy", /<string>NSPrivacyCollectedDataType(\w+)</g);
+  expect(declared).toEqual(expect.arrayContaining(["Name", "OtherDataTypes", "EmailAddress", "Health"]));
+});
+
+test("iOS has the plugin that keeps Save above the keyboard, and Android may set exact alarms", () => {
+  expect(valuesIn("ios/App/CapApp-SPM/Package.swift", /\.product\(name: "(\w+)"/g)).toContain("CapacitorKeyboard");
+  const permissions = valuesIn("android/app/src/main/AndroidManifest.xml", /android\.permission\.(\w+)" \/>/g);
+  expect(permissions).toContain("SCHEDULE_EXACT_ALARM");
+});

@@ -1,5 +1,5 @@
 import { dequal } from "dequal/lite";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { readClock, useClock } from "./clock";
 import { useTestProgress } from "./currentTest";
 import { notifier, type NotificationPermission } from "./device/notifications";
@@ -8,7 +8,7 @@ import { usePatient } from "./patient";
 import type { ReminderChoices } from "./schema/reminders";
 import { migraineDaysBetween } from "./store/queries";
 import { currentDb, session, useQuery } from "./store/session";
-import { createSignal, useSignal } from "./store/signal";
+import { createSignal, createStoredSignal, useSignal } from "./store/signal";
 import { saveSingle } from "./store/write";
 import { REMINDER_TEXTS } from "./text/reminders";
 import { lessonsStart } from "./therapy/lessons";
@@ -17,17 +17,44 @@ import { addDays, MINUTE_MS } from "./time/calendar";
 
 const NONE_CHOSEN = { fingerPrick: false, lesson: false, lessonTime: "12:30", evening: false, eveningTime: "20:00" };
 
-const permission = createSignal<NotificationPermission | undefined>(undefined);
+const allowance = createSignal<{ permission: NotificationPermission; isExact: boolean } | undefined>(undefined);
 
-// The patient changes the permission in the phone's settings, and then comes back.
-const checkPermission = () => void notifier.permission().then(permission.set);
-document.addEventListener("visibilitychange", checkPermission);
-checkPermission();
+async function checkAllowance(asked = notifier.permission()) {
+  const [permission, isExact] = await Promise.all([asked, notifier.isExact()]);
+  if (!dequal({ permission, isExact }, allowance.get())) allowance.set({ permission, isExact });
+  return permission;
+}
+
+// The patient changes both in the phone's settings, and then comes back.
+document.addEventListener("visibilitychange", () => void checkAllowance());
+void checkAllowance();
 
 /** Undefined until the phone has said. */
-export const useReminderPermission = () => useSignal(permission);
+export const useReminderAllowance = () => useSignal(allowance);
 
-export const REMINDER_LIMIT = notifier.limit;
+export const PLATFORM = notifier.platform;
+
+export async function allowExactAlarms() {
+  await notifier.askForExact();
+  await checkAllowance();
+}
+
+/** Kept by the phone, as the permission is. */
+const wasExactOffered = createStoredSignal<true>("exactAlarmsOffered");
+
+/** Calls `offer` once, when a finger prick's reminder could come too late. */
+export function useExactAlarmOffer(offer: () => unknown) {
+  const usesMeter = useTestProgress()?.device === "meter";
+  const isReminded = useReminderChoices()?.fingerPrick;
+  const allowed = useReminderAllowance();
+  const isDue = usesMeter && isReminded && allowed?.permission === "granted" && !allowed.isExact;
+  const makeOffer = useEffectEvent(offer);
+  useEffect(() => {
+    if (!isDue || wasExactOffered.get()) return;
+    wasExactOffered.set(true);
+    makeOffer();
+  }, [isDue]);
+}
 
 export const useReminderChoices = () =>
   useQuery(async (db): Promise<ReminderChoices> => (await db.single("reminders")) ?? NONE_CHOSEN, []);
@@ -42,8 +69,7 @@ export function chooseReminders(changes: Partial<ReminderChoices>) {
 
 /** The phone is asked at the first tick, when the patient knows what the question is for. */
 export async function turnReminder(kind: ReminderKind, isOn: boolean) {
-  if (isOn) permission.set(await notifier.ask());
-  if (permission.get() === "granted") await chooseReminders({ [kind]: isOn });
+  if (!isOn || (await checkAllowance(notifier.ask())) === "granted") await chooseReminders({ [kind]: isOn });
 }
 
 const toNotification = ({ kind, atMs }: Reminder) => ({
@@ -55,6 +81,9 @@ const toNotification = ({ kind, atMs }: Reminder) => ({
 /** Unknown at first, as the phone may still hold an earlier run's. */
 let planned: Reminder[] | undefined;
 let planning = Promise.resolve();
+
+// An alarm stays as exact as it was when it was set.
+allowance.subscribe(() => (planned = undefined));
 
 /** Time passing is no change: planning again would cancel a reminder that is due and that Android is slow to show. */
 function plan(schedule: Reminder[], nowMs: number) {
@@ -79,7 +108,7 @@ export function usePlannedReminders() {
   const clock = useClock();
   const start = lessonsStart(usePatient().testStart);
   const pricksMs = useTestProgress()?.pricksDueMs;
-  const allowance = useReminderPermission();
+  const allowed = useReminderAllowance();
   const stored = useQuery(
     async (db) => {
       const choices = await db.single("reminders");
@@ -94,12 +123,12 @@ export function usePlannedReminders() {
   );
 
   useEffect(() => {
-    if (stored === undefined || !allowance || !session.get()) return;
+    if (stored === undefined || !allowed || !session.get()) return;
     const { nowMs, zone } = readClock();
-    if (!stored || allowance !== "granted") return plan([], nowMs);
+    if (!stored || allowed.permission !== "granted") return plan([], nowMs);
     const { choices, days, doneOrders } = stored;
     plan(scheduleOf({ choices, nowMs, zone, pricksMs: pricksMs ?? [], lessons: { start, doneOrders }, days }), nowMs);
-  }, [stored, allowance, pricksMs, start, clock]);
+  }, [stored, allowed, pricksMs, start, clock]);
 
   useEffect(() => cancelAll, []);
 }

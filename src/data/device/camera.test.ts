@@ -22,7 +22,8 @@ test("a photo is read from the path that the plugin gives, and is not put into t
   vi.stubGlobal("fetch", async (url) => new Response(url === WEB_PATH ? "pixels" : null));
   plugin.takePhoto.mockResolvedValue(taken);
   plugin.chooseFromGallery.mockResolvedValue({ results: [taken] });
-  for (const source of ["camera", "gallery"] as const) expect(await (await pickPicture(source)).text()).toBe("pixels");
+  for (const source of ["camera", "gallery"] as const)
+    expect(await (await pickPicture(source))[0].text()).toBe("pixels");
   expect(plugin.takePhoto.mock.calls[0][0].saveToGallery).toBe(false);
 });
 
@@ -34,7 +35,7 @@ test.each([taken.uri, taken.uri.replace("file://", "")])(
     plugin.chooseFromGallery.mockResolvedValue({ results: [{ ...taken, uri }] });
     deleteFile.mockRejectedValue(new Error("The file is in use."));
     for (const source of ["camera", "gallery"] as const)
-      expect(await (await pickPicture(source)).text()).toBe("pixels");
+      expect(await (await pickPicture(source))[0].text()).toBe("pixels");
     expect(deleteFile.mock.calls).toEqual([[{ path: taken.uri }]]);
   },
 );

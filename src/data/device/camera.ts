@@ -29,7 +29,12 @@ async function removeOriginal(uri: string) {
   await Filesystem.deleteFile({ path: new URL(uri, "file://").href });
 }
 
-/** The picture at its full size and with all its metadata, or null if the patient backed out. */
+const read = async (url: string) => (await fetch(url)).blob();
+
+/**
+ * The picture at its full size and with all its metadata, or null if the patient backed out. On a phone the plugin's
+ * preview follows it, a JPEG of about 1,080 px: the gallery hands over HEIC and raw files, which a web view may not read.
+ */
 export async function pickPicture(source: PhotoSource) {
   const picked = await open(source).catch((error: Error & { code?: string }) => {
     const reason = error.code ?? error.message;
@@ -39,9 +44,11 @@ export async function pickPicture(source: PhotoSource) {
   if (picked === null) return null;
   // The web's gallery leaves out a chosen file that is no image.
   if (!picked?.webPath) throw new NotAllowed(NOT_A_PICTURE);
-  const picture = await (await fetch(picked.webPath)).blob();
+  const picture = await read(picked.webPath);
   URL.revokeObjectURL(picked.webPath);
   // A picture from the gallery may be the patient's own file. And a file that stays must not cost her the photo.
   if (source === "camera" && picked.uri) await removeOriginal(picked.uri).catch(() => undefined);
-  return picture;
+  return picked.uri && picked.thumbnail
+    ? [picture, await read(`data:image/jpeg;base64,${picked.thumbnail}`)]
+    : [picture];
 }

@@ -5,6 +5,7 @@ const phone = vi.hoisted(() => ({
   display: "",
   answer: "",
   asked: 0,
+  exactAlarms: "",
   settingsOpened: 0,
   pending: new Map(),
   shown: [],
@@ -22,11 +23,17 @@ vi.mock("@capacitor/local-notifications", () => {
       if (phone.display.startsWith("prompt")) [phone.display, phone.asked] = [phone.answer, phone.asked + 1];
       return { display: phone.display };
     },
+    async checkExactNotificationSetting() {
+      if (phone.platform === "ios") throw new Error("UNIMPLEMENTED");
+      return { exact_alarm: phone.exactAlarms };
+    },
     cancelAll: async () => phone.pending.clear(),
     async schedule({ notifications }) {
       if ((await LocalNotifications.requestPermissions()).display !== "granted") throw new Error("OS-PLUG-LNOT-0005");
       const isAndroid = phone.platform === "android";
-      if (isAndroid && notifications.some((one) => one.isExactNotification !== false)) phone.settingsOpened += 1;
+      const wantsExact = notifications.some((one) => one.isExactNotification !== false);
+      if (isAndroid && wantsExact && phone.exactAlarms !== "granted") phone.settingsOpened += 1;
+      phone.isExact = wantsExact && phone.exactAlarms === "granted";
       for (const { id, title, schedule, sound } of notifications) {
         if (id !== (id | 0)) throw new Error("The identifier must be a 32-bit int");
         const reaches = isAndroid ? schedule.allowWhileIdle : Boolean(sound);
@@ -39,7 +46,16 @@ vi.mock("@capacitor/local-notifications", () => {
 });
 
 async function start(platform, display = "granted", answer = "granted") {
-  Object.assign(phone, { platform, display, answer, asked: 0, settingsOpened: 0, pending: new Map(), shown: [] });
+  Object.assign(phone, {
+    platform,
+    display,
+    answer,
+    exactAlarms: "denied",
+    asked: 0,
+    settingsOpened: 0,
+    pending: new Map(),
+    shown: [],
+  });
   vi.resetModules();
   return (await import("./notifications")).notifier;
 }
@@ -76,6 +92,13 @@ describe.each(["android", "ios"])("on %s", (platform) => {
       answer,
     ]);
   });
+});
+
+test("where Android needs no permission for them, as below version 12, alarms are exact", async () => {
+  const notifier = await start("android");
+  phone.exactAlarms = "granted";
+  await notifier.plan([inMinutes(20)]);
+  expect([phone.isExact, phone.settingsOpened]).toEqual([true, 0]);
 });
 
 describe("in a browser", () => {

@@ -12,8 +12,11 @@ interface PlannedNotification {
 export type NotificationPermission = "granted" | "denied" | "unasked";
 
 interface Notifier {
-  /** What keeps a reminder from coming on time. */
-  limit: "onlyWhileOpen" | "mayBeLate" | null;
+  platform: "android" | "ios" | "web";
+  /** False while Android may hold a reminder back. From Android 12 on, exact alarms need a permission of their own. */
+  isExact: () => Promise<boolean>;
+  /** Opens the system's screen for that permission, and resolves when the patient is back. */
+  askForExact: () => Promise<unknown>;
   permission: () => Promise<NotificationPermission>;
   ask: () => Promise<NotificationPermission>;
   /** Replaces all that was planned before. Anything but an empty list needs the permission. */
@@ -22,19 +25,27 @@ interface Notifier {
 
 const toPermission = (state: string) => (state === "granted" || state === "denied" ? state : "unasked");
 
+const platform = Capacitor.getPlatform() as Notifier["platform"];
+
+const isExact = async () =>
+  platform !== "android" || (await LocalNotifications.checkExactNotificationSetting()).exact_alarm === "granted";
+
 const onPhone = (): Notifier => ({
-  limit: Capacitor.getPlatform() === "android" ? "mayBeLate" : null,
+  platform,
+  isExact,
+  askForExact: () => LocalNotifications.changeExactNotificationSetting(),
   permission: async () => toPermission((await LocalNotifications.checkPermissions()).display),
   ask: async () => toPermission((await LocalNotifications.requestPermissions()).display),
   async plan(planned) {
     await LocalNotifications.cancelAll();
     // Even an empty list would make the plugin ask for the permission.
     if (planned.length === 0) return;
+    // Asking for an exact one without the permission would send the patient to Android's settings each time.
+    const isExactNotification = await isExact();
     const notifications = planned.map(({ atMs, ...content }) => ({
       ...content,
       schedule: { at: new Date(atMs), allowWhileIdle: true },
-      // An exact one would send the patient to Android's settings each time.
-      isExactNotification: false,
+      isExactNotification,
       // Without a name iOS is silent. With one that is no file, both systems play their usual sound.
       sound: "default",
     }));
@@ -56,7 +67,9 @@ function inBrowser(): Notifier {
   }
 
   return {
-    limit: "onlyWhileOpen",
+    platform,
+    isExact,
+    askForExact: () => Promise.resolve(),
     // Safari on an iPhone has notifications only for an app on the home screen.
     permission: () => Promise.resolve("Notification" in globalThis ? toPermission(Notification.permission) : "denied"),
     ask: async () => toPermission(await Notification.requestPermission()),

@@ -4,6 +4,7 @@ import { setUpShell } from "./shell";
 const plugins = vi.hoisted(() => ({ platform: "web", setStyle: vi.fn(), minimizeApp: vi.fn() }));
 
 vi.mock("@capacitor/app", () => ({ App: { minimizeApp: plugins.minimizeApp } }));
+vi.mock("@capacitor/keyboard", () => ({ Keyboard: { setAccessoryBarVisible: vi.fn() } }));
 vi.mock("@capacitor/core", async (original) => ({
   ...(await original()),
   Capacitor: { getPlatform: () => plugins.platform, isNativePlatform: () => plugins.platform !== "web" },

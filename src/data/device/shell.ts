@@ -25,6 +25,15 @@ function leaveOnLastBackPress() {
 }
 
 /**
+ * The keyboard plugin shrinks iOS's web view, which ignores `interactive-widget`, so that Save stays in sight. It also
+ * takes away the Done bar, and a number pad has no Return.
+ */
+async function showDoneBar() {
+  const { Keyboard } = await import("@capacitor/keyboard");
+  await Keyboard.setAccessoryBarVisible({ isVisible: true });
+}
+
+/**
  * Fits the app into the phone around it. Safe areas and text size need no code: Ionic's core.css reads the insets that
  * Capacitor injects, Android's web view scales text itself, and theme.css does so on iOS.
  */
@@ -32,4 +41,5 @@ export function setUpShell(): void {
   if (!Capacitor.isNativePlatform()) return;
   followColourScheme();
   if (Capacitor.getPlatform() === "android") leaveOnLastBackPress();
+  else void showDoneBar();
 }

@@ -5,11 +5,12 @@ import { NOT_A_PICTURE } from "./camera";
 const MAX_ORIGINAL_MB = 50;
 
 /**
- * Draws the picture anew, upright and small. Only its pixels carry over, so its location, time and camera are gone. A
- * worker does it, so that the form stays usable meanwhile.
+ * Draws the first readable version of a picture anew, upright and small. Only its pixels carry over, so its location,
+ * time and camera are gone. A worker does it, so that the form stays usable meanwhile.
  */
-export async function shrinkPicture(original: Blob) {
-  if (original.size > MAX_ORIGINAL_MB * 1e6) {
+export async function shrinkPicture(versions: Blob[]) {
+  const smallEnough = versions.filter(({ size }) => size <= MAX_ORIGINAL_MB * 1e6);
+  if (smallEnough.length === 0) {
     throw new NotAllowed(`This picture is larger than ${MAX_ORIGINAL_MB} MB. Choose a smaller one.`);
   }
   const worker = new Worker(new URL("./shrinkPicture.worker.ts", import.meta.url), { type: "module" });
@@ -21,6 +22,6 @@ export async function shrinkPicture(original: Blob) {
       event.preventDefault();
       reject(new Error(event.message));
     };
-    worker.postMessage(original);
+    worker.postMessage(smallEnough);
   }).finally(() => worker.terminate());
 }

@@ -17,9 +17,10 @@ function draw(picture: ImageBitmap, longestSidePx: number) {
   return canvas.convertToBlob({ type: PHOTO_TYPE, quality: QUALITY });
 }
 
-/** Null if the file is no picture. */
-async function shrink(original: Blob) {
-  const picture = await createImageBitmap(original).catch(() => null);
+/** Null if none is a picture. */
+async function shrink(versions: Blob[]) {
+  let picture: ImageBitmap | null = null;
+  for (const version of versions) picture ??= await createImageBitmap(version).catch(() => null);
   if (!picture) return null;
   for (let sidePx = LONGEST_SIDE_PX; ; sidePx *= SHRINK_STEP) {
     const jpeg = await draw(picture, sidePx);
@@ -27,4 +28,4 @@ async function shrink(original: Blob) {
   }
 }
 
-onmessage = ({ data }: MessageEvent<Blob>) => shrink(data).then((jpeg) => postMessage(jpeg), reportError);
+onmessage = ({ data }: MessageEvent<Blob[]>) => shrink(data).then((jpeg) => postMessage(jpeg), reportError);

@@ -30,7 +30,7 @@ export function PhotoField({ isAdding, onAdding }: Props) {
     return null;
   }
 
-  async function keep(picture: Blob) {
+  async function keep(picture: Blob[]) {
     const added = await newPhoto(picture).catch(fail);
     if (added) field.onChange(added);
     return added !== null;

@@ -2,19 +2,21 @@ import { useEffect, useEffectEvent } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { usePatient } from "../../data/patient";
 import {
+  allowExactAlarms,
   chooseReminders,
-  REMINDER_LIMIT,
+  PLATFORM,
   turnReminder,
+  useReminderAllowance,
   useReminderChoices,
-  useReminderPermission,
 } from "../../data/reminders";
 import type { ReminderChoices } from "../../data/schema/reminders";
-import { REMINDER_LIMITS } from "../../data/text/reminders";
+import { HOW_TO_ALLOW, MAY_BE_LATE, ONLY_WHILE_OPEN } from "../../data/text/reminders";
 import type { ReminderKind } from "../../data/therapy/reminders";
 import { PickerField } from "../parts/forms/Fields";
 import { useAttempt } from "../parts/shell/feedback";
 import { BackButton } from "../parts/shell/Screen";
 import { TabScreen } from "../parts/shell/TabScreen";
+import { Button } from "../parts/ui/Button";
 import { Cell, Group } from "../parts/ui/Group";
 import { EmptyState, Loading, Notice } from "../parts/ui/States";
 import { Tick } from "../parts/ui/Tick";
@@ -76,20 +78,26 @@ function Options({ choices, isAllowed }: { choices: ReminderChoices; isAllowed: 
 
 export function RemindersPage() {
   const choices = useReminderChoices();
-  const permission = useReminderPermission();
+  const allowed = useReminderAllowance();
+  const attempt = useAttempt();
   function content() {
-    if (!choices || !permission) return <Loading />;
+    if (!choices || !allowed) return <Loading />;
+    const { permission, isExact } = allowed;
     if (permission === "denied") {
-      return (
-        <EmptyState title="Notifications are turned off">
-          To get reminders, allow notifications for this app in the settings of your phone or browser.
-        </EmptyState>
-      );
+      return <EmptyState title="Notifications are turned off">{HOW_TO_ALLOW[PLATFORM]}</EmptyState>;
     }
     return (
       <>
         <Options choices={choices} isAllowed={permission === "granted"} />
-        {REMINDER_LIMIT && <Notice>{REMINDER_LIMITS[REMINDER_LIMIT]}</Notice>}
+        {PLATFORM === "web" && <Notice>{ONLY_WHILE_OPEN}</Notice>}
+        {!isExact && permission === "granted" && choices.fingerPrick && (
+          <Notice>
+            <p>{MAY_BE_LATE}</p>
+            <Button kind="secondary" onClick={() => attempt(allowExactAlarms())}>
+              Allow exact reminders
+            </Button>
+          </Notice>
+        )}
       </>
     );
   }

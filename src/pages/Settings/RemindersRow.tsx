@@ -1,14 +1,15 @@
 import { notificationsOutline } from "ionicons/icons";
-import { REMINDER_LIMIT, useReminderPermission } from "../../data/reminders";
-import { REMINDER_LIMITS } from "../../data/text/reminders";
+import { PLATFORM, useReminderAllowance } from "../../data/reminders";
+import { ONLY_WHILE_OPEN } from "../../data/text/reminders";
 import { List, Row } from "../parts/ui/Group";
 
 export function RemindersRow() {
-  if (useReminderPermission() === "denied") return null;
+  const isDenied = useReminderAllowance()?.permission === "denied";
   return (
-    <List note={REMINDER_LIMIT === "onlyWhileOpen" && REMINDER_LIMITS.onlyWhileOpen}>
+    <List note={PLATFORM === "web" && !isDenied && ONLY_WHILE_OPEN}>
       <Row icon={notificationsOutline} to="/settings/reminders">
-        Reminders
+        <span>Reminders</span>
+        {isDenied && <span className="detail">Not allowed yet. See how to turn them on.</span>}
       </Row>
     </List>
   );

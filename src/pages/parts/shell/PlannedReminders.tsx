@@ -1,10 +1,29 @@
 import { useEffect, useState } from "react";
 import { loadReminders } from "../../../data/loadReminders";
+import { useAttempt, useConfirm } from "./feedback";
 
 type Reminders = NonNullable<Awaited<ReturnType<typeof loadReminders>>>;
 
-function Planner({ reminders: { usePlannedReminders } }: { reminders: Reminders }) {
+const EXACT_ALARMS = {
+  question: "Let reminders come on time?",
+  detail:
+    "Android may hold a reminder back, and a late finger prick wastes a meal's strips. To prevent that, allow “Alarms & reminders” on the next screen.",
+  yes: "Continue",
+  no: "Not now",
+  isHarmless: true,
+};
+
+function Planner({
+  reminders: { usePlannedReminders, useExactAlarmOffer, allowExactAlarms },
+}: {
+  reminders: Reminders;
+}) {
+  const confirm = useConfirm();
+  const attempt = useAttempt();
   usePlannedReminders();
+  useExactAlarmOffer(async () => {
+    if (await confirm(EXACT_ALARMS)) await attempt(allowExactAlarms());
+  });
   return null;
 }
 
