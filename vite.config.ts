@@ -5,10 +5,14 @@ import { VitePWA } from "vite-plugin-pwa";
 import manifest from "./package.json" with { type: "json" };
 import { compileEagerly, precompute } from "./scripts/bundling.ts";
 import { filesByFirstUse, splitIonic } from "./scripts/chunks.ts";
+import { folderDigest } from "./scripts/folderDigest.ts";
 
 /** `--mode phone` builds for Capacitor, whose files are on the phone already and need no cache or compression. */
 export default defineConfig(({ mode }) => ({
-  define: { "import.meta.env.VITE_APP_VERSION": JSON.stringify(manifest.version) },
+  define: {
+    "import.meta.env.VITE_APP_VERSION": JSON.stringify(manifest.version),
+    "import.meta.env.VITE_RULES_DIGEST": JSON.stringify(folderDigest(`${import.meta.dirname}/src/data`)),
+  },
   server: { proxy: { "/api": "http://127.0.0.1:3000" } },
   build: {
     outDir: mode === "phone" ? "dist/phone" : "dist/web",

@@ -14,12 +14,12 @@ test("the patient's own foods are suggested before the table's, offline and in s
   await phone.setClock(`${day(1)}T12:00`);
   await phone.fillMeal(["lentl"]);
   await expect(suggestions(phone).first()).toHaveText("Gran's lentil bake");
-  await phone.tap("Lentil soup");
-  await expect(phone.text("Taken as lentil soup")).toBeVisible();
+  await phone.tap("Lentil salad");
+  await expect(phone.text("Taken as lentil salad")).toBeVisible();
   await expect(phone.sheet).not.toContainText(/kcal|calorie/i);
   await phone.closeSheet("Save");
   await phone.goTo("Diary");
-  await expect(phone.text("Lentil soup")).toBeVisible();
+  await expect(phone.text("Lentil salad")).toBeVisible();
 });
 
 test("one tap corrects a name for good, on another phone too, and it can be taken back", async ({
@@ -43,6 +43,19 @@ test("one tap corrects a name for good, on another phone too, and it can be take
   await other.closeSheet("Save");
   expect((await other.exportedData()).foodCorrections).toEqual([]);
   expect((await phone.exportedData()).foodCorrections).toMatchObject([{ name: "Chips", meaning: { food: "crisps" } }]);
+});
+
+test("a name that looks like the start of another can be explained, and that holds inside a longer line", async ({
+  phone,
+}) => {
+  await phone.startTest();
+  await phone.fillMeal(["Stovies"]);
+  await expect(suggestions(phone).first()).toBeVisible();
+  await phone.tap(/Say what it is$/);
+  await phone.fill("Search the foods", "beef stew");
+  await phone.tap("Beef stew");
+  await phone.fill("Food or drink", "Stovies with peas");
+  await expect(phone.text("Taken as beef stew and peas")).toBeVisible();
 });
 
 test("a name that is a medicine stops spoiling the meal before it, and Enter in the search saves nothing", async ({

@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { DIARIES, openOn } from "./support/headaches";
+import { DIARIES, openOn, record } from "./support/headaches";
 import { day } from "./support/Phone";
 import { exportedText, measuredDays, nextStep, startOfWeek, updateReport, withFirstReport } from "./support/weeks";
 
@@ -73,7 +73,7 @@ test("a picked change is withdrawn everywhere once an allergy rules it out", asy
   await phone.openSheet("Edit history");
   await phone.giveHistory({ migraineDays: "6", allergies: "egg" });
   await phone.goTo("Report");
-  await expect(phone.text("is behind on your food advice and your history")).toBeVisible();
+  await expect(phone.text("is behind on your history")).toBeVisible();
   const [summary] = (await exportedText(phone, "Export without them")).split("Page 1 of");
   expect(summary).toContain("A change that no longer suits");
   expect(summary).not.toMatch(/egg/i);
@@ -85,6 +85,29 @@ test("a picked change is withdrawn everywhere once an allergy rules it out", asy
   await phone.tap("On some days");
   await expect(offered(page, "From My diet").first()).toBeVisible();
   await expect(phone.text(/egg|The same as last week/i)).toHaveCount(0);
+});
+
+test("a change to have a food less often leaves Home and the PDF once that food is an allergen", async ({
+  phone,
+  page,
+  server,
+}) => {
+  const asStoredBy020 = { id: "limit:french stick", sentence: "Have French stick less often", foods: [] };
+  await withFirstReport(phone, server, [record("week", "1", { number: 1, change: asStoredBy020 })]);
+  await phone.goTo("Home");
+  await expect(nextStep(phone)).toHaveText("Have baguette less often");
+
+  await phone.goTo("Settings");
+  await phone.openSheet("Edit history");
+  await phone.giveHistory({ migraineDays: "6", allergies: "gluten" });
+  await phone.goTo("Home");
+  await expect(nextStep(phone)).toHaveText("Pick another change");
+  await expect(page.getByText(/baguette/)).toHaveCount(0);
+  await phone.goTo("Report");
+  const text = await exportedText(phone, "Export without them");
+  expect(text.slice(0, text.indexOf("All meals, smallest"))).not.toMatch(
+    /baguette|french stick|cornflakes|toast|pizza/i,
+  );
 });
 
 test("a new test after week 12 is compared with the first, and does not restart the weeks", async ({

@@ -1,57 +1,91 @@
+import { plainName } from "../src/data/food/foodName";
+import { mayCutDown, maySuggest } from "../src/data/food/safety";
 import type { FoodContext } from "../src/data/food/types";
-import type { Dish } from "../src/data/schema/advice";
-import type { Tip } from "../src/data/schema/report";
 import type { Sample } from "../src/data/schema/vocabulary";
-import { adviceBeside } from "../src/data/therapy/diet/advice";
-import { learn } from "../src/data/therapy/diet/dishes";
+import { deriveDiet, type Diet } from "../src/data/therapy/diet/diet";
+import type { Dish } from "../src/data/therapy/diet/dishes";
 import { plateOf } from "../src/data/therapy/diet/plate";
-import { deriveTips } from "../src/data/therapy/diet/tips";
 import type { DiaryEntry } from "../src/data/therapy/forming";
+import { withStarts } from "../src/data/therapy/highStarts";
 import { assessMeals } from "../src/data/therapy/rating";
 import { formDiary } from "../src/data/therapy/results/assessDiary";
 import { rankMeals } from "../src/data/therapy/results/report";
 
 const UNRATED = { iaucMgdlMin: null, rating: "not_evaluable" };
 
+/** For each food of the tips, the shortest typed line that holds it, if one holds nothing that the tip may not name. */
+function asTyped(tips: Diet["tips"], context: FoodContext) {
+  const names = tips.flatMap(({ kind, foods, meals }) => {
+    const mayName = kind === "prefer" ? maySuggest : mayCutDown;
+    const lines = meals
+      .filter(({ rating }) => rating === (kind === "limit" ? "red" : "green"))
+      .flatMap(({ plate }) => plate.lines)
+      .filter(({ certainty, medicine }) => certainty === "known" && !medicine)
+      .filter(({ parts }) => parts.every(({ food }) => mayName(food, context)))
+      .sort((a, b) => a.parts.length - b.parts.length);
+    return foods.flatMap(
+      (food) => lines.find(({ parts }) => parts.some((part) => part.food === food))?.item.name ?? [],
+    );
+  });
+  return [...new Set(names.map(plainName))];
+}
+
 /** What the app makes of a diary, as `evaluate` prints it. */
 export function evaluateDiary(entries: DiaryEntry[], samples: Sample[], allergies: string[]) {
   const foods: FoodContext = { allergies, dietType: "omnivore", medicines: [], corrections: [] };
   const { meals, roles } = formDiary(entries, foods);
   const assessed = assessMeals(meals, samples, Infinity);
-  const rated = rankMeals(assessed);
-  const learnt = learn(meals, rated, foods);
-  const { tips, mixed } = deriveTips(rated, foods);
-  const advice = adviceBeside({ tips, mixed }, rated, learnt);
+  const rated = withStarts(rankMeals(assessed));
+  const { learnt, tips, slots, swaps } = deriveDiet(rated, foods);
   const mealById = new Map(assessed.map((meal) => [meal.id, meal]));
+  const ratedById = new Map(rated.map((meal) => [meal.id, meal]));
 
   function describe({ id, eatenAt }: DiaryEntry) {
     const { countedAs } = roles.get(id)!;
     const meal = mealById.get(id);
     if (!meal) return { eatenAt, ...UNRATED, countedAs };
     const { assessment, items } = meal;
+    const { baselineMgdl, startedHigh } = ratedById.get(id) ?? {};
     const result = assessment.evaluable
-      ? { iaucMgdlMin: assessment.iaucMgdlMin, rating: assessment.rating }
+      ? { iaucMgdlMin: assessment.iaucMgdlMin, rating: assessment.rating, baselineMgdl, startedHigh }
       : { ...UNRATED, obstacle: assessment.obstacle };
-    return { eatenAt, ...result, countedAs, forecast: learnt.model.predict(plateOf(items, foods)).forecast };
+    const plate = plateOf(items, foods);
+    return {
+      eatenAt,
+      ...result,
+      countedAs,
+      kcal: Math.round(plate.kcal),
+      forecast: learnt.model.predict(plate).forecast,
+    };
   }
 
-  const foodsOf = (isWanted: (tip: Tip) => boolean) => tips.filter(isWanted).flatMap((tip) => tip.foods);
-  const indexOf = ({ mealId }: Dish) => entries.findIndex(({ id }) => id === mealId);
+  const foodsOf = (kind: string) =>
+    asTyped(
+      tips.filter((tip) => tip.kind === kind),
+      foods,
+    );
+  const indexOf = ({ rated: [latest] }: Dish) => entries.findIndex(({ id }) => id === latest!.id);
   return {
     meals: entries.map(describe),
     tips: {
-      prefer: foodsOf(({ kind }) => kind === "prefer"),
-      limit: foodsOf(({ kind }) => kind === "limit"),
-      mixed: mixed.flatMap((group) => group.foods),
+      prefer: foodsOf("prefer"),
+      limit: foodsOf("limit"),
+      mixed: foodsOf("mixed"),
       breakfastPattern: tips.some(({ kind }) => kind === "pattern"),
-      backed: foodsOf(({ id }) => advice.backed.includes(id)),
+      backed: asTyped(
+        tips.filter(({ isBacked }) => isBacked),
+        foods,
+      ),
+      all: tips.map((tip) => ({ kind: tip.kind, foodIds: tip.foods.map(({ id }) => id) })),
     },
     advice: {
-      steady: advice.steady.map(indexOf),
-      swaps: advice.swaps.map((swap) => ({
-        instead: indexOf(swap.instead),
-        try: indexOf(swap.try),
-        chance: swap.chance,
+      steady: slots
+        .flatMap(({ meals }) => meals.filter(({ standing }) => standing === "steady"))
+        .map(({ dish }) => indexOf(dish)),
+      swaps: swaps.map(({ instead, option, chance }) => ({
+        instead: indexOf(instead),
+        try: indexOf(option),
+        chance: Math.round(100 * chance) / 100,
       })),
     },
   };

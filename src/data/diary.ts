@@ -1,11 +1,13 @@
 import { useMemo } from "react";
 import { useClock } from "./clock";
 import { usePatient } from "./patient";
+import { useReport } from "./reports";
 import { loadEvidenceOfDates } from "./store/assessment";
 import { readingsOfDate } from "./store/dayReadings";
 import { allEntries } from "./store/queries";
 import { useQuery } from "./store/session";
 import { withSyncMarks } from "./syncStatus";
+import { highStartAmong } from "./therapy/highStarts";
 import { assessEvidence, formDiary } from "./therapy/results/assessDiary";
 import { isRatingShown, testOf, testsOf } from "./therapy/testMeals";
 import { dateOf, startOfDate } from "./time/calendar";
@@ -22,6 +24,7 @@ export interface DayInView {
 export function useDiaryDay(date: string) {
   const { nowMs, zone } = useClock();
   const { testStart, reports } = usePatient();
+  const report = useReport((reports.find((one) => one.testStart <= date) ?? reports.at(-1))?.id ?? null);
   const loaded = useQuery(
     async (db) => {
       const [evidence, readings, offScale] = await Promise.all([
@@ -38,14 +41,19 @@ export function useDiaryDay(date: string) {
   );
 
   return useMemo(() => {
-    if (!loaded) return undefined;
+    if (!loaded || report === undefined) return undefined;
     const { date, evidence, marks, readings, offScale } = loaded;
     const tests = testsOf({ testStart, reports }, zone);
+    const startedHigh = highStartAmong(report?.meals ?? []);
     const meals = assessEvidence(evidence, nowMs).map((meal) => ({
       ...meal,
       zone: meal.zone ?? zone,
       isBeforeTest: testOf(meal, tests) === undefined,
-      showsRating: isRatingShown(meal, tests),
+      /** Null while the meal has no rating, or that is hidden. */
+      result:
+        meal.assessment.evaluable && isRatingShown(meal, tests)
+          ? { ...meal.assessment, startedHigh: startedHigh(meal.assessment) }
+          : null,
     }));
     const { roles } = formDiary(evidence.meals, evidence.foods);
     const entries = evidence.meals
@@ -62,7 +70,7 @@ export function useDiaryDay(date: string) {
     const dayZone = (entries[0] ?? readings[0])?.zone ?? zone;
     const place: DayInView = { date, zone: dayZone, mealTimesMs: meals.map(({ eatenAt }) => Date.parse(eatenAt)) };
     return { date, place, entries, meals, readings, offScale };
-  }, [loaded, nowMs, zone, testStart, reports]);
+  }, [loaded, nowMs, zone, testStart, reports, report]);
 }
 
 export type DiaryDay = NonNullable<ReturnType<typeof useDiaryDay>>;

@@ -1,30 +1,32 @@
 import { useHasSettled } from "./background";
 import { usePhase } from "./currentTest";
-import { useDietSources } from "./diet";
-import type { Meal, MealItem } from "./schema/diary";
+import { useDiet } from "./diet";
+import type { Meal } from "./schema/diary";
 import type { RatedMeal } from "./schema/report";
 import { loadEvidence } from "./store/assessment";
 import type { Database } from "./store/database";
 import { useQuery } from "./store/session";
 import { learn } from "./therapy/diet/dishes";
-import { dishMarkId, marksAmong } from "./therapy/diet/marks";
 import { MEALS_LEARNT_FROM } from "./therapy/diet/model";
-import { outlookOf, swapOptions } from "./therapy/diet/outlook";
-import { safeToday } from "./therapy/diet/safeToday";
+import { outlookOf } from "./therapy/diet/outlook";
+import { withStarts, type WithStart } from "./therapy/highStarts";
 import { assessEvidence } from "./therapy/results/assessDiary";
 import { rankMeals } from "./therapy/results/report";
 import { DAY_MS } from "./time/calendar";
 
 const DAYS_AT_A_TIME = 28;
 
-/** Goes back from one stretch of readings to the one before, so the months without a sensor cost nothing. */
+/**
+ * Goes back from one stretch of readings to the one before, so the months without a sensor cost nothing. A start is
+ * high against those of its own stretch, as no two sensors read alike.
+ */
 async function latestRatedMeals(db: Database, nowMs: number) {
-  const rated: RatedMeal[] = [];
+  const rated: WithStart<RatedMeal>[] = [];
   for (let beforeMs = nowMs; rated.length < MEALS_LEARNT_FROM;) {
     const last = await db.readings.lastSampleBefore(beforeMs);
     if (!last) break;
     beforeMs = last.atMs - DAYS_AT_A_TIME * DAY_MS;
-    rated.push(...rankMeals(assessEvidence(await loadEvidence(db, beforeMs, last.atMs), nowMs)));
+    rated.push(...withStarts(rankMeals(assessEvidence(await loadEvidence(db, beforeMs, last.atMs), nowMs))));
   }
   return rated;
 }
@@ -35,18 +37,15 @@ async function latestRatedMeals(db: Database, nowMs: number) {
  */
 export function useForecaster() {
   const isAdvised = usePhase().report !== undefined;
-  const { report, foods, marks } = useDietSources();
+  const diet = useDiet()?.diet;
   const hasSettled = useHasSettled();
   return useQuery(
     async (db) => {
       if (!isAdvised) return null;
-      if (!hasSettled || !report || !foods || !marks) return undefined;
-      const learnt = learn([], await latestRatedMeals(db, Date.now()), foods);
-      const marksOf = marksAmong(marks);
-      const isDismissed = (items: readonly MealItem[]) => marksOf([dishMarkId("meal", items)]).dismissed;
-      const options = swapOptions(learnt, safeToday(report, foods), isDismissed);
-      return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, options) };
+      if (!hasSettled || !diet) return undefined;
+      const learnt = learn(await latestRatedMeals(db, Date.now()), diet.learnt.foods);
+      return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, diet) };
     },
-    [isAdvised, hasSettled, report, foods, marks],
+    [isAdvised, hasSettled, diet],
   );
 }

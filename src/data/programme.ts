@@ -41,9 +41,9 @@ export type Programme = NonNullable<ReturnType<typeof useProgramme>>;
 
 const useCheckedChange = sharedQuery(async (db, change: PickedChange | null) => {
   if (!change) return undefined;
-  const foods = await loadFoodContext(db);
-  const check = async () => (await import("./foodRules")).changeToday(change, foods);
-  return { change, ...(await remembered(db, `change ${change.id}`, [change, foods], check)) };
+  const [foods, marks] = await Promise.all([loadFoodContext(db), allEntries(db, "recommendation")]);
+  const check = async () => (await import("./foodRules")).changeToday(change, foods, marks);
+  return { change, ...(await remembered(db, `change ${change.id}`, [change, foods, marks], check)) };
 });
 
 /** A picked change as it may be shown today. Undefined until it has been checked. */

@@ -5,10 +5,10 @@ import { adviceOutline } from "./report/advice";
 
 /** Keeps ready what the slowest screens behind Home need, so that each opens in one drawing. */
 export function useUpcoming() {
-  const { report, foods } = useDietSources();
+  const { report, foods, marks } = useDietSources();
   const isAdvised = usePhase().report !== undefined;
   useEffect(() => {
     // Outside the drawing, so that a fault in it does not take Home down.
-    if (isAdvised && report && foods) setTimeout(() => adviceOutline(report, foods));
-  }, [isAdvised, report, foods]);
+    if (isAdvised && report && foods && marks) setTimeout(() => adviceOutline(report, foods, marks));
+  }, [isAdvised, report, foods, marks]);
 }

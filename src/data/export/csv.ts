@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import type { FoodContext } from "../food/types";
 import { withNumbersRead } from "../medicine/numbers";
-import { myDiet } from "../report/myDiet";
+import { adviceOutline } from "../report/advice";
 import { changeToday } from "../report/pickedChange";
 import type { Reading } from "../schema/diary";
 import { formatGlucose, UNIT_LABELS } from "../schema/units";
@@ -9,11 +9,12 @@ import type { Database } from "../store/database";
 import { loadFoodContext } from "../store/foodContext";
 import { historyRows } from "../text/findings";
 import { dayDetails, dayTitle } from "../text/headache";
-import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../text/meals";
+import { foodsWithPortions, mealTypeLabel, ratingText } from "../text/meals";
 import { OFF_SCALE_LABELS } from "../text/measuring";
 import { MEDICINE_GROUP_LABELS, RELIEF_LABELS } from "../text/medicines";
 import { howItWent, impressionScore } from "../text/programme";
 import { capitalised } from "../text/words";
+import { withStarts } from "../therapy/highStarts";
 import { spanOfWeeks } from "../therapy/programme/weeks";
 import { offsetIn, toInstant } from "../time/calendar";
 import { zoneOfReading } from "../time/places";
@@ -86,11 +87,11 @@ function* rowsOf(
   for (const report of all.reports) {
     const { createdAt, testStart, testEnd, meals } = report;
     yield [local(createdAt), "Report", null, `Test from ${testStart} to ${testEnd}`];
-    for (const { eatenAt, items, rating, iaucMgdlMin, zone } of meals) {
-      const result = `${RATING_LABELS[rating]}, iAUC ${iaucMgdlMin} mg/dL·min`;
+    for (const { eatenAt, items, rating, iaucMgdlMin, zone, startedHigh } of withStarts(meals)) {
+      const result = `${ratingText(rating, startedHigh)}, iAUC ${iaucMgdlMin} mg/dL·min`;
       yield [local(eatenAt, zone), "Rated meal", null, foodsWithPortions(items), result];
     }
-    const diet = myDiet(report, foods, all.recommendations);
+    const diet = adviceOutline(report, foods, all.recommendations);
     if (diet.withheld) yield [local(createdAt), "Advice withheld", null, diet.withheld];
     for (const { heading, items } of diet.all) {
       for (const { title, evidence, tried, dismissed } of items) {

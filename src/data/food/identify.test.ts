@@ -22,10 +22,15 @@ describe("names", () => {
     ["Soup + bread", "known: soup bread"],
     ["mac 'n' cheese", "known: macaroni-cheese"],
     ["oats with milk", "known: oats milk"],
+    ["jam on toast", "known: jam toast"],
     ["milk, oats", "known: milk oats"],
     ["peach yogurt", "known: yoghurt peach"],
     ["stilton cheese", "known: blue-cheese"],
     ["almond milk kefir", "known: kefir almond-milk"],
+    ["pasta sauce scrambled eggs", "guessed: scrambled-eggs tomato-sauce"],
+    ["peanut butter toast", "known: toast peanut-butter"],
+    ["lasagne salad", "guessed: lasagne salad"],
+    ["salmon 2 potatoes", "known: salmon potato"],
     ["chips", "guessed: fries"],
     ["bannana", "guessed: banana"],
     ["Zorblat bar", "guessed: cereal-bar"],
@@ -92,12 +97,21 @@ describe("portions", () => {
     ["peanut butter", "2 tbsp", 32],
     ["chicken + rice", "400 g", 400],
     ["toast", "200 slices", 270],
+    ["rice", "one and a half cups", 237],
+    ["lasagne 1 piece garlic bread", null, 355],
+    ["chicken 200 g rice 150 g", null, 350],
+    ["4 glucose tabs", null, 16],
     ["apple", "0 g", 170],
     ["apple", "as usual", 170],
   ])("“%s” with the portion “%s” weighs %i g", (name, portion, grams) => {
     expect(Math.round(read(name, portion).parts.reduce((sum, part) => sum + part.grams, 0))).toBe(grams);
   });
 });
+
+test.each(["200 g and peanuts", "200 g, peanuts", "200 g with peanuts", "200g & peanuts", "200 g plus peanuts"])(
+  "a food in the portion “%s” is part of the meal",
+  (portion) => expect(summary(read("Chicken", portion))).toBe("known: chicken peanuts"),
+);
 
 describe("medicines", () => {
   test.each(
@@ -111,6 +125,11 @@ describe("medicines", () => {
   test("a dose in the portion gives a medicine away", () => {
     expect([read("Zorblatin", "50 mg").medicine, read("Zorblatin", "1 tablet").medicine]).toEqual([true, true]);
     expect(read("Dextrose", "3 tablets")).toMatchObject({ medicine: true, carbG: expect.closeTo(12, 0) });
+  });
+
+  test("a tablet of sugar is no food to name, but its sugar counts", () => {
+    expect(read("2 honey lozenges")).toMatchObject({ medicine: true, parts: [{ isSure: false }] });
+    expect(read("2 honey lozenges").carbG).toBeGreaterThan(5);
   });
 
   test("the food beside a medicine still counts", () => {
@@ -135,6 +154,26 @@ describe("the patient's corrections", () => {
     const context = corrected(["Chips", { is: "food", food: "crisps" }]);
     expect(summary(read("chips (60 g)", null, context))).toBe("known: crisps");
     expect(read("chips (60 g)", null, context).parts[0].grams).toBe(60);
+  });
+
+  test.each([
+    ["Stovies with peas", "known: stew peas"],
+    ["bread, 2 stovies", "known: bread stew"],
+    ["leftover nan's bake and salad", "known: lasagne salad"],
+    ["chips and salsa", "known: crisps salsa"],
+    ["fish and chips", "known: fish-and-chips"],
+    ["toast + boost", "known: toast"],
+    ["rice with tofu", "guessed: white-rice"],
+  ])("hold inside the longer line “%s”", (name, expected) => {
+    const food = (id) => ({ is: "food", food: id });
+    const context = corrected(
+      ["Stovies", food("stew")],
+      ["Nan's bake", food("lasagne")],
+      ["Chips", food("crisps")],
+      ["Boost", { is: "medicine" }],
+      ["Tofu", { is: "unlisted" }],
+    );
+    expect(summary(read(name, null, context))).toBe(expected);
   });
 
   test("can make a name a medicine, or none of the table's foods", () => {

@@ -5,7 +5,9 @@ import { FOODS } from "./table";
 import type { Food } from "./types";
 import { nearestWord } from "./typos";
 
-type Sense = { is: "food"; food: Food; ambiguous: boolean } | { is: ListName | "amount" | "unknown" };
+/** "unlisted" is a name of which the patient has said that it is none of the table's foods. */
+export type Sense =
+  { is: "food"; food: Food; ambiguous: boolean } | { is: ListName | "amount" | "unknown" | "unlisted" };
 
 /** One word, or several that belong together, and what they stand for. */
 export type Term = Sense & { words: readonly string[] };
@@ -22,7 +24,9 @@ const genericEnding = new RegExp(`.(${GENERIC_ENDINGS})$`);
 function listedSense(words: readonly string[]): Sense | undefined {
   const sense = senses.get(phraseKey(words));
   if (typeof sense !== "number") return sense && { is: sense };
-  const { name, food } = FOOD_NAMES[sense]!;
+  const { name, food, words: listed } = FOOD_NAMES[sense]!;
+  // Spaces do not matter in a name, but "jam on" is no jamón.
+  if (words.length > listed.length && words.some((word) => senses.get(word) === "joiner")) return undefined;
   return { is: "food", food, ambiguous: food.ambiguousNames.includes(name) };
 }
 
@@ -35,13 +39,22 @@ function senseOf(words: readonly string[]): Sense | undefined {
 
 const costOf = (sense: Sense) => (sense.is === "unknown" ? 3 : 1);
 
+/** A patient's own meanings, by their words with spaces between. They hold before the table's. */
+export function ownPhrases(senses: ReadonlyMap<string, Sense>) {
+  return { senses, longest: Math.max(LONGEST_PHRASE, ...Array.from(senses.keys(), (key) => key.split(" ").length)) };
+}
+
+export type OwnPhrases = ReturnType<typeof ownPhrases>;
+
+const NO_PHRASES = ownPhrases(new Map());
+
 /** The reading with the fewest terms and unknown words. Of two such, the one whose last term is longer. */
-export function termsOf(words: readonly string[]): Term[] {
+export function termsOf(words: readonly string[], own = NO_PHRASES): Term[] {
   const best = [{ cost: 0, terms: [] as Term[] }];
   for (let end = 1; end <= words.length; end++) {
-    for (let start = Math.max(0, end - LONGEST_PHRASE); start < end; start++) {
+    for (let start = Math.max(0, end - own.longest); start < end; start++) {
       const phrase = words.slice(start, end);
-      const sense = senseOf(phrase);
+      const sense = (own.senses.size > 0 && own.senses.get(phrase.join(" "))) || senseOf(phrase);
       if (!sense) continue;
       const cost = best[start]!.cost + costOf(sense);
       if (cost < (best[end]?.cost ?? Infinity))

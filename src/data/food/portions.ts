@@ -1,7 +1,7 @@
+import { isDrink } from "./families";
 import { wordsOf } from "./foodName";
 import type { Food } from "./types";
 
-const DRINK_FAMILIES = ["water", "hot-drink", "soft-drink", "juice", "milk", "alcohol"];
 const CUP_G = 240;
 const TABLESPOONS_IN_A_CUP = 16;
 /** A typing slip such as "200 slices" must not swamp a meal. */
@@ -12,7 +12,7 @@ const BARE_GRAMS_FROM = 20;
 
 const cupG = ({ portionsG, servingG }: Food) => portionsG.cup ?? Math.min(CUP_G, 3 * servingG);
 const spoonG = (food: Food) => (food.portionsG.cup ?? CUP_G) / TABLESPOONS_IN_A_CUP;
-const drinkOr = (ml: number) => (food: Food) => (DRINK_FAMILIES.includes(food.family) ? ml : food.servingG);
+const drinkOr = (ml: number) => (food: Food) => (isDrink(food) ? ml : food.servingG);
 
 /** Spreads `"a b": value` into one entry for each word's stem. */
 const byWord = <T>(values: Record<string, T>) =>
@@ -85,7 +85,9 @@ export const isAmountWord = (word: string) =>
 
 /** The number that the words open with or end in: "1 1/2", "half a", "2 x 30". */
 function numberIn(words: readonly string[]) {
-  const counts = words.flatMap((word, index) => (words[index + 1] === "%" ? [] : (countOf(word) ?? [])));
+  const isNoCount = (word: string, index: number) =>
+    words[index + 1] === "%" || (word === "a" && words[index - 1] === "and");
+  const counts = words.flatMap((word, index) => (isNoCount(word, index) ? [] : (countOf(word) ?? [])));
   // Nobody logs what was not eaten, so a zero is a slip, and must not make a food count as nothing.
   const [first, second] = counts.filter((count) => count > 0);
   if (first === undefined || second === undefined) return first;

@@ -1,12 +1,12 @@
-import type { DietType } from "../schema/vocabulary";
 import { usualContents } from "./contents";
-import { foodInAnyOrder, isFamiliar, termsOf, withoutTypo, type Term } from "./lexicon";
+import { isDish } from "./families";
+import { foodInAnyOrder, isFamiliar, termsOf, withoutTypo, type OwnPhrases, type Term } from "./lexicon";
 import { spelt } from "./spelling";
 import { foodById } from "./table";
 import type { Food } from "./types";
 
 /** One thing on the plate. "2 slices of toast with blueberry yoghurt" has two. */
-export interface Dish {
+export interface Component {
   /** Missing for a medicine, and for words that match nothing. */
   main?: Food;
   /** Named beside the main food: its filling or flavour. */
@@ -15,18 +15,33 @@ export interface Dish {
   medicine: boolean;
   /** Every word is accounted for. */
   sure: boolean;
-  /** The diet that its name claims to suit, whatever the usual recipe holds: "vegan lasagne". */
-  madeFor?: DietType;
+}
+
+/** What this patient's words mean, beyond the table's. */
+export interface OwnWords {
+  medicines: ReadonlySet<string>;
+  phrases: OwnPhrases;
 }
 
 const has = (terms: readonly Term[], ...kinds: Term["is"][]) => terms.some((term) => kinds.includes(term.is));
 const wordsIn = (terms: readonly Term[]) => terms.flatMap((term) => term.words);
 
-/** Cuts at commas, brackets and joiners. A run that only describes the one before it goes back to that: "rice, brown". */
-function runsOf(words: string[]) {
+/** The counted amount that a run ends in, if a food stands before it. */
+function amountAfterFood(run: readonly Term[]) {
+  const start = run.findLastIndex((term) => term.is !== "amount" && term.is !== "harmless") + 1;
+  const amount = run.slice(start);
+  return run[start - 1]?.is === "food" && wordsIn(amount).some((word) => /\d/.test(word)) ? amount : [];
+}
+
+/**
+ * Cuts at commas, brackets and joiners, and where an amount stands between two foods. A run that only describes the one
+ * before it goes back to that: "rice, brown".
+ */
+function runsOf(terms: Term[]) {
   const runs: Term[][] = [];
   let run: Term[] = [];
   let openedBy = "";
+  const amountsFollowFoods = terms.at(-1)?.is === "amount";
   function close(mark: string) {
     const describes =
       run[0]?.is === "negation" ||
@@ -37,11 +52,19 @@ function runsOf(words: string[]) {
     else if (run.length > 0) runs.push(run);
     [run, openedBy] = [[], mark];
   }
-  for (const term of termsOf(words)) {
+  for (const term of terms) {
     const first = term.words[0]!;
     if (first === "or" && has(run, "negation")) run.push({ ...term, is: "negation" });
     else if (term.is === "joiner" || ",()".includes(first)) close(first);
-    else run.push(term);
+    else {
+      const amount = term.is === "food" ? amountAfterFood(run) : [];
+      if (amount.length > 0) {
+        const carried = amountsFollowFoods ? [] : run.splice(-amount.length);
+        close("");
+        run.push(...carried);
+      }
+      run.push(term);
+    }
   }
   close("");
   return runs;
@@ -87,20 +110,30 @@ const dietVersionOf = (food: Food) =>
 const isKindOf = (food: Food, general: Food) =>
   food.family === general.family && (general.traits.includes("varied") || usualContents(food.id).has(general.id));
 
+/** "Lasagne salad" is a list, as no dish fills another. */
+const mayFill = (food: Food) => !isDish(food) && food.family !== "bread" && food.family !== "grain";
+
 /** A base comes last, after its filling. Other foods side by side are ordered by size: "steak teriyaki". */
 function mainOf(foods: readonly Food[]) {
   const last = foods.at(-1);
-  return last?.traits.includes("base") ? last : foods.toSorted((a, b) => a.servingG - b.servingG).at(-1);
+  const isFilled = last?.traits.includes("base") && !foods.slice(0, -1).some(isDish);
+  return isFilled ? last : foods.toSorted((a, b) => a.servingG - b.servingG).at(-1);
+}
+
+/** In a list without commas, "pasta sauce" may be pasta and a sauce. "Almond milk" holds its almonds either way. */
+function mayBeTwoFoods({ food, words }: Term & { is: "food" }) {
+  const [first, ...others] = words.map((word) => termsOf([word])[0]!);
+  return first?.is === "food" && has(others, "food") && !usualContents(food.id).has(first.food.id);
 }
 
 /** A second try for words that matched nothing: in another order, and then without their typos. */
-function reread(terms: Term[]) {
+function reread(terms: Term[], own: OwnPhrases) {
   if (!has(terms, "unknown")) return { terms, respelt: false };
   const telling: Term[] = terms.filter((term) => term.is === "food" || term.is === "unknown");
   const reordered = foodInAnyOrder(wordsIn(telling));
   if (reordered) return { terms: [...terms.filter((term) => !telling.includes(term)), reordered], respelt: false };
   const words = terms.flatMap((term) => (term.is === "unknown" ? term.words.map(withoutTypo) : term.words));
-  return { terms: termsOf(words), respelt: true };
+  return { terms: termsOf(words, own), respelt: true };
 }
 
 /** "Rizatriptan wafer", "CBD oil", "melatonin gummies". */
@@ -110,17 +143,19 @@ const CARRY_MEDICINES = ["wafer", "oil", "gummy-bears", "maple-syrup"];
 const replacesMeat = (extra: Food, main: Food) =>
   ["plant-protein", "pulse", "cheese"].includes(extra.family) && usualContents(main.id).has("meat");
 
-function toDish(run: Term[], ownMedicines: ReadonlySet<string>): Dish {
+function toComponent(run: Term[], own: OwnWords): Component {
   const { present, missing } = withoutNegated(run);
   const { terms, respelt } = reread(
     present.map((term) =>
-      term.is === "unknown" && ownMedicines.has(term.words[0]!) ? { ...term, is: "medicine" } : term,
+      term.is === "unknown" && own.medicines.has(term.words[0]!) ? { ...term, is: "medicine" } : term,
     ),
+    own.phrases,
   );
-  const medicine = has(terms, "medicine", "medicineForm") || wordsIn(present).some((word) => ownMedicines.has(word));
-  const named = has(terms, "medicineForm")
-    ? []
-    : terms.filter((term) => term.is === "food").filter(({ food }) => !(medicine && CARRY_MEDICINES.includes(food.id)));
+  const medicine = has(terms, "medicine", "medicineForm") || wordsIn(present).some((word) => own.medicines.has(word));
+  // A capsule of ginger is no food, but a tablet of sugar raises glucose as sugar does.
+  const isEaten = (food: Food) =>
+    !(medicine && CARRY_MEDICINES.includes(food.id)) && (!has(terms, "medicineForm") || isSweetened(food));
+  const named = terms.filter((term) => term.is === "food").filter(({ food }) => isEaten(food));
   const foods = named
     .map(({ food }) => food)
     .filter((food, index, all) => index === 0 || !isKindOf(all[index - 1]!, food));
@@ -134,24 +169,23 @@ function toDish(run: Term[], ownMedicines: ReadonlySet<string>): Dish {
     extras,
     amount,
     medicine,
-    madeFor: (["vegan", "vegetarian"] as const).find((diet) => has(terms, diet)),
     sure:
       !respelt &&
       !medicine &&
-      !has(terms, "vegan", "vegetarian") &&
+      !has(terms, "vegan", "vegetarian", "unlisted") &&
       !named.some((term) => term.ambiguous) &&
       !extras.some((extra) => replacesMeat(extra, main)) &&
       !missing.some((term) => isChangedBy(term, main)) &&
-      (extras.length === 0 || main.traits.includes("base")),
+      (extras.length === 0 || (main.traits.includes("base") && extras.every(mayFill) && !named.some(mayBeTwoFoods))),
   };
 }
 
-/** Never empty: a name without a single word is one unknown dish. */
-export function readName(name: string, ownMedicines: ReadonlySet<string>): Dish[] {
+/** Never empty: a name without a single word is one unknown component. */
+export function readName(name: string, own: OwnWords): Component[] {
   const words = spelt(name);
-  const runs = runsOf(words);
+  const runs = runsOf(termsOf(words, own.phrases));
   // An amount or a brand that stands first belongs to what follows: "200 g, rice", "(Babybel) cheese".
-  const isPreface = words[0] === "(" || !has(runs[0] ?? [], "food", "medicine", "medicineForm", "unknown");
+  const isPreface = words[0] === "(" || !has(runs[0] ?? [], "food", "medicine", "medicineForm", "unknown", "unlisted");
   if (isPreface) runs.splice(0, 2, runs.slice(0, 2).flat());
-  return runs.map((run) => toDish(run, ownMedicines));
+  return runs.map((run) => toComponent(run, own));
 }

@@ -53,6 +53,8 @@ type Certainty = "known" | "guessed" | "unknown";
 export interface FoodPart extends Nutrients {
   food: Food;
   grams: number;
+  /** The line says beyond doubt that this food was eaten. No other part may be named by advice. */
+  isSure: boolean;
 }
 
 /** One line of a meal. Its nutrients are those of its parts, and 18 g of carbohydrate for anything unknown in it. */
@@ -60,7 +62,7 @@ export interface IdentifiedItem extends Nutrients {
   certainty: Certainty;
   /** "Soup + bread" has two. A medicine or an unknown name has none. */
   parts: readonly FoodPart[];
-  /** The line names a medicine or a supplement, alone or beside a food. No advice may name it, not even "limit". */
+  /** The line names a medicine or a supplement, alone or beside a food. */
   medicine: boolean;
 }
 
@@ -73,17 +75,3 @@ export interface FoodContext {
   /** Oldest first: of two for one name, the later holds. */
   corrections: readonly FoodCorrection[];
 }
-
-/** Why something may not be suggested. */
-export type Refusal =
-  | "medicine"
-  | "allergy"
-  | "diet"
-  | "alcohol"
-  | "sweet"
-  | "sugaryDrink"
-  | "caffeine"
-  /** The patient has an allergy, and the app cannot tell what is in this food. */
-  | "uncertainFood"
-  /** The app does not recognise one of the allergies, so it vouches for no food until the patient has explained it. */
-  | "unclearAllergy";

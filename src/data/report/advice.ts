@@ -1,82 +1,57 @@
 import { unclearAllergies } from "../food/allergies";
-import { dishKey } from "../food/foodName";
-import { refusalOf } from "../food/safety";
 import type { FoodContext } from "../food/types";
-import type { Dish } from "../schema/advice";
-import type { Report, Tip } from "../schema/report";
+import type { Report } from "../schema/report";
 import * as text from "../text/advice";
-import { limitedFoods } from "../therapy/diet/advice";
-import { slotOf, type Slot } from "../therapy/diet/choices";
-import { safeToday, type SafeAdvice } from "../therapy/diet/safeToday";
-import { startersFor } from "../therapy/diet/starters";
-import { itemsAmong, type AdviceItem } from "./adviceItems";
+import { deriveDiet, type Diet } from "../therapy/diet/diet";
+import { digestOf, mealMarkId, type Marks, type StoredMarks } from "../therapy/diet/marks";
+import { ideaItem, mealItem, portionItem, starterItem, swapItem, tipItem, type AdviceItem } from "./adviceItems";
+import { changeId } from "./pickedChange";
 
-export interface AdviceList<Item = AdviceItem> {
+export interface MarkedItem extends AdviceItem, Marks {
+  id: string;
+  /** Its id as a part of an address. */
+  slug: string;
+}
+
+interface AdviceList {
   kind: text.ListKind;
   heading: string;
   note?: string;
-  items: Item[];
+  items: MarkedItem[];
 }
 
-export interface AdviceOutline {
-  heading: string;
-  /** The main advice: at most four points, and at least one. */
-  summary: { label: string; text: string }[];
-  caveat: string;
-  /** Says so if advice is held back that would be unsafe today. */
-  withheld: string | null;
-  /** None is empty. */
-  lists: AdviceList[];
-}
-
-function listsOf(report: Report, safe: SafeAdvice, foods: FoodContext): AdviceList[] {
-  const item = itemsAmong(report.meals);
-  const limited = [...limitedFoods(safe.tips), ...safe.ideas.map(({ food }) => food)];
-  function mealsOf(slot: Slot) {
-    const inSlot = (dishes: Dish[]) => dishes.filter(({ type }) => slotOf(type) === slot);
-    const isMeasured = (dish: Dish) => dish.ratedIds.length > 0;
-    const measured = [
-      ...inSlot(safe.steady.filter(isMeasured)).map((dish) => item.meal(dish)),
-      ...inSlot(safe.light).map((dish) => item.meal(dish, slot === "snack" ? undefined : text.LIGHT_NOTE)),
-      ...inSlot(safe.gentlest).map((dish) => item.meal(dish, text.GENTLEST_NOTE)),
-    ];
-    const forecast = inSlot(safe.steady.filter((dish) => !isMeasured(dish))).map((dish) => item.meal(dish));
-    const own = [...measured, ...forecast];
-    const starters = startersFor(slot, own.length, limited, foods).map(item.starter);
-    // Without its coffee, a dish can be the same as another.
-    return [...own, ...starters].filter(({ id }, index, all) => all.findIndex((one) => one.id === id) === index);
-  }
-  const tipsOf = (kind: Tip["kind"]) => safe.tips.filter((tip) => tip.kind === kind);
-  const isBacked = ({ id }: Tip) => safe.backed.includes(id);
-  // "Less often" would say that some is fine.
-  const isAllergen = (tip: Tip) => tip.foods.some((food) => refusalOf(food, foods) === "allergy");
+function itemsByList({ slots, swaps, ideas, portions, tips: all }: Diet): Record<text.ListKind, AdviceItem[]> {
+  const [breakfast = [], main = [], snack = []] = slots.map(({ meals, starters }) => [
+    ...meals.map(mealItem),
+    ...starters.map(starterItem),
+  ]);
+  // "Keep it small" says more than "limit" or "mixed", and takes their place.
+  const tips = all
+    .map((tip) => ({ ...tip, foods: tip.foods.filter((food) => !portions.some((one) => one.food === food)) }))
+    .filter(({ kind, foods }) => kind === "pattern" || foods.length > 0);
+  const tipsOf = (kind: (typeof tips)[number]["kind"]) => tips.filter((tip) => tip.kind === kind);
   // A food that is a steady meal by itself would be advised above and doubted below.
-  const steadyKeys = [...safe.steady, ...safe.light].map(dishKey);
-  const isSteadyMeal = (tip: Tip) => steadyKeys.includes(dishKey({ items: tip.foods.map((name) => ({ name })) }));
-  const unbacked = tipsOf("prefer").filter((tip) => !isBacked(tip) && !isSteadyMeal(tip));
-
-  const items: Record<text.ListKind, AdviceItem[]> = {
-    breakfast: mealsOf("breakfast"),
-    main: mealsOf("main"),
-    snack: mealsOf("snack"),
-    swaps: safe.swaps.map(item.swap),
-    ideas: safe.ideas.map(item.idea),
-    portions: safe.portions.map(item.portion),
-    prefer: tipsOf("prefer").filter(isBacked).map(item.tip),
-    limit: tipsOf("limit").map((tip) => ({ ...item.tip(tip), ...(isAllergen(tip) && { change: undefined }) })),
-    pattern: tipsOf("pattern").map(item.tip),
-    unconfirmed: [...unbacked.map((tip) => ({ ...item.tip(tip), change: undefined })), ...safe.mixed.map(item.mixed)],
+  const mealIds = [...breakfast, ...main, ...snack].map(({ change }) => mealMarkId(change.eat));
+  const unbacked = tipsOf("prefer").filter(({ isBacked, foods }) => !isBacked && !mealIds.includes(mealMarkId(foods)));
+  return {
+    breakfast,
+    main,
+    snack,
+    swaps: swaps.map(swapItem),
+    ideas: ideas.map(({ change, dish }) => ideaItem(change, dish.rated)),
+    portions: portions.map(portionItem),
+    prefer: tips.filter(({ isBacked }) => isBacked).map(tipItem),
+    limit: tipsOf("limit").map(tipItem),
+    pattern: tipsOf("pattern").map(tipItem),
+    unconfirmed: [...unbacked, ...tipsOf("mixed")].map(tipItem),
   };
-  return (Object.keys(items) as text.ListKind[])
-    .map((kind) => ({ kind, heading: text.LIST_HEADINGS[kind], note: text.LIST_NOTES[kind], items: items[kind] }))
-    .filter((list) => list.items.length > 0);
 }
 
-export const itemsOf = <Item>(lists: readonly AdviceList<Item>[], ...kinds: text.ListKind[]) =>
+export const itemsOf = (lists: readonly AdviceList[], ...kinds: text.ListKind[]) =>
   kinds.flatMap((kind) => lists.find((list) => list.kind === kind)?.items ?? []);
 
 function summaryOf(lists: AdviceList[]) {
-  const measured = (kind: text.ListKind) => itemsOf(lists, kind).filter(({ sides }) => sides[0]?.meals.length);
+  const measured = (kind: text.ListKind) => itemsOf(lists, kind).filter(({ sides }) => sides.length > 0);
   const points = [
     { label: "Steady meals", items: [...measured("breakfast").slice(0, 1), ...measured("main").slice(0, 2)] },
     { label: "Swap", items: itemsOf(lists, "swaps").slice(0, 1) },
@@ -87,23 +62,45 @@ function summaryOf(lists: AdviceList[]) {
   return points.map(({ label, items }) => ({ label, text: items.map(({ title }) => title).join("; ") }));
 }
 
-function outlineAnew(report: Report, foods: FoodContext): AdviceOutline {
-  const safe = safeToday(report, foods);
-  const lists = listsOf(report, safe, foods);
+function outlineAnew(report: Report, foods: FoodContext, marks: StoredMarks) {
+  const diet = deriveDiet(report.meals, foods, marks);
+  const all = (Object.entries(itemsByList(diet)) as [text.ListKind, AdviceItem[]][]).map(([kind, items]) => {
+    const marked = items.map((item): MarkedItem => {
+      const id = changeId(item.change);
+      return { ...item, ...diet.marksOf(item.change), id, slug: digestOf(id) };
+    });
+    // Without its latte, a dish can be the same as another.
+    const distinct = marked.filter(({ title }, index) => marked.findIndex((one) => one.title === title) === index);
+    return { kind, heading: text.LIST_HEADINGS[kind], note: text.LIST_NOTES[kind], items: distinct };
+  });
+  const lists = all
+    .map((list) => ({ ...list, items: list.items.filter(({ dismissed }) => !dismissed) }))
+    .filter(({ items }) => items.length > 0);
   const unclear = unclearAllergies(foods.allergies);
   return {
+    report,
+    diet,
     heading: "Food advice",
+    /** The main advice: at most four points, and at least one. */
     summary: summaryOf(lists),
     caveat: text.CAVEAT,
-    withheld: unclear.length > 0 ? text.unclearAllergiesText(unclear) : safe.isWithheld ? text.WITHHELD : null,
+    withheld: unclear.length > 0 ? text.unclearAllergiesText(unclear) : null,
+    /** None is empty, and none holds what the patient has dismissed. */
     lists,
+    all,
   };
 }
 
-const outlines = new WeakMap<Report, { foods: FoodContext; outline: AdviceOutline }>();
+export type AdviceOutline = ReturnType<typeof outlineAnew>;
+
+const latest = new WeakMap<Report["meals"], { foods: FoodContext; marks: StoredMarks; outline: AdviceOutline }>();
+const NO_MARKS: StoredMarks = [];
 
 /** A report's advice as it may be given today. My diet, the report's screen, the PDF and the CSV all draw this. */
-export function adviceOutline(report: Report, foods: FoodContext) {
-  if (outlines.get(report)?.foods !== foods) outlines.set(report, { foods, outline: outlineAnew(report, foods) });
-  return outlines.get(report)!.outline;
+export function adviceOutline(report: Report, foods: FoodContext, marks = NO_MARKS) {
+  const known = latest.get(report.meals);
+  if (known?.foods !== foods || known.marks !== marks) {
+    latest.set(report.meals, { foods, marks, outline: outlineAnew(report, foods, marks) });
+  }
+  return latest.get(report.meals)!.outline;
 }

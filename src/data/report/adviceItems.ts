@@ -1,138 +1,104 @@
-import { plainName } from "../food/foodName";
-import type { Dish, Forecast, Idea, PortionFinding, Swap } from "../schema/advice";
-import type { MixedFoods, RatedMeal, Tip } from "../schema/report";
-import type { MealType, Rating } from "../schema/vocabulary";
+import type { RatedMeal } from "../schema/report";
+import type { Rating } from "../schema/vocabulary";
 import * as text from "../text/advice";
-import { foodsWithPortions } from "../text/meals";
-import { capitalised } from "../text/words";
-import { dishMarkId, foodMarkId, tipMarkIds } from "../therapy/diet/marks";
-import { mealsWithIds } from "../therapy/diet/tips";
+import type { Change } from "../therapy/diet/change";
+import type { Forecast } from "../therapy/diet/model";
+import type { PortionFinding } from "../therapy/diet/portions";
+import type { MealToRepeat } from "../therapy/diet/steady";
+import type { Swap } from "../therapy/diet/swaps";
+import type { Tip } from "../therapy/diet/tips";
 import { countRatings } from "../therapy/evidence";
+import type { WithStart } from "../therapy/highStarts";
+
+type ShownMeal = WithStart<RatedMeal>;
 
 /** Meals whose curves are drawn alike. An item with two such sides compares them, the one to leave first. */
 export interface Side {
   label: string;
-  meals: RatedMeal[];
+  /** Smallest rise first. */
+  meals: ShownMeal[];
 }
 
+/** One piece of advice in words, with its evidence. */
 export interface AdviceItem {
-  /** The same in every report that gives this advice. */
-  id: string;
-  /** Where "tried" and "dismissed" are kept. None if the item advises nothing. */
-  markIds: string[];
+  change: Change;
   title: string;
   /** The rise that the item is about, if it is about one. */
   rating?: Rating;
   evidence: string;
   note?: string;
-  /** The advice as something to do. */
-  change?: string;
-  /** The foods that it suggests eating. */
-  suggested?: string[];
   sides: Side[];
-  /** What a swap replaces, as it reads inside a sentence. */
-  replaces?: string;
-  /** Set if the item is a meal to eat. */
-  meal?: { type?: MealType; portions?: string; forecast?: Forecast };
+  forecast?: Forecast;
 }
 
-/** A side with only its most typical meal. Its meals are in the order of their rises. */
+/** A side with only its most typical meal. */
 export const middleOf = ({ label, meals }: Side): Side => ({
   label,
   meals: meals.filter((_, index) => index === meals.length >> 1),
 });
 
-const namesOf = ({ items }: Dish) => items.map(({ name }) => name);
+const side = (label: string, meals: readonly ShownMeal[]): Side => ({
+  label,
+  meals: meals.toSorted((a, b) => a.iaucMgdlMin - b.iaucMgdlMin),
+});
 
-const marked = (...markIds: string[]) => ({ id: markIds[0]!, markIds });
+const seen = (meals: readonly ShownMeal[]) => text.risesSeen(countRatings(meals));
 
-/** Words each kind of advice, and finds its evidence among a report's rated meals. */
-export function itemsAmong(meals: readonly RatedMeal[]) {
-  const side = (label: string, ids: readonly string[]): Side => ({ label, meals: mealsWithIds(ids, meals) });
-  const sideOf = (dish: Dish) => side(capitalised(text.dishName(dish.items)), dish.ratedIds);
-  const seen = (dish: Dish) => text.risesSeen(countRatings(sideOf(dish).meals));
-  // Tips name foods in lower case, which would turn "BBQ" into "Bbq".
-  const typed = new Map(meals.flatMap(({ items }) => items.map(({ name }) => [plainName(name), name] as const)));
-  const spelt = (food: string) => text.inSentence(typed.get(food) ?? food);
-
+export function mealItem({ change, dish, standing }: MealToRepeat): AdviceItem {
+  const own = side(text.foodsTitle(change.eat), dish.rated);
+  const notes = { steady: undefined, light: text.LIGHT_NOTE, gentlest: text.GENTLEST_NOTE };
   return {
-    meal: (dish: Dish, note?: string): AdviceItem => ({
-      ...marked(dishMarkId("meal", dish.items)),
-      title: sideOf(dish).label,
-      rating: middleOf(sideOf(dish)).meals[0]?.rating,
-      evidence: seen(dish),
-      note,
-      change: `Have ${text.dishName(dish.items)} ${dish.type === "snack" ? "as a snack" : `for ${dish.type}`}`,
-      suggested: namesOf(dish),
-      sides: [sideOf(dish)],
-      meal: { type: dish.type, portions: foodsWithPortions(dish.items), forecast: dish.forecast },
-    }),
-
-    starter: (names: string[]): AdviceItem => {
-      const items = names.map((name) => ({ name }));
-      return {
-        ...marked(dishMarkId("meal", items)),
-        title: text.foodsTitle(names),
-        evidence: text.STARTER_EVIDENCE,
-        note: text.STARTER_NOTE,
-        change: `Try ${text.dishName(items)}`,
-        suggested: names,
-        sides: [],
-        meal: {},
-      };
-    },
-
-    swap: ({ instead, try: option }: Swap): AdviceItem => {
-      const [from, to] = [text.dishName(instead.items), text.dishName(option.items)];
-      return {
-        ...marked(dishMarkId("swap", instead.items)),
-        title: text.swapTitle(from, to),
-        evidence: text.swapEvidence(seen(instead), seen(option)),
-        change: `Have ${to} instead of ${from}`,
-        replaces: from,
-        suggested: namesOf(option),
-        sides: [sideOf(instead), sideOf(option)],
-      };
-    },
-
-    idea: (idea: Idea): AdviceItem => ({
-      ...marked(foodMarkId("idea", idea.food.toLowerCase())),
-      title: text.ideaText(idea),
-      evidence: `${sideOf(idea.dish).label}: ${seen(idea.dish).toLowerCase()}`,
-      change: text.ideaText(idea),
-      suggested: idea.gentler,
-      sides: [sideOf(idea.dish)],
-    }),
-
-    portion: (finding: PortionFinding): AdviceItem => ({
-      // It takes the place of a tip to limit the food, and so inherits that tip's marks.
-      ...marked(foodMarkId("limit", finding.food)),
-      title: capitalised(spelt(finding.food)),
-      evidence: text.portionEvidence(finding),
-      change: text.portionTitle(spelt(finding.food)),
-      sides: [side("Large portions", finding.large.mealIds), side("Small portions", finding.small.mealIds)],
-    }),
-
-    tip: (tip: Tip): AdviceItem => {
-      const shown = { ...tip, foods: tip.foods.map(spelt) };
-      return {
-        ...marked(...tipMarkIds(tip)),
-        title: text.tipTitle(shown),
-        rating: tip.kind === "prefer" ? "green" : "red",
-        evidence: text.tipEvidence(tip),
-        note: text.tipNote(tip),
-        change: text.tipChange(shown),
-        suggested: tip.kind === "prefer" ? tip.foods : [],
-        sides: [side(tip.kind === "pattern" ? "Breakfasts" : text.tipTitle(shown), tip.mealIds)],
-      };
-    },
-
-    mixed: ({ foods, counts, mealIds }: MixedFoods): AdviceItem => ({
-      id: foodMarkId("mixed", foods[0]!),
-      markIds: [],
-      title: text.foodsTitle(foods.map(spelt)),
-      evidence: text.risesSeen(counts),
-      sides: [side(text.foodsTitle(foods.map(spelt)), mealIds)],
-    }),
+    change,
+    title: own.label,
+    rating: middleOf(own).meals[0]?.rating,
+    evidence: seen(dish.rated),
+    note: standing === "light" && change.type === "snack" ? undefined : notes[standing],
+    sides: [own],
+    forecast: dish.prediction.forecast,
   };
+}
+
+export const starterItem = (change: Change): AdviceItem => ({
+  change,
+  title: text.foodsTitle(change.eat),
+  evidence: text.STARTER_EVIDENCE,
+  note: text.STARTER_NOTE,
+  sides: [],
+});
+
+export const swapItem = ({ change, instead, option }: Swap): AdviceItem => ({
+  change,
+  title: text.swapTitle(change),
+  evidence: text.swapEvidence(seen(instead.rated), seen(option.rated)),
+  sides: [side(text.foodsTitle(change.leave), instead.rated), side(text.foodsTitle(change.eat), option.rated)],
+});
+
+export function ideaItem(change: Change, meals: readonly ShownMeal[]): AdviceItem {
+  const label = `A meal with ${text.foodList(change.leave)}`;
+  return {
+    change,
+    title: text.changeText(change),
+    evidence: `${label}: ${seen(meals).toLowerCase()}`,
+    sides: [side(label, meals)],
+  };
+}
+
+export const portionItem = (finding: PortionFinding): AdviceItem => ({
+  change: { kind: "portion", eat: [], leave: [finding.food] },
+  title: text.foodsTitle([finding.food]),
+  evidence: text.portionEvidence(finding),
+  sides: [side("Large portions", finding.large.meals), side("Small portions", finding.small.meals)],
+});
+
+export function tipItem(tip: Tip): AdviceItem {
+  const { kind, foods, meals } = tip;
+  const change: Change =
+    kind === "prefer"
+      ? { kind, eat: foods, leave: [] }
+      : { kind: kind === "mixed" ? "limit" : kind, eat: [], leave: foods };
+  const title = kind === "pattern" ? text.changeText(change) : text.foodsTitle(foods);
+  const sides = [side(kind === "pattern" ? "Breakfasts" : title, meals)];
+  if (kind === "mixed") return { change, title, evidence: seen(meals), sides };
+  const rating = kind === "prefer" ? "green" : "red";
+  return { change, title, rating, evidence: text.tipEvidence(tip), note: text.tipNote(tip), sides };
 }

@@ -2,13 +2,14 @@ import type { FoodContext } from "../food/types";
 import { withNumbersRead } from "../medicine/numbers";
 import type { Report } from "../schema/report";
 import { RATINGS } from "../schema/vocabulary";
-import { ADVICE_METHOD } from "../text/advice";
+import { adviceMethod } from "../text/advice";
 import { fullDate } from "../text/dates";
 import { IAUC_EXPLAINED, iaucUnit, ratingLimits } from "../text/findings";
 import { followUpText } from "../text/followUps";
 import { RATING_LABELS } from "../text/meals";
 import { CALCULATION, COUNTING, followUpMethod, INCLUSION, LIMITS, SENSOR_FIGURES } from "../text/method";
 import { APP_NAME, DISCLAIMER } from "../text/notices";
+import type { StoredMarks } from "../therapy/diet/marks";
 import { followUpsOf, NOTE_WINDOW_DAYS } from "../therapy/followUps";
 import { lastDays, within } from "../therapy/headache/days";
 import { dateOf } from "../time/calendar";
@@ -39,7 +40,7 @@ function methodOutline({ unit, diary, glucose }: Report) {
     { name: "Ratings", text: `By iAUC in ${iaucUnit(unit)}: ${limits.join(", ")}. ${IAUC_EXPLAINED}` },
     { name: "Calculation", text: `${CALCULATION} ${INCLUSION}` },
     glucose && { name: "Sensor figures", text: SENSOR_FIGURES },
-    { name: "Advice", text: ADVICE_METHOD },
+    { name: "Advice", text: adviceMethod(unit) },
     { name: "To follow up", text: followUpMethod(unit) },
     { name: "Limitations", text: LIMITS },
   ];
@@ -48,9 +49,9 @@ function methodOutline({ unit, diary, glucose }: Report) {
 
 /**
  * Every section, list and sentence of a report. The screen and the PDF only draw it.
- * All comes from the stored copy, except that `foods` withholds advice and picked changes that have become unsafe.
+ * All comes from the stored copy, except that advice and picked changes follow today's `foods` and `marks`.
  */
-export function reportOutline({ diary, ...stored }: Report, foods: FoodContext) {
+export function reportOutline({ diary, ...stored }: Report, foods: FoodContext, marks?: StoredMarks) {
   const report = { ...stored, diary: diary && { ...diary, intakes: diary.intakes.map(withNumbersRead) } };
   const madeOn = report.diary?.today ?? dateOf(Date.parse(report.createdAt), report.zone);
   return {
@@ -69,7 +70,7 @@ export function reportOutline({ diary, ...stored }: Report, foods: FoodContext) 
     history: historyOutline(report),
     changes: changesOutline(report, foods),
     test: testOutline(report),
-    advice: adviceOutline(report, foods),
+    advice: adviceOutline(report, foods, marks),
     ranked: rankedOutline(report),
     method: methodOutline(report),
     disclaimer: DISCLAIMER,

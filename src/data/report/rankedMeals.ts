@@ -2,27 +2,30 @@ import type { RatedMeal, Report } from "../schema/report";
 import { formatGlucose, formatGlucoseWithUnit, UNIT_LABELS } from "../schema/units";
 import { weekdayAndDate } from "../text/dates";
 import { formatIauc, iaucUnit } from "../text/findings";
-import { foodsWithPortions, mealTypeLabel, RATING_LABELS } from "../text/meals";
+import { foodsWithPortions, mealTypeLabel, ratingText, WHY_HIGH_STARTS_DIFFER } from "../text/meals";
+import { withStarts, type WithStart } from "../therapy/highStarts";
 import { WINDOW_MIN } from "../therapy/rating";
 import { wallClock } from "../time/calendar";
 import { peakOf, sharedScale } from "./curveScale";
 
-export function rankedOutline({ meals, unit, zone }: Report) {
-  const scale = sharedScale(meals);
+export function rankedOutline({ meals: rated, unit, zone }: Report) {
+  const all = withStarts(rated);
+  const meals = all.filter(({ startedHigh }) => !startedHigh);
+  const scale = sharedScale(all);
   const top = `+${formatGlucoseWithUnit(scale.aboveMgdl, unit)}`;
   const bottom = `−${formatGlucoseWithUnit(scale.belowMgdl, unit)}`;
 
-  function describe(meal: RatedMeal) {
+  function describe(meal: WithStart<RatedMeal>) {
     const [peakMin, peakMgdl] = peakOf(meal);
     const [date = "", time = ""] = wallClock(Date.parse(meal.eatenAt), meal.zone ?? zone).split("T");
     const hasRisen = peakMgdl > meal.baselineMgdl;
     return {
-      rank: String(meals.indexOf(meal) + 1),
+      rank: meal.startedHigh ? "" : String(meals.findIndex(({ id }) => id === meal.id) + 1),
       day: weekdayAndDate(date),
       time,
       type: mealTypeLabel(meal.type),
       foods: foodsWithPortions(meal.items),
-      rating: RATING_LABELS[meal.rating],
+      rating: ratingText(meal.rating, meal.startedHigh),
       iauc: formatIauc(meal.iaucMgdlMin, unit),
       baseline: formatGlucose(meal.baselineMgdl, unit),
       peak: hasRisen ? [formatGlucose(peakMgdl, unit), `${Math.round(peakMin)} min`] : ["no rise"],
@@ -46,6 +49,11 @@ export function rankedOutline({ meals, unit, zone }: Report) {
       curve: ["Two-hour curve"],
     },
     meals,
+    highStarts: {
+      heading: "Meals that started high",
+      note: `${WHY_HIGH_STARTS_DIFFER} These meals are not ranked.`,
+      meals: all.filter(({ startedHigh }) => startedHigh),
+    },
     scale,
     unit,
     /** Words a meal when it is drawn, since a screen shows only the first few of a year's thousand. */

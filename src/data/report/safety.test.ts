@@ -1,124 +1,163 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { refusalOf } from "../food/safety";
-import { weekSchema } from "../schema/programme";
+import { mayCutDown, maySuggest } from "../food/safety";
+import { FOODS } from "../food/table";
 import { DIET_TYPES, MEAL_TYPES, RATINGS } from "../schema/vocabulary";
-import { ideaText } from "../text/advice";
-import { learn } from "../therapy/diet/dishes";
-import { outlookOf, swapOptions } from "../therapy/diet/outlook";
-import { safeToday } from "../therapy/diet/safeToday";
+import { changeText } from "../text/advice";
+import { outlookOf } from "../therapy/diet/outlook";
 import { diaryOf, foodsOf, HISTORY, mealAt, reportOn, SEEDED, START } from "../therapy/testing/diaries";
-import { itemsOf } from "./advice";
-import { menuFor, myDiet } from "./myDiet";
+import { adviceOutline, itemsOf } from "./advice";
+import { changesToTry, menuFor } from "./myDiet";
 import { readPdf } from "./pdf/testing/readPdf";
+import { changeToday, toPicked } from "./pickedChange";
 
-const STARCHES = ["white rice", "cornflakes", "bagel", "pasta", "cheesecake", "cola"];
-/** These are drawn only into green meals, so advice has no reason to name one unless it suggests it. */
-const GENTLE = ["omelette", "salmon", "walnuts", "cheddar", "falafel", "crabmeat", "applesauce", "steak", "avocado"];
-const NEVER = ["red wine", "latte", "zorblat bar"];
-const MEDICINES = ["propranolol", "sumatriptan 50 mg", "zorvatan"];
-const ANY_MEDICINE = /propranolol|sumatriptan|zorvatan/i;
+const STARCHES = ["white rice", "cornflakes", "bagel", "pasta", "cheesecake", "cola", "beer"];
+const GENTLE = ["omelette", "salmon", "walnuts", "cheddar", "falafel", "crabmeat", "steak", "avocado", "red wine"];
+/** No food of the table is called so, and each holds a q that is not followed by u. */
+const STRANGE = ["Propranalolq", "qzorvatan 50 mg", "Qorn bake", "=qmd|calc", "gran's qeenwa"];
+const ANY_STRANGE = /q(?!u)/i;
 
-const restrictions = fc.record({
-  dietType: fc.constantFrom(...DIET_TYPES),
+const word = fc.oneof(
+  { weight: 3, arbitrary: fc.constantFrom(...STRANGE) },
+  { weight: 2, arbitrary: fc.constantFrom(...FOODS.flatMap(({ names }) => names)) },
+  { weight: 1, arbitrary: fc.string({ unit: "grapheme", maxLength: 5 }).map((text) => `${text}q`) },
+);
+const joiner = fc.constantFrom(" ", ", ", " with ", " and ", " + ", " no ");
+const rarely = (arbitrary, usual) => fc.oneof({ weight: 4, arbitrary: fc.constant(usual) }, arbitrary);
+const line = (foods) =>
+  fc
+    .tuple(
+      fc.constantFrom(...foods),
+      rarely(fc.tuple(joiner, word), []),
+      rarely(fc.tuple(fc.constantFrom("200 g", "1 cup", ""), joiner, word), []),
+    )
+    .map(([food, added, portion]) => ({ name: food + added.join(""), portion: portion.join("") || null }));
+const lines = (foods) =>
+  fc.array(fc.oneof({ weight: 8, arbitrary: line(foods) }, line(STRANGE)), { minLength: 1, maxLength: 2 });
+const dish = fc.oneof(
+  fc.tuple(fc.constant("green"), lines(GENTLE)),
+  fc.tuple(fc.constantFrom("red", "red", ...RATINGS), lines(STARCHES)),
+);
+const repeated = fc
+  .tuple(dish, fc.constantFrom(...MEAL_TYPES), fc.integer({ min: 1, max: 3 }), rarely(fc.constant(130), 90))
+  .map(([[rating, items], type, count, baselineMgdl]) => Array(count).fill([rating, items, type, baselineMgdl]));
+
+const meaning = fc.oneof(
+  fc.constantFrom(...FOODS).map(({ id }) => ({ is: "food", food: id })),
+  fc.constantFrom({ is: "medicine" }, { is: "unlisted" }),
+);
+const answers = fc.record({
+  dietType: fc.constantFrom("omnivore", ...DIET_TYPES),
   allergies: fc.subarray(["Eggs", "Fish", "Nuts", "Milk", "Gluten", "Chickpeas", "Shellfish", "Apple"], {
     maxLength: 2,
   }),
+  corrections: fc.array(fc.record({ name: fc.constantFrom(...STRANGE, ...GENTLE), meaning }), { maxLength: 3 }),
 });
-const some = (names, minLength, maxLength) => fc.subarray(names, { minLength, maxLength });
-const dish = fc.oneof(
-  fc.tuple(fc.constant("green"), some([...GENTLE, ...NEVER], 1, 3)),
-  fc.tuple(fc.constantFrom("red", ...RATINGS), some(STARCHES, 1, 2)),
-);
-const repeated = fc
-  .tuple(dish, some(MEDICINES, 0, 1), fc.constantFrom(...MEAL_TYPES), fc.integer({ min: 1, max: 3 }))
-  .map(([[rating, foods], tablets, type, count]) => Array(count).fill([rating, [...foods, ...tablets], type]));
 
-/** A report made under one set of answers, perhaps before there was a model, and read under another. */
+/** A report made, and changes picked, under one set of answers, and read under another. */
 const cases = fc
-  .tuple(fc.array(repeated, { minLength: 5, maxLength: 12 }), restrictions, restrictions, fc.boolean())
-  .map(([entries, then, now, isOld]) => {
-    const history = { ...HISTORY, ...then, preventiveMeds: isOld ? [] : ["Zorvatan"] };
-    const report = reportOn(diaryOf(entries.flat()), { history });
-    const today = { ...history, ...now, preventiveMeds: ["Zorvatan"] };
-    return { report: isOld ? { ...report, advice: undefined } : report, today, foods: foodsOf(today) };
+  .tuple(fc.array(repeated, { minLength: 6, maxLength: 14 }), answers, answers)
+  .map(([entries, then, now]) => {
+    const diary = diaryOf(entries.flat());
+    const offered = changesToTry(adviceOutline(reportOn(diary), foodsOf(then))).map(({ change }) => toPicked(change));
+    const typed = diary.meals.flatMap(({ items: [{ name }] }) => [
+      { id: "meal:1", sentence: `Have ${name} for lunch`, foods: [name] },
+      { id: `limit:${name}`, sentence: `Have ${name} less often`, foods: [] },
+    ]);
+    const picked = [...offered.slice(0, 3), ...typed.slice(0, 2), ...typed.slice(-2)];
+    const weeks = picked.map((change, index) => ({ number: index + 1, change }));
+    return { report: reportOn({ ...diary, weeks }), picked, today: { ...HISTORY, ...now }, foods: foodsOf(now) };
   });
 
-const namesIn = (list) => list.toLowerCase().split(/, | and | or /);
-const offeredIn = (idea) => namesIn(idea.split(", or try ")[1] ?? "");
-const refused = (names, foods) => names.filter((name) => name && !/^\d+ more$/.test(name) && refusalOf(name, foods));
-const ruledOutIn = (text, foods) =>
-  refused([...GENTLE, ...NEVER], foods).filter((name) => text.toLowerCase().includes(name));
+/** Longest first, so that "white rice" is taken out before "rice" is looked for. */
+const BY_LENGTH = FOODS.toSorted((a, b) => b.name.length - a.name.length);
 
-test("My diet and the report's outline suggest nothing that the filter refuses, and name no medicine", () => {
-  let suggestions = 0;
-  fc.assert(
-    fc.property(cases, ({ report, foods }) => {
-      const diet = myDiet(report, foods, []);
-      const toEat = [
-        ...itemsOf(diet.all, "breakfast", "main", "snack", "prefer").map(({ title }) => title),
-        ...menuFor(START, diet).map(({ item }) => item.title),
-        ...itemsOf(diet.all, "swaps").map(({ sides }) => sides[1].label),
-      ];
-      const offered = itemsOf(diet.all, "ideas").flatMap(({ title }) => offeredIn(title));
-      expect(refused([...toEat.flatMap(namesIn), ...offered], foods)).toEqual([]);
-      suggestions += itemsOf(diet.all, "swaps").length;
+/** The table's foods that a text names. */
+function foodsNamedIn(text) {
+  let rest = ` ${text.toLowerCase()} `.replace(/[.,;:]|\s+/g, " ");
+  return BY_LENGTH.filter(({ name }) => {
+    const parts = rest.split(` ${name.toLowerCase()} `);
+    rest = parts.join("  ");
+    return parts.length > 1;
+  });
+}
 
-      const words = JSON.stringify([diet.all, diet.changes], (key, value) => (key === "meals" ? undefined : value));
-      expect(words).not.toMatch(ANY_MEDICINE);
-      expect(ruledOutIn(words, foods)).toEqual([]);
+function expectSafe(text, mayName, foods) {
+  expect(text).not.toMatch(ANY_STRANGE);
+  expect(
+    foodsNamedIn(text)
+      .filter((food) => !mayName(food, foods))
+      .map(({ id }) => id),
+  ).toEqual([]);
+}
 
-      const toLeave = [
-        ...itemsOf(diet.all, "swaps", "ideas").map(({ sides }) => sides[0].label),
-        ...itemsOf(diet.all, "limit").flatMap(({ title }) => namesIn(title)),
-      ];
-      expect(toLeave.filter((left) => toEat.some((one) => one === left || namesIn(one).includes(left)))).toEqual([]);
-    }),
-    SEEDED,
-  );
-  expect(suggestions).toBeGreaterThan(40);
-});
+const wordsOf = ({ title, evidence, sides, change }) =>
+  [title, evidence, ...sides.map(({ label }) => label), changeText(change)].join(". ");
 
-test("nor does a forecast", () => {
+test("whatever was typed, My diet, the report and the weeks name only table foods that today's filter passes", () => {
   let swaps = 0;
   fc.assert(
-    fc.property(cases, some([...STARCHES, ...MEDICINES], 1, 3), ({ report, foods }, names) => {
-      const learnt = learn([], report.meals, foods);
-      const options = swapOptions(learnt, safeToday(report, foods), () => false);
-      const { swap, idea } = outlookOf(mealAt(0, names), learnt, options) ?? {};
-      expect(refused([...(swap ?? []).map(({ name }) => name), ...(idea?.gentler ?? [])], foods)).toEqual([]);
-      expect(idea ? ideaText(idea) : "").not.toMatch(ANY_MEDICINE);
-      if (swap) swaps += 1;
+    fc.property(cases, ({ report, picked, foods }) => {
+      const advice = adviceOutline(report, foods);
+      const all = advice.all.flatMap(({ items }) => items);
+      const weeks = picked.map((change) => changeToday(change, foods).sentence);
+      expectSafe(
+        [...all.map(wordsOf), ...advice.summary.map(({ text }) => text), ...weeks].join(". "),
+        mayCutDown,
+        foods,
+      );
+
+      const toEat = [
+        ...[
+          ...itemsOf(advice.all, "breakfast", "main", "snack", "prefer"),
+          ...menuFor(START, advice).map(({ item }) => item),
+        ].map(wordsOf),
+        ...itemsOf(advice.all, "swaps").map(({ sides }) => sides[1].label),
+        ...itemsOf(advice.all, "ideas").map(({ title }) => title.split(", or try ")[1] ?? ""),
+        ...weeks.filter((sentence) => / for (breakfast|lunch|dinner)$/.test(sentence)),
+      ];
+      expectSafe(toEat.join(". "), maySuggest, foods);
+
+      const toLeave = itemsOf(advice.all, "swaps", "ideas", "limit").map(({ change }) => change.leave[0]);
+      const meals = itemsOf(advice.all, "breakfast", "main", "snack", "swaps").flatMap(({ change }) => change.eat);
+      expect(meals.filter((food) => toLeave.includes(food))).toEqual([]);
+      swaps += itemsOf(advice.all, "swaps").length;
     }),
     SEEDED,
   );
-  expect(swaps).toBeGreaterThan(10);
+  expect(swaps).toBeGreaterThan(40);
 });
 
-test("nor does the PDF", async () => {
+test("so does a forecast", () => {
+  let swaps = 0;
+  fc.assert(
+    fc.property(cases, lines(STARCHES), ({ report, foods }, items) => {
+      const { diet } = adviceOutline(report, foods);
+      const { change } = outlookOf(mealAt(0, items), diet.learnt, diet) ?? {};
+      if (!change) return;
+      expectSafe(changeText(change), mayCutDown, foods);
+      expect(change.eat.filter((food) => !maySuggest(food, foods))).toEqual([]);
+      if (change.kind === "swap") swaps += 1;
+    }),
+    SEEDED,
+  );
+  expect(swaps).toBeGreaterThan(5);
+});
+
+test("and the PDF", async () => {
   await fc.assert(
     fc.asyncProperty(cases, async ({ report, today, foods }) => {
-      const { pages, text } = await readPdf(report, today);
-      const summary = pages[0].text.slice(pages[0].text.indexOf("Food advice"));
-      const chapter = text.slice(text.lastIndexOf("Food advice"), text.indexOf("All meals, smallest"));
-      expect(chapter).toContain("things to try");
-      expect(summary + chapter).not.toMatch(ANY_MEDICINE);
-      expect(ruledOutIn(summary + chapter, foods)).toEqual([]);
+      const { summary, text } = await readPdf(report, today);
+      const between = (all, from, to) => all.slice(all.lastIndexOf(from), all.indexOf(to, all.lastIndexOf(from)));
+      const parts = [
+        between(summary, "Changes tried", "Glucose test"),
+        between(summary, "Food advice", "Page 1"),
+        between(text, "Food advice", "All meals, smallest"),
+      ];
+      expect(parts.filter((part) => part.length < 30)).toEqual([]);
+      // The advice on breakfasts speaks of sugar and flour in general.
+      expectSafe(parts.join(". ").replace(/less sugar and white flour|add vegetables/g, ""), mayCutDown, foods);
     }),
     { ...SEEDED, numRuns: 20 },
   );
 }, 30_000);
-
-test("a food to limit that has since become an allergy is not one to have less often", () => {
-  const report = reportOn(diaryOf(Array(3).fill(["red", ["bagel"], "lunch"])));
-  const changes = (allergies) => myDiet(report, foodsOf({ allergies }), []).changes.map(({ sentence }) => sentence);
-  expect(changes([])).toContain("Have bagel less often");
-  expect(changes(["Gluten"]).join()).not.toContain("bagel less");
-});
-
-test("advice on foods with the longest names makes a week that the server takes", () => {
-  const wordy = [1, 2, 3, 4, 5].map((count) => `${count} eggs`.padEnd(300, "."));
-  const { changes } = myDiet(reportOn(diaryOf(Array(4).fill(["green", wordy]))), foodsOf(), []);
-  expect(Math.max(...changes.map(({ sentence }) => sentence.length))).toBeGreaterThan(1500);
-  expect(changes.filter((change) => !weekSchema.safeParse({ number: 1, change }).success)).toEqual([]);
-});

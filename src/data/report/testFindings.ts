@@ -7,6 +7,7 @@ import { completeness, formatIauc, iaucUnit } from "../text/findings";
 import { RATING_LABELS } from "../text/meals";
 import { counted, listed } from "../text/words";
 import { TIGHT_RANGE } from "../therapy/glucoseSummary";
+import { highStartAmong } from "../therapy/highStarts";
 import { figuresOf } from "../therapy/results/report";
 import { peakOf } from "./curveScale";
 
@@ -79,6 +80,7 @@ export function testOutline(report: Report) {
   const { unit, firstTest, glucose } = report;
   const figures = figuresOf(report);
   const profile = glucose?.profile ?? [];
+  const highStarts = report.meals.filter(highStartAmong(report.meals)).length;
   return {
     heading: "Glucose test",
     period: dateRange(figures.from, figures.to),
@@ -88,6 +90,7 @@ export function testOutline(report: Report) {
       label: RATING_LABELS[rating],
       count: counted(figures.counts[rating], "meal"),
     })),
+    highStarts: highStarts > 0 ? `${highStarts} of these started high, which can hide a rise.` : "",
     glucose: glucoseLine(report),
     completeness: [completeness(report), ...sourcesOf(report)].join(" "),
     comparison: firstTest ? comparisonOf(firstTest, figures, unit) : null,

@@ -1,6 +1,8 @@
 import { readClock } from "../clock";
 import { intakeId } from "../medicines";
-import { myDiet } from "../report/myDiet";
+import { adviceOutline } from "../report/advice";
+import { changesToTry } from "../report/myDiet";
+import { toPicked } from "../report/pickedChange";
 import { storeReport } from "../reports";
 import type { History } from "../schema/history";
 import type { DataOf, Kind } from "../schema/records";
@@ -8,7 +10,7 @@ import type { Database } from "../store/database";
 import { loadFoodContext } from "../store/foodContext";
 import { storeImport } from "../store/importedReadings";
 import { entryById } from "../store/queries";
-import { HABITS } from "../text/habits";
+import { HABITS, pickedHabit } from "../text/habits";
 import { CONSENT_VERSION } from "../text/notices";
 import { TEST_DAYS } from "../therapy/phase";
 import { addDays, instantOfWallClock, startOfDate, toInstant } from "../time/calendar";
@@ -65,8 +67,8 @@ export async function fillSample(db: Database) {
     });
 
     const [report, foods] = await Promise.all([entryById(db, "report", firstId!), loadFoodContext(db)]);
-    const [first, second] = myDiet(report!, foods, []).changes;
-    const habit = (id: string) => ({ ...HABITS.find((one) => one.id === id)!, foods: [] });
+    const [first, second] = changesToTry(adviceOutline(report!, foods)).map(({ change }) => toPicked(change));
+    const habit = (id: string) => pickedHabit(HABITS.find((one) => one.id === id)!);
     const weeks = sampleWeeks(adviceFrom, [first!, habit("walk"), habit("waking-time"), second!]);
     await put("week", weeks, ({ number }) => String(number));
     await storeReport(db, clock, firstId);

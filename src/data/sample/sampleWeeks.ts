@@ -66,7 +66,6 @@ export const sampleWeeks = (adviceFrom: string, changes: readonly PickedChange[]
   PICKS.flatMap((pick, index): Week[] => {
     if (!pick) return [];
     const number = index + 1;
-    const { id, sentence, foods } = changes[pick[0]]!;
     const review = number === WEEKS_IN_A_REVIEW && { reviewedOn: spanOfWeeks(adviceFrom, number + 1).from };
-    return [{ number, change: { id, sentence, foods }, kept: pick[1], ...review }];
+    return [{ number, change: changes[pick[0]], kept: pick[1], ...review }];
   });

@@ -1,16 +1,17 @@
 import * as z from "zod";
+import { storedChangeSchema } from "./advice";
 import { calendarDate, filledText, list } from "./fields";
 import { IMPRESSIONS, KEEPINGS, PROGRAMME_WEEKS } from "./programmeVocabulary";
 
 /** `start` is the day of the first report. It is kept apart, as that report can be deleted. */
 export const programmeSchema = z.object({ start: calendarDate });
 
-/** A copy, since the report that advised it can be replaced. */
+/** A copy, since the report that advised it can be replaced. A habit from the lessons needs only its id. */
 const pickedChangeSchema = z.object({
   id: filledText(100),
-  /** Room for a swap, which names up to ten foods of the longest kind. */
+  advice: storedChangeSchema.optional(),
+  /** Up to 0.2.0 these two were all there was: the sentence, and the foods that it says to eat. Neither is shown. */
   sentence: filledText(4000),
-  /** What the sentence says to eat, so that it can be checked against later allergies. */
   foods: list(filledText(1000), 1000),
 });
 export type PickedChange = z.infer<typeof pickedChangeSchema>;

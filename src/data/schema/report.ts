@@ -1,10 +1,11 @@
 import * as z from "zod";
-import { adviceSchema } from "./advice";
+import { foodIds } from "./advice";
 import { MAX_DAYS, mealItemSchema, mealSchema, offScaleDaysSchema } from "./diary";
 import { calendarDate, count, instant, list, text } from "./fields";
 import { historySchema } from "./history";
 import { FOODS_IN_A_MEAL, MAX_MEALS } from "./reportLimits";
 import { glucoseSummarySchema, reportDiarySchema, testFiguresSchema } from "./reportParts";
+import { typedAdviceSchema } from "./typedAdvice";
 import { UNITS } from "./units";
 import { OBSTACLES, RATINGS } from "./vocabulary";
 
@@ -12,7 +13,6 @@ import { OBSTACLES, RATINGS } from "./vocabulary";
 const MAX_CURVE_POINTS = 7201;
 
 const id = text(100);
-const foods = list(text(1000), 1000);
 
 const ratedMealSchema = mealSchema.extend({
   id,
@@ -29,19 +29,17 @@ const evidenceSchema = z.object({
   /** Every rated meal that the tip is about, whether it supports the tip or not. */
   mealIds: list(id, MAX_MEALS),
   counts: z.record(z.enum(RATINGS), count),
+  /** The table's English names. Reports up to 0.2.0 have typed names here, and no ids. */
+  foods: list(text(1000), 1000),
+  foodIds: foodIds.optional(),
 });
 
 const tipSchema = evidenceSchema.extend({
   id,
   /** "pattern" is the breakfast pattern, and names no foods. */
   kind: z.enum(["prefer", "limit", "pattern"]),
-  foods,
   strength: z.enum(["consistent", "hint"]),
 });
-export type Tip = z.infer<typeof tipSchema>;
-
-const mixedFoodsSchema = evidenceSchema.extend({ foods });
-export type MixedFoods = z.infer<typeof mixedFoodsSchema>;
 
 const observedSchema = z.object({ from: calendarDate, to: calendarDate, migraineDays: count, observedDays: count });
 
@@ -68,10 +66,10 @@ export const reportSchema = z.object({
   leftOut: z.record(z.enum(OBSTACLES), count),
   /** The readings around the logged meals, by where they came from. */
   readingCounts: z.object({ manual: count, import: count }),
+  /** A record of the tips on that day. What is shown is worked out from `meals`, with today's allergies. */
   tips: list(tipSchema, MAX_MEALS),
-  mixed: list(mixedFoodsSchema, MAX_MEALS),
-  /** Absent from the reports of 0.1.0. */
-  advice: adviceSchema.optional(),
+  mixed: list(evidenceSchema, MAX_MEALS),
+  advice: typedAdviceSchema.optional(),
   migraine: migraineTrendSchema,
   /** Days with a reading below 54 or from 200 mg/dL, or with a sensor's Low or High. */
   unusualDays: offScaleDaysSchema,

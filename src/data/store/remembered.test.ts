@@ -3,7 +3,7 @@ import { expect, test, vi } from "vitest";
 import { Database } from "./database";
 import { remembered } from "./remembered";
 
-test("an answer outlasts a restart, but not a change of what it follows from or of the app", async () => {
+test("an answer outlasts a restart, but not a change of what it follows from or of the rules", async () => {
   const before = new Database("remembering");
   await remembered(before, "safe", ["Milk"], async () => "first");
   await vi.waitFor(async () => expect(await before.remembered.count()).toBe(1));
@@ -11,6 +11,6 @@ test("an answer outlasts a restart, but not a change of what it follows from or 
   const db = new Database("remembering");
   expect(await remembered(db, "safe", ["Milk"], async () => "second")).toBe("first");
   expect(await remembered(db, "safe", ["Milk", "Peanuts"], async () => "third")).toBe("third");
-  vi.stubEnv("VITE_APP_VERSION", "99.0.0");
+  vi.stubEnv("VITE_RULES_DIGEST", "of another table");
   expect(await remembered(db, "safe", ["Milk", "Peanuts"], async () => "fourth")).toBe("fourth");
 });

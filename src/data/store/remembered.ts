@@ -9,11 +9,11 @@ export async function loadRemembered(db: Database) {
 
 /**
  * The food table takes longer to load than all that Home does besides, so its last answer on each topic is kept until
- * `inputs` or the app change. It must come last in a query: Dexie stops watching what is read after an `import()`.
+ * `inputs` or any rule or table change. It must come last in a query: Dexie stops watching what is read after an `import()`.
  */
 export async function remembered<T>(db: Database, topic: string, inputs: unknown, work: () => Promise<T>) {
   if (!copies.has(db)) await loadRemembered(db);
-  const question = JSON.stringify([import.meta.env.VITE_APP_VERSION, inputs]);
+  const question = JSON.stringify([import.meta.env.VITE_RULES_DIGEST, inputs]);
   const known = copies.get(db)!.get(topic);
   if (known?.question === question) return known.answer as T;
 

@@ -1,5 +1,5 @@
-import type { Forecast } from "../schema/advice";
 import type { Rating } from "../schema/vocabulary";
+import type { Forecast } from "../therapy/diet/model";
 import type { Outlook, Verdict } from "../therapy/diet/outlook";
 import { MIN_EVALUABLE_MEALS } from "../therapy/phase";
 import { ratingOf } from "../therapy/rating";
@@ -28,7 +28,15 @@ export const basisText = (counts: Record<Rating, number>) =>
     : "Estimated from its foods and your other meals.";
 
 export function cannotTellText(outlook: Exclude<Outlook, { cannotTell: null }>) {
-  return outlook.cannotTell === "fewMeals"
-    ? `It takes ${MIN_EVALUABLE_MEALS} rated meals in your diary.`
-    : `The app does not know ${listed(outlook.names.map((name) => `“${name.trim()}”`))}, and you have not measured this meal.`;
+  switch (outlook.cannotTell) {
+    case "alcohol":
+      return (
+        "Alcohol can hold glucose down, so a small rise would say nothing good about it. It brings on attacks in some " +
+        "people, and mixes badly with some migraine medicines."
+      );
+    case "fewMeals":
+      return `It takes ${MIN_EVALUABLE_MEALS} rated meals in your diary.`;
+    case "unknownFood":
+      return `The app does not know ${listed(outlook.names.map((name) => `“${name.trim()}”`))}, and you have not measured this meal.`;
+  }
 }

@@ -18,3 +18,5 @@ export const HABITS = [
   { id: "exercise", lesson: 24, lessonId: "exercise-and-weight", sentence: "Exercise gently on a good day" },
   { id: "relax", lesson: 25, lessonId: "stress", sentence: "Relax for ten minutes a day" },
 ] as const;
+
+export const pickedHabit = ({ id, sentence }: (typeof HABITS)[number]) => ({ id, sentence, foods: [] });

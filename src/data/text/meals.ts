@@ -4,6 +4,12 @@ import { capitalised } from "./words";
 
 export const RATING_LABELS: Record<Rating, string> = { green: "Small rise", amber: "Medium rise", red: "Large rise" };
 
+export const ratingText = (rating: Rating, startedHigh: boolean) =>
+  startedHigh ? `${RATING_LABELS[rating]}, started high` : RATING_LABELS[rating];
+
+export const WHY_HIGH_STARTS_DIFFER =
+  "Glucose was already high at the first bite. From there it falls whatever is eaten, so a small rise says little about the meal.";
+
 export const mealTypeLabel = (type: MealType) => capitalised(type);
 
 /** For a meal that was logged by its photo alone. */

@@ -32,8 +32,17 @@ export const KEEPING_LABELS: Record<Keeping, string> = {
   none: "Not this time",
 };
 
-/** Stands for a picked change that names a food which the patient's allergies or diet have since ruled out. */
-export const WITHDRAWN_CHANGE = "A change that no longer suits the allergies or diet";
+/** Stands for a picked change that may no longer be named. */
+export const WITHDRAWN_CHANGE = {
+  excluded: "A change that no longer suits the allergies or diet",
+  unclear: "A change about a food that the app does not know",
+};
+
+export const WHY_PICK_ANOTHER = {
+  excluded: "The change that you picked no longer suits your allergies or diet.",
+  unclear: "The change that you picked is about a food that the app does not know.",
+  dismissed: "You have dismissed the change that you picked.",
+};
 
 export const IMPRESSION_QUESTION = "Since the start of the twelve weeks, my overall status is:";
 

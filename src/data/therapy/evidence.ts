@@ -1,4 +1,3 @@
-import type { Tip } from "../schema/report";
 import type { Rating } from "../schema/vocabulary";
 
 export const MEALS_FOR_A_TIP = 2;
@@ -9,7 +8,3 @@ export function countRatings(meals: readonly { rating: Rating }[]): Record<Ratin
   for (const { rating } of meals) counts[rating] += 1;
   return counts;
 }
-
-/** How many of a tip's meals speak for it. */
-export const supportOf = ({ kind, counts }: Pick<Tip, "kind" | "counts">) =>
-  kind === "prefer" ? counts.green : counts.red;

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { VERSION_1 } from "../store/testing/version1";
 import { changesBetween } from "./reportChanges";
-import { diaryOf, foodsOf, HISTORY, morningOfDay, reportOn } from "./testing/diaries";
+import { diaryOf, HISTORY, morningOfDay, reportOn } from "./testing/diaries";
 import { attack, intake } from "./testing/headaches";
 
 const MEALS = [
@@ -21,7 +21,6 @@ test.each([
   ["headaches", { intakes: [intake(3)] }, {}],
   ["weeks", { weeks: [{ number: 1, change: { id: "walk", sentence: "Walk", foods: [] } }] }, {}],
   ["meals", diaryOf([...MEALS, MEALS[0]]), {}],
-  ["advice", {}, { foods: foodsOf({ allergies: ["egg"] }) }],
   ["history", {}, { history: { ...HISTORY, aura: true } }],
   ["unit", {}, { unit: "mmol" }],
 ])("a change of the %s is found: %j", (part, entries, changes) => {

@@ -3,7 +3,7 @@ import type { Report } from "../schema/report";
 import { REPORT_DIARY_DAYS } from "../schema/reportLimits";
 import { lastDays, within } from "./headache/days";
 
-export type ReportChange = "headaches" | "weeks" | "meals" | "advice" | "history" | "unit";
+export type ReportChange = "headaches" | "weeks" | "meals" | "history" | "unit";
 
 /** As they would be after a journey to the server, where a field that is undefined is lost. */
 const isSame = (a: unknown, b: unknown) => dequal(JSON.parse(JSON.stringify([a])), JSON.parse(JSON.stringify([b])));
@@ -28,7 +28,6 @@ export function changesBetween(stored: Report, fresh: Report & Required<Pick<Rep
     headaches: entriesOf,
     weeks: weeksOf,
     meals: mealsOf,
-    advice: ({ tips, mixed, advice }) => [tips, mixed, advice],
     history: ({ history }) => history,
     unit: ({ unit }) => unit,
   };

@@ -15,7 +15,7 @@ function Day({ day: { date, place, entries, meals, readings, offScale } }: { day
   const open = useOpenSheet();
   const scale = sharedScale(meals.flatMap(({ assessment }) => (assessment.evaluable ? [assessment] : [])));
   const isInTest = date >= usePatient().testStart.date;
-  const hidesRatings = isInTest && meals.some((meal) => meal.assessment.evaluable && !meal.showsRating);
+  const hidesRatings = isInTest && meals.some((meal) => meal.assessment.evaluable && !meal.result);
   return (
     <>
       <Group

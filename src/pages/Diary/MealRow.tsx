@@ -14,12 +14,10 @@ import { PendingBadge } from "../parts/ui/States";
 
 function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
   const { unit, device } = usePatient();
-  const { assessment } = meal;
+  const { assessment, result } = meal;
   if (meal.isBeforeTest) return <span className="detail">From before your test, so it does not count.</span>;
-  if (assessment.evaluable) {
-    if (!meal.showsRating) return <strong className="detail">✓ Rated</strong>;
-    return <MealResult meal={assessment} scale={scale} unit={unit} detail={riseText([assessment], unit)} />;
-  }
+  if (result) return <MealResult meal={result} scale={scale} unit={unit} detail={riseText([result], unit)} />;
+  if (assessment.evaluable) return <strong className="detail">✓ Rated</strong>;
   const at = (minute: number) => formatTime(Date.parse(meal.eatenAt) + minute * MINUTE_MS, meal.zone);
   const [status, reason] = whyUnrated(assessment, { isWaiting: meal.isWaiting, device }, at);
   return (

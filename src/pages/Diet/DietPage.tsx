@@ -2,8 +2,8 @@ import { moonOutline, nutritionOutline, partlySunnyOutline, sunnyOutline } from 
 import { useClock } from "../../data/clock";
 import { usePhase } from "../../data/currentTest";
 import { useDiet } from "../../data/diet";
-import { itemsOf } from "../../data/report/advice";
-import { menuFor, type DietItem, type MyDiet } from "../../data/report/myDiet";
+import { itemsOf, type AdviceOutline, type MarkedItem } from "../../data/report/advice";
+import { menuFor } from "../../data/report/myDiet";
 import { LIST_HEADINGS, LIST_NOTES, NO_ADVICE, type ListKind } from "../../data/text/advice";
 import { dateRange } from "../../data/text/dates";
 import { mealTypeLabel } from "../../data/text/meals";
@@ -15,6 +15,7 @@ import { Below, Cell, Disclosure, FirstFew, Group, Paged } from "../parts/ui/Gro
 import { EmptyState, Loading, Notice } from "../parts/ui/States";
 import "./diet.css";
 import { ItemRow, SwapRow } from "./rows";
+import { UnclearNames } from "./UnclearNames";
 
 const OPEN_LISTS: ListKind[] = ["swaps", "portions", "ideas", "prefer", "limit", "pattern"];
 const STEADY_LISTS: ListKind[] = ["breakfast", "main", "snack"];
@@ -22,7 +23,7 @@ const ITEMS_SHOWN = 3;
 const ICONS = { breakfast: partlySunnyOutline, lunch: sunnyOutline, dinner: moonOutline, snack: nutritionOutline };
 
 interface Props {
-  diet: MyDiet;
+  diet: AdviceOutline;
   path: string;
 }
 
@@ -52,7 +53,7 @@ function Tomorrow({ diet, path }: Props) {
   );
 }
 
-function Folded({ label, note, items, path }: { label: string; note?: string; items: DietItem[]; path: string }) {
+function Folded({ label, note, items, path }: { label: string; note?: string; items: MarkedItem[]; path: string }) {
   if (items.length === 0) return null;
   return (
     <Disclosure label={`${label} (${items.length})`}>
@@ -68,7 +69,7 @@ function Folded({ label, note, items, path }: { label: string; note?: string; it
   );
 }
 
-function OpenList({ kind, heading, note, items, path }: MyDiet["lists"][number] & { path: string }) {
+function OpenList({ kind, heading, note, items, path }: AdviceOutline["lists"][number] & { path: string }) {
   const RowOfKind = kind === "swaps" ? SwapRow : ItemRow;
   return (
     <Group title={heading} note={note}>
@@ -80,7 +81,10 @@ function OpenList({ kind, heading, note, items, path }: MyDiet["lists"][number] 
 }
 
 function Diet({ diet, path }: Props) {
-  const { report, lists, dismissed, withheld, caveat } = diet;
+  const { report, lists, all, withheld, caveat } = diet;
+  const hidden = all.flatMap(({ kind, items }) => items.filter((item) => item.dismissed && kind !== "unconfirmed"));
+  // A meal and the tip to prefer its foods go together.
+  const dismissed = hidden.filter(({ title }, index) => hidden.findIndex((one) => one.title === title) === index);
   const unconfirmed = itemsOf(lists, "unconfirmed");
   const [first, ...others] = lists
     .filter(({ kind }) => OPEN_LISTS.includes(kind))
@@ -96,12 +100,13 @@ function Diet({ diet, path }: Props) {
           </p>
         </div>
         {withheld && <Notice>{withheld}</Notice>}
-        {!withheld && diet.all.length === 0 && <p>{NO_ADVICE}</p>}
+        {!withheld && lists.length === 0 && <p>{NO_ADVICE}</p>}
         <Tomorrow diet={diet} path={path} />
       </div>
       {first}
       <Below>
         {others}
+        <UnclearNames learnt={diet.diet.learnt} />
         {unconfirmed.length + dismissed.length > 0 && (
           <Group>
             <Folded label={LIST_HEADINGS.unconfirmed} note={LIST_NOTES.unconfirmed} items={unconfirmed} path={path} />

@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { useParams } from "react-router-dom";
 import { saveMarks, useDiet } from "../../data/diet";
 import { usePatient } from "../../data/patient";
-import type { DietItem } from "../../data/report/myDiet";
+import type { MarkedItem } from "../../data/report/advice";
 import { rankedOutline } from "../../data/report/rankedMeals";
 import type { Report } from "../../data/schema/report";
 import { Curves } from "../parts/meals/Curves";
@@ -18,7 +18,7 @@ import { Cell, Disclosure, Group } from "../parts/ui/Group";
 import { EmptyState, Loading } from "../parts/ui/States";
 import "./diet.css";
 
-function Actions({ item, backTo }: { item: DietItem; backTo: string }) {
+function Actions({ item, backTo }: { item: MarkedItem; backTo: string }) {
   const attempt = useAttempt();
   const toast = useToast();
   const router = useIonRouter();
@@ -47,12 +47,12 @@ function Actions({ item, backTo }: { item: DietItem; backTo: string }) {
   );
 }
 
-function Evidence({ item, listNote, report }: { item: DietItem; listNote?: string; report: Report }) {
+function Evidence({ item, listNote, report }: { item: MarkedItem; listNote?: string; report: Report }) {
   const { unit } = usePatient();
   const ranked = useMemo(() => rankedOutline({ ...report, unit }), [report, unit]);
   const sides = item.sides.filter(({ meals }) => meals.length > 0);
   // On its own, a flat line says little.
-  const steepest = report.meals.slice(-1).filter(({ rating }) => item.rating === "green" && rating !== "green");
+  const steepest = ranked.meals.slice(-1).filter(({ rating }) => item.rating === "green" && rating !== "green");
   const forScale = steepest.map((meal) => ({ label: "Your largest rise, to compare", meals: [meal] }));
   return (
     <>
@@ -69,11 +69,10 @@ function Evidence({ item, listNote, report }: { item: DietItem; listNote?: strin
           </Cell>
         </Group>
       )}
-      {item.meal?.forecast && (
+      {item.forecast && (
         <Group title="Next time">
           <Cell>
-            <p>{item.meal.portions}</p>
-            <RangeBar forecast={item.meal.forecast} />
+            <RangeBar forecast={item.forecast} />
           </Cell>
         </Group>
       )}
@@ -101,7 +100,7 @@ export function EvidencePage({ tab }: { tab: string }) {
     <TabScreen
       title={list?.heading ?? "My diet"}
       start={<BackButton to={backTo} />}
-      footer={item && item.markIds.length > 0 && <Actions item={item} backTo={backTo} />}
+      footer={item && list?.kind !== "unconfirmed" && <Actions item={item} backTo={backTo} />}
     >
       {diet === undefined && <Loading />}
       {diet && item && <Evidence item={item} listNote={list?.note} report={diet.report} />}

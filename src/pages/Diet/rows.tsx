@@ -1,16 +1,17 @@
+import type { MarkedItem } from "../../data/report/advice";
 import { middleOf } from "../../data/report/adviceItems";
-import type { DietItem } from "../../data/report/myDiet";
+import { foodList } from "../../data/text/advice";
 import { Overlay } from "../parts/meals/Curves";
 import { RatingShape } from "../parts/meals/Rating";
 import { Row } from "../parts/ui/Group";
 
 interface RowProps {
-  item: DietItem;
+  item: MarkedItem;
   /** The address of My diet in the tab that it was opened from. */
   path: string;
 }
 
-const Tried = ({ item }: { item: DietItem }) => item.tried && <span className="badge">✓ Tried</span>;
+const Tried = ({ item }: { item: MarkedItem }) => item.tried && <span className="badge">✓ Tried</span>;
 
 export function ItemRow({ item, path, above, icon }: RowProps & { above?: string; icon?: string }) {
   return (
@@ -35,7 +36,7 @@ export function SwapRow({ item, path }: RowProps) {
       <span className="swap">
         <span className="row-text">
           <strong>{option?.label}</strong>
-          <span className="detail">instead of {item.replaces}</span>
+          <span className="detail">instead of {foodList(item.change.leave)}</span>
           <Tried item={item} />
         </span>
         <span className="swap-curves">

@@ -1,4 +1,4 @@
-import type { DiaryDay, DiaryMeal } from "../../data/diary";
+import type { DiaryDay } from "../../data/diary";
 import { useHeadacheDay } from "../../data/migraineDays";
 import { usePatient } from "../../data/patient";
 import { toSample } from "../../data/schema/vocabulary";
@@ -10,9 +10,6 @@ import { addDays, instantOfWallClock, startOfDate } from "../../data/time/calend
 import { ChartFigure } from "../parts/glucose/ChartFigure";
 import { DayMark } from "../parts/headache/DayMark";
 import { RatingLabel } from "../parts/meals/Rating";
-
-const shownRating = ({ assessment, showsRating }: DiaryMeal) =>
-  showsRating && assessment.evaluable ? assessment.rating : null;
 
 /** A day of travel can be longer than 24 hours. It is drawn whole, on the clock of the place where it began. */
 export function DayChart({ day: { date, place, readings, meals } }: { day: DiaryDay }) {
@@ -29,17 +26,18 @@ export function DayChart({ day: { date, place, readings, meals } }: { day: Diary
     atMs: Date.parse(meal.eatenAt),
     time: formatTime(meal.eatenAt, meal.zone),
     name: foodNames(meal.items),
-    rating: shownRating(meal),
+    rating: meal.result?.rating ?? null,
+    startedHigh: meal.result?.startedHigh,
   }));
 
   return (
     <ChartFigure samples={samples} meals={marks} ticks={ticks} unit={usePatient().unit}>
-      {marks.map(({ atMs, time, name, rating }) => (
+      {marks.map(({ atMs, time, name, rating, startedHigh }) => (
         <p key={atMs} className="spread">
           <span>
             {time} {name}
           </span>
-          {rating && <RatingLabel rating={rating} />}
+          {rating && <RatingLabel rating={rating} startedHigh={startedHigh} />}
         </p>
       ))}
       {head && kindOf(head) === "migraine" && (

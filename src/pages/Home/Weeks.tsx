@@ -3,7 +3,7 @@ import { usePatient } from "../../data/patient";
 import { useChangeToday, useProgramme } from "../../data/programme";
 import type { PickedChange } from "../../data/schema/programme";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
-import { reviewedWeeks, weekThought, weekTitle } from "../../data/text/programme";
+import { reviewedWeeks, weekThought, weekTitle, WHY_PICK_ANOTHER } from "../../data/text/programme";
 import { weekOf } from "../../data/therapy/programme/weeks";
 import { Button } from "../parts/ui/Button";
 import { Loading } from "../parts/ui/States";
@@ -13,10 +13,10 @@ const toWeek = (label: string) => <Button routerLink="/home/week">{label}</Butto
 
 function Practise({ week, change }: { week: number; change: PickedChange }) {
   const today = useChangeToday(change);
-  if (today?.isSafe === false) {
+  if (today?.withdrawn) {
     return (
       <NextCard title="Pick another change" action={toWeek("Pick a change")}>
-        <p>The one that you picked no longer suits your allergies or diet.</p>
+        <p>{WHY_PICK_ANOTHER[today.withdrawn]}</p>
       </NextCard>
     );
   }

@@ -39,7 +39,7 @@ function EarlierDishes({ onPick }: { onPick: (dish: Meal) => void }) {
 
 export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void }) {
   const { getValues, setValue, setFocus, clearErrors } = useFormContext<MealFields>();
-  const { fields, append, insert, remove, replace } = useFieldArray<MealFields, "items">({ name: "items" });
+  const { fields, append, remove, replace } = useFieldArray<MealFields, "items">({ name: "items" });
   const typed = useWatch<MealFields, "items">({ name: "items" });
   const foods = useEatenBefore()?.foods;
   const ownFoods = useMemo(() => searchable(foods ?? []), [foods]);
@@ -60,15 +60,6 @@ export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void
   function pickFood(index: number, food: string) {
     setValue(`items.${index}.name`, food, { shouldDirty: true });
     setFocus(`items.${index}.portion`);
-  }
-
-  function split(index: number, [first = "", ...rest]: string[]) {
-    setValue(`items.${index}.name`, first, { shouldDirty: true });
-    insert(
-      index + 1,
-      rest.map((name) => ({ name, portion: "" })),
-      { shouldFocus: false },
-    );
   }
 
   function pickDish({ items, type }: Meal) {
@@ -109,7 +100,6 @@ export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void
                   context={context}
                   ownFoods={activeId === id ? ownFoods : null}
                   onPick={(food) => pickFood(index, food)}
-                  onSplit={(names) => split(index, names)}
                 />
               )}
             </div>

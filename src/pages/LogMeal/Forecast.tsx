@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo } from "react";
 import { useForecaster } from "../../data/forecast";
 import { usePatient } from "../../data/patient";
 import type { Meal } from "../../data/schema/diary";
-import { dishName, ideaText } from "../../data/text/advice";
+import { changeText, foodList } from "../../data/text/advice";
 import { basisText, cannotTellText, VERDICTS } from "../../data/text/forecast";
 import type { Outlook } from "../../data/therapy/diet/outlook";
 import { Curves } from "../parts/meals/Curves";
@@ -10,7 +10,7 @@ import { RangeBar } from "../parts/meals/RangeBar";
 import { Cell, Group } from "../parts/ui/Group";
 
 function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }> }) {
-  const { verdict, forecast, counts, earlier, swap, idea } = outlook;
+  const { verdict, forecast, counts, earlier, change } = outlook;
   const { unit } = usePatient();
   return (
     <>
@@ -23,11 +23,15 @@ function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }>
         </div>
         <RangeBar forecast={forecast} />
       </Cell>
-      {(swap ?? idea) && (
+      {change && (
         <Cell>
           <div>
-            <p className="detail">For a smaller rise another time{idea && " (general advice, not measured)"}</p>
-            <p>{idea ? `${ideaText(idea)}.` : swap && `You could have ${dishName(swap)}.`}</p>
+            <p className="detail">
+              {change.kind === "idea"
+                ? "For a smaller rise another time (general advice, not measured)"
+                : "For a smaller rise another time"}
+            </p>
+            <p>{change.kind === "idea" ? `${changeText(change)}.` : `You could have ${foodList(change.eat)}.`}</p>
           </div>
         </Cell>
       )}

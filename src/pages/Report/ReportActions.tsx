@@ -17,7 +17,6 @@ const CHANGE_NAMES: Record<ReportChange, string> = {
   headaches: "your headache and medicine days",
   weeks: "your weekly changes",
   meals: "your meals and readings",
-  advice: "your food advice",
   history: "your history",
   unit: "your glucose unit",
 };

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from "react";
 import { useFoodContext } from "../../data/foods";
+import { useMarks } from "../../data/marks";
 import { reportOutline, type Outline } from "../../data/report/outline";
 import { useReport } from "../../data/reports";
 import { Advice } from "../parts/meals/Advice";
@@ -36,9 +37,14 @@ interface Props {
 export function ReportView({ id, onShow, children }: Props) {
   const report = useReport(id);
   const foods = useFoodContext();
-  const outline = useMemo(() => foods && report && reportOutline(report, foods), [report, foods]);
+  const marks = useMarks();
+  const outline = useMemo(
+    () => foods && marks && report && reportOutline(report, foods, marks),
+    [report, foods, marks],
+  );
   if (report === null) return <ReportNotFound />;
   if (!outline || report?.id !== id) return <Loading />;
+  const { highStarts } = outline.ranked;
   return (
     <>
       <TestFinding test={outline.test} ranked={outline.ranked} />
@@ -60,6 +66,11 @@ export function ReportView({ id, onShow, children }: Props) {
         <Group title={outline.ranked.heading} note={outline.ranked.note}>
           <RatedMeals ranked={outline.ranked} meals={outline.ranked.meals} />
         </Group>
+        {highStarts.meals.length > 0 && (
+          <Group title={highStarts.heading} note={highStarts.note}>
+            <RatedMeals ranked={outline.ranked} meals={highStarts.meals} />
+          </Group>
+        )}
         <p className="detail">
           Made on {outline.madeOn}. {outline.disclaimer}
         </p>

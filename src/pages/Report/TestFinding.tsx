@@ -33,7 +33,7 @@ export function TestFinding({ test, ranked: { meals, scale } }: Pick<Outline, "t
             </li>
           ))}
         </ul>
-        <figcaption className="detail">Each line is the two hours after a meal.</figcaption>
+        <figcaption className="detail">{test.highStarts} Each line is the two hours after a meal.</figcaption>
       </figure>
     </Lead>
   );

@@ -5,6 +5,7 @@ import { useChangeToday, type Programme } from "../../data/programme";
 import type { PickedChange } from "../../data/schema/programme";
 import { weekdayAndDate } from "../../data/text/dates";
 import { HABITS } from "../../data/text/habits";
+import { WHY_PICK_ANOTHER } from "../../data/text/programme";
 import { spanOfWeeks } from "../../data/therapy/programme/weeks";
 import { List, Row } from "../parts/ui/Group";
 import { Lead } from "../parts/ui/Lead";
@@ -13,13 +14,15 @@ import { PickChange } from "./PickChange";
 
 export function Practise({ programme, change }: { programme: Programme; change: PickedChange }) {
   const today = useChangeToday(change);
-  const advice = useDiet()?.changes.find(({ sentence }) => sentence === change.sentence);
+  const advice = useDiet()
+    ?.lists.flatMap(({ items }) => items)
+    .find(({ id }) => id === today?.id);
   const [isPicking, setPicking] = useState(false);
   if (!today) return <Loading />;
-  if (isPicking || !today.isSafe) {
+  if (isPicking || today.withdrawn) {
     return (
       <>
-        {!today.isSafe && <Notice>The change that you picked no longer suits your allergies or diet.</Notice>}
+        {today.withdrawn && <Notice>{WHY_PICK_ANOTHER[today.withdrawn]}</Notice>}
         <PickChange programme={programme} onPicked={() => setPicking(false)} />
       </>
     );

@@ -25,8 +25,6 @@ clam-chowder | clam chowder, chowder, Manhattan clam chowder, New England clam c
 corn-chowder | corn chowder, sweetcorn soup | ~75611010 | 7.8 1.1 78 | 300 cup=255 | sweetcorn potato cream stock ? bacon chicken egg
 fish-soup | fish soup, bouillabaisse, Cullen skink, fish stew | 27350110 | 1.6 0.3 67 | 300 cup=255 | fish seafood stock ? tomato cream potato wine
 lobster-bisque | lobster bisque, bisque | 28355250 | 5.9 0.9 75 | 255 cup=255 | seafood lobster cream stock ? tomato wine
-broth | broth, stock, chicken stock, beef stock, bone broth, bouillon, chicken broth, beef broth, Bovril, consomme | 28340120 | 0.2 0 6 | 240 cup=240 | stock chicken beef
-vegetable-broth | vegetable broth, vegetable stock | ~28340120 | 0.2 0 6 | 240 cup=240 | stock
 miso-soup | miso soup | 41601070 | 2.3 0.6 24 | 200 cup=245 | miso tofu seaweed fish ? spring-onion
 ramen | ramen, ramen bowl | 58407034 | 14 0.9 127 | 500 cup=245 | noodles pork egg wok stock ? chicken miso seaweed | base
 pho | pho, beef pho, chicken pho | 28310330 | 5.6 0.4 77 | 550 cup=245 | rice-noodles beef fish-sauce stock spices bean-sprouts ? chicken hoisin-sauce lime

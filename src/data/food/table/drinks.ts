@@ -28,6 +28,8 @@ hot-chocolate | hot chocolate, hot cocoa, ~cocoa, drinking chocolate | 11512005 
 horlicks | Horlicks, Ovaltine, malted milk, Milo | 11526000 | 8.6 0 66 | 256 cup=256 | milk barley wheat sugar ? cocoa soy egg | sugary
 golden-milk | golden milk, turmeric latte | ~11112110 | 4.9 0 50 | 244 cup=244 | milk spices ginger ? plant-milk honey
 chicory-coffee | chicory coffee, barley coffee | 92201010 | 1.3 0.4 6 | 250 cup=240 | ? pearl-barley rye
+broth | broth, stock, chicken stock, beef stock, bone broth, bouillon, chicken broth, beef broth, Bovril, consomme | 28340120 | 0.2 0 6 | 240 cup=240 | stock chicken beef
+vegetable-broth | vegetable broth, vegetable stock | ~28340120 | 0.2 0 6 | 240 cup=240 | stock
 
 # soft-drink
 cola | cola, Coke, Coca-Cola, Pepsi, Dr Pepper, cherry Coke | 92410310 | 10 0 42 | 330 | sugar | sugary caffeine

@@ -85,7 +85,7 @@ celery | celery, celery sticks | 75109000 | 3.3 1.6 17 | 60 cup=120 | vegetable
 celeriac | celeriac | ~75234021 | 6.7 1.9 54 | 80 cup=160 | celery vegetable
 chard | chard, Swiss chard | 72104220 | 3.9 1.7 44 | 75 cup=150 | vegetable
 chilli-pepper | chilli pepper, jalapeno, hot pepper, green chilli, red chilli, chilli flakes, Scotch bonnet, habanero | 75121000 | 7.7 2.2 34 | 10 cup=150 slice=5 | nightshade vegetable
-collard-greens | collard greens, collards, spring greens, ~greens, turnip greens, mustard greens | 72107211 | 5.8 4.3 34 | 65 cup=130 | brassica vegetable ? mustard pork
+collard-greens | collard greens, collards, spring greens, ~greens, turnip greens, mustard greens | 72107211 | 5.8 4.3 34 | 65 cup=130 | brassica vegetable ? mustard turnip pork
 courgette | courgette, zucchini, summer squash, yellow squash, marrow, courgetti, zoodles, zucchini noodles | 75233011 | 4.1 1.2 21 | 90 cup=180 slice=10 | vegetable
 cucumber | cucumber | 75111000 | 3 0.5 16 | 60 cup=120 slice=7 | vegetable
 fennel | fennel | 75109010 | 7.3 3.1 31 | 80 | vegetable
@@ -151,8 +151,10 @@ carrot-salad | carrot salad | 73101110 | 18 2.6 212 | 88 cup=175 | carrot vegeta
 waldorf-salad | Waldorf salad | 63401010 | 12 2 180 | 130 cup=137 | apple celery walnuts grapes mayonnaise vegetable
 broccoli-salad | broccoli salad | 75140500 | 10 1.6 270 | 120 cup=154 | broccoli mayonnaise bacon cheese vegetable ? raisins mixed-seeds tree-nuts onion
 bean-salad | bean salad, three bean salad, black bean salad | 41203030 | 13 3.4 94 | 160 cup=231 | beans vegetable ? salad chickpeas green-beans
-chickpea-salad | chickpea salad, lentil salad | ~41203030 | 13 3.4 94 | 180 cup=231 | chickpeas lentils vegetable ? salad feta tahini
-quinoa-salad | quinoa salad, couscous salad, grain salad | ~58175110 | 9.7 1.8 127 | 200 cup=160 | quinoa vegetable ? couscous salad feta tree-nuts mixed-seeds chickpeas raisins
+chickpea-salad | chickpea salad | ~41203030 | 13 3.4 94 | 180 cup=231 | chickpeas vegetable ? salad feta tahini lentils
+lentil-salad | lentil salad | ~41203030 | 13 3.4 94 | 180 cup=231 | lentils vegetable ? salad feta tahini chickpeas
+quinoa-salad | quinoa salad, ~grain salad | ~58175110 | 9.7 1.8 127 | 200 cup=160 | quinoa vegetable ? couscous salad feta tree-nuts mixed-seeds chickpeas raisins
+couscous-salad | couscous salad | ~58175110 | 9.7 1.8 127 | 200 cup=160 | couscous vegetable ? salad feta tree-nuts mixed-seeds chickpeas raisins
 tabbouleh | tabbouleh, tabouli, tabouleh | 58175110 | 9.7 1.8 127 | 130 cup=160 | bulgur tomato herbs onion lemon vegetable ? cucumber
 fattoush | fattoush | ~75143100 | 5.5 2.7 54 | 180 cup=87 | salad pitta lemon garlic vegetable ? sesame pomegranate
 chicken-salad | chicken salad | 27446200 | 2.9 0.4 235 | 150 cup=226 | chicken mayonnaise celery vegetable ? salad tree-nuts grapes apple
@@ -191,7 +193,8 @@ taro | taro | 71962040 | 28 4.3 141 | 130 cup=160
 fufu | fufu, pounded yam | 71970200 | 34 3.1 166 | 240 cup=240 | cassava ? plantain sweet-potato
 
 # pulse
-lentils | lentils, red lentils, green lentils, puy lentils, split peas | 41304970 | 19 7.3 166 | 130 cup=185 | legume | gentle
+lentils | lentils, red lentils, green lentils, puy lentils | 41304970 | 19 7.3 166 | 130 cup=185 | legume | gentle
+split-peas | split peas, yellow split peas, green split peas | 41303010 | 20 7.7 168 | 130 cup=185 | peas legume
 chickpeas | chickpeas, garbanzo beans, garbanzos, chana | 41301990 | 26 7.1 211 | 120 cup=185 | legume | gentle
 beans | beans, mixed beans | 41100990 | 24 8.3 189 | 120 cup=185 | legume ? soy
 black-beans | black beans | 41101990 | 22 8.1 181 | 120 cup=185 | beans legume

@@ -3,10 +3,10 @@ export default `
 # fat
 butter | butter, ~buttered, salted butter, unsalted butter, Lurpak, Kerrygold | 81100500 | 0.1 0 743 | 10 cup=224 | milk
 ghee | ghee | 81204000 | 0 0 876 | 14 cup=224 | butter
-margarine | margarine, ~spread, Flora, sunflower spread, olive spread | 81102000 | 0.8 0 579 | 10 cup=224 | ? milk soy mixed-seeds
+margarine | margarine, ~spread, Flora, sunflower spread, olive spread | 81102000 | 0.8 0 579 | 10 cup=224 | ? milk soy mixed-seeds olives
 vegan-butter | vegan butter, vegan spread, plant butter, dairy-free spread | ~81102000 | 0.8 0 579 | 10 cup=224 | ? soy coconut cashews almonds mixed-seeds
 olive-oil | olive oil, extra virgin olive oil, evoo | 82104000 | 0 0 900 | 14 cup=224 | olives
-oil | oil, vegetable oil, rapeseed oil, canola oil, sunflower oil, cooking oil, avocado oil | 82101000 | 0 0 900 | 14 cup=224 | ? soy peanuts sweetcorn mixed-seeds
+oil | oil, vegetable oil, rapeseed oil, canola oil, sunflower oil, cooking oil, avocado oil | 82101000 | 0 0 900 | 14 cup=224 | ? soy peanuts sweetcorn mixed-seeds avocado
 coconut-oil | coconut oil, MCT oil, MCT | 82101500 | 0.8 0 895 | 14 cup=224 | coconut
 sesame-oil | sesame oil | 82107000 | 0 0 884 | 14 cup=224 | sesame
 peanut-oil | peanut oil, groundnut oil | 82105000 | 0 0 900 | 14 cup=224 | peanuts
@@ -49,7 +49,7 @@ salsa | salsa, pico de gallo, salsa verde, taco sauce | 74402100 | 6.7 1.8 34 | 
 guacamole | guacamole, guac | 63409010 | 8.4 6.5 155 | 60 cup=240 | avocado lime onion ? tomato chilli-pepper coriander garlic milk
 tzatziki | tzatziki | 11440060 | 4.1 0.2 91 | 40 cup=240 | plain-yoghurt cucumber garlic herbs
 baba-ganoush | baba ganoush, moutabal, aubergine dip, baba ghanoush | 75412030 | 8.2 3.9 183 | 60 cup=240 | aubergine tahini garlic lemon ? plain-yoghurt
-dip | dip, sour cream dip, onion dip, spinach dip, artichoke dip | 12350010 | 3.9 0.3 432 | 40 cup=240 | sour-cream mayonnaise onion garlic | varied base
+dip | dip, sour cream dip, onion dip, spinach dip, artichoke dip | 12350010 | 3.9 0.3 432 | 40 cup=240 | sour-cream mayonnaise onion garlic ? spinach artichoke | varied base
 taramasalata | taramasalata | ~14620130 | 4.2 0.2 337 | 40 cup=240 | caviar bread lemon ? onion egg
 tapenade | tapenade | 75510050 | 4.2 1.8 282 | 20 cup=256 | olives garlic anchovies
 chutney | chutney, mango chutney, Branston pickle, piccalilli, relish, lime pickle | 63409020 | 61 1 246 | 20 cup=256 | sugar vinegar spices onion ? mango apple raisins barley tomato cauliflower lime

@@ -148,5 +148,5 @@ fruit-leather | fruit leather, fruit roll-up | 91746350 | 86 0 371 | 15 | mixed-
 candy-floss | candy floss, cotton candy | 91745050 | 100 0 401 | 30 cup=10 | sugar | sweet
 sweet-popcorn | sweet popcorn, toffee popcorn, caramel corn, kettle corn, caramel popcorn | 54403110 | 78 5.2 428 | 35 cup=35 | popcorn sugar ? peanuts | sweet
 chewing-gum | chewing gum, gum, sugar-free gum | 91802000 | 95 2.4 268 | 2 | sweetener ? soy | sweet
-glucose-tablets | glucose tablets, dextrose tablets, energy gel, glucose gel, dextrose, Dextro Energy, ~glucose | ~91745025 | 98 0 394 | 15 cup=160 piece=4 | sugar ? sweetcorn | sweet
+glucose-tablets | glucose tablets, glucose tabs, dextrose tablets, dextrose tabs, energy gel, glucose gel, dextrose, Dextro Energy, ~glucose | ~91745025 | 98 0 394 | 15 cup=160 piece=4 | sugar ? sweetcorn | sweet
 `;

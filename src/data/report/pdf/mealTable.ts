@@ -1,4 +1,3 @@
-import type { RatedMeal } from "../../schema/report";
 import type { RankedOutline } from "../rankedMeals";
 import { drawCurve, drawShape, SHAPE_WIDTH } from "./figures";
 import { decorated, flow, heightOf, MARGIN_X, row, space, wideParagraph, type Block, type Cell } from "./layout";
@@ -49,7 +48,7 @@ function introduction(pen: Pen, { heading, note, axes, meals, scale }: RankedOut
   return decorated([...block, space(Math.max(4, KEY_HEIGHT + 20 - heightOf(block)))], drawKey);
 }
 
-function mealRow(pen: Pen, ranked: RankedOutline, meal: RatedMeal): Block {
+function mealRow(pen: Pen, ranked: RankedOutline, meal: RankedOutline["meals"][number]): Block {
   const { day, time, type, ...others } = ranked.describe(meal);
   const lines = row(pen, ...cellsOf({ ...others, when: [day, `${time} ${type}`], curve: [] }));
   const filler = space(PADDING + Math.max(0, CURVE.height - heightOf(lines)));
@@ -62,12 +61,24 @@ function mealRow(pen: Pen, ranked: RankedOutline, meal: RatedMeal): Block {
 
 /** Draws from `top` on, and returns where the table ends on its last page. */
 export function drawMealTable(pen: Pen, ranked: RankedOutline, top: number) {
-  const [first, ...others] = ranked.meals.map((meal) => mealRow(pen, ranked, meal));
-  if (!first) return top;
   const header: Block = [
     ...row(pen, ...cellsOf(ranked.columns, TEXT.column)),
     { height: PADDING, draw: (y) => pen.rule(y + PADDING, COLOURS.accent, 1) },
   ];
-  const y = flow(pen, [[...introduction(pen, ranked), ...header, ...first]], top);
-  return flow(pen, others, y, header);
+  function drawTable(meals: RankedOutline["meals"], opening: () => Block, from: number) {
+    const [first, ...others] = meals.map((meal) => mealRow(pen, ranked, meal));
+    return first ? flow(pen, others, flow(pen, [[...opening(), ...header, ...first]], from), header) : from;
+  }
+  const { heading, note, meals } = ranked.highStarts;
+  const apart = () => [
+    space(4 * PADDING),
+    ...wideParagraph(pen, heading, TEXT.heading),
+    ...wideParagraph(pen, note, TEXT.soft),
+    space(PADDING),
+  ];
+  return drawTable(
+    meals,
+    apart,
+    drawTable(ranked.meals, () => introduction(pen, ranked), top),
+  );
 }

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { FOODS } from "../../food/table";
 import { MEDICINE_CLASSES } from "../../schema/headacheVocabulary";
 import { VERSION_1 } from "../../store/testing/version1";
 import { completeness, historyRows } from "../../text/findings";
@@ -7,6 +8,7 @@ import { DISCLAIMER } from "../../text/notices";
 import { diaryOf, foodsOf, HISTORY, morningOfDay, reportOn, sampleReport, SEEDED } from "../../therapy/testing/diaries";
 import { anyDiary, attack, free, freeDays, intake, numbers } from "../../therapy/testing/headaches";
 import { datesBetween } from "../../time/calendar";
+import { toPicked } from "../pickedChange";
 import { reportOutline } from "../outline";
 import { readPdf } from "./testing/readPdf";
 
@@ -108,6 +110,7 @@ test("every list, title and sentence of the outline's advice is printed", async 
 });
 
 describe("a crowded report", () => {
+  const lessOf = (food) => ({ kind: "limit", eat: [], leave: [food] });
   const days = datesBetween("2026-03-10", "2026-03-28");
   const everyDay = numbers(1, 365);
   const crowded = (entries, names, changes) =>
@@ -116,7 +119,7 @@ describe("a crowded report", () => {
         ...diaryOf(entries),
         migraineDays: everyDay.map((number) => ({ ...attack(number), aura: true, nausea: true, period: true })),
         intakes: MEDICINE_CLASSES.flatMap((kind, at) => everyDay.map((number) => intake(number, kind, names[at]))),
-        weeks: numbers(1, 12).map((number) => ({ number, change: { id: "a", sentence: names[number], foods: [] } })),
+        weeks: numbers(1, 12).map((number) => ({ number, change: toPicked(lessOf(FOODS[number])) })),
       },
       {
         nowMs: morningOfDay(365),

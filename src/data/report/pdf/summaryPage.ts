@@ -47,7 +47,7 @@ const changes = (pen: Pen, { heading, changes }: Outline["changes"]): Part => ({
   ),
 });
 
-function test(pen: Pen, { heading, period, ratings, glucose, comparison }: Outline["test"]): Part {
+function test(pen: Pen, { heading, period, ratings, highStarts, glucose, comparison }: Outline["test"]): Part {
   const xOf = (index: number) => RATING_XS[index]!;
   const cells = ratings.map(({ label, count }, index) => ({ text: `${label}: ${count}`, x: xOf(index) + SHAPE_WIDTH }));
   const tally = ratings.reduce(
@@ -55,7 +55,7 @@ function test(pen: Pen, { heading, period, ratings, glucose, comparison }: Outli
     row(pen, { text: period, width: xOf(0) }, ...cells),
   );
   const compared = comparison ? [paragraph(pen, `${comparison.finding} ${comparison.caveat}`)] : [];
-  return { name: heading, items: [tally, paragraph(pen, glucose), ...compared] };
+  return { name: heading, items: [tally, paragraph(pen, `${highStarts} ${glucose}`.trim()), ...compared] };
 }
 
 /** Exactly one page. What the doctor should follow up is never cut, and each other section can shrink to one line. */

@@ -1,62 +1,54 @@
-import { dishKey } from "../../food/foodName";
-import { identify } from "../../food/identify";
-import type { FoodContext } from "../../food/types";
-import type { Dish } from "../../schema/advice";
-import type { MealItem } from "../../schema/diary";
+import { group } from "d3-array";
+import { isNibble } from "../../food/families";
+import type { Food, FoodContext } from "../../food/types";
 import type { RatedMeal } from "../../schema/report";
-import { FOODS_IN_A_MEAL, MEALS_AS_EVIDENCE } from "../../schema/reportLimits";
-import type { DiaryEntry } from "../forming";
+import type { MealType } from "../../schema/vocabulary";
+import { countRatings } from "../evidence";
+import { isEvidence, type WithStart } from "../highStarts";
 import { fitModel, MEALS_LEARNT_FROM, type Prediction } from "./model";
-import { isNoMeal, plateOf, type Plate } from "./plate";
+import { plateOf, type Plate } from "./plate";
 
-/** A set of foods that the patient has eaten together. */
-export interface OwnDish {
-  key: string;
-  /** The meal that stands for it, with its portions. */
-  meal: DiaryEntry;
+const SIDE_FROM_KCAL = 50;
+
+/** A rated meal that advice may rest on. */
+export type MeasuredMeal = WithStart<RatedMeal> & { plate: Plate };
+
+/** A set of foods that the patient has eaten together, in the portions of its latest rated meal. */
+export interface Dish {
+  type: MealType;
   plate: Plate;
   prediction: Prediction;
   /** Latest first. */
-  rated: RatedMeal[];
+  rated: MeasuredMeal[];
 }
 
-const latestFirst = <M extends DiaryEntry>(meals: readonly M[]) =>
-  [...meals].sort((a, b) => (a.eatenAt < b.eatenAt ? 1 : -1));
-
-/** The lines that make a meal what it is: no medicine, and nothing as slight as water or a slice of lemon. */
-export const substanceOf = (items: readonly MealItem[], foods: FoodContext) =>
-  items.filter((item) => !identify(item, foods).medicine && !isNoMeal([item], foods));
-
-export const keyOf = (items: readonly MealItem[], foods: FoodContext) => dishKey({ items: substanceOf(items, foods) });
-
-/** A patient's model, and their dishes as it sees them. `meals` are all that were formed, rated or not. */
-export function learn(meals: readonly DiaryEntry[], rated: readonly RatedMeal[], foods: FoodContext) {
-  const learntFrom = latestFirst(rated).slice(0, MEALS_LEARNT_FROM);
-  const model = fitModel(learntFrom.map((meal) => ({ ...meal, plate: plateOf(meal.items, foods) })));
-
-  // The latest rated meal stands for a dish, so that its portions are ones that were measured.
-  const groups = new Map<string, Pick<OwnDish, "key" | "meal" | "rated">>();
-  function groupOf(meal: DiaryEntry) {
-    const key = keyOf(meal.items, foods);
-    if (!groups.has(key)) groups.set(key, { key, meal, rated: [] });
-    return groups.get(key)!;
-  }
-  for (const meal of learntFrom) groupOf(meal).rated.push(meal);
-  for (const meal of latestFirst(meals).slice(0, MEALS_LEARNT_FROM)) groupOf(meal);
-
-  const dishes = [...groups.values()].map((group): OwnDish => {
-    const plate = plateOf(group.meal.items, foods);
-    return { ...group, plate, prediction: model.predict(plate) };
+/** A patient's model, and her dishes as it sees them. */
+export function learn(rated: readonly WithStart<RatedMeal>[], foods: FoodContext) {
+  const meals = rated.filter(isEvidence).map((meal): MeasuredMeal => ({ ...meal, plate: plateOf(meal.items, foods) }));
+  const latest = meals.toSorted((a, b) => (a.eatenAt < b.eatenAt ? 1 : -1)).slice(0, MEALS_LEARNT_FROM);
+  const model = fitModel(latest);
+  const dishes = Array.from(group(latest, ({ plate }) => plate.dishKey).values(), (own): Dish => {
+    const { type, plate } = own[0]!;
+    return { type, plate, prediction: model.predict(plate), rated: own };
   });
-  return { model, dishes, foods, ratedCount: learntFrom.length };
+  return { model, meals, dishes, foods, ratedCount: rated.length };
 }
 
 export type Learnt = ReturnType<typeof learn>;
 
-export const toStored = ({ meal, prediction, rated }: OwnDish): Dish => ({
-  mealId: meal.id,
-  type: meal.type,
-  items: meal.items.slice(0, FOODS_IN_A_MEAL),
-  forecast: prediction.forecast,
-  ratedIds: rated.slice(0, MEALS_AS_EVIDENCE).map(({ id }) => id),
-});
+export const foodsIn = ({ plate }: { plate: Plate }): Food[] => plate.helpings.map(({ food }) => food);
+
+/** The patient will open the curves, so advice must not go against them, whatever the model makes of similar meals. */
+export const wasMostly = (rating: "green" | "red", { rated }: Pick<Dish, "rated">) =>
+  rated.length > 0 && 2 * countRatings(rated)[rating] >= rated.length;
+
+/** Cheese and crackers at seven are a snack, whatever they were logged as: nobody should be told to dine on them. */
+export function servedAs({ type, plate }: Dish): MealType {
+  const sides = plate.helpings.filter(({ kcal }) => kcal >= SIDE_FROM_KCAL);
+  return sides.length > 0 && sides.every(({ food }) => isNibble(food)) ? "snack" : type;
+}
+
+export const SLOTS = ["breakfast", "main", "snack"] as const;
+export type Slot = (typeof SLOTS)[number];
+
+export const slotOf = (type: MealType): Slot => (type === "lunch" || type === "dinner" ? "main" : type);

@@ -1,44 +1,64 @@
-import { dishKey, foodKey } from "../../food/foodName";
-import type { Tip } from "../../schema/report";
+import type { Food } from "../../food/types";
+import type { Change } from "./change";
+import { isSlight } from "./plate";
 
 // Marks belong to foods and meals rather than to one report, so that a new report does not bring a dismissed tip back.
-
-/** An id holds 100 UTF-16 units, and a character takes up to two. */
-const FOOD_CHARACTERS_IN_ID = 45;
-
-export const foodMarkId = (kind: string, food: string) =>
-  `${kind}:${[...food].slice(0, FOOD_CHARACTERS_IN_ID).join("")}`;
-
-export const tipMarkIds = ({ kind, foods }: Tip) =>
-  (kind === "pattern" ? ["breakfast"] : foods).map((food) => foodMarkId(kind, food));
-
-/** A few digits that stand for a text of any length, in an id or an address. */
-export const digestOf = (text: string) =>
-  String([...text].reduce((digest, character) => (Math.imul(digest, 31) + character.codePointAt(0)!) >>> 0, 0));
-
-export const dishMarkId = (kind: "meal" | "swap", items: readonly { name: string }[]) =>
-  `${kind}:${digestOf(dishKey({ items }))}`;
 
 export interface Marks {
   tried: boolean;
   dismissed: boolean;
 }
 
-/** The same for "prefer:tomato soups" and "prefer:tomato soup". */
-function subjectOf(id: string) {
-  const [kind, ...name] = id.split(":");
-  return `${kind}:${foodKey(name.join(":"))}`;
+export type StoredMarks = readonly (Marks & { id: string })[];
+
+/** A few digits that stand for a text of any length, in an id or an address. */
+export const digestOf = (text: string) =>
+  String([...text].reduce((digest, character) => (Math.imul(digest, 31) + character.codePointAt(0)!) >>> 0, 0));
+
+export const foodMarkId = (kind: string, { id }: Food) => `${kind}/${id}`;
+
+function isGarnish(food: Food) {
+  const share = food.servingG / 100;
+  return isSlight({ carbG: share * food.per100g.carbG, kcal: share * food.per100g.kcal }, [food]);
 }
 
-/** Looks up the marks of a piece of advice, which can be about several foods. */
-export function marksAmong(stored: readonly (Marks & { id: string })[]) {
+/** The same with or without a garnish. */
+export function mealMarkId(foods: readonly Food[]) {
+  const telling = foods.every(isGarnish) ? foods : foods.filter((food) => !isGarnish(food));
+  const ids = telling.map(({ id }) => id);
+  return `meal/${digestOf(ids.sort().join())}`;
+}
+
+/** Where the marks of a change are kept. A tip to prefer some foods shares one with the meal of just those foods. */
+export function markIdsOf({ kind, eat, leave }: Change) {
+  switch (kind) {
+    case "meal":
+    case "starter":
+      return [mealMarkId(eat)];
+    case "prefer":
+      return [...eat.map((food) => foodMarkId(kind, food)), mealMarkId(eat)];
+    case "limit":
+    case "portion":
+      return leave.map((food) => foodMarkId("limit", food));
+    case "swap":
+    case "idea":
+      return [foodMarkId(kind, leave[0]!)];
+    case "pattern":
+      return ["pattern:breakfast"];
+  }
+}
+
+/** Looks up the marks of a change. Of two marks with one id, the later in the list holds. */
+export function marksAmong(stored: StoredMarks) {
   const byId = new Map(stored.map((mark) => [mark.id, mark]));
-  const bySubject = new Map(stored.map((mark) => [subjectOf(mark.id), mark]));
-  return (markIds: readonly string[]): Marks => {
-    const own = markIds.map((id) => byId.get(id) ?? bySubject.get(subjectOf(id)));
+  return (change: Change): Marks => {
+    const own = markIdsOf(change).map((id) => byId.get(id));
+    const offersDismissedMeal = change.kind === "swap" && byId.get(mealMarkId(change.eat))?.dismissed;
     return {
-      tried: own.length > 0 && own.every((mark) => mark?.tried),
-      dismissed: own.some((mark) => mark?.dismissed),
+      tried: own.some((mark) => mark?.tried),
+      dismissed: offersDismissedMeal || own.some((mark) => mark?.dismissed),
     };
   };
 }
+
+export type IsDismissed = (change: Change) => boolean;

@@ -1,5 +1,4 @@
 import { errorFunction } from "simple-statistics";
-import type { Forecast } from "../../schema/advice";
 import { AMBER_FROM_MGDL_MIN, RED_FROM_MGDL_MIN } from "../rating";
 import { carbByFood, type Plate } from "./plate";
 
@@ -42,6 +41,15 @@ function dot(a: readonly number[], b: readonly number[]) {
 }
 
 const chanceBelow = (z: number) => (1 + errorFunction(z / Math.SQRT2)) / 2;
+
+/** In mg/dL·min. Eight rises in ten lie from `low` to `high`. */
+export interface Forecast {
+  typical: number;
+  low: number;
+  high: number;
+  chanceSmall: number;
+  chanceLarge: number;
+}
 
 /** What to expect the next time that a meal is eaten. */
 export interface Prediction {

@@ -1,14 +1,14 @@
-import { sum } from "simple-statistics";
-import type { Forecast } from "../../schema/advice";
-import type { Meal, MealItem } from "../../schema/diary";
+import { sum } from "d3-array";
+import type { Meal } from "../../schema/diary";
 import { countRatings } from "../evidence";
 import { MIN_EVALUABLE_MEALS } from "../phase";
-import { holdsAny, limitedFoods } from "./advice";
-import { asSuggested, bestSwapFirst, ideaFor, maySuggest, swapsFor, wasMostly } from "./choices";
-import { keyOf, type Learnt, type OwnDish } from "./dishes";
+import type { Change } from "./change";
+import type { Diet } from "./diet";
+import { wasMostly, type Learnt } from "./dishes";
+import type { Forecast } from "./model";
 import { isNoMeal, plateOf } from "./plate";
 import { LARGER_FROM_RATIO } from "./portions";
-import type { SafeAdvice } from "./safeToday";
+import { bestSwapFirst, ideaFor, swapsFor } from "./swaps";
 
 const PROBABLE_FROM_CHANCE = 0.6;
 const UNLIKELY_UP_TO_CHANCE = 0.25;
@@ -25,52 +25,43 @@ function verdictOf({ chanceSmall, chanceLarge }: Forecast): Verdict {
   return chanceSmall > chanceLarge ? "smallToMedium" : "mediumToLarge";
 }
 
-/** The patient's dishes that may be offered as a swap: none that their diet advises against, and none dismissed. */
-export function swapOptions(
-  { dishes, foods }: Learnt,
-  { tips, portions, swaps, ideas }: SafeAdvice,
-  isDismissed: (suggested: readonly MealItem[]) => boolean,
-) {
-  const limited = [...limitedFoods(tips), ...portions.map(({ food }) => food)];
-  const toChange = [...swaps.map(({ instead }) => instead), ...ideas.map(({ dish }) => dish)];
-  const keys = toChange.map(({ items }) => keyOf(items, foods));
-  return dishes
-    .filter((dish) => maySuggest(dish, foods) && !holdsAny(limited, dish) && !keys.includes(dish.key))
-    .filter((dish) => !isDismissed(asSuggested(dish.meal.items, foods)!));
-}
-
-/** What to expect of a meal that is being logged. Null if it is no meal. */
-export function outlookOf({ type, items }: Pick<Meal, "type" | "items">, learnt: Learnt, options: readonly OwnDish[]) {
+/** What to expect of a meal that is being logged, and a change that `diet` does not speak against. Null if it is no meal. */
+export function outlookOf({ type, items }: Pick<Meal, "type" | "items">, learnt: Learnt, diet: Diet) {
   const { model, dishes, foods, ratedCount } = learnt;
   if (isNoMeal(items, foods)) return null;
+  const plate = plateOf(items, foods);
+  // Alcohol can hold glucose down, and "a small rise" would read as approval.
+  if (plate.lines.some(({ parts }) => parts.some(({ food }) => food.traits.includes("alcohol")))) {
+    return { cannotTell: "alcohol" as const };
+  }
   if (ratedCount < MIN_EVALUABLE_MEALS) return { cannotTell: "fewMeals" as const };
 
-  const plate = plateOf(items, foods);
-  const key = keyOf(items, foods);
-  const rated = dishes.find((dish) => dish.key === key)?.rated ?? [];
+  const same = dishes.find((dish) => dish.plate.dishKey === plate.dishKey);
+  const rated = same?.rated ?? [];
   const unknown = plate.lines.filter(({ certainty }) => certainty === "unknown");
-  if (rated.length === 0 && sum(unknown.map((line) => line.netCarbG)) > UNKNOWN_UP_TO_SHARE * plate.netCarbG) {
+  if (!same && sum(unknown, (line) => line.netCarbG) > UNKNOWN_UP_TO_SHARE * plate.netCarbG) {
     return { cannotTell: "unknownFood" as const, names: unknown.map(({ item }) => item.name) };
   }
 
-  const prediction = model.predict(plate);
-  const noLarger = rated.filter((meal) => plateOf(meal.items, foods).netCarbG <= LARGER_FROM_RATIO * plate.netCarbG);
+  const dish = { type, plate, rated, prediction: model.predict(plate) };
+  const noLarger = rated.filter((meal) => meal.plate.netCarbG <= LARGER_FROM_RATIO * plate.netCarbG);
   const wasSteep = wasMostly("red", { rated: noLarger });
-  const expected = verdictOf(prediction.forecast);
+  const expected = verdictOf(dish.prediction.forecast);
   const looksSteep = expected === "large" || expected === "mediumToLarge";
-  // A reassuring headline must not stand above the patient's own steep curves.
-  const verdict = wasSteep && !looksSteep ? "open" : expected;
-  const isSteep = looksSteep || wasSteep;
-  const others = isSteep ? options.filter((dish) => dish.key !== key) : [];
-  const [best] = swapsFor({ meal: { type }, plate, prediction, rated }, others, learnt).sort(bestSwapFirst);
+
+  function bestChange() {
+    const swaps = swapsFor(dish, dishes.filter(diet.maySwapIn), learnt).sort(bestSwapFirst);
+    const changes: (Change | null)[] = [...swaps.map(({ change }) => change), ideaFor(dish, learnt)];
+    return changes.find((change) => change && !diet.marksOf(change).dismissed) ?? null;
+  }
   return {
     cannotTell: null,
-    forecast: prediction.forecast,
-    verdict,
+    forecast: dish.prediction.forecast,
+    // A reassuring headline must not stand above the patient's own steep curves.
+    verdict: wasSteep && !looksSteep ? "open" : expected,
     counts: countRatings(rated),
     earlier: rated.slice(0, CURVES_SHOWN),
-    swap: best ? asSuggested(best.option.meal.items, foods) : null,
-    idea: isSteep && !best ? ideaFor(plate, learnt) : null,
+    change: looksSteep || wasSteep ? bestChange() : null,
   };
 }
 

@@ -1,23 +1,23 @@
-import { foodKey } from "../../food/foodName";
-import { refusalOf } from "../../food/safety";
-import type { FoodContext } from "../../food/types";
-import type { Slot } from "./choices";
+import { foodById } from "../../food/table";
+import type { Change } from "./change";
+import type { Slot } from "./dishes";
+import type { IsDismissed } from "./marks";
 
 /** Everyday meals with little starch or sugar, or with slow starch. The later ones suit more diets and allergies. */
 const STARTERS: Record<Slot, string[][]> = {
   breakfast: [
-    ["scrambled eggs", "tomato", "rye bread"],
-    ["Greek yoghurt", "raspberries", "walnuts"],
+    ["scrambled-eggs", "tomato", "rye-bread"],
+    ["greek-yoghurt", "raspberries", "walnuts"],
     ["tofu", "spinach", "avocado"],
-    ["black beans", "avocado", "tomato"],
+    ["black-beans", "avocado", "tomato"],
     ["avocado", "mushrooms", "tomato"],
   ],
   main: [
-    ["salmon", "broccoli", "green beans"],
-    ["chicken breast", "chickpeas", "courgette"],
-    ["lentils", "spinach", "olive oil"],
+    ["salmon", "broccoli", "green-beans"],
+    ["chicken-breast", "chickpeas", "courgette"],
+    ["lentils", "spinach", "olive-oil"],
     ["tofu", "broccoli", "edamame"],
-    ["chickpeas", "cauliflower", "olive oil"],
+    ["chickpeas", "cauliflower", "olive-oil"],
     ["quinoa", "broccoli", "avocado"],
   ],
   snack: [],
@@ -27,8 +27,17 @@ const STARTERS: Record<Slot, string[][]> = {
 const NEEDED: Record<Slot, number> = { breakfast: 1, main: 2, snack: 0 };
 
 /** General suggestions that fill a day for which the patient's own gentle meals are too few. */
-export function startersFor(slot: Slot, ownCount: number, limited: readonly string[], foods: FoodContext) {
-  const isFine = (name: string) => refusalOf(name, foods) === null && !limited.map(foodKey).includes(foodKey(name));
-  if (ownCount >= NEEDED[slot]) return [];
-  return STARTERS[slot].filter((names) => names.every(isFine)).slice(0, NEEDED[slot] - ownCount);
+export function startersFor(
+  slot: Slot,
+  ownCount: number,
+  suits: (change: Change) => boolean,
+  isDismissed: IsDismissed,
+) {
+  const chosen: Change[] = [];
+  for (const ids of STARTERS[slot]) {
+    const change: Change = { kind: "starter", eat: ids.map((id) => foodById(id)!), leave: [] };
+    const count = ownCount + chosen.filter((one) => !isDismissed(one)).length;
+    if (count < NEEDED[slot] && suits(change)) chosen.push(change);
+  }
+  return chosen;
 }

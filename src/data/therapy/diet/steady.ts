@@ -1,51 +1,54 @@
+import { sum } from "d3-array";
 import type { FoodContext } from "../../food/types";
-import type { Dish } from "../../schema/advice";
-import { maySuggest, servedAs, slotOf, SLOTS, suggestedKcal, wasMostly } from "./choices";
-import { toStored, type OwnDish } from "./dishes";
+import { isSafe, type Change } from "./change";
+import { foodsIn, servedAs, wasMostly, type Dish } from "./dishes";
+import type { IsDismissed } from "./marks";
 
 const STEADY_UP_TO_CHANCE_LARGE = 0.1;
 const GENTLEST_UP_TO_CHANCE_LARGE = 0.2;
+/** Less than this is a bite, and always gentle. Telling the patient to live on such would be telling her to starve. */
+const MEAL_FROM_KCAL = 200;
 /** Two eggs, or a bowl of soup. */
 const LIGHT_FROM_KCAL = 100;
 const MEALS_IN_A_SLOT = 4;
 
-const chanceLarge = (dish: OwnDish) => dish.prediction.forecast.chanceLarge;
-const isMeasured = (dish: OwnDish) => dish.rated.length > 0;
-const isKnown = ({ plate }: OwnDish) => plate.lines.every(({ certainty }) => certainty === "known");
-const isRecognised = ({ plate }: OwnDish) => plate.lines.some(({ parts }) => parts.length > 0);
+const chanceLarge = (dish: Dish) => dish.prediction.forecast.chanceLarge;
+const kcalOf = ({ plate }: Dish) => sum(plate.helpings, ({ kcal }) => kcal);
 
-export const isSteady = (dish: OwnDish) => chanceLarge(dish) <= STEADY_UP_TO_CHANCE_LARGE;
+export const isSteady = (dish: Dish) => chanceLarge(dish) <= STEADY_UP_TO_CHANCE_LARGE;
 
-/** Seen to be gentle, then measured, then only forecast. */
-const standingOf = (dish: OwnDish) => Number(wasMostly("green", dish)) + Number(isMeasured(dish));
-const bestFirst = (a: OwnDish, b: OwnDish) => standingOf(b) - standingOf(a) || a.prediction.mean - b.prediction.mean;
+export const isFilling = (dish: Dish) => kcalOf(dish) >= MEAL_FROM_KCAL;
 
-function chooseInSlot(dishes: OwnDish[], foods: FoodContext) {
-  const filling = dishes.filter((dish) => maySuggest(dish, foods));
-  const steady = filling
-    .filter((dish) => isSteady(dish) && (isMeasured(dish) || isKnown(dish)))
-    .slice(0, MEALS_IN_A_SLOT);
-  const room = MEALS_IN_A_SLOT - steady.filter(isMeasured).length;
-  const light = dishes
-    .filter((dish) => !filling.includes(dish) && isSteady(dish) && wasMostly("green", dish))
-    .filter((dish) => isRecognised(dish) && suggestedKcal(dish, foods) >= LIGHT_FROM_KCAL)
-    .slice(0, room);
-  const gentlest = filling
-    .filter((dish) => isMeasured(dish) && chanceLarge(dish) <= GENTLEST_UP_TO_CHANCE_LARGE)
-    .slice(0, [...steady, ...light].some(isMeasured) ? 0 : 1);
-  return { steady, light, gentlest };
+export const toEat = (dish: Dish): Change => ({ kind: "meal", eat: foodsIn(dish), leave: [], type: servedAs(dish) });
+
+/** A meal with anything unknown or guessed in it is suggested to nobody. */
+export const isSuggestible = (dish: Dish, foods: FoodContext) =>
+  dish.plate.isKnown && !wasMostly("red", dish) && kcalOf(dish) >= LIGHT_FROM_KCAL && isSafe(toEat(dish), foods);
+
+const bestFirst = (a: Dish, b: Dish) =>
+  Number(wasMostly("green", b)) - Number(wasMostly("green", a)) || a.prediction.mean - b.prediction.mean;
+
+export interface MealToRepeat {
+  change: Change;
+  dish: Dish;
+  /** "light" has too little energy to be a whole meal. "gentlest" stands in for a time of day with no steady meal. */
+  standing: "steady" | "light" | "gentlest";
 }
 
-/** The meals to repeat at each time of day. Where few are steady, lighter ones and the gentlest of the rest stand in. */
-export function chooseSteady(dishes: readonly OwnDish[], foods: FoodContext) {
-  const ranked = [...dishes].sort(bestFirst);
-  const chosen = SLOTS.map((slot) =>
-    chooseInSlot(
-      ranked.filter((dish) => slotOf(servedAs(dish)) === slot),
-      foods,
-    ),
-  );
-  const stored = (kind: keyof (typeof chosen)[number]): Dish[] =>
-    chosen.flatMap((inSlot) => inSlot[kind]).map((dish) => ({ ...toStored(dish), type: servedAs(dish) }));
-  return { steady: stored("steady"), light: stored("light"), gentlest: stored("gentlest") };
+function standingOf(dish: Dish): MealToRepeat["standing"] | null {
+  if (!isFilling(dish)) return isSteady(dish) && wasMostly("green", dish) ? "light" : null;
+  return isSteady(dish) ? "steady" : chanceLarge(dish) <= GENTLEST_UP_TO_CHANCE_LARGE ? "gentlest" : null;
+}
+
+/** The best of one time of day's suggestible dishes. One that was dismissed is kept, and takes no other's place. */
+export function mealsToRepeat(dishes: readonly Dish[], isDismissed: IsDismissed) {
+  const ranked = dishes.toSorted(bestFirst);
+  const chosen: MealToRepeat[] = [];
+  for (const standing of ["steady", "light", "gentlest"] as const) {
+    for (const dish of ranked.filter((one) => standingOf(one) === standing)) {
+      const count = chosen.filter(({ change }) => !isDismissed(change)).length;
+      if (count < (standing === "gentlest" ? 1 : MEALS_IN_A_SLOT)) chosen.push({ change: toEat(dish), dish, standing });
+    }
+  }
+  return chosen;
 }

@@ -1,98 +1,65 @@
-import { foodKey, plainName } from "../../food/foodName";
-import { identify } from "../../food/identify";
-import { refusalOf } from "../../food/safety";
-import type { FoodContext } from "../../food/types";
-import type { MixedFoods, RatedMeal, Tip } from "../../schema/report";
-import { countRatings, MEALS_FOR_A_TIP, MEALS_FOR_CONSISTENCY, supportOf } from "../evidence";
-import { isCulprit } from "./blame";
-import { isNoMeal } from "./plate";
+import { group, mean } from "d3-array";
+import { isCondiment } from "../../food/families";
+import { mayCutDown, maySuggest } from "../../food/safety";
+import type { Food } from "../../food/types";
+import type { Rating } from "../../schema/vocabulary";
+import { countRatings, MEALS_FOR_A_TIP, MEALS_FOR_CONSISTENCY } from "../evidence";
+import { foodsIn, type Learnt, type MeasuredMeal } from "./dishes";
+import { culpritsOf } from "./plate";
 
-const evidenceOf = (meals: readonly RatedMeal[]) => ({
-  mealIds: meals.map((meal) => meal.id),
-  counts: countRatings(meals),
-});
+const BACKED_FROM_CHANCE_SMALL = 0.7;
 
-export function mealsWithIds(ids: readonly string[], meals: readonly RatedMeal[]) {
-  const wanted = new Set(ids);
-  return meals.filter(({ id }) => wanted.has(id));
+export interface Tip {
+  /** "pattern" is the breakfast pattern, and names no foods. "mixed" went both ways. */
+  kind: "prefer" | "limit" | "pattern" | "mixed";
+  foods: Food[];
+  /** Every meal that the tip is about, whether it supports the tip or not. */
+  meals: MeasuredMeal[];
+  counts: Record<Rating, number>;
 }
 
-function toTip(kind: Tip["kind"], evidence: MixedFoods): Omit<Tip, "id"> {
-  const { green, red } = evidence.counts;
-  const total = evidence.mealIds.length;
-  const clearMajority = kind === "prefer" ? red === 0 && 3 * green >= 2 * total : 2 * red >= total && red > green;
-  const consistent = clearMajority && supportOf({ kind, counts: evidence.counts }) >= MEALS_FOR_CONSISTENCY;
-  return { kind, ...evidence, strength: consistent ? "consistent" : "hint" };
+/** How many of a tip's meals speak for it. */
+export const supportOf = ({ kind, counts }: Tip) => (kind === "prefer" ? counts.green : counts.red);
+
+export function isHint(tip: Tip) {
+  const [{ green, red }, total] = [tip.counts, tip.meals.length];
+  const isClear = tip.kind === "prefer" ? red === 0 && 3 * green >= 2 * total : 2 * red >= total && red > green;
+  return !isClear || supportOf(tip) < MEALS_FOR_CONSISTENCY;
 }
 
-/** Foods that were eaten in exactly the same meals form one group: the data cannot tell them apart. */
-function groupFoods(meals: readonly RatedMeal[]): MixedFoods[] {
-  const byFood = new Map<string, { name: string; meals: Set<RatedMeal> }>();
-  for (const meal of meals) {
-    for (const { name } of meal.items) {
-      const food = byFood.get(foodKey(name)) ?? { name: plainName(name), meals: new Set() };
-      food.meals.add(meal);
-      byFood.set(foodKey(name), food);
-    }
+/** Whether the model expects the small rises of a food's meals again. */
+export function isBacked({ meals }: Tip, { dishes }: Learnt) {
+  const dishOf = ({ plate }: MeasuredMeal) => dishes.find((dish) => dish.plate.dishKey === plate.dishKey);
+  return (mean(meals, (meal) => dishOf(meal)?.prediction.forecast.chanceSmall) ?? 0) >= BACKED_FROM_CHANCE_SMALL;
+}
+
+function verdictOn(food: Food, meals: readonly MeasuredMeal[], { foods }: Learnt) {
+  const { green, red } = countRatings(meals);
+  if (red < MEALS_FOR_A_TIP) {
+    return green >= MEALS_FOR_A_TIP && !isCondiment(food) && maySuggest(food, foods) ? "prefer" : null;
   }
-  const groups = new Map<string, MixedFoods>();
-  for (const food of byFood.values()) {
-    const evidence = evidenceOf([...food.meals]);
-    const key = JSON.stringify(evidence.mealIds);
-    groups.set(key, { ...evidence, foods: [...(groups.get(key)?.foods ?? []), food.name] });
-  }
-  return [...groups.values()];
+  if (!mayCutDown(food, foods)) return null;
+  const blamed = meals.filter(({ rating, plate }) => rating === "red" && culpritsOf(plate).includes(food));
+  if (green >= MEALS_FOR_A_TIP) return blamed.length > 0 ? "mixed" : null;
+  return blamed.length >= MEALS_FOR_A_TIP ? "limit" : null;
 }
 
-function keepingFoods<T extends MixedFoods>(group: T, mayName: (food: string) => boolean) {
-  const foods = group.foods.filter(mayName);
-  return foods.length > 0 ? [{ ...group, foods }] : [];
-}
-
-/** A portion such as "50 mg" can be all that shows a name to be a medicine. */
-function mayPrefer(food: string, meals: readonly RatedMeal[], foods: FoodContext) {
-  const lines = meals.flatMap((meal) => meal.items).filter(({ name }) => foodKey(name) === foodKey(food));
-  return [null, ...lines.map((line) => line.portion)].every((portion) => refusalOf(food, foods, portion) === null);
-}
-
-/** Takes out the foods that a tip must not name, and the tips that are then empty. */
-export const restrictTips = <T extends Omit<Tip, "id">>(
-  tips: readonly T[],
-  meals: readonly RatedMeal[],
-  foods: FoodContext,
-) =>
-  tips.flatMap((tip) => {
-    if (tip.kind === "pattern") return [tip];
-    const own = mealsWithIds(tip.mealIds, meals);
-    if (tip.kind === "prefer") return keepingFoods(tip, (food) => mayPrefer(food, own, foods));
-    const red = own.filter(({ rating }) => rating === "red");
-    return keepingFoods(tip, (food) => red.filter((meal) => isCulprit(food, meal, foods)).length >= MEALS_FOR_A_TIP);
+/** The best supported first. Foods that were eaten in exactly the same meals share one: the data cannot tell them apart. */
+export function deriveTips(learnt: Learnt): Tip[] {
+  const eaten = learnt.meals.flatMap((meal) => foodsIn(meal).map((food) => ({ food, meal })));
+  const verdicts = [...group(eaten, ({ food }) => food)].flatMap(([food, own]) => {
+    const meals = own.map(({ meal }) => meal);
+    const kind = verdictOn(food, meals, learnt);
+    return kind ? [{ kind, food, meals } as const] : [];
+  });
+  const together = group(verdicts, ({ kind, meals }) => `${kind} ${meals.map(({ id }) => id).join()}`);
+  const tips = Array.from(together.values(), (same): Tip => {
+    const { kind, meals } = same[0]!;
+    return { kind, foods: same.map(({ food }) => food), meals, counts: countRatings(meals) };
   });
 
-/** That a tablet or a black coffee went with all sorts of meals is no finding. */
-export const restrictMixed = (mixed: readonly MixedFoods[], foods: FoodContext) =>
-  mixed.flatMap((group) =>
-    keepingFoods(group, (name) => {
-      const item = { name, portion: null };
-      return !identify(item, foods).medicine && !isNoMeal([item], foods);
-    }),
-  );
-
-export function deriveTips(meals: readonly RatedMeal[], foods: FoodContext) {
-  const candidates: Omit<Tip, "id">[] = [];
-  const mixed: MixedFoods[] = [];
-  for (const group of groupFoods(meals)) {
-    const gentle = group.counts.green >= MEALS_FOR_A_TIP;
-    const steep = group.counts.red >= MEALS_FOR_A_TIP;
-    if (gentle && steep) mixed.push(group);
-    else if (gentle || steep) candidates.push(toTip(gentle ? "prefer" : "limit", group));
-  }
-
-  const breakfasts = evidenceOf(meals.filter((meal) => meal.type === "breakfast"));
-  if (breakfasts.counts.red >= MEALS_FOR_A_TIP) candidates.push(toTip("pattern", { ...breakfasts, foods: [] }));
-
-  const tips: Tip[] = restrictTips(candidates, meals, foods)
-    .sort((a, b) => Number(a.strength === "hint") - Number(b.strength === "hint") || supportOf(b) - supportOf(a))
-    .map((tip, index) => ({ id: String(index + 1), ...tip }));
-  return { tips, mixed: restrictMixed(mixed, foods) };
+  const breakfasts = learnt.meals.filter(({ type }) => type === "breakfast");
+  const counts = countRatings(breakfasts);
+  if (counts.red >= MEALS_FOR_A_TIP) tips.push({ kind: "pattern", foods: [], meals: breakfasts, counts });
+  return tips.sort((a, b) => Number(isHint(a)) - Number(isHint(b)) || supportOf(b) - supportOf(a));
 }

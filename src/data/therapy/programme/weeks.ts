@@ -55,8 +55,9 @@ export function weekStep({ start, today, testStart, weeks }: Standing): WeekStep
 /** Each change with the weeks in which it was picked, in the order of their first weeks. */
 export function changesTried(weeks: readonly Week[]) {
   const picked = weeks.filter(({ change }) => change).sort((a, b) => a.number - b.number);
-  const bySentence = group(picked, ({ change }) => change!.sentence);
-  return Array.from(bySentence.values(), (own) => ({ change: own.at(-1)!.change!, weeks: own }));
+  // Up to 0.2.0, two swaps for one meal shared an id.
+  const byChange = group(picked, ({ change }) => [change!.id, ...(change!.advice ? [] : change!.foods)].join());
+  return Array.from(byChange.values(), (own) => ({ change: own.at(-1)!.change!, weeks: own }));
 }
 
 /** The changes to offer in a week: those not picked yet come first, and each week begins at another one. */

@@ -7,9 +7,11 @@ import type { GlucoseSummary, ReportDiary, TestFigures } from "../../schema/repo
 import type { SourcedSample } from "../../schema/vocabulary";
 import { addDays, toInstant } from "../../time/calendar";
 import { dateOfMeal } from "../../time/places";
-import { deriveDiet } from "../diet/advice";
+import { learn } from "../diet/dishes";
+import { deriveTips, isHint } from "../diet/tips";
 import { countRatings } from "../evidence";
 import { quantile } from "../glucoseSummary";
+import { withStarts } from "../highStarts";
 import { countDays, lastDays, type Span } from "../headache/days";
 import { baselineOf, PERIOD_DAYS, summarise } from "../headache/progress";
 import { TEST_DAYS } from "../phase";
@@ -64,7 +66,6 @@ const FINDINGS = [
   "glucose",
   "tips",
   "mixed",
-  "advice",
 ] as const satisfies (keyof Report)[];
 
 /** The part of a report that comes from its test's meals and readings. */
@@ -72,6 +73,23 @@ type Findings = Pick<Report, (typeof FINDINGS)[number]>;
 
 export const findingsIn = (report: Report) =>
   Object.fromEntries(FINDINGS.filter((key) => key in report).map((key) => [key, report[key]])) as Findings;
+
+function recordOfTips(rated: readonly RatedMeal[], context: FoodContext) {
+  const record: Pick<Report, "tips" | "mixed"> = { tips: [], mixed: [] };
+  for (const tip of deriveTips(learn(withStarts(rated), context))) {
+    const { kind, foods, meals, counts } = tip;
+    const evidence = {
+      foodIds: foods.map(({ id }) => id),
+      foods: foods.map(({ name }) => name),
+      mealIds: meals.map(({ id }) => id),
+      counts,
+    };
+    const strength = isHint(tip) ? "hint" : "consistent";
+    if (kind === "mixed") record.mixed.push(evidence);
+    else record.tips.push({ ...evidence, id: String(record.tips.length + 1), kind, strength });
+  }
+  return record;
+}
 
 export function testFindings({ zone, foods, meals, samples, ...copied }: TestInput): Findings {
   const rated = rankMeals(meals);
@@ -83,7 +101,7 @@ export function testFindings({ zone, foods, meals, samples, ...copied }: TestInp
     meals: rated,
     leftOut: countObstacles(meals),
     readingCounts: { manual: manualCount, import: samples.length - manualCount },
-    ...deriveDiet(meals, rated, foods),
+    ...recordOfTips(rated, foods),
   };
 }
 

@@ -20,8 +20,8 @@ export const HISTORY = { ...SAMPLE_ANSWERS, allergies: [], completedAt: "2026-03
 
 /** What is personal about foods for a patient with these answers. */
 export function foodsOf(answers = {}) {
-  const { dietType, allergies, preventiveMeds } = { ...HISTORY, ...answers };
-  return { dietType, allergies, medicines: preventiveMeds, corrections: [] };
+  const { dietType, allergies, preventiveMeds, corrections = [] } = { ...HISTORY, ...answers };
+  return { dietType, allergies, medicines: preventiveMeds, corrections };
 }
 
 /** Every property test draws the same cases on every run. */
@@ -31,7 +31,7 @@ export const mealAt = (atMs, foods = ["toast"], type = "lunch") => ({
   id: `meal-${atMs}`,
   eatenAt: toInstant(atMs),
   type,
-  items: foods.map((name) => ({ name, portion: null })),
+  items: foods.map((food) => (typeof food === "string" ? { name: food, portion: null } : food)),
 });
 
 /** Readings from pairs of minutes after `atMs` and mg/dL. */
@@ -40,13 +40,14 @@ export const samplesAfter = (atMs, points) =>
 
 const RISE_MGDL = { green: 10, amber: 30, red: 60 };
 
-/** One meal every three hours, each given as its rating, its foods and perhaps its type. */
+/** One meal every three hours, each given as its rating, its foods, and perhaps its type and its baseline. */
 export function diaryOf(entries) {
   const timeOf = (index) => instantOfWallClock(`${START}T06:00`, ZONE) + index * 180 * MINUTE_MS;
-  const curveOf = (rating) => [0, 30, 60, 90, 120].map((minute) => [minute, minute ? 90 + RISE_MGDL[rating] : 90]);
+  const curveOf = ([rating, , , baselineMgdl = 90]) =>
+    [0, 30, 60, 90, 120].map((minute) => [minute, baselineMgdl + (minute ? RISE_MGDL[rating] : 0)]);
   return {
     meals: entries.map(([, foods, type], index) => mealAt(timeOf(index), foods, type)),
-    samples: entries.flatMap(([rating], index) => samplesAfter(timeOf(index), curveOf(rating))),
+    samples: entries.flatMap((entry, index) => samplesAfter(timeOf(index), curveOf(entry))),
   };
 }
 

@@ -1,6 +1,6 @@
-import type { Forecast } from "../../../data/schema/advice";
 import { RATINGS } from "../../../data/schema/vocabulary";
 import { rangeText } from "../../../data/text/forecast";
+import type { Forecast } from "../../../data/therapy/diet/model";
 import { AMBER_FROM_MGDL_MIN } from "../../../data/therapy/rating";
 import { percent } from "../ui/percent";
 import "./curves.css";

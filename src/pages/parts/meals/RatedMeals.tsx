@@ -1,5 +1,4 @@
 import type { RankedOutline } from "../../../data/report/rankedMeals";
-import type { RatedMeal } from "../../../data/schema/report";
 import { formatTimeOfDay } from "../../../data/text/dates";
 import { iaucText } from "../../../data/text/findings";
 import { Paged } from "../ui/Group";
@@ -7,7 +6,7 @@ import { MealThumbnail } from "./MealPhoto";
 import { MealResult } from "./Rating";
 
 /** Some of a report's meals, each with its rank among all of them, on the scale that they all share. */
-export function RatedMeals({ ranked, meals }: { ranked: RankedOutline; meals: readonly RatedMeal[] }) {
+export function RatedMeals({ ranked, meals }: { ranked: RankedOutline; meals: RankedOutline["meals"] }) {
   return (
     <Paged items={meals}>
       {(meal) => {
@@ -15,7 +14,7 @@ export function RatedMeals({ ranked, meals }: { ranked: RankedOutline; meals: re
         return (
           <article key={meal.id} className="rated-meal">
             <span className="rank">
-              <span className="visually-hidden">Rank </span>
+              {rank && <span className="visually-hidden">Rank </span>}
               {rank}
             </span>
             <div className="row-text">

@@ -2,7 +2,8 @@ import { fitCurve, peakOf, type CurveScale } from "../../../data/report/curveSca
 import type { RatedMeal } from "../../../data/schema/report";
 import { formatGlucose, formatGlucoseWithUnit, type Unit } from "../../../data/schema/units";
 import type { Rating } from "../../../data/schema/vocabulary";
-import { RATING_LABELS } from "../../../data/text/meals";
+import { ratingText } from "../../../data/text/meals";
+import type { WithStart } from "../../../data/therapy/highStarts";
 import "./rating.css";
 import { SHAPES } from "./shapes";
 
@@ -12,10 +13,10 @@ export const RatingShape = ({ rating }: { rating: Rating }) => (
   </svg>
 );
 
-export const RatingLabel = ({ rating }: { rating: Rating }) => (
+export const RatingLabel = ({ rating, startedHigh = false }: { rating: Rating; startedHigh?: boolean }) => (
   <span className={`rating ${rating}`}>
     <RatingShape rating={rating} />
-    {RATING_LABELS[rating]}
+    {ratingText(rating, startedHigh)}
   </span>
 );
 
@@ -23,7 +24,7 @@ const WIDTH = 96;
 const HEIGHT = 44;
 
 interface Props {
-  meal: Pick<RatedMeal, "curve" | "baselineMgdl" | "rating">;
+  meal: WithStart<Pick<RatedMeal, "curve" | "baselineMgdl" | "rating">>;
   scale: CurveScale;
   unit: Unit;
 }
@@ -56,7 +57,7 @@ export function MealResult({ detail, ...props }: Props & { detail: string }) {
   return (
     <span className="result">
       <span className="row-text">
-        <RatingLabel rating={props.meal.rating} />
+        <RatingLabel rating={props.meal.rating} startedHigh={props.meal.startedHigh} />
         <span className="detail">{detail}</span>
       </span>
       <MealCurve {...props} />
