@@ -30,6 +30,19 @@ test("in a file without a header, the patient sees the first rows and picks the 
   ]);
 });
 
+test("a home-made log is asked about its second section and its later readings", async ({ phone }) => {
+  const log = ["Date,Time,Glucose (mg/dL),After 1h", `${day(2)},08:00,90,140`, ",12:30,95,120"];
+  await phone.pickFile([...log, "", "Tom", `${day(2)},08:05,101,180`].join("\n"));
+  await phone.tap(/^Date, Time, Glucose/);
+  await expect(phone.text("When did you measure?")).toBeVisible();
+  await phone.tap(/^That much later 90 at 08:00 · 140 at 09:00 · 95 at 12:30/);
+  await phone.closeSheet("Import 4 readings");
+  expect((await phone.exportedData()).readings.at(-1)).toMatchObject({
+    takenAt: `${day(2)}T12:30:00.000Z`,
+    valueMgdl: 120,
+  });
+});
+
 test("a workbook whose sheet passes 512 kB is read under the content security policy", async ({ phone }) => {
   const rows = sensorSeries(Date.parse(day(1)), 14 * 1440, 1).map(({ atMs, valueMgdl }) => [new Date(atMs), valueMgdl]);
   await phone.pickFile(Buffer.from(writeWorkbook({ Sensor: [["Time", "Sensor Reading(mg/dL)"], ...rows] })));
@@ -89,6 +102,7 @@ test("an undone import takes its unit with it", async ({ phone }) => {
   await phone.closeSheet("Close");
   await phone.tap("Undo the import of 2 Mar 2027");
   await phone.answer("Undo import");
+  await expect(phone.text("1 reading removed")).toBeVisible();
   await phone.tap("Add reading");
   await expect(phone.page.getByRole("radio", { name: "mg/dL" })).toBeChecked();
 });

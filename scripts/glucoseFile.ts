@@ -2,7 +2,7 @@
 import { openAsBlob, statSync } from "node:fs";
 import { DATE_ORDERS } from "../src/data/import/dates";
 import { glucoseFileReader } from "../src/data/import/glucoseFile";
-import type { ColumnQuestion, Question } from "../src/data/import/result";
+import { DELAY_USES, type ColumnQuestion, type Question } from "../src/data/import/result";
 import { UNITS } from "../src/data/schema/units";
 
 /** The answers to the questions that the app would ask. */
@@ -13,10 +13,11 @@ export const ANSWER_OPTIONS = {
   unit: { type: "string" },
   "date-order": { type: "string" },
   clock: { type: "string" },
+  delays: { type: "string" },
 } as const;
 
 export const ANSWER_USAGE = `[--source NAME] [--glucose-column N] [--time-column N[+N]]
-         [--unit mgdl|mmol] [--date-order dmy|mdy|ymd] [--clock local|utc]`;
+         [--unit mgdl|mmol] [--date-order dmy|mdy|ymd] [--clock local|utc] [--delays add|ignore]`;
 
 type Answers = Partial<Record<keyof typeof ANSWER_OPTIONS, string>>;
 
@@ -46,6 +47,8 @@ function howToAnswer(question: Question) {
       return `Add one of:${listed("--glucose-column", question).join("")}`;
     case "askTimeColumn":
       return `Add one of:${listed("--time-column", question).join("")}`;
+    case "askDelays":
+      return "Add --delays add or ignore.";
     case "askUnit":
       return "Add --unit mgdl or mmol.";
     case "askDateOrder":
@@ -71,6 +74,7 @@ export async function readGlucoseFile(path: string, zone: string, answers: Answe
     unit: oneOf("--unit", answers.unit, UNITS),
     dateOrder: oneOf("--date-order", answers["date-order"], DATE_ORDERS),
     clock: oneOf("--clock", answers.clock, ["local", "utc"]),
+    delays: oneOf("--delays", answers.delays, DELAY_USES),
   };
   const file = await glucoseFileReader(await openAsBlob(existingFile(path)))(options);
   if (file.status === "refused") throw new Error(file.message);

@@ -57,12 +57,16 @@ function yearLastOrders(rows: DatedRow[], open: DatedRow[]): DateOrder[] {
   return [order];
 }
 
-/** 26-03-13 alone is a day of 2026 or of 2013. Dotted dates are day first, unless the other reading is more recent. */
+/**
+ * 26-03-13 alone is a day of 2026 or of 2013. 13/03/26 is no day of 2013, as that reading is ten years older than the
+ * other. Dotted dates are day first, unless the other reading is more recent.
+ */
 function mayStartWithShortYear(rows: DatedRow[], yearLast: DateOrder[]) {
   const yearFirst = readAs(rows, "ymd");
   if (yearFirst.some(Number.isNaN)) return false;
   if (yearLast.some((order) => rows.every(({ date }) => date[order] === date.ymd))) return false;
   if (rows.every(({ date }) => date.isDotted && date.dmy > date.ymd)) return false;
+  if (yearLast.some((order) => rows.every(({ date }) => date[order] - date.ymd >= 10 * YEAR_MS))) return false;
   return yearLast.every((order) => spanMs(yearFirst) <= spanMs(readAs(rows, order)) + YEAR_MS / 2);
 }
 

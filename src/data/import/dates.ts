@@ -11,7 +11,7 @@ export interface WrittenDate extends Record<DateOrder, number> {
 const MONTH_LOCALES = "en en-GB de de-AT fr es it nl pt sv da nb fi pl cs hu ro tr el ru uk".split(" ");
 let monthsByName: Map<string, number> | undefined;
 
-function monthNamed(word: string) {
+export function monthNamed(word: string) {
   monthsByName ??= new Map(
     MONTH_LOCALES.flatMap((locale) =>
       (["long", "short"] as const).flatMap((month) => {

@@ -1,13 +1,14 @@
 import type { Unit } from "../schema/units";
+import { MINUTE_MS } from "../time/calendar";
 import { remember } from "../time/remember";
 import { looksLikeHeader } from "./frame";
 import { refuseTooManySources } from "./limits";
-import { quote, Refusal } from "./refusal";
+import { quote } from "./refusal";
 import type { OnProgress, SkippedRow } from "./result";
 import { cellAt, looksLikeRow, type Row } from "./rows";
 import type { Table } from "./table";
-import type { Timestamp } from "./timestamps";
-import { parseValue, unitIn } from "./values";
+import { isClock, type Timestamp } from "./timestamps";
+import { parseValue } from "./values";
 import type { RowZone } from "./zoneColumn";
 
 /** A row that is meant as a reading, before its date order, zone and unit are applied. */
@@ -22,69 +23,74 @@ export interface Entry extends Timestamp {
   unit: Unit | undefined;
 }
 
-export const unreadableTime = (text: string) =>
-  text.trim() ? `${quote(text)} is not a date and time.` : "The date and time are missing.";
-
-const namesOf = (cells: string[]) => cells.join("").replace(/[\s"]/g, "").toLowerCase();
+export function unreadableTime(text: string) {
+  if (!text.trim()) return "The date and time are missing.";
+  return isClock(text.trim()) ? `${quote(text)} has no date.` : `${quote(text)} is not a date and time.`;
+}
 
 const ROWS_PER_PROGRESS = 5000;
 
 export interface Series {
   entries: Entry[];
   skipped: SkippedRow[];
+  /** The rows that gave these. A row can give several. */
+  rowCount: number;
 }
 
 /** The rows that are meant as readings, by the name of their source. That is empty if the table has no column for it. */
 export function collectEntries(table: Table, onProgress?: OnProgress) {
-  const { header, body, layout, time, zone } = table;
+  const { body, layout, time, zone, delays } = table;
   const sources = new Map<string, Series>();
   const seriesNamed = remember((name: string) => {
-    const series: Series = { entries: [], skipped: [] };
+    const series: Series = { entries: [], skipped: [], rowCount: 0 };
     refuseTooManySources(sources.set(name, series).size);
     return series;
   });
-  const seriesOf = (cells: string[]) =>
-    seriesNamed(layout.sourceColumn === undefined ? "" : cellAt(cells, layout.sourceColumn));
-  const headerNames = namesOf(header);
-  let otherHeaderLine: number | undefined;
+  function takeRow(cells: string[]) {
+    const series = seriesNamed(layout.sourceColumn === undefined ? "" : cellAt(cells, layout.sourceColumn));
+    series.rowCount += 1;
+    return series;
+  }
 
   for (let index = 0; index < body.count; index += 1) {
     if (index % ROWS_PER_PROGRESS === 0) onProgress?.(index / body.count);
     const row = body.at(index);
     const { line, cells } = row;
     if (cells.length === 1 && looksLikeRow(cellAt(cells, 0))) {
-      seriesOf(cells).skipped.push({
+      takeRow(cells).skipped.push({
         line,
         reason: `${quote(cellAt(cells, 0))} has other separators than the header.`,
       });
       continue;
     }
-    const column = layout.valueColumn(cells);
+    const ownColumn = layout.valueColumn(cells);
+    const isOtherKind = ownColumn === undefined && cellAt(cells, layout.soleColumn?.index ?? -1) !== "";
+    const values = delays?.valuesIn(cells) ?? (ownColumn === undefined ? [] : [{ column: ownColumn, delayMin: 0 }]);
+    if (isOtherKind || values.length === 0) continue;
     const timeText = time.textOf(cells);
-    if (!/\p{N}/u.test(timeText)) {
-      const isHeader = looksLikeHeader(cells) && cells.some((cell) => unitIn(cell) && !/\d/.test(cell));
-      if (isHeader) otherHeaderLine = namesOf(cells) === headerNames ? undefined : line;
-      // With no digit in time or value, a row is a heading of some kind and not a spoilt reading.
-      if (isHeader || !/\p{N}/u.test(cellAt(cells, column ?? -1))) continue;
-    }
-    if (column === undefined) continue;
+    // With no digit in its time, and none in its value, a row is a heading of some kind and not a spoilt reading.
+    if (!/\p{N}/u.test(timeText) && (looksLikeHeader(cells) || !/\p{N}/u.test(cellAt(cells, ownColumn ?? -1))))
+      continue;
 
     const timestamp = time.parse(timeText);
-    if (timestamp && otherHeaderLine) {
-      throw new Refusal(
-        `A second table with other columns starts in line ${otherHeaderLine}. Save each table as a file of its own.`,
-      );
+    const { entries, skipped } = takeRow(cells);
+    if (!timestamp) {
+      skipped.push({ line, reason: unreadableTime(timeText) });
+      continue;
     }
-    const { entries, skipped } = seriesOf(cells);
-    const valueText = wholeValue(table, row, column);
-    if (!timestamp) skipped.push({ line, reason: unreadableTime(timeText) });
-    else if (valueText === undefined) skipped.push({ line, reason: splitByComma(cells, column) });
-    else {
-      const value = parseValue(valueText);
-      const { date, clockMs, offsetMin } = timestamp;
-      const unit = value?.unit ?? layout.unitOf(cells);
-      const amount = value ? value.amount * (value.unit ? 1 : (layout.factorOf?.(cells) ?? 1)) : undefined;
-      entries.push({ line, timeText, date, clockMs, offsetMin, zone: zone?.zoneOf(cells), valueText, amount, unit });
+    const { date, offsetMin } = timestamp;
+    for (const { column, delayMin } of values) {
+      const valueText = wholeValue(table, row, column);
+      if (valueText === undefined) skipped.push({ line, reason: splitByComma(cells, column) });
+      else if (Number.isNaN(delayMin))
+        skipped.push({ line, reason: "The row does not say how many minutes had passed." });
+      else {
+        const value = parseValue(valueText);
+        const clockMs = timestamp.clockMs + Math.round(delayMin * MINUTE_MS);
+        const unit = value?.unit ?? layout.unitOf(cells);
+        const amount = value ? value.amount * (value.unit ? 1 : (layout.factorOf?.(cells) ?? 1)) : undefined;
+        entries.push({ line, timeText, date, clockMs, offsetMin, zone: zone?.zoneOf(cells), valueText, amount, unit });
+      }
     }
   }
   return sources;

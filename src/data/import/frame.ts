@@ -1,7 +1,9 @@
 import { MAX_COLUMNS } from "./limits";
+import { withOmittedDates } from "./omittedDates";
 import { cellAt, firstRows, rowsFrom, splitRows, type Row, type Rows } from "./rows";
-import { isDate, parseNumericTime, parseTimestamp } from "./timestamps";
+import { isClock, isDate, parseNumericTime, parseTimestamp } from "./timestamps";
 import { isUnit, parseValue } from "./values";
+import { TIME_HEADING } from "./words";
 
 export interface Column {
   index: number;
@@ -57,7 +59,8 @@ export function columnsOf(header: string[], examples: string[][]): Column[] {
 
 const examplesOf = (body: Rows) => spread(body.count, EXAMPLE_ROWS).map((index) => body.at(index).cells);
 
-const holdsDate = (cell: string) => parseTimestamp(cell) !== null || isDate(cell) || parseNumericTime(cell) !== null;
+export const holdsDate = (cell: string) =>
+  parseTimestamp(cell) !== null || isDate(cell) || parseNumericTime(cell) !== null;
 
 export const filledCells = (cells: string[]) =>
   cells
@@ -65,10 +68,20 @@ export const filledCells = (cells: string[]) =>
     .map((_, column) => cellAt(cells, column))
     .filter(Boolean);
 
-/** Two or more names, and no date or number. */
+export const namesOf = (cells: string[]) => cells.join("").replace(/[\s"]/g, "").toLowerCase();
+
+/** Among that many names, a number is a stray one. */
+const NAMES_PER_NUMBER = 5;
+
+/** Two or more names, and no date or time. Beside the name of a time, numbers are names too, as in "Time,0,30,60". */
 export function looksLikeHeader(cells: string[]) {
   const filled = filledCells(cells);
-  return filled.length > 1 && !filled.some((cell) => parseValue(cell) ?? holdsDate(cell));
+  const names = filled.filter((cell) => !parseValue(cell));
+  if (filled.length < 2 || filled.some((cell) => holdsDate(cell) || (cell.includes(":") && isClock(cell))))
+    return false;
+  return (
+    names.length >= (filled.length - names.length) * NAMES_PER_NUMBER || names.some((name) => TIME_HEADING.test(name))
+  );
 }
 
 const isDated = ({ cells, width }: Row) => width > 1 && filledCells(cells).some(holdsDate);
@@ -109,11 +122,16 @@ function withDecimalsJoined(body: Rows): Rows {
   };
 }
 
-function frameOf(header: string[], rows: Rows, titles: string[] = []): Frame {
-  const body = withDecimalsJoined(rows);
+function frameOf(header: string[], rows: Rows, above: string[][] = []): Frame {
+  const [dayHeading] =
+    above.findLast((cells) => cells.length > 0)?.filter((cell, _, all) => all.length === 1 && isDate(cell)) ?? [];
+  const titles = above.filter((cells) => !cells.some(holdsDate)).flat();
+  const body = withOmittedDates(withDecimalsJoined(rows), header, dayHeading);
   const examples = examplesOf(body);
   return { header, titles, body, examples, columns: columnsOf(header, examples) };
 }
+
+const cellsAbove = (rows: Rows, index: number) => firstRows(rows, index).map(({ cells }) => filledCells(cells));
 
 /** Samsung Health puts the name of the table before each column's. */
 const TABLE_PREFIX = /^com\.samsung\.[\w.]+\./;
@@ -124,14 +142,12 @@ function frameBelow(rows: Rows, index: number) {
   const names = Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, column) =>
     cellAt(cells, column).replace(TABLE_PREFIX, ""),
   );
-  const titles = firstRows(rows, index).flatMap((row) =>
-    filledCells(row.cells).some(holdsDate) ? [] : filledCells(row.cells),
-  );
+  const above = cellsAbove(rows, index);
   const below = index + 1 < rows.count ? rows.at(index + 1).cells : [];
   if (!filledCells(below).some(isUnit) || /\d/.test(below.join()))
-    return frameOf(names, rowsFrom(rows, index + 1), titles);
+    return frameOf(names, rowsFrom(rows, index + 1), above);
   const withUnits = names.map((name, column) => `${name} ${cellAt(below, column)}`.trim());
-  return frameOf(withUnits, rowsFrom(rows, index + 2), titles);
+  return frameOf(withUnits, rowsFrom(rows, index + 2), above);
 }
 
 /**
@@ -156,5 +172,7 @@ export function findFrame(rows: Rows, namesGlucose: (frame: Frame) => boolean): 
     if (namesGlucose(frame)) return frame;
   }
   const unknown = headers.findLast(({ hasData, datedAbove }) => hasData && datedAbove <= MAX_DATED_TITLES);
-  return unknown ? frameBelow(rows, unknown.index) : frameOf([], rows);
+  if (unknown) return frameBelow(rows, unknown.index);
+  const start = Math.max(0, firstRows(rows, START_ROWS).findIndex(isDatedNumber));
+  return frameOf([], rowsFrom(rows, start), cellsAbove(rows, start));
 }

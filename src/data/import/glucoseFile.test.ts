@@ -154,6 +154,17 @@ describe("a ZIP file", () => {
     expect((await attemptFile(two, { source: "bg_data_1.csv" })).samples).toEqual([series[0]]);
   });
 
+  it("joins the numbered parts of one series, but no two series for the same time, and no two people", async () => {
+    const [early, late] = [series.slice(0, 60), series.slice(59)].map((some) => writePlain(some));
+    const parts = writeZip({ "cgm_1.csv": late, "cgm_2.csv": early, "cgm_3.csv": writePlain([]) });
+    expect(await attemptFile(parts)).toMatchObject({ samples: series, duplicates: 1 });
+    expect((await attemptFile(parts, { source: "cgm_2.csv" })).samples).toHaveLength(60);
+
+    const other = writePlain(sensorSeries(START_MS + 60_000, 100, 5));
+    expect((await attemptFile(writeZip({ "cgm_1.csv": early, "cgm_2.csv": other }))).sources).toHaveLength(2);
+    expect((await attemptFile(writeZip({ "patient1.csv": early, "patient2.csv": late }))).status).toBe("askSource");
+  });
+
   it.each([
     ["no CSV file", { "photo.jpg": "" }],
     ["no CSV file", {}],

@@ -6,7 +6,7 @@ import { refuseOtherFormats } from "./otherFormats";
 import { readTable, readText } from "./readTable";
 import { refused } from "./refusal";
 import type { OnProgress, ReadOptions, ReadResult, Source } from "./result";
-import { pickSource, within } from "./sources";
+import { orRefusal, pickSource, within } from "./sources";
 import { sheetsOf } from "./workbook";
 
 /** A sheet, a packed file or a whole file, ready to be read with any answers. */
@@ -77,13 +77,11 @@ async function open(file: Blob, onProgress: OnProgress): Promise<Part[]> {
   return [part];
 }
 
-function sourcesOf(part: Part, options: ReadOptions, onProgress: OnProgress) {
-  try {
-    return within(part.name, part.read(options, onProgress));
-  } catch (error) {
-    return [{ name: part.name, result: refused(error) }];
-  }
-}
+const sourcesOf = (part: Part, options: ReadOptions, onProgress: OnProgress) =>
+  within(
+    part.name,
+    orRefusal(() => part.read(options, onProgress)),
+  );
 
 /**
  * Returns a function that turns a glucose file into readings, a question for the patient, or the reason why it can't.

@@ -199,8 +199,8 @@ describe("a plain file", () => {
     [
       "a start, a finish and everything else that a phone measures",
       "Start,Finish,Blood Alcohol Content (%),Blood Glucose (mg/dL),Dietary Sugar (g),Steps (count)",
-      "13-Mar-2026 07:00,13-Mar-2026 08:00,,,21,412",
-      "13-Mar-2026 08:00,13-Mar-2026 09:00,0,95,30,100",
+      "13-Mar-2026 07:59,13-Mar-2026 08:00,,,21,412",
+      "13-Mar-2026 08:00,13-Mar-2026 08:01,0,95,30,100",
     ],
     [
       "steps and distances in the same column",

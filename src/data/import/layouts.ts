@@ -11,6 +11,8 @@ export interface Layout {
   name: string;
   /** The column of a row's value, or undefined if the row is not meant as a reading. */
   valueColumn(cells: string[]): number | undefined;
+  /** The column of all values, in a table of no known maker. */
+  soleColumn?: Column;
   unitOf(cells: string[]): Unit | undefined;
   /** What a bare number is to be multiplied by to be in that unit. */
   factorOf?(cells: string[]): number;

@@ -18,7 +18,7 @@ const OTHER_FORMATS: [RegExp, string][] = [
   [/^[^]{0,200}\0.?\0/s, "This is not a text file, or its encoding is unusual. Save or export it as CSV (UTF-8)."],
   [/^\s*(<[?!a-z]|\{|\[\s*\{)/i, `This is a web page, or an XML, JSON or rich-text file. ${EXPORT_CSV}`],
   [
-    /\b(BWZ|ISIG|t:slim|t:connect)\b/,
+    /\b(BWZ|t:slim|t:connect)\b/,
     `This is an insulin pump's export (CareLink or Tandem), which this app does not read. ${EXPORT_CSV}`,
   ],
 ];

@@ -3,11 +3,14 @@ import { collectEntries, type Entry, type Series } from "./entries";
 import { splitText } from "./frame";
 import { refuseOtherFormats } from "./otherFormats";
 import { refuseImplausible } from "./plausibility";
-import { quote, refused } from "./refusal";
+import { quote, Refusal } from "./refusal";
 import type { Clock, OnProgress, ReadFile, ReadOptions, ReadResult, Source } from "./result";
 import type { Rows } from "./rows";
 import { instantFinder, toSamples, type Timing } from "./samples";
+import { sectionsOf, type Section } from "./sections";
+import { isKnownGlucose, orRefusal, within } from "./sources";
 import { findTable, NO_READINGS, type Table } from "./table";
+import { GLUCOSE } from "./words";
 
 /** The share of the time that has passed once the cells are read. */
 const ENTRIES_SHARE = 0.8;
@@ -15,18 +18,35 @@ const EXAMPLE_VALUES = 5;
 
 /** Turns the rows of a glucose export into readings, a question for the patient, or the reason why it can't. */
 export function readTable(rows: Rows, options: ReadOptions, onProgress?: OnProgress): Source[] {
-  const table = findTable(rows, options);
+  const sections = sectionsOf(rows);
+  return sections.flatMap((section, place) => {
+    const { name, columnNames, isPreamble } = section;
+    const onRead = (fraction: number) => onProgress?.((ENTRIES_SHARE * (place + fraction)) / sections.length);
+    const sources = within(
+      name,
+      orRefusal(() => readSection(section, options, onRead)),
+    );
+    if (isPreamble && sources.every(({ result }) => !isKnownGlucose(result))) return [];
+    return sources.map((source) => ({
+      ...source,
+      columnNames: source.name === name ? columnNames : undefined,
+      mayBeGlucose: sections.length > 1 && (source.result.status !== "refused" || GLUCOSE.test(name)),
+    }));
+  });
+}
+
+function readSection(section: Section, options: ReadOptions, onProgress: OnProgress): Source[] {
+  const table = findTable(section, options);
   if ("status" in table) return [{ name: "", result: table }];
 
-  const sources = [...collectEntries(table, (fraction) => onProgress?.(fraction * ENTRIES_SHARE))];
-  if (sources.length === 0) return [{ name: "", result: { status: "refused", message: NO_READINGS } }];
-  return sources.map(([name, series]) => {
-    try {
-      return { name, result: readSeries(table, series, rows.count, options) };
-    } catch (error) {
-      return { name, result: refused(error) };
-    }
-  });
+  const sources = [...collectEntries(table, onProgress)];
+  if (sources.length === 0) throw new Refusal(NO_READINGS);
+  return sources.flatMap(([name, series]) =>
+    within(
+      name,
+      orRefusal(() => [{ name: "", result: readSeries(table, series, section.rows.count, options) }]),
+    ),
+  );
 }
 
 export function readText(text: string, options: ReadOptions, onProgress?: OnProgress) {
@@ -75,7 +95,7 @@ function readSeries(table: Table, series: Series, rowCount: number, options: Rea
     usesZone: clock === "local" && entries.some(({ offsetMin, zone }) => (offsetMin ?? zone) === undefined),
     ...found,
     skipped: series.skipped.concat(found.skipped).sort((a, b) => a.line - b.line),
-    otherRows: rowCount - entries.length - series.skipped.length,
+    otherRows: rowCount - series.rowCount,
   };
   refuseImplausible(entries, file);
   return file;

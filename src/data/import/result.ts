@@ -8,11 +8,16 @@ export interface Answers {
   glucoseColumn?: number;
   /** One column, or a date's and a time of day's. */
   timeColumns?: number[];
-  /** What the file itself settles wins over this and the two below. */
+  /** What the file itself settles wins over the unit, the date order and the clock. */
   unit?: Unit;
   dateOrder?: DateOrder;
   clock?: Clock;
+  delays?: DelayUse;
 }
+
+/** Whether the minutes or hours in a log are to be added to the time in their row. */
+export const DELAY_USES = ["add", "ignore"] as const;
+type DelayUse = (typeof DELAY_USES)[number];
 
 export interface ReadOptions extends Answers {
   /** The IANA zone of times for which the file gives none. */
@@ -56,6 +61,16 @@ export interface ColumnQuestion {
   choices: { columns: number[]; name: string; examples: string[] }[];
 }
 
+export interface DelayQuestion {
+  status: "askDelays";
+  message: string;
+  /** Each in quotation marks. */
+  columnNames: string;
+  firstRows: ColumnQuestion["firstRows"];
+  /** The first readings, as each answer would give them. */
+  examples: Record<DelayUse, { clockMs: number; value: string }[]>;
+}
+
 interface SourceQuestion {
   status: "askSource";
   message: string;
@@ -66,15 +81,20 @@ interface SourceQuestion {
 export type Question =
   | SourceQuestion
   | ColumnQuestion
+  | DelayQuestion
   | { status: "askUnit"; message: string; columnName: string; exampleValues: string[] }
   | { status: "askDateOrder"; message: string; ranges: { order: DateOrder; from: string; to: string }[] }
   | { status: "askClock"; message: string; firstMs: Record<Clock, number> };
 
 export type ReadResult = ReadFile | Question | { status: "refused"; message: string };
 
-/** One of the series in a file: a sheet, a file in an archive, or what one app wrote to a health store. */
+/** One of the series in a file: a sheet, a section, a file in an archive, or what one app wrote to a health store. */
 export interface Source {
   /** Empty if there can be only one. */
   name: string;
   result: ReadResult;
+  /** Set for a whole table with a header. Those with the same columns may be parts of one series. */
+  columnNames?: string;
+  /** Offered even if no column is headed as glucose, and another source has one. */
+  mayBeGlucose?: boolean;
 }

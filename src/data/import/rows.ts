@@ -13,6 +13,8 @@ export interface Row {
 export interface Rows {
   count: number;
   at(index: number): Row;
+  /** The row before it is split, for a quick look. */
+  textAt(index: number): string;
   /** What separates the cells, if the rows come from text. */
   delimiter?: string;
 }
@@ -21,6 +23,7 @@ export const rowsFrom = (rows: Rows, start: number): Rows => ({
   ...rows,
   count: Math.max(0, rows.count - start),
   at: (index) => rows.at(start + index),
+  textAt: (index) => rows.textAt(start + index),
 });
 
 export const firstRows = (rows: Rows, count: number) =>
@@ -88,9 +91,11 @@ export function splitRows(text: string, delimiter: string): Rows {
   const firstLines: number[] = [];
   for (let first = 0; first < lines.count; first = lastLineOfRow(first) + 1) firstLines.push(first);
 
+  const textAt = (index: number) =>
+    lines.between(firstLines[index] ?? lines.count, (firstLines[index + 1] ?? lines.count) - 1);
+
   function at(index: number): Row {
-    const first = firstLines[index] ?? lines.count;
-    const record = lines.between(first, (firstLines[index + 1] ?? lines.count) - 1);
+    const record = textAt(index);
     // Most cells of a sensor's row are empty ones at its end. Leaving them out halves the time.
     let end = record.length;
     while (record[end - 1] === delimiter) end -= 1;
@@ -98,7 +103,7 @@ export function splitRows(text: string, delimiter: string): Rows {
     let cells = filled.includes('"') ? (parse(filled).data[0] ?? []) : filled.split(delimiter);
     // A spreadsheet that expects another separator takes a whole row for one cell, and saves it in quotes.
     if (cells.length === 1 && cells[0]?.includes(delimiter)) cells = parse(cells[0]).data[0] ?? [];
-    return { line: first + 1, cells, width: cells.length + record.length - end };
+    return { line: (firstLines[index] ?? lines.count) + 1, cells, width: cells.length + record.length - end };
   }
-  return { count: firstLines.length, at, delimiter };
+  return { count: firstLines.length, at, textAt, delimiter };
 }

@@ -1,11 +1,16 @@
+import { askDelays, askGlucoseColumn, askTimeColumn, nameOf } from "./columnQuestions";
+import { delayMinIn, delaysInColumn, delaysInHeader, namesDuration, type Delays } from "./delays";
 import { columnsOf, filledCells, findFrame, type Column, type Frame } from "./frame";
 import { headedColumns, markedColumns, possibleColumns, settleColumn } from "./glucoseColumn";
 import { makersLayout, type Layout } from "./layouts";
+import { clockTimesMs, columnsAlike, isSensorSeries, refusePeriods } from "./otherColumns";
 import { plainLayout } from "./plainLayout";
-import { quote, Refusal, shown } from "./refusal";
-import type { Answers, ColumnQuestion } from "./result";
-import { cellAt, findRow, firstRows, rowsFrom, type Row, type Rows } from "./rows";
+import { quote, Refusal } from "./refusal";
+import type { Answers, ColumnQuestion, Question } from "./result";
+import { cellAt, findRow, firstRows, rowsFrom, type Row } from "./rows";
+import type { Section } from "./sections";
 import { settleTime, timeCandidates, type TimeColumns } from "./timeColumns";
+import { MEAL } from "./words";
 import { findZoneColumn, zoneInTitles, type ZoneColumn } from "./zoneColumn";
 
 export interface Table extends Frame {
@@ -13,58 +18,12 @@ export interface Table extends Frame {
   valueName: string;
   time: TimeColumns;
   zone: ZoneColumn | undefined;
+  delays?: Delays;
 }
 
-const SHOWN_ROWS = 3;
-const SHOWN_COLUMNS = 30;
 const ROWS_NEAR_RARE_READING = 1000;
-
-const nameOf = ({ name, index }: Column) => shown(name) || `Column ${index + 1}`;
-
-function startOfTable(header: string[], rows: string[][]) {
-  const start = rows.slice(0, SHOWN_ROWS);
-  const columns = columnsOf(header, start)
-    .filter(({ cells }) => cells.length > 0)
-    .slice(0, SHOWN_COLUMNS);
-  return {
-    names: columns.map(nameOf),
-    rows: start.map((cells) => columns.map(({ index }) => shown(cellAt(cells, index)))),
-  };
-}
-
-function askGlucoseColumn({ header, examples }: Frame, columns: Column[], marked: Column[]): ColumnQuestion {
-  const unmarked =
-    header.length > 0 ? "No column is headed as single glucose readings." : "This file has no header row.";
-  const cause = marked.length > 1 ? "This file has several glucose columns." : unmarked;
-  const choices = columns.slice(0, SHOWN_COLUMNS);
-  const valued = examples.filter((cells) => choices.some(({ index }) => /\d/.test(cellAt(cells, index))));
-  return {
-    status: "askGlucoseColumn",
-    message: `${cause} Which column holds the glucose readings?`,
-    isHeadedAsGlucose: marked.length > 0,
-    firstRows: startOfTable(header, valued),
-    choices: choices.map((column) => ({
-      columns: [column.index],
-      name: nameOf(column),
-      examples: column.cells.slice(0, SHOWN_ROWS).map((cell) => shown(cell)),
-    })),
-  };
-}
-
-const askTimeColumn = (header: string[], rows: string[][], candidates: TimeColumns[]): ColumnQuestion => ({
-  status: "askTimeColumn",
-  message: "The dates and times in a row of this file differ. Which column says when a reading was taken?",
-  isHeadedAsGlucose: true,
-  firstRows: startOfTable(header, rows),
-  choices: candidates.map((time) => ({
-    columns: time.columns.map(({ index }) => index),
-    name: time.columns.map(nameOf).join(" and "),
-    examples: rows
-      .map((cells) => shown(time.textOf(cells)))
-      .filter(Boolean)
-      .slice(0, SHOWN_ROWS),
-  })),
-});
+/** That many examples follow each other in the file. */
+const ADJACENT_ROWS = 20;
 
 function findLayout(frame: Frame, { glucoseColumn }: Answers): Layout | ColumnQuestion {
   if (glucoseColumn !== undefined) {
@@ -76,18 +35,22 @@ function findLayout(frame: Frame, { glucoseColumn }: Answers): Layout | ColumnQu
   if (makers) return makers;
 
   const marked = markedColumns(frame);
-  const settled = settleColumn(frame, marked);
+  const undelayed = marked.filter(({ name }) => delayMinIn(name) === undefined);
+  const settled = settleColumn(frame, undelayed.length > 0 ? undelayed : marked);
   if (settled) return plainLayout(frame, settled);
 
-  const choices = marked.length > 0 ? marked.filter(({ cells }) => cells.length > 0) : possibleColumns(frame.columns);
+  const choices =
+    marked.length > 0
+      ? marked.filter(({ cells }) => cells.length > 0)
+      : possibleColumns(frame.columns).filter((column) => !namesDuration(column));
   if (choices.length === 0) throw new Refusal(marked.length > 0 ? NO_READINGS : NO_GLUCOSE_COLUMN);
   if (timeCandidates(frame.columns).length === 0)
     throw new Refusal(marked.length > 0 ? noTimes(frame.body.at(0)) : NO_GLUCOSE_COLUMN);
-  return askGlucoseColumn(frame, choices, marked);
+  return askGlucoseColumn(frame, choices, marked.length > 0);
 }
 
 /** Finds the header, below any titles, and what its columns hold, or asks. */
-export function findTable(rows: Rows, answers: Answers): Table | ColumnQuestion {
+export function findTable({ rows, fileTitles }: Section, answers: Answers): Table | Question {
   if (findRow(rows, (cells) => cells.some((cell) => cell.trim())) === undefined) throw new Refusal(EMPTY);
   const frame = findFrame(
     rows,
@@ -111,6 +74,7 @@ export function findTable(rows: Rows, answers: Answers): Table | ColumnQuestion 
   const columns = columnsOf(header, readingRows).filter(({ index }) => index !== value);
   const candidates = timeCandidates(columns);
   if (candidates.length === 0) throw new Refusal(noTimes(first));
+  refusePeriods(candidates, readingRows);
   const picked = answers.timeColumns?.join();
   const time =
     picked === undefined
@@ -118,13 +82,43 @@ export function findTable(rows: Rows, answers: Answers): Table | ColumnQuestion 
       : candidates.find((candidate) => candidate.columns.map(({ index }) => index).join() === picked);
   if (!time) return askTimeColumn(header, readingRows, candidates);
 
-  const valueName = nameOf({ index: value ?? 0, name: cellAt(header, value ?? 0), cells: [] });
+  const valueName = nameOf({ index: value ?? 0, name: cellAt(header, value ?? 0) });
+  const zone = findZoneColumn(columns, time.columns) ?? zoneInTitles([...frame.titles, ...fileTitles]);
+  const table = { ...frame, layout, valueName, time, zone };
+  if (!layout.soleColumn) return table;
+  const explained = [layout.soleColumn, ...candidates.flatMap((candidate) => candidate.columns)].map(
+    ({ index }) => index,
+  );
+  const others = frame.columns.filter(({ index }) => !explained.includes(index));
+  return explainLog(table, layout.soleColumn, others, readingRows, answers);
+}
+
+/** In a log that a person keeps, other columns can hold more readings, or move their times. None is passed over unasked. */
+function explainLog(
+  table: Table,
+  value: Column,
+  others: Column[],
+  rows: string[][],
+  answers: Answers,
+): Table | Question {
+  const { header, time } = table;
+  const timesMs = clockTimesMs(time, rows);
+  if (isSensorSeries(timesMs.slice(0, ADJACENT_ROWS))) return table;
+
+  const alike = columnsAlike(value, others, table.examples);
+  const delays = delaysInColumn(value, others, rows, timesMs) ?? delaysInHeader(value, alike);
+  const unexplained = alike.filter((column) => !delays?.columns.includes(column));
+  if (unexplained.length > 0 && answers.glucoseColumn === undefined)
+    return askGlucoseColumn(table, [value, ...unexplained], true);
+  if (delays && !answers.delays) return askDelays(header, rows, time, value, delays);
+  if (!delays && !answers.timeColumns && time.columns.some(({ name }) => MEAL.test(name)))
+    return askTimeColumn(header, rows, [time]);
+  if (!delays || answers.delays === "ignore") return table;
+  // Minutes under "Offset" are then no time zone.
   return {
-    ...frame,
-    layout,
-    valueName,
-    time,
-    zone: findZoneColumn(columns, time.columns) ?? zoneInTitles(frame.titles),
+    ...table,
+    delays,
+    zone: delays.columns.some(({ name }) => name === table.zone?.name) ? undefined : table.zone,
   };
 }
 

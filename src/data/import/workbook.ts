@@ -49,6 +49,7 @@ export async function sheetsOf(files: Record<string, Uint8Array>) {
   return sheets.map(({ sheet, data }) => {
     const rows: Rows = {
       count: data.length,
+      textAt: (index) => (data[index] ?? []).map(textOf).join(),
       at(index) {
         const cells = (data[index] ?? []).map(textOf);
         return { line: index + 1, cells, width: cells.length };

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useClock } from "../../data/clock";
-import type { Answers, ColumnQuestion, Question } from "../../data/import/result";
+import { DELAY_USES, type Answers, type ColumnQuestion, type Question } from "../../data/import/result";
 import { UNIT_LABELS, UNITS, type Unit } from "../../data/schema/units";
 import { dateRange, dayAndMonth, formatTime } from "../../data/text/dates";
 import { counted } from "../../data/text/words";
@@ -10,6 +10,7 @@ import "./import.css";
 
 const USUAL_VALUES: Record<Unit, string> = { mgdl: "70 to 160", mmol: "4 to 9" };
 const ORDER_LABELS = { dmy: "The day comes first", mdy: "The month comes first", ymd: "The year comes first" };
+const DELAY_LABELS = { add: "That much later", ignore: "Only at the time in the row" };
 
 interface Wording {
   title: string;
@@ -70,7 +71,7 @@ function wordingOf(question: Question, zone: string): Wording {
     case "askSource":
       return {
         title: "Which readings do you want?",
-        lead: <p>This file has several sources. Pick the one that you used for your test.</p>,
+        lead: <p>This file has several tables or sources. Pick the one with the glucose readings of your test.</p>,
         options: question.sources.map(({ name, readings }) => ({
           label: name,
           detail: readings
@@ -83,6 +84,23 @@ function wordingOf(question: Question, zone: string): Wording {
       return columnWording("Which column has your glucose?", question, ([glucoseColumn]) => ({ glucoseColumn }));
     case "askTimeColumn":
       return columnWording("Which column says when you measured?", question, (timeColumns) => ({ timeColumns }));
+    case "askDelays":
+      return {
+        title: "When did you measure?",
+        lead: (
+          <>
+            <p>The file counts minutes or hours under {question.columnNames}. It begins like this:</p>
+            <FirstRows {...question.firstRows} />
+          </>
+        ),
+        options: DELAY_USES.map((delays) => ({
+          label: DELAY_LABELS[delays],
+          detail: question.examples[delays]
+            .map(({ clockMs, value }) => `${value} at ${formatTime(clockMs, "UTC")}`)
+            .join(" · "),
+          answer: { delays },
+        })),
+      };
     case "askUnit":
       return {
         title: "Which unit does your meter use?",
