@@ -5,6 +5,16 @@ import { tour } from "./support/tour";
 /** DejaVu Sans is among the widest fonts that a system may have as its own. */
 const WIDE_AND_LARGE = `html { font-size: 200% !important; --ion-font-family: "DejaVu Sans", Verdana !important }`;
 
+const SIZES_BETWEEN = [
+  [320, 100],
+  [390, 130],
+  [360, 160],
+  [390, 200],
+];
+
+const setTextSize = (page, percent) =>
+  page.evaluate((size) => document.documentElement.style.setProperty("font-size", size, "important"), `${percent}%`);
+
 const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
 /** With SCREENSHOTS set to a folder, every stop of the tour is saved there, from top to bottom. */
@@ -29,19 +39,26 @@ async function settled(page) {
   });
 }
 
-/** The app's own words that run over two lines. Addresses and file names may. */
+/** The app's own words that run over two lines, or out of their box. Addresses and file names may. */
 const brokenWords = (page) =>
   page.evaluate(() => {
     const broken = [];
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (texts.nextNode()) {
       const text = texts.currentNode;
-      if (!text.parentElement.checkVisibility()) continue;
+      if (
+        !text.parentElement.checkVisibility() ||
+        text.parentElement.closest("svg, textarea, option, .visually-hidden")
+      )
+        continue;
+      const box = text.parentElement.getBoundingClientRect();
       for (const { 0: word, index } of text.data.matchAll(/(?<=^|\s)\p{L}+(?=[.,:?]?(\s|$))/gu)) {
         const range = new Range();
         range.setStart(text, index);
         range.setEnd(text, index + word.length);
-        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word);
+        const { left, right } = range.getBoundingClientRect();
+        const spills = left < box.left - 1 || right > box.right + 1;
+        if (spills || new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word);
       }
     }
     return broken;
@@ -89,6 +106,14 @@ test.describe("320 px wide with text at 200%", () => {
       expect.soft(cutOff, name).toEqual([]);
       expect.soft(await brokenWords(page), name).toEqual([]);
       await saveScreenshot(page, `large-${name}`);
+      // A label can fit at both ends, and be cut off just before its row wraps.
+      for (const [width, percent] of SIZES_BETWEEN) {
+        await page.setViewportSize({ width, height: 640 });
+        await setTextSize(page, percent);
+        expect.soft(await brokenWords(page), `${name} at ${width} px and ${percent}%`).toEqual([]);
+      }
+      await page.setViewportSize({ width: 320, height: 640 });
+      await setTextSize(page, 200);
     });
   });
 });

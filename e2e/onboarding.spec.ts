@@ -1,5 +1,8 @@
+import { signIn } from "../server/testing/client";
+import { TEST_CODE } from "../server/testing/testServer";
 import { EIGHT_MEALS, enterMeals, pdfText } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
+import { openOn, seedPatient } from "./support/headaches";
 import { byKeyboard } from "./support/keyboard";
 import { day, newAddress } from "./support/Phone";
 
@@ -31,7 +34,49 @@ test("consent cannot be skipped by a restart, a link or an unticked box", async 
   await phone.tap("Agree and continue");
   await expect(page.getByRole("alert")).toContainText("tick all three");
   await page.goto("/report");
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveAccessibleName("I am 18 or older.");
+});
+
+test("an address without an ending is questioned, and a new code starts with an empty field", async ({
+  phone,
+  page,
+  server,
+}) => {
+  const { email } = await signIn(server, newAddress().replace(".org", ""));
+  await phone.fill("E-mail address", email);
+  await phone.tap("Send me a code");
+  await expect(page.getByRole("alert")).toContainText("Check its dots and its ending");
+  await phone.tap("I already have an account with it");
+  await phone.fill("Sign-in code", "123456");
+  await phone.tap("Sign in");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await phone.tap("Send a new code");
+  await expect(page.getByLabel("Sign-in code")).toHaveValue("");
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  await phone.fill("Sign-in code", TEST_CODE);
+  await phone.tap("Sign in");
   await expect(phone.text("Before you start")).toBeVisible();
+});
+
+test("a stored history that cannot be true still opens, and is questioned where it is shown", async ({
+  phone,
+  page,
+  server,
+}) => {
+  const answers = { otherHeadacheDaysPerMonth: 29, birthDate: "2020-01-01" };
+  await openOn(phone, await seedPatient(server, 5, [], answers), 5);
+  await phone.syncNow();
+  await phone.openSheet("Edit history");
+  await phone.tap("Next");
+  await expect(page.getByRole("alert")).toContainText("more than a month has");
+  await phone.fill("Migraine days per month", "2");
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  for (const step of [2, 3, 4]) {
+    await phone.tap("Next");
+    await expect(phone.text(`Step ${step} of 4`)).toBeVisible();
+  }
+  await phone.tap("Submit");
+  await expect(page.getByRole("alert")).toContainText("for adults of 18 or older");
 });
 
 test("the history is saved at each step, and decides nothing until it is submitted", async ({ phone, page }) => {

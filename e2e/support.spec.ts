@@ -1,5 +1,7 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
+import { randomUUID } from "node:crypto";
+import { signIn } from "../server/testing/client";
 import { TEST_OPERATOR_TOKEN } from "../server/testing/testServer";
 import { expect, test } from "./support/fixtures";
 import { newAddress } from "./support/Phone";
@@ -108,4 +110,15 @@ test("the sample patient has a thread with an unread reply", async ({ phone, pag
   await phone.tap("Support 1 new reply");
   await expect(messagesOn(page)).toHaveText([/^You/, /^SupportNew/]);
   await expect(phone.text("This conversation is invented")).toBeVisible();
+});
+
+test("a message over the daily limit says why it waits", async ({ phone, page, server }) => {
+  const account = await signIn(server, await phone.startTest());
+  for (let count = 0; count < 30; count++)
+    await account.send("POST", "/support/messages", { id: randomUUID(), text: "Hello" });
+  await phone.goTo("Settings");
+  await phone.tap("Support");
+  await phone.fill("Your message", "One more");
+  await phone.tap("Send");
+  await expect(messagesOn(page).last()).toHaveText(/Waiting to be sent.*One more.*takes 30 messages a day/);
 });

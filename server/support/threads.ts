@@ -1,11 +1,15 @@
 import { and, count, desc, eq, gt, sql } from "drizzle-orm";
-import { THREADS_PER_PAGE, type SupportMessage, type SupportThread } from "../../src/data/schema/support";
+import {
+  QUESTIONS_PER_DAY,
+  THREADS_PER_PAGE,
+  type SupportMessage,
+  type SupportThread,
+} from "../../src/data/schema/support";
 import { accountDeleted } from "../accounts/sessions";
 import { minutesFromNow, MINUTES_PER_DAY, type Database } from "../database/database";
 import { supportMessages as messages, users } from "../database/tables";
 import { ApiError } from "../http/errors";
 
-const QUESTIONS_PER_DAY = 30;
 const MESSAGES_PER_THREAD = 1000;
 
 type NewMessage = Pick<SupportMessage, "id" | "text">;

@@ -1,10 +1,13 @@
 import { useState } from "react";
+import { diaryDraft } from "../data/drafts";
 import { giveConsent } from "../data/patient";
-import { DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../data/text/notices";
+import { CONSENT_VERSION, DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../data/text/notices";
 import { MIN_MIGRAINE_DAYS_PER_MONTH } from "../data/therapy/phase";
 import { AccountActions } from "./parts/account/AccountActions";
+import { useDraft } from "./parts/shell/draft";
 import { useAttempt } from "./parts/shell/feedback";
 import { Screen } from "./parts/shell/Screen";
+import { WithDraft } from "./parts/shell/WithDraft";
 import { Button } from "./parts/ui/Button";
 import { Cell, Group } from "./parts/ui/Group";
 import { Problem } from "./parts/ui/States";
@@ -17,11 +20,25 @@ const STATEMENTS = [
   "I agree that my health data is stored on this phone and on the app's server, to run the test and write my report. I can withdraw this at any time by deleting my account.",
 ];
 
-export function ConsentPage() {
+/** A tick holds only for the wording that it was given to. */
+const TICKS_DRAFT = diaryDraft(`consent-${CONSENT_VERSION}`);
+
+function Consent() {
   const attempt = useAttempt();
-  const [ticked, setTicked] = useState(STATEMENTS.map(() => false));
+  const draft = useDraft();
+  const [ticked, setTicked] = useState(() =>
+    draft.recall(
+      "ticked",
+      STATEMENTS.map(() => false),
+    ),
+  );
   const [hasTried, setTried] = useState(false);
   const isComplete = ticked.every(Boolean);
+
+  function tick(next: boolean[]) {
+    draft.keep("ticked", next, next.includes(true));
+    setTicked(next);
+  }
 
   return (
     <Screen title="Before you start">
@@ -53,16 +70,24 @@ export function ConsentPage() {
               key={statement}
               checked={ticked[index]!}
               isInvalid={hasTried && !ticked[index]}
-              onChange={(checked) => setTicked(ticked.with(index, checked))}
+              onChange={(checked) => tick(ticked.with(index, checked))}
             >
               {statement}
             </Tick>
           ))}
         </Group>
         <Problem>{hasTried && !isComplete && "To continue, tick all three boxes."}</Problem>
-        <Button onClick={() => (isComplete ? attempt(giveConsent()) : setTried(true))}>Agree and continue</Button>
+        <Button onClick={() => (isComplete ? attempt(giveConsent().then(draft.end)) : setTried(true))}>
+          Agree and continue
+        </Button>
       </div>
       <AccountActions />
     </Screen>
   );
 }
+
+export const ConsentPage = () => (
+  <WithDraft store={TICKS_DRAFT}>
+    <Consent />
+  </WithDraft>
+);

@@ -1,5 +1,7 @@
 import { describe, expect, test } from "vitest";
-import { historyForm } from "./history";
+import { SAMPLE_ANSWERS } from "../sample/generateDiary";
+import { looksComplete } from "./emailAddress";
+import { historyForm, historyFormOn, toHistoryFields } from "./history";
 import { mealForm } from "./meal";
 import { acrossMidnight, recentDateOf } from "./moment";
 import { readingForm } from "./reading";
@@ -103,6 +105,33 @@ describe("typed history answers", () => {
   });
 
   test.each(["None", "no", "n/a", "-"])("%j is no allergy", (value) => expect(typed("allergies", value)).toEqual([]));
+});
+
+describe("a history that cannot be true", () => {
+  function problem(answers, shown = Object.keys(answers)) {
+    const typed = toHistoryFields({ ...SAMPLE_ANSWERS, ...answers });
+    return historyFormOn("2027-03-01", typed, shown).safeParse(typed).error?.issues[0].message ?? "none";
+  }
+
+  test.each([
+    [{ birthDate: "2009-03-01" }, /none/],
+    [{ birthDate: "2009-03-02" }, /for adults/],
+    [{ birthDate: "1901-01-01" }, /on which you were born/],
+    [{ migraineDaysPerMonth: 5, otherHeadacheDaysPerMonth: 26 }, /none/],
+    [{ migraineDaysPerMonth: 5, otherHeadacheDaysPerMonth: 29 }, /more than a month/],
+    [{ heightCm: 170, weightKg: 28 }, /does not fit/],
+    [{ heightCm: 107, weightKg: 170 }, /does not fit/],
+    [{ heightCm: 160, weightKg: 200 }, /none/],
+  ])("%j gets %s, but holds up no form that does not show it", (answers, message) => {
+    expect(problem(answers)).toMatch(message);
+    expect(problem(answers, ["allergies"])).toBe("none");
+  });
+});
+
+test("an address needs a whole domain, and its dots between other characters", () => {
+  const complete = ["fay@example.org", "f.o'neil+x@mail.example.co.uk", "fay@example.xn--p1ai"];
+  const mistyped = ["fay@example", "fay@example.c", "fay@example.123", "fay..o@example.org", "fay.@example.org"];
+  expect([...complete, ...mistyped].filter(looksComplete)).toEqual(complete);
 });
 
 describe("a typed time", () => {

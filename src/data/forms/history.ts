@@ -58,15 +58,46 @@ const clearAllergies = typedNames.transform((allergies, context) => {
   return unclear ? refuse(context, `The app does not recognise “${unclear}”. Say below what it is.`) : allergies;
 });
 
-/** A form that does not show the allergies must not be held up by one. */
-export const historyFormOn = (today: string, showsAllergies = true) =>
-  historyForm.extend({
-    allergies: showsAllergies ? clearAllergies : typedNames,
-    birthDate: historyForm.shape.birthDate.refine(
-      (date) => !date || (date >= "1900" && date < today),
-      BIRTH_DATE_MESSAGE,
+const LONGEST_MONTH_DAYS = 31;
+const AGE = { adult: 18, oldest: 120 };
+
+/** Beyond these, in kg/m², the height or the weight is a slip, such as a missing digit. */
+const BODY_MASS_INDEX = { lowest: 11, highest: 100 };
+
+const yearsBefore = (today: string, years: number) => `${Number(today.slice(0, 4)) - years}${today.slice(4)}`;
+
+/** What cannot be true today, or beside the other answers. Only the form asks this: stored histories may hold such. */
+function plausibleAnswers(today: string, { migraineDaysPerMonth = 0, heightCm }: Partial<Answers>) {
+  const { birthDate, otherHeadacheDaysPerMonth, weightKg } = historyForm.shape;
+  const fitsHeight = (kg: number) => {
+    const index = heightCm && kg / (heightCm / 100) ** 2;
+    return !index || (index >= BODY_MASS_INDEX.lowest && index <= BODY_MASS_INDEX.highest);
+  };
+  return {
+    allergies: clearAllergies,
+    birthDate: birthDate
+      .refine((date) => !date || (date >= yearsBefore(today, AGE.oldest) && date < today), {
+        error: BIRTH_DATE_MESSAGE,
+        abort: true,
+      })
+      .refine(
+        (date) => !date || date <= yearsBefore(today, AGE.adult),
+        `This app is for adults of ${AGE.adult} or older. Check the year.`,
+      ),
+    otherHeadacheDaysPerMonth: otherHeadacheDaysPerMonth.refine(
+      (days) => (days ?? 0) + migraineDaysPerMonth <= LONGEST_MONTH_DAYS,
+      "With your migraine days, that is more than a month has. Count only days without a migraine.",
     ),
-  });
+    weightKg: weightKg.refine(fitsHeight, "This weight does not fit your height. Check both."),
+  };
+}
+
+/** The form for what has been typed so far. An answer that is not `shown` cannot be mended, and must not hold it up. */
+export function historyFormOn(today: string, typed: HistoryFields, shown: readonly string[]) {
+  const checks = Object.entries(plausibleAnswers(today, validAnswers(typed)));
+  const ofShown = Object.fromEntries(checks.filter(([question]) => shown.includes(question)));
+  return z.object({ ...historyForm.shape, ...ofShown });
+}
 
 export type HistoryFields = z.input<typeof historyForm>;
 export type Question = keyof HistoryFields;

@@ -3,6 +3,8 @@ import { filledText } from "./fields";
 
 const MAX_MESSAGE_LENGTH = 2000;
 
+export const QUESTIONS_PER_DAY = 30;
+
 export const messageFormSchema = z.object({ text: filledText(MAX_MESSAGE_LENGTH, "Write your message first.") });
 
 /** The sender chooses the id, which makes the request safe to repeat. */

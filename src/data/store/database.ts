@@ -18,8 +18,8 @@ export interface OutboxEntry {
   refusal?: string;
 }
 
-/** `unsent` is set until the server has the message, and holds its reason if it refused. */
-export type StoredMessage = SupportMessage & { unsent?: { refusal?: string } };
+/** `unsent` is set until the server has the message, and holds its reason if it refused or put the message off. */
+export type StoredMessage = SupportMessage & { unsent?: { refusal?: string; isOverLimit?: true } };
 
 export const outboxKey = (kind: Kind, id: string) => `${kind}/${id}`;
 

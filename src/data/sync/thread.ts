@@ -27,8 +27,12 @@ export async function syncThread(db: Database, calls: ThreadCalls) {
     .orderBy("sentAt")
     .filter(({ unsent }) => unsent !== undefined && unsent.refusal === undefined)
     .toArray();
-  for (const message of queued) {
+  for (const [index, message] of queued.entries()) {
     await calls.send(message).catch(async (error: unknown) => {
+      if (error instanceof ApiError && error.code === "too_many_messages") {
+        const changes = { unsent: { isOverLimit: true } } as const;
+        await db.supportMessages.bulkUpdate(queued.slice(index).map(({ id }) => ({ key: id, changes })));
+      }
       if (!(error instanceof ApiError) || error.isPassing || error.status === 401) throw error;
       await db.supportMessages.update(message.id, { unsent: { refusal: error.message } });
     });

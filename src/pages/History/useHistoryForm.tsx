@@ -2,9 +2,15 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Fragment, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useClock } from "../../data/clock";
-import { historyFormOn, toHistoryFields, validAnswers, type Question } from "../../data/forms/history";
+import {
+  historyFormOn,
+  toHistoryFields,
+  validAnswers,
+  type HistoryFields,
+  type Question,
+} from "../../data/forms/history";
 import { submitHistory } from "../../data/patient";
-import type { HistoryDraft } from "../../data/schema/history";
+import type { Answers, HistoryDraft } from "../../data/schema/history";
 import { Form, useKeptForm, useSubmit } from "../parts/forms/Form";
 import { useKept } from "../parts/shell/draft";
 import { useAttempt } from "../parts/shell/feedback";
@@ -22,13 +28,20 @@ interface Options {
 /** The form's content and its buttons, for a page or a sheet to frame. */
 export function useHistoryForm(draft: HistoryDraft, { occasion, onStep, onSubmitted }: Options) {
   const [opened] = useKept("openedAnswers", occasion === "first" ? undefined : draft.answers);
-  const resolver = zodResolver(historyFormOn(useClock().today, occasion !== "optional"));
-  const form = useKeptForm({ resolver, defaultValues: toHistoryFields(draft.answers) });
+  const { today } = useClock();
+  const [showsMore, setShowsMore] = useKept("showsMore", occasion !== "first");
+  const stepsFor = (aura: unknown) =>
+    occasion === "first" || occasion === "edit" ? allSteps(aura === "yes", showsMore) : [PARTS[occasion]];
+  const form = useKeptForm<HistoryFields, Answers>({
+    resolver(typed, ...rest) {
+      const shown = stepsFor(typed.aura).flatMap(({ asked }) => Object.keys(asked));
+      return zodResolver(historyFormOn(today, typed, shown))(typed, ...rest);
+    },
+    defaultValues: toHistoryFields(draft.answers),
+  });
   const submit = useSubmit(form);
   const attempt = useAttempt();
-  const [showsMore, setShowsMore] = useKept("showsMore", occasion !== "first");
-  const hasAura = useWatch({ control: form.control, name: "aura" }) === "yes";
-  const steps = occasion === "first" || occasion === "edit" ? allSteps(hasAura, showsMore) : [PARTS[occasion]];
+  const steps = stepsFor(useWatch({ control: form.control, name: "aura" }));
   const [step, setStep] = useKept("step", Math.min(draft.step, steps.length - 1));
   const { title, asked } = steps[step]!;
   const questions = Object.keys(asked) as Question[];
@@ -37,13 +50,15 @@ export function useHistoryForm(draft: HistoryDraft, { occasion, onStep, onSubmit
   const heading = useRef<HTMLHeadingElement>(null);
   useEffect(() => heading.current?.focus(), [step]);
 
-  // An error goes as soon as its answer is mended, though the form as a whole has not been submitted yet.
+  // An error goes as soon as its cause is mended, though the form as a whole has not been submitted yet.
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ name }) =>
-          name && form.getFieldState(name as Question).invalid && void form.trigger(name as Question),
+        callback({ values }) {
+          const invalid = (Object.keys(values) as Question[]).filter((name) => form.getFieldState(name).invalid);
+          if (invalid.length > 0) void form.trigger(invalid);
+        },
       }),
     [form],
   );

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useForm, type Resolver } from "react-hook-form";
 import { sendCode, signIn } from "../../data/account";
+import { looksComplete } from "../../data/forms/emailAddress";
 import { Field } from "../parts/forms/Fields";
 import { Form, useKeptForm, useSubmit } from "../parts/forms/Form";
 import { useDraft } from "../parts/shell/draft";
@@ -17,10 +18,17 @@ const checkEmail: Resolver<{ email: string }> = async (...typed) =>
 const checkCode: Resolver<{ email: string; code: string }> = async (...typed) =>
   zodResolver((await schemas()).verifyRequestSchema)(...typed);
 
+const INCOMPLETE = "This address cannot be right. Check its dots and its ending, as in name@example.org.";
+
 export function EmailForm({ onSent }: { onSent: (email: string, refusal: string | null) => void }) {
   const form = useKeptForm({ resolver: checkEmail, defaultValues: { email: "" } });
   const submit = useSubmit(form, "email");
-  const send = () => submit((typed) => sendCode(typed.email).then((refusal) => onSent(typed.email, refusal)));
+  const sendTo = async (email: string) => onSent(email, await sendCode(email));
+  const send = () =>
+    submit(async ({ email }) => {
+      if (looksComplete(email)) await sendTo(email);
+      else form.setError("email", { type: "incomplete", message: INCOMPLETE }, { shouldFocus: true });
+    });
   return (
     <Form form={form} onSubmit={send}>
       <Field
@@ -31,6 +39,11 @@ export function EmailForm({ onSent }: { onSent: (email: string, refusal: string 
         autocomplete="email"
       />
       <Button onClick={send}>{form.formState.isSubmitting ? "Sending…" : "Send me a code"}</Button>
+      {form.formState.errors.email?.type === "incomplete" && (
+        <Button kind="quiet" onClick={() => submit(({ email }) => sendTo(email))}>
+          I already have an account with it
+        </Button>
+      )}
     </Form>
   );
 }
@@ -63,6 +76,10 @@ export function CodeForm({ email, refusal, isTrial, onResent, onBack }: CodeForm
   async function resend() {
     const reason = await sendCode(email);
     onResent(reason);
+    if (!reason) {
+      form.reset();
+      form.setFocus("code");
+    }
     toast(reason ? "No new code was sent." : "A new code is on its way.");
   }
   const source = isTrial

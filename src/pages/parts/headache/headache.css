@@ -54,16 +54,18 @@
   gap: 6px;
 }
 
+/* Each answer is at least as wide as its longest word, however large the text. */
 .head-answers {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(5.5rem, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 1px;
   background: var(--hairline);
 }
 
 .head-answers button {
+  flex: 1 1 0;
   min-height: 60px;
-  padding: 8px 10px;
+  padding: 8px 4px;
   border: 0;
   background: var(--group);
   color: var(--accent);

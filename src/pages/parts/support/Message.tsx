@@ -1,4 +1,5 @@
 import { useClock } from "../../../data/clock";
+import { QUESTIONS_PER_DAY } from "../../../data/schema/support";
 import { removeRefused, sendAgain, type StoredMessage } from "../../../data/support";
 import { dayName, formatTime } from "../../../data/text/dates";
 import { dateOf } from "../../../data/time/calendar";
@@ -39,6 +40,11 @@ export function Message({ id, fromSupport, text, sentAt, unsent, isNew }: Stored
       <p className="typed" dir="auto">
         {text}
       </p>
+      {unsent?.isOverLimit && (
+        <p className="detail">
+          Support takes {QUESTIONS_PER_DAY} messages a day. This one is sent by itself once there is room.
+        </p>
+      )}
       {unsent?.refusal !== undefined && <Refusal id={id} reason={unsent.refusal} />}
     </li>
   );
