@@ -1,17 +1,19 @@
 import { TEST_CODE } from "../server/testing/testServer";
 import { putDatabase, VERSION_1 } from "../src/data/store/testing/version1";
+import { VERSION_3 } from "../src/data/store/testing/version3";
 import { pdfText } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
 import { day, newAddress } from "./support/Phone";
+import { photoOn } from "./support/photos";
 
-/** Puts on the phone what release 0.1.0 left there, under a new address, and opens the app on it. */
-async function upgrade(phone, request, database = VERSION_1.database) {
+/** Puts on the phone what a release left there, under a new address, and opens the app on it. */
+async function upgrade(phone, request, database = VERSION_1.database, onDay = 15) {
   const email = newAddress();
   await request.post("/api/auth/otp", { data: { email } });
   const { token, user } = await (await request.post("/api/auth/verify", { data: { email, code: TEST_CODE } })).json();
   await phone.page.evaluate(putDatabase, { ...database, name: `diary:${email}` });
   await phone.page.evaluate((json) => (localStorage.session = json), JSON.stringify({ email, userId: user.id, token }));
-  await phone.setClock(`${day(15)}T10:00`);
+  await phone.setClock(`${day(onDay)}T10:00`);
   await phone.page.reload();
   return email;
 }
@@ -55,4 +57,34 @@ test("a patient who upgrades before her report goes on to it without a question"
   await phone.goTo("Home");
   await phone.tap("My diet");
   await expect(phone.text("What to eat tomorrow")).toBeVisible();
+});
+
+test("a 0.2.0 phone opens whole, with its drafts, and its unsent entries and photos reach another phone", async ({
+  phone,
+  page,
+  request,
+  anotherPhone,
+}) => {
+  const email = await upgrade(phone, request, VERSION_3.database, 16);
+  await expect(page.getByLabel("Food or drink", { exact: true })).toHaveValue("Half a sandw");
+  await phone.tap("Close");
+  await phone.answer("Discard");
+  await expect(phone.text("Have cornflakes less often")).toBeVisible();
+  await expect(phone.text("Migraine day, intensity 7 of 10")).toBeVisible();
+  await phone.goTo("Diary");
+  await expect(photoOn(phone)).toBeVisible();
+  await phone.goTo("Report");
+  expect(await pdfText(await phone.download(/^Export (it as it is|without them)$/))).toMatch(/żurek.*3000/);
+  await phone.syncNow();
+  await phone.tap(/^Support/);
+  await expect(phone.text("A CSV file.")).toBeVisible();
+  await expect(page.getByLabel("Your message")).toHaveValue("One more thi");
+  await phone.tap("Back");
+
+  const other = await anotherPhone();
+  await other.setClock(`${day(16)}T10:00`);
+  await other.signIn(email);
+  const { meals, readings, migraineDays, reports, weeks, foodCorrections, history, photos } = VERSION_3.exported;
+  const kept = { meals, readings, migraineDays, reports, weeks, foodCorrections, history, photos };
+  for (const one of [phone, other]) expect(await one.exportedData()).toMatchObject(kept);
 });

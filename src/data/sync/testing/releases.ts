@@ -21,7 +21,7 @@ function partsIn020(record) {
 }
 
 /** How release 0.2.0 wrote a lineage. It knows no ids, no order and no fields of an element, and drops their keys. */
-function lineageIn020(previous, next, edit) {
+export function lineageIn020(previous, next, edit) {
   const [before, after] = [partsIn020(previous), partsIn020(next)];
   const parts = [...after.keys()].filter((key) => !isDeepStrictEqual(before.get(key), after.get(key)));
   const stampMs = Date.parse(previous?.updatedAt);
