@@ -85,6 +85,24 @@ test("a photo goes with its meal, returns with Undo, and refills a restored serv
   await photoCount().toBe(1);
 });
 
+test("a photo that no phone holds any more returns with Undo", async ({ phone, anotherPhone, server }) => {
+  const email = await phone.startTest();
+  await logPhoto(phone, await cameraJpeg(phone));
+  await phone.syncNow();
+  await phone.page.goto("about:blank");
+
+  const other = await anotherPhone();
+  await other.page.route(PHOTO, (route) => route.abort());
+  await other.signIn(email);
+  await other.goTo("Diary");
+  await other.openSheet(/Not named yet/);
+  await other.closeSheet("Delete meal");
+  await expect.poll(() => onServer(server, email)).toEqual([]);
+  await other.page.unroute(PHOTO);
+  await other.tap("Undo");
+  await expect(photoOn(other)).toBeVisible();
+});
+
 test("the form survives a restart while the camera is open, and then with its photo", async ({ phone, page }) => {
   await phone.startTest();
   await phone.openSheet("Log meal");

@@ -49,6 +49,49 @@ test("an offline phone drops neither an allergy nor an attack that it had not se
   }
 });
 
+test("two phones that were apart keep the worse attack, both notes, one soup and one dose", async ({
+  phone,
+  anotherPhone,
+}) => {
+  const email = await phone.startTest({ medication: "Topiramate 25 mg, Magnesium" });
+  await phone.logMeal(["Soup"]);
+  const other = await secondPhone(phone, anotherPhone, email);
+  const herbs = Array.from({ length: 29 }, (_, index) => `Herb no${index}`);
+
+  await apart([phone, other], async () => {
+    for (const [one, intensity, note, field, value, answers] of [
+      [phone, "9", "Sick twice", "Food or drink", "Minestrone", { medication: "Magnesium, Topiramate 50 mg" }],
+      [other, "3", "Slept badly", "Portion", "2 bowls", { medication: `Topiramate 100 mg, ${herbs}` }],
+    ]) {
+      await one.goTo("Home");
+      await one.openSheet("Migraine today");
+      await one.tap(intensity);
+      await one.fill("Note (optional)", note);
+      await one.closeSheet("Done");
+      await one.goTo("Diary");
+      await one.openSheet(/Soup/);
+      await one.fill(field, value);
+      await one.closeSheet("Save");
+      await editHistory(one, answers);
+    }
+    // With this the list is longer than the form takes.
+    await editHistory(phone, { medication: "Magnesium, Topiramate 50 mg, Riboflavin", allergies: "Kiwi" });
+    await other.goTo("Diary");
+    await other.openSheet(/Soup/);
+    await other.closeSheet("Delete meal");
+    await other.tap("Undo");
+  });
+
+  await other.goTo("Diary");
+  await expect(other.text(/soup|Minestrone/i)).toHaveText(["Minestrone (2 bowls)"]);
+  await other.openSheet(/intensity 9 of 10/);
+  await expect(other.page.getByLabel("Note (optional)")).toHaveValue("Sick twice\nSlept badly");
+  expect((await phone.exportedData()).history).toMatchObject({
+    preventiveMeds: ["Topiramate 100 mg", "Riboflavin", ...herbs],
+    allergies: ["Kiwi"],
+  });
+});
+
 test("a form that was open while a food arrived keeps that food", async ({ phone, anotherPhone }) => {
   const email = await phone.startTest();
   await phone.logMeal(["Toast"]);

@@ -59,7 +59,6 @@ function overwrite(stored: Change, sent: Change) {
 function mergeByPrints(stored: Change, sent: Change, prints: Set<string>) {
   const isRepeatOrOlder = newsTo(stored)(editsOf(sent)).length === 0;
   if (isRepeatOrOlder) return stored;
-  if (stored.deleted) return overwrite(stored, sent);
   const merged = mergeByLineage(
     asEditOf(prints, stored, "stored"),
     asEditOf(prints, withUnnamedFields(stored, sent), "sent"),

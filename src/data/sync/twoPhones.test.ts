@@ -178,6 +178,11 @@ test("an allergy that was still unsent in 0.1.0 outlasts a later change on anoth
   });
 });
 
+test("an attack that was still unsent in 0.1.0 outlasts a later deletion that had not seen it", async () => {
+  const onB = inTurn(note(null), (db) => remove(db, "migraineDay", DATE));
+  expect(await outcome("migraineDay", { onA: inRelease("0.1.0", note(8)), onB })).toMatchObject({ intensity: 8 });
+});
+
 test.each(["today", "0.2.0", "0.1.0"] as const)(
   "a food that %s wrote stays one, however it is renamed",
   async (release) => {
