@@ -32,7 +32,7 @@ test("one tap corrects a name for good, on another phone too, and it can be take
   await phone.tap("Crisps");
   await expect(phone.text("Taken as crisps")).toBeVisible();
   await phone.closeSheet("Save");
-  await phone.syncNow();
+  expect((await phone.exportedData()).foodCorrections).toMatchObject([{ name: "Chips", meaning: { food: "crisps" } }]);
 
   const other = await anotherPhone();
   await other.signIn(email);
@@ -42,7 +42,6 @@ test("one tap corrects a name for good, on another phone too, and it can be take
   await expect(other.text("Guessed as fries")).toBeVisible();
   await other.closeSheet("Save");
   expect((await other.exportedData()).foodCorrections).toEqual([]);
-  expect((await phone.exportedData()).foodCorrections).toMatchObject([{ name: "Chips", meaning: { food: "crisps" } }]);
 });
 
 test("a name that looks like the start of another can be explained, and that holds inside a longer line", async ({

@@ -182,3 +182,13 @@ test("the clean-up removes expired rows and no others", async () => {
   await deleteExpired(server.db);
   expect(await server.backup()).toEqual({ ...before, sessions: "[]", sign_in_codes: "[]", attempts: "[]" });
 });
+
+test("whoever knows an account's id and address can ask whether it is gone, without a token", async () => {
+  const phone = await signIn(server);
+  const ask = async (email, userId) =>
+    (await clientOf(server.url).send("POST", "/auth/deleted", { email, userId })).body;
+  expect(await ask(phone.email, phone.userId)).toEqual({ isDeleted: false });
+  await phone.send("DELETE", "/account");
+  expect(await ask(phone.email, phone.userId)).toEqual({ isDeleted: true });
+  expect(await ask(phone.email, crypto.randomUUID())).toEqual({ isDeleted: false });
+});

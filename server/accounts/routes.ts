@@ -1,11 +1,11 @@
 import { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyInstance } from "fastify";
-import { otpRequestSchema, verifyRequestSchema } from "../../src/data/schema/api";
+import { deletedRequestSchema, otpRequestSchema, verifyRequestSchema } from "../../src/data/schema/api";
 import { MailError } from "../config/mail";
 import type { Database } from "../database/database";
 import { ApiError } from "../http/errors";
 import { sendCode, type CodeSender } from "./codes";
-import { deleteAccount } from "./erasure";
+import { deleteAccount, wasDeleted } from "./erasure";
 import { deletionLine } from "./restore";
 import { authenticate, endSession } from "./sessions";
 import { signIn } from "./signIn";
@@ -29,6 +29,12 @@ export function signInRoutes(app: FastifyInstance, db: Database, sender: CodeSen
   });
 
   app.post("/auth/verify", (request) => signIn(db, verifyRequestSchema.parse(request.body)));
+
+  // It takes no token, as it is for a phone whose token has expired. The id is random, so only its owner can ask.
+  app.post("/auth/deleted", async (request) => {
+    const { userId, email } = deletedRequestSchema.parse(request.body);
+    return { isDeleted: await wasDeleted(db, userId, email) };
+  });
 }
 
 export function leavingRoutes(app: FastifyInstance, db: Database) {

@@ -6,13 +6,15 @@ import { addressesWithDiary, databaseName, session, welcomeNotice, type Session 
 import { createStoredSignal, useSignal } from "./store/signal";
 import { api } from "./sync/api";
 import { ApiError } from "./sync/apiError";
-import { errands, isDeletionConfirmed, leave, removeDiary, runErrands } from "./sync/leaving";
+import { errands, isDeletionConfirmed, leave, refusedDeletions, removeDiary, runErrands } from "./sync/leaving";
 
 export const useSession = () => useSignal(session);
 
-export function useWelcomeNotice() {
+export function useWelcomeNotices() {
   const stored = useSignal(welcomeNotice);
-  return useSignal(isDeletionConfirmed) ? "deleted" : stored;
+  const ofLastSession = useSignal(isDeletionConfirmed) ? "deleted" : stored;
+  const lasting = useSignal(refusedDeletions) && "deletionRefused";
+  return [...new Set([ofLastSession, lasting] as const)].filter((notice) => notice !== null);
 }
 
 /** Kept from the last time that the server answered, so that the support address is there offline too. */

@@ -2,13 +2,15 @@ import { readClock } from "./clock";
 import { shareFile } from "./device/files";
 import { loadEverything, type Everything } from "./export/everything";
 import { jsonParts } from "./export/json";
-import { photoParts } from "./export/photos";
+import { photoParts, type PhotoProgress } from "./export/photos";
 import { currentDb, session } from "./store/session";
+import { catchUp } from "./sync/schedule";
 
-/** Resolves to the number of photos that could not be fetched for a complete copy. */
-export async function exportData(format: "json" | "csv") {
-  const { nowMs, zone, today } = readClock();
+/** Resolves to what the file may lack: being offline must not keep a patient from the data that this phone has. */
+export async function exportData(format: "json" | "csv", onPhoto: PhotoProgress) {
   const db = currentDb();
+  const isCaughtUp = await catchUp();
+  const { nowMs, zone, today } = readClock();
   // Or the photos of meals that arrive meanwhile would be missing.
   await db.requireSince("");
   const read = (write: (all: Everything) => Promise<BlobPart[]>) =>
@@ -19,9 +21,9 @@ export async function exportData(format: "json" | "csv") {
   if (format === "csv") {
     const { csvParts } = await import("./export/csv");
     await share(await read((all) => csvParts(db, all, zone)), "text/csv");
-    return 0;
+    return { isCaughtUp, missingPhotoCount: 0 };
   }
-  const photos = await photoParts(db);
+  const photos = await photoParts(db, onPhoto);
   await share(await read((all) => jsonParts(db, all, photos.parts)), "application/json");
-  return photos.leftOutCount;
+  return { isCaughtUp, missingPhotoCount: photos.leftOutCount };
 }

@@ -60,6 +60,9 @@ export function useSyncStatus() {
   return { failure: ofEntries ?? ofPhotos, pendingCount: 0, refused: [], ...useContext(OutboxContext) };
 }
 
+/** Forms and messages that were begun and not saved. They never leave this phone. */
+export const countDrafts = () => currentDb().drafts.count();
+
 /** Sends everything now, refused entries included. Returns the number of entries that the server still lacks. */
 export async function syncEverything() {
   const db = currentDb();

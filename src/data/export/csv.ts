@@ -28,7 +28,9 @@ type Row = [time: string, entry: string, valueMgdl: number | null, details: stri
  * A spreadsheet runs a cell that begins with one of these characters. Where it splits at semicolons or tabs it ignores
  * the quotes of a comma file, so a cell can also begin after one of those, or after a line break.
  */
-const asText = (cell: string) => cell.replace(/(^|[;\t\r\n])(?=[ "\t]*[=+\-@＝＋－＠])/g, "$1'");
+const FORMULA = /[\s"]*[=+\-@＝＋－＠]/.source;
+const [AT_START, AFTER_BREAK] = [new RegExp(`^(?=${FORMULA})`), new RegExp(`[;\\t\\r\\n](?=${FORMULA})`, "g")];
+const asText = (cell: string) => cell.replace(AT_START, "'").replace(AFTER_BREAK, "$&'");
 
 /** The local time with its offset: people read the first part, and programs get the exact instant. */
 function localTime(instant: string, zone: string) {
@@ -51,8 +53,9 @@ function* rowsOf(
       yield [local(history.completedAt), "History", null, label, answer];
   }
   for (const date of testStart ? [...testStart.earlier, testStart.date] : []) yield [date, "Test start", null, ""];
-  for (const { eatenAt, type, items, zone } of all.meals) {
+  for (const { eatenAt, type, items, zone, isUnmeasured } of all.meals) {
     yield [local(eatenAt, zone), "Meal", null, foodsWithPortions(items), mealTypeLabel(type)];
+    if (isUnmeasured) yield [local(eatenAt, zone), "Not measuring this one", null, foodsWithPortions(items)];
   }
   for (const { name, meaning } of all.foodCorrections) {
     yield [local(all.exportedAt), "Food correction", null, name, meaning.is === "food" ? meaning.food : meaning.is];
@@ -77,8 +80,11 @@ function* rowsOf(
   if (all.programme) yield [all.programme.start, "Twelve weeks start", null, ""];
   for (const week of all.weeks) {
     const from = all.programme ? spanOfWeeks(all.programme.start, week.number).from : "";
-    if (week.change) yield [from, "Weekly change", null, changeToday(week.change, foods).sentence, howItWent([week])];
+    const change = week.change ? changeToday(week.change, foods).sentence : "";
+    if (week.change || week.kept) yield [from, "Weekly change", null, change, howItWent([week])];
+    if (week.reviewedOn) yield [week.reviewedOn, "Review", null, `Week ${week.number}`];
     if (week.impression) yield [week.reviewedOn ?? "", "Own view", null, impressionScore(week.impression)];
+    if (week.isDiaryAlone) yield [week.reviewedOn ?? "", "After the twelve weeks", null, "Keep the diary alone"];
   }
   for (const { id, completedAt } of all.lessonProgress) yield [local(completedAt), "Lesson done", null, id];
   for (const { sentAt, fromSupport, text } of all.supportMessages) {
@@ -101,6 +107,8 @@ function* rowsOf(
     }
   }
   if (all.measuring) yield ["", "Measures with", null, capitalised(all.measuring.device)];
+  const strips = all.measuring?.strips;
+  if (strips) yield [local(strips.countedAt), "Strips counted", null, String(strips.count)];
   for (const { takenAt, zone, side } of all.offScale) {
     yield [local(takenAt, zone), `Meter read ${OFF_SCALE_LABELS[side]}`, null, ""];
   }

@@ -22,6 +22,8 @@ export const verifyRequestSchema = z.object({
 });
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
+export const deletedRequestSchema = z.object({ email: emailAddress, userId: z.uuid().toLowerCase() });
+
 const since = z.string().max(200).nullable();
 
 const pullSchema = z.object({

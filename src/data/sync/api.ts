@@ -79,6 +79,10 @@ export function createApi(origin: string) {
       ),
     logout: (token: string) => call({ method: "POST", url: "/auth/logout", data: {} }, { token }),
     deleteAccount: (token: string) => call({ method: "DELETE", url: "/account" }, { token }),
+    async isDeleted(data: { email: string; userId: string }) {
+      const request = { method: "POST", url: "/auth/deleted", data };
+      return (await call<{ isDeleted: boolean }>(request, { field: "isDeleted" })).isDeleted;
+    },
     threadFor: (token: string): ThreadCalls => ({
       fetch: () => call<SupportMessage[]>({ url: "/support/messages" }, { token, field: "map" }),
       send: ({ id, text }) => call({ method: "POST", url: "/support/messages", data: { id, text } }, { token }),

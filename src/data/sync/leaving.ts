@@ -11,10 +11,20 @@ import { keepTrying } from "./retrying";
 interface Errand {
   id: string;
   database: string | null;
-  request: { action: "logout" | "deleteAccount"; token: string; userId: string } | null;
+  /** Release 0.2.0 kept no address. */
+  request: { action: "logout" | "deleteAccount"; token: string; userId: string; email?: string } | null;
 }
 
 export const errands = createLastingSignal<Errand[]>("errands");
+
+/** Accounts that were to be deleted, and still exist because their sign-in had expired. */
+export const refusedDeletions = createLastingSignal<{ userId: string; email?: string }[]>("refusedDeletions");
+
+/** By its address too, as a restored server can have given the account a new id. */
+function forgetRefusal({ userId, email }: { userId: string; email?: string }) {
+  const left = (refusedDeletions.get() ?? []).filter((one) => one.userId !== userId && !(email && one.email === email));
+  refusedDeletions.set(left.length > 0 ? left : null);
+}
 
 /** Not stored: the next person to open the app must not learn that someone had an account. */
 export const isDeletionConfirmed = createSignal(false);
@@ -39,23 +49,31 @@ async function wipeDatabases() {
 async function tellServer() {
   for (const errand of errands.get() ?? []) {
     if (!errand.request) continue;
-    const { action, token } = errand.request;
+    const { action, token, ...account } = errand.request;
     try {
       await api[action](token);
+      if (action === "deleteAccount") forgetRefusal(account);
       if (action === "deleteAccount" && !session.get()) isDeletionConfirmed.set(true);
     } catch (error) {
       // Only a dead token is final. Anything else is tried again, until the server has confirmed.
       if (!(error instanceof ApiError) || error.status !== 401) throw new Error("Not confirmed yet.", { cause: error });
-      if (action === "deleteAccount") welcomeNotice.set("deletionRefused");
+      if (action === "deleteAccount") refusedDeletions.set([...(refusedDeletions.get() ?? []), account]);
     }
     update(errand, { request: null });
+  }
+}
+
+/** The owner may have deleted the account on another phone. */
+async function checkRefusals() {
+  for (const { userId, email } of refusedDeletions.get() ?? []) {
+    if (email && (await api.isDeleted({ userId, email }))) forgetRefusal({ userId });
   }
 }
 
 let runner: ReturnType<typeof keepTrying> | undefined;
 
 export function runErrands() {
-  runner ??= keepTrying(() => wipeDatabases().then(tellServer));
+  runner ??= keepTrying(() => wipeDatabases().then(tellServer).then(checkRefusals));
   return runner.run();
 }
 
@@ -74,7 +92,7 @@ export function removeDiary(email: string) {
  * of it as soon as it can be reached.
  */
 export async function leave({ email, token, userId }: Session, action: "logout" | "deleteAccount" | null) {
-  addErrand(email, action && token !== null ? { action, token, userId } : null);
+  addErrand(email, action && token !== null ? { action, token, userId, email } : null);
   if (session.get()?.email === email) session.set(null);
   if (action) welcomeNotice.set(null);
   await wipeDatabases();

@@ -72,6 +72,7 @@ function startSyncing(own: Session & { token: string }) {
 
   return {
     run: () => Promise.all([runner.run().then(photos.run), thread.run()]),
+    catchUp: async () => (await Promise.all([runner.run(), thread.run()])).every(Boolean),
     runThread: thread.run,
     stop() {
       runner.stop();
@@ -86,17 +87,25 @@ function startSyncing(own: Session & { token: string }) {
 
 let syncing: ReturnType<typeof startSyncing> | undefined;
 
+function restart() {
+  const current = session.get();
+  syncing?.stop();
+  syncing = current?.token ? startSyncing(current) : undefined;
+}
+
 /** Resolves when a round that began after this call has ended, well or badly. */
 export const syncNow = async () => syncing?.run();
+
+/** Fetches the records and messages that this phone lacks. Resolves to whether it could. */
+export async function catchUp() {
+  if (!syncing) restart();
+  // The sample patient has no account to fetch from.
+  return syncing?.catchUp() ?? true;
+}
 
 export const syncThreadNow = async () => syncing?.runThread();
 
 export function followSession() {
-  function restart() {
-    const current = session.get();
-    syncing?.stop();
-    syncing = current?.token ? startSyncing(current) : undefined;
-  }
   session.subscribe(restart);
   void lull(AFTER_QUIET_MS).then(() => {
     if (!syncing) restart();

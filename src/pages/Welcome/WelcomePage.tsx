@@ -1,6 +1,6 @@
 import { IonContent, IonPage } from "@ionic/react";
 import { useEffect } from "react";
-import { refreshServerInfo, useIsDeletionPending, useServerInfo, useWelcomeNotice } from "../../data/account";
+import { refreshServerInfo, useIsDeletionPending, useServerInfo, useWelcomeNotices } from "../../data/account";
 import { welcomeDraft } from "../../data/drafts";
 import { APP_NAME, DISCLAIMER } from "../../data/text/notices";
 import { useKept } from "../parts/shell/draft";
@@ -17,7 +17,7 @@ const NOTICES = {
   deleted: "Your account is deleted. Its data has been erased from this phone and from the server.",
   deletedElsewhere: "This account was deleted on another device, so its data has been removed from this phone too.",
   deletionRefused:
-    "The server did not accept the deletion, because the sign-in had expired. Sign in and delete the account again.",
+    "An account that was deleted on this phone still exists on the server, because its sign-in had expired. If it is yours, sign in and delete it again.",
 };
 
 function SampleButton() {
@@ -60,7 +60,7 @@ function SignIn() {
 }
 
 export function WelcomePage() {
-  const notice = useWelcomeNotice();
+  const notices = useWelcomeNotices();
   const isDeletionPending = useIsDeletionPending();
   useEffect(() => void refreshServerInfo(), []);
 
@@ -76,7 +76,9 @@ export function WelcomePage() {
               your doctor.
             </p>
           </div>
-          {notice && <Notice>{NOTICES[notice]}</Notice>}
+          {notices.map((notice) => (
+            <Notice key={notice}>{NOTICES[notice]}</Notice>
+          ))}
           {isDeletionPending && (
             <Notice>
               The deleted account is gone from this phone. The server erases it as soon as it can be reached, so keep

@@ -2,7 +2,7 @@ import { downloadOutline, logOutOutline, trashOutline } from "ionicons/icons";
 import { useState } from "react";
 import { deleteAccount, signOut, useSession } from "../../../data/account";
 import { exportData } from "../../../data/dataExport";
-import { syncEverything, useSyncStatus } from "../../../data/syncStatus";
+import { countDrafts, syncEverything, useSyncStatus } from "../../../data/syncStatus";
 import { counted } from "../../../data/text/words";
 import { FAILURE_SHOWN_MS, useAttempt, useConfirm, useSlowAttempt, useToast } from "../shell/feedback";
 import { List, Row } from "../ui/Group";
@@ -15,32 +15,49 @@ const LAST_SYNC_MS = 800;
 
 const EXPORTS = { csv: "Export for a spreadsheet (CSV)", json: "Export a complete copy (JSON)" };
 
+const MAY_BE_BEHIND =
+  "The server could not be reached, so this file may lack recent entries from other phones and replies from support. Export again later.";
+
+/** Fewer are fetched before the count could be read. */
+const MANY_PHOTOS = 20;
+
 function ExportRow({ format }: { format: keyof typeof EXPORTS }) {
   const [isBusy, attempt] = useSlowAttempt();
+  const [photos, setPhotos] = useState({ done: 0, total: 0 });
   const toast = useToast();
 
   async function run() {
-    const leftOutCount = await exportData(format);
-    if (leftOutCount === 0) return;
-    const photos = counted(leftOutCount, "photo");
-    toast(`${photos} could not be fetched for this copy. It holds everything else. Export again later.`, {
-      durationMs: FAILURE_SHOWN_MS,
-    });
+    setPhotos({ done: 0, total: 0 });
+    const { isCaughtUp, missingPhotoCount } = await exportData(format, setPhotos);
+    const gaps = [
+      missingPhotoCount > 0 && `${counted(missingPhotoCount, "photo")} could not be fetched for this copy.`,
+      !isCaughtUp && MAY_BE_BEHIND,
+      isCaughtUp && missingPhotoCount > 0 && "It holds everything else. Export again later.",
+    ].filter(Boolean);
+    if (gaps.length > 0) toast(gaps.join(" "), { durationMs: FAILURE_SHOWN_MS });
   }
 
+  const isAddingPhotos = photos.total > MANY_PHOTOS && photos.done < photos.total;
+  const progress = isAddingPhotos ? `Adding photo ${photos.done} of ${photos.total}…` : "Making the file…";
   return (
     <Row icon={downloadOutline} onClick={() => void (isBusy || attempt(run(), EXPORT_FAILED))}>
-      {isBusy ? "Making the file…" : EXPORTS[format]}
+      {isBusy ? progress : EXPORTS[format]}
     </Row>
   );
 }
 
-function whatSignOutLoses(unsentCount: number, canExport: boolean) {
-  if (unsentCount === 0)
-    return "Your diary is removed from this phone. It stays in your account, and comes back when you sign in.";
-  const entries = counted(unsentCount, "entry has", "entries have");
-  const remedy = canExport ? "cancel and connect first, or export your data" : "cancel and connect first";
-  return `${entries} not reached the server and will be lost. To keep everything, ${remedy}.`;
+function whatSignOutLoses(unsentCount: number, draftCount: number, canExport: boolean) {
+  const losses = [
+    unsentCount > 0 && `${counted(unsentCount, "entry has", "entries have")} not reached the server and will be lost.`,
+    unsentCount > 0 &&
+      (canExport
+        ? "To keep everything, cancel and connect first, or export your data."
+        : "To keep everything, cancel and connect first."),
+    draftCount > 0 &&
+      `${counted(draftCount, "half-written message or form is", "half-written messages or forms are")} only on this phone and will be lost.`,
+  ].filter(Boolean);
+  const ofDiary = "Your diary is removed from this phone. It stays in your account, and comes back when you sign in.";
+  return (unsentCount > 0 ? losses : [...losses, ofDiary]).join(" ");
 }
 
 function Account({ session, canExport }: { session: NonNullable<ReturnType<typeof useSession>>; canExport: boolean }) {
@@ -51,11 +68,12 @@ function Account({ session, canExport }: { session: NonNullable<ReturnType<typeo
 
   async function askToSignOut() {
     if (isSyncing) return;
+    const draftCount = await countDrafts();
     setSyncing(true);
     const gaveUp = new Promise<number>((resolve) => setTimeout(resolve, LAST_SYNC_MS, pendingCount));
     const unsentCount = await Promise.race([syncEverything(), gaveUp]).finally(() => setSyncing(false));
-    const detail = whatSignOutLoses(unsentCount, canExport);
-    const yes = unsentCount > 0 ? "Sign out anyway" : "Sign out";
+    const detail = whatSignOutLoses(unsentCount, draftCount, canExport);
+    const yes = unsentCount + draftCount > 0 ? "Sign out anyway" : "Sign out";
     if (await confirm({ question: "Sign out?", detail, yes })) await signOut(session);
   }
 
