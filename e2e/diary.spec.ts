@@ -92,7 +92,7 @@ test("a sensor's day folds into one row, and a reading edited or deleted stays s
   await expect(phone.fact("Left out, as you deleted them")).toHaveText("2");
   await phone.closeSheet("Done");
   await phone.goTo("Home");
-  await expect(phone.text("Glucose read below 54 mg/dL, or “Low”, on 2 Mar 2027.")).toBeVisible();
+  await expect(phone.text("once. That was on 2 Mar 2027 at 00:00: 50 mg/dL.")).toBeVisible();
 });
 
 test("an import in the wrong zone is undone and made again", async ({ phone, page }) => {

@@ -60,7 +60,7 @@ test("My diet opens its evidence, keeps marks, and follows a later allergy into 
   await expect(menu).toContainText("General advice, not measured");
   await expect(phone.text(/salmon/i)).toHaveCount(0);
   await phone.tap("Back");
-  const pdf = await pdfText(await phone.download("Export without them"));
+  const pdf = await pdfText(await phone.download("Export it as it is"));
   expect(pdf.slice(0, pdf.indexOf("All meals, smallest"))).not.toMatch(/salmon|omelette|propran/i);
 });
 

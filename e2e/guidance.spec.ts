@@ -184,6 +184,18 @@ test("a low that was just measured gets advice before anything else, and an olde
   expect((await phone.exportedData()).readings).toHaveLength(5);
 });
 
+test("a file that ends the wait for a sensor starts the test with its readings", async ({ phone, page }) => {
+  await phone.tap("I have nothing yet");
+  await phone.setClock(`${day(8)}T12:00`);
+  await phone.logMeal(["Porridge"], `${day(7)}T08:00`);
+  await phone.goTo("Glucose");
+  await phone.importFile(writePlain(sensorSeries(Date.parse(`${day(6)}T07:00Z`), 200), { zone: phone.zone }));
+  await phone.goTo("Home");
+  await expect(phone.text("Test day 3 of 14")).toBeVisible();
+  await expect(phone.text("1 meal rated")).toBeVisible();
+  await expect(nextStep(page)).toHaveText("Log today's first meal");
+});
+
 test("a sensor that comes on day 6 still gets its 14 days, and an early import", async ({ phone, page }) => {
   await phone.tap("I have nothing yet");
   await expect(nextStep(page)).toHaveText("Get a sensor or a meter");

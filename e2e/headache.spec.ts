@@ -18,7 +18,7 @@ test.describe("after 105 days", () => {
   }) => {
     await openProgress(phone, server, [...DIARIES.answersDaily, restartedOn(100)]);
     await expect(page.getByRole("heading", { name: "4 migraine days", exact: true })).toBeVisible();
-    await expect(phone.text("That is fewer than the 6 a month that you recalled.")).toBeVisible();
+    await expect(phone.text("4 is fewer than the 6 a month that you recalled.")).toBeVisible();
     await expect(phone.text("In the 7 days since: 1 migraine day.")).toBeVisible();
     await expect(periods(page)).toContainText([
       "6 migraine days a month",
@@ -168,6 +168,30 @@ test("the usual medicine takes one tap, and its limit is told calmly, once", asy
   expect(String(await phone.download("Export for a spreadsheet (CSV)"))).toContain(
     `${day(10)},Medicine,,Migratrip (Triptans),Did not help`,
   );
+});
+
+test("a triptan on a day without headache brings a question, and counts as open until it is answered", async ({
+  phone,
+  page,
+  server,
+}) => {
+  const free = (number) => answered(number, { headacheFree: true });
+  await openOn(phone, await seedPatient(server, 3, [free(1), took(1), free(2)]), 3);
+  await phone.tap("No headache");
+  await phone.tap("Log Sumatriptan");
+  await expect(phone.text("Did you take Sumatriptan for a migraine?")).toBeVisible();
+  await phone.openSheet("Yes, a migraine");
+  await phone.tap("3");
+  await phone.closeSheet("Done");
+  await expect(phone.text("Did you take")).toHaveCount(0);
+
+  await phone.tap("Progress");
+  await expect(phone.text("You took a migraine medicine on 1 day marked as without migraine.")).toBeVisible();
+  await phone.tap("Fill in days on the calendar");
+  await phone.openSheet(/ 1 Mar/);
+  await phone.tap("No, it was not");
+  await phone.closeSheet("Done");
+  await expect(page.getByText("1 migraine day", { exact: true }).filter({ visible: true })).toBeVisible();
 });
 
 test("a history from the first release is invited once, and a note stays put away on every phone", async ({

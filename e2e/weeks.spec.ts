@@ -40,7 +40,7 @@ test("twelve weeks: picks, a check-in, missed weeks, reviews, and the diary alon
   await startOfWeek(phone, 13);
   await expect(phone.text("Your twelve weeks are done")).toBeVisible();
   await phone.tap("See your review");
-  await expect(phone.text("That is fewer than the 6 a month")).toBeVisible();
+  await expect(phone.text("is fewer than the 6 a month")).toBeVisible();
   await phone.choose(/overall status/, "Minimally improved");
   await phone.tap("Continue");
   await phone.tap(/^Keep the diary alone/);
@@ -74,7 +74,7 @@ test("a picked change is withdrawn everywhere once an allergy rules it out", asy
   await phone.giveHistory({ migraineDays: "6", allergies: "egg" });
   await phone.goTo("Report");
   await expect(phone.text("is behind on your history")).toBeVisible();
-  const [summary] = (await exportedText(phone, "Export without them")).split("Page 1 of");
+  const [summary] = (await exportedText(phone, "Export it as it is")).split("Page 1 of");
   expect(summary).toContain("A change that no longer suits");
   expect(summary).not.toMatch(/egg/i);
   await phone.goTo("Home");
@@ -104,7 +104,7 @@ test("a change to have a food less often leaves Home and the PDF once that food 
   await expect(nextStep(phone)).toHaveText("Pick another change");
   await expect(page.getByText(/baguette/)).toHaveCount(0);
   await phone.goTo("Report");
-  const text = await exportedText(phone, "Export without them");
+  const text = await exportedText(phone, "Export it as it is");
   expect(text.slice(0, text.indexOf("All meals, smallest"))).not.toMatch(
     /baguette|french stick|cornflakes|toast|pizza/i,
   );

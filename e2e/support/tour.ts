@@ -191,7 +191,7 @@ async function results(phone: Phone, look: Look) {
   await look("week");
   await phone.tap("Back");
   await phone.goTo("Report");
-  await expect(phone.text("There are newer entries")).toBeVisible();
+  await expect(phone.text("This report can be updated")).toBeVisible();
   for (const part of ["Every four weeks", "Calendar", "Medicines", "Method"]) await phone.tap(part);
   await look("report-behind");
   await phone.tap("Update the report");

@@ -2,16 +2,17 @@ import { createContext, useContext, useEffect, useMemo } from "react";
 import { readClock, useClock } from "./clock";
 import { loadStripsLeft } from "./measuring";
 import { usePatient, type Patient } from "./patient";
-import { loadEvidenceOfDates, loadUnusualDays, type Evidence } from "./store/assessment";
+import { loadEvidenceOfDates, type Evidence } from "./store/assessment";
 import { remembered } from "./store/remembered";
 import { currentDb, useQuery } from "./store/session";
+import { restartOn } from "./store/testStart";
 import { saveSingle } from "./store/write";
 import { assessFormed } from "./therapy/assessFormed";
 import { formMeals } from "./therapy/forming";
 import { guidanceFor } from "./therapy/nextStep";
 import { isStartMisdated, phaseOf, testDayOf } from "./therapy/phase";
 import { countObstacles } from "./therapy/rating";
-import { testOf, testsOf, unreportedSince } from "./therapy/testMeals";
+import { testOf, testsOf } from "./therapy/testMeals";
 import { dateOf, toInstant } from "./time/calendar";
 import { dateOfMeal } from "./time/places";
 
@@ -106,15 +107,7 @@ export const TestProgressContext = createContext<TestProgress | null>(null);
 
 export const useTestProgress = () => useContext(TestProgressContext);
 
-export function useUnusualDays() {
-  const patient = usePatient();
-  const { zone } = useClock();
-  const from = unreportedSince(patient.testStart.date, testsOf(patient, zone));
-  return useQuery((db) => loadUnusualDays(db, from, zone), [from, zone]);
-}
-
-export const restartTest = ({ date, earlier }: Patient["testStart"]) =>
-  saveSingle(currentDb(), "testStart", { date: readClock().today, earlier: [...earlier, date] });
+export const restartTest = () => restartOn(currentDb(), readClock().today);
 
 export async function undoRestart({ earlier }: Patient["testStart"]) {
   const date = earlier.at(-1);

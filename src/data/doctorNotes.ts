@@ -1,26 +1,30 @@
 import { useClock } from "./clock";
-import { useUnusualDays } from "./currentTest";
 import { usePatient } from "./patient";
 import { acknowledge, acknowledgedFacts } from "./store/acknowledgements";
+import { loadEpisodes } from "./store/glucoseEpisodes";
 import { loadHeadacheDiary } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { followUpsOf, groundsOf, isNew, NOTE_WINDOW_DAYS, type FollowUp } from "./therapy/followUps";
 import { lastDays } from "./therapy/headache/days";
+import { testsOf, unreportedSince } from "./therapy/testMeals";
 
 /** What the doctor should hear of, without what the patient has acknowledged. */
 export function useDoctorNotes() {
-  const { history } = usePatient();
-  const { today } = useClock();
-  const unusualDays = useUnusualDays();
+  const patient = usePatient();
+  const { history } = patient;
+  const { today, zone } = useClock();
+  const from = unreportedSince(patient.testStart.date, testsOf(patient, zone));
+  // Apart, so that an answer for a day does not go through the readings again.
+  const episodes = useQuery((db) => loadEpisodes(db, from, zone), [from, zone]);
   return useQuery(
     async (db) => {
-      if (!unusualDays) return undefined;
+      if (!episodes) return undefined;
       const diary = await loadHeadacheDiary(db, lastDays(NOTE_WINDOW_DAYS, today));
-      const notes = followUpsOf(history, unusualDays, { diary, today });
+      const notes = followUpsOf(history, { diary, episodes, today });
       const seen = await Promise.all(notes.map((note) => acknowledgedFacts(db, groundsOf(note).topic)));
       return notes.filter((note, index) => isNew(note, seen[index]!));
     },
-    [history, today, unusualDays],
+    [history, today, episodes],
   );
 }
 

@@ -2,6 +2,7 @@ import { readClock } from "./clock";
 import { openInWorker } from "./device/readFile";
 import type { Period, TakenFile } from "./import/period";
 import type { OnProgress, ReadOptions } from "./import/result";
+import { endWaitIfMeasured } from "./measuring";
 import { loadEvidence } from "./store/assessment";
 import type { Database } from "./store/database";
 import { removeImport, sortOutKnown, storeImport, type FreshReading } from "./store/importedReadings";
@@ -71,8 +72,11 @@ export type OpenFile = ReturnType<typeof openGlucoseFile>;
 export type ImportStep = Awaited<ReturnType<OpenFile["preview"]>>;
 
 /** Returns the number of readings added. */
-export const confirmImport = (preview: Preview, onProgress: OnProgress) =>
-  storeImport(currentDb(), preview, onProgress);
+export async function confirmImport(preview: Preview, onProgress: OnProgress) {
+  const count = await storeImport(currentDb(), preview, onProgress);
+  await endWaitIfMeasured();
+  return count;
+}
 
 export const undoImport = (id: string) => removeImport(currentDb(), id);
 

@@ -1,22 +1,39 @@
 import { readClock, useClock } from "./clock";
-import { usePatient } from "./patient";
+import { loadPatient, usePatient } from "./patient";
 import type { Measuring } from "./schema/measuring";
 import type { Database } from "./store/database";
 import { meterResultsSince } from "./store/meterResults";
 import { currentDb, useQuery } from "./store/session";
+import { restartOn } from "./store/testStart";
 import { save, saveSingle } from "./store/write";
 import { hoursCovered } from "./therapy/coverage";
 import { TEST_DAYS } from "./therapy/phase";
-import { addDays, datesBetween, startOfDate, startOfMinute, toInstant } from "./time/calendar";
+import { addDays, dateOf, datesBetween, startOfDate, startOfMinute, toInstant } from "./time/calendar";
 
-export const setDevice = (device: Measuring["device"]) => saveSingle(currentDb(), "measuring", { device });
+/** The days that a patient spent waiting for a device are no days of her test, so it begins with her first reading. */
+function saveMeasuring(measuring: Measuring) {
+  const db = currentDb();
+  const { nowMs, zone } = readClock();
+  return db.atomically(async () => {
+    const { device, testStart, reports } = await loadPatient(db);
+    await saveSingle(db, "measuring", measuring);
+    if (device !== "none" || !testStart || reports.some((report) => report.testStart === testStart.date)) return;
+    const [first] = await db.readings.samplesBetween(startOfDate(testStart.date, zone), nowMs);
+    if (first && dateOf(first.atMs, zone) > testStart.date) await restartOn(db, dateOf(first.atMs, zone));
+  });
+}
+
+export const setDevice = (device: Measuring["device"]) => saveMeasuring({ device });
 
 /** Counting strips also says that the patient uses a meter. */
 export const countStrips = (count: number) =>
-  saveSingle(currentDb(), "measuring", {
-    device: "meter",
-    strips: { count, countedAt: toInstant(startOfMinute(Date.now())) },
-  });
+  saveMeasuring({ device: "meter", strips: { count, countedAt: toInstant(startOfMinute(Date.now())) } });
+
+/** A file with readings of the test says that the wait for a sensor is over. */
+export async function endWaitIfMeasured() {
+  const { device, testStart } = await loadPatient(currentDb());
+  if (device === "none" && testStart && (await hasReadingsSince(testStart.date))) await setDevice("sensor");
+}
 
 /** Null if the strips have not been counted. */
 export const loadStripsLeft = async (db: Database, strips: Measuring["strips"]) =>

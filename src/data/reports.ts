@@ -6,9 +6,9 @@ import type { Outline } from "./report/outline";
 import { NotAllowed } from "./schema/notAllowed";
 import type { Report } from "./schema/report";
 import { REPORT_DIARY_DAYS } from "./schema/reportLimits";
-import { loadUnusualDays } from "./store/assessment";
 import type { Database } from "./store/database";
 import { loadFoodContext } from "./store/foodContext";
+import { loadEpisodes } from "./store/glucoseEpisodes";
 import { allEntries, entryById, loadHeadacheDiary } from "./store/queries";
 import { currentDb, useQuery } from "./store/session";
 import { sharedQuery } from "./store/sharedQuery";
@@ -17,19 +17,22 @@ import { remove, save, saveSingle } from "./store/write";
 import { lastDays } from "./therapy/headache/days";
 import { MIN_EVALUABLE_MEALS, missingForReport, TEST_DAYS, testDayOf } from "./therapy/phase";
 import { changesBetween } from "./therapy/reportChanges";
-import { buildReport, figuresOf, findingsIn, testFindings } from "./therapy/results/report";
-import { testsOf, unreportedSince } from "./therapy/testMeals";
+import { buildReport, figuresOf, rankMeals, testEndOf, testFindings } from "./therapy/results/report";
+import { testsOf, unreportedSince, type Tests } from "./therapy/testMeals";
 
 type Clock = ReturnType<typeof readClock>;
 
 export const useReport = sharedQuery(async (db, id: string | null) => (id ? entryById(db, "report", id) : null));
 
-/** Each report hands these figures on to the next, so they outlast the first test's own reports. */
-async function loadFirstTest(db: Database, start: string, reports: { id: string; testStart: string }[], last?: Report) {
-  if (last?.firstTest) return last.firstTest;
-  const [first] = reports.filter((one) => one.testStart < start).sort((a, b) => a.testStart.localeCompare(b.testStart));
-  const report = first && (await entryById(db, "report", first.id));
-  return report ? figuresOf(report) : undefined;
+/** Of the earliest test that had a report. Each report hands on which that was, as the first test's own can be deleted. */
+async function loadFirstTest(db: Database, start: string, tests: Tests, nowMs: number, last?: Report) {
+  const handedOn = tests.starts.findLast((date) => last?.firstTest && date <= last.firstTest.from);
+  const [first] = [handedOn ?? start, ...tests.reports.map(({ testStart }) => testStart)].sort();
+  if (!first || first >= start) return undefined;
+  const { meals, ...evidence } = await loadTestEvidence(db, first, tests, nowMs);
+  const rated = rankMeals(meals);
+  if (rated.length === 0) return undefined;
+  return figuresOf({ ...evidence, testStart: first, testEnd: testEndOf(first, rated, tests.zone), meals: rated });
 }
 
 /** The report as it would be made now: on the current test, or in place of the report `renewedId`. */
@@ -45,26 +48,21 @@ async function draftReport(db: Database, { nowMs, today, ...clock }: Clock, rene
   const zone = stored?.zone ?? clock.zone;
   const tests = testsOf({ testStart, reports }, zone);
 
-  async function loadFindings() {
-    // Once a new test has begun, the meals of the one before are settled.
-    if (stored && start !== tests.starts.at(-1)) return findingsIn(stored);
-    const [evidence, foods] = await Promise.all([loadTestEvidence(db, start, tests, nowMs), loadFoodContext(db)]);
-    const found = testFindings({ ...evidence, foods, zone, testStart: start });
-    // Readings that were deleted since must not keep the headache days from the doctor.
-    return stored && found.meals.length < MIN_EVALUABLE_MEALS ? findingsIn(stored) : found;
-  }
-
-  const [findings, firstTest, entries, weeks, unusualDays] = await Promise.all([
-    loadFindings(),
-    loadFirstTest(db, start, reports, last),
+  // All is worked out from the diary, so that nothing that was deleted outlives an update.
+  const [evidence, foods, entries, weeks, episodes] = await Promise.all([
+    loadTestEvidence(db, start, tests, nowMs),
+    loadFoodContext(db),
     loadHeadacheDiary(db, lastDays(REPORT_DIARY_DAYS, today)),
     allEntries(db, "week"),
-    loadUnusualDays(db, unreportedSince(start, tests), zone),
+    loadEpisodes(db, unreportedSince(start, tests), zone),
   ]);
+  // Not with the others: loading two tests at once makes the enclosing transaction fail.
+  const firstTest = await loadFirstTest(db, start, tests, nowMs, last);
+  const findings = testFindings({ ...evidence, foods, zone, testStart: start });
   const fresh = buildReport({
     // The new report must be the latest, even if the clock has been set back.
     nowMs: Math.max(nowMs, last ? Date.parse(last.createdAt) + 1 : 0),
-    ...{ zone, unit, email, history, findings, firstTest, unusualDays },
+    ...{ zone, unit, email, history, findings, firstTest, episodes },
     diary: { ...entries, weeks, start: tests.starts[0]!, adviceFrom: programme.start ?? today, today },
   });
   return { fresh, changes: stored && changesBetween(stored, fresh) };
@@ -81,7 +79,8 @@ export function storeReport(db: Database, clock: Clock, renewedId?: string) {
   return db.atomically(async () => {
     const { fresh, changes } = await draftReport(db, clock, renewedId);
     if (changes?.length === 0) return renewedId;
-    if (!missingForReport(testDayOf(fresh.testStart, clock.today), fresh.meals.length).nothing) {
+    // An update needs no meals: deleted readings must not keep the headache days from the doctor.
+    if (!changes && !missingForReport(testDayOf(fresh.testStart, clock.today), fresh.meals.length).nothing) {
       throw new NotAllowed(`A report needs ${TEST_DAYS} days and ${MIN_EVALUABLE_MEALS} meals that can be rated.`);
     }
     const id = crypto.randomUUID();

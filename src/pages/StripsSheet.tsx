@@ -6,7 +6,7 @@ import { usePatient } from "../data/patient";
 import { stripsSummary } from "../data/text/measuring";
 import { Field } from "./parts/forms/Fields";
 import { Form, useKeptForm, useSubmit } from "./parts/forms/Form";
-import { useStartAgain } from "./parts/glucose/useStartAgain";
+import { useLateStart } from "./parts/glucose/useLateStart";
 import { Sheet } from "./parts/shell/Screen";
 import { useSheet } from "./parts/shell/sheets";
 import { Button } from "./parts/ui/Button";
@@ -16,7 +16,7 @@ export function StripsSheet() {
   const submit = useSubmit(form);
   const { close } = useSheet();
   const isNewMeter = usePatient().device !== "meter";
-  const { offerIfUnmeasured } = useStartAgain();
+  const offerIfUnmeasured = useLateStart();
   const typed = stripsForm.safeParse(useWatch({ control: form.control })).data;
 
   const save = () =>

@@ -8,15 +8,13 @@ import { dateRange, fullDate } from "../text/dates";
 import { DETAIL_LABELS, DURATION_LABELS } from "../text/headache";
 import { impressionScore } from "../text/programme";
 import { counted } from "../text/words";
-import { calendarDays, datesOf, kindOf, lastDays, type CalendarDay } from "../therapy/headache/days";
+import { calendarDays, datesOf, isExact, kindOf, lastDays, type CalendarDay } from "../therapy/headache/days";
 import {
   baselineOf,
   leadingPeriod,
   MIN_ANSWERED_DAYS,
   PERIOD_DAYS,
   periodsOf,
-  perPeriod,
-  type Baseline,
   type Period,
 } from "../therapy/headache/progress";
 import { weekAmong, weekOf } from "../therapy/programme/weeks";
@@ -38,14 +36,14 @@ const COLUMNS = {
 export type Column = keyof typeof COLUMNS;
 export type DayRow = Partial<Record<Column, string>> & { label: string };
 
-const signed = (days: number) => `${days < 0 ? "−" : "+"}${Math.abs(days).toFixed(1)}`;
-
-/** With gaps the rate errs upwards. So a fall is given by the rate, and a rise by the days that were really logged. */
-function changeOf({ comparison, migraine, answered }: Period, baseline: Baseline) {
+/** The row's migraine days less the baseline's. With gaps there may have been more. */
+function changeOf(period: Period) {
+  const { comparison } = period;
   if (!comparison) return "too few days";
-  if (comparison.direction === "unclear") return "no clear change";
-  if (comparison.direction === "fewer" || answered === PERIOD_DAYS) return signed(comparison.changeDays);
-  return `${signed(migraine - perPeriod(baseline.migraineDaysPerMonth))} or more`;
+  const { direction, changeDays } = comparison;
+  if (direction === "unclear") return "no clear change";
+  if (direction === "fewer") return isExact(period) ? `−${-changeDays}` : `−${-changeDays} at best`;
+  return isExact(period) ? `+${changeDays}` : `+${changeDays} or more`;
 }
 
 function labelOf({ isBeforeAdvice, from, to }: Period, adviceFrom: string) {
@@ -54,9 +52,9 @@ function labelOf({ isBeforeAdvice, from, to }: Period, adviceFrom: string) {
   return first === last ? `Week ${first}` : `Weeks ${first} to ${last}`;
 }
 
-function rowOf(period: Period, baseline: Baseline, adviceFrom: string): DayRow {
-  const { answered, length, comparison, meanIntensity } = period;
-  const isPatchy = answered < length && !comparison;
+function rowOf(period: Period, adviceFrom: string): DayRow {
+  const { answered, length, meanIntensity } = period;
+  const isPatchy = answered < Math.min(length, MIN_ANSWERED_DAYS);
   const cell = (count: number) => (!isPatchy ? String(count) : count > 0 ? `≥ ${count}` : NONE);
   return {
     label: labelOf(period, adviceFrom),
@@ -67,7 +65,7 @@ function rowOf(period: Period, baseline: Baseline, adviceFrom: string): DayRow {
     medicine: cell(period.medicine),
     lost: cell(period.lost),
     intensity: meanIntensity?.toFixed(1) ?? NONE,
-    change: changeOf(period, baseline),
+    change: changeOf(period),
   };
 }
 
@@ -115,17 +113,24 @@ function fromDiary(report: Report, diary: ReportDiary) {
     { date: diary.start < held.from ? held.from : diary.start },
   ]);
   const partial = periods.reduce((sum, { partlyAnswered }) => sum + partlyAnswered, 0);
+  const inDoubt = periods.reduce((sum, period) => sum + period.inDoubt, 0);
   const note = [
-    `Change is in migraine days per ${PERIOD_DAYS}, of which the baseline has ${perPeriod(baseline.migraineDaysPerMonth).toFixed(1)}.`,
-    `It needs ${MIN_ANSWERED_DAYS} answered days. An unanswered day is unknown, not free.`,
+    `Change is a period's migraine days less the baseline's ${baseline.migraineDaysPerMonth}, which is for a whole month.`,
+    `It needs ${PERIOD_DAYS} days, ${MIN_ANSWERED_DAYS} of them answered. An unanswered day is unknown, not free.`,
     partial > 0 && `On ${counted(partial, "day")}, other headaches were not asked about.`,
     "Migraine varies by itself and recall is rough, so a change need not be due to diet.",
     diary.start < held.from && `Days before ${fullDate(held.from)} are not in this report.`,
   ];
   return {
     columns: COLUMNS as Partial<typeof COLUMNS>,
-    rows: periods.map((period) => rowOf(period, baseline, diary.adviceFrom)),
-    remarks: [...impressionOf(diary), ...featuresOf(diary)],
+    rows: periods.map((period) => rowOf(period, diary.adviceFrom)),
+    remarks: [
+      ...(inDoubt > 0
+        ? [`A migraine medicine was taken on ${counted(inDoubt, "day")} marked as without migraine.`]
+        : []),
+      ...impressionOf(diary),
+      ...featuresOf(diary),
+    ],
     note: note.filter(Boolean).join(" "),
     chart: { baseline, periods, leading: leadingPeriod(periods) },
     months: byMonth(calendarDays(diary, { from: first, to: periods.at(-1)?.to ?? diary.today })),

@@ -15,19 +15,19 @@ import { lastDays, within } from "../therapy/headache/days";
 import { dateOf } from "../time/calendar";
 import { adviceOutline } from "./advice";
 import { historyOutline, patientOutline } from "./background";
+import { unusualDaysNote } from "./episodes";
 import { headacheOutline } from "./headacheDays";
 import { rankedOutline } from "./rankedMeals";
 import { testOutline } from "./testFindings";
 import { changesOutline, medicineOutline } from "./treatment";
 
-function followUpOutline({ history, unusualDays, diary, unit }: Report) {
-  const recent = diary && {
-    diary: { ...diary, days: within(diary.days, lastDays(NOTE_WINDOW_DAYS, diary.today)) },
-    today: diary.today,
-  };
+function followUpOutline(report: Report, madeOn: string) {
+  const { history, glucoseEpisodes: episodes = [], diary, unit } = report;
+  const days = within(diary?.days ?? [], lastDays(NOTE_WINDOW_DAYS, madeOn));
+  const notes = followUpsOf(history, { diary: { days, intakes: diary?.intakes ?? [] }, episodes, today: madeOn });
   return {
     heading: "To follow up",
-    points: followUpsOf(history, unusualDays, recent).map((followUp) => followUpText(followUp, unit)),
+    points: [...notes.flatMap((note) => followUpText(note, unit, madeOn)), ...unusualDaysNote(report)],
     whenNone: `The app flagged nothing in the history${diary ? ", the diary" : ""} or the readings.`,
   };
 }
@@ -64,7 +64,7 @@ export function reportOutline({ diary, ...stored }: Report, foods: FoodContext, 
     purpose:
       "To support migraine prevention, the patient logged meals and glucose readings at home. Each meal is rated by the " +
       `rise in glucose over the next two hours: the incremental area under the curve (iAUC), in ${iaucUnit(report.unit)}.`,
-    followUps: followUpOutline(report),
+    followUps: followUpOutline(report, madeOn),
     headaches: headacheOutline(report),
     medicines: medicineOutline(report),
     history: historyOutline(report),

@@ -8,8 +8,10 @@ import { RATING_LABELS } from "../text/meals";
 import { counted, listed } from "../text/words";
 import { TIGHT_RANGE } from "../therapy/glucoseSummary";
 import { highStartAmong } from "../therapy/highStarts";
+import { MIN_EVALUABLE_MEALS } from "../therapy/phase";
 import { figuresOf } from "../therapy/results/report";
 import { peakOf } from "./curveScale";
+import { episodesOutline } from "./episodes";
 
 const percent = (share: number) => (share > 0 && share < 0.005 ? "under 1%" : `${Math.round(100 * share)}%`);
 
@@ -26,6 +28,14 @@ function findingOf(test: TestFigures) {
   if (green === total) return `All ${total} of your rated meals gave a small rise`;
   if (red === total) return `All ${total} of your rated meals gave a large rise`;
   return `${red === 0 ? "None" : red} of your ${total} rated meals gave a large rise`;
+}
+
+/** A first report has enough meals, so an update has fewer only after a deletion or a correction. */
+function shortfallOf(rated: number) {
+  if (rated >= MIN_EVALUABLE_MEALS) return null;
+  return rated === 0
+    ? "No meal can be rated any more, as meals or readings were deleted or changed. This report lacks the test's ratings and food advice."
+    : `Only ${counted(rated, "meal")} can still be rated, as meals or readings were deleted or changed. A test needs ${MIN_EVALUABLE_MEALS}, so its ratings and food advice are incomplete.`;
 }
 
 function glucoseLine({ glucose, meals, unit }: Report) {
@@ -91,7 +101,9 @@ export function testOutline(report: Report) {
       count: counted(figures.counts[rating], "meal"),
     })),
     highStarts: highStarts > 0 ? `${highStarts} of these started high, which can hide a rise.` : "",
+    shortfall: shortfallOf(report.meals.length),
     glucose: glucoseLine(report),
+    episodes: episodesOutline(report),
     completeness: [completeness(report), ...sourcesOf(report)].join(" "),
     comparison: firstTest ? comparisonOf(firstTest, figures, unit) : null,
     profile: profile.length === 0 ? null : profileOutline(profile, unit),

@@ -1,5 +1,6 @@
 import type { FoodContext } from "../food/types";
 import type { Report } from "../schema/report";
+import type { ReportDiary } from "../schema/reportParts";
 import { fullDate } from "../text/dates";
 import { MEDICINE_GROUP_LABELS, medicineSummary } from "../text/medicines";
 import { howItWent } from "../text/programme";
@@ -20,17 +21,21 @@ function daysAgainstLimit({ group, dates, limitDays }: MedicineUse) {
   return `${name}: ${counted(dates.length, "day")}${limitDays === null ? "" : ` (limit ${limitDays})`}.`;
 }
 
+const recentUse = ({ intakes, today }: ReportDiary) => ({
+  label: `${MEDICINE_WINDOW_DAYS} days up to ${fullDate(today)}`,
+  text: medicineUse(intakes, today).map(daysAgainstLimit).join(" "),
+});
+
 export function medicineOutline({ history, diary }: Report) {
   const { preventiveMeds, earlierPreventives = [], acuteMeds = [] } = history;
   const intakes = diary?.intakes ?? [];
   const [since] = datesOf(intakes);
   const taken = medicinesTaken(intakes);
   const unlogged = acuteMeds.filter((name) => !taken.some((one) => medicineKey(one.name) === medicineKey(name)));
-  const uses = diary ? medicineUse(intakes, diary.today) : [];
   const facts = [
     { label: "Preventive", text: preventiveMeds.join(", ") || "None" },
     { label: "Earlier preventives", text: earlierPreventives.join(", ") },
-    { label: `Last ${MEDICINE_WINDOW_DAYS} days`, text: uses.map(daysAgainstLimit).join(" ") },
+    ...(diary ? [recentUse(diary)] : []),
     ...taken.map((one, index) => ({
       label: index === 0 ? `Since ${fullDate(since!)}` : "",
       text: `${one.name} on ${medicineSummary(one)}`,

@@ -23,6 +23,8 @@ export const headacheDaySchema = z.object({
   lightAndNoise: flag,
   period: flag,
   dayLost: flag,
+  /** The patient was asked about the day's triptan or the like, and said that it was not for a migraine. */
+  medicineNotForMigraine: flag,
 });
 export type HeadacheDay = z.infer<typeof headacheDaySchema>;
 

@@ -13,8 +13,12 @@ import { UNITS } from "./units";
 /** What each kind of record holds. The rest of a kind is in `kinds.ts`, which the app can load without zod. */
 export const dataSchemas = {
   consent: z.object({ consentAt: instant, wordingVersion: z.int().min(1) }),
-  /** `earlier` holds the starts of earlier tests, oldest first. */
-  testStart: z.object({ date: calendarDate, earlier: list(calendarDate, 1000) }),
+  /** `earlier` holds the starts of earlier tests, oldest first, and `restarts` when a start was set. */
+  testStart: z.object({
+    date: calendarDate,
+    earlier: list(calendarDate, 1000),
+    restarts: list(z.object({ date: calendarDate, at: instant }), 1000).optional(),
+  }),
   unit: z.object({ unit: z.enum(UNITS) }),
   measuring: measuringSchema,
   history: historySchema,

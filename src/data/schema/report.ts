@@ -3,8 +3,8 @@ import { foodIds } from "./advice";
 import { MAX_DAYS, mealItemSchema, mealSchema, offScaleDaysSchema } from "./diary";
 import { calendarDate, count, instant, list, text } from "./fields";
 import { historySchema } from "./history";
-import { FOODS_IN_A_MEAL, MAX_MEALS } from "./reportLimits";
-import { glucoseSummarySchema, reportDiarySchema, testFiguresSchema } from "./reportParts";
+import { FOODS_IN_A_MEAL, MAX_EPISODES, MAX_MEALS } from "./reportLimits";
+import { glucoseEpisodeSchema, glucoseSummarySchema, reportDiarySchema, testFiguresSchema } from "./reportParts";
 import { typedAdviceSchema } from "./typedAdvice";
 import { UNITS } from "./units";
 import { OBSTACLES, RATINGS } from "./vocabulary";
@@ -71,8 +71,10 @@ export const reportSchema = z.object({
   mixed: list(evidenceSchema, MAX_MEALS),
   advice: typedAdviceSchema.optional(),
   migraine: migraineTrendSchema,
-  /** Days with a reading below 54 or from 200 mg/dL, or with a sensor's Low or High. */
+  /** The days of the lows and highs, which is all that reports up to 0.2.0 hold of them. */
   unusualDays: offScaleDaysSchema,
+  /** Oldest first. */
+  glucoseEpisodes: list(glucoseEpisodeSchema, MAX_EPISODES).optional(),
   // The reports of 0.1.0 have none of the rest.
   diary: reportDiarySchema.optional(),
   glucose: glucoseSummarySchema.optional(),

@@ -52,3 +52,18 @@ export const testFiguresSchema = z.object({
   sensor: sensorSchema.nullable(),
 });
 export type TestFigures = z.infer<typeof testFiguresSchema>;
+
+/** A stretch below 54 or from 200 mg/dL, at the clock time of the place where it began. */
+export const glucoseEpisodeSchema = z.object({
+  side: z.enum(["low", "high"]),
+  /** A typed reading is taken for a meter's. */
+  device: z.enum(["sensor", "meter"]),
+  date: calendarDate,
+  /** Null where an import kept only the day. */
+  time: z.iso.time({ precision: -1 }).nullable(),
+  /** Null for that too, and for one reading of a meter. */
+  minutes: count.nullable(),
+  /** The lowest or highest reading. Null for “Low” and “High”. */
+  extremeMgdl: z.number().nullable(),
+});
+export type GlucoseEpisode = z.infer<typeof glucoseEpisodeSchema>;

@@ -1,12 +1,11 @@
 import type { Meal } from "../schema/diary";
 import type { SourcedSample } from "../schema/vocabulary";
 import { readingSpan, WINDOW_MIN } from "../therapy/rating";
-import { unusualDays, USUAL_RANGE } from "../therapy/unusualGlucose";
-import { dateOf, DAY_MS, MINUTE_MS, toInstant } from "../time/calendar";
-import { dateOfMeal, spanOfDates, zoneOfReading } from "../time/places";
+import { DAY_MS, MINUTE_MS, toInstant } from "../time/calendar";
+import { dateOfMeal, spanOfDates } from "../time/places";
 import type { Database } from "./database";
 import { loadFoodContext } from "./foodContext";
-import { allEntries, importsSince, mealsBetween } from "./queries";
+import { importsSince, mealsBetween } from "./queries";
 
 const LAST_DATE = "9998-12-31";
 
@@ -57,18 +56,3 @@ async function readEvidence(db: Database, fromMs: number, toMs: number, isWanted
 }
 
 export type Evidence = Awaited<ReturnType<typeof loadEvidence>>;
-
-export async function loadUnusualDays(db: Database, from: string, zone: string) {
-  const [outside, imports, typed] = await Promise.all([
-    db.readings.samplesOutside(USUAL_RANGE, toInstant(spanOfDates(from, from)[0])),
-    allEntries(db, "import"),
-    allEntries(db, "offScale"),
-  ]);
-  const offScale = [
-    ...imports.map((one) => one.offScaleDays),
-    ...typed.map((one) => ({ low: [], high: [], [one.side]: [dateOf(Date.parse(one.takenAt), one.zone)] })),
-  ];
-  const zoneOf = zoneOfReading(imports);
-  const samples = outside.map((sample) => ({ ...sample, zone: zoneOf(sample) }));
-  return unusualDays(samples, offScale, from, zone, Date.now());
-}

@@ -133,8 +133,15 @@ export class ReadingTable {
     );
   }
 
-  /** Every reading outside this range from `since` on, and some earlier ones. */
-  async samplesOutside({ fromMgdl, belowMgdl }: { fromMgdl: number; belowMgdl: number }, since: string) {
+  /**
+   * Every reading outside this range from `since` on, and some earlier ones. An imported one comes with the rest of its
+   * UTC day, and so does each of the instants `also`.
+   */
+  async samplesAroundOutliers(
+    { fromMgdl, belowMgdl }: { fromMgdl: number; belowMgdl: number },
+    since: string,
+    also: string[],
+  ) {
     // Dexie's `or` would walk a cursor, at a round trip for each row.
     const [lowDates, highDates, typedLow, typedHigh] = await Promise.all([
       this.sensorDays.where("lowestMgdl").below(fromMgdl).primaryKeys(),
@@ -143,10 +150,14 @@ export class ReadingTable {
       this.typed.where("data.valueMgdl").aboveOrEqual(belowMgdl).toArray(),
       this.requireSince(since),
     ]);
-    const dates = [...new Set([...lowDates, ...highDates])].filter((date) => date >= dateOfId(since));
+    const dates = [...new Set([...lowDates, ...highDates, ...also.map(dateOfId)])].filter(
+      (date) => date >= dateOfId(since),
+    );
     const days = await this.sensorDays.bulkGet(dates);
-    const imported = samplesOf(days, (_atMs, valueMgdl) => valueMgdl < fromMgdl || valueMgdl >= belowMgdl);
-    return withTyped(imported, [...typedLow, ...typedHigh]);
+    return withTyped(
+      samplesOf(days, () => true),
+      [...typedLow, ...typedHigh],
+    );
   }
 
   typedSince(instant: string) {

@@ -29,7 +29,9 @@ async function latestMeals(db: Database, start: string, tests: Tests, nowMs: num
   }
 
   const stretches = [];
-  let [to, days, rated] = [await lastDayUpTo(addDays(dateOf(nowMs, zone), 1), nowMs), FIRST_STRETCH_DAYS, 0];
+  const lastDay = tests.starts.find((next) => next > start) ?? addDays(dateOf(nowMs, zone), 1);
+  const endMs = Math.min(nowMs, startOfDate(lastDay, zone) + DAY_MS);
+  let [to, days, rated] = [await lastDayUpTo(lastDay, endMs), FIRST_STRETCH_DAYS, 0];
   for (; to >= start && rated < ENOUGH_RATED_MEALS; days = STRETCH_DAYS) {
     const from = later(start, addDays(to, -days));
     const evidence = await loadEvidenceOfDates(db, zone, from, to);

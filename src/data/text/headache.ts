@@ -1,6 +1,6 @@
 import type { HeadacheDay } from "../schema/headache";
 import { DAY_DETAILS, type DayDetail, type Duration } from "../schema/headacheVocabulary";
-import { hasHeadache, kindOf, type DayCounts, type DayKind } from "../therapy/headache/days";
+import { hasHeadache, isExact, kindOf, type DayCounts, type DayKind } from "../therapy/headache/days";
 import { MIN_ANSWERED_DAYS, PERIOD_DAYS, type Baseline, type Summary } from "../therapy/headache/progress";
 import { counted, plural } from "./words";
 
@@ -38,19 +38,23 @@ export function dayDetails(day: HeadacheDay) {
 }
 
 /** A count with gaps is only what was logged, and a span with no answer has no count at all. */
-export function migraineCount({ migraine, answered, length }: DayCounts) {
+export function migraineCount(counts: DayCounts) {
+  const { migraine, answered } = counts;
   if (answered === 0) return "No days answered";
   const days = migraine === 0 ? "No migraine days" : counted(migraine, "migraine day");
-  return answered < length ? `${days} logged` : days;
+  return isExact(counts) ? days : `${days} logged`;
 }
 
 export const sinceThen = (counts: DayCounts) =>
   `In the ${counts.length === 1 ? "day" : `${counts.length} days`} since: ${migraineCount(counts).toLowerCase()}.`;
 
-export function unknownDays({ length, answered, partlyAnswered: partial }: DayCounts) {
+/** What a span's count of migraine days leaves open. */
+export function unknownDays({ length, answered, partlyAnswered: partial, medicineAlone, inDoubt }: DayCounts) {
   const blank = length - answered;
   return [
     blank > 0 && `${blank} of ${counted(length, "day")} ${plural(blank, "is", "are")} unknown.`,
+    medicineAlone > 0 && `You took medicine on ${counted(medicineAlone, "unknown day")}.`,
+    inDoubt > 0 && `You took a migraine medicine on ${counted(inDoubt, "day")} marked as without migraine.`,
     partial > 0 && `${counted(partial, "day")} had no migraine, but other headaches were not asked about.`,
   ]
     .filter(Boolean)
@@ -58,20 +62,18 @@ export function unknownDays({ length, answered, partlyAnswered: partial }: DayCo
 }
 
 /** How a period stands against the baseline, or why that cannot be said. Addressed to the patient. */
-export function comparedWithBaseline(
-  { comparison, answered, migraine, medicineAlone }: Summary,
-  { migraineDaysPerMonth }: Baseline,
-) {
-  const recalled = `the ${migraineDaysPerMonth} a month that you recalled`;
-  if (!comparison) return `Comparing with ${recalled} takes ${MIN_ANSWERED_DAYS} answered days.`;
-  const { migraineRate, direction } = comparison;
-  const verdict = { fewer: "fewer than", more: "more than", unclear: "no clear change from" }[direction];
-  if (answered === PERIOD_DAYS || Math.round(migraineRate) === migraine) return `That is ${verdict} ${recalled}.`;
-  const premise =
-    medicineAlone > 0
-      ? `You took medicine on ${counted(medicineAlone, "unknown day")}. If you had a migraine then,`
-      : "At that pace";
-  return `${premise} it is about ${Math.round(migraineRate)} in four weeks: ${verdict} ${recalled}.`;
+export function comparedWithBaseline(summary: Summary, { migraineDaysPerMonth: recalled }: Baseline) {
+  const { comparison, length, migraine } = summary;
+  if (length < PERIOD_DAYS) return `Comparing with the ${recalled} a month that you recalled takes four whole weeks.`;
+  if (!comparison)
+    return `Comparing with the ${recalled} a month that you recalled takes ${MIN_ANSWERED_DAYS} answered days.`;
+  return {
+    fewer: `${migraine} is fewer than the ${recalled} a month that you recalled.`,
+    more: `${migraine} is more than the ${recalled} a month that you recalled.`,
+    unclear: isExact(summary)
+      ? `${migraine} is no clear change from the ${recalled} a month that you recalled.`
+      : `As there may be more, ${migraine} is no clear change from the ${recalled} a month that you recalled.`,
+  }[comparison.direction];
 }
 
 export const CHANGE_CAVEAT =
@@ -98,5 +100,5 @@ export function baselineCounts({ migraineDaysPerMonth, headacheDaysPerMonth }: B
 export const COUNTING_EXPLAINED = [
   "A day counts only if you answered for it. A meal or a medicine answers nothing.",
   `A period is ${PERIOD_DAYS} days. Periods begin anew with your first report, and a later test does not move them.`,
-  `With at least ${MIN_ANSWERED_DAYS} answered days, a period is compared with what you recalled. A difference of less than a day is no clear change, and neither is a rise that rests on unknown days.`,
+  `With at least ${MIN_ANSWERED_DAYS} answered days, a whole period is compared with what you recalled. A difference of one day is no clear change, and neither is a fall that unknown days could explain.`,
 ];

@@ -1,5 +1,6 @@
 import { RELIEFS, type Contraception, type MedicineClass, type Relief } from "../schema/headacheVocabulary";
 import { MEDICINE_WINDOW_DAYS, type MedicineUse } from "../therapy/headache/medicineDays";
+import { fullDate } from "./dates";
 import { counted } from "./words";
 
 export const MEDICINE_GROUP_LABELS: Record<MedicineUse["group"], string> = {
@@ -17,16 +18,19 @@ export const MEDICINE_GROUP_LABELS: Record<MedicineUse["group"], string> = {
 
 export const RELIEF_LABELS: Record<Relief, string> = { yes: "Helped", partly: "Helped a little", no: "Did not help" };
 
-const medicineDaysText = ({ group, dates }: MedicineUse) =>
-  `${MEDICINE_GROUP_LABELS[group]} on ${dates.length} of the last ${MEDICINE_WINDOW_DAYS} days`;
+const medicineDaysText = ({ group, dates }: MedicineUse, lastDay?: string) =>
+  lastDay
+    ? `${MEDICINE_GROUP_LABELS[group]} on ${dates.length} of the ${MEDICINE_WINDOW_DAYS} days up to ${fullDate(lastDay)}`
+    : `${MEDICINE_GROUP_LABELS[group]} on ${dates.length} of the last ${MEDICINE_WINDOW_DAYS} days`;
 
 /** States the count and the limit. It never says what to take or to leave. */
-export function medicineUseText(use: MedicineUse) {
+export function medicineUseText(use: MedicineUse, lastDay?: string) {
   const { group, limitDays, level } = use;
-  if (limitDays === null) return `${medicineDaysText(use)}. The app has no limit in days for these: go by the leaflet.`;
+  if (limitDays === null)
+    return `${medicineDaysText(use, lastDay)}. The app has no limit in days for these: go by the leaflet.`;
   const limit = `${group === "unknown" ? "the lowest" : "the"} guideline limit of ${limitDays} days`;
   const standing = { below: "below", near: "near", reached: use.dates.length > limitDays ? "above" : "at" }[level];
-  return `${medicineDaysText(use)}, ${standing} ${limit}.`;
+  return `${medicineDaysText(use, lastDay)}, ${standing} ${limit}.`;
 }
 
 export const OVERUSE_EXPLAINED = "Over several months, that much medicine can itself keep headaches going.";

@@ -1,15 +1,15 @@
 import { formatGlucoseWithUnit, type Unit } from "../schema/units";
+import { EPISODE_MIN, HIGH_FROM_MGDL, LOW_BELOW_MGDL, NIGHT_LOWS_MIN, RECENT_DAYS } from "../therapy/glucoseEpisodes";
 import { COVERED_SHARE, MIN_SENSOR_DAYS } from "../therapy/glucoseSummary";
-import { MIN_ANSWERED_DAYS, PERIOD_DAYS } from "../therapy/headache/progress";
+import { PERIOD_DAYS } from "../therapy/headache/progress";
 import { BASELINE_MIN, MAX_GAP_MIN, MIN_READINGS, WINDOW_MIN } from "../therapy/rating";
-import { HIGH_FROM_MGDL, LOW_BELOW_MGDL } from "../therapy/unusualGlucose";
 
 export const COUNTING =
   "The patient marks each day as migraine, another headache or free of headache; the app checks no diagnostic " +
   "criteria. Headache days include migraine days. Medicine days and lost days are those marked, and intensity is the " +
-  `mean of the migraine days. With ${MIN_ANSWERED_DAYS} answered days, migraine days are scaled to ${PERIOD_DAYS}. ` +
-  "In that rate alone, an unanswered day with a medicine counts as a migraine day. " +
-  "Skipped days tend to be good ones, so a rise is given from the logged days alone. Under a day is no clear change.";
+  "mean of the migraine days. No count is extrapolated. A fall is given only if at least a day of it would remain with " +
+  `the answered days scaled to ${PERIOD_DAYS}, the baseline scaled from 30, and a migraine on each unanswered day with a ` +
+  "medicine and on each unexplained day with a migraine medicine. A rise takes two days.";
 
 export const SENSOR_FIGURES =
   `The mean, the time in range and the profile need ${MIN_SENSOR_DAYS} days on which readings cover ` +
@@ -33,6 +33,8 @@ export const LIMITS =
 
 export const followUpMethod = (unit: Unit) =>
   "The app flags aura with combined contraception, an unconfirmed diagnosis, headache on 15 or more days a month, " +
-  "medicine days at a limit of ICHD-3, and days with a reading below " +
-  `${formatGlucoseWithUnit(LOW_BELOW_MGDL, unit)}, of ${formatGlucoseWithUnit(HIGH_FROM_MGDL, unit)} or more, or ` +
-  "beyond the sensor's range. It checks nothing else, and no clinician has reviewed these limits.";
+  "medicine days at a limit of ICHD-3, and episodes below " +
+  `${formatGlucoseWithUnit(LOW_BELOW_MGDL, unit)} or from ${formatGlucoseWithUnit(HIGH_FROM_MGDL, unit)}: a meter's ` +
+  `reading, or ${EPISODE_MIN} minutes on a sensor (after Battelino et al. 2023, made for diabetes). A sensor's lows are ` +
+  `flagged for ${RECENT_DAYS} days, and those from 23:00 to 07:00 only if they add up to ${NIGHT_LOWS_MIN} minutes; ` +
+  "the rest stand under the glucose test. It checks nothing else, and no clinician has reviewed these limits.";

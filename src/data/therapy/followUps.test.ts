@@ -3,9 +3,8 @@ import { followUpsOf, groundsOf, isNew } from "./followUps";
 import { HISTORY } from "./testing/diaries";
 import { attack, day, diaryOf, intake, numbers, otherHeadache } from "./testing/headaches";
 
-const NONE = { low: [], high: [] };
 const notes = (answers, diary = diaryOf([]), today = 30) =>
-  followUpsOf({ ...HISTORY, ...answers }, NONE, { diary, today: day(today) });
+  followUpsOf({ ...HISTORY, ...answers }, { diary, episodes: [], today: day(today) });
 const codes = (...given) => notes(...given).map(({ code }) => code);
 
 test.each([
@@ -50,7 +49,9 @@ test("an acknowledged medicine note comes back only when later days reach the li
 });
 
 test("an acknowledged glucose note comes back with another day, even an earlier one", () => {
-  const noteOf = (low) => followUpsOf(HISTORY, { low: low.map(day), high: [] })[0];
-  const { facts } = groundsOf(noteOf([5]));
+  const lowOn = (number) => ({ side: "low", device: "meter", date: day(number), time: "08:00" });
+  const noteOf = (days) => followUpsOf(HISTORY, { diary: diaryOf([]), episodes: days.map(lowOn), today: day(9) })[0];
+  // As 0.2.0 stored it.
+  const facts = [`${day(5)} low`];
   expect([[5], [2, 5]].map((low) => isNew(noteOf(low), facts))).toEqual([false, true]);
 });

@@ -1,6 +1,7 @@
-import type { OffScaleDays } from "../schema/diary";
 import { MAX_FACTS } from "../schema/headacheVocabulary";
 import type { Answers } from "../schema/history";
+import type { GlucoseEpisode } from "../schema/reportParts";
+import { daysOf, groupsOf, needsFollowUp } from "./glucoseEpisodes";
 import { datesOf, hasHeadache, lastDays, within, type HeadacheDiary } from "./headache/days";
 import { MEDICINE_WINDOW_DAYS, medicineUse, type MedicineUse } from "./headache/medicineDays";
 import { baselineOf } from "./headache/progress";
@@ -18,10 +19,11 @@ export type FollowUp =
   | { code: "frequentHeadache"; daysPerMonth: number }
   | { code: "frequentInDiary"; dates: string[] }
   | { code: "medicineLimit"; use: MedicineUse }
-  | { code: "unusualGlucose"; days: OffScaleDays };
+  | { code: "unusualGlucose"; groups: GlucoseEpisode[][] };
 
 interface Recent {
   diary: HeadacheDiary;
+  episodes: readonly GlucoseEpisode[];
   today: string;
 }
 
@@ -49,10 +51,11 @@ function fromDiary({ diary, today }: Recent) {
   return [...found, ...reached.map((use): FollowUp => ({ code: "medicineLimit", use }))];
 }
 
-export function followUpsOf(answers: Answers, unusualDays: OffScaleDays, recent?: Recent) {
-  const hasLoggedAura = recent?.diary.days.some((day) => hasHeadache(day) && day.aura) ?? false;
-  const found = [...fromHistory(answers, hasLoggedAura), ...(recent ? fromDiary(recent) : [])];
-  if (unusualDays.low.length + unusualDays.high.length > 0) found.push({ code: "unusualGlucose", days: unusualDays });
+export function followUpsOf(answers: Answers, recent: Recent) {
+  const hasLoggedAura = recent.diary.days.some((day) => hasHeadache(day) && day.aura);
+  const found = [...fromHistory(answers, hasLoggedAura), ...fromDiary(recent)];
+  const groups = groupsOf(recent.episodes).filter((episodes) => needsFollowUp(episodes, recent.today));
+  if (groups.length > 0) found.push({ code: "unusualGlucose", groups });
   return found;
 }
 
@@ -71,10 +74,10 @@ export function groundsOf(note: FollowUp): { topic: string; facts: string[]; nee
       return grounds(note.dates, FREQUENT_FROM_DAYS_PER_MONTH);
     case "medicineLimit":
       return { ...grounds(note.use.dates, note.use.limitDays!), topic: `${note.code}_${note.use.group}` };
-    case "unusualGlucose":
-      return grounds(
-        [...note.days.low.map((date) => `${date} low`), ...note.days.high.map((date) => `${date} high`)].sort(),
-      );
+    case "unusualGlucose": {
+      const { low, high } = daysOf(note.groups.flat());
+      return grounds([...low.map((date) => `${date} low`), ...high.map((date) => `${date} high`)].sort());
+    }
   }
 }
 

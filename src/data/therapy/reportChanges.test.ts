@@ -11,8 +11,9 @@ const MEALS = [
 const diary = { ...diaryOf(MEALS), migraineDays: [attack(3)] };
 const stored = JSON.parse(JSON.stringify(reportOn(diary)));
 
-test.each([16, 100, 1000])("with no new entry, a report is still up to date on day %d", (number) => {
-  expect(changesBetween(stored, reportOn(diary, { nowMs: morningOfDay(number) }))).toEqual([]);
+test("with no new entry, a report is up to date for four weeks", () => {
+  const changesOn = (number) => changesBetween(stored, reportOn(diary, { nowMs: morningOfDay(number) }));
+  expect([16, 42, 43, 1000].map(changesOn)).toEqual([[], [], ["age"], ["age"]]);
 });
 
 test.each([

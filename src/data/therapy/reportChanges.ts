@@ -1,16 +1,18 @@
 import { dequal } from "dequal/lite";
 import type { Report } from "../schema/report";
 import { REPORT_DIARY_DAYS } from "../schema/reportLimits";
+import { daysBetween } from "../time/calendar";
 import { lastDays, within } from "./headache/days";
+import { PERIOD_DAYS } from "./headache/progress";
 
-export type ReportChange = "headaches" | "weeks" | "meals" | "history" | "unit";
+export type ReportChange = "headaches" | "weeks" | "meals" | "history" | "unit" | "age";
 
 /** As they would be after a journey to the server, where a field that is undefined is lost. */
 const isSame = (a: unknown, b: unknown) => dequal(JSON.parse(JSON.stringify([a])), JSON.parse(JSON.stringify([b])));
 
 /** Why a meal was left out can change with the time alone, so only their number counts. */
-const mealsOf = ({ meals, leftOut, glucose, unusualDays }: Report) => [
-  [meals, glucose, unusualDays],
+const mealsOf = ({ meals, leftOut, glucose, unusualDays, glucoseEpisodes = [], firstTest }: Report) => [
+  [meals, glucose, unusualDays, glucoseEpisodes, firstTest],
   Object.values(leftOut).reduce((sum, count) => sum + count, 0),
 ];
 
@@ -20,7 +22,7 @@ const weeksOf = ({ diary }: Report) =>
     change || impression ? [[number, change, kept, impression, impression && reviewedOn]] : [],
   );
 
-/** What a fresh report would say that the stored one does not. Days that passed without an entry are no change. */
+/** What a fresh report would say that the stored one does not. Days without an entry are a change once they fill a period. */
 export function changesBetween(stored: Report, fresh: Report & Required<Pick<Report, "diary">>): ReportChange[] {
   const span = lastDays(REPORT_DIARY_DAYS, fresh.diary.today);
   const entriesOf = ({ diary }: Report) => diary && [within(diary.days, span), within(diary.intakes, span)];
@@ -30,6 +32,7 @@ export function changesBetween(stored: Report, fresh: Report & Required<Pick<Rep
     meals: mealsOf,
     history: ({ history }) => history,
     unit: ({ unit }) => unit,
+    age: ({ diary = fresh.diary }) => daysBetween(diary.today, fresh.diary.today) >= PERIOD_DAYS,
   };
   return (Object.keys(parts) as ReportChange[]).filter((part) => !isSame(parts[part](stored), parts[part](fresh)));
 }

@@ -23,6 +23,15 @@ describe("a meal belongs", () => {
     const updated = tests([FIRST, SECOND], report(FIRST, "2026-03-16T09:00"), onDay15);
     expect(testOf(meal(SECOND), updated)).toBe(SECOND);
   });
+
+  test("to the new test still, when the old test's report is updated on the day of the restart", () => {
+    const updated = tests([FIRST, SECOND], report(FIRST, "2026-03-15T15:00"), onDay15);
+    const restarts = [{ date: SECOND, at: "2026-03-15T10:05:00.000Z" }];
+    expect(["07:00", "12:00"].map((time) => testOf(meal(SECOND, time), { ...updated, restarts }))).toEqual([
+      FIRST,
+      SECOND,
+    ]);
+  });
 });
 
 describe("a meal's colour", () => {

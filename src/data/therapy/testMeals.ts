@@ -1,30 +1,37 @@
+import type { DataOf } from "../schema/records";
 import { dateOf } from "../time/calendar";
 import { dateOfMeal } from "../time/places";
 
 export interface Tests {
   /** Day 1 of each test, oldest first. */
   starts: readonly string[];
+  /** When the patient started a test again. Releases before 0.3.0 did not keep that. */
+  restarts?: readonly { date: string; at: string }[];
   reports: readonly { testStart: string; createdAt: string }[];
   zone: string;
 }
 
 export const testsOf = (
-  { testStart, reports }: { testStart: { date: string; earlier: string[] }; reports: Tests["reports"] },
+  { testStart, reports }: { testStart: DataOf<"testStart">; reports: Tests["reports"] },
   zone: string,
-): Tests => ({ starts: [...testStart.earlier, testStart.date], reports, zone });
+): Tests => ({ starts: [...testStart.earlier, testStart.date], restarts: testStart.restarts, reports, zone });
 
 /**
  * Day 1 of the one test that a meal belongs to, if any. That is the latest to have begun by the meal's day, except that
- * on the day of a restart the meals up to a report of that day stay with the test that it reports on.
+ * on the day of a restart the meals up to a report of that day stay with the test that it reports on. An update after
+ * the restart claims no more.
  */
-export function testOf(meal: { eatenAt: string; zone?: string }, { starts, reports, zone }: Tests) {
+export function testOf(meal: { eatenAt: string; zone?: string }, { starts, restarts, reports, zone }: Tests) {
   const date = dateOfMeal(meal, zone);
   const latest = starts.findLast((start) => start <= date);
   if (latest !== date) return latest;
-  const holding = reports.find(
-    ({ testStart, createdAt }) =>
-      testStart < date && meal.eatenAt < createdAt && dateOf(Date.parse(createdAt), meal.zone ?? zone) === date,
-  );
+  const restart = restarts?.findLast((one) => one.date === date);
+  const holding = reports
+    .filter(({ createdAt }) => !restart || createdAt <= restart.at)
+    .find(
+      ({ testStart, createdAt }) =>
+        testStart < date && meal.eatenAt < createdAt && dateOf(Date.parse(createdAt), meal.zone ?? zone) === date,
+    );
   return holding?.testStart ?? latest;
 }
 

@@ -49,7 +49,7 @@ export function DoctorNotes({ children }: { children: ReactNode }) {
   return (
     <Notice title="Please see your doctor about this">
       {notes
-        .map((note) => followUpText(note, unit))
+        .flatMap((note) => followUpText(note, unit))
         .map((line) => (
           <p key={line}>{line}</p>
         ))}

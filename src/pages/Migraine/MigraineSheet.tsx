@@ -11,6 +11,7 @@ import { DeleteButton } from "../parts/forms/DeleteButton";
 import { Form, useKeptForm, useSubmit } from "../parts/forms/Form";
 import { LongField } from "../parts/forms/LongField";
 import { EmergencySigns } from "../parts/headache/EmergencySigns";
+import { MedicineQuestion } from "../parts/headache/MedicineQuestion";
 import { MedicineRow } from "../parts/headache/MedicineRow";
 import { useKept } from "../parts/shell/draft";
 import { useAttempt } from "../parts/shell/feedback";
@@ -63,7 +64,7 @@ function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
   const answer = (given: DayAnswer) => change(fieldsOf(given));
   const leave = (next: () => unknown) =>
     submit(async ({ note }) => {
-      if (entry && note !== openedNote) await changeDay(date, entry, { note });
+      if (entry && note !== openedNote) await changeDay(date, { ...entry, note: openedNote }, { note });
       await next();
     });
 
@@ -96,6 +97,7 @@ function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
         </div>
         <Group>
           <MedicineRow date={date} onOpen={() => leave(() => open({ sheet: "medicine", date }))} />
+          {entry && <MedicineQuestion entry={entry} />}
         </Group>
         {entry && (
           <Below>

@@ -30,6 +30,23 @@ function Profile({ median, band, levels, times, note }: NonNullable<Test["profil
   );
 }
 
+const Episodes = ({ heading, minor, rows, note }: NonNullable<Test["episodes"]>) => (
+  <Disclosure label={heading}>
+    <Cell>
+      {minor.map((text) => (
+        <p key={text}>{text}</p>
+      ))}
+      {rows.map(({ when, extreme, length, device }) => (
+        <div key={when + extreme + device}>
+          <p className="detail">{when}</p>
+          <p>{[extreme, length, device].join(" · ")}</p>
+        </div>
+      ))}
+      {note && <p className="detail">{note}</p>}
+    </Cell>
+  </Disclosure>
+);
+
 export function Comparison({ heading, finding, caveat, rows }: NonNullable<Test["comparison"]>) {
   return (
     <Group title={heading} note={caveat}>
@@ -52,6 +69,7 @@ export function Details({ outline: { test, medicines, changes, history, method, 
           <p className="detail">{test.completeness}</p>
         </Cell>
       </Disclosure>
+      {test.episodes && <Episodes {...test.episodes} />}
       <Disclosure label={medicines.heading}>
         <Cell>
           {medicines.facts.map(({ label, text }) => (

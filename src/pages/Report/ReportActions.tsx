@@ -13,7 +13,7 @@ import { Notice } from "../parts/ui/States";
 /** After the report has been drawn, so that neither the check nor the PDF's code slows the screen down. */
 const SETTLE_MS = 300;
 
-const CHANGE_NAMES: Record<ReportChange, string> = {
+const CHANGE_NAMES: Record<Exclude<ReportChange, "age">, string> = {
   headaches: "your headache and medicine days",
   weeks: "your weekly changes",
   meals: "your meals and readings",
@@ -94,16 +94,17 @@ export function ReportActions({ id, outline, onShow }: Props) {
   }
   if (!changes?.length) return exportButton("Export PDF");
   const hasDiary = outline.headaches.chart !== null;
-  const behind = listed(changes.map((change) => CHANGE_NAMES[change]));
+  const behind = changes.flatMap((change) => (change === "age" ? [] : CHANGE_NAMES[change]));
   return (
-    <Notice title={hasDiary ? "There are newer entries" : "This report can be updated"}>
+    <Notice title="This report can be updated">
       <p>
-        This report of {outline.madeOn} {hasDiary ? `is behind on ${behind}` : "lacks your headache diary"}.
+        This report ends on {outline.madeOn}. {!hasDiary && "It lacks your headache diary."}
+        {hasDiary && behind.length > 0 && `It is behind on ${listed(behind)}.`}
       </p>
       <Button icon={refreshOutline} onClick={() => attempt(update())}>
         Update the report
       </Button>
-      {exportButton(hasDiary ? "Export without them" : "Export it as it is", "secondary")}
+      {exportButton("Export it as it is", "secondary")}
     </Notice>
   );
 }

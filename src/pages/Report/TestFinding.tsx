@@ -18,6 +18,7 @@ export function TestFinding({ test, ranked: { meals, scale } }: Pick<Outline, "t
     fitCurve(meal, scale, WIDTH, HEIGHT).points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`);
   return (
     <Lead above={`${test.heading}, ${test.period}`} title={test.finding}>
+      {test.shortfall && <p>{test.shortfall}</p>}
       <figure className="group rises">
         <ul>
           {test.ratings.map(({ rating, count }) => (

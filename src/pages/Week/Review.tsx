@@ -5,6 +5,7 @@ import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
 import { CHANGE_CAVEAT, comparedWithBaseline, migraineCount, unknownDays } from "../../data/text/headache";
 import { IMPRESSION_LABELS, IMPRESSION_QUESTION, reviewedWeeks } from "../../data/text/programme";
 import { capitalised } from "../../data/text/words";
+import { isExact } from "../../data/therapy/headache/days";
 import { weekAmong } from "../../data/therapy/programme/weeks";
 import { PeriodChart } from "../parts/headache/PeriodChart";
 import { useAttempt } from "../parts/shell/feedback";
@@ -32,7 +33,7 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
       </Lead>
       <Group note={periods.some(({ comparison }) => comparison) && CHANGE_CAVEAT}>
         <PeriodChart periods={periods} baseline={baseline} />
-        {period.answered < period.length && (
+        {!isExact(period) && (
           <Row icon={calendarOutline} to="/diary/calendar">
             Fill in days that you remember
           </Row>

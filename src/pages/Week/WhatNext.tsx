@@ -2,7 +2,6 @@ import { NavContext } from "@ionic/react";
 import { bookOutline, refreshOutline } from "ionicons/icons";
 import { useContext } from "react";
 import { restartTest } from "../../data/currentTest";
-import { usePatient } from "../../data/patient";
 import { saveWeek } from "../../data/programme";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
 import { TEST_DAYS } from "../../data/therapy/phase";
@@ -11,7 +10,6 @@ import { List, Row } from "../parts/ui/Group";
 import { Lead } from "../parts/ui/Lead";
 
 export function WhatNext() {
-  const { testStart } = usePatient();
   const { goBack } = useContext(NavContext);
   const attempt = useAttempt();
   const choose = (saving: Promise<unknown>) => void attempt(saving.then(() => goBack("/home")));
@@ -25,7 +23,7 @@ export function WhatNext() {
           <span>Keep the diary alone</span>
           <span className="detail">No measuring. My diet and your progress stay.</span>
         </Row>
-        <Row icon={refreshOutline} onClick={() => choose(restartTest(testStart))}>
+        <Row icon={refreshOutline} onClick={() => choose(restartTest())}>
           <span>Start a new test</span>
           <span className="detail">
             {TEST_DAYS} more days of measuring, for advice on the way you eat now. My diet rests until its report, which

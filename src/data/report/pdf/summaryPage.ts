@@ -47,15 +47,21 @@ const changes = (pen: Pen, { heading, changes }: Outline["changes"]): Part => ({
   ),
 });
 
-function test(pen: Pen, { heading, period, ratings, highStarts, glucose, comparison }: Outline["test"]): Part {
+function test(pen: Pen, outline: Outline["test"]): Part {
+  const { heading, period, ratings, shortfall, highStarts, glucose, episodes, comparison } = outline;
   const xOf = (index: number) => RATING_XS[index]!;
   const cells = ratings.map(({ label, count }, index) => ({ text: `${label}: ${count}`, x: xOf(index) + SHAPE_WIDTH }));
   const tally = ratings.reduce(
     (block, { rating }, index) => withShape(pen.doc, rating, xOf(index), block),
     row(pen, { text: period, width: xOf(0) }, ...cells),
   );
-  const compared = comparison ? [paragraph(pen, `${comparison.finding} ${comparison.caveat}`)] : [];
-  return { name: heading, items: [tally, paragraph(pen, `${highStarts} ${glucose}`.trim()), ...compared] };
+  const texts = [
+    `${highStarts} ${glucose}`.trim(),
+    ...(episodes?.minor ?? []),
+    ...(comparison ? [`${comparison.finding} ${comparison.caveat}`] : []),
+  ];
+  const opening = shortfall ? [...tally, ...paragraph(pen, shortfall, TEXT.strong)] : tally;
+  return { name: heading, items: [opening, ...texts.map((text) => paragraph(pen, text))] };
 }
 
 /** Exactly one page. What the doctor should follow up is never cut, and each other section can shrink to one line. */

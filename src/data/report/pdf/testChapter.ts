@@ -8,6 +8,7 @@ type Test = Outline["test"];
 
 const CHART_HEIGHT = 96;
 const AXIS_WIDTH = 20;
+const EPISODE_XS = [0, 150, 260, 350];
 const COLUMN_XS = [0, 150, 290];
 
 function profileChart(pen: Pen, { median, band, levels, times }: NonNullable<Test["profile"]>): Block {
@@ -36,14 +37,21 @@ function comparisonTable(pen: Pen, { columns, rows, caveat }: NonNullable<Test["
   return [line(columns, TEXT.strong), ...rows.map((texts) => line(texts)), paragraph(pen, caveat, TEXT.note)];
 }
 
+function episodeTable(pen: Pen, { columns, rows, note }: NonNullable<Test["episodes"]>) {
+  const line = ({ when, extreme, length, device }: typeof columns, style: TextStyle = TEXT.body) =>
+    row(pen, ...[when, extreme, length, device].map((text, index) => ({ text, x: EPISODE_XS[index], style })));
+  return [line(columns, TEXT.strong), ...rows.map((one) => line(one)), note ? paragraph(pen, note, TEXT.note) : []];
+}
+
 export function testChapter(pen: Pen, { purpose, test }: Outline): Block[] {
-  const { heading, period, completeness, profile, comparison } = test;
+  const { heading, period, completeness, profile, episodes, comparison } = test;
   return [
     [
       wideParagraph(pen, `${heading}, ${period}`, TEXT.heading),
       ...section(pen, "Meals", [paragraph(pen, purpose), paragraph(pen, completeness)]),
     ],
     profile ? section(pen, profile.heading, [profileChart(pen, profile), paragraph(pen, profile.note, TEXT.note)]) : [],
+    episodes ? section(pen, episodes.heading, episodeTable(pen, episodes)) : [],
     comparison ? section(pen, comparison.heading, comparisonTable(pen, comparison)) : [],
   ].map((blocks) => blocks.flat());
 }

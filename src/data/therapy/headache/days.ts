@@ -1,4 +1,5 @@
 import type { HeadacheDay, Intake } from "../../schema/headache";
+import type { MedicineClass } from "../../schema/headacheVocabulary";
 import { addDays, datesBetween, daysBetween } from "../../time/calendar";
 
 export interface HeadacheDiary {
@@ -32,12 +33,24 @@ export const within = <T extends { date: string }>(entries: readonly T[], { from
 
 export const datesOf = (entries: readonly { date: string }[]) => [...new Set(entries.map(({ date }) => date))].sort();
 
+const ONLY_FOR_MIGRAINE: MedicineClass[] = ["triptan", "ergot", "gepant", "ditan"];
+
+/**
+ * The medicine that puts a day's "no migraine" in doubt, until the patient has been asked. An attack that a triptan
+ * stopped makes a migraine day (IHS guidelines for trials, 2020), but she may well have felt fine by the evening.
+ */
+export const medicineInDoubt = (day: HeadacheDay, intakes: readonly Intake[]) =>
+  day.intensity === null && !day.medicineNotForMigraine
+    ? intakes.find(({ date, medicineClass }) => date === day.date && ONLY_FOR_MIGRAINE.includes(medicineClass))
+    : undefined;
+
 export function countDays(diary: HeadacheDiary, { from, to }: Span) {
   const days = within(diary.days, { from, to });
   const ofKind = (kind: DayKind) => days.filter((day) => kindOf(day) === kind);
   const attacks = ofKind("migraine");
   const [migraine, otherHeadache, free] = [attacks.length, ofKind("otherHeadache").length, ofKind("free").length];
-  const medicineDates = datesOf(within(diary.intakes, { from, to }));
+  const intakes = within(diary.intakes, { from, to });
+  const medicineDates = datesOf(intakes);
   const length = Math.max(0, daysBetween(from, to) + 1);
   return {
     from,
@@ -56,6 +69,8 @@ export function countDays(diary: HeadacheDiary, { from, to }: Span) {
     medicine: medicineDates.length,
     /** Unanswered days with a medicine. They probably had a headache, unlike most days that are skipped. */
     medicineAlone: medicineDates.filter((date) => !days.some((day) => day.date === date)).length,
+    /** Answered as without migraine, in spite of a migraine medicine. */
+    inDoubt: days.filter((day) => medicineInDoubt(day, intakes)).length,
     lost: days.filter((day) => hasHeadache(day) && day.dayLost).length,
     /** Of the migraine days. */
     meanIntensity: migraine === 0 ? null : attacks.reduce((sum, day) => sum + day.intensity!, 0) / migraine,
@@ -63,6 +78,9 @@ export function countDays(diary: HeadacheDiary, { from, to }: Span) {
 }
 
 export type DayCounts = ReturnType<typeof countDays>;
+
+/** Whether no further day may have had a migraine. */
+export const isExact = ({ answered, length, inDoubt }: DayCounts) => answered === length && inDoubt === 0;
 
 /** Every date of a span with what is known of it, for a calendar. */
 export function calendarDays(diary: HeadacheDiary, span: Span) {

@@ -4,8 +4,6 @@ import { countDays, type DayCounts, type HeadacheDiary, type Span } from "./days
 export const PERIOD_DAYS = 28;
 export const MIN_ANSWERED_DAYS = 20;
 const MONTH_DAYS = 30;
-/** Recall is rough, so a smaller difference from it is not given a direction. */
-const CLEAR_CHANGE_DAYS = 1;
 
 /** What the patient recalled of a month before the diary. */
 export interface Baseline {
@@ -25,30 +23,19 @@ export function baselineOf(history: {
   };
 }
 
-export const perPeriod = (daysPerMonth: number) => Math.min(PERIOD_DAYS, (daysPerMonth * PERIOD_DAYS) / MONTH_DAYS);
-
 /**
- * Skipped days are more often good ones, which makes the rate err upwards. So "fewer" must hold for the rate, and
- * "more" for the plain count: neither a gain nor a loss is then an effect of the gaps.
+ * The logged migraine days against the recalled ones. Neither is scaled, so the patient sees the two numbers that were
+ * compared. Null for an unfinished period, and with too few answers: an abandoned diary would read as a cure.
  */
-function directionOf(count: number, rate: number, expected: number) {
-  if (rate <= expected - CLEAR_CHANGE_DAYS) return "fewer";
-  return count >= expected + CLEAR_CHANGE_DAYS ? "more" : "unclear";
-}
-
-/** Null with too few answered days: a diary of attacks alone would read as chronic, and an abandoned one as a cure. */
-function compare({ migraine, answered, medicineAlone }: DayCounts, baseline: Baseline) {
-  if (answered < MIN_ANSWERED_DAYS) return null;
-  // Or a patient who logs only the tablet on a bad day would seem cured.
-  const migraineRate = ((migraine + medicineAlone) * PERIOD_DAYS) / (answered + medicineAlone);
-  const expected = perPeriod(baseline.migraineDaysPerMonth);
-  return {
-    /** Migraine days per 28 days. */
-    migraineRate,
-    /** Against the baseline, in days per 28 days. Negative is fewer. */
-    changeDays: migraineRate - expected,
-    direction: directionOf(migraine, migraineRate, expected),
-  } as const;
+function compare({ migraine, answered, medicineAlone, inDoubt, length }: DayCounts, baseline: Baseline) {
+  if (length < PERIOD_DAYS || answered < MIN_ANSWERED_DAYS) return null;
+  const recalled = baseline.migraineDaysPerMonth;
+  const changeDays = migraine - recalled;
+  // A fall must not be an effect of the gaps, of logging only the tablet on a bad day, or of a month being longer.
+  const worstCase = ((migraine + medicineAlone + inDoubt) * PERIOD_DAYS) / (answered + medicineAlone);
+  const isFewer = worstCase <= Math.min(PERIOD_DAYS, (recalled * PERIOD_DAYS) / MONTH_DAYS) - 1;
+  // Recall is rough, so one day more is given no direction.
+  return { changeDays, direction: isFewer ? "fewer" : changeDays > 1 ? "more" : "unclear" } as const;
 }
 
 export function summarise(diary: HeadacheDiary, span: Span, baseline: Baseline) {
@@ -93,9 +80,6 @@ export function periodsOf(diary: HeadacheDiary, timeline: Timeline, baseline: Ba
 
 export type Period = ReturnType<typeof periodsOf>[number];
 
-/** The period to lead with: the latest, unless it is too young to compare and follows a whole one. */
-export function leadingPeriod(periods: readonly Period[]) {
-  const [latest, before] = [periods.at(-1), periods.at(-2)];
-  const isTooYoung = latest && latest.length < PERIOD_DAYS && !latest.comparison;
-  return isTooYoung && before?.length === PERIOD_DAYS ? before : latest;
-}
+/** The period to lead with: the latest, unless it is unfinished and follows a whole one. */
+export const leadingPeriod = (periods: readonly Period[]) =>
+  periods.slice(-2).findLast(({ length }) => length === PERIOD_DAYS) ?? periods.at(-1);

@@ -78,10 +78,18 @@ describe("what the doctor is asked to follow up", () => {
     ]);
   });
 
-  test("includes unusual readings in the patient's unit, says that sensors err, and names no condition", () => {
-    const text = linesFor({}, { unit: "mmol", unusualDays: { low: ["2026-03-04"], high: ["2026-03-09"] } }).join(" ");
-    expect(text).toMatch(/below 3\.0 mmol\/L.*4 Mar.*11\.1 mmol\/L.*9 Mar.*can err/);
+  const low = { side: "low", device: "meter", date: "2026-03-04", time: "14:10", minutes: null, extremeMgdl: 38 };
+  const high = { side: "high", device: "sensor", date: "2026-03-09", time: "13:00", minutes: 45, extremeMgdl: 220 };
+
+  test("includes lows and highs in the patient's unit, says that they are unconfirmed, and names no condition", () => {
+    const text = linesFor({}, { unit: "mmol", episodes: [low, high] }).join(" ");
+    expect(text).toMatch(/below 3\.0 mmol\/L once.*4 Mar.*2\.1 mmol.*9 Mar.*12\.2 mmol\/L, for 45 minutes.*confirmed/);
     expect(text).not.toMatch(/diabet|glyc|chronic/i);
+  });
+
+  test("includes the days of a report of 0.2.0, which holds no more of them", () => {
+    const stored = { ...reportOn(diaryOf([]), { episodes: [low] }), glucoseEpisodes: undefined };
+    expect(followUps(stored)).toEqual([expect.stringMatching(/below 54 mg\/dL.*on 4 Mar 2026.*An updated one/)]);
   });
 });
 

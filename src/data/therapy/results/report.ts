@@ -1,19 +1,19 @@
 import type { FoodContext } from "../../food/types";
 import type { Meal } from "../../schema/diary";
-import type { History } from "../../schema/history";
 import type { RatedMeal, Report } from "../../schema/report";
-import { FOODS_IN_A_MEAL } from "../../schema/reportLimits";
-import type { GlucoseSummary, ReportDiary, TestFigures } from "../../schema/reportParts";
+import { FOODS_IN_A_MEAL, MAX_EPISODES } from "../../schema/reportLimits";
+import type { GlucoseEpisode, GlucoseSummary, ReportDiary, TestFigures } from "../../schema/reportParts";
 import type { SourcedSample } from "../../schema/vocabulary";
 import { addDays, toInstant } from "../../time/calendar";
 import { dateOfMeal } from "../../time/places";
 import { learn } from "../diet/dishes";
 import { deriveTips, isHint } from "../diet/tips";
 import { countRatings } from "../evidence";
+import { daysOf } from "../glucoseEpisodes";
 import { quantile } from "../glucoseSummary";
 import { withStarts } from "../highStarts";
 import { countDays, lastDays, type Span } from "../headache/days";
-import { baselineOf, PERIOD_DAYS, summarise } from "../headache/progress";
+import { PERIOD_DAYS } from "../headache/progress";
 import { TEST_DAYS } from "../phase";
 import { countObstacles, type Assessed, type CurvePoint } from "../rating";
 
@@ -56,23 +56,15 @@ interface TestInput {
   glucose: GlucoseSummary;
 }
 
-const FINDINGS = [
-  "testStart",
-  "testEnd",
-  "mealsFrom",
-  "meals",
-  "leftOut",
-  "readingCounts",
-  "glucose",
-  "tips",
-  "mixed",
-] as const satisfies (keyof Report)[];
-
 /** The part of a report that comes from its test's meals and readings. */
-type Findings = Pick<Report, (typeof FINDINGS)[number]>;
+type Findings = Pick<
+  Report,
+  "testStart" | "testEnd" | "mealsFrom" | "meals" | "leftOut" | "readingCounts" | "glucose" | "tips" | "mixed"
+>;
 
-export const findingsIn = (report: Report) =>
-  Object.fromEntries(FINDINGS.filter((key) => key in report).map((key) => [key, report[key]])) as Findings;
+/** Day 14, or the last day after it with a rated meal. */
+export const testEndOf = (testStart: string, rated: readonly RatedMeal[], zone: string) =>
+  rated.map((meal) => dateOfMeal(meal, zone)).reduce((a, b) => (a > b ? a : b), addDays(testStart, TEST_DAYS - 1));
 
 function recordOfTips(rated: readonly RatedMeal[], context: FoodContext) {
   const record: Pick<Report, "tips" | "mixed"> = { tips: [], mixed: [] };
@@ -94,10 +86,9 @@ function recordOfTips(rated: readonly RatedMeal[], context: FoodContext) {
 export function testFindings({ zone, foods, meals, samples, ...copied }: TestInput): Findings {
   const rated = rankMeals(meals);
   const manualCount = samples.filter(({ source }) => source === "manual").length;
-  const lastTestDay = addDays(copied.testStart, TEST_DAYS - 1);
   return {
     ...copied,
-    testEnd: rated.map((meal) => dateOfMeal(meal, zone)).reduce((a, b) => (a > b ? a : b), lastTestDay),
+    testEnd: testEndOf(copied.testStart, rated, zone),
     meals: rated,
     leftOut: countObstacles(meals),
     readingCounts: { manual: manualCount, import: samples.length - manualCount },
@@ -105,7 +96,13 @@ export function testFindings({ zone, foods, meals, samples, ...copied }: TestInp
   };
 }
 
-export function figuresOf({ testStart, mealsFrom, testEnd, meals, glucose }: Findings): TestFigures {
+export function figuresOf({
+  testStart,
+  mealsFrom,
+  testEnd,
+  meals,
+  glucose,
+}: Pick<Findings, "testStart" | "mealsFrom" | "testEnd" | "meals" | "glucose">): TestFigures {
   const rises = meals.map(({ iaucMgdlMin }) => iaucMgdlMin);
   return {
     from: mealsFrom ?? testStart,
@@ -117,37 +114,40 @@ export function figuresOf({ testStart, mealsFrom, testEnd, meals, glucose }: Fin
 }
 
 /** The totals that every report holds, whichever release reads it. A day is observed if it was answered. */
-function migraineTotals(diary: ReportDiary, testStart: string, history: History): Report["migraine"] {
+function migraineTotals(diary: ReportDiary, testStart: string): Report["migraine"] {
   function observed(span: Span) {
     const { migraine, answered } = countDays(diary, span);
     return { ...span, migraineDays: migraine, observedDays: answered };
   }
-  const recent = lastDays(PERIOD_DAYS, diary.today);
-  const rate = summarise(diary, recent, baselineOf(history)).comparison?.migraineRate;
+  const last28 = observed(lastDays(PERIOD_DAYS, diary.today));
   return {
     total: observed({ from: testStart, to: diary.today }),
     weeks: [],
-    last28: observed(recent),
-    ratePer30Days: rate === undefined ? null : (30 * rate) / PERIOD_DAYS,
+    last28,
+    ratePer30Days: last28.observedDays === PERIOD_DAYS ? (30 * last28.migraineDays) / PERIOD_DAYS : null,
   };
 }
 
 const withoutId = <T extends object>(entry: T) =>
   Object.fromEntries(Object.entries(entry).filter(([key]) => key !== "id")) as T;
 
-interface ReportInput extends Pick<Report, "zone" | "unit" | "email" | "history" | "unusualDays" | "firstTest"> {
+interface ReportInput extends Pick<Report, "zone" | "unit" | "email" | "history" | "firstTest"> {
   nowMs: number;
   findings: Findings;
+  episodes: GlucoseEpisode[];
   diary: ReportDiary;
 }
 
-export function buildReport({ nowMs, findings, diary, firstTest, ...copied }: ReportInput) {
+export function buildReport({ nowMs, findings, episodes, diary, firstTest, ...copied }: ReportInput) {
+  const glucoseEpisodes = episodes.slice(-MAX_EPISODES);
   return {
     ...copied,
     ...findings,
     ...(firstTest && { firstTest }),
+    glucoseEpisodes,
+    unusualDays: daysOf(glucoseEpisodes),
     createdAt: toInstant(nowMs),
-    migraine: migraineTotals(diary, findings.testStart, copied.history),
+    migraine: migraineTotals(diary, findings.testStart),
     diary: {
       ...diary,
       // Notes are the patient's own, and are not for the doctor.

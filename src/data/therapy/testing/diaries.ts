@@ -70,7 +70,7 @@ export function reportOn({ meals, samples, migraineDays = [], intakes = [], week
   const days = within(migraineDays, lastDays(REPORT_DIARY_DAYS, today));
   return buildReport({
     ...{ nowMs, zone, findings, unit: "mgdl", email: "patient@example.org", history: HISTORY },
-    unusualDays: { low: [], high: [] },
+    episodes: [],
     diary: { start: START, adviceFrom: addDays(START, 14), today, days, intakes, weeks },
     ...others,
   });

@@ -4,13 +4,13 @@ import type { Device } from "../../../data/schema/measuring";
 import { useAttempt } from "../shell/feedback";
 import { useOpenSheet } from "../shell/sheets";
 import { Row } from "../ui/Group";
-import { useStartAgain } from "./useStartAgain";
+import { useLateStart } from "./useLateStart";
 
 /** The ways to measure, without the one that the patient has chosen already. */
 export function DeviceRows({ chosen }: { chosen: Device | null }) {
   const open = useOpenSheet();
   const attempt = useAttempt();
-  const { offerIfUnmeasured } = useStartAgain();
+  const offerIfUnmeasured = useLateStart();
   return (
     <>
       {chosen !== "sensor" && (

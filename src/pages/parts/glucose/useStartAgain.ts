@@ -1,28 +1,40 @@
+import { NavContext } from "@ionic/react";
+import { useContext } from "react";
 import { restartTest, usePhase, useTestProgress } from "../../../data/currentTest";
-import { hasReadingsSince } from "../../../data/measuring";
-import { usePatient } from "../../../data/patient";
-import { TEST_DAYS } from "../../../data/therapy/phase";
+import { makeReport } from "../../../data/reports";
+import { counted } from "../../../data/text/words";
 import { useConfirm } from "../shell/feedback";
+import { RESTART_EXPLAINED } from "./useLateStart";
+
+const REPORT_FIRST = {
+  question: "Make this test's report first?",
+  detail: "It has enough days and meals. Once you start again, it cannot get a report.",
+  yes: "Make my report",
+  no: "Not now",
+};
 
 export function useStartAgain() {
-  const { testStart } = usePatient();
   const { testDay, report } = usePhase();
   const progress = useTestProgress();
   const confirm = useConfirm();
+  const { changeTab } = useContext(NavContext);
 
-  async function ask(question: string, no?: string) {
-    const resting = report ? " My diet, forecasts and weekly changes rest meanwhile." : "";
-    const detail = `Today becomes day 1 of ${TEST_DAYS}.${resting} Nothing is deleted, and you can undo this until the next report.`;
-    if (await confirm({ question, detail, yes: "Start today", no })) await restartTest(testStart);
+  function whatIsLost() {
+    if (report) return "My diet, forecasts and weekly changes rest meanwhile.";
+    const waiting = progress?.mealsForImport ?? 0;
+    return waiting > 0
+      ? `This test then gets no report, though ${counted(waiting, "meal is", "meals are")} only waiting for your sensor's file.`
+      : "This test then gets no report.";
   }
 
-  return {
-    canRestart: testDay > 1 && progress?.hasBegun !== false,
-    ask: () => ask("Start the test again?"),
-    /** For a patient who has just said what she measures with. Days without any reading were spent waiting for it. */
-    offerIfUnmeasured: async () => {
-      if (report || testDay === 1 || (await hasReadingsSince(testStart.date))) return;
-      await ask("Start your test today?", "Keep the earlier start");
-    },
-  };
+  async function ask() {
+    if (progress?.missing.nothing && (await confirm(REPORT_FIRST))) {
+      await makeReport();
+      return changeTab("report", "/report");
+    }
+    const detail = `${whatIsLost()} ${RESTART_EXPLAINED}`;
+    if (await confirm({ question: "Start the test again?", detail, yes: "Start today" })) await restartTest();
+  }
+
+  return { canRestart: testDay > 1 && progress?.hasBegun !== false, ask };
 }

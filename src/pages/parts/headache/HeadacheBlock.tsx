@@ -9,6 +9,7 @@ import { useOpenSheet } from "../shell/sheets";
 import { Group, Row } from "../ui/Group";
 import { PendingBadge } from "../ui/States";
 import "./headache.css";
+import { MedicineQuestion } from "./MedicineQuestion";
 import { MedicineRow } from "./MedicineRow";
 
 /** A day's answer and medicines, or the taps that give them. */
@@ -49,6 +50,7 @@ export function HeadacheBlock({ date, title, children }: { date: string; title: 
         </div>
       )}
       <MedicineRow date={date} onOpen={() => open({ sheet: "medicine", date })} />
+      {entry && <MedicineQuestion entry={entry} onYes={edit} />}
       {children}
     </Group>
   );

@@ -2,12 +2,12 @@ import type { CSSProperties } from "react";
 import { dateRange } from "../../../data/text/dates";
 import { baselineCounts, periodCounts } from "../../../data/text/headache";
 import { DAY_KINDS } from "../../../data/therapy/headache/days";
-import { PERIOD_DAYS, perPeriod, type Baseline, type Period } from "../../../data/therapy/headache/progress";
+import { PERIOD_DAYS, type Baseline, type Period } from "../../../data/therapy/headache/progress";
 import { Cell } from "../ui/Group";
 import { DayMark, MarkLegend } from "./DayMark";
 import "./periodChart.css";
 
-const share = (daysPerMonth: number) => `${(100 * perPeriod(daysPerMonth)) / PERIOD_DAYS}%`;
+const share = (daysPerMonth: number) => `${(100 * Math.min(daysPerMonth, PERIOD_DAYS)) / PERIOD_DAYS}%`;
 
 const marks = (kind: Parameters<typeof DayMark>[0]["kind"], count: number) =>
   Array.from({ length: count }, (_, index) => <DayMark key={`${kind}${index}`} kind={kind} />);

@@ -1,0 +1,37 @@
+import { useMedicines } from "../../../data/medicines";
+import { changeDay } from "../../../data/migraineDays";
+import type { HeadacheDay } from "../../../data/schema/headache";
+import { medicineInDoubt } from "../../../data/therapy/headache/days";
+import { useAttempt } from "../shell/feedback";
+import { Button } from "../ui/Button";
+import { Cell } from "../ui/Group";
+
+/** Asks about a migraine medicine on a day without migraine. Without `onYes`, the intensities are on the same screen. */
+export function MedicineQuestion({ entry, onYes }: { entry: HeadacheDay; onYes?: () => unknown }) {
+  const medicine = medicineInDoubt(entry, useMedicines(entry.date)?.taken ?? []);
+  const attempt = useAttempt();
+  if (!medicine) return null;
+  return (
+    <Cell>
+      <div role="status">
+        <p>Did you take {medicine.name} for a migraine?</p>
+        <p className="detail">
+          An attack that a medicine stopped still makes a migraine day. {!onYes && "If so, tap its strength above."}
+        </p>
+      </div>
+      <div className="side-by-side">
+        {onYes && (
+          <Button kind="secondary" onClick={onYes}>
+            Yes, a migraine
+          </Button>
+        )}
+        <Button
+          kind="secondary"
+          onClick={() => attempt(changeDay(entry.date, entry, { medicineNotForMigraine: true }))}
+        >
+          No, it was not
+        </Button>
+      </div>
+    </Cell>
+  );
+}
