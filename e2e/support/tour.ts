@@ -83,7 +83,7 @@ async function firstDay(phone: Phone, look: Look) {
   await phone.tap(/Emergency signs/);
   await look("migraine-details");
   await phone.tap("Log a medicine");
-  await phone.fill("Medicine", "Migraleve");
+  await phone.fill("Medicine", "Blue tablet");
   await phone.tap("Add medicine");
   await expect(phone.text("What kind of medicine")).toBeVisible();
   await look("medicine");
