@@ -45,7 +45,7 @@ test("a home-made log is asked about its second section and its later readings",
 
 test("a workbook whose sheet passes 512 kB is read under the content security policy", async ({ phone }) => {
   const rows = sensorSeries(Date.parse(day(1)), 14 * 1440, 1).map(({ atMs, valueMgdl }) => [new Date(atMs), valueMgdl]);
-  await phone.pickFile(Buffer.from(writeWorkbook({ Sensor: [["Time", "Sensor Reading(mg/dL)"], ...rows] })));
+  await phone.pickFile(await writeWorkbook({ Sensor: [["Time", "Sensor Reading(mg/dL)"], ...rows] }));
   await expect(phone.fact("New readings")).toHaveText("20,160");
   await expect(phone.fact("Last reading")).toHaveText("14 Mar, 23:59");
 });
@@ -53,7 +53,7 @@ test("a workbook whose sheet passes 512 kB is read under the content security po
 test("of two sources in Apple Health's export, only the one picked is imported", async ({ phone }) => {
   const meter = [{ atMs: Date.parse(`${day(2)}T07:02Z`), valueMgdl: 250 }];
   await phone.pickFile(
-    Buffer.from(writeAppleZip(appleRecords("Contour", meter), appleRecords("Lingo", sensorDays(phone, 1, 2)))),
+    await writeAppleZip(appleRecords("Contour", meter), appleRecords("Lingo", sensorDays(phone, 1, 2))),
   );
   await expect(phone.text("1 reading, 2 Mar 2027")).toBeVisible();
   await phone.tap(/^Lingo 576 readings, 1 Mar to 2 Mar 2027/);

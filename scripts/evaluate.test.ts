@@ -66,7 +66,7 @@ describe.concurrent("the evaluate command", () => {
   it("names the option that answers each question, and takes it", async () => {
     const file = save(
       "open.zip",
-      writeZip({ "a.csv": "26-03-13,21:10,08:00,-05:00,72,95", "b.csv": "26-03-13 08:00,1,99" }),
+      await writeZip({ "a.csv": "26-03-13,21:10,08:00,-05:00,72,95", "b.csv": "26-03-13 08:00,1,99" }),
     );
     const args = [];
     for (const answer of [

@@ -15,9 +15,7 @@ export async function fileQuestions(phone: Phone, look: (name: string) => Promis
   await phone.closeSheet("Close");
 
   const sensor = sensorSeries(Date.parse(day(-5)), 96 * 9);
-  await phone.pickFile(
-    Buffer.from(writeAppleZip(appleRecords("Lingo", sensor), appleRecords("Contour", sensor.slice(0, 3)))),
-  );
+  await phone.pickFile(await writeAppleZip(appleRecords("Lingo", sensor), appleRecords("Contour", sensor.slice(0, 3))));
   await look("import-sources");
   await phone.tap(/^Lingo/);
   await phone.text("Which days do you want?").waitFor();

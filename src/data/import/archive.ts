@@ -16,7 +16,7 @@ export interface PackedFile {
 
 export type Contents = { kind: "workbook" | "tables"; files: PackedFile[] } | { kind: "appleHealth"; file: PackedFile };
 
-function damaged(cause: unknown): never {
+export function damaged(cause: unknown): never {
   if (cause instanceof Refusal) throw cause;
   throw new Refusal("This ZIP file or workbook is damaged or incomplete. Export it again.", { cause });
 }

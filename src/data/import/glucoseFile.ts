@@ -53,12 +53,12 @@ async function openArchive(archive: Blob, onProgress: OnProgress): Promise<Part[
   if (contents.kind === "appleHealth")
     return openAppleHealth(contents.file.size, (sink) => contents.file.streamTo(sink), onProgress);
 
-  const unpacked = await Promise.all(contents.files.map(async (file) => ({ file, bytes: await file.bytes() })));
-  onProgress(OPENING_SHARES.unpacking);
-  if (contents.kind === "tables") return unpacked.map(({ file, bytes }) => textPart(nameOf(file), bytes));
-
-  const sheets = await sheetsOf(Object.fromEntries(unpacked.map(({ file, bytes }) => [file.path, bytes])));
-  onProgress(OPENING_SHARES.workbook);
+  if (contents.kind === "tables") {
+    const parts = await Promise.all(contents.files.map(async (file) => textPart(nameOf(file), await file.bytes())));
+    onProgress(OPENING_SHARES.unpacking);
+    return parts;
+  }
+  const sheets = await sheetsOf(contents.files, (fraction) => onProgress(fraction * OPENING_SHARES.workbook));
   return sheets.map(({ name, rows }) => ({ name, read: (options, onRead) => readTable(rows, options, onRead) }));
 }
 

@@ -1,60 +1,88 @@
-import { zipSync } from "fflate";
-import readWorkbook, { type CellValue } from "read-excel-file/universal";
-import { toInstant } from "../time/calendar";
+import { decode } from "saxen";
+import { damaged, type PackedFile } from "./archive";
 import { refuseTooManyRows, refuseTooManySources } from "./limits";
-import { Refusal } from "./refusal";
-import type { Rows } from "./rows";
+import type { OnProgress } from "./result";
+import { isShownText, MAX_CELL_LENGTH, readSheet, type Workbook } from "./sheet";
+import { readXml } from "./xml";
 
-const MAX_CELLS = 20_000_000;
-const TOO_LONG = "This workbook is too long to open here. Export a shorter period, or save it as CSV.";
-const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]{1,3})(\d+)"[^<>]*(?<!\/)>/g;
+// The libraries that read workbooks fill every gap between cells, so one far cell would cost gigabytes.
 
-/** The library fills every gap, so one stray cell far out would cost gigabytes. */
-function refuseVastSheet(xml: Uint8Array) {
-  let [rows, columns] = [0, 0];
-  for (const [, letters = "", row] of new TextDecoder().decode(xml).matchAll(FILLED_CELL)) {
-    rows = Math.max(rows, Number(row));
-    columns = Math.max(
-      columns,
-      [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0),
-    );
-  }
-  refuseTooManyRows(rows);
-  if (rows * columns > MAX_CELLS)
-    throw new Refusal(
-      "This workbook has too many cells. Copy the times and readings to a new one, or save them as CSV.",
-    );
+const DAY_ZERO_MS = { usual: Date.UTC(1899, 11, 30), oldMac: Date.UTC(1904, 0, 1) };
+
+/** The number formats that need no definition, and show a date or a time. */
+const BUILT_IN_DATE_FORMAT = /^(1[4-9]|2[0-27-9]|3[0-6]|4[5-7]|5[0-8])$/;
+
+/** Quoted and escaped text, colours and locales can have the letters of a date too. */
+const showsDate = (format: string) => /[dmyhs]/i.test(format.replace(/"[^"]*"|[\\_*].|\[[^[\]]*\]/g, ""));
+
+async function readDateStyles(file: PackedFile | undefined) {
+  const isDateFormat = new Map<string, boolean>();
+  const isDateStyle: boolean[] = [];
+  if (!file) return isDateStyle;
+  await readXml(file, {
+    open(tag, attributes, path) {
+      const { numFmtId = "", formatCode = "" } = attributes();
+      if (path.at(-2) === "numFmts") isDateFormat.set(numFmtId, showsDate(decode(formatCode)));
+      if (tag === "xf" && path.at(-2) === "cellXfs")
+        isDateStyle.push(isDateFormat.get(numFmtId) ?? BUILT_IN_DATE_FORMAT.test(numFmtId));
+    },
+  });
+  return isDateStyle;
 }
 
-/** A workbook's times have no zone. The library gives them as UTC, and some a millisecond short. */
-function textOf(cell: CellValue | null) {
-  if (!(cell instanceof Date)) return String(cell ?? "");
-  if (Number.isNaN(cell.getTime())) return "#VALUE!";
-  const clock = toInstant(Math.round(cell.getTime() / 1000) * 1000).slice(0, 19);
-  // A time of day alone falls on the day from which spreadsheets count.
-  return cell.getUTCFullYear() <= 1904 ? clock.slice(11) : clock.replace("T", " ");
+async function readSharedStrings(file: PackedFile | undefined) {
+  const strings: string[] = [];
+  if (!file) return strings;
+  await readXml(file, {
+    open: (tag) => void (tag === "si" && strings.push("")),
+    text(text, path) {
+      if (isShownText(path)) strings.push(((strings.pop() ?? "") + text).slice(0, MAX_CELL_LENGTH));
+    },
+  });
+  return strings;
 }
 
-/** Takes the XML files of an unpacked .xlsx file. */
-export async function sheetsOf(files: Record<string, Uint8Array>) {
-  for (const [path, xml] of Object.entries(files)) if (/sheet[^/]*\.xml$/i.test(path)) refuseVastSheet(xml);
-  // The library inflates a large sheet in a worker made from a blob, which the content security policy forbids.
-  const stored = zipSync(files, { level: 0 });
-  const sheets = await readWorkbook(stored.buffer).catch((cause: unknown) => {
-    // The library goes one call deeper every few milliseconds, so a sheet that takes long enough overflows the stack.
-    if (cause instanceof RangeError) throw new Refusal(TOO_LONG, { cause });
-    throw new Refusal("This workbook is damaged. Export it again, or save it as CSV.", { cause });
+/** The workbook's parts, by their ids and by their types, such as "styles". Their file names are free. */
+async function readRelations(fileAt: (path: string) => PackedFile | undefined) {
+  const parts = new Map<string, PackedFile>();
+  await readXml(fileAt("xl/_rels/workbook.xml.rels") ?? damaged("The list of parts is missing."), {
+    open(_tag, attributes) {
+      const { Id = "", Type = "", Target = "" } = attributes();
+      const file = fileAt(Target.startsWith("/") ? Target.slice(1) : `xl/${Target}`);
+      if (file) parts.set(`#${Id}`, file).set(Type.slice(Type.lastIndexOf("/") + 1), file);
+    },
   });
-  refuseTooManySources(sheets.length);
-  return sheets.map(({ sheet, data }) => {
-    const rows: Rows = {
-      count: data.length,
-      textAt: (index) => (data[index] ?? []).map(textOf).join(),
-      at(index) {
-        const cells = (data[index] ?? []).map(textOf);
-        return { line: index + 1, cells, width: cells.length };
-      },
-    };
-    return { name: sheet, rows };
+  return parts;
+}
+
+/** Takes the XML files of an .xlsx archive. */
+export async function sheetsOf(files: PackedFile[], onProgress: OnProgress) {
+  const byPath = new Map(files.map((file) => [file.path, file]));
+  const parts = await readRelations((path) => byPath.get(path));
+
+  const names = new Map<PackedFile, string>();
+  let dayZeroMs = DAY_ZERO_MS.usual;
+  await readXml(byPath.get("xl/workbook.xml")!, {
+    open(tag, attributes) {
+      const { name = "", date1904, ...others } = attributes();
+      if (tag === "workbookPr" && (date1904 === "1" || date1904 === "true")) dayZeroMs = DAY_ZERO_MS.oldMac;
+      if (tag !== "sheet") return;
+      const [, id] = Object.entries(others).find(([key]) => key.endsWith(":id")) ?? [];
+      refuseTooManySources(names.set(parts.get(`#${id}`) ?? damaged("A sheet is missing."), decode(name)).size);
+    },
   });
+  if (names.size === 0) damaged("There is no sheet.");
+
+  const sheetBytes = [...names.keys()].reduce((sum, { size }) => sum + size, 0);
+  let [rowCount, bytesRead] = [0, 0];
+  const workbook: Workbook = {
+    strings: await readSharedStrings(parts.get("sharedStrings")),
+    isDateStyle: await readDateStyles(parts.get("styles")),
+    dayZeroMs,
+    onRow: () => refuseTooManyRows((rowCount += 1)),
+    onChunk: (bytes) => onProgress((bytesRead += bytes) / sheetBytes),
+  };
+  const sheets = [];
+  for (const [file, name] of names) sheets.push({ name, rows: await readSheet(file, workbook) });
+  return sheets;
 }

@@ -1,15 +1,19 @@
-import { strToU8, zipSync } from "fflate";
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from "@zip.js/zip.js/lib/zip-core-native.js";
 import { formatGlucose, type Unit } from "../../schema/units";
 import type { Sample } from "../../schema/vocabulary";
 import { DAY_MS, MINUTE_MS, toInstant } from "../../time/calendar";
 
-export const writeZip = (files: Record<string, string | Uint8Array>) =>
-  zipSync(
-    Object.fromEntries(
-      Object.entries(files).map(([path, content]) => [path, typeof content === "string" ? strToU8(content) : content]),
-    ),
-    { level: 1 },
-  );
+export async function writeZip(files: Record<string, string | Uint8Array>) {
+  const writer = new ZipWriter(new Uint8ArrayWriter(), {
+    useWebWorkers: false,
+    dataDescriptor: false,
+    zip64: false,
+    lastModDate: new Date(2026, 0),
+  });
+  for (const [path, content] of Object.entries(files))
+    await writer.add(path, new Uint8ArrayReader(Buffer.from(content)));
+  return Buffer.from(await writer.close());
+}
 
 /** A date is written as Excel does it: as a count of days in a date format, which shows its UTC clock. */
 type Cell = string | number | Date;
@@ -46,6 +50,23 @@ export function workbookFiles(sheets: Record<string, Cell[][]>) {
 }
 
 export const writeWorkbook = (sheets: Record<string, Cell[][]>) => writeZip(workbookFiles(sheets));
+
+/** Each is a few kilobytes, with a table of readings and one cell or row very far from it. */
+export function farFlungWorkbooks(rows: Cell[][]) {
+  const sheetsWith = (xml: string, count: number) => {
+    const files = workbookFiles(Object.fromEntries(Array.from({ length: count }, (_, at) => [`Sheet${at}`, rows])));
+    return Object.entries(files).map(([path, content]) => [path, content.replace("</sheetData>", `${xml}$&`)] as const);
+  };
+  const farCell = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
+  const changed = (change: (text: string) => string) =>
+    sheetsWith(farCell, 1).map(([path, content]) => [change(path), change(content)] as const);
+  return Object.entries({
+    "twelve sheets with a cell at S1048576": sheetsWith(farCell.replace("XFD", "S"), 12),
+    "a cell at XFD1048576 in data.xml": changed((text) => text.replace("sheet1.xml", "data.xml")),
+    "the same in single quotes": changed((text) => text.replaceAll('"', "'")),
+    "row 2,000,000,000": sheetsWith('<row r="2000000000"/><row><c><v>1</v></c></row>', 1),
+  }).map(([name, files]) => [name, Object.fromEntries(files)] as const);
+}
 
 /** With the unclosed declaration that iOS 16 writes. */
 export const APPLE_START = `<?xml version="1.0" encoding="UTF-8"?>

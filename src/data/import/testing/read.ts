@@ -14,8 +14,8 @@ export function attempt(lines: string | string[], options: Partial<ReadOptions> 
   }
 }
 
-export const attemptFile = (content: BlobPart, options: Partial<ReadOptions> = {}) =>
-  glucoseFileReader(new Blob([content]))({ zone: "UTC", ...options });
+export const attemptFile = async (content: BlobPart | Promise<BlobPart>, options: Partial<ReadOptions> = {}) =>
+  glucoseFileReader(new Blob([await content]))({ zone: "UTC", ...options });
 
 function asRead(result: ReadResult) {
   if (result.status !== "read") throw new Error(`${result.status}: ${result.message}`);
