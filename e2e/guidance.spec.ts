@@ -60,7 +60,10 @@ test("50 strips give a report with advice", async ({ phone, page }) => {
   await expect(phone.text("Your plan needs no strips for this one")).toBeVisible();
   await phone.closeSheet("Save");
   await expect(nextStep(page)).toHaveText("No finger pricks for this meal");
-  for (const [index, meal] of usual.entries()) await measureMeal(phone, day(6 + index), ...meal);
+  // The repeats are the same dishes, though they are typed on one line and have a coffee beside them.
+  for (const [index, [hour, foods, values]] of usual.entries()) {
+    await measureMeal(phone, day(6 + index), hour, [foods.join(" with "), "Black coffee"], values);
+  }
 
   await phone.tap(/^Your test/);
   await expect(phone.text("2 strips left")).toBeVisible();

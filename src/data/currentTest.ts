@@ -30,11 +30,14 @@ interface Loaded {
   evidence: Evidence;
   stripsLeft: number | null;
   noMealIds: string[];
+  /** By the id of the entry that begins each meal. */
+  dishKeys: Record<string, string>;
 }
 
 function progressOf(loaded: Loaded, device: Patient["device"], { nowMs, zone, today }: ReturnType<typeof readClock>) {
-  const { start, evidence, stripsLeft, noMealIds } = loaded;
-  const meals = assessFormed(formMeals(evidence.meals, ({ id }) => noMealIds.includes(id)).meals, evidence, nowMs);
+  const { start, evidence, stripsLeft, noMealIds, dishKeys } = loaded;
+  const formed = formMeals(evidence.meals, ({ id }) => noMealIds.includes(id)).meals;
+  const meals = assessFormed(formed, evidence, nowMs).map((meal) => ({ ...meal, dishKey: dishKeys[meal.id]! }));
   const typed = evidence.samples.filter(({ source }) => source === "manual");
   const guidance = guidanceFor({
     nowMs,
@@ -79,16 +82,15 @@ export function useLoadedTestProgress(patient: Patient | null) {
       for (const meal of evidence.meals) if (testOf(meal, tests) !== start) evidence.wantedIds.delete(meal.id);
       const stripsLeft = await loadStripsLeft(db, patient.strips);
       const { meals, foods } = evidence;
-      const noMealIds = await remembered(
-        db,
-        "noMeals",
-        [foods, meals.map(({ id, items }) => [id, items])],
-        async () => {
-          const { isNoMeal } = await import("./foodRules");
-          return meals.filter(({ items }) => isNoMeal(items, foods)).map(({ id }) => id);
-        },
-      );
-      return { start, evidence, stripsLeft, noMealIds };
+      const entries = meals.map(({ id, eatenAt, type, items }) => ({ id, eatenAt, type, items }));
+      const dishes = await remembered(db, "dishes", [foods, entries], async () => {
+        const formed = (await import("./foodRules")).formDishes(entries, foods);
+        return {
+          noMealIds: formed.noMeals.map(({ id }) => id),
+          dishKeys: Object.fromEntries(formed.meals.map(({ id, dishKey }) => [id, dishKey])),
+        };
+      });
+      return { start, evidence, stripsLeft, ...dishes };
     },
     [start, clock.zone, patient],
   );

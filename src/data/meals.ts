@@ -1,5 +1,5 @@
 import { group } from "d3-array";
-import { foodKey, dishKey } from "./food/foodName";
+import { foodKey } from "./food/foodName";
 import type { Meal } from "./schema/diary";
 import { toEntries, type Entry } from "./store/database";
 import { loadFoodContext } from "./store/foodContext";
@@ -7,7 +7,6 @@ import { entryById } from "./store/queries";
 import { currentDb } from "./store/session";
 import { sharedQuery } from "./store/sharedQuery";
 import { remove, save } from "./store/write";
-import { formMeals } from "./therapy/forming";
 
 export type SavedMeal = Entry<"meal">;
 
@@ -42,8 +41,8 @@ export function deleteMeal(id: string) {
 /** About two months of meals: enough for a patient's habits, and as quick after a year as after a week. */
 const MEALS_REMEMBERED = 200;
 
-const mostEatenFirst = (meals: SavedMeal[]) =>
-  [...group(meals, dishKey).values()].sort((a, b) => b.length - a.length).map(([latest]) => latest!);
+const mostEatenFirst = <M extends { dishKey: string }>(meals: M[]) =>
+  [...group(meals, ({ dishKey }) => dishKey).values()].sort((a, b) => b.length - a.length).map(([latest]) => latest!);
 
 /**
  * What the patient has logged lately. `dishes` are her whole meals, and `extras` the drinks and tablets that were no
@@ -55,13 +54,12 @@ export const useEatenBefore = sharedQuery(async (db) => {
     loadFoodContext(db),
   ]);
   const entries = toEntries<"meal">(latest);
-  const { isNoMeal } = await import("./foodRules");
-  const { meals, roles } = formMeals(entries, ({ items }) => isNoMeal(items, context));
+  const { meals, noMeals } = (await import("./foodRules")).formDishes(entries, context);
   const names = entries.flatMap((entry) => entry.items.map((item) => item.name));
   return {
     meals,
     dishes: mostEatenFirst(meals.filter(({ items }) => items.length > 0).reverse()),
-    extras: mostEatenFirst(entries.filter(({ id }) => roles.get(id)!.countedAs === "nothing")),
+    extras: mostEatenFirst(noMeals),
     foods: Array.from(group(new Set(names), foodKey).values(), ([latest]) => latest!),
   };
 });

@@ -38,7 +38,3 @@ export const plainName = (name: string) => name.normalize("NFKC").trim().replace
 
 /** The same for two names of one food: "Tomato soup" and "tomato soups". It is for comparing, and is never shown. */
 export const foodKey = remember((name: string) => wordsOf(name).join(" ") || plainName(name));
-
-/** The same for two meals of the same foods, in whatever order and amounts. */
-export const dishKey = ({ items }: { items: readonly { name: string }[] }) =>
-  JSON.stringify([...new Set(items.map((item) => foodKey(item.name)))].sort());

@@ -1,4 +1,4 @@
-import { dishKey } from "../food/foodName";
+import { foodKey } from "../food/foodName";
 import type { Meal } from "../schema/diary";
 import type { ExampleKind } from "../schema/lesson";
 import type { Assessment } from "./rating";
@@ -15,13 +15,11 @@ export function exampleMeals(kind: ExampleKind, meals: readonly (Meal & { assess
   );
   if (kind === "latestMeal") return measured.slice(-1);
 
-  const keys = measured.map(
-    ({ meal }) =>
-      dishKey(meal) +
-      meal.items
-        .map(({ portion }) => portion ?? "")
-        .sort()
-        .join(),
+  const keys = measured.map(({ meal }) =>
+    meal.items
+      .map(({ name, portion }) => `${foodKey(name)} ${portion ?? ""}`)
+      .sort()
+      .join(),
   );
   const repeated = keys.findLast((key, index) => keys.indexOf(key) < index);
   return measured.filter((_, index) => keys[index] === repeated).slice(-2);

@@ -12,7 +12,11 @@ const PRICKS = [0, 20, 45, 70, 95, 120];
 function guidance({ meals = [], ...changes }) {
   const timesMs = meals.flatMap(([minute, readings = []]) => readings.map((after) => inMinutes(minute + after)));
   const assessed = assessMeals(
-    meals.map(([minute, , food = "toast", type, more]) => ({ ...mealAt(inMinutes(minute), [food], type), ...more })),
+    meals.map(([minute, , food = "toast", type, more]) => ({
+      ...mealAt(inMinutes(minute), [food], type),
+      dishKey: food,
+      ...more,
+    })),
     timesMs.map((atMs) => ({ atMs, valueMgdl: 100 })),
     NOW_MS,
   );

@@ -12,7 +12,7 @@ const FIRST_IMPORT_DAY = 2;
 /** With this many meals waiting, another import is worth more than finishing at once. */
 const WAITING_WORTH_AN_IMPORT = 6;
 
-type TestMeal = Assessed<Meal & { id: string; isWaiting: boolean }>;
+type TestMeal = Assessed<Meal & { id: string; dishKey: string; isWaiting: boolean }>;
 
 export interface Situation {
   nowMs: number;

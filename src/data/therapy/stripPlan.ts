@@ -1,4 +1,3 @@
-import { dishKey } from "../food/foodName";
 import type { Meal } from "../schema/diary";
 import type { MealType } from "../schema/vocabulary";
 import { MIN_EVALUABLE_MEALS } from "./phase";
@@ -16,14 +15,13 @@ const TURNS: MealType[] = ["breakfast", "dinner", "lunch", "breakfast", "dinner"
 
 export const STRIPS_FOR_A_REPORT = MIN_EVALUABLE_MEALS * PRICKS_PER_MEAL;
 
-type Dish = Pick<Meal, "type" | "items">;
+type KeyedMeal = Pick<Meal, "type" | "items"> & { dishKey: string };
 
 /** Which meals a meter's strips are spent on. `stripsLeft` is null if they have not been counted. */
-export function stripPlan(rated: readonly Dish[], stripsLeft: number | null, testDay: number) {
-  const byKey = new Map<string, Dish & { times: number }>();
-  for (const { type, items } of rated.filter((meal) => meal.items.length > 0)) {
-    const key = dishKey({ items });
-    byKey.set(key, { type, items, times: (byKey.get(key)?.times ?? 0) + 1 });
+export function stripPlan(rated: readonly KeyedMeal[], stripsLeft: number | null, testDay: number) {
+  const byKey = new Map<string, KeyedMeal & { times: number }>();
+  for (const { type, items, dishKey } of rated.filter((meal) => meal.items.length > 0)) {
+    byKey.set(dishKey, { type, items, dishKey, times: (byKey.get(dishKey)?.times ?? 0) + 1 });
   }
   const dishes = [...byKey.values()];
   const mealsLeft = Math.floor((stripsLeft ?? Infinity) / PRICKS_PER_MEAL);
@@ -50,7 +48,7 @@ export function stripPlan(rated: readonly Dish[], stripsLeft: number | null, tes
 
 export type StripPlan = ReturnType<typeof stripPlan>;
 
-export function isPlanned(meal: Dish, { dishes, toRepeat, toChoose, takesAny }: StripPlan) {
-  const isSame = (dish: Dish) => dishKey(dish) === dishKey(meal);
+export function isPlanned(meal: KeyedMeal, { dishes, toRepeat, toChoose, takesAny }: StripPlan) {
+  const isSame = ({ dishKey }: KeyedMeal) => dishKey === meal.dishKey;
   return meal.type !== "snack" && (takesAny || toRepeat.some(isSame) || (toChoose.length > 0 && !dishes.some(isSame)));
 }

@@ -2,7 +2,6 @@ import { addOutline, closeOutline, repeatOutline } from "ionicons/icons";
 import { useMemo, useState, type KeyboardEvent } from "react";
 import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
 import { useTestProgress } from "../../data/currentTest";
-import { dishKey } from "../../data/food/foodName";
 import { searchable } from "../../data/food/search";
 import { useFoodContext } from "../../data/foods";
 import { toItemFields, type MealFields } from "../../data/forms/meal";
@@ -19,9 +18,9 @@ const DISHES_SHOWN = 4;
 function EarlierDishes({ onPick }: { onPick: (dish: Meal) => void }) {
   const { dishes = [], extras = [] } = useEatenBefore() ?? {};
   const type = useWatch<MealFields, "type">({ name: "type" });
-  const due = useTestProgress()?.plan?.toRepeat.map(dishKey) ?? [];
+  const due = useTestProgress()?.plan?.toRepeat.map(({ dishKey }) => dishKey) ?? [];
   // What the plan for the strips wants measured again leads the meals of this time of day.
-  const fitOf = (dish: Meal) => (dish.type === type ? 1 + Number(due.length > 0 && due.includes(dishKey(dish))) : 0);
+  const fitOf = (dish: (typeof dishes)[number]) => (dish.type === type ? 1 + Number(due.includes(dish.dishKey)) : 0);
   const sorted = [...dishes.toSorted((a, b) => fitOf(b) - fitOf(a)), ...extras];
   if (sorted.length === 0) return null;
   return (

@@ -1,6 +1,8 @@
 import { useClock } from "../../data/clock";
 import { useTestProgress } from "../../data/currentTest";
+import { useFoodContext } from "../../data/foods";
 import type { Meal } from "../../data/schema/diary";
+import { plateOf } from "../../data/therapy/diet/plate";
 import { pricksFor } from "../../data/therapy/pricks";
 import { windowEndMs } from "../../data/therapy/rating";
 import { isPlanned } from "../../data/therapy/stripPlan";
@@ -11,12 +13,13 @@ import { Cell, Group } from "../parts/ui/Group";
 export function Measuring({ eatenAtMs, meal }: { eatenAtMs: number; meal: Meal }) {
   const { nowMs } = useClock();
   const progress = useTestProgress();
-  if (!progress || progress.device === "none" || windowEndMs(eatenAtMs) < nowMs) return null;
+  const foods = useFoodContext();
+  if (!progress || !foods || progress.device === "none" || windowEndMs(eatenAtMs) < nowMs) return null;
   if (progress.device === "sensor") return <p className="detail">Your sensor measures this meal by itself.</p>;
   if (!progress.plan)
     return <p className="detail">To be rated, a meal needs glucose readings from before and after.</p>;
 
-  if (!isPlanned(meal, progress.plan)) {
+  if (!isPlanned({ ...meal, dishKey: plateOf(meal.items, foods).dishKey }, progress.plan)) {
     return meal.items.length > 0 && <p className="detail">Your plan needs no strips for this one.</p>;
   }
   return (

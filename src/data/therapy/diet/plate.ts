@@ -77,11 +77,13 @@ function toHelpings(parts: readonly FoodPart[]): Helping[] {
 function dishKeyOf(lines: readonly Line[]) {
   const helpings = toHelpings(lines.flatMap(({ parts }) => parts));
   const substantial = helpings.filter((helping) => !isSlight(helping, [helping.food]));
+  const typed = ({ item }: Line) => `typed:${foodKey(item.name)}`;
   const names = [
     ...(substantial.length > 0 ? substantial : helpings).map(({ food }) => food.id),
-    ...lines.filter(({ certainty }) => certainty !== "known").map(({ item }) => `typed:${foodKey(item.name)}`),
+    ...lines.filter(({ certainty }) => certainty !== "known").map(typed),
   ];
-  return [...new Set(names)].sort().join();
+  // Tablets alone have no food to tell them apart.
+  return [...new Set(names.length > 0 ? names : lines.map(typed))].sort().join();
 }
 
 export function plateOf(items: readonly MealItem[], foods: FoodContext): Plate {

@@ -1,12 +1,22 @@
 import type { FoodContext } from "../../food/types";
 import { assessFormed, type Measurements } from "../assessFormed";
-import { isNoMeal } from "../diet/plate";
+import { isNoMeal, plateOf } from "../diet/plate";
 import { formMeals, type DiaryEntry } from "../forming";
 
 // This file brings the food table with it, so the first screen reaches it only through import().
 
 export const formDiary = <E extends DiaryEntry>(entries: readonly E[], foods: FoodContext) =>
   formMeals(entries, ({ items }) => isNoMeal(items, foods));
+
+/** The meals that the entries amount to, each with the key of its dish, and the entries that are no meal. */
+export function formDishes<E extends DiaryEntry>(entries: readonly E[], foods: FoodContext) {
+  const { meals, roles } = formDiary(entries, foods);
+  const withKey = (meal: E) => ({ ...meal, dishKey: plateOf(meal.items, foods).dishKey });
+  return {
+    meals: meals.map(withKey),
+    noMeals: entries.filter(({ id }) => roles.get(id)!.countedAs === "nothing").map(withKey),
+  };
+}
 
 interface Evidence<E> extends Measurements {
   /** The diary's entries, the wanted ones and their neighbours. */
