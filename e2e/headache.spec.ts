@@ -180,7 +180,7 @@ test("a triptan on a day without headache brings a question, and counts as open 
   await phone.tap("No headache");
   await phone.tap("Log Sumatriptan");
   await expect(phone.text("Did you take Sumatriptan for a migraine?")).toBeVisible();
-  await phone.openSheet("Yes, a migraine");
+  await phone.openSheet("Yes");
   await phone.tap("3");
   await phone.closeSheet("Done");
   await expect(phone.text("Did you take")).toHaveCount(0);
@@ -189,7 +189,7 @@ test("a triptan on a day without headache brings a question, and counts as open 
   await expect(phone.text("You took a migraine medicine on 1 day marked as without migraine.")).toBeVisible();
   await phone.tap("Fill in days on the calendar");
   await phone.openSheet(/ 1 Mar/);
-  await phone.tap("No, it was not");
+  await phone.tap("No");
   await phone.closeSheet("Done");
   await expect(page.getByText("1 migraine day", { exact: true }).filter({ visible: true })).toBeVisible();
 });

@@ -15,7 +15,7 @@ export function useDoctorNotes() {
   const { today, zone } = useClock();
   const from = unreportedSince(patient.testStart.date, testsOf(patient, zone));
   // Apart, so that an answer for a day does not go through the readings again.
-  const episodes = useQuery((db) => loadEpisodes(db, from, zone), [from, zone]);
+  const episodes = useQuery((db) => loadEpisodes(db, from, zone), [from, zone, today]);
   return useQuery(
     async (db) => {
       if (!episodes) return undefined;

@@ -31,7 +31,7 @@ function Finding({ period, latest, baseline }: { period: Period; latest: Period;
         <h2 className="headline">{migraineCount(period)}</h2>
       </div>
       <p>
-        {unknownDays(period)} {comparedWithBaseline(period, baseline)}
+        {comparedWithBaseline(period, baseline)} {unknownDays(period)}
       </p>
       {latest !== period && latest.answered > 0 && <p>{sinceThen(latest)}</p>}
     </div>

@@ -1,11 +1,10 @@
 import type { FoodContext } from "../food/types";
 import type { Report } from "../schema/report";
 import type { ReportDiary } from "../schema/reportParts";
-import { fullDate } from "../text/dates";
+import { dateRange, fullDate } from "../text/dates";
 import { MEDICINE_GROUP_LABELS, medicineSummary } from "../text/medicines";
 import { howItWent } from "../text/programme";
-import { counted } from "../text/words";
-import { datesOf } from "../therapy/headache/days";
+import { datesOf, lastDays } from "../therapy/headache/days";
 import {
   MEDICINE_WINDOW_DAYS,
   medicineKey,
@@ -18,11 +17,11 @@ import { changeToday } from "./pickedChange";
 
 function daysAgainstLimit({ group, dates, limitDays }: MedicineUse) {
   const name = group === "several" ? "Together" : MEDICINE_GROUP_LABELS[group];
-  return `${name}: ${counted(dates.length, "day")}${limitDays === null ? "" : ` (limit ${limitDays})`}.`;
+  return `${name}: ${dates.length} of ${MEDICINE_WINDOW_DAYS} days${limitDays === null ? "" : ` (limit ${limitDays})`}.`;
 }
 
 const recentUse = ({ intakes, today }: ReportDiary) => ({
-  label: `${MEDICINE_WINDOW_DAYS} days up to ${fullDate(today)}`,
+  label: dateRange(lastDays(MEDICINE_WINDOW_DAYS, today).from, today),
   text: medicineUse(intakes, today).map(daysAgainstLimit).join(" "),
 });
 

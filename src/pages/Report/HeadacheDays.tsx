@@ -62,7 +62,7 @@ export function HeadacheDays({ heading, chart, rows, remarks, note, months }: He
           <h3 className="title">{migraineCount(leading)}</h3>
         </div>
         <p>
-          {unknownDays(leading)} {comparedWithBaseline(leading, baseline)}
+          {comparedWithBaseline(leading, baseline)} {unknownDays(leading)}
         </p>
       </Cell>
       <Disclosure label="Every four weeks">

@@ -12,14 +12,14 @@ const CURVES_SHOWN = 12;
 const someOf = <T,>(all: T[]) => all.filter((_, index) => index % Math.ceil(all.length / CURVES_SHOWN) === 0);
 
 /** What the test found, and the meals' own curves side by side on one scale. */
-export function TestFinding({ test, ranked: { meals, scale } }: Pick<Outline, "test" | "ranked">) {
+export function TestFinding({ test, ranked: { meals, highStarts, scale } }: Pick<Outline, "test" | "ranked">) {
   const { baselineY } = fitCurve({ curve: [], baselineMgdl: 0 }, scale, WIDTH, HEIGHT);
   const pointsOf = (meal: (typeof meals)[number]) =>
     fitCurve(meal, scale, WIDTH, HEIGHT).points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`);
   return (
     <Lead above={`${test.heading}, ${test.period}`} title={test.finding}>
       {test.shortfall && <p>{test.shortfall}</p>}
-      <figure className="group rises">
+      {meals.length + highStarts.meals.length > 0 && (<figure className="group rises">
         <ul>
           {test.ratings.map(({ rating, count }) => (
             <li key={rating}>
@@ -35,7 +35,7 @@ export function TestFinding({ test, ranked: { meals, scale } }: Pick<Outline, "t
           ))}
         </ul>
         <figcaption className="detail">{test.highStarts} Each line is the two hours after a meal.</figcaption>
-      </figure>
+      </figure>)}
     </Lead>
   );
 }

@@ -28,7 +28,7 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
     <>
       <Lead above={capitalised(reviewedWeeks(week))} title={migraineCount(period)}>
         <p>
-          {unknownDays(period)} {comparedWithBaseline(period, baseline)}
+          {comparedWithBaseline(period, baseline)} {unknownDays(period)}
         </p>
       </Lead>
       <Group note={periods.some(({ comparison }) => comparison) && CHANGE_CAVEAT}>

@@ -80,6 +80,8 @@ export function periodsOf(diary: HeadacheDiary, timeline: Timeline, baseline: Ba
 
 export type Period = ReturnType<typeof periodsOf>[number];
 
-/** The period to lead with: the latest, unless it is unfinished and follows a whole one. */
-export const leadingPeriod = (periods: readonly Period[]) =>
-  periods.slice(-2).findLast(({ length }) => length === PERIOD_DAYS) ?? periods.at(-1);
+/** The period to lead with: the latest, unless it is still shorter than the one before. */
+export function leadingPeriod(periods: readonly Period[]) {
+  const [latest, before] = [periods.at(-1), periods.at(-2)];
+  return latest && before && latest.length < before.length ? before : latest;
+}

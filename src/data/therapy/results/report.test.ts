@@ -16,6 +16,7 @@ import {
   SEEDED,
   ZONE,
 } from "../testing/diaries";
+import { intake, numbers } from "../testing/headaches";
 
 const followUps = (report) => reportOutline(report, foodsOf()).followUps.points;
 
@@ -85,6 +86,13 @@ describe("what the doctor is asked to follow up", () => {
     const text = linesFor({}, { unit: "mmol", episodes: [low, high] }).join(" ");
     expect(text).toMatch(/below 3\.0 mmol\/L once.*4 Mar.*2\.1 mmol.*9 Mar.*12\.2 mmol\/L, for 45 minutes.*confirmed/);
     expect(text).not.toMatch(/diabet|glyc|chronic/i);
+  });
+
+  test("includes the Tylenol #3 that a report of 0.2.0 holds as a simple painkiller, with dates", () => {
+    const intakes = numbers(1, 12).map((number) => intake(number, "simple", "Tylenol #3"));
+    expect(followUps(reportOn({ ...diaryOf([]), intakes }))).toEqual([
+      expect.stringContaining("Combination painkillers on 12 of the 30 days up to 16 Mar 2026, above"),
+    ]);
   });
 
   test("includes the days of a report of 0.2.0, which holds no more of them", () => {

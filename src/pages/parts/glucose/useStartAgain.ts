@@ -10,7 +10,8 @@ const REPORT_FIRST = {
   question: "Make this test's report first?",
   detail: "It has enough days and meals. Once you start again, it cannot get a report.",
   yes: "Make my report",
-  no: "Not now",
+  no: "Go on without it",
+  isHarmless: true,
 };
 
 export function useStartAgain() {

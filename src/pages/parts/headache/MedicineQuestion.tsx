@@ -22,14 +22,14 @@ export function MedicineQuestion({ entry, onYes }: { entry: HeadacheDay; onYes?:
       <div className="side-by-side">
         {onYes && (
           <Button kind="secondary" onClick={onYes}>
-            Yes, a migraine
+            Yes
           </Button>
         )}
         <Button
           kind="secondary"
           onClick={() => attempt(changeDay(entry.date, entry, { medicineNotForMigraine: true }))}
         >
-          No, it was not
+          No
         </Button>
       </div>
     </Cell>
