@@ -19,23 +19,30 @@ export function TestFinding({ test, ranked: { meals, highStarts, scale } }: Pick
   return (
     <Lead above={`${test.heading}, ${test.period}`} title={test.finding}>
       {test.shortfall && <p>{test.shortfall}</p>}
-      {meals.length + highStarts.meals.length > 0 && (<figure className="group rises">
-        <ul>
-          {test.ratings.map(({ rating, count }) => (
-            <li key={rating}>
-              <svg className={rating} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none" aria-hidden="true">
-                <path className="baseline" d={`M0 ${baselineY}H${WIDTH}`} />
-                {someOf(meals.filter((meal) => meal.rating === rating)).map((meal) => (
-                  <polyline key={meal.id} className="line" points={pointsOf(meal).join(" ")} />
-                ))}
-              </svg>
-              <strong>{count}</strong>
-              <RatingLabel rating={rating} />
-            </li>
-          ))}
-        </ul>
-        <figcaption className="detail">{test.highStarts} Each line is the two hours after a meal.</figcaption>
-      </figure>)}
+      {meals.length + highStarts.meals.length > 0 && (
+        <figure className="group rises">
+          <ul>
+            {test.ratings.map(({ rating, count }) => (
+              <li key={rating}>
+                <svg
+                  className={rating}
+                  viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+                  preserveAspectRatio="none"
+                  aria-hidden="true"
+                >
+                  <path className="baseline" d={`M0 ${baselineY}H${WIDTH}`} />
+                  {someOf(meals.filter((meal) => meal.rating === rating)).map((meal) => (
+                    <polyline key={meal.id} className="line" points={pointsOf(meal).join(" ")} />
+                  ))}
+                </svg>
+                <strong>{count}</strong>
+                <RatingLabel rating={rating} />
+              </li>
+            ))}
+          </ul>
+          <figcaption className="detail">{test.highStarts} Each line is the two hours after a meal.</figcaption>
+        </figure>
+      )}
     </Lead>
   );
 }
