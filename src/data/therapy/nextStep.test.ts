@@ -14,7 +14,7 @@ function guidance({ meals = [], ...changes }) {
   const assessed = assessMeals(
     meals.map(([minute, , food = "toast", type, more]) => ({
       ...mealAt(inMinutes(minute), [food], type),
-      dishKey: food,
+      dishKey: food.toLowerCase(),
       ...more,
     })),
     timesMs.map((atMs) => ({ atMs, valueMgdl: 100 })),
