@@ -83,7 +83,7 @@ export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void
                 <Field
                   name={`items.${index}.name`}
                   label={label("Food or drink")}
-                  placeholder="One food per line"
+                  placeholder="One per line"
                   autocapitalize="sentences"
                   {...shared}
                 />
