@@ -3,7 +3,7 @@ import { useState } from "react";
 import { deleteAccount, signOut, useSession } from "../../../data/account";
 import { exportData } from "../../../data/dataExport";
 import { countDrafts, syncEverything, useSyncStatus } from "../../../data/syncStatus";
-import { counted } from "../../../data/text/words";
+import { counted, formatNumber } from "../../../data/text/words";
 import { FAILURE_SHOWN_MS, useAttempt, useConfirm, useSlowAttempt, useToast } from "../shell/feedback";
 import { List, Row } from "../ui/Group";
 
@@ -38,7 +38,7 @@ function ExportRow({ format }: { format: keyof typeof EXPORTS }) {
   }
 
   const isAddingPhotos = photos.total > MANY_PHOTOS && photos.done < photos.total;
-  const progress = isAddingPhotos ? `Adding photo ${photos.done} of ${photos.total}…` : "Making the file…";
+  const progress = isAddingPhotos ? `Adding photo ${formatNumber(photos.done)} of ${formatNumber(photos.total)}…` : "Making the file…";
   return (
     <Row icon={downloadOutline} onClick={() => void (isBusy || attempt(run(), EXPORT_FAILED))}>
       {isBusy ? progress : EXPORTS[format]}
@@ -51,8 +51,8 @@ function whatSignOutLoses(unsentCount: number, draftCount: number, canExport: bo
     unsentCount > 0 && `${counted(unsentCount, "entry has", "entries have")} not reached the server and will be lost.`,
     unsentCount > 0 &&
       (canExport
-        ? "To keep everything, cancel and connect first, or export your data."
-        : "To keep everything, cancel and connect first."),
+        ? "To keep your entries, cancel and connect first, or export your data."
+        : "To keep your entries, cancel and connect first."),
     draftCount > 0 &&
       `${counted(draftCount, "half-written message or form is", "half-written messages or forms are")} only on this phone and will be lost.`,
   ].filter(Boolean);
