@@ -24,15 +24,19 @@ test("the CSV holds the support thread, with its text as text", async () => {
   ]);
 });
 
-test("the CSV holds the count of strips, a meal that is not measured, and every answer about a week", async () => {
+test("the CSV holds the count of strips, a meal that is not measured, and every answer about a day or a week", async () => {
   const db = newDatabase();
   await save(db, "meal", "a", { ...meal("a", "Toast").data, isUnmeasured: true });
   await saveSingle(db, "measuring", { device: "meter", strips: { count: 0, countedAt: "2027-01-05T08:00:00.000Z" } });
+  const day = { date: "2027-01-05", intensity: null, note: null, headacheFree: true, medicineNotForMigraine: true };
+  await save(db, "migraineDay", day.date, day);
   await saveSingle(db, "programme", { start: "2027-01-04" });
   await save(db, "week", "12", { number: 12, kept: "some", reviewedOn: "2027-03-29", isDiaryAlone: true });
   expect(await rowsOf(db)).toEqual([
     "2027-01-05T10:00:00+01:00,Meal,,Toast,Breakfast",
     "2027-01-05T10:00:00+01:00,Not measuring this one,,Toast,",
+    "2027-01-05,No headache,,,",
+    "2027-01-05,Medicine was not for a migraine,,,",
     "2027-01-04,Twelve weeks start,,,",
     "2027-03-22,Weekly change,,,Week 12: kept on some days.",
     "2027-03-29,Review,,Week 12,",

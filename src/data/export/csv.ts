@@ -64,6 +64,7 @@ function* rowsOf(
     const [entry, ...strength] =
       day.intensity === null ? [dayTitle(day)] : ["Migraine day", `Intensity ${day.intensity} of 10`];
     yield [day.date, entry, null, [...strength, ...dayDetails(day)].join(", "), day.note ?? ""];
+    if (day.medicineNotForMigraine) yield [day.date, "Medicine was not for a migraine", null, ""];
   }
   for (const { date, name, medicineClass, helped } of all.intakes.map(withNumbersRead)) {
     yield [

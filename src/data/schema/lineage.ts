@@ -33,12 +33,18 @@ export function idsIn(lineage: Edit[] = []) {
   return (key: string) => ids.get(key);
 }
 
+/** More phones than a patient has. It keeps a made-up lineage from costing time. */
+const MAX_EDITS_OF_A_PART = 8;
+
 /** A record's parts, each with the edits that its lineage names for it. */
 export function partsOf(kind: Kind, record: StoredRecord) {
   const { lineage } = record;
   if (!lineage) return writtenBy(kind, dataOf(record), wholeEdit(record));
   const edits = new Map<string, Edit[]>();
-  for (const edit of lineage) for (const key of new Set(edit.parts)) edits.set(key, [...(edits.get(key) ?? []), edit]);
+  for (const edit of lineage) {
+    for (const key of new Set(edit.parts))
+      edits.set(key, [...(edits.get(key) ?? []), edit].slice(-MAX_EDITS_OF_A_PART));
+  }
   return takeApart(kind, dataOf(record), { editsOf: (key) => edits.get(key) ?? [], idOf: idsIn(lineage) });
 }
 

@@ -42,8 +42,12 @@ export const nameOf = ({ value }: Pick<Part, "value">) => asObject(value).name;
 
 /** Such as `allergies/0/Kiwi`, for the first of that name. Phones of release 0.2.0 know elements by these keys too. */
 export function keysOf(field: string, elements: Pick<Part, "value">[]) {
-  const names = elements.map(nameOf);
-  return names.map((name, at) => `${field}/${names.slice(0, at).filter((other) => other === name).length}/${name}`);
+  const counts = new Map<string, number>();
+  return elements.map(nameOf).map((name) => {
+    const repeat = counts.get(name) ?? 0;
+    counts.set(name, repeat + 1);
+    return `${field}/${repeat}/${name}`;
+  });
 }
 
 /** A hash (FNV-1a), so that a name which the patient has corrected is gone. */

@@ -38,7 +38,9 @@ function ExportRow({ format }: { format: keyof typeof EXPORTS }) {
   }
 
   const isAddingPhotos = photos.total > MANY_PHOTOS && photos.done < photos.total;
-  const progress = isAddingPhotos ? `Adding photo ${formatNumber(photos.done)} of ${formatNumber(photos.total)}…` : "Making the file…";
+  const progress = isAddingPhotos
+    ? `Adding photo ${formatNumber(photos.done)} of ${formatNumber(photos.total)}…`
+    : "Making the file…";
   return (
     <Row icon={downloadOutline} onClick={() => void (isBusy || attempt(run(), EXPORT_FAILED))}>
       {isBusy ? progress : EXPORTS[format]}
