@@ -1,10 +1,12 @@
+import { mkdirSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { openPostgres } from "./database/postgres";
 import { meal } from "./testing/changes";
 import { clientOf, newAddress, signIn, times } from "./testing/client";
 import { makeCertificate, startMailbox } from "./testing/mailbox";
 import { startRelay } from "./testing/relay";
-import { backUpAndRestore, killMidSync, stopMidRequest } from "./testing/scenarios";
+import { backUpAndRestore, killMidSync, runDocumentedCommands, stopMidRequest } from "./testing/scenarios";
 import { buildServer } from "./testing/serverProcess";
 import { createPostgresDatabase, postgresUrl, queryPostgres } from "./testing/testDatabase";
 
@@ -133,4 +135,22 @@ describe.runIf(postgresUrl)("a deployment on PostgreSQL and SMTP", () => {
 
   test("is backed up and restored by the documented commands", () =>
     backUpAndRestore(start, "PostgreSQL", built.folder, settings()));
+
+  test("is restored from the logs once it is lost, and only into an empty database", async () => {
+    const server = await start();
+    const [phone, leaver] = [await signIn(server), await signIn(server)];
+    await phone.push([meal("a")]);
+    runDocumentedCommands("Back up PostgreSQL", built.folder, settings());
+    await leaver.send("DELETE", "/account");
+    mkdirSync(join(built.folder, "logs"));
+    writeFileSync(join(built.folder, "logs/1.log"), (await server.stop()).output);
+    const restore = () => runDocumentedCommands("Restore a lost PostgreSQL database", built.folder, settings());
+    expect(restore).toThrow("already exists");
+
+    await database.drop();
+    database = await createPostgresDatabase();
+    expect(() => runDocumentedCommands("Restore PostgreSQL", built.folder, settings())).toThrow("has never run on it");
+    expect(restore()).toContain("Accounts deleted again: 1.");
+    expect((await (await signIn(await start(), phone.email)).pull()).changes).toEqual([meal("a")]);
+  });
 });

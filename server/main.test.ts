@@ -65,6 +65,13 @@ test("Ctrl-C lets a request under way finish", () => stopMidRequest(start, "SIGI
 test("the documented backup and restore of a trial work", () =>
   backUpAndRestore(start, "a trial", folder, { DATA_DIR: join(folder, "data") }));
 
+test("a command creates no trial", async () => {
+  const DATA_DIR = join(folder, "none");
+  await expectRefusal(run({ DATA_DIR }, "deletions"), `There is no trial in ${DATA_DIR}`);
+  await expectRefusal(run({ DATA_DIR }, "after-restore", "package.json"), `There is no trial in ${DATA_DIR}`);
+  expect(existsSync(DATA_DIR)).toBe(false);
+});
+
 test("a restore repeats a deletion that only the server's log knows of", async () => {
   const [live, backup] = [join(folder, "data"), join(folder, "backup")];
   let server = await start();

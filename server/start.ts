@@ -36,7 +36,10 @@ function recipientsOf({ deployment, supportEmail, operatorToken }: Settings) {
 
 export async function startServer(settings: Settings, webDir: string) {
   const { deployment, supportEmail, crashCollector, corsOrigins, trustProxy, logLevel } = settings;
-  const { db, close: closeDatabase } = await openDatabase(settings);
+  const { db, close: closeDatabase } = await openDatabase(
+    { databaseUrl: deployment?.databaseUrl, dataDir: settings.dataDir },
+    { mayCreate: true },
+  );
   const { sender, operator } = recipientsOf(settings);
   const app = await buildApp({
     db,

@@ -1,19 +1,21 @@
 import { open } from "node:fs/promises";
 import { deletionLine, finishRestore, marksIn, storedMarks } from "../accounts/restore";
-import type { Settings } from "../config/settings";
+import type { DatabasePlace } from "../config/settings";
 import { reasonOf, StartError } from "../config/StartError";
 import type { Database } from "../database/database";
-import { openDatabase } from "../database/open";
+import { describeDatabase, openDatabase } from "../database/open";
 
-async function withDatabase<Result>(settings: Settings, work: (db: Database) => Promise<Result>) {
-  const { db, close } = await openDatabase(settings);
+async function withDatabase<Result>(place: DatabasePlace, work: (db: Database) => Promise<Result>) {
+  const { db, close } = await openDatabase(place, { mayCreate: false });
+  // Standard output goes into the list of deletions.
+  console.error(`Opened ${describeDatabase(place)}.`);
   return work(db).finally(close);
 }
 
 const printDeletion = (mark: string) => console.log(deletionLine(mark));
 
-export async function listDeletions(settings: Settings) {
-  for (const mark of await withDatabase(settings, storedMarks)) printDeletion(mark);
+export async function listDeletions(place: DatabasePlace) {
+  for (const mark of await withDatabase(place, storedMarks)) printDeletion(mark);
 }
 
 /** Line by line, since a log can be larger than memory. */
@@ -29,10 +31,10 @@ async function readMarks(paths: string[]) {
   return marks;
 }
 
-export async function afterRestore(settings: Settings, paths: string[]) {
+export async function afterRestore(place: DatabasePlace, paths: string[]) {
   if (paths.length === 0) throw new StartError("Name the output of `deletions`, or the server's logs: see --help.");
   const marks = await readMarks(paths);
-  const { accountCount, sessionCount } = await withDatabase(settings, (db) => finishRestore(db, marks, printDeletion));
+  const { accountCount, sessionCount } = await withDatabase(place, (db) => finishRestore(db, marks, printDeletion));
   console.log(
     `Deletions read: ${marks.size}. Accounts deleted again: ${accountCount}. Sessions ended: ${sessionCount}.`,
   );

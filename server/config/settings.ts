@@ -129,11 +129,26 @@ function crashCollectorOf({ BUGSNAG_API_KEY: apiKey, BUGSNAG_ENDPOINT }: z.infer
 }
 
 /** A message names a wrong setting but never quotes a URL, which may hold a password. */
-export function readSettings(environment: NodeJS.ProcessEnv) {
+function readEnvironment(environment: NodeJS.ProcessEnv) {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
   const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (error) throw new StartError(error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join(" "));
+  return data;
+}
 
+export interface DatabasePlace {
+  databaseUrl: string | undefined;
+  dataDir: string;
+}
+
+/** All that a command on the database needs. */
+export function readDatabasePlace(environment: NodeJS.ProcessEnv): DatabasePlace {
+  const { DATABASE_URL } = readEnvironment(environment);
+  return { databaseUrl: DATABASE_URL, dataDir: DATABASE_URL ? "" : readSettings(environment).dataDir };
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv) {
+  const data = readEnvironment(environment);
   const deployment = deploymentOf(data);
   return {
     deployment,

@@ -30,7 +30,12 @@ async function migrateInTurn(client: pg.PoolClient) {
   await client.query("select pg_advisory_unlock(hashtext('migrations'))");
 }
 
-export async function openPostgres(url: string): Promise<OpenDatabase> {
+async function requireTables(client: pg.PoolClient) {
+  const { rowCount } = await client.query("select where to_regclass('drizzle.__drizzle_migrations') is not null");
+  if (!rowCount) throw new Error("this server has never run on it");
+}
+
+export async function openPostgres(url: string, mayCreate = true): Promise<OpenDatabase> {
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
@@ -44,6 +49,7 @@ export async function openPostgres(url: string): Promise<OpenDatabase> {
   pool.on("connect", (client) => client.on("error", ignoreLostConnection));
 
   try {
+    if (!mayCreate) await withClient(pool, requireTables);
     await withClient(pool, migrateInTurn);
   } catch (error) {
     await pool.end();

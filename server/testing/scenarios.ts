@@ -1,7 +1,8 @@
-import { execFileSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { once } from "node:events";
-import { readFileSync } from "node:fs";
+import { mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { request } from "node:http";
+import { join } from "node:path";
 import { json } from "node:stream/consumers";
 import { expect, vi } from "vitest";
 import { ACCOUNT_DELETED, CURSOR_UNKNOWN } from "../../src/data/schema/protocol";
@@ -55,10 +56,19 @@ export async function stopMidRequest(start: Start, signal: string) {
   expect((await phone.at((await start()).url).pull()).changes).toEqual([meal("under way")]);
 }
 
-function runDocumentedCommands(heading: string, cwd: string, settings: Record<string, string>) {
+/** As an operator pastes them: into a shell that goes on after a failure, and in which no setting is exported. */
+export function runDocumentedCommands(heading: string, cwd: string, settings: Record<string, string>) {
   const page = readFileSync(inProject("docs/deployment.md"), "utf8");
   const [, commands] = new RegExp(`# ${heading}\n[^#]*?\`\`\`sh\n([^\`]+)`).exec(page)!;
-  execFileSync("bash", ["-ec", commands], { cwd, stdio: "pipe", env: { ...process.env, ...settings } });
+  const variables = Object.entries(settings).map(([name, value]) => `${name}='${value}'\n`);
+  const env = { PATH: process.env.PATH, HOME: cwd };
+  const { status, stdout, stderr } = spawnSync("bash", ["-c", variables.join("") + commands], {
+    cwd,
+    env,
+    encoding: "utf8",
+  });
+  if (status !== 0) throw new Error(stderr);
+  return stdout + stderr;
 }
 
 export async function backUpAndRestore(start: Start, what: string, cwd: string, settings: Record<string, string>) {
@@ -73,7 +83,23 @@ export async function backUpAndRestore(start: Start, what: string, cwd: string, 
   const newCursor = await phone.at(server.url).push([meal("after")], oldCursor);
   await leaver.at(server.url).send("DELETE", "/account");
   await server.stop();
-  runDocumentedCommands(`Restore ${what}`, cwd, settings);
+  const restore = (variables = settings) => runDocumentedCommands(`Restore ${what}`, cwd, variables);
+
+  expect(() => restore({})).toThrow("parameter null or not set");
+  const marks = join(cwd, "deletions.txt");
+  mkdirSync(marks);
+  expect(restore).toThrow("Is a directory");
+  rmSync(marks, { recursive: true });
+  const backup = join(cwd, what === "a trial" ? "backup.tgz" : "backup.dump");
+  renameSync(backup, `${backup}.whole`);
+  writeFileSync(backup, readFileSync(`${backup}.whole`).subarray(0, 2000));
+  expect(restore).toThrow(/tar|pg_restore/);
+  renameSync(`${backup}.whole`, backup);
+  server = await start();
+  expect((await phone.at(server.url).pull()).changes).toEqual([meal("before"), meal("after")]);
+  await server.stop();
+
+  expect(restore()).toMatch(/Accounts deleted again: 1[^]*Opened (the trial in|PostgreSQL at 127)/);
 
   server = await start();
   await expect(phone.at(server.url).sync()).rejects.toThrow("signed_out");
