@@ -6,6 +6,7 @@ import manifest from "./package.json" with { type: "json" };
 import { compileEagerly, precompute } from "./scripts/bundling.ts";
 import { filesByFirstUse, splitIonic } from "./scripts/chunks.ts";
 import { folderDigest } from "./scripts/folderDigest.ts";
+import { POLICY_MARK } from "./server/http/policyMark.ts";
 
 /** `--mode phone` builds for Capacitor, whose files are on the phone already and need no cache or compression. */
 export default defineConfig(({ mode }) => ({
@@ -56,6 +57,13 @@ export default defineConfig(({ mode }) => ({
       workbox: {
         globPatterns: ["**/*.{js,css,html,svg,ttf}"],
         navigateFallbackDenylist: [/^\/api\//],
+        manifestTransforms: [
+          (entries) => ({
+            manifest: entries.map((entry) =>
+              entry.url === "index.html" ? { ...entry, revision: entry.revision + POLICY_MARK } : entry,
+            ),
+          }),
+        ],
         clientsClaim: true,
         importScripts: ["openFromReminder.js"],
       },

@@ -139,3 +139,41 @@ withoutKey("without the operator's key there is nothing to opt in to", async ({ 
   await expect(phone.text("About this app")).toBeVisible();
   await expect(optIn(page)).toHaveCount(0);
 });
+
+test.describe("the installed web app", () => {
+  test.use({ serviceWorkers: "allow" });
+
+  test("sends reports from its next start once the operator has set a key", async ({ page, server, collector }) => {
+    const before = await startTestServer({ db: server.db });
+    const mayReport = () =>
+      page.evaluate(
+        (url) =>
+          fetch(url).then(
+            ({ ok }) => ok,
+            () => false,
+          ),
+        collector.endpoint,
+      );
+    await page.goto(before.url);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await before.close();
+
+    const port = Number(new URL(before.url).port);
+    const after = await startTestServer({
+      db: server.db,
+      port,
+      crashCollector: { apiKey: API_KEY, endpoint: collector.endpoint },
+    });
+    await page.reload();
+    expect(await mayReport()).toBe(false);
+    // The browser would look for an update by itself, some seconds after the start.
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await expect.poll(() => page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting)).toBe(true);
+    await expect(async () => {
+      await page.goto("about:blank");
+      await page.goto(after.url);
+      expect(await mayReport()).toBe(true);
+    }).toPass();
+    await after.close();
+  });
+});

@@ -1,8 +1,11 @@
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { existsSync } from "node:fs";
+import { readFile } from "node:fs/promises";
 import { join, sep } from "node:path";
+import { hash } from "../accounts/hash";
 import { notFound } from "./errors";
+import { POLICY_MARK } from "./policyMark";
 
 /** A missing file must be a 404: a page in its place would be cached and run as a script. */
 function isScreen({ method, url, headers }: FastifyRequest) {
@@ -23,6 +26,12 @@ export async function webApp(app: FastifyInstance, { webDir }: { webDir: string 
         "cache-control",
         path.startsWith(hashedFiles) ? "public, max-age=31536000, immutable" : "no-cache",
       ),
+  });
+
+  app.get("/sw.js", async (_request, reply) => {
+    const script = await readFile(join(webDir, "sw.js"), "utf8").catch(() => Promise.reject(notFound()));
+    const digest = hash(String(reply.getHeader("content-security-policy"))).slice(0, 12);
+    return reply.type("text/javascript").header("cache-control", "no-cache").send(script.replace(POLICY_MARK, digest));
   });
 
   app.setNotFoundHandler((request, reply) => {
