@@ -5,9 +5,11 @@ import type { FastifyInstance } from "fastify";
 import type { CrashCollector, HealthReply } from "../src/data/schema/api";
 import type { CodeSender } from "./accounts/codes";
 import { leavingRoutes, signInRoutes } from "./accounts/routes";
+import { requireAccount, userIdOf } from "./accounts/sessions";
 import type { Database } from "./database/database";
 import { ApiError, notFound, unavailable } from "./http/errors";
 import { giveUpAfter, giveUpOnSilence } from "./http/silence";
+import { Workload } from "./http/workload";
 import { lessonRoutes } from "./lessons/routes";
 import { photoRoutes } from "./photos/routes";
 import { operatorRoutes, supportRoutes, type Operator } from "./support/routes";
@@ -75,9 +77,16 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
   signInRoutes(app, db, sender, !trial);
   await lessonRoutes(app, requestsPerMinute);
   await inOwnScope(app, (scope) => leavingRoutes(scope, db));
-  await inOwnScope(app, (scope) => recordRoutes(scope, db));
-  await inOwnScope(app, (scope) => photoRoutes(scope, db));
-  await inOwnScope(app, (scope) => supportRoutes(scope, db, operator));
+  const workload = new Workload();
+  const forAccounts = (addRoutes: (scope: FastifyInstance) => void) =>
+    inOwnScope(app, (scope) => {
+      requireAccount(scope, db);
+      workload.guard(scope, userIdOf);
+      addRoutes(scope);
+    });
+  await forAccounts((scope) => recordRoutes(scope, db, workload));
+  await forAccounts((scope) => photoRoutes(scope, db));
+  await forAccounts((scope) => supportRoutes(scope, db, operator));
   if (operator) await inOwnScope(app, (scope) => operatorRoutes(scope, db, operator));
 
   // Routes, where a not-found handler would leave these paths to the web app's wildcard.

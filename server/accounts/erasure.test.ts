@@ -163,7 +163,13 @@ describe("deleting an account", () => {
     const phone = await signIn(server);
     await phone.send("DELETE", "/account");
     await expect(
-      exchange(server.db, { userId: phone.userId, writer: "" }, [meal("late")], { since: null, limit: 1 }),
+      exchange(
+        server.db,
+        { userId: phone.userId, writer: "" },
+        [meal("late")],
+        { since: null, limit: 1 },
+        () => undefined,
+      ),
     ).rejects.toMatchObject({
       code: ACCOUNT_DELETED,
     });

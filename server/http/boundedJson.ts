@@ -1,4 +1,4 @@
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyRequest } from "fastify";
 import { tooLarge } from "./errors";
 
 /** About ten times those of a report on a year of meals. */
@@ -11,10 +11,18 @@ function hasTooManyContainers(json: string) {
   return count > MAX_OBJECTS_AND_LISTS;
 }
 
-/** Parsing costs by the object, not by the byte: a million empty ones fit in a body, and hold up every other request. */
-export function parseBoundedJson(scope: FastifyInstance) {
+/**
+ * Leaves a scope's JSON bodies as bytes, and returns the function that parses one when its turn has come. Parsing costs by
+ * the object, not by the byte: a million empty ones fit in a body, and hold up every other request.
+ */
+export function deferJsonParsing(scope: FastifyInstance) {
   const parse = scope.getDefaultJsonParser("error", "error");
-  scope.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
-    hasTooManyContainers(body) ? done(tooLarge()) : parse(request, body, done),
-  );
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser("application/json", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
+  return (request: FastifyRequest) =>
+    new Promise<unknown>((resolve, reject) => {
+      const json = String(request.body);
+      if (hasTooManyContainers(json)) throw tooLarge();
+      void parse(request, json, (error, body) => (error ? reject(error) : resolve(body)));
+    });
 }

@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import * as z from "zod";
 import { isJpeg, MAX_PHOTO_BYTES, PHOTO_TYPE, type MissingPhotosReply } from "../../src/data/schema/photo";
-import { requireAccount, userIdOf } from "../accounts/sessions";
+import { userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { ApiError, notFound } from "../http/errors";
 import { missingPhotoIds, readPhoto, storePhoto } from "./photoStore";
@@ -14,7 +14,6 @@ const paramsSchema = z.object({ id: z.uuid("A photo's id is a UUID.") });
 const idOf = (request: FastifyRequest) => paramsSchema.parse(request.params).id;
 
 export function photoRoutes(app: FastifyInstance, db: Database) {
-  requireAccount(app, db);
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(PHOTO_TYPE, { parseAs: "buffer" }, (_request, body, done) => done(null, body));
 

@@ -3,7 +3,7 @@ import { randomUUID, timingSafeEqual } from "node:crypto";
 import * as z from "zod";
 import { messageRequestSchema } from "../../src/data/schema/support";
 import { hash } from "../accounts/hash";
-import { bearerOf, requireAccount, userIdOf } from "../accounts/sessions";
+import { bearerOf, userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { ApiError } from "../http/errors";
 import { addQuestion, addReply, readMessages, readThreads } from "./threads";
@@ -18,8 +18,6 @@ export interface Operator {
 }
 
 export function supportRoutes(app: FastifyInstance, db: Database, operator: Operator | null) {
-  requireAccount(app, db);
-
   app.get("/support/messages", (request) => readMessages(db, userIdOf(request)));
 
   app.post("/support/messages", { bodyLimit }, async (request, reply) => {

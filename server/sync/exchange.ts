@@ -6,6 +6,7 @@ import type { Change } from "../../src/data/schema/records";
 import { accountDeleted } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { checkpoints, users } from "../database/tables";
+import type { WillRead } from "../http/workload";
 import { readCursor, toCursor } from "./cursor";
 import { Page } from "./page";
 import { keyOf, locateTimelineBefore, locateSpan, moveToEnd, readAt, readSpan } from "./recordStore";
@@ -42,6 +43,7 @@ export function exchange(
   { userId, writer }: Client,
   changes: Change[],
   { since, limit, lacksBefore }: Pull,
+  willRead: WillRead,
 ) {
   return db.transaction(async (tx): Promise<SyncReply> => {
     // Writers take turns on the user's row, so positions become visible in order and no cursor can skip one.
@@ -51,10 +53,10 @@ export function exchange(
     if (!user) throw accountDeleted();
 
     const { position: readFrom, seenPosition } = await readCursor(tx, user, since);
-    const written = await write(tx, user, changes, { writer, seenPosition });
+    const written = await write(tx, user, changes, { writer, seenPosition }, willRead);
     const { applied, rejected, owed, storedBytes, position: writtenTo } = written;
 
-    const page = new Page(limit);
+    const page = new Page(limit, willRead);
     const copied = page.take(owed);
     const copies = await readAt(tx, userId, copied);
     // A copy that does not fit must come with a later page, so it may not stay behind the cursor.

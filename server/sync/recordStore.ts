@@ -156,9 +156,9 @@ export async function moveToEnd(tx: Database, userId: string, places: Placed[], 
     .where(and(eq(records.userId, userId), isAt(places)));
 }
 
-export const readIds = (db: Database, userId: string, kind: Kind) =>
+export const locateKind = (db: Database, userId: string, kind: Kind) =>
   db
-    .select({ id: records.id })
+    .select(placeOf)
     .from(records)
     .where(and(eq(records.userId, userId), eq(records.kind, kind)))
     .orderBy(records.position);

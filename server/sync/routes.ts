@@ -5,17 +5,17 @@ import { documentRequestSchema, syncRequestSchema, type SyncReply } from "../../
 import { parseChange } from "../../src/data/schema/changes";
 import { KINDS, rulesOf } from "../../src/data/schema/kinds";
 import { MAX_SYNC_BODY_BYTES } from "../../src/data/schema/protocol";
-import type { Change, Kind } from "../../src/data/schema/records";
+import type { Change } from "../../src/data/schema/records";
 import { ownRouteOf } from "../../src/data/schema/routes";
 import { hash } from "../accounts/hash";
 import { ACCOUNT_FULL, accountFull } from "../accounts/quota";
-import { bearerOf, requireAccount, userIdOf } from "../accounts/sessions";
+import { bearerOf, userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
-import { parseBoundedJson } from "../http/boundedJson";
-import { ApiError } from "../http/errors";
-import { createBacklog } from "./backlog";
+import { deferJsonParsing } from "../http/boundedJson";
+import { ApiError, unavailable } from "../http/errors";
+import type { Workload } from "../http/workload";
 import { exchange } from "./exchange";
-import { readIds, readRecord } from "./recordStore";
+import { locateKind, readRecord, type Placed } from "./recordStore";
 
 /** Whatever of its name an invalid change still has, so that the phone can mark the record. */
 const nameSchema = z.object({ kind: z.string().catch(""), id: z.string().catch("") }).catch({ kind: "", id: "" });
@@ -35,38 +35,39 @@ function sortOut(inputs: unknown[]) {
   return { valid, rejected };
 }
 
-/** Reads one document at a time, so that a user with many large reports does not fill the server's memory. */
-async function* documentsAsJson(db: Database, userId: string, kind: Kind) {
-  const ids = await readIds(db, userId, kind);
-  let separator = "";
-  yield "[";
-  for (const { id } of ids) {
-    for (const document of await readRecord(db, userId, { kind, id })) {
-      yield separator + JSON.stringify(document);
-      separator = ",";
-    }
-  }
-  yield "]";
-}
-
 const clientOf = (request: FastifyRequest) => ({
   userId: userIdOf(request),
   writer: hash(bearerOf(request.headers.authorization)).slice(0, 8),
 });
 
-export function recordRoutes(app: FastifyInstance, db: Database) {
-  requireAccount(app, db);
-  parseBoundedJson(app);
-  const inBacklog = createBacklog();
+export function recordRoutes(app: FastifyInstance, db: Database, workload: Workload) {
+  const bodyOf = deferJsonParsing(app);
 
-  app.post("/sync", { bodyLimit: MAX_SYNC_BODY_BYTES }, async (request): Promise<SyncReply> => {
-    const { changes, ...pull } = syncRequestSchema.parse(request.body);
-    return inBacklog(changes.length, async () => {
+  app.post("/sync", { bodyLimit: MAX_SYNC_BODY_BYTES }, (request) =>
+    workload.run(request, async (willRead): Promise<SyncReply> => {
+      const { changes, ...pull } = syncRequestSchema.parse(await bodyOf(request));
       const { valid, rejected } = sortOut(changes);
-      const reply = await exchange(db, clientOf(request), valid, pull);
+      const reply = await exchange(db, clientOf(request), valid, pull, willRead);
       return { ...reply, rejected: [...rejected, ...reply.rejected] };
-    });
-  });
+    }),
+  );
+
+  /** Reads one document at a time, so that a user with many large reports does not fill the server's memory. */
+  async function* documentsAsJson(request: FastifyRequest, places: Placed[]) {
+    let separator = "";
+    yield "[";
+    for (const place of places) {
+      const documents = await workload.run(request, async (willRead) => {
+        willRead([place]);
+        return (await readRecord(db, userIdOf(request), place)).map((document) => JSON.stringify(document));
+      });
+      for (const json of documents) {
+        yield separator + json;
+        separator = ",";
+      }
+    }
+    yield "]";
+  }
 
   for (const kind of KINDS) {
     const { route } = rulesOf(kind);
@@ -74,19 +75,23 @@ export function recordRoutes(app: FastifyInstance, db: Database) {
     app.route({
       ...route,
       bodyLimit: MAX_SYNC_BODY_BYTES,
-      async handler(request) {
-        const { since, limit, lacksBefore, ...document } = documentRequestSchema.parse(request.body);
-        const parsed = parseChange({ ...document, kind, deleted: false });
-        if ("message" in parsed) throw new ApiError(400, "invalid_record", parsed.message);
-        const reply = await exchange(db, clientOf(request), [parsed.change], { since, limit, lacksBefore });
-        const message = reply.rejected[0]?.message;
-        if (message) throw message === ACCOUNT_FULL ? accountFull() : new ApiError(400, "invalid_record", message);
-        return reply;
-      },
+      handler: (request) =>
+        workload.run(request, async (willRead) => {
+          const { since, limit, lacksBefore, ...document } = documentRequestSchema.parse(await bodyOf(request));
+          const parsed = parseChange({ ...document, kind, deleted: false });
+          if ("message" in parsed) throw new ApiError(400, "invalid_record", parsed.message);
+          const reply = await exchange(db, clientOf(request), [parsed.change], { since, limit, lacksBefore }, willRead);
+          const message = reply.rejected[0]?.message;
+          if (message) throw message === ACCOUNT_FULL ? accountFull() : new ApiError(400, "invalid_record", message);
+          return reply;
+        }),
     });
 
-    app.get(route.url, (request, reply) => {
-      const json = Readable.from(documentsAsJson(db, userIdOf(request), kind), { objectMode: false });
+    app.get(route.url, async (request, reply) => {
+      const places = await locateKind(db, userIdOf(request), kind);
+      const largestBytes = places.reduce((most, { sizeBytes }) => Math.max(most, sizeBytes), 0);
+      if (!workload.hold(request, largestBytes)) throw unavailable();
+      const json = Readable.from(documentsAsJson(request, places), { objectMode: false });
       return reply.type("application/json; charset=utf-8").send(json);
     });
   }

@@ -4,6 +4,7 @@ import { ACCOUNT_FULL, hasRoom, ROW_BYTES } from "../accounts/quota";
 import type { Database } from "../database/database";
 import type { users } from "../database/tables";
 import { tooLarge } from "../http/errors";
+import type { WillRead } from "../http/workload";
 import { setUnusedPhotosAside } from "../photos/photoStore";
 import { merge } from "./merge";
 import { keyOf, locate, readAt, sizeOf, store, type Placed } from "./recordStore";
@@ -23,7 +24,13 @@ const isImportedReading = ({ kind, id }: Change) => kind === "reading" && isImpo
 const trailOf = (place: Place | undefined): Trail => (place ? (place.trail ?? [{ position: place.position }]) : []);
 
 /** The stored copies that the changes meet, but for those where the stamps settle it. */
-async function readRivals(tx: Database, userId: string, changes: Change[], stored: Map<string, Place>) {
+async function readRivals(
+  tx: Database,
+  userId: string,
+  changes: Change[],
+  stored: Map<string, Place>,
+  willRead: WillRead,
+) {
   const mayChange = (change: Change, place: Place) =>
     change.lineage || place.hasLineage || (!isImportedReading(change) && change.updatedAt > place.updatedAt);
   const needed = new Set<Place>();
@@ -33,12 +40,12 @@ async function readRivals(tx: Database, userId: string, changes: Change[], store
   }
   if (needed.size > 1 && [...needed].reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > MAX_MERGED_BYTES)
     throw tooLarge();
+  willRead([...needed]);
   return new Map((await readAt(tx, userId, [...needed])).map((rival) => [keyOf(rival), rival]));
 }
 
 /** What each record becomes, without those that stay as they are, and why some changes cannot be taken. */
-async function mergeAll(tx: Database, userId: string, changes: Change[], stored: Map<string, Place>, sender: Sender) {
-  const rivals = await readRivals(tx, userId, changes, stored);
+function mergeAll(changes: Change[], stored: Map<string, Place>, rivals: Map<string, Change>, sender: Sender) {
   const outcomes = new Map<string, { version: Change; replaced?: Change; writer?: string }>();
   const refusals = new Map<string, string>();
   for (const change of changes) {
@@ -59,9 +66,16 @@ async function mergeAll(tx: Database, userId: string, changes: Change[], stored:
 }
 
 /** Stores what wins and has room. `owed` is where the records lie that now differ from what the phone sent. */
-export async function write(tx: Database, user: typeof users.$inferSelect, changes: Change[], sender: Sender) {
+export async function write(
+  tx: Database,
+  user: typeof users.$inferSelect,
+  changes: Change[],
+  sender: Sender,
+  willRead: WillRead,
+) {
   const stored = new Map((await locate(tx, user.id, changes)).map((place) => [keyOf(place), place]));
-  const { outcomes, refusals } = await mergeAll(tx, user.id, changes, stored, sender);
+  const rivals = await readRivals(tx, user.id, changes, stored, willRead);
+  const { outcomes, refusals } = mergeAll(changes, stored, rivals, sender);
   const written = new Map<string, Placed & { version: Change; trail: Trail | null }>();
   let { position, storedBytes } = user;
 

@@ -32,8 +32,9 @@ export const list = <Element extends z.ZodType>(element: Element, max: number, w
     const parsed: z.output<Element>[] = [];
     if (elements.length > max) context.addIssue({ code: "custom", message: whenLong });
     for (let index = 0; index < elements.length && context.issues.length === 0; index++) {
-      const { data, error } = element.safeParse(elements[index], withPlainMessages);
-      const [issue] = error?.issues ?? [];
+      // Parsing with options takes five times as long, so only a fault is parsed again for its message.
+      const { data, success } = element.safeParse(elements[index]);
+      const issue = success ? undefined : element.safeParse(elements[index], withPlainMessages).error?.issues[0];
       if (issue) context.addIssue({ code: "custom", message: issue.message, path: [index, ...issue.path] });
       else parsed.push(data as z.output<Element>);
     }

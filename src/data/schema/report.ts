@@ -14,6 +14,11 @@ const MAX_CURVE_POINTS = 7201;
 
 const id = text(100);
 
+/** `z.tuple` would copy each of a report's many points into a list three times its size. */
+const point = z.custom<[number, number]>(
+  (pair) => Array.isArray(pair) && pair.length === 2 && pair.every(Number.isFinite),
+);
+
 const ratedMealSchema = mealSchema.extend({
   id,
   items: list(mealItemSchema, FOODS_IN_A_MEAL),
@@ -21,7 +26,7 @@ const ratedMealSchema = mealSchema.extend({
   iaucMgdlMin: count,
   rating: z.enum(RATINGS),
   /** Pairs of minute and mg/dL, from minute 0 to minute 120. */
-  curve: list(z.tuple([z.number(), z.number()]), MAX_CURVE_POINTS),
+  curve: list(point, MAX_CURVE_POINTS),
 });
 export type RatedMeal = z.infer<typeof ratedMealSchema>;
 
