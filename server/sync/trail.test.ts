@@ -76,3 +76,15 @@ test("the server keeps no replaced text, and of a deleted record no hash either"
   await phone.sync([{ ...meal("a", "", stamp(2)), deleted: true, data: null }]);
   expect(await row()).not.toContain("prints");
 });
+
+test("a request that would take long to merge is refused, and its changes are taken a few at a time", async () => {
+  const phone = await signIn(server);
+  const long = (id, minute) => {
+    const items = times(200, (index) => ({ name: `food${minute}x${index}`, portion: null }));
+    return { ...meal(id, "", stamp(minute)), data: { ...meal(id).data, items } };
+  };
+  const [stored, edited] = [0, 1].map((minute) => times(50, (id) => long(`${id}`, minute)));
+  await phone.sync(stored);
+  await expect(phone.sync(edited)).rejects.toThrow(/413.*too_large/);
+  expect((await phone.sync(edited.slice(0, 5))).applied).toHaveLength(5);
+});

@@ -1,4 +1,5 @@
 import { isImportedReadingId } from "../../src/data/schema/ids";
+import { rulesOf } from "../../src/data/schema/kinds";
 import type { Change } from "../../src/data/schema/records";
 import { ACCOUNT_FULL, hasRoom, ROW_BYTES } from "../accounts/quota";
 import type { Database } from "../database/database";
@@ -12,6 +13,9 @@ import { printsSeenBy, trailAfter, type Sender, type Trail } from "./trail";
 
 /** Merging reads the stored copies whole. A phone answers the refusal with smaller batches. */
 const MAX_MERGED_BYTES = 16 * 1024 * 1024;
+
+/** Merging compares each element of a list, or line of a note, with each other. This many take a fraction of a second. */
+const MAX_COMPARISONS = 1_000_000;
 
 const TOO_MUCH_TO_MERGE =
   "Together with what another phone has added, this is too long. Shorten it on either phone, and send it again.";
@@ -44,10 +48,19 @@ async function readRivals(
   return new Map((await readAt(tx, userId, [...needed])).map((rival) => [keyOf(rival), rival]));
 }
 
+function elementCount({ kind, data }: Change) {
+  const { lists = {}, notes = [] } = rulesOf(kind);
+  const fields = (data ?? {}) as Record<string, unknown[] | string | null | undefined>;
+  return [...Object.keys(lists), ...notes]
+    .map((field) => fields[field] ?? [])
+    .reduce((sum, value) => sum + (typeof value === "string" ? value.split("\n") : value).length, 0);
+}
+
 /** What each record becomes, without those that stay as they are, and why some changes cannot be taken. */
 function mergeAll(changes: Change[], stored: Map<string, Place>, rivals: Map<string, Change>, sender: Sender) {
   const outcomes = new Map<string, { version: Change; replaced?: Change; writer?: string }>();
   const refusals = new Map<string, string>();
+  let comparisons = 0;
   for (const change of changes) {
     const key = keyOf(change);
     const [place, replaced] = [stored.get(key), rivals.get(key)];
@@ -56,6 +69,8 @@ function mergeAll(changes: Change[], stored: Map<string, Place>, rivals: Map<str
     const goesByCursor = !change.lineage && !isImportedReading(change);
     const seenPrints = goesByCursor ? printsSeenBy(sender, trailOf(place)) : null;
     const current = outcomes.get(key)?.version ?? replaced;
+    if (current) comparisons += (elementCount(current) + elementCount(change)) ** 2;
+    if (comparisons > MAX_COMPARISONS && changes.length > 1) throw tooLarge();
     const version = merge(current, change, seenPrints);
     const writer = goesByCursor && !seenPrints ? sender.writer : undefined;
     if (!version) refusals.set(key, TOO_MUCH_TO_MERGE);
