@@ -8,22 +8,19 @@ import { readdirSync } from "node:fs";
 import tseslint from "typescript-eslint";
 
 const tests = ["**/*.test.ts", "**/testing/**", "e2e/**", "bench/**"];
-const groundFloor = ["time", "schema"];
-/** The pure folders of src/data, each with the others that it may import. */
-const layers = {
-  time: [],
-  schema: ["time"],
-  medicine: groundFloor,
-  food: [...groundFloor, "medicine"],
-  import: groundFloor,
-  therapy: [...groundFloor, "food"],
-  text: [...groundFloor, "food", "therapy"],
-  forms: [...groundFloor, "food", "therapy", "text"],
-  report: [...groundFloor, "medicine", "food", "therapy", "text"],
-};
-const pure = Object.keys(layers);
-/** The folders of src/data that have effects. Each may import the pure ones, and those before it here. */
-const effectful = ["device", "store", "sync", "export"];
+/** The folders of src/data. Each may import only those before it. */
+const folders = [
+  ...["time", "schema", "format", "forms"],
+  ...["device", "store", "sync"],
+  ...["account", "medicine", "headache", "food", "history", "meals", "glucose", "diary", "diet", "programme"],
+  ...["lessons", "reminders", "support", "report", "export", "sample"],
+];
+const pureFolders = folders.slice(0, folders.indexOf("device"));
+/** In the other folders, the files at the top have effects, and whatever lies deeper is pure. */
+const pure = ["src/data/memoize.ts", `src/data/{${pureFolders}}/*`, "src/data/*/*/**/*.ts"];
+const withEffects = [`src/data/{${folders.slice(pureFolders.length)}}/*.ts`, "src/data/!(memoize).ts"];
+/** The same for the parts of pages that belong to no subject. */
+const generalParts = ["controls", "feedback", "sheets", "navigation", "forms"];
 const screens = readdirSync(new URL("src/pages", import.meta.url)).filter((name) => name !== "parts");
 
 const forbidPackages = (message, ...group) => ["error", { patterns: [{ group, message }] }];
@@ -34,31 +31,25 @@ const zones = [
   {
     target: "server",
     from: "src",
-    except: groundFloor.map((folder) => `./data/${folder}`),
+    except: ["./data/time", "./data/schema", "./data/memoize.ts"],
     message: "The server shares only the calendar and the schemas with the app.",
   },
   {
     target: "src/pages",
     from: ["src/data/store", "src/data/sync", "src/data/device"],
-    message: "Pages use the per-subject files in src/data.",
+    message: "Pages use the subjects' folders in src/data.",
   },
-  ...Object.entries(layers).map(([folder, below]) => ({
+  ...folders.slice(0, -1).map((folder, index) => ({
     target: `src/data/${folder}`,
-    from: "src/data",
-    except: [folder, ...below].map((allowed) => `./${allowed}`),
-    message: "A pure folder imports only the pure folders below it.",
+    from: folders.slice(index + 1).map((later) => `src/data/${later}`),
+    message: "A folder of src/data imports only those before it in eslint.config.js.",
   })),
-  ...effectful.map((folder, index) => ({
-    target: `src/data/${folder}`,
-    from: "src/data",
-    except: [...pure, ...effectful.slice(0, index + 1)].map((allowed) => `./${allowed}`),
-    message: `Imports run down the order ${effectful.join(", ")}, and never to a per-subject file.`,
-  })),
-  ...["ui", "shell", "forms"].map((folder, index, inOrder) => ({
+  { target: pure, from: withEffects, message: "Pure code imports only pure code." },
+  ...generalParts.map((folder, index, inOrder) => ({
     target: `src/pages/parts/${folder}`,
     from: "src/pages/parts",
     except: inOrder.slice(0, index + 1).map((allowed) => `./${allowed}`),
-    message: "Controls, the shell and forms import only those before them, and no subject's parts.",
+    message: "A general part imports only those before it in eslint.config.js, and no subject's parts.",
   })),
   ...[...screens, "parts"].map((screen) => ({
     target: `src/pages/${screen}`,
@@ -97,7 +88,7 @@ export default defineConfig(
     files: ["src/pages/**"],
     rules: {
       "no-restricted-imports": forbidPackages(
-        "Pages use the per-subject files in src/data.",
+        "Pages use the subjects' folders in src/data.",
         "dexie*",
         "axios",
         "@capacitor/*",
@@ -119,7 +110,7 @@ export default defineConfig(
     rules: { "no-restricted-syntax": ["error", { selector: "Program", message: "src/data holds no JSX." }] },
   },
   {
-    files: pure.map((folder) => `src/data/${folder}/**`),
+    files: pure,
     ignores: tests,
     rules: {
       "no-restricted-imports": forbidPackages(

@@ -4,7 +4,7 @@ import { compression } from "vite-plugin-compression2";
 import { VitePWA } from "vite-plugin-pwa";
 import manifest from "./package.json" with { type: "json" };
 import { compileEagerly, precompute } from "./scripts/bundling.ts";
-import { filesByFirstUse, splitIonic } from "./scripts/chunks.ts";
+import { splitIonic } from "./scripts/splitIonic.ts";
 import { folderDigest } from "./scripts/folderDigest.ts";
 import { POLICY_MARK } from "./server/http/policyMark.ts";
 
@@ -22,7 +22,6 @@ export default defineConfig(({ mode }) => ({
     cssCodeSplit: false,
     rolldownOptions: {
       preserveEntrySignatures: "allow-extension",
-      output: { codeSplitting: { groups: [filesByFirstUse()] } },
       checks: { bundlerTimings: false },
       // jsPDF would load these to draw HTML and SVG, which the report does not use.
       external: ["html2canvas", "canvg", "dompurify"],

@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { sensorSeries, writeClarity, writePlain } from "../src/data/import/testing/writers";
+import { sensorSeries, writeClarity, writePlain } from "../src/data/glucose/import/testing/writers";
 import { EIGHT_MEALS, fileFor } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
 import { day } from "./support/Phone";

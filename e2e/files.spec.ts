@@ -1,5 +1,5 @@
-import { appleRecords, writeAppleZip, writeWorkbook } from "../src/data/import/testing/packages";
-import { sensorSeries, writeLibreView, writePlain } from "../src/data/import/testing/writers";
+import { appleRecords, writeAppleZip, writeWorkbook } from "../src/data/glucose/import/testing/packages";
+import { sensorSeries, writeLibreView, writePlain } from "../src/data/glucose/import/testing/writers";
 import { instantOfWallClock } from "../src/data/time/calendar";
 import { expect, test } from "./support/fixtures";
 import { day, type Phone } from "./support/Phone";

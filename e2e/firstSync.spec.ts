@@ -1,9 +1,9 @@
 import { history, meal } from "../server/testing/changes";
 import { signIn, times } from "../server/testing/client";
-import { sensorSeries, writePlain } from "../src/data/import/testing/writers";
+import { CONSENT_VERSION } from "../src/data/account/text/notices";
+import { sensorSeries, writePlain } from "../src/data/glucose/import/testing/writers";
 import { importedReadingId } from "../src/data/schema/ids";
 import { LOWEST_STAMP } from "../src/data/schema/protocol";
-import { CONSENT_VERSION } from "../src/data/text/notices";
 import { expect, test } from "./support/fixtures";
 import { day } from "./support/Phone";
 

@@ -1,4 +1,4 @@
-import { sensorSeries, writePlain } from "../src/data/import/testing/writers";
+import { sensorSeries, writePlain } from "../src/data/glucose/import/testing/writers";
 import { pdfText } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
 import { day } from "./support/Phone";

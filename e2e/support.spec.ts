@@ -1,6 +1,6 @@
 import { execFile } from "node:child_process";
-import { promisify } from "node:util";
 import { randomUUID } from "node:crypto";
+import { promisify } from "node:util";
 import { signIn } from "../server/testing/client";
 import { TEST_OPERATOR_TOKEN } from "../server/testing/testServer";
 import { expect, test } from "./support/fixtures";

@@ -1,4 +1,4 @@
-import { sensorSeries, writePlain } from "../src/data/import/testing/writers";
+import { sensorSeries, writePlain } from "../src/data/glucose/import/testing/writers";
 import { expect, test } from "./support/fixtures";
 import { openOn, seedPatient } from "./support/headaches";
 import { day } from "./support/Phone";

@@ -1,4 +1,4 @@
-import { writePlain } from "../src/data/import/testing/writers";
+import { writePlain } from "../src/data/glucose/import/testing/writers";
 import { expect, test } from "./support/fixtures";
 import { day, newAddress } from "./support/Phone";
 

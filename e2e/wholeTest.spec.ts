@@ -1,4 +1,4 @@
-import { writeLibreView } from "../src/data/import/testing/writers";
+import { writeLibreView } from "../src/data/glucose/import/testing/writers";
 import { generateDiary } from "../src/data/sample/generateDiary";
 import { addDays, wallClock } from "../src/data/time/calendar";
 import { EIGHT_MEALS, enterMeals, fileFor } from "./support/diaries";

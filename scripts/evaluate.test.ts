@@ -3,8 +3,8 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, describe, expect, it } from "vitest";
-import { writeZip } from "../src/data/import/testing/packages";
-import { writePlain } from "../src/data/import/testing/writers";
+import { writeZip } from "../src/data/glucose/import/testing/packages";
+import { writePlain } from "../src/data/glucose/import/testing/writers";
 
 const folder = mkdtempSync(join(tmpdir(), "evaluate-"));
 afterAll(() => rmSync(folder, { recursive: true }));

@@ -1,15 +1,15 @@
-import { plainName } from "../src/data/food/foodName";
-import { mayCutDown, maySuggest } from "../src/data/food/safety";
-import type { FoodContext } from "../src/data/food/types";
+import { deriveDiet, type Diet } from "../src/data/diet/rules/diet";
+import type { Dish } from "../src/data/diet/rules/dishes";
+import { plainName } from "../src/data/food/rules/foodName";
+import { mayCutDown, maySuggest } from "../src/data/food/rules/safety";
+import type { FoodContext } from "../src/data/food/rules/types";
+import { formDiary } from "../src/data/meals/rules/assessDiary";
+import type { DiaryEntry } from "../src/data/meals/rules/forming";
+import { withStarts } from "../src/data/meals/rules/highStarts";
+import { plateOf } from "../src/data/meals/rules/plate";
+import { rankMeals } from "../src/data/meals/rules/rankMeals";
+import { assessMeals } from "../src/data/meals/rules/rating";
 import type { Sample } from "../src/data/schema/vocabulary";
-import { deriveDiet, type Diet } from "../src/data/therapy/diet/diet";
-import type { Dish } from "../src/data/therapy/diet/dishes";
-import { plateOf } from "../src/data/therapy/diet/plate";
-import type { DiaryEntry } from "../src/data/therapy/forming";
-import { withStarts } from "../src/data/therapy/highStarts";
-import { assessMeals } from "../src/data/therapy/rating";
-import { formDiary } from "../src/data/therapy/results/assessDiary";
-import { rankMeals } from "../src/data/therapy/results/report";
 
 const UNRATED = { iaucMgdlMin: null, rating: "not_evaluable" };
 

@@ -1,8 +1,8 @@
 // The half of the evaluate command that reads the glucose file.
 import { openAsBlob, statSync } from "node:fs";
-import { DATE_ORDERS } from "../src/data/import/dates";
-import { glucoseFileReader } from "../src/data/import/glucoseFile";
-import { DELAY_USES, type ColumnQuestion, type Question } from "../src/data/import/result";
+import { DATE_ORDERS } from "../src/data/glucose/import/dates";
+import { glucoseFileReader } from "../src/data/glucose/import/glucoseFile";
+import { DELAY_USES, type ColumnQuestion, type Question } from "../src/data/glucose/import/result";
 import { UNITS } from "../src/data/schema/units";
 
 /** The answers to the questions that the app would ask. */
@@ -77,7 +77,7 @@ export async function readGlucoseFile(path: string, zone: string, answers: Answe
     delays: oneOf("--delays", answers.delays, DELAY_USES),
   };
   const file = await glucoseFileReader(await openAsBlob(existingFile(path)))(options);
-  if (file.status === "refused") throw new Error(file.message);
+  if (file.status === "failed") throw new Error(file.message);
   if (file.status !== "read") throw new Error(`${file.message} ${howToAnswer(file)}`);
   if (file.samples.length === 0) throw new Error("This file has no usable glucose readings, only Low or High.");
   return file;

@@ -1,5 +1,5 @@
-import "fake-indexeddb/auto";
 import { PGlite } from "@electric-sql/pglite";
+import "fake-indexeddb/auto";
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";

@@ -1,11 +1,11 @@
 import { IonApp } from "@ionic/react";
-import { useSession } from "./data/account";
-import { deferred } from "./pages/parts/shell/deferred";
-import { ErrorBoundary } from "./pages/parts/shell/ErrorBoundary";
-import { Gate } from "./pages/parts/shell/Gate";
-import { Questions } from "./pages/parts/shell/Questions";
-import { Screen } from "./pages/parts/shell/Screen";
-import { Toasts } from "./pages/parts/shell/Toasts";
+import { useSession } from "./data/account/account";
+import { deferred } from "./pages/parts/controls/deferred";
+import { ErrorBoundary } from "./pages/parts/feedback/ErrorBoundary";
+import { Questions } from "./pages/parts/feedback/Questions";
+import { Toasts } from "./pages/parts/feedback/Toasts";
+import { Gate } from "./pages/parts/navigation/Gate";
+import { Screen } from "./pages/parts/navigation/Screen";
 
 // A start needs only one of the two: Welcome's fields, or the router and Home.
 const WelcomePage = deferred(() => import("./pages/Welcome/WelcomePage"))("WelcomePage");

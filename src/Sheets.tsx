@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { diaryDraft } from "./data/drafts";
 import { far, near } from "./later";
-import { createDraft, DraftContext, type Draft } from "./pages/parts/shell/draft";
-import { ErrorBoundary } from "./pages/parts/shell/ErrorBoundary";
-import { useConfirm, useToast } from "./pages/parts/shell/feedback";
-import { Sheet } from "./pages/parts/shell/Screen";
+import { ErrorBoundary } from "./pages/parts/feedback/ErrorBoundary";
+import { useConfirm, useToast } from "./pages/parts/feedback/feedback";
+import { createDraft, DraftContext, type Draft } from "./pages/parts/forms/draft";
+import { Sheet } from "./pages/parts/navigation/Screen";
 import {
   OpenSheetContext,
   SheetContext,
@@ -12,8 +12,8 @@ import {
   type OpenSheet,
   type SheetControls,
   type SheetRequest,
-} from "./pages/parts/shell/sheets";
-import { useBackToClose } from "./pages/parts/shell/useBackToClose";
+} from "./pages/parts/sheets/sheets";
+import { useBackToClose } from "./pages/parts/sheets/useBackToClose";
 
 const Modal = near("Modal");
 const LogMeal = near("LogMealSheet");

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { TestProgressContext, useLoadedTestProgress } from "./data/currentTest";
+import { PatientContext, useStoredPatient, type Patient, type StoredPatient } from "./data/account/patient";
+import { OutboxContext, useLoadedOutbox } from "./data/account/syncStatus";
+import { TestProgressContext, useLoadedTestProgress } from "./data/glucose/currentTest";
+import { exclusionsOf } from "./data/history/rules/suitability";
 import { useHasHomeLoaded } from "./data/home";
-import { PatientContext, useStoredPatient, type Patient, type StoredPatient } from "./data/patient";
-import { OutboxContext, useLoadedOutbox } from "./data/syncStatus";
-import { exclusionsOf } from "./data/therapy/phase";
 import { far } from "./later";
 import { FirstSyncPage } from "./pages/FirstSyncPage";
-import { Gate } from "./pages/parts/shell/Gate";
+import { Gate } from "./pages/parts/navigation/Gate";
 import { Sheets } from "./Sheets";
 import { Tabs } from "./Tabs";
 

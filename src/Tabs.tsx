@@ -2,15 +2,15 @@ import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react"
 import { IonReactRouter } from "@ionic/react-router";
 import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOutline } from "ionicons/icons";
 import { Navigate, Route } from "react-router-dom";
-import { useEatenBefore } from "./data/meals";
+import { useEatenBefore } from "./data/meals/meals";
 import { far, LessonPage, near } from "./later";
 import { HomePage } from "./pages/Home/HomePage";
-import { HardwareBack } from "./pages/parts/shell/HardwareBack";
-import { InBackground } from "./pages/parts/shell/InBackground";
-import { PlannedReminders } from "./pages/parts/shell/PlannedReminders";
-import { ScreenTrail } from "./pages/parts/shell/ScreenTrail";
+import { Icon } from "./pages/parts/controls/Icon";
+import { HardwareBack } from "./pages/parts/navigation/HardwareBack";
+import { InBackground } from "./pages/parts/navigation/InBackground";
+import { ScreenTrail } from "./pages/parts/navigation/ScreenTrail";
+import { PlannedReminders } from "./pages/parts/reminders/PlannedReminders";
 import { UnreadDot } from "./pages/parts/support/UnreadDot";
-import { Icon } from "./pages/parts/ui/Icon";
 
 const DiaryPage = near("DiaryPage");
 const CalendarPage = far("CalendarPage");

@@ -1,4 +1,4 @@
-import { deferred } from "./pages/parts/shell/deferred";
+import { deferred } from "./pages/parts/controls/deferred";
 
 // The screens that stay out of the first load, in the order in which they follow it.
 export const near = deferred(() => import("./nearScreens"));

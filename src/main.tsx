@@ -1,17 +1,17 @@
 import { setupIonicReact } from "@ionic/react";
 import { createRoot } from "react-dom/client";
-import "./theme.css";
 import { App } from "./App";
-import { reportCrash, watchForCrashes } from "./data/crashReports";
+import { reportCrash, watchForCrashes } from "./data/account/crashReports";
 import { setUpShell } from "./data/device/shell";
-import { loadReminders } from "./data/loadReminders";
-import { lastingSignalsLoaded } from "./data/store/lastingSignal";
+import { followLessons } from "./data/lessons/cache";
+import { loadReminders } from "./data/reminders/loadReminders";
 import { awaited } from "./data/store/lull";
-import { loadRemembered } from "./data/store/remembered";
+import { persistentSignalsLoaded } from "./data/store/persistentSignal";
 import { currentDb, session } from "./data/store/session";
-import { followLessons } from "./data/sync/lessonCache";
+import { loadStoredResults } from "./data/store/storedResult";
 import { followSession } from "./data/sync/schedule";
-import { absorbDoubleTaps } from "./pages/parts/shell/doubleTap";
+import { absorbDoubleTaps } from "./pages/parts/controls/doubleTap";
+import "./theme.css";
 
 setupIonicReact({
   // Moving surfaces are hard on a headache, and a tap during a transition can leave the old page on top.
@@ -24,10 +24,10 @@ absorbDoubleTaps();
 // The router would get there too, but only by drawing the tabs twice.
 if (location.pathname === "/") history.replaceState(null, "", "/home");
 
-void lastingSignalsLoaded().then(() => {
+void persistentSignalsLoaded().then(() => {
   // Opening the database and fetching Home's code would otherwise follow each other, after the first render. Whatever
   // needs them later reports a failure.
-  if (session.get()) void awaited(Promise.allSettled([loadRemembered(currentDb()), import("./SignedIn")]));
+  if (session.get()) void awaited(Promise.allSettled([loadStoredResults(currentDb()), import("./SignedIn")]));
   watchForCrashes();
   // React tells the window only of errors that no boundary has caught.
   const onCaughtError = (error: unknown) => {

@@ -1,5 +1,5 @@
 import { extractText } from "unpdf";
-import { writePlain } from "../../src/data/import/testing/writers";
+import { writePlain } from "../../src/data/glucose/import/testing/writers";
 import { instantOfWallClock, MINUTE_MS } from "../../src/data/time/calendar";
 import { day, type Phone } from "./Phone";
 

@@ -1,5 +1,5 @@
-import { appleRecords, writeAppleZip } from "../../src/data/import/testing/packages";
-import { sensorSeries } from "../../src/data/import/testing/writers";
+import { appleRecords, writeAppleZip } from "../../src/data/glucose/import/testing/packages";
+import { sensorSeries } from "../../src/data/glucose/import/testing/writers";
 import { day, type Phone } from "./Phone";
 
 /** On the Glucose tab, late in a test: the questions that a file can raise, and the choice of a period. */

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { writeLibreView, sensorSeries } from "../../src/data/import/testing/writers";
+import { sensorSeries, writeLibreView } from "../../src/data/glucose/import/testing/writers";
 import { EIGHT_MEALS, enterMeals } from "./diaries";
 import { fileQuestions } from "./fileTour";
 import { lessonsAndReminders } from "./lessonTour";

@@ -1,6 +1,6 @@
 import { and, count, eq, inArray, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import { isUnexpired, minutesFromNow, MINUTES_PER_DAY, type Database } from "../database/database";
+import { isUnexpired, MINUTES_PER_DAY, minutesFromNow, type Database } from "../database/database";
 import { attempts } from "../database/tables";
 
 export const WINDOW_MIN = { send: 60, failure: MINUTES_PER_DAY };

@@ -1,5 +1,5 @@
 import { and, eq, not } from "drizzle-orm";
-import { isUnexpired, minutesFromNow, MINUTES_PER_DAY, type Database } from "../database/database";
+import { isUnexpired, MINUTES_PER_DAY, minutesFromNow, type Database } from "../database/database";
 import { attempts, deletedAccounts, longCodes, photos, sessions, signInCodes, users } from "../database/tables";
 import { forgetAttempts, lockSubject } from "./attempts";
 import { forgetCodes } from "./codes";

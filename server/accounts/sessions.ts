@@ -2,7 +2,7 @@ import { and, eq, isNotNull, lt } from "drizzle-orm";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { randomBytes } from "node:crypto";
 import { ACCOUNT_DELETED } from "../../src/data/schema/protocol";
-import { isUnexpired, minutesFromNow, MINUTES_PER_DAY, type Database } from "../database/database";
+import { isUnexpired, MINUTES_PER_DAY, minutesFromNow, type Database } from "../database/database";
 import { sessions } from "../database/tables";
 import { ApiError } from "../http/errors";
 import { hash } from "./hash";

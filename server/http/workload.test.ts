@@ -1,8 +1,8 @@
+import compress from "@fastify/compress";
 import Fastify from "fastify";
 import { once } from "node:events";
 import { connect } from "node:net";
 import { gzipSync } from "node:zlib";
-import compress from "@fastify/compress";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { times } from "../testing/client";
 import { deferJsonParsing } from "./boundedJson";

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
-import { EMERGENCY_SIGNS } from "../../src/data/text/emergency";
-import { HABITS } from "../../src/data/text/habits";
+import { EMERGENCY_SIGNS } from "../../src/data/headache/text/emergency";
+import { HABITS } from "../../src/data/programme/text/habits";
 import { toMgdl } from "../../src/data/schema/units";
 import { clientOf, times } from "../testing/client";
 import { shareServer } from "../testing/sharedServer";

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNotNull, isNull, notInArray, sql, type SQL } from "
 import { PHOTO_UNUSED } from "../../src/data/schema/photo";
 import { accountFull, hasRoom, ROW_BYTES } from "../accounts/quota";
 import { accountDeleted } from "../accounts/sessions";
-import { minutesFromNow, MINUTES_PER_DAY, type Database } from "../database/database";
+import { MINUTES_PER_DAY, minutesFromNow, type Database } from "../database/database";
 import { photos, records, users } from "../database/tables";
 import { ApiError } from "../http/errors";
 

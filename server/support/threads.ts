@@ -6,7 +6,7 @@ import {
   type SupportThread,
 } from "../../src/data/schema/support";
 import { accountDeleted } from "../accounts/sessions";
-import { minutesFromNow, MINUTES_PER_DAY, type Database } from "../database/database";
+import { MINUTES_PER_DAY, minutesFromNow, type Database } from "../database/database";
 import { supportMessages as messages, users } from "../database/tables";
 import { ApiError } from "../http/errors";
 

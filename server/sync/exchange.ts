@@ -9,7 +9,7 @@ import { checkpoints, users } from "../database/tables";
 import type { WillRead } from "../http/workload";
 import { readCursor, toCursor } from "./cursor";
 import { Page } from "./page";
-import { keyOf, locateTimelineBefore, locateSpan, moveToEnd, readAt, readSpan } from "./recordStore";
+import { keyOf, locateSpan, locateTimelineBefore, moveToEnd, readAt, readSpan } from "./recordStore";
 import { write } from "./write";
 
 /** Returns the checkpoint that vouches for the new position. */

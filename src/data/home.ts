@@ -1,10 +1,10 @@
 import { useState } from "react";
+import { useSyncStatus } from "./account/syncStatus";
 import { useClock } from "./clock";
-import { usePhase, useTestProgress } from "./currentTest";
-import { useRecentLow } from "./lows";
-import { useHeadacheDay } from "./migraineDays";
-import { useChangeToday, useProgramme } from "./programme";
-import { useSyncStatus } from "./syncStatus";
+import { usePhase, useTestProgress } from "./glucose/currentTest";
+import { useRecentLow } from "./glucose/lows";
+import { useHeadacheDay } from "./headache/days";
+import { useChangeToday, useProgramme } from "./programme/programme";
 
 /** Turns true, and stays so, once all that Home shows at first has loaded. Home is then drawn once, not four times. */
 export function useHasHomeLoaded() {

@@ -1,17 +1,17 @@
 import { useState } from "react";
+import { giveConsent } from "../data/account/patient";
+import { CONSENT_VERSION, DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../data/account/text/notices";
 import { diaryDraft } from "../data/drafts";
-import { giveConsent } from "../data/patient";
-import { CONSENT_VERSION, DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../data/text/notices";
-import { MIN_MIGRAINE_DAYS_PER_MONTH } from "../data/therapy/phase";
+import { MIN_MIGRAINE_DAYS_PER_MONTH } from "../data/history/rules/suitability";
 import { AccountActions } from "./parts/account/AccountActions";
-import { useDraft } from "./parts/shell/draft";
-import { useAttempt } from "./parts/shell/feedback";
-import { Screen } from "./parts/shell/Screen";
-import { WithDraft } from "./parts/shell/WithDraft";
-import { Button } from "./parts/ui/Button";
-import { Cell, Group } from "./parts/ui/Group";
-import { Problem } from "./parts/ui/States";
-import { Tick } from "./parts/ui/Tick";
+import { Button } from "./parts/controls/Button";
+import { Cell, Group } from "./parts/controls/Group";
+import { Problem } from "./parts/controls/States";
+import { Tick } from "./parts/controls/Tick";
+import { useAttempt } from "./parts/feedback/feedback";
+import { useDraft } from "./parts/forms/draft";
+import { WithDraft } from "./parts/forms/WithDraft";
+import { Screen } from "./parts/navigation/Screen";
 
 // A change to the wording on this screen needs a new CONSENT_VERSION.
 const STATEMENTS = [

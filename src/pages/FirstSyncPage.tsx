@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { syncEverything, useSyncStatus } from "../data/syncStatus";
-import { Screen } from "./parts/shell/Screen";
-import { Button } from "./parts/ui/Button";
-import { EmptyState } from "./parts/ui/States";
+import { syncEverything, useSyncStatus } from "../data/account/syncStatus";
+import { Button } from "./parts/controls/Button";
+import { EmptyState } from "./parts/controls/States";
+import { Screen } from "./parts/navigation/Screen";
 
 /** `children` are the ways out if the diary does not arrive. */
 export function FirstSyncPage({ children }: { children: ReactNode }) {

@@ -1,15 +1,15 @@
 import { close } from "ionicons/icons";
 import { useState } from "react";
-import { MIN_MIGRAINE_DAYS_PER_MONTH, type Exclusion } from "../data/therapy/phase";
+import { MIN_MIGRAINE_DAYS_PER_MONTH, type Exclusion } from "../data/history/rules/suitability";
 import { AccountActions } from "./parts/account/AccountActions";
-import { SampleFooter } from "./parts/shell/SampleFooter";
-import { Screen } from "./parts/shell/Screen";
-import { useOpenSheet } from "./parts/shell/sheets";
-import { useBackToClose } from "./parts/shell/useBackToClose";
+import { Button, IconButton } from "./parts/controls/Button";
+import { Cell, Group } from "./parts/controls/Group";
+import { SampleFooter } from "./parts/navigation/SampleFooter";
+import { Screen } from "./parts/navigation/Screen";
+import { useOpenSheet } from "./parts/sheets/sheets";
+import { useBackToClose } from "./parts/sheets/useBackToClose";
 import { SupportEntry } from "./parts/support/SupportEntry";
 import { Thread } from "./parts/support/Thread";
-import { Button, IconButton } from "./parts/ui/Button";
-import { Cell, Group } from "./parts/ui/Group";
 
 const REASONS: Record<Exclusion, string> = {
   fewMigraineDays: `The app is made for people with migraine on at least ${MIN_MIGRAINE_DAYS_PER_MONTH} days a month.`,

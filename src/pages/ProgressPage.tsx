@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { useProgress } from "../data/progress";
-import { dateRange } from "../data/text/dates";
+import { dateRange } from "../data/format/dates";
+import { useProgress } from "../data/headache/progress";
+import { leadingPeriod, PERIOD_DAYS, type Baseline, type Period } from "../data/headache/rules/progress";
 import {
   CHANGE_CAVEAT,
   comparedWithBaseline,
@@ -8,15 +9,14 @@ import {
   migraineCount,
   sinceThen,
   unknownDays,
-} from "../data/text/headache";
-import { medicineSummary } from "../data/text/medicines";
-import { leadingPeriod, PERIOD_DAYS, type Baseline, type Period } from "../data/therapy/headache/progress";
-import { MedicineDays } from "./parts/headache/MedicineDays";
+} from "../data/headache/text/headache";
+import { medicineSummary } from "../data/medicine/text/medicines";
+import { Cell, Disclosure, Facts, Group, Row } from "./parts/controls/Group";
+import { EmptyState, Loading } from "./parts/controls/States";
 import { PeriodChart } from "./parts/headache/PeriodChart";
-import { BackButton } from "./parts/shell/Screen";
-import { TabScreen } from "./parts/shell/TabScreen";
-import { Cell, Disclosure, Facts, Group, Row } from "./parts/ui/Group";
-import { EmptyState, Loading } from "./parts/ui/States";
+import { MedicineDays } from "./parts/medicine/MedicineDays";
+import { BackButton } from "./parts/navigation/Screen";
+import { TabScreen } from "./parts/navigation/TabScreen";
 
 const FIRST_PERIODS = 5;
 

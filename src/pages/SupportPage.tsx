@@ -1,6 +1,6 @@
 import { useIonRouter } from "@ionic/react";
-import { BackButton } from "./parts/shell/Screen";
-import { TabScreen } from "./parts/shell/TabScreen";
+import { BackButton } from "./parts/navigation/Screen";
+import { TabScreen } from "./parts/navigation/TabScreen";
 import { Thread } from "./parts/support/Thread";
 
 export function SupportPage() {

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from "vitest";
-import { describeFailure } from "../failure";
+import { describeFailure } from "../account/failure";
 import { pickPicture } from "./camera";
 
 // The plugin as it is on a phone: it resolves with a path that the web view serves, and rejects with a code.

@@ -1,10 +1,10 @@
 import { describe, expect, test } from "vitest";
+import { looksComplete } from "../account/rules/emailAddress";
+import { readingForm } from "../glucose/rules/readingForm";
+import { historyForm, historyFormOn, toHistoryFields } from "../history/rules/historyForm";
+import { mealForm } from "../meals/rules/mealForm";
 import { SAMPLE_ANSWERS } from "../sample/generateDiary";
-import { looksComplete } from "./emailAddress";
-import { historyForm, historyFormOn, toHistoryFields } from "./history";
-import { mealForm } from "./meal";
 import { acrossMidnight, recentDateOf } from "./moment";
-import { readingForm } from "./reading";
 
 const NOW_MS = Date.parse("2027-11-01T12:00:00Z");
 const now = () => NOW_MS;

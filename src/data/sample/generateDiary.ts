@@ -2,7 +2,7 @@ import type { Meal } from "../schema/diary";
 import type { HeadacheDay } from "../schema/headache";
 import type { Answers } from "../schema/history";
 import type { MealType, Sample } from "../schema/vocabulary";
-import { datesBetween, instantOfWallClock, MINUTE_MS, startOfDate, addDays, toInstant } from "../time/calendar";
+import { addDays, datesBetween, instantOfWallClock, MINUTE_MS, startOfDate, toInstant } from "../time/calendar";
 
 export const SAMPLE_ANSWERS: Answers = {
   doctorDiagnosis: true,
@@ -18,9 +18,9 @@ export const SAMPLE_ANSWERS: Answers = {
   weightKg: 64,
 };
 
-type Dish = [peakRiseMgdl: number, ...foods: string[]];
+type MenuItem = [peakRiseMgdl: number, ...foods: string[]];
 
-const MENU: { type: MealType; time: string; dishes: Dish[] }[] = [
+const MENU: { type: MealType; time: string; dishes: MenuItem[] }[] = [
   {
     type: "breakfast",
     time: "07:30",
@@ -82,7 +82,7 @@ export function generateDiary(from: string, to: string, zone: string) {
   );
 
   const meals: Meal[] = [];
-  function eat(date: string, time: string, type: MealType, [peakRiseMgdl, ...foods]: Dish) {
+  function eat(date: string, time: string, type: MealType, [peakRiseMgdl, ...foods]: MenuItem) {
     const seed = meals.length + 1;
     const atMs = instantOfWallClock(`${date}T${time}`, zone) + Math.round(4 * jitter(seed)) * stepMs;
     meals.push({ eatenAt: toInstant(atMs), type, items: foods.map((name) => ({ name, portion: null })) });

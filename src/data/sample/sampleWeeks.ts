@@ -1,7 +1,7 @@
+import { spanOfWeeks, WEEKS_IN_A_REVIEW } from "../programme/rules/weeks";
 import type { HeadacheDay, Intake } from "../schema/headache";
 import type { PickedChange, Week } from "../schema/programme";
 import type { Keeping } from "../schema/programmeVocabulary";
-import { spanOfWeeks, WEEKS_IN_A_REVIEW } from "../therapy/programme/weeks";
 import { addDays, datesBetween } from "../time/calendar";
 
 /** The test's 14 days, eight weeks, and two days of the ninth. */

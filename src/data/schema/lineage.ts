@@ -1,8 +1,8 @@
 import { dequal } from "dequal/lite";
 import type { Renaming } from "./kinds";
 import { haveSameName, haveSimilarNames, pairUp } from "./pairing";
-import { firstId, keysOf, keyWithin, renamingOf, takeApart } from "./parts";
 import type { Fields, List, Part, Parts } from "./parts";
+import { firstId, keysOf, keyWithin, renamingOf, takeApart } from "./parts";
 import type { Content, Edit, Kind, StoredRecord } from "./records";
 
 export const isSameEdit = (a: Edit, b: Edit) => a.by === b.by && a.stampMs === b.stampMs;

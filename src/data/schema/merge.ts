@@ -1,8 +1,8 @@
 import { rulesOf, type Renaming } from "./kinds";
 import { dataOf, editsOf, isSameEdit, newsTo, partsOf, toLineage } from "./lineage";
 import { haveSameName, haveSimilarNames, pairUp } from "./pairing";
-import { asObject, isRenamed, nameOf, putTogether, renamingOf, withFields } from "./parts";
 import type { Element, Fields, List, Part } from "./parts";
+import { asObject, isRenamed, nameOf, putTogether, renamingOf, withFields } from "./parts";
 import type { Edit, Kind, StoredRecord } from "./records";
 
 /** One of two versions, as it stands to the other. */

@@ -1,9 +1,7 @@
 import type { Table } from "dexie";
-import { withNumbersRead } from "../medicine/numbers";
 import type { Kind } from "../schema/records";
 import { toInstant } from "../time/calendar";
 import { toEntries, type Database } from "./database";
-import { remembered } from "./remembered";
 
 // Every period here includes both its ends.
 
@@ -19,14 +17,6 @@ export async function mealsBetween(db: Database, fromMs: number, toMs: number) {
   return toEntries<"meal">(records);
 }
 
-export const migraineDaysBetween = async (db: Database, from: string, to: string) =>
-  toEntries<"migraineDay">(await db.indexed("migraineDay").where("id").between(from, to, true, true).toArray());
-
-export const intakesBetween = async (db: Database, from: string, to: string) =>
-  toEntries<"intake">(await db.indexed("intake").where("data.date").between(from, to, true, true).toArray()).map(
-    withNumbersRead,
-  );
-
 /** Those whose readings reach up to this time, or beyond it. */
 export const importsSince = async (db: Database, fromMs: number) =>
   toEntries<"import">(await db.indexed("import").where("data.lastAt").aboveOrEqual(toInstant(fromMs)).toArray());
@@ -37,19 +27,6 @@ export async function unitInUse(db: Database) {
   if (chosen) return chosen.unit;
   const imports = await allEntries(db, "import");
   return imports.sort((a, b) => a.importedAt.localeCompare(b.importedAt)).find(({ unit }) => unit)?.unit;
-}
-
-/** Enough to tell which medicine is the usual one, and few enough for a new one to take over. */
-const RECENT_INTAKES = 40;
-
-export async function recentIntakes(db: Database) {
-  const live = db.indexed("intake").orderBy("data.date").reverse();
-  return toEntries<"intake">(await live.limit(RECENT_INTAKES).toArray()).map(withNumbersRead);
-}
-
-export async function loadHeadacheDiary(db: Database, { from, to }: { from: string; to: string }) {
-  const [days, intakes] = await Promise.all([migraineDaysBetween(db, from, to), intakesBetween(db, from, to)]);
-  return { days, intakes };
 }
 
 /** Those of `keys` that the table holds. It takes one request, where a look-up of each would take as many as there are. */
@@ -64,15 +41,3 @@ export const allEntries = async <K extends Kind>(db: Database, kind: K) =>
 
 export const entryById = async <K extends Kind>(db: Database, kind: K, id: string) =>
   toEntries<K>(await db.records(kind).bulkGet([id]))[0] ?? null;
-
-/** Newest first. Reports are large and never change, so their index is walked only when one has come or gone. */
-export async function reportSummaries(db: Database) {
-  const oldestFirst = () => db.indexed("report").orderBy("[data.createdAt+data.testStart+data.testEnd]");
-  const ids = await oldestFirst().primaryKeys();
-  return remembered(db, "reports", ids, async () => {
-    const keys = (await oldestFirst().keys()) as unknown as [string, string, string][];
-    return keys
-      .map(([createdAt, testStart, testEnd], at) => ({ id: ids[at]!, createdAt, testStart, testEnd }))
-      .reverse();
-  });
-}

@@ -1,14 +1,14 @@
 import { useLiveQuery } from "dexie-react-hooks";
 import { StillArriving } from "./arrival";
 import { Database } from "./database";
-import { createLastingSignal } from "./lastingSignal";
 import { awaited } from "./lull";
+import { createPersistentSignal } from "./persistentSignal";
 import { createStoredSignal } from "./signal";
 
 /** The sample patient has no account, and lives on this phone only. */
 export type Session = { email: string; userId: string; token: string } | { email: null; userId: null; token: null };
 
-export const session = createLastingSignal<Session>("session");
+export const session = createPersistentSignal<Session>("session");
 
 /** What Welcome has to say about the end of the last session. */
 export const welcomeNotice = createStoredSignal<"expired" | "deletedElsewhere" | "deletionRefused">("notice");

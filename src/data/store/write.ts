@@ -1,6 +1,6 @@
 import { dequal } from "dequal/lite";
-import type { SingleKind } from "../schema/kinds";
 import { withChanges } from "../schema/formChanges";
+import type { SingleKind } from "../schema/kinds";
 import { editsOf, lineageAfter, partsOf, toLineage } from "../schema/lineage";
 import type { Content, DataOf, Edit, Kind, StoredRecord } from "../schema/records";
 import { toInstant } from "../time/calendar";

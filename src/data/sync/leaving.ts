@@ -1,6 +1,6 @@
 import { Dexie } from "dexie";
 import { removeSharedFiles } from "../device/files";
-import { createLastingSignal } from "../store/lastingSignal";
+import { createPersistentSignal } from "../store/persistentSignal";
 import { databaseName, session, welcomeNotice, type Session } from "../store/session";
 import { createSignal } from "../store/signal";
 import { api } from "./api";
@@ -8,17 +8,17 @@ import { ApiError } from "./apiError";
 import { keepTrying } from "./retrying";
 
 /** What is left to do after a user has gone. It lives outside their database, so it outlasts the wipe and a restart. */
-interface Errand {
+interface Cleanup {
   id: string;
   database: string | null;
   /** Release 0.2.0 kept no address. */
   request: { action: "logout" | "deleteAccount"; token: string; userId: string; email?: string } | null;
 }
 
-export const errands = createLastingSignal<Errand[]>("errands");
+export const cleanups = createPersistentSignal<Cleanup[]>("errands");
 
 /** Accounts that were to be deleted, and still exist because their sign-in had expired. */
-export const refusedDeletions = createLastingSignal<{ userId: string; email?: string }[]>("refusedDeletions");
+export const refusedDeletions = createPersistentSignal<{ userId: string; email?: string }[]>("refusedDeletions");
 
 /** By its address too, as a restored server can have given the account a new id. */
 function forgetRefusal({ userId, email }: { userId: string; email?: string }) {
@@ -30,26 +30,26 @@ function forgetRefusal({ userId, email }: { userId: string; email?: string }) {
 export const isDeletionConfirmed = createSignal(false);
 session.subscribe(() => isDeletionConfirmed.set(false));
 
-function update({ id }: Errand, done: Partial<Errand>) {
-  const left = (errands.get() ?? [])
-    .map((errand) => (errand.id === id ? { ...errand, ...done } : errand))
-    .filter((errand) => errand.database ?? errand.request);
-  errands.set(left.length > 0 ? left : null);
+function update({ id }: Cleanup, done: Partial<Cleanup>) {
+  const left = (cleanups.get() ?? [])
+    .map((cleanup) => (cleanup.id === id ? { ...cleanup, ...done } : cleanup))
+    .filter((cleanup) => cleanup.database ?? cleanup.request);
+  cleanups.set(left.length > 0 ? left : null);
 }
 
 async function wipeDatabases() {
-  for (const errand of errands.get() ?? []) {
-    if (!errand.database) continue;
-    await Dexie.delete(errand.database);
+  for (const cleanup of cleanups.get() ?? []) {
+    if (!cleanup.database) continue;
+    await Dexie.delete(cleanup.database);
     await removeSharedFiles();
-    update(errand, { database: null });
+    update(cleanup, { database: null });
   }
 }
 
 async function tellServer() {
-  for (const errand of errands.get() ?? []) {
-    if (!errand.request) continue;
-    const { action, token, ...account } = errand.request;
+  for (const cleanup of cleanups.get() ?? []) {
+    if (!cleanup.request) continue;
+    const { action, token, ...account } = cleanup.request;
     try {
       await api[action](token);
       if (action === "deleteAccount") forgetRefusal(account);
@@ -59,7 +59,7 @@ async function tellServer() {
       if (!(error instanceof ApiError) || error.status !== 401) throw new Error("Not confirmed yet.", { cause: error });
       if (action === "deleteAccount") refusedDeletions.set([...(refusedDeletions.get() ?? []), account]);
     }
-    update(errand, { request: null });
+    update(cleanup, { request: null });
   }
 }
 
@@ -72,18 +72,18 @@ async function checkRefusals() {
 
 let runner: ReturnType<typeof keepTrying> | undefined;
 
-export function runErrands() {
+export function runCleanups() {
   runner ??= keepTrying(() => wipeDatabases().then(tellServer).then(checkRefusals));
   return runner.run();
 }
 
-function addErrand(email: string | null, request: Errand["request"]) {
-  errands.set([...(errands.get() ?? []), { id: crypto.randomUUID(), database: databaseName(email), request }]);
+function addCleanup(email: string | null, request: Cleanup["request"]) {
+  cleanups.set([...(cleanups.get() ?? []), { id: crypto.randomUUID(), database: databaseName(email), request }]);
 }
 
 /** For a diary whose session has ended already. */
 export function removeDiary(email: string) {
-  addErrand(email, null);
+  addCleanup(email, null);
   return wipeDatabases();
 }
 
@@ -92,9 +92,9 @@ export function removeDiary(email: string) {
  * of it as soon as it can be reached.
  */
 export async function leave({ email, token, userId }: Session, action: "logout" | "deleteAccount" | null) {
-  addErrand(email, action && token !== null ? { action, token, userId, email } : null);
+  addCleanup(email, action && token !== null ? { action, token, userId, email } : null);
   if (session.get()?.email === email) session.set(null);
   if (action) welcomeNotice.set(null);
   await wipeDatabases();
-  void runErrands();
+  void runCleanups();
 }

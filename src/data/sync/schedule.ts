@@ -6,7 +6,7 @@ import { createSignal } from "../store/signal";
 import { api } from "./api";
 import { ApiError } from "./apiError";
 import { describeFailure } from "./describeFailure";
-import { leave, runErrands } from "./leaving";
+import { leave, runCleanups } from "./leaving";
 import { Pace } from "./pace";
 import { keepTrying } from "./retrying";
 import { syncRound } from "./round";
@@ -109,6 +109,6 @@ export function followSession() {
   session.subscribe(restart);
   void lull(AFTER_QUIET_MS).then(() => {
     if (!syncing) restart();
-    void runErrands();
+    void runCleanups();
   });
 }

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { SEEDED } from "../therapy/testing/diaries";
+import { SEEDED } from "../testing/diaries";
 import { addDays, dateOf, datesBetween, daysBetween, instantOfWallClock, startOfDate, wallClock } from "./calendar";
 
 const HOUR_MS = 3_600_000;

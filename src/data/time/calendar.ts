@@ -1,5 +1,5 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
-import { remember } from "./remember";
+import { memoize } from "../memoize";
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -19,9 +19,9 @@ export const toInstant = (atMs: number) => new Date(atMs).toISOString();
  * Gives a function from an instant to the milliseconds that the clocks of `zone` are then ahead of UTC. Asking `Intl` is
  * slow, so it is asked once for each day, and for each instant only on the day of a clock change.
  */
-export const offsetIn = remember((zone: string) => {
+export const offsetIn = memoize((zone: string) => {
   const ask = (atMs: number) => Math.round(tzOffset(zone, new Date(atMs)) * MINUTE_MS);
-  const atStartOf = remember((day: number) => ask(day * DAY_MS));
+  const atStartOf = memoize((day: number) => ask(day * DAY_MS));
   return (atMs: number) => {
     const day = Math.floor(atMs / DAY_MS);
     const offsetMs = atStartOf(day);

@@ -1,18 +1,18 @@
 import { chevronBack, chevronForward } from "ionicons/icons";
 import { useState } from "react";
 import { useClock } from "../../data/clock";
-import { useCalendar } from "../../data/migraineDays";
-import { monthAndYear, weekdayAndDate } from "../../data/text/dates";
-import { dayDetails, dayTitle, migraineCount, periodCounts } from "../../data/text/headache";
-import { hasHeadache } from "../../data/therapy/headache/days";
+import { monthAndYear, weekdayAndDate } from "../../data/format/dates";
+import { useCalendar } from "../../data/headache/days";
+import { hasHeadache } from "../../data/headache/rules/days";
+import { dayDetails, dayTitle, migraineCount, periodCounts } from "../../data/headache/text/headache";
 import { addDays, monthOf } from "../../data/time/calendar";
+import { IconButton } from "../parts/controls/Button";
+import { Cell, Group, Paged, Row } from "../parts/controls/Group";
+import { Loading } from "../parts/controls/States";
 import { DayMark, MarkLegend } from "../parts/headache/DayMark";
-import { BackButton } from "../parts/shell/Screen";
-import { useOpenSheet } from "../parts/shell/sheets";
-import { TabScreen } from "../parts/shell/TabScreen";
-import { IconButton } from "../parts/ui/Button";
-import { Cell, Group, Paged, Row } from "../parts/ui/Group";
-import { Loading } from "../parts/ui/States";
+import { BackButton } from "../parts/navigation/Screen";
+import { TabScreen } from "../parts/navigation/TabScreen";
+import { useOpenSheet } from "../parts/sheets/sheets";
 import "./calendar.css";
 import { MonthGrid } from "./MonthGrid";
 

@@ -1,6 +1,6 @@
-import { weekdayAndDate } from "../../data/text/dates";
-import { dayDetails, dayTitle } from "../../data/text/headache";
-import { hasHeadache, type CalendarDay } from "../../data/therapy/headache/days";
+import { weekdayAndDate } from "../../data/format/dates";
+import { hasHeadache, type CalendarDay } from "../../data/headache/rules/days";
+import { dayDetails, dayTitle } from "../../data/headache/text/headache";
 import { DayMark } from "../parts/headache/DayMark";
 
 /** Monday is 1. */

@@ -1,14 +1,14 @@
 import { addOutline, calendarOutline, restaurantOutline } from "ionicons/icons";
-import { useDiaryDay, type DiaryDay } from "../../data/diary";
-import { usePatient } from "../../data/patient";
-import { sharedScale } from "../../data/report/curveScale";
+import { usePatient } from "../../data/account/patient";
+import { useDiaryDay, type DiaryDay } from "../../data/diary/diary";
+import { sharedScale } from "../../data/meals/rules/curveScale";
+import { DayPicker, useChosenDay } from "../parts/controls/DayPicker";
+import { Group, Row } from "../parts/controls/Group";
+import { EmptyState, Loading } from "../parts/controls/States";
 import { ReadingList } from "../parts/glucose/ReadingList";
 import { HeadacheBlock } from "../parts/headache/HeadacheBlock";
-import { useOpenSheet } from "../parts/shell/sheets";
-import { TabScreen } from "../parts/shell/TabScreen";
-import { DayPicker, useChosenDay } from "../parts/ui/DayPicker";
-import { Group, Row } from "../parts/ui/Group";
-import { EmptyState, Loading } from "../parts/ui/States";
+import { TabScreen } from "../parts/navigation/TabScreen";
+import { useOpenSheet } from "../parts/sheets/sheets";
 import { MealRow } from "./MealRow";
 
 function Day({ day: { date, place, entries, meals, readings, offScale } }: { day: DiaryDay }) {

@@ -1,16 +1,16 @@
-import type { DiaryMeal, DiaryRow } from "../../data/diary";
-import { usePatient } from "../../data/patient";
-import type { CurveScale } from "../../data/report/curveScale";
-import { riseText } from "../../data/report/riseText";
-import { formatTime } from "../../data/text/dates";
-import { foodsWithPortions, mealTypeLabel, NO_MEAL } from "../../data/text/meals";
-import { whyUnrated } from "../../data/text/measuring";
+import { usePatient } from "../../data/account/patient";
+import type { DiaryMeal, DiaryRow } from "../../data/diary/diary";
+import { formatTime } from "../../data/format/dates";
+import { whyUnrated } from "../../data/glucose/text/measuring";
+import type { CurveScale } from "../../data/meals/rules/curveScale";
+import { foodsWithPortions, mealTypeLabel, NO_MEAL } from "../../data/meals/text/meals";
+import { riseText } from "../../data/meals/text/riseText";
 import { MINUTE_MS } from "../../data/time/calendar";
+import { Row } from "../parts/controls/Group";
+import { PendingBadge } from "../parts/controls/States";
 import { MealThumbnail } from "../parts/meals/MealPhoto";
 import { MealResult } from "../parts/meals/Rating";
-import { useOpenSheet } from "../parts/shell/sheets";
-import { Row } from "../parts/ui/Group";
-import { PendingBadge } from "../parts/ui/States";
+import { useOpenSheet } from "../parts/sheets/sheets";
 
 function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
   const { unit, device } = usePatient();

@@ -1,9 +1,9 @@
 import { useMemo, useState } from "react";
-import { counted } from "../../data/text/words";
-import type { Learnt } from "../../data/therapy/diet/dishes";
-import { unclearNames } from "../../data/therapy/diet/unclearNames";
-import { FoodCorrection } from "../parts/meals/FoodCorrection";
-import { Group, Row } from "../parts/ui/Group";
+import type { Learnt } from "../../data/diet/rules/dishes";
+import { unclearNames } from "../../data/diet/rules/unclearNames";
+import { counted } from "../../data/format/words";
+import { Group, Row } from "../parts/controls/Group";
+import { FoodCorrection } from "../parts/food/FoodCorrection";
 
 /** Asks about the few names that keep advice from being given. */
 export function UnclearNames({ learnt }: { learnt: Learnt }) {

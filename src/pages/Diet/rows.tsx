@@ -1,9 +1,9 @@
-import type { MarkedItem } from "../../data/report/advice";
-import { middleOf } from "../../data/report/adviceItems";
-import { foodList } from "../../data/text/advice";
+import type { MarkedItem } from "../../data/diet/outline/advice";
+import { middleOf } from "../../data/diet/outline/adviceItems";
+import { foodList } from "../../data/diet/text/advice";
+import { Row } from "../parts/controls/Group";
 import { Overlay } from "../parts/meals/Curves";
 import { RatingShape } from "../parts/meals/Rating";
-import { Row } from "../parts/ui/Group";
 
 interface RowProps {
   item: MarkedItem;

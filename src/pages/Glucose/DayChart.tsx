@@ -1,11 +1,11 @@
-import type { DiaryDay } from "../../data/diary";
-import { useHeadacheDay } from "../../data/migraineDays";
-import { usePatient } from "../../data/patient";
+import { usePatient } from "../../data/account/patient";
+import type { DiaryDay } from "../../data/diary/diary";
+import { formatTime } from "../../data/format/dates";
+import { useHeadacheDay } from "../../data/headache/days";
+import { kindOf } from "../../data/headache/rules/days";
+import { dayTitle } from "../../data/headache/text/headache";
+import { foodNames } from "../../data/meals/text/meals";
 import { toSample } from "../../data/schema/vocabulary";
-import { formatTime } from "../../data/text/dates";
-import { dayTitle } from "../../data/text/headache";
-import { foodNames } from "../../data/text/meals";
-import { kindOf } from "../../data/therapy/headache/days";
 import { addDays, instantOfWallClock, startOfDate } from "../../data/time/calendar";
 import { ChartFigure } from "../parts/glucose/ChartFigure";
 import { DayMark } from "../parts/headache/DayMark";

@@ -1,17 +1,17 @@
 import { addOutline } from "ionicons/icons";
+import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
-import { useDiaryDay, useLastDayWithReadings } from "../../data/diary";
-import { usePatient } from "../../data/patient";
-import { weekdayAndYear } from "../../data/text/dates";
+import { useDiaryDay, useLastDayWithReadings } from "../../data/diary/diary";
+import { weekdayAndYear } from "../../data/format/dates";
+import { Button } from "../parts/controls/Button";
+import { DayPicker, useChosenDay } from "../parts/controls/DayPicker";
+import { Below, Group, Row } from "../parts/controls/Group";
+import { EmptyState, Loading } from "../parts/controls/States";
 import { FileHelp } from "../parts/glucose/FileHelp";
 import { ImportButton } from "../parts/glucose/ImportButton";
 import { ReadingList } from "../parts/glucose/ReadingList";
-import { useOpenSheet } from "../parts/shell/sheets";
-import { TabScreen } from "../parts/shell/TabScreen";
-import { Button } from "../parts/ui/Button";
-import { DayPicker, useChosenDay } from "../parts/ui/DayPicker";
-import { Below, Group, Row } from "../parts/ui/Group";
-import { EmptyState, Loading } from "../parts/ui/States";
+import { TabScreen } from "../parts/navigation/TabScreen";
+import { useOpenSheet } from "../parts/sheets/sheets";
 import { DayChart } from "./DayChart";
 import { ImportList } from "./ImportList";
 

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useClock } from "../../data/clock";
-import { undoImport, useImports } from "../../data/imports";
-import { dateRange, dayAndMonth, formatTime } from "../../data/text/dates";
-import { counted, listed } from "../../data/text/words";
+import { dateRange, dayAndMonth, formatTime } from "../../data/format/dates";
+import { counted, listed } from "../../data/format/words";
+import { undoImport, useImports } from "../../data/glucose/imports";
 import { dateOf } from "../../data/time/calendar";
-import { useAttempt, useConfirm, useToast } from "../parts/shell/feedback";
-import { FirstFew, Group } from "../parts/ui/Group";
+import { FirstFew, Group } from "../parts/controls/Group";
+import { useAttempt, useConfirm, useToast } from "../parts/feedback/feedback";
 
 const IMPORTS_SHOWN = 3;
 const SPANS_NAMED = 3;

@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { COMMON_ALLERGENS, explained, NOT_A_FOOD, UNLISTED_FOOD } from "../../data/food/allergens";
-import { unclearAllergies } from "../../data/food/allergies";
-import { foodKey } from "../../data/food/foodName";
-import { searchable, searchAmong, searchFoods } from "../../data/food/search";
+import { COMMON_ALLERGENS, explained, NOT_A_FOOD, UNLISTED_FOOD } from "../../data/food/rules/allergens";
+import { unclearAllergies } from "../../data/food/rules/allergies";
+import { foodKey } from "../../data/food/rules/foodName";
+import { searchable, searchAmong, searchFoods } from "../../data/food/rules/search";
+import { foundFoodLabel } from "../../data/food/text/foods";
 import { splitList } from "../../data/forms/typed";
-import { foundFoodLabel } from "../../data/text/foods";
+import { Chip } from "../parts/controls/Chip";
+import { FoodPicker } from "../parts/food/FoodPicker";
 import { LongField } from "../parts/forms/LongField";
-import { FoodPicker } from "../parts/meals/FoodPicker";
-import { Chip } from "../parts/ui/Chip";
 
 const allergens = searchable(COMMON_ALLERGENS);
 

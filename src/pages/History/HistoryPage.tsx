@@ -1,11 +1,11 @@
 import { diaryDraft } from "../../data/drafts";
-import { saveHistoryDraft, useHistoryDraft } from "../../data/patient";
+import { saveHistoryDraft, useHistoryDraft } from "../../data/history/history";
 import type { HistoryDraft } from "../../data/schema/history";
 import { AccountActions } from "../parts/account/AccountActions";
-import { useDraft } from "../parts/shell/draft";
-import { useToast } from "../parts/shell/feedback";
-import { Screen } from "../parts/shell/Screen";
-import { WithDraft } from "../parts/shell/WithDraft";
+import { useToast } from "../parts/feedback/feedback";
+import { useDraft } from "../parts/forms/draft";
+import { WithDraft } from "../parts/forms/WithDraft";
+import { Screen } from "../parts/navigation/Screen";
 import { useHistoryForm } from "./useHistoryForm";
 
 /** Finished steps go to the account, for any phone. This holds the step that is being filled in. */

@@ -1,7 +1,7 @@
-import { useStoredPatient } from "../../data/patient";
+import { useStoredPatient } from "../../data/account/patient";
 import type { Answers } from "../../data/schema/history";
-import { Sheet } from "../parts/shell/Screen";
-import { useSheet, type HistoryPart } from "../parts/shell/sheets";
+import { Sheet } from "../parts/navigation/Screen";
+import { useSheet, type HistoryPart } from "../parts/sheets/sheets";
 import { useHistoryForm } from "./useHistoryForm";
 
 function EditedHistory({ answers, part }: { answers: Answers; part?: HistoryPart }) {

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
-import type { Question } from "../../data/forms/history";
+import { labelled } from "../../data/format/words";
+import type { Question } from "../../data/history/rules/historyForm";
+import { CONTRACEPTION_LABELS } from "../../data/medicine/text/medicines";
 import { SEXES } from "../../data/schema/headacheVocabulary";
 import { DIET_TYPES } from "../../data/schema/vocabulary";
-import { CONTRACEPTION_LABELS } from "../../data/text/medicines";
-import { labelled } from "../../data/text/words";
 import { ChoiceField } from "../parts/forms/ChoiceField";
 import { Field, PickerField } from "../parts/forms/Fields";
 import { LongField } from "../parts/forms/LongField";
-import type { HistoryPart } from "../parts/shell/sheets";
+import type { HistoryPart } from "../parts/sheets/sheets";
 import { AllergyField } from "./AllergyField";
 
 const YES_OR_NO = { yes: "Yes", no: "No" };

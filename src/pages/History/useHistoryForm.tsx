@@ -2,20 +2,20 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Fragment, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useClock } from "../../data/clock";
+import { submitHistory } from "../../data/history/history";
 import {
   historyFormOn,
   toHistoryFields,
   validAnswers,
   type HistoryFields,
   type Question,
-} from "../../data/forms/history";
-import { submitHistory } from "../../data/patient";
+} from "../../data/history/rules/historyForm";
 import type { Answers, HistoryDraft } from "../../data/schema/history";
+import { Button } from "../parts/controls/Button";
+import { useAttempt } from "../parts/feedback/feedback";
+import { useKept } from "../parts/forms/draft";
 import { Form, useKeptForm, useSubmit } from "../parts/forms/Form";
-import { useKept } from "../parts/shell/draft";
-import { useAttempt } from "../parts/shell/feedback";
-import type { HistoryPart } from "../parts/shell/sheets";
-import { Button } from "../parts/ui/Button";
+import type { HistoryPart } from "../parts/sheets/sheets";
 import { allSteps, PARTS } from "./steps";
 
 interface Options {

@@ -1,16 +1,16 @@
 import { addOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
-import { useRecentLow } from "../../data/lows";
-import { setUnmeasured } from "../../data/measuring";
-import { formatTime } from "../../data/text/dates";
-import { counted } from "../../data/text/words";
-import type { PauseStep, PrickStep } from "../../data/therapy/nextStep";
-import { windowEndMs } from "../../data/therapy/rating";
+import { formatTime } from "../../data/format/dates";
+import { counted } from "../../data/format/words";
+import { useRecentLow } from "../../data/glucose/lows";
+import { setUnmeasured } from "../../data/glucose/measuring";
+import type { PauseStep, PrickStep } from "../../data/glucose/rules/nextStep";
+import { windowEndMs } from "../../data/meals/rules/rating";
 import { MINUTE_MS } from "../../data/time/calendar";
+import { Button } from "../parts/controls/Button";
+import { useAttempt, useToast } from "../parts/feedback/feedback";
 import { MeasuringTimes } from "../parts/meals/MeasuringTimes";
-import { useAttempt, useToast } from "../parts/shell/feedback";
-import { useOpenSheet } from "../parts/shell/sheets";
-import { Button } from "../parts/ui/Button";
+import { useOpenSheet } from "../parts/sheets/sheets";
 import { NextCard } from "./NextCard";
 
 const EAT_IF_UNWELL = "Water is fine, and do eat if you feel unwell.";

@@ -1,7 +1,7 @@
-import { useUnclearAllergies } from "../../data/foods";
-import { useOpenSheet } from "../parts/shell/sheets";
-import { Button } from "../parts/ui/Button";
-import { Notice } from "../parts/ui/States";
+import { useUnclearAllergies } from "../../data/food/foods";
+import { Button } from "../parts/controls/Button";
+import { Notice } from "../parts/controls/States";
+import { useOpenSheet } from "../parts/sheets/sheets";
 
 /** The history form asks about these itself, but an earlier version stored allergies without asking. */
 export function AllergyNote() {

@@ -1,12 +1,17 @@
 import type { ReactNode } from "react";
-import { acknowledgeNotes, declineInvitation, useDoctorNotes, useIsInvitedToHistory } from "../../data/doctorNotes";
-import { useUnclearAllergies } from "../../data/foods";
-import { usePatient } from "../../data/patient";
-import { followUpText } from "../../data/text/followUps";
-import { useAttempt, useToast } from "../parts/shell/feedback";
-import { useOpenSheet } from "../parts/shell/sheets";
-import { Button } from "../parts/ui/Button";
-import { Notice } from "../parts/ui/States";
+import { usePatient } from "../../data/account/patient";
+import { useUnclearAllergies } from "../../data/food/foods";
+import {
+  acknowledgeNotes,
+  declineInvitation,
+  useDoctorNotes,
+  useIsInvitedToHistory,
+} from "../../data/report/doctorNotes";
+import { followUpText } from "../../data/report/text/followUps";
+import { Button } from "../parts/controls/Button";
+import { Notice } from "../parts/controls/States";
+import { useAttempt, useToast } from "../parts/feedback/feedback";
+import { useOpenSheet } from "../parts/sheets/sheets";
 
 function Invitation() {
   const open = useOpenSheet();

@@ -1,8 +1,8 @@
 import { schoolOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
-import { nextLesson, useLessons } from "../../data/lessons";
-import { openingDay } from "../../data/text/lessons";
-import { Row } from "../parts/ui/Group";
+import { nextLesson, useLessons } from "../../data/lessons/lessons";
+import { openingDay } from "../../data/lessons/text/lessons";
+import { Row } from "../parts/controls/Group";
 
 /** Leads straight into a lesson that waits to be read, and otherwise to the list. */
 export function LessonRow() {

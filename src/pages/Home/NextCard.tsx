@@ -1,7 +1,7 @@
 import { restaurantOutline } from "ionicons/icons";
 import type { ReactNode } from "react";
-import { useOpenSheet } from "../parts/shell/sheets";
-import { Button } from "../parts/ui/Button";
+import { Button } from "../parts/controls/Button";
+import { useOpenSheet } from "../parts/sheets/sheets";
 
 interface Props {
   title: string;

@@ -1,15 +1,15 @@
 import { useClock } from "../../data/clock";
-import type { TestProgress } from "../../data/currentTest";
-import { foodNames } from "../../data/text/meals";
-import { counted } from "../../data/text/words";
-import { firstToCome } from "../../data/therapy/mealTiming";
-import { STRIPS_FOR_A_REPORT, type StripPlan } from "../../data/therapy/stripPlan";
+import { counted } from "../../data/format/words";
+import type { TestProgress } from "../../data/glucose/currentTest";
+import { STRIPS_FOR_A_REPORT, type StripPlan } from "../../data/glucose/rules/stripPlan";
+import { firstToCome } from "../../data/meals/rules/mealTiming";
+import { foodNames } from "../../data/meals/text/meals";
+import { Button } from "../parts/controls/Button";
+import { List } from "../parts/controls/Group";
 import { DeviceRows } from "../parts/glucose/DeviceRows";
 import { ImportButton } from "../parts/glucose/ImportButton";
-import { useOpenSheet } from "../parts/shell/sheets";
-import { TabLink } from "../parts/shell/TabLink";
-import { Button } from "../parts/ui/Button";
-import { List } from "../parts/ui/Group";
+import { TabLink } from "../parts/navigation/TabLink";
+import { useOpenSheet } from "../parts/sheets/sheets";
 import { Pause, Pricks } from "./AfterMeal";
 import { NextCard } from "./NextCard";
 

@@ -1,7 +1,7 @@
-import { useEntryName } from "../../data/refusals";
-import { useSyncStatus } from "../../data/syncStatus";
-import { counted } from "../../data/text/words";
-import { Notice } from "../parts/ui/States";
+import { useEntryName } from "../../data/account/refusals";
+import { useSyncStatus } from "../../data/account/syncStatus";
+import { counted } from "../../data/format/words";
+import { Notice } from "../parts/controls/States";
 
 function RefusedEntry({ record, moreCount }: { record: Parameters<typeof useEntryName>[0]; moreCount: number }) {
   const entry = useEntryName(record);

@@ -1,6 +1,6 @@
-import { usePhase, useTestProgress } from "../../data/currentTest";
-import { plural } from "../../data/text/words";
-import { MIN_EVALUABLE_MEALS, TEST_DAYS } from "../../data/therapy/phase";
+import { plural } from "../../data/format/words";
+import { usePhase, useTestProgress } from "../../data/glucose/currentTest";
+import { MIN_EVALUABLE_MEALS, TEST_DAYS } from "../../data/glucose/rules/phase";
 
 /** Where the patient stands in the test. */
 export function Standing() {

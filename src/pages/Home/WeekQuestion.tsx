@@ -1,9 +1,9 @@
-import { leaveWeekOpen, markFree, useOpenWeek } from "../../data/migraineDays";
-import { dayAndMonth } from "../../data/text/dates";
-import { counted, plural } from "../../data/text/words";
-import { useAttempt, useToast } from "../parts/shell/feedback";
-import { Button } from "../parts/ui/Button";
-import { Cell, Group } from "../parts/ui/Group";
+import { dayAndMonth } from "../../data/format/dates";
+import { counted, plural } from "../../data/format/words";
+import { leaveWeekOpen, markFree, useOpenWeek } from "../../data/headache/days";
+import { Button } from "../parts/controls/Button";
+import { Cell, Group } from "../parts/controls/Group";
+import { useAttempt, useToast } from "../parts/feedback/feedback";
 
 export function WeekQuestion() {
   const week = useOpenWeek();

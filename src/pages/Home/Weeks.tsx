@@ -1,12 +1,12 @@
+import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
-import { usePatient } from "../../data/patient";
-import { useChangeToday, useProgramme } from "../../data/programme";
+import { useChangeToday, useProgramme } from "../../data/programme/programme";
+import { weekOf } from "../../data/programme/rules/weeks";
+import { reviewedWeeks, weekThought, weekTitle, WHY_PICK_ANOTHER } from "../../data/programme/text/programme";
 import type { PickedChange } from "../../data/schema/programme";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
-import { reviewedWeeks, weekThought, weekTitle, WHY_PICK_ANOTHER } from "../../data/text/programme";
-import { weekOf } from "../../data/therapy/programme/weeks";
-import { Button } from "../parts/ui/Button";
-import { Loading } from "../parts/ui/States";
+import { Button } from "../parts/controls/Button";
+import { Loading } from "../parts/controls/States";
 import { NextCard } from "./NextCard";
 
 const toWeek = (label: string) => <Button routerLink="/home/week">{label}</Button>;

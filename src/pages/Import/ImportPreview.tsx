@@ -1,15 +1,15 @@
 import { memo, useId, useState } from "react";
 import { useClock } from "../../data/clock";
-import type { Period } from "../../data/import/period";
-import type { Preview } from "../../data/imports";
+import { dateRange, dayAndMonth, formatTime, fullDate } from "../../data/format/dates";
+import { counted, formatNumber } from "../../data/format/words";
+import type { Period } from "../../data/glucose/import/period";
+import type { Preview } from "../../data/glucose/imports";
 import { UNIT_LABELS } from "../../data/schema/units";
-import { dateRange, dayAndMonth, formatTime, fullDate } from "../../data/text/dates";
-import { counted, formatNumber } from "../../data/text/words";
 import { dateOf } from "../../data/time/calendar";
+import { Choices } from "../parts/controls/Choices";
+import { Cell, Facts, Group, Paged } from "../parts/controls/Group";
+import { Notice } from "../parts/controls/States";
 import { ChartFigure } from "../parts/glucose/ChartFigure";
-import { Choices } from "../parts/ui/Choices";
-import { Cell, Facts, Group, Paged } from "../parts/ui/Group";
-import { Notice } from "../parts/ui/States";
 
 function ZoneField({ zone, onChange }: Pick<Props, "zone" | "onChange">) {
   const id = useId();

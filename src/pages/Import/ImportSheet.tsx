@@ -1,17 +1,17 @@
 import { useCallback, useState } from "react";
+import { describeFailure } from "../../data/account/failure";
 import { readClock } from "../../data/clock";
-import { describeFailure } from "../../data/failure";
-import type { Period } from "../../data/import/period";
-import type { Answers } from "../../data/import/result";
-import { confirmImport, type Preview } from "../../data/imports";
-import { counted } from "../../data/text/words";
+import { counted } from "../../data/format/words";
+import type { Period } from "../../data/glucose/import/period";
+import type { Answers } from "../../data/glucose/import/result";
+import { confirmImport, type Preview } from "../../data/glucose/imports";
+import { Button } from "../parts/controls/Button";
+import { Problem } from "../parts/controls/States";
+import { useConfirm } from "../parts/feedback/feedback";
 import { FileHelp } from "../parts/glucose/FileHelp";
 import { ImportButton } from "../parts/glucose/ImportButton";
-import { useConfirm } from "../parts/shell/feedback";
-import { Sheet } from "../parts/shell/Screen";
-import { useSheet } from "../parts/shell/sheets";
-import { Button } from "../parts/ui/Button";
-import { Problem } from "../parts/ui/States";
+import { Sheet } from "../parts/navigation/Screen";
+import { useSheet } from "../parts/sheets/sheets";
 import { ImportPreview } from "./ImportPreview";
 import { FileQuestion } from "./Questions";
 import { useImportStep } from "./useImportStep";
@@ -64,7 +64,7 @@ function FileImport({ file }: { file: File }) {
   function footer() {
     if (isReading) return <Progress label="Reading the file…" fraction={fraction} />;
     if (savedFraction !== null) return <Progress label="Saving the readings…" fraction={savedFraction} />;
-    if (step?.status === "refused") return <ImportButton>Pick another file</ImportButton>;
+    if (step?.status === "failed") return <ImportButton>Pick another file</ImportButton>;
     if (step && "choices" in step) return <ImportButton kind="secondary">None: pick another file</ImportButton>;
     if (step?.status !== "read") return null;
     if (step.newCount + step.newOffScaleDayCount === 0) return <Button onClick={cancel}>Done</Button>;
@@ -80,7 +80,7 @@ function FileImport({ file }: { file: File }) {
 
   function content() {
     if (step?.status === "read") return <ImportPreview preview={step} zone={zone} onChange={change} />;
-    if (step?.status === "refused") {
+    if (step?.status === "failed") {
       return (
         <>
           <div className="stack tight" role="alert">

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useClock } from "../../data/clock";
-import { DELAY_USES, type Answers, type ColumnQuestion, type Question } from "../../data/import/result";
+import { dateRange, dayAndMonth, formatTime } from "../../data/format/dates";
+import { counted } from "../../data/format/words";
+import { DELAY_USES, type Answers, type ColumnQuestion, type Question } from "../../data/glucose/import/result";
 import { UNIT_LABELS, UNITS, type Unit } from "../../data/schema/units";
-import { dateRange, dayAndMonth, formatTime } from "../../data/text/dates";
-import { counted } from "../../data/text/words";
 import { dateOf } from "../../data/time/calendar";
-import { List, Row } from "../parts/ui/Group";
+import { List, Row } from "../parts/controls/Group";
 import "./import.css";
 
 const USUAL_VALUES: Record<Unit, string> = { mgdl: "70 to 160", mmol: "4 to 9" };

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from "react";
-import { describeFailure } from "../../data/failure";
-import type { Period } from "../../data/import/period";
-import type { Answers } from "../../data/import/result";
-import { openGlucoseFile, type ImportStep, type OpenFile } from "../../data/imports";
+import { describeFailure } from "../../data/account/failure";
+import type { Period } from "../../data/glucose/import/period";
+import type { Answers } from "../../data/glucose/import/result";
+import { openGlucoseFile, type ImportStep, type OpenFile } from "../../data/glucose/imports";
 
 const PREVIEW_FAILED = "The file could not be compared with your diary. Please try again.";
 
@@ -24,7 +24,7 @@ export function useImportStep(file: File, zone: string, answers: Answers[], peri
     let isCurrent = true;
     void opened.current
       ?.preview(request.options, request.period, (fraction) => setProgress({ request, fraction }))
-      .catch((error): ImportStep => ({ status: "refused", message: describeFailure(error, PREVIEW_FAILED) }))
+      .catch((error): ImportStep => ({ status: "failed", message: describeFailure(error, PREVIEW_FAILED) }))
       .then((step) => isCurrent && setDone({ request, step }));
     return () => void (isCurrent = false);
   }, [file, request]);

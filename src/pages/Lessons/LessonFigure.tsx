@@ -1,12 +1,12 @@
+import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
-import { useExampleMeals } from "../../data/lessonCurves";
-import { usePatient } from "../../data/patient";
-import { fitCurve, sharedScale } from "../../data/report/curveScale";
-import { riseText } from "../../data/report/riseText";
+import { dayName } from "../../data/format/dates";
+import { useExampleMeals } from "../../data/lessons/curves";
+import { fitCurve, polylineOf, sharedScale } from "../../data/meals/rules/curveScale";
+import { WINDOW_MIN, type CurvePoint } from "../../data/meals/rules/rating";
+import { foodNames } from "../../data/meals/text/meals";
+import { riseText } from "../../data/meals/text/riseText";
 import type { Bars, Curves } from "../../data/schema/lesson";
-import { dayName } from "../../data/text/dates";
-import { foodNames } from "../../data/text/meals";
-import { WINDOW_MIN, type CurvePoint } from "../../data/therapy/rating";
 import { dateOfMeal } from "../../data/time/places";
 import "../parts/meals/rating.css";
 
@@ -47,9 +47,8 @@ function CurveFigure({ curves, own, caption }: Curves & { caption: string }) {
   }));
   const shown = ownCurves.length > 0 ? ownCurves : curves.map(sketched);
   const scale = sharedScale(shown);
-  const fitted = shown.map((one) => fitCurve(one, scale, WIDTH, HEIGHT));
-  const { baselineY } = fitted[0]!;
-  const lines = fitted.map(({ points }) => points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(" "));
+  const { baselineY } = fitCurve(shown[0]!, scale, WIDTH, HEIGHT);
+  const lines = shown.map((one) => polylineOf(one, scale, WIDTH, HEIGHT));
   return (
     // It keeps its place while the diary is read, so that the text below does not jump.
     <figure style={{ visibility: examples ? undefined : "hidden" }}>

@@ -1,12 +1,12 @@
 import { checkmark, lockClosedOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
-import { useLessons, type ListedLesson } from "../../data/lessons";
-import { LESSONS_NOT_REVIEWED, openingDay } from "../../data/text/lessons";
-import { BackButton } from "../parts/shell/Screen";
-import { TabScreen } from "../parts/shell/TabScreen";
-import { Disclosure, FirstFew, Group, Row } from "../parts/ui/Group";
-import { Icon } from "../parts/ui/Icon";
-import { Loading } from "../parts/ui/States";
+import { useLessons, type ListedLesson } from "../../data/lessons/lessons";
+import { LESSONS_NOT_REVIEWED, openingDay } from "../../data/lessons/text/lessons";
+import { Disclosure, FirstFew, Group, Row } from "../parts/controls/Group";
+import { Icon } from "../parts/controls/Icon";
+import { Loading } from "../parts/controls/States";
+import { BackButton } from "../parts/navigation/Screen";
+import { TabScreen } from "../parts/navigation/TabScreen";
 import "./lessons.css";
 import { NotFetched } from "./NotFetched";
 

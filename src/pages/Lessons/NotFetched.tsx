@@ -1,9 +1,9 @@
 import { useEffect } from "react";
-import { describeFailure } from "../../data/failure";
-import { refreshLessons, useLessonFailure } from "../../data/lessons";
-import { useSlowAttempt } from "../parts/shell/feedback";
-import { Button } from "../parts/ui/Button";
-import { EmptyState, Loading } from "../parts/ui/States";
+import { describeFailure } from "../../data/account/failure";
+import { refreshLessons, useLessonFailure } from "../../data/lessons/lessons";
+import { Button } from "../parts/controls/Button";
+import { EmptyState, Loading } from "../parts/controls/States";
+import { useSlowAttempt } from "../parts/feedback/feedback";
 
 export function NotFetched() {
   const failure = useLessonFailure();

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { Lesson } from "../../data/schema/lesson";
-import { Choices } from "../parts/ui/Choices";
+import { Choices } from "../parts/controls/Choices";
 
 function Question({ q, options, answer, why }: Lesson["quiz"][number]) {
   const [chosen, setChosen] = useState<string | null>(null);

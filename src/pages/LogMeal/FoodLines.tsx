@@ -1,16 +1,16 @@
 import { addOutline, closeOutline, repeatOutline } from "ionicons/icons";
 import { useMemo, useState, type KeyboardEvent } from "react";
 import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
-import { useTestProgress } from "../../data/currentTest";
-import { searchable } from "../../data/food/search";
-import { useFoodContext } from "../../data/foods";
-import { toItemFields, type MealFields } from "../../data/forms/meal";
-import { useEatenBefore } from "../../data/meals";
+import { useFoodContext } from "../../data/food/foods";
+import { searchable } from "../../data/food/rules/search";
+import { useTestProgress } from "../../data/glucose/currentTest";
+import { useEatenBefore } from "../../data/meals/meals";
+import { toItemFields, type MealFields } from "../../data/meals/rules/mealForm";
+import { foodsWithPortions } from "../../data/meals/text/meals";
 import type { Meal } from "../../data/schema/diary";
-import { foodsWithPortions } from "../../data/text/meals";
+import { Button, IconButton } from "../parts/controls/Button";
+import { FirstFew, Group, Row } from "../parts/controls/Group";
 import { Field } from "../parts/forms/Fields";
-import { Button, IconButton } from "../parts/ui/Button";
-import { FirstFew, Group, Row } from "../parts/ui/Group";
 import { LineHelp } from "./LineHelp";
 
 const DISHES_SHOWN = 4;

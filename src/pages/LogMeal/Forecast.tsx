@@ -1,13 +1,13 @@
 import { useDeferredValue, useMemo } from "react";
-import { useForecaster } from "../../data/forecast";
-import { usePatient } from "../../data/patient";
+import { usePatient } from "../../data/account/patient";
+import { useForecaster } from "../../data/diet/forecast";
+import type { Outlook } from "../../data/diet/rules/outlook";
+import { changeText, foodList } from "../../data/diet/text/advice";
+import { basisText, cannotTellText, VERDICTS } from "../../data/diet/text/forecast";
 import type { Meal } from "../../data/schema/diary";
-import { changeText, foodList } from "../../data/text/advice";
-import { basisText, cannotTellText, VERDICTS } from "../../data/text/forecast";
-import type { Outlook } from "../../data/therapy/diet/outlook";
+import { Cell, Group } from "../parts/controls/Group";
 import { Curves } from "../parts/meals/Curves";
 import { RangeBar } from "../parts/meals/RangeBar";
-import { Cell, Group } from "../parts/ui/Group";
 
 function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }> }) {
   const { verdict, forecast, counts, earlier, change } = outlook;

@@ -1,11 +1,11 @@
 import { useRef, useState } from "react";
-import { identify, isCorrected } from "../../data/food/identify";
-import { completionsOf, type Searchable } from "../../data/food/search";
-import type { FoodContext } from "../../data/food/types";
+import { identify, isCorrected } from "../../data/food/rules/identify";
+import { completionsOf, type Searchable } from "../../data/food/rules/search";
+import type { FoodContext } from "../../data/food/rules/types";
+import { takenAs } from "../../data/food/text/foods";
+import { capitalised } from "../../data/format/words";
 import { mealItemSchema } from "../../data/schema/diary";
-import { takenAs } from "../../data/text/foods";
-import { capitalised } from "../../data/text/words";
-import { FoodCorrection } from "../parts/meals/FoodCorrection";
+import { FoodCorrection } from "../parts/food/FoodCorrection";
 
 const COMPLETIONS_SHOWN = 4;
 

@@ -1,15 +1,15 @@
 import { memo, useEffect } from "react";
-import type { MealFields } from "../../data/forms/meal";
-import { useEatenBefore } from "../../data/meals";
+import { labelled } from "../../data/format/words";
+import { useEatenBefore } from "../../data/meals/meals";
+import type { MealFields } from "../../data/meals/rules/mealForm";
+import { suggestMealType } from "../../data/meals/rules/mealTiming";
 import { MEAL_TYPES, type MealType } from "../../data/schema/vocabulary";
-import { labelled } from "../../data/text/words";
-import { suggestMealType } from "../../data/therapy/mealTiming";
 import { dateOf } from "../../data/time/calendar";
 import { dateOfMeal } from "../../data/time/places";
+import { Below } from "../parts/controls/Group";
 import { ChoiceField } from "../parts/forms/ChoiceField";
+import { useKept } from "../parts/forms/draft";
 import { usePreset } from "../parts/forms/Form";
-import { useKept } from "../parts/shell/draft";
-import { Below } from "../parts/ui/Group";
 
 interface Props {
   atMs: number | null;

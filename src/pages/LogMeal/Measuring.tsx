@@ -1,13 +1,13 @@
 import { useClock } from "../../data/clock";
-import { useTestProgress } from "../../data/currentTest";
-import { useFoodContext } from "../../data/foods";
+import { useFoodContext } from "../../data/food/foods";
+import { useTestProgress } from "../../data/glucose/currentTest";
+import { pricksFor } from "../../data/glucose/rules/pricks";
+import { isPlanned } from "../../data/glucose/rules/stripPlan";
+import { plateOf } from "../../data/meals/rules/plate";
+import { windowEndMs } from "../../data/meals/rules/rating";
 import type { Meal } from "../../data/schema/diary";
-import { plateOf } from "../../data/therapy/diet/plate";
-import { pricksFor } from "../../data/therapy/pricks";
-import { windowEndMs } from "../../data/therapy/rating";
-import { isPlanned } from "../../data/therapy/stripPlan";
+import { Cell, Group } from "../parts/controls/Group";
 import { MeasuringTimes } from "../parts/meals/MeasuringTimes";
-import { Cell, Group } from "../parts/ui/Group";
 
 /** During a test, what this meal needs in the way of readings. */
 export function Measuring({ eatenAtMs, meal }: { eatenAtMs: number; meal: Meal }) {

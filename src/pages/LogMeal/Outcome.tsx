@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
+import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
-import { useDiaryDay } from "../../data/diary";
-import type { SavedMeal } from "../../data/meals";
-import { usePatient } from "../../data/patient";
-import { sharedScale } from "../../data/report/curveScale";
-import { riseText } from "../../data/report/riseText";
-import { iaucText } from "../../data/text/findings";
-import { WHY_HIGH_STARTS_DIFFER } from "../../data/text/meals";
+import { useDiaryDay } from "../../data/diary/diary";
+import type { SavedMeal } from "../../data/meals/meals";
+import { sharedScale } from "../../data/meals/rules/curveScale";
+import { iaucText } from "../../data/meals/text/iauc";
+import { WHY_HIGH_STARTS_DIFFER } from "../../data/meals/text/meals";
+import { riseText } from "../../data/meals/text/riseText";
 import { dateOfMeal } from "../../data/time/places";
+import { Cell, Group } from "../parts/controls/Group";
 import { MealResult } from "../parts/meals/Rating";
-import { Cell, Group } from "../parts/ui/Group";
 
 /** What was measured after a saved meal. Only one without a rating shows `children` instead. */
 export function Outcome({ entry, children }: { entry: SavedMeal; children: ReactNode }) {

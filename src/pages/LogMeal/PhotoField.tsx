@@ -1,13 +1,13 @@
 import { cameraOutline, closeOutline, imagesOutline } from "ionicons/icons";
 import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { describeFailure } from "../../data/failure";
-import type { MealFields } from "../../data/forms/meal";
-import { newPhoto, pickPicture, type PhotoSource } from "../../data/newPhoto";
+import { describeFailure } from "../../data/account/failure";
+import { newPhoto, pickPicture, type PhotoSource } from "../../data/meals/newPhoto";
+import type { MealFields } from "../../data/meals/rules/mealForm";
+import { Button, IconButton } from "../parts/controls/Button";
+import { Problem } from "../parts/controls/States";
+import { useDraft } from "../parts/forms/draft";
 import { Picture, SavedPhoto } from "../parts/meals/MealPhoto";
-import { useDraft } from "../parts/shell/draft";
-import { Button, IconButton } from "../parts/ui/Button";
-import { Problem } from "../parts/ui/States";
 
 const FAILED = "The photo could not be added. Try again, or save the meal without it.";
 

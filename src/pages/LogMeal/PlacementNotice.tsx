@@ -1,10 +1,10 @@
 import { useClock } from "../../data/clock";
-import { useTestProgress } from "../../data/currentTest";
+import { formatTime } from "../../data/format/dates";
+import { useTestProgress } from "../../data/glucose/currentTest";
+import type { Placement } from "../../data/meals/rules/placement";
+import { foodNames, NO_MEAL } from "../../data/meals/text/meals";
 import type { Meal } from "../../data/schema/diary";
-import { formatTime } from "../../data/text/dates";
-import { foodNames, NO_MEAL } from "../../data/text/meals";
-import type { Placement } from "../../data/therapy/placement";
-import { Notice } from "../parts/ui/States";
+import { Notice } from "../parts/controls/States";
 
 const CONSEQUENCES = {
   part: "This is within half an hour of it, so the two count as one meal.",

@@ -1,6 +1,6 @@
-import type { Outline } from "../../data/report/outline";
-import { Cell, Disclosure, Facts, Group } from "../parts/ui/Group";
-import { percent } from "../parts/ui/percent";
+import type { Outline } from "../../data/report/outline/outline";
+import { Cell, Disclosure, Facts, Group } from "../parts/controls/Group";
+import { percent } from "../parts/controls/percent";
 
 type Test = Outline["test"];
 

@@ -2,12 +2,12 @@ import { NavContext, useIonRouter } from "@ionic/react";
 import { trashOutline } from "ionicons/icons";
 import { useContext } from "react";
 import { useParams } from "react-router-dom";
-import { usePatient } from "../../data/patient";
-import { deleteReport } from "../../data/reports";
-import { useAttempt, useToast } from "../parts/shell/feedback";
-import { BackButton } from "../parts/shell/Screen";
-import { TabScreen } from "../parts/shell/TabScreen";
-import { Button } from "../parts/ui/Button";
+import { usePatient } from "../../data/account/patient";
+import { deleteReport } from "../../data/report/reports";
+import { Button } from "../parts/controls/Button";
+import { useAttempt, useToast } from "../parts/feedback/feedback";
+import { BackButton } from "../parts/navigation/Screen";
+import { TabScreen } from "../parts/navigation/TabScreen";
 import { ReportView } from "./ReportView";
 
 export function EarlierReportPage() {

@@ -1,10 +1,16 @@
-import type { HeadacheOutline } from "../../data/report/headacheDays";
-import { dateRange } from "../../data/text/dates";
-import { CHANGE_CAVEAT, comparedWithBaseline, dayTitle, migraineCount, unknownDays } from "../../data/text/headache";
-import { hasHeadache, type CalendarDay } from "../../data/therapy/headache/days";
+import { dateRange } from "../../data/format/dates";
+import { hasHeadache, type CalendarDay } from "../../data/headache/rules/days";
+import {
+  CHANGE_CAVEAT,
+  comparedWithBaseline,
+  dayTitle,
+  migraineCount,
+  unknownDays,
+} from "../../data/headache/text/headache";
+import type { HeadacheOutline } from "../../data/report/outline/headacheDays";
+import { Cell, Disclosure, Facts, Group } from "../parts/controls/Group";
 import { DayMark, MarkLegend } from "../parts/headache/DayMark";
 import { PeriodChart } from "../parts/headache/PeriodChart";
-import { Cell, Disclosure, Facts, Group } from "../parts/ui/Group";
 
 const hadPeriod = ({ entry }: Pick<CalendarDay, "entry">) => hasHeadache(entry) && entry?.period;
 

@@ -1,15 +1,15 @@
+import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
-import type { TestProgress } from "../../data/currentTest";
-import { usePatient } from "../../data/patient";
-import { weekdayAndDate } from "../../data/text/dates";
-import { leftOutReasons } from "../../data/text/findings";
-import { counted } from "../../data/text/words";
-import { MIN_EVALUABLE_MEALS, TEST_DAYS } from "../../data/therapy/phase";
+import { weekdayAndDate } from "../../data/format/dates";
+import { counted } from "../../data/format/words";
+import type { TestProgress } from "../../data/glucose/currentTest";
+import { MIN_EVALUABLE_MEALS, TEST_DAYS } from "../../data/glucose/rules/phase";
+import { leftOutReasons } from "../../data/report/text/findings";
 import { addDays } from "../../data/time/calendar";
+import { Button } from "../parts/controls/Button";
+import { Cell, Group } from "../parts/controls/Group";
+import { Notice, Problem } from "../parts/controls/States";
 import { ImportButton } from "../parts/glucose/ImportButton";
-import { Button } from "../parts/ui/Button";
-import { Cell, Group } from "../parts/ui/Group";
-import { Notice, Problem } from "../parts/ui/States";
 import { useMakeReport } from "./useMakeReport";
 
 /** What the report still lacks, or the way to make it. */

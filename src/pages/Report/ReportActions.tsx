@@ -1,14 +1,14 @@
 import { refreshOutline, shareOutline } from "ionicons/icons";
 import { useEffect, useState } from "react";
 import { useLocation } from "react-router-dom";
-import { usePatient } from "../../data/patient";
-import type { Outline } from "../../data/report/outline";
-import { changesSinceReport, makeReport, preparePdf, sharePdf, useChangesSinceReport } from "../../data/reports";
-import { listed } from "../../data/text/words";
-import type { ReportChange } from "../../data/therapy/reportChanges";
-import { useAttempt, useSlowAttempt, useToast } from "../parts/shell/feedback";
-import { Button } from "../parts/ui/Button";
-import { Notice } from "../parts/ui/States";
+import { usePatient } from "../../data/account/patient";
+import { listed } from "../../data/format/words";
+import type { Outline } from "../../data/report/outline/outline";
+import { changesSinceReport, makeReport, preparePdf, sharePdf, useChangesSinceReport } from "../../data/report/reports";
+import type { ReportChange } from "../../data/report/rules/reportChanges";
+import { Button } from "../parts/controls/Button";
+import { Notice } from "../parts/controls/States";
+import { useAttempt, useSlowAttempt, useToast } from "../parts/feedback/feedback";
 
 /** After the report has been drawn, so that neither the check nor the PDF's code slows the screen down. */
 const SETTLE_MS = 300;

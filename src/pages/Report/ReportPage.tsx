@@ -1,12 +1,12 @@
 import { useIonRouter } from "@ionic/react";
+import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
-import { usePhase, useTestProgress } from "../../data/currentTest";
-import { usePatient } from "../../data/patient";
-import { dateRange, formatTime, fullDate } from "../../data/text/dates";
+import { dateRange, formatTime, fullDate } from "../../data/format/dates";
+import { usePhase, useTestProgress } from "../../data/glucose/currentTest";
 import { dateOf } from "../../data/time/calendar";
-import { TabScreen } from "../parts/shell/TabScreen";
-import { Below, FirstFew, Group, Row } from "../parts/ui/Group";
-import { Loading } from "../parts/ui/States";
+import { Below, FirstFew, Group, Row } from "../parts/controls/Group";
+import { Loading } from "../parts/controls/States";
+import { TabScreen } from "../parts/navigation/TabScreen";
 import { Readiness } from "./Readiness";
 import { ReportView } from "./ReportView";
 import { TestActions } from "./TestActions";

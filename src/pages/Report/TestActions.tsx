@@ -1,11 +1,11 @@
 import { arrowUndoOutline, refreshOutline } from "ionicons/icons";
-import { undoRestart, usePhase } from "../../data/currentTest";
-import { usePatient } from "../../data/patient";
-import { fullDate } from "../../data/text/dates";
-import { TEST_DAYS } from "../../data/therapy/phase";
+import { usePatient } from "../../data/account/patient";
+import { fullDate } from "../../data/format/dates";
+import { undoRestart, usePhase } from "../../data/glucose/currentTest";
+import { TEST_DAYS } from "../../data/glucose/rules/phase";
+import { Group, Row } from "../parts/controls/Group";
+import { useAttempt, useConfirm } from "../parts/feedback/feedback";
 import { useStartAgain } from "../parts/glucose/useStartAgain";
-import { useAttempt, useConfirm } from "../parts/shell/feedback";
-import { Group, Row } from "../parts/ui/Group";
 
 export function TestActions() {
   const { testStart } = usePatient();

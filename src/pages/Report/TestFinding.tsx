@@ -1,7 +1,7 @@
-import { fitCurve } from "../../data/report/curveScale";
-import type { Outline } from "../../data/report/outline";
+import { fitCurve, polylineOf } from "../../data/meals/rules/curveScale";
+import type { Outline } from "../../data/report/outline/outline";
+import { Lead } from "../parts/controls/Lead";
 import { RatingLabel } from "../parts/meals/Rating";
-import { Lead } from "../parts/ui/Lead";
 
 const WIDTH = 100;
 const HEIGHT = 80;
@@ -14,8 +14,6 @@ const someOf = <T,>(all: T[]) => all.filter((_, index) => index % Math.ceil(all.
 /** What the test found, and the meals' own curves side by side on one scale. */
 export function TestFinding({ test, ranked: { meals, highStarts, scale } }: Pick<Outline, "test" | "ranked">) {
   const { baselineY } = fitCurve({ curve: [], baselineMgdl: 0 }, scale, WIDTH, HEIGHT);
-  const pointsOf = (meal: (typeof meals)[number]) =>
-    fitCurve(meal, scale, WIDTH, HEIGHT).points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`);
   return (
     <Lead above={`${test.heading}, ${test.period}`} title={test.finding}>
       {test.shortfall && <p>{test.shortfall}</p>}
@@ -32,7 +30,7 @@ export function TestFinding({ test, ranked: { meals, highStarts, scale } }: Pick
                 >
                   <path className="baseline" d={`M0 ${baselineY}H${WIDTH}`} />
                   {someOf(meals.filter((meal) => meal.rating === rating)).map((meal) => (
-                    <polyline key={meal.id} className="line" points={pointsOf(meal).join(" ")} />
+                    <polyline key={meal.id} className="line" points={polylineOf(meal, scale, WIDTH, HEIGHT)} />
                   ))}
                 </svg>
                 <strong>{count}</strong>

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { describeFailure } from "../../data/failure";
-import { makeReport } from "../../data/reports";
+import { describeFailure } from "../../data/account/failure";
+import { makeReport } from "../../data/report/reports";
 
 export function useMakeReport() {
   const [{ isMaking, problem }, setState] = useState<{ isMaking: boolean; problem?: string }>({ isMaking: false });

@@ -1,6 +1,6 @@
-import { useCrashReports } from "../../data/crashReports";
-import { Group } from "../parts/ui/Group";
-import { Tick } from "../parts/ui/Tick";
+import { useCrashReports } from "../../data/account/crashReports";
+import { Group } from "../parts/controls/Group";
+import { Tick } from "../parts/controls/Tick";
 
 const WHAT_IS_SENT =
   "If the app fails on this phone, it tells Bugsnag, an outside service, where in its code that happened. A report has " +

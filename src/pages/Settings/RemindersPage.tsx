@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { FormProvider, useForm } from "react-hook-form";
-import { usePatient } from "../../data/patient";
+import { usePatient } from "../../data/account/patient";
 import {
   allowExactAlarms,
   chooseReminders,
@@ -8,18 +8,18 @@ import {
   turnReminder,
   useReminderAllowance,
   useReminderChoices,
-} from "../../data/reminders";
+} from "../../data/reminders/reminders";
+import type { ReminderKind } from "../../data/reminders/rules/reminders";
+import { HOW_TO_ALLOW, MAY_BE_LATE, ONLY_WHILE_OPEN } from "../../data/reminders/text/reminders";
 import type { ReminderChoices } from "../../data/schema/reminders";
-import { HOW_TO_ALLOW, MAY_BE_LATE, ONLY_WHILE_OPEN } from "../../data/text/reminders";
-import type { ReminderKind } from "../../data/therapy/reminders";
+import { Button } from "../parts/controls/Button";
+import { Cell, Group } from "../parts/controls/Group";
+import { EmptyState, Loading, Notice } from "../parts/controls/States";
+import { Tick } from "../parts/controls/Tick";
+import { useAttempt } from "../parts/feedback/feedback";
 import { PickerField } from "../parts/forms/Fields";
-import { useAttempt } from "../parts/shell/feedback";
-import { BackButton } from "../parts/shell/Screen";
-import { TabScreen } from "../parts/shell/TabScreen";
-import { Button } from "../parts/ui/Button";
-import { Cell, Group } from "../parts/ui/Group";
-import { EmptyState, Loading, Notice } from "../parts/ui/States";
-import { Tick } from "../parts/ui/Tick";
+import { BackButton } from "../parts/navigation/Screen";
+import { TabScreen } from "../parts/navigation/TabScreen";
 
 interface Option {
   kind: ReminderKind;

@@ -1,7 +1,7 @@
 import { notificationsOutline } from "ionicons/icons";
-import { PLATFORM, useReminderAllowance } from "../../data/reminders";
-import { ONLY_WHILE_OPEN } from "../../data/text/reminders";
-import { List, Row } from "../parts/ui/Group";
+import { PLATFORM, useReminderAllowance } from "../../data/reminders/reminders";
+import { ONLY_WHILE_OPEN } from "../../data/reminders/text/reminders";
+import { List, Row } from "../parts/controls/Group";
 
 export function RemindersRow() {
   const isDenied = useReminderAllowance()?.permission === "denied";

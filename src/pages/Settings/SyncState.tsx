@@ -1,10 +1,10 @@
 import { syncOutline } from "ionicons/icons";
-import { useEntryName } from "../../data/refusals";
+import { useEntryName } from "../../data/account/refusals";
+import { syncEverything, useSyncStatus } from "../../data/account/syncStatus";
+import { counted } from "../../data/format/words";
 import type { Kind } from "../../data/schema/records";
-import { syncEverything, useSyncStatus } from "../../data/syncStatus";
-import { counted } from "../../data/text/words";
-import { useSlowAttempt } from "../parts/shell/feedback";
-import { Cell, Group, Paged, Row } from "../parts/ui/Group";
+import { Cell, Group, Paged, Row } from "../parts/controls/Group";
+import { useSlowAttempt } from "../parts/feedback/feedback";
 
 function Refused({ refusal, ...record }: { kind: Kind; id: string; refusal?: string }) {
   const entry = useEntryName(record);

@@ -1,9 +1,9 @@
-import { useCoverage } from "../../data/measuring";
-import { weekdayAndDate } from "../../data/text/dates";
-import { counted } from "../../data/text/words";
+import { weekdayAndDate } from "../../data/format/dates";
+import { counted } from "../../data/format/words";
+import { useCoverage } from "../../data/glucose/measuring";
+import { Group } from "../parts/controls/Group";
+import { Loading } from "../parts/controls/States";
 import { ImportButton } from "../parts/glucose/ImportButton";
-import { Group } from "../parts/ui/Group";
-import { Loading } from "../parts/ui/States";
 import "./coverage.css";
 
 const HOURS_IN_DAY = 24;

@@ -1,9 +1,9 @@
-import { foodNames } from "../../data/text/meals";
-import { capitalised, counted, timesOf } from "../../data/text/words";
-import type { StripPlan } from "../../data/therapy/stripPlan";
-import { useOpenSheet } from "../parts/shell/sheets";
-import { Button } from "../parts/ui/Button";
-import { Facts, Group } from "../parts/ui/Group";
+import { capitalised, counted, timesOf } from "../../data/format/words";
+import type { StripPlan } from "../../data/glucose/rules/stripPlan";
+import { foodNames } from "../../data/meals/text/meals";
+import { Button } from "../parts/controls/Button";
+import { Facts, Group } from "../parts/controls/Group";
+import { useOpenSheet } from "../parts/sheets/sheets";
 
 export function Plan({ plan: { stripsLeft, dishes, toRepeat, toChoose } }: { plan: StripPlan }) {
   const open = useOpenSheet();

@@ -1,12 +1,12 @@
 import { refreshOutline } from "ionicons/icons";
-import { usePhase, useTestProgress, type TestProgress } from "../../data/currentTest";
+import { usePhase, useTestProgress, type TestProgress } from "../../data/glucose/currentTest";
+import { List, Row } from "../parts/controls/Group";
+import { EmptyState } from "../parts/controls/States";
+import { useAttempt } from "../parts/feedback/feedback";
 import { DeviceRows } from "../parts/glucose/DeviceRows";
 import { useStartAgain } from "../parts/glucose/useStartAgain";
-import { useAttempt } from "../parts/shell/feedback";
-import { BackButton } from "../parts/shell/Screen";
-import { TabScreen } from "../parts/shell/TabScreen";
-import { List, Row } from "../parts/ui/Group";
-import { EmptyState } from "../parts/ui/States";
+import { BackButton } from "../parts/navigation/Screen";
+import { TabScreen } from "../parts/navigation/TabScreen";
 import { Coverage } from "./Coverage";
 import { Plan } from "./Plan";
 

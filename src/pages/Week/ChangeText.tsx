@@ -1,4 +1,4 @@
-import { useChangeToday } from "../../data/programme";
+import { useChangeToday } from "../../data/programme/programme";
 import type { PickedChange } from "../../data/schema/programme";
 
 /** Blank for the moment that it takes to check the change against today's allergies. */

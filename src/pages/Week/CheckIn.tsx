@@ -1,10 +1,10 @@
-import { saveWeek } from "../../data/programme";
+import { saveWeek } from "../../data/programme/programme";
+import { KEEPING_LABELS } from "../../data/programme/text/programme";
 import type { PickedChange } from "../../data/schema/programme";
 import { KEEPINGS, type Keeping } from "../../data/schema/programmeVocabulary";
-import { KEEPING_LABELS } from "../../data/text/programme";
-import { useAttempt, useToast } from "../parts/shell/feedback";
-import { List, Row } from "../parts/ui/Group";
-import { Lead } from "../parts/ui/Lead";
+import { List, Row } from "../parts/controls/Group";
+import { Lead } from "../parts/controls/Lead";
+import { useAttempt, useToast } from "../parts/feedback/feedback";
 import { ChangeText } from "./ChangeText";
 
 export function CheckIn({ week, change }: { week: number; change: PickedChange }) {

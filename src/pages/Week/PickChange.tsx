@@ -1,15 +1,15 @@
-import { useDiet } from "../../data/diet";
-import { saveWeek, useChangeToday, type Programme } from "../../data/programme";
-import { changesToTry } from "../../data/report/myDiet";
-import { toPicked } from "../../data/report/pickedChange";
+import { useDiet } from "../../data/diet/diet";
+import { changesToTry } from "../../data/diet/outline/myDiet";
+import { saveWeek, useChangeToday, type Programme } from "../../data/programme/programme";
+import { inOrderOfOffer, weekAmong } from "../../data/programme/rules/weeks";
+import { HABITS, pickedHabit } from "../../data/programme/text/habits";
+import { toPicked } from "../../data/programme/text/pickedChange";
+import { weekThought } from "../../data/programme/text/programme";
 import type { PickedChange } from "../../data/schema/programme";
-import { HABITS, pickedHabit } from "../../data/text/habits";
-import { weekThought } from "../../data/text/programme";
-import { inOrderOfOffer, weekAmong } from "../../data/therapy/programme/weeks";
-import { useAttempt } from "../parts/shell/feedback";
-import { FirstFew, Group, Row } from "../parts/ui/Group";
-import { Lead } from "../parts/ui/Lead";
-import { Loading } from "../parts/ui/States";
+import { FirstFew, Group, Row } from "../parts/controls/Group";
+import { Lead } from "../parts/controls/Lead";
+import { Loading } from "../parts/controls/States";
+import { useAttempt } from "../parts/feedback/feedback";
 
 const OFFERED = 3;
 

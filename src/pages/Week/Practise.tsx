@@ -1,15 +1,15 @@
 import { nutritionOutline, schoolOutline, swapHorizontalOutline } from "ionicons/icons";
 import { useState } from "react";
-import { useDiet } from "../../data/diet";
-import { useChangeToday, type Programme } from "../../data/programme";
+import { useDiet } from "../../data/diet/diet";
+import { weekdayAndDate } from "../../data/format/dates";
+import { useChangeToday, type Programme } from "../../data/programme/programme";
+import { spanOfWeeks } from "../../data/programme/rules/weeks";
+import { HABITS } from "../../data/programme/text/habits";
+import { WHY_PICK_ANOTHER } from "../../data/programme/text/programme";
 import type { PickedChange } from "../../data/schema/programme";
-import { weekdayAndDate } from "../../data/text/dates";
-import { HABITS } from "../../data/text/habits";
-import { WHY_PICK_ANOTHER } from "../../data/text/programme";
-import { spanOfWeeks } from "../../data/therapy/programme/weeks";
-import { List, Row } from "../parts/ui/Group";
-import { Lead } from "../parts/ui/Lead";
-import { Loading, Notice } from "../parts/ui/States";
+import { List, Row } from "../parts/controls/Group";
+import { Lead } from "../parts/controls/Lead";
+import { Loading, Notice } from "../parts/controls/States";
 import { PickChange } from "./PickChange";
 
 export function Practise({ programme, change }: { programme: Programme; change: PickedChange }) {

@@ -1,19 +1,19 @@
 import { calendarOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
-import { saveWeek, useReview, type Programme } from "../../data/programme";
+import { capitalised } from "../../data/format/words";
+import { isExact } from "../../data/headache/rules/days";
+import { CHANGE_CAVEAT, comparedWithBaseline, migraineCount, unknownDays } from "../../data/headache/text/headache";
+import { saveWeek, useReview, type Programme } from "../../data/programme/programme";
+import { weekAmong } from "../../data/programme/rules/weeks";
+import { IMPRESSION_LABELS, IMPRESSION_QUESTION, reviewedWeeks } from "../../data/programme/text/programme";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
-import { CHANGE_CAVEAT, comparedWithBaseline, migraineCount, unknownDays } from "../../data/text/headache";
-import { IMPRESSION_LABELS, IMPRESSION_QUESTION, reviewedWeeks } from "../../data/text/programme";
-import { capitalised } from "../../data/text/words";
-import { isExact } from "../../data/therapy/headache/days";
-import { weekAmong } from "../../data/therapy/programme/weeks";
+import { Button } from "../parts/controls/Button";
+import { Choices } from "../parts/controls/Choices";
+import { Group, Row } from "../parts/controls/Group";
+import { Lead } from "../parts/controls/Lead";
+import { Loading } from "../parts/controls/States";
+import { useAttempt } from "../parts/feedback/feedback";
 import { PeriodChart } from "../parts/headache/PeriodChart";
-import { useAttempt } from "../parts/shell/feedback";
-import { Button } from "../parts/ui/Button";
-import { Choices } from "../parts/ui/Choices";
-import { Group, Row } from "../parts/ui/Group";
-import { Lead } from "../parts/ui/Lead";
-import { Loading } from "../parts/ui/States";
 import "./review.css";
 
 export function Review({ programme: { start, weeks }, week }: { programme: Programme; week: number }) {

@@ -1,13 +1,13 @@
 import { NavContext } from "@ionic/react";
 import { bookOutline, refreshOutline } from "ionicons/icons";
 import { useContext } from "react";
-import { restartTest } from "../../data/currentTest";
-import { saveWeek } from "../../data/programme";
+import { restartTest } from "../../data/glucose/currentTest";
+import { TEST_DAYS } from "../../data/glucose/rules/phase";
+import { saveWeek } from "../../data/programme/programme";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
-import { TEST_DAYS } from "../../data/therapy/phase";
-import { useAttempt } from "../parts/shell/feedback";
-import { List, Row } from "../parts/ui/Group";
-import { Lead } from "../parts/ui/Lead";
+import { List, Row } from "../parts/controls/Group";
+import { Lead } from "../parts/controls/Lead";
+import { useAttempt } from "../parts/feedback/feedback";
 
 export function WhatNext() {
   const { goBack } = useContext(NavContext);

@@ -1,6 +1,6 @@
-import { removeDiaryLeftBehind, useDiariesLeftBehind } from "../../data/account";
-import { useAttempt, useConfirm, useToast } from "../parts/shell/feedback";
-import { Button } from "../parts/ui/Button";
+import { removeDiaryLeftBehind, useDiariesLeftBehind } from "../../data/account/account";
+import { Button } from "../parts/controls/Button";
+import { useAttempt, useConfirm, useToast } from "../parts/feedback/feedback";
 
 /** Enough for its owner to know it, on a screen that anyone can open. */
 const masked = (email: string) => email.replace(/^([^@]{1,2})[^@]*/, "$1…");

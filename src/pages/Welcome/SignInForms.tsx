@@ -1,13 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useForm, type Resolver } from "react-hook-form";
-import { sendCode, signIn } from "../../data/account";
-import { looksComplete } from "../../data/forms/emailAddress";
+import { sendCode, signIn } from "../../data/account/account";
+import { looksComplete } from "../../data/account/rules/emailAddress";
+import { Button } from "../parts/controls/Button";
+import { useAttempt, useToast } from "../parts/feedback/feedback";
+import { useDraft } from "../parts/forms/draft";
 import { Field } from "../parts/forms/Fields";
 import { Form, useKeptForm, useSubmit } from "../parts/forms/Form";
-import { useDraft } from "../parts/shell/draft";
-import { useAttempt, useToast } from "../parts/shell/feedback";
-import { Button } from "../parts/ui/Button";
 
 // Loaded at the first submit, which keeps zod out of a newcomer's first load.
 const schemas = () => import("../../data/schema/api");

@@ -1,4 +1,4 @@
-import type { Recipe } from "../types";
+import type { Recipe } from "../rules/types";
 
 export const spaced = (text: string): string[] => text.match(/\S+/g) ?? [];
 

@@ -9,15 +9,15 @@
  * The figures per 100 g, and most cups and slices, are from the Food and Nutrient Database for Dietary Studies
  * 2021-2023 (USDA, Agricultural Research Service). Names, recipes, traits and most servings are model-labelled.
  */
+import type { Food, Trait } from "../rules/types";
 import animal from "./animal";
+import { rowsOf, spaced, toRecipe } from "./cells";
 import dishes from "./dishes";
 import drinks from "./drinks";
 import grains from "./grains";
 import produce from "./produce";
 import sauces from "./sauces";
 import sweets from "./sweets";
-import type { Food, Trait } from "../types";
-import { rowsOf, spaced, toRecipe } from "./cells";
 
 function toFood(
   [id = "", typedAs = "", , figures = "", amounts = "", recipe = "", traits = ""]: string[],

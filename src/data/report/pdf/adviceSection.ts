@@ -1,10 +1,10 @@
-import type { AdviceOutline } from "../advice";
-import type { AdviceItem } from "../adviceItems";
+import type { AdviceOutline } from "../../diet/outline/advice";
+import type { AdviceItem } from "../../diet/outline/adviceItems";
 import { SHAPE_WIDTH, withShape } from "./figures";
 import type { Part } from "./fitting";
 import { paragraph, row, section, space, wideParagraph, type Block } from "./layout";
-import type { Pen } from "./pen";
 import { TEXT } from "./style";
+import type { PdfWriter } from "./writer";
 
 const LABEL_WIDTH = 84;
 const LINES_FOR_A_POINT = 2;
@@ -12,36 +12,36 @@ const TITLE_WIDTH = 200;
 const ITEM_GAP = 4;
 
 /** The main advice for page 1. Its height is bounded, whatever the foods are called. */
-export function adviceSummary(pen: Pen, { heading, summary, withheld }: AdviceOutline): Part {
+export function adviceSummary(pdf: PdfWriter, { heading, summary, withheld }: AdviceOutline): Part {
   const points = summary.map(({ label, text }) =>
     row(
-      pen,
+      pdf,
       { text: label, style: TEXT.soft, width: LABEL_WIDTH },
       { text, x: LABEL_WIDTH, maxLines: LINES_FOR_A_POINT },
     ),
   );
-  const note = withheld ? [row(pen, { text: withheld, style: TEXT.note, maxLines: LINES_FOR_A_POINT })] : [];
+  const note = withheld ? [row(pdf, { text: withheld, style: TEXT.note, maxLines: LINES_FOR_A_POINT })] : [];
   return { name: heading, items: [...points, ...note] };
 }
 
-function itemBlock(pen: Pen, { title, rating, evidence, note }: AdviceItem): Block {
+function itemBlock(pdf: PdfWriter, { title, rating, evidence, note }: AdviceItem): Block {
   const cells = row(
-    pen,
+    pdf,
     { text: title, x: SHAPE_WIDTH, width: TITLE_WIDTH },
     { text: `${evidence}. ${note ?? ""}`, style: TEXT.soft, x: SHAPE_WIDTH + TITLE_WIDTH + 2 * ITEM_GAP },
   );
-  return [...(rating ? withShape(pen.doc, rating, 0, cells) : cells), space(ITEM_GAP)];
+  return [...(rating ? withShape(pdf.doc, rating, 0, cells) : cells), space(ITEM_GAP)];
 }
 
 /** All of the advice, over as many pages as it takes. */
-export function adviceChapter(pen: Pen, { heading, caveat, withheld, lists }: AdviceOutline): Block[] {
+export function adviceChapter(pdf: PdfWriter, { heading, caveat, withheld, lists }: AdviceOutline): Block[] {
   const opening = [
-    ...wideParagraph(pen, heading, TEXT.heading),
-    ...wideParagraph(pen, `${caveat} ${withheld ?? ""}`, TEXT.soft),
+    ...wideParagraph(pdf, heading, TEXT.heading),
+    ...wideParagraph(pdf, `${caveat} ${withheld ?? ""}`, TEXT.soft),
     space(ITEM_GAP),
   ];
   const [first = [], ...others] = lists.flatMap(({ heading, items, note }) =>
-    section(pen, heading, [...items.map((item) => itemBlock(pen, item)), note ? paragraph(pen, note, TEXT.note) : []]),
+    section(pdf, heading, [...items.map((item) => itemBlock(pdf, item)), note ? paragraph(pdf, note, TEXT.note) : []]),
   );
   return [[...opening, ...first], ...others];
 }

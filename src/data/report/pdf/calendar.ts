@@ -1,11 +1,11 @@
 import type { jsPDF } from "jspdf";
-import { DAY_KIND_LABELS, DETAIL_LABELS } from "../../text/headache";
-import { DAY_KINDS, hasHeadache, type CalendarDay, type DayKind } from "../../therapy/headache/days";
-import type { HeadacheOutline } from "../headacheDays";
+import { DAY_KINDS, hasHeadache, type CalendarDay, type DayKind } from "../../headache/rules/days";
+import { DAY_KIND_LABELS, DETAIL_LABELS } from "../../headache/text/headache";
+import type { HeadacheOutline } from "../outline/headacheDays";
 import type { Part } from "./fitting";
 import type { Block } from "./layout";
-import type { Pen } from "./pen";
 import { BODY, COLOURS, PAGE, TEXT } from "./style";
+import type { PdfWriter } from "./writer";
 
 const DATES = 31;
 const STEP = BODY.width / DATES;
@@ -33,17 +33,17 @@ const drawMedicine = (doc: jsPDF, x: number, y: number) =>
 const drawPeriod = (doc: jsPDF, x: number, y: number) =>
   doc.setDrawColor(COLOURS.ink).setLineWidth(0.6).circle(x, y, 1.5, "S");
 
-function drawDay(pen: Pen, { date, kind, entry, tookMedicine }: CalendarDay, top: number) {
+function drawDay(pdf: PdfWriter, { date, kind, entry, tookMedicine }: CalendarDay, top: number) {
   const left = leftOf(Number(date.slice(8)));
   const marksY = top + BOX.height + 2.5;
-  drawKind(pen.doc, kind, left, top);
-  if (kind === "migraine") pen.write(String(entry!.intensity), TEXT.onDark, left + BOX.width / 2, top, "center");
-  if (tookMedicine) drawMedicine(pen.doc, left + 3, marksY);
-  if (hasHeadache(entry) && entry!.period) drawPeriod(pen.doc, left + BOX.width - 3, marksY);
+  drawKind(pdf.doc, kind, left, top);
+  if (kind === "migraine") pdf.write(String(entry!.intensity), TEXT.onDark, left + BOX.width / 2, top, "center");
+  if (tookMedicine) drawMedicine(pdf.doc, left + 3, marksY);
+  if (hasHeadache(entry) && entry!.period) drawPeriod(pdf.doc, left + BOX.width - 3, marksY);
 }
 
-function drawKey(pen: Pen, top: number) {
-  const { doc } = pen;
+function drawKey(pdf: PdfWriter, top: number) {
+  const { doc } = pdf;
   const middleY = top + BOX.height / 2;
   const labels = { ...DAY_KIND_LABELS, migraine: "Migraine, intensity 0 to 10" };
   const entries: [label: string, width: number, draw: (x: number) => unknown][] = [
@@ -54,24 +54,24 @@ function drawKey(pen: Pen, top: number) {
   let x = BODY.left;
   for (const [label, width, draw] of entries) {
     draw(x);
-    pen.write(label, TEXT.tiny, x + width, top);
-    x += width + pen.widthOf(label, TEXT.tiny) + 11;
+    pdf.write(label, TEXT.tiny, x + width, top);
+    x += width + pdf.widthOf(label, TEXT.tiny) + 11;
   }
 }
 
 /** A month to a row, as on the paper calendars that headache clinics hand out. */
-export function calendar(pen: Pen, months: HeadacheOutline["months"]): Part {
+export function calendar(pdf: PdfWriter, months: HeadacheOutline["months"]): Part {
   function drawDates(top: number) {
     for (let date = 1; date <= DATES; date++) {
-      pen.write(String(date), TEXT.tiny, leftOf(date) + BOX.width / 2, top + 3, "center");
+      pdf.write(String(date), TEXT.tiny, leftOf(date) + BOX.width / 2, top + 3, "center");
     }
   }
   const monthRow = ({ name, days }: (typeof months)[number]): Block => [
     {
       height: MONTH_HEIGHT,
       draw(top) {
-        pen.write(name, TEXT.note, PAGE.left, top - 1);
-        for (const day of days) drawDay(pen, day, top);
+        pdf.write(name, TEXT.note, PAGE.left, top - 1);
+        for (const day of days) drawDay(pdf, day, top);
       },
     },
   ];
@@ -79,7 +79,7 @@ export function calendar(pen: Pen, months: HeadacheOutline["months"]): Part {
     name: "Calendar",
     head: [[{ height: TEXT.label.lineHeight + 3, draw: drawDates }]],
     items: months.map(monthRow),
-    foot: [[{ height: BOX.height + 2, draw: (top) => drawKey(pen, top + 2) }]],
+    foot: [[{ height: BOX.height + 2, draw: (top) => drawKey(pdf, top + 2) }]],
     keepsLatest: true,
   };
 }

@@ -1,8 +1,8 @@
-import type { Column, DayRow, HeadacheOutline } from "../headacheDays";
+import type { Column, DayRow, HeadacheOutline } from "../outline/headacheDays";
 import type { Part } from "./fitting";
 import { decorated, MARGIN_X, paragraph, row, space, type Block, type Cell } from "./layout";
-import type { Pen } from "./pen";
 import { BODY, COLOURS, PAGE, TEXT, type TextStyle } from "./style";
+import type { PdfWriter } from "./writer";
 
 const WIDTHS: Record<Column, number> = {
   dates: 112,
@@ -15,7 +15,7 @@ const WIDTHS: Record<Column, number> = {
   change: 69,
 };
 
-export function dayTable(pen: Pen, { heading, columns, baseline, rows, remarks, note }: HeadacheOutline): Part {
+export function dayTable(pdf: PdfWriter, { heading, columns, baseline, rows, remarks, note }: HeadacheOutline): Part {
   function cellsOf(texts: Omit<DayRow, "label">, styleOf: (column: Column) => TextStyle) {
     let x = 0;
     return (Object.keys(columns) as Column[]).map((column): Cell => {
@@ -28,8 +28,8 @@ export function dayTable(pen: Pen, { heading, columns, baseline, rows, remarks, 
   function line(one: DayRow): Block {
     const label = { text: one.label, style: TEXT.note, x: MARGIN_X, width: BODY.nameWidth };
     const cells = cellsOf(one, (column) => (column === "migraine" ? TEXT.figure : TEXT.table));
-    return decorated([space(1.5), ...row(pen, label, ...cells), space(1.5)], (top) => {
-      pen.doc.setDrawColor(COLOURS.hairline).setLineWidth(0.3).line(BODY.left, top, PAGE.right, top);
+    return decorated([space(1.5), ...row(pdf, label, ...cells), space(1.5)], (top) => {
+      pdf.doc.setDrawColor(COLOURS.hairline).setLineWidth(0.3).line(BODY.left, top, PAGE.right, top);
     });
   }
 
@@ -40,9 +40,9 @@ export function dayTable(pen: Pen, { heading, columns, baseline, rows, remarks, 
   }));
   return {
     name: heading,
-    head: [[...row(pen, ...heads), space(heads.length > 2 ? 2 : 6)], line(baseline)],
+    head: [[...row(pdf, ...heads), space(heads.length > 2 ? 2 : 6)], line(baseline)],
     items: rows.map(line),
-    foot: [[space(3)], ...remarks.map((remark) => paragraph(pen, remark)), paragraph(pen, note, TEXT.note)],
+    foot: [[space(3)], ...remarks.map((remark) => paragraph(pdf, remark)), paragraph(pdf, note, TEXT.note)],
     keepsLatest: true,
   };
 }

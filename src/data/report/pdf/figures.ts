@@ -1,7 +1,7 @@
 import type { jsPDF } from "jspdf";
+import { fitCurve, type CurveScale } from "../../meals/rules/curveScale";
 import type { RatedMeal } from "../../schema/report";
 import type { Rating } from "../../schema/vocabulary";
-import { fitCurve, type CurveScale } from "../curveScale";
 import { decorated, type Block } from "./layout";
 import { BODY, COLOURS, RATING_COLOURS, TEXT } from "./style";
 

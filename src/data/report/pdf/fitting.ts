@@ -1,6 +1,6 @@
 import { decorated, heightOf, section, space, type Block, type Line } from "./layout";
-import type { Pen } from "./pen";
 import { BODY, TEXT } from "./style";
+import type { PdfWriter } from "./writer";
 
 /** A section of page 1 that can do with fewer of its items, or with none. */
 export interface Part {
@@ -16,31 +16,31 @@ export interface Part {
 export type Cut = [part: Part, downTo: number];
 
 /** A name of two lines must stay clear of the next section. */
-function named(pen: Pen, name: string, blocks: Block[]) {
-  const nameHeight = pen.wrap(name, TEXT.label, BODY.nameWidth).length * TEXT.label.lineHeight;
-  return section(pen, name, [...blocks, [space(Math.max(0, nameHeight - heightOf(blocks.flat())))]]);
+function named(pdf: PdfWriter, name: string, blocks: Block[]) {
+  const nameHeight = pdf.wrap(name, TEXT.label, BODY.nameWidth).length * TEXT.label.lineHeight;
+  return section(pdf, name, [...blocks, [space(Math.max(0, nameHeight - heightOf(blocks.flat())))]]);
 }
 
 /**
  * Makes the cuts in their order until the parts fit into `height`. A part that was cut is given whole in `continued`,
  * which must be drawn first, since page 1 names the pages that it lands on.
  */
-export function fit(pen: Pen, parts: Part[], cuts: Cut[], height: number) {
+export function fit(pdf: PdfWriter, parts: Part[], cuts: Cut[], height: number) {
   const shown = new Map(parts.map((part) => [part, part.items.length]));
   const pages = new Map<Part, number>();
 
   function pointerTo(part: Part, count: number): Line {
     const what = count === 0 ? "See" : part.keepsLatest ? "The earlier ones are on" : "The rest is on";
-    const draw = (top: number) => pen.write(`${what} page ${pages.get(part)}.`, TEXT.soft, BODY.left, top);
+    const draw = (top: number) => pdf.write(`${what} page ${pages.get(part)}.`, TEXT.soft, BODY.left, top);
     return { height: TEXT.soft.lineHeight, draw };
   }
 
   function blocksOf(part: Part, count = shown.get(part)!) {
     const { name, head = [], items, foot = [], keepsLatest } = part;
-    if (count === items.length) return count === 0 ? [] : named(pen, name, [...head, ...items, ...foot]);
+    if (count === items.length) return count === 0 ? [] : named(pdf, name, [...head, ...items, ...foot]);
     const pointer = [pointerTo(part, count)];
     const kept = keepsLatest ? items.slice(-count) : items.slice(0, count);
-    return named(pen, name, count === 0 ? [pointer] : [...head, ...kept, pointer, ...foot]);
+    return named(pdf, name, count === 0 ? [pointer] : [...head, ...kept, pointer, ...foot]);
   }
 
   const heights = new Map(parts.map((part) => [part, heightOf(blocksOf(part).flat())]));
@@ -56,7 +56,7 @@ export function fit(pen: Pen, parts: Part[], cuts: Cut[], height: number) {
     .filter((part) => shown.get(part)! < part.items.length)
     .flatMap((part) => {
       const [opening = [], ...others] = blocksOf(part, part.items.length);
-      const whole = [decorated(opening, () => pages.set(part, pen.page)), ...others];
+      const whole = [decorated(opening, () => pages.set(part, pdf.page)), ...others];
       // A table or a calendar stays on one page with its heads and its key.
       return part.head ? [whole.flat()] : whole;
     });

@@ -1,7 +1,7 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import regularUrl from "@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf?url";
 import boldUrl from "@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf?url";
-import type { Fonts } from "./pen";
+import type { Fonts } from "./writer";
 
 async function fetchFont(url: string) {
   const response = await fetch(url);

@@ -1,20 +1,20 @@
-import type { Outline } from "../outline";
-import type { Pen } from "./pen";
+import type { Outline } from "../outline/outline";
 import { COLOURS, PAGE, TEXT } from "./style";
+import type { PdfWriter } from "./writer";
 
 const NAME_WIDTH = 300;
 
 /** What each sheet needs in order to be filed on its own. Call it last: it counts the pages. */
-export function drawFrames(pen: Pen, { patient, madeOn, banner }: Outline) {
-  const pages = pen.doc.getNumberOfPages();
-  const [name = ""] = pen.wrap(patient.name, TEXT.note, NAME_WIDTH, 1);
+export function drawFrames(pdf: PdfWriter, { patient, madeOn, banner }: Outline) {
+  const pages = pdf.doc.getNumberOfPages();
+  const [name = ""] = pdf.wrap(patient.name, TEXT.note, NAME_WIDTH, 1);
   for (let page = 1; page <= pages; page++) {
-    pen.doc.setPage(page);
-    pen.write(name, TEXT.note, PAGE.left, PAGE.footerY);
-    pen.write(`Report of ${madeOn} · Page ${page} of ${pages}`, TEXT.note, PAGE.right, PAGE.footerY, "right");
+    pdf.doc.setPage(page);
+    pdf.write(name, TEXT.note, PAGE.left, PAGE.footerY);
+    pdf.write(`Report of ${madeOn} · Page ${page} of ${pages}`, TEXT.note, PAGE.right, PAGE.footerY, "right");
     if (banner) {
-      pen.doc.setFillColor(COLOURS.shade).rect(PAGE.left, PAGE.bannerY, PAGE.right - PAGE.left, 12, "F");
-      pen.write(banner, TEXT.strong, (PAGE.left + PAGE.right) / 2, PAGE.bannerY, "center");
+      pdf.doc.setFillColor(COLOURS.shade).rect(PAGE.left, PAGE.bannerY, PAGE.right - PAGE.left, 12, "F");
+      pdf.write(banner, TEXT.strong, (PAGE.left + PAGE.right) / 2, PAGE.bannerY, "center");
     }
   }
 }

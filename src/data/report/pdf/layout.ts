@@ -1,5 +1,5 @@
-import { SHARE_BEFORE_ANCHOR, type Align, type Pen } from "./pen";
 import { BODY, PAGE, TEXT, type TextStyle } from "./style";
+import { SHARE_BEFORE_ANCHOR, type Align, type PdfWriter } from "./writer";
 
 /** The least that a page break never divides. It is measured before it is drawn, which lets page 1 be fitted. */
 export interface Line {
@@ -28,9 +28,9 @@ export interface Cell {
 const UNDIVIDED_LINES = 6;
 
 /** Texts side by side, each wrapped within its own width. */
-export function row(pen: Pen, ...cells: Cell[]): Block {
+export function row(pdf: PdfWriter, ...cells: Cell[]): Block {
   const columns = cells.map(({ text, style = TEXT.body, x = 0, width = BODY.width - x, maxLines, align = "left" }) => ({
-    lines: [text].flat().flatMap((part) => pen.wrap(part, style, width, maxLines)),
+    lines: [text].flat().flatMap((part) => pdf.wrap(part, style, width, maxLines)),
     style,
     align,
     anchor: BODY.left + x + SHARE_BEFORE_ANCHOR[align] * width,
@@ -45,7 +45,7 @@ export function row(pen: Pen, ...cells: Cell[]): Block {
       draw(top) {
         for (const { lines, style, anchor, align } of columns) {
           lines.slice(first, first + UNDIVIDED_LINES).forEach((line, at) => {
-            if (line) pen.write(line, style, anchor, top + at * lineHeight, align);
+            if (line) pdf.write(line, style, anchor, top + at * lineHeight, align);
           });
         }
       },
@@ -53,14 +53,14 @@ export function row(pen: Pen, ...cells: Cell[]): Block {
   });
 }
 
-export const paragraph = (pen: Pen, text: string, style: TextStyle = TEXT.body) => row(pen, { text, style });
+export const paragraph = (pdf: PdfWriter, text: string, style: TextStyle = TEXT.body) => row(pdf, { text, style });
 
 /** Where the column of section names begins, from the left of the body. */
 export const MARGIN_X = PAGE.left - BODY.left;
 
 /** Across the column of section names too. */
-export const wideParagraph = (pen: Pen, text: string, style: TextStyle, maxLines?: number) =>
-  row(pen, { text, style, maxLines, x: MARGIN_X });
+export const wideParagraph = (pdf: PdfWriter, text: string, style: TextStyle, maxLines?: number) =>
+  row(pdf, { text, style, maxLines, x: MARGIN_X });
 
 /** Draws something more at the top of a block's first line. */
 export const decorated = (block: Block, decorate: (top: number) => void): Block =>
@@ -69,23 +69,23 @@ export const decorated = (block: Block, decorate: (top: number) => void): Block 
 const SECTION_PADDING = 5;
 
 /** A rule, the name on the left, and the blocks beside it. */
-export function section(pen: Pen, name: string, [first = [], ...others]: Block[]): Block[] {
+export function section(pdf: PdfWriter, name: string, [first = [], ...others]: Block[]): Block[] {
   const opening = decorated([space(SECTION_PADDING), ...first], (top) => {
-    pen.rule(top);
-    pen.wrap(name, TEXT.label, BODY.nameWidth).forEach((text, index) => {
-      pen.write(text, TEXT.label, PAGE.left, top + SECTION_PADDING + index * TEXT.label.lineHeight);
+    pdf.rule(top);
+    pdf.wrap(name, TEXT.label, BODY.nameWidth).forEach((text, index) => {
+      pdf.write(text, TEXT.label, PAGE.left, top + SECTION_PADDING + index * TEXT.label.lineHeight);
     });
   });
   return [opening, ...others, [space(SECTION_PADDING)]];
 }
 
 /** Draws from `top` on, and returns where it ended. Each page that it adds begins with `header`. */
-export function flow(pen: Pen, blocks: readonly Block[], top: number, header: Block = []) {
+export function flow(pdf: PdfWriter, blocks: readonly Block[], top: number, header: Block = []) {
   let y = top;
   function makeRoom(height: number) {
     if (y + height <= PAGE.bottom || height > PAGE.bottom - PAGE.top - heightOf(header)) return;
-    pen.doc.addPage();
-    y = flow(pen, [header], PAGE.top);
+    pdf.doc.addPage();
+    y = flow(pdf, [header], PAGE.top);
   }
   for (const block of blocks) {
     makeRoom(heightOf(block));

@@ -1,8 +1,8 @@
-import type { RankedOutline } from "../rankedMeals";
+import type { RankedOutline } from "../outline/rankedMeals";
 import { drawCurve, drawShape, SHAPE_WIDTH } from "./figures";
 import { decorated, flow, heightOf, MARGIN_X, row, space, wideParagraph, type Block, type Cell } from "./layout";
-import type { Pen } from "./pen";
 import { BODY, COLOURS, PAGE, TEXT, type TextStyle } from "./style";
+import type { PdfWriter } from "./writer";
 
 const CURVE = { width: 78, height: 24 };
 const PADDING = 3;
@@ -29,56 +29,56 @@ const cellsOf = (texts: Record<Column, Cell["text"]>, style?: TextStyle) =>
   }));
 
 /** The heading, and the steepest meal's curve with its axes named: the key to all the curves below. */
-function introduction(pen: Pen, { heading, note, axes, meals, scale }: RankedOutline): Block {
-  const explanation = row(pen, { text: note, style: TEXT.soft, x: MARGIN_X, width: 320 });
+function introduction(pdf: PdfWriter, { heading, note, axes, meals, scale }: RankedOutline): Block {
+  const explanation = row(pdf, { text: note, style: TEXT.soft, x: MARGIN_X, width: 320 });
 
   function drawKey(top: number) {
     const box = { x: PAGE.right - CURVE.width - 2, y: top + 5, width: CURVE.width, height: KEY_HEIGHT };
-    const label = (name: string, y: number) => pen.write(name, TEXT.note, box.x - 4, y - 5, "right");
+    const label = (name: string, y: number) => pdf.write(name, TEXT.note, box.x - 4, y - 5, "right");
     const bottom = box.y + box.height;
-    pen.doc.setDrawColor(COLOURS.hairline).setLineWidth(0.5).rect(box.x, box.y, box.width, box.height, "S");
-    const baselineY = drawCurve(pen.doc, meals.at(-1)!, scale, box);
+    pdf.doc.setDrawColor(COLOURS.hairline).setLineWidth(0.5).rect(box.x, box.y, box.width, box.height, "S");
+    const baselineY = drawCurve(pdf.doc, meals.at(-1)!, scale, box);
     label(axes.top, box.y);
     label(axes.baseline, baselineY);
-    pen.write(axes.start, TEXT.note, box.x, bottom);
-    pen.write(axes.end, TEXT.note, box.x + box.width, bottom, "right");
+    pdf.write(axes.start, TEXT.note, box.x, bottom);
+    pdf.write(axes.end, TEXT.note, box.x + box.width, bottom, "right");
   }
 
-  const block = [...wideParagraph(pen, heading, TEXT.heading), ...explanation];
+  const block = [...wideParagraph(pdf, heading, TEXT.heading), ...explanation];
   return decorated([...block, space(Math.max(4, KEY_HEIGHT + 20 - heightOf(block)))], drawKey);
 }
 
-function mealRow(pen: Pen, ranked: RankedOutline, meal: RankedOutline["meals"][number]): Block {
+function mealRow(pdf: PdfWriter, ranked: RankedOutline, meal: RankedOutline["meals"][number]): Block {
   const { day, time, type, ...others } = ranked.describe(meal);
-  const lines = row(pen, ...cellsOf({ ...others, when: [day, `${time} ${type}`], curve: [] }));
+  const lines = row(pdf, ...cellsOf({ ...others, when: [day, `${time} ${type}`], curve: [] }));
   const filler = space(PADDING + Math.max(0, CURVE.height - heightOf(lines)));
   const drawn = decorated(lines, (top) => {
-    drawShape(pen.doc, meal.rating, BODY.left + PLACES.rating.x! - SHAPE_WIDTH, top + TEXT.table.lineHeight / 2);
-    drawCurve(pen.doc, meal, ranked.scale, { ...CURVE, x: BODY.left + PLACES.curve.x!, y: top });
+    drawShape(pdf.doc, meal.rating, BODY.left + PLACES.rating.x! - SHAPE_WIDTH, top + TEXT.table.lineHeight / 2);
+    drawCurve(pdf.doc, meal, ranked.scale, { ...CURVE, x: BODY.left + PLACES.curve.x!, y: top });
   });
-  return [space(PADDING), ...drawn, filler, { height: 0, draw: (top) => pen.rule(top) }];
+  return [space(PADDING), ...drawn, filler, { height: 0, draw: (top) => pdf.rule(top) }];
 }
 
 /** Draws from `top` on, and returns where the table ends on its last page. */
-export function drawMealTable(pen: Pen, ranked: RankedOutline, top: number) {
+export function drawMealTable(pdf: PdfWriter, ranked: RankedOutline, top: number) {
   const header: Block = [
-    ...row(pen, ...cellsOf(ranked.columns, TEXT.column)),
-    { height: PADDING, draw: (y) => pen.rule(y + PADDING, COLOURS.accent, 1) },
+    ...row(pdf, ...cellsOf(ranked.columns, TEXT.column)),
+    { height: PADDING, draw: (y) => pdf.rule(y + PADDING, COLOURS.accent, 1) },
   ];
   function drawTable(meals: RankedOutline["meals"], opening: () => Block, from: number) {
-    const [first, ...others] = meals.map((meal) => mealRow(pen, ranked, meal));
-    return first ? flow(pen, others, flow(pen, [[...opening(), ...header, ...first]], from), header) : from;
+    const [first, ...others] = meals.map((meal) => mealRow(pdf, ranked, meal));
+    return first ? flow(pdf, others, flow(pdf, [[...opening(), ...header, ...first]], from), header) : from;
   }
   const { heading, note, meals } = ranked.highStarts;
   const apart = () => [
     space(4 * PADDING),
-    ...wideParagraph(pen, heading, TEXT.heading),
-    ...wideParagraph(pen, note, TEXT.soft),
+    ...wideParagraph(pdf, heading, TEXT.heading),
+    ...wideParagraph(pdf, note, TEXT.soft),
     space(PADDING),
   ];
   return drawTable(
     meals,
     apart,
-    drawTable(ranked.meals, () => introduction(pen, ranked), top),
+    drawTable(ranked.meals, () => introduction(pdf, ranked), top),
   );
 }

@@ -1,21 +1,21 @@
-import type { Outline } from "../outline";
+import type { Outline } from "../outline/outline";
 import { paragraph, row, section, space, wideParagraph, type Block } from "./layout";
-import type { Pen } from "./pen";
 import { TEXT } from "./style";
+import type { PdfWriter } from "./writer";
 
 const ANSWER_X = 190;
 
-export const historySection = (pen: Pen, { heading, rows }: Outline["history"]): Block =>
+export const historySection = (pdf: PdfWriter, { heading, rows }: Outline["history"]): Block =>
   section(
-    pen,
+    pdf,
     heading,
-    rows.map(([label, answer]) => row(pen, { text: label, style: TEXT.soft }, { text: answer, x: ANSWER_X })),
+    rows.map(([label, answer]) => row(pdf, { text: label, style: TEXT.soft }, { text: answer, x: ANSWER_X })),
   ).flat();
 
 /** One block, so that the method is read on one page. */
-export const methodSections = (pen: Pen, { heading, topics }: Outline["method"]): Block =>
+export const methodSections = (pdf: PdfWriter, { heading, topics }: Outline["method"]): Block =>
   [
     [space(12)],
-    wideParagraph(pen, heading, TEXT.heading),
-    ...topics.flatMap(({ name, text }) => section(pen, name, [paragraph(pen, text)])),
+    wideParagraph(pdf, heading, TEXT.heading),
+    ...topics.flatMap(({ name, text }) => section(pdf, name, [paragraph(pdf, text)])),
   ].flat();

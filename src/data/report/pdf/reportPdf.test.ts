@@ -1,15 +1,16 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { FOODS } from "../../food/table";
+import { DISCLAIMER } from "../../account/text/notices";
+import { FOODS } from "../../food/table/foods";
+import { historyRows } from "../../history/text/historyRows";
+import { toPicked } from "../../programme/text/pickedChange";
 import { MEDICINE_CLASSES } from "../../schema/headacheVocabulary";
 import { VERSION_1 } from "../../store/testing/version1";
-import { completeness, historyRows } from "../../text/findings";
-import { DISCLAIMER } from "../../text/notices";
-import { diaryOf, foodsOf, HISTORY, morningOfDay, reportOn, sampleReport, SEEDED } from "../../therapy/testing/diaries";
-import { anyDiary, attack, free, freeDays, intake, numbers } from "../../therapy/testing/headaches";
+import { diaryOf, foodsOf, HISTORY, morningOfDay, reportOn, sampleReport, SEEDED } from "../../testing/diaries";
+import { anyDiary, attack, free, freeDays, intake, numbers } from "../../testing/headaches";
 import { datesBetween } from "../../time/calendar";
-import { toPicked } from "../pickedChange";
-import { reportOutline } from "../outline";
+import { reportOutline } from "../outline/outline";
+import { completeness } from "../text/findings";
 import { readPdf } from "./testing/readPdf";
 
 const outlineOf = (report) => reportOutline(report, foodsOf(report.history));

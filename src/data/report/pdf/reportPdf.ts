@@ -1,39 +1,39 @@
-import type { Outline } from "../outline";
+import type { Outline } from "../outline/outline";
 import { adviceChapter } from "./adviceSection";
 import { drawFrames } from "./frame";
 import { flow, wideParagraph } from "./layout";
-import type { Lettering } from "./lettering";
 import { drawMealTable } from "./mealTable";
 import { historySection, methodSections } from "./methodSections";
-import { Pen, type Fonts } from "./pen";
 import { PAGE, TEXT } from "./style";
 import { summaryPage } from "./summaryPage";
 import { testChapter } from "./testChapter";
+import type { TextRenderer } from "./textRenderer";
+import { PdfWriter, type Fonts } from "./writer";
 
 export { loadFonts } from "./fonts";
 
 const CHAPTER_GAP = 16;
 
 /** A one-page summary, what that had no room for, the test, the full advice, the ranked meals and the method. */
-export function reportPdf(outline: Outline, fonts: Fonts, lettering: Lettering): ArrayBuffer {
-  const pen = new Pen(fonts, lettering);
-  const { doc } = pen;
+export function reportPdf(outline: Outline, fonts: Fonts, renderer: TextRenderer): ArrayBuffer {
+  const pdf = new PdfWriter(fonts, renderer);
+  const { doc } = pdf;
   doc.setProperties({ title: outline.title, creator: outline.maker }).setLanguage("en");
 
-  const { summary, continued } = summaryPage(pen, outline);
+  const { summary, continued } = summaryPage(pdf, outline);
 
   doc.addPage();
   let y = PAGE.top;
   if (continued.length > 0) {
-    y = flow(pen, [wideParagraph(pen, "Continued from page 1", TEXT.heading), ...continued], y) + CHAPTER_GAP;
+    y = flow(pdf, [wideParagraph(pdf, "Continued from page 1", TEXT.heading), ...continued], y) + CHAPTER_GAP;
   }
-  y = flow(pen, testChapter(pen, outline), y) + CHAPTER_GAP;
-  y = flow(pen, adviceChapter(pen, outline.advice), y) + CHAPTER_GAP;
-  y = drawMealTable(pen, outline.ranked, y) + CHAPTER_GAP;
-  flow(pen, [historySection(pen, outline.history), methodSections(pen, outline.method)], y);
+  y = flow(pdf, testChapter(pdf, outline), y) + CHAPTER_GAP;
+  y = flow(pdf, adviceChapter(pdf, outline.advice), y) + CHAPTER_GAP;
+  y = drawMealTable(pdf, outline.ranked, y) + CHAPTER_GAP;
+  flow(pdf, [historySection(pdf, outline.history), methodSections(pdf, outline.method)], y);
 
   doc.setPage(1);
-  flow(pen, summary, PAGE.top);
-  drawFrames(pen, outline);
+  flow(pdf, summary, PAGE.top);
+  drawFrames(pdf, outline);
   return doc.output("arraybuffer");
 }

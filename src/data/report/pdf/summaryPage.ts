@@ -1,81 +1,81 @@
-import type { Outline } from "../outline";
+import type { Outline } from "../outline/outline";
 import { adviceSummary } from "./adviceSection";
 import { calendar } from "./calendar";
 import { dayTable } from "./dayTable";
 import { SHAPE_WIDTH, withShape } from "./figures";
 import { fit, type Cut, type Part } from "./fitting";
 import { decorated, heightOf, paragraph, row, section, space, wideParagraph, type Block } from "./layout";
-import type { Pen } from "./pen";
 import { PAGE, TEXT } from "./style";
+import type { PdfWriter } from "./writer";
 
 const LABEL_WIDTH = 84;
 const RATING_XS = [116, 215, 326];
 
-function masthead(pen: Pen, { title, maker, madeOn, patient }: Outline): Block {
+function masthead(pdf: PdfWriter, { title, maker, madeOn, patient }: Outline): Block {
   return [
-    ...decorated(wideParagraph(pen, title, TEXT.title), (top) => {
-      pen.write(maker, TEXT.label, PAGE.right, top - 2, "right");
-      pen.write(`Entries up to ${madeOn}`, TEXT.strong, PAGE.right, top + 10, "right");
+    ...decorated(wideParagraph(pdf, title, TEXT.title), (top) => {
+      pdf.write(maker, TEXT.label, PAGE.right, top - 2, "right");
+      pdf.write(`Entries up to ${madeOn}`, TEXT.strong, PAGE.right, top + 10, "right");
     }),
-    ...wideParagraph(pen, patient.name, TEXT.patient, 2),
-    ...(patient.details ? wideParagraph(pen, patient.details, TEXT.soft, 1) : []),
+    ...wideParagraph(pdf, patient.name, TEXT.patient, 2),
+    ...(patient.details ? wideParagraph(pdf, patient.details, TEXT.soft, 1) : []),
     space(5),
   ];
 }
 
-function followUps(pen: Pen, { heading, points, whenNone }: Outline["followUps"]) {
-  const rows = points.map((text) => row(pen, { text: "•", width: 8 }, { text, style: TEXT.strong, x: 8 }));
-  return section(pen, heading, rows.length > 0 ? rows : [paragraph(pen, whenNone)]);
+function followUps(pdf: PdfWriter, { heading, points, whenNone }: Outline["followUps"]) {
+  const rows = points.map((text) => row(pdf, { text: "•", width: 8 }, { text, style: TEXT.strong, x: 8 }));
+  return section(pdf, heading, rows.length > 0 ? rows : [paragraph(pdf, whenNone)]);
 }
 
-const history = (pen: Pen, { brief, nutrition }: Outline["history"]): Part => ({
+const history = (pdf: PdfWriter, { brief, nutrition }: Outline["history"]): Part => ({
   name: "History",
-  items: [paragraph(pen, brief), paragraph(pen, nutrition)],
+  items: [paragraph(pdf, brief), paragraph(pdf, nutrition)],
 });
 
-const medicines = (pen: Pen, { heading, facts }: Outline["medicines"]): Part => ({
+const medicines = (pdf: PdfWriter, { heading, facts }: Outline["medicines"]): Part => ({
   name: heading,
   items: facts.map(({ label, text }) =>
-    row(pen, { text: label, style: TEXT.soft, width: LABEL_WIDTH }, { text, x: LABEL_WIDTH }),
+    row(pdf, { text: label, style: TEXT.soft, width: LABEL_WIDTH }, { text, x: LABEL_WIDTH }),
   ),
 });
 
-const changes = (pen: Pen, { heading, changes }: Outline["changes"]): Part => ({
+const changes = (pdf: PdfWriter, { heading, changes }: Outline["changes"]): Part => ({
   name: heading,
   items: changes.map(({ sentence, outcome }) =>
-    row(pen, { text: "•", width: 8 }, { text: `${sentence}. ${outcome}`, x: 8 }),
+    row(pdf, { text: "•", width: 8 }, { text: `${sentence}. ${outcome}`, x: 8 }),
   ),
 });
 
-function test(pen: Pen, outline: Outline["test"]): Part {
+function test(pdf: PdfWriter, outline: Outline["test"]): Part {
   const { heading, period, ratings, shortfall, highStarts, glucose, episodes, comparison } = outline;
   const xOf = (index: number) => RATING_XS[index]!;
   const cells = ratings.map(({ label, count }, index) => ({ text: `${label}: ${count}`, x: xOf(index) + SHAPE_WIDTH }));
   const tally = ratings.reduce(
-    (block, { rating }, index) => withShape(pen.doc, rating, xOf(index), block),
-    row(pen, { text: period, width: xOf(0) }, ...cells),
+    (block, { rating }, index) => withShape(pdf.doc, rating, xOf(index), block),
+    row(pdf, { text: period, width: xOf(0) }, ...cells),
   );
   const texts = [
     `${highStarts} ${glucose}`.trim(),
     ...(episodes?.minor ?? []),
     ...(comparison ? [`${comparison.finding} ${comparison.caveat}`] : []),
   ];
-  const opening = shortfall ? [...tally, ...paragraph(pen, shortfall, TEXT.strong)] : tally;
-  return { name: heading, items: [opening, ...texts.map((text) => paragraph(pen, text))] };
+  const opening = shortfall ? [...tally, ...paragraph(pdf, shortfall, TEXT.strong)] : tally;
+  return { name: heading, items: [opening, ...texts.map((text) => paragraph(pdf, text))] };
 }
 
 /** Exactly one page. What the doctor should follow up is never cut, and each other section can shrink to one line. */
-export function summaryPage(pen: Pen, outline: Outline) {
-  const opening = [masthead(pen, outline), ...followUps(pen, outline.followUps)];
-  const closing = decorated([space(4), ...wideParagraph(pen, outline.disclaimer, TEXT.note)], (top) => pen.rule(top));
+export function summaryPage(pdf: PdfWriter, outline: Outline) {
+  const opening = [masthead(pdf, outline), ...followUps(pdf, outline.followUps)];
+  const closing = decorated([space(4), ...wideParagraph(pdf, outline.disclaimer, TEXT.note)], (top) => pdf.rule(top));
   const parts = {
-    days: dayTable(pen, outline.headaches),
-    calendar: calendar(pen, outline.headaches.months),
-    medicines: medicines(pen, outline.medicines),
-    history: history(pen, outline.history),
-    changes: changes(pen, outline.changes),
-    test: test(pen, outline.test),
-    advice: adviceSummary(pen, outline.advice),
+    days: dayTable(pdf, outline.headaches),
+    calendar: calendar(pdf, outline.headaches.months),
+    medicines: medicines(pdf, outline.medicines),
+    history: history(pdf, outline.history),
+    changes: changes(pdf, outline.changes),
+    test: test(pdf, outline.test),
+    advice: adviceSummary(pdf, outline.advice),
   };
   const cuts: Cut[] = [
     // An item of more than six lines goes first, so that it does not crowd out all the rest.
@@ -96,6 +96,6 @@ export function summaryPage(pen: Pen, outline: Outline) {
     ...[parts.test, parts.history, parts.medicines, parts.days].map((part): Cut => [part, 0]),
   ];
   const room = PAGE.bottom - PAGE.top - heightOf([...opening, closing].flat());
-  const { fitted, continued } = fit(pen, Object.values(parts), cuts, room);
+  const { fitted, continued } = fit(pdf, Object.values(parts), cuts, room);
   return { summary: [...opening, ...fitted, closing], continued };
 }

@@ -1,11 +1,11 @@
 import { downloadOutline, logOutOutline, trashOutline } from "ionicons/icons";
 import { useState } from "react";
-import { deleteAccount, signOut, useSession } from "../../../data/account";
-import { exportData } from "../../../data/dataExport";
-import { countDrafts, syncEverything, useSyncStatus } from "../../../data/syncStatus";
-import { counted, formatNumber } from "../../../data/text/words";
-import { FAILURE_SHOWN_MS, useAttempt, useConfirm, useSlowAttempt, useToast } from "../shell/feedback";
-import { List, Row } from "../ui/Group";
+import { deleteAccount, signOut, useSession } from "../../../data/account/account";
+import { countDrafts, syncEverything, useSyncStatus } from "../../../data/account/syncStatus";
+import { exportData } from "../../../data/export/dataExport";
+import { counted, formatNumber } from "../../../data/format/words";
+import { List, Row } from "../controls/Group";
+import { FAILURE_SHOWN_MS, useAttempt, useConfirm, useSlowAttempt, useToast } from "../feedback/feedback";
 
 const EXPORT_FAILED = "The export could not be made. Please try again.";
 const WIPE_FAILED = "The diary could not be removed from this phone. Close the app and open it again.";

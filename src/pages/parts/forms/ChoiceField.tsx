@@ -1,5 +1,5 @@
 import { useController } from "react-hook-form";
-import { Choices, type ChoicesProps } from "../ui/Choices";
+import { Choices, type ChoicesProps } from "../controls/Choices";
 
 interface ChoiceFieldProps<T extends string> extends Pick<ChoicesProps<T>, "label" | "hint" | "options"> {
   name: string;

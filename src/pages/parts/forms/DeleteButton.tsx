@@ -1,8 +1,8 @@
 import { trashOutline } from "ionicons/icons";
-import { capitalised } from "../../../data/text/words";
-import { useAttempt, type Undo } from "../shell/feedback";
-import { useSheet } from "../shell/sheets";
-import { Button } from "../ui/Button";
+import { capitalised } from "../../../data/format/words";
+import { Button } from "../controls/Button";
+import { useAttempt, type Undo } from "../feedback/feedback";
+import { useSheet } from "../sheets/sheets";
 
 /** Deletes the entry that a sheet shows. It asks no question, as the message that follows can undo it. */
 export function DeleteButton({ what, remove }: { what: string; remove: () => Promise<Undo> }) {

@@ -1,7 +1,7 @@
 import { IonInput } from "@ionic/react";
 import type { ComponentProps, CSSProperties } from "react";
 import { useClock } from "../../../data/clock";
-import { dayName, formatTimeOfDay } from "../../../data/text/dates";
+import { dayName, formatTimeOfDay } from "../../../data/format/dates";
 import { useText, type TextProps } from "./useText";
 
 type FieldProps = TextProps & Omit<ComponentProps<typeof IonInput>, keyof TextProps | "ref">;

@@ -12,9 +12,9 @@ import {
   type Resolver,
   type UseFormReturn,
 } from "react-hook-form";
-import { describeFailure } from "../../../data/failure";
-import { useDraft, useKept } from "../shell/draft";
-import { Problem } from "../ui/States";
+import { describeFailure } from "../../../data/account/failure";
+import { Problem } from "../controls/States";
+import { useDraft, useKept } from "./draft";
 
 interface KeptFormOptions<Fields extends FieldValues, Result> {
   resolver: Resolver<Fields, unknown, Result>;

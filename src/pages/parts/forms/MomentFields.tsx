@@ -1,13 +1,13 @@
 import { useEffect } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useClock } from "../../../data/clock";
+import { usePlacesAround } from "../../../data/diary/places";
+import { cityOf } from "../../../data/format/dates";
 import { isAsShown, isComplete, isDate, type Moment } from "../../../data/forms/moment";
-import { usePlacesAround } from "../../../data/places";
-import { cityOf } from "../../../data/text/dates";
 import { dateOf } from "../../../data/time/calendar";
 import { likelyZone, zonesOn } from "../../../data/time/zoneChoice";
-import { useKept } from "../shell/draft";
 import { ChoiceField } from "./ChoiceField";
+import { useKept } from "./draft";
 import { PickerField } from "./Fields";
 import { usePreset } from "./Form";
 import { momentNow, type EntryTime } from "./useEntryTime";

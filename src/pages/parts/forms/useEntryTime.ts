@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { readClock } from "../../../data/clock";
-import type { DayInView } from "../../../data/diary";
+import type { DayInView } from "../../../data/diary/diary";
+import { formatTimeOfDay, fullDate, weekdayAndDate } from "../../../data/format/dates";
 import {
   acrossMidnight,
   instantOfMoment,
@@ -9,10 +10,9 @@ import {
   toMoment,
   type Moment,
 } from "../../../data/forms/moment";
-import { formatTimeOfDay, fullDate, weekdayAndDate } from "../../../data/text/dates";
 import { dateOf, daysBetween, isInFuture, startOfMinute, toInstant } from "../../../data/time/calendar";
-import { useKept } from "../shell/draft";
-import { useConfirm } from "../shell/feedback";
+import { useConfirm } from "../feedback/feedback";
+import { useKept } from "./draft";
 
 /** Further back than this, a date is more likely a slip in the picker than a late entry. */
 const UNQUESTIONED_DAYS = 31;

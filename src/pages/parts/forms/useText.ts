@@ -1,5 +1,5 @@
 import { useController } from "react-hook-form";
-import "../ui/fields.css";
+import "../controls/fields.css";
 
 export interface TextProps {
   name: string;

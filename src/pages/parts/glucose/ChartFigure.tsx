@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
+import { counted } from "../../../data/format/words";
 import { formatGlucose, formatGlucoseWithUnit } from "../../../data/schema/units";
-import { counted } from "../../../data/text/words";
-import { deferred } from "../shell/deferred";
+import { deferred } from "../controls/deferred";
 import type { GlucoseChartProps } from "./GlucoseChart";
 
 const GlucoseChart = deferred(() => import("./GlucoseChart"))("GlucoseChart");

@@ -1,9 +1,9 @@
 import { hourglassOutline, pulseOutline, waterOutline } from "ionicons/icons";
-import { setDevice } from "../../../data/measuring";
+import { setDevice } from "../../../data/glucose/measuring";
 import type { Device } from "../../../data/schema/measuring";
-import { useAttempt } from "../shell/feedback";
-import { useOpenSheet } from "../shell/sheets";
-import { Row } from "../ui/Group";
+import { Row } from "../controls/Group";
+import { useAttempt } from "../feedback/feedback";
+import { useOpenSheet } from "../sheets/sheets";
 import { useLateStart } from "./useLateStart";
 
 /** The ways to measure, without the one that the patient has chosen already. */

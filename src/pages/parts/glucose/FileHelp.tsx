@@ -1,4 +1,4 @@
-import { Cell, Disclosure, Group } from "../ui/Group";
+import { Cell, Disclosure, Group } from "../controls/Group";
 
 const SOURCES = [
   {

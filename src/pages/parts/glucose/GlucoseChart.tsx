@@ -1,9 +1,9 @@
 import { Chart as ChartJs, LinearScale, LineController, LineElement, PointElement, type ChartOptions } from "chart.js";
 import { useSyncExternalStore } from "react";
 import { Chart } from "react-chartjs-2";
+import { MAX_GAP_MIN } from "../../../data/meals/rules/rating";
 import { fromMgdl, type Unit } from "../../../data/schema/units";
 import type { Sample } from "../../../data/schema/vocabulary";
-import { MAX_GAP_MIN } from "../../../data/therapy/rating";
 import { MINUTE_MS } from "../../../data/time/calendar";
 import { MEAL_MARKS_HEIGHT, mealMarks, type MealMark, type MealMarkOptions } from "./mealMarks";
 

@@ -1,7 +1,7 @@
 import { documentAttachOutline } from "ionicons/icons";
 import { useRef, type ComponentProps } from "react";
-import { useOpenSheet } from "../shell/sheets";
-import { Button } from "../ui/Button";
+import { Button } from "../controls/Button";
+import { useOpenSheet } from "../sheets/sheets";
 
 interface Props {
   kind?: ComponentProps<typeof Button>["kind"];

@@ -1,12 +1,12 @@
+import { usePatient } from "../../../data/account/patient";
 import { useClock } from "../../../data/clock";
-import type { RecentLow } from "../../../data/lows";
-import { usePatient } from "../../../data/patient";
-import { formatTime } from "../../../data/text/dates";
-import { LOW_ADVICE } from "../../../data/text/lows";
-import { meterDisplay } from "../../../data/text/measuring";
-import { isUrgent } from "../../../data/therapy/recentLow";
-import { useOpenSheet } from "../shell/sheets";
-import { Button } from "../ui/Button";
+import { formatTime } from "../../../data/format/dates";
+import type { RecentLow } from "../../../data/glucose/lows";
+import { isUrgent } from "../../../data/glucose/rules/recentLow";
+import { LOW_ADVICE } from "../../../data/glucose/text/lows";
+import { meterDisplay } from "../../../data/glucose/text/measuring";
+import { Button } from "../controls/Button";
+import { useOpenSheet } from "../sheets/sheets";
 import "./lowAdvice.css";
 
 export function LowAdvice({ low: { state, latest } }: { low: RecentLow }) {

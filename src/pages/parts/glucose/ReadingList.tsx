@@ -1,11 +1,11 @@
-import type { DiaryDay, DiaryReading } from "../../../data/diary";
-import { usePatient } from "../../../data/patient";
-import { formatTime } from "../../../data/text/dates";
-import { meterDisplay } from "../../../data/text/measuring";
-import { counted } from "../../../data/text/words";
-import { useOpenSheet } from "../shell/sheets";
-import { Disclosure, Paged, Row } from "../ui/Group";
-import { PendingBadge } from "../ui/States";
+import { usePatient } from "../../../data/account/patient";
+import type { DiaryDay, DiaryReading } from "../../../data/diary/diary";
+import { formatTime } from "../../../data/format/dates";
+import { counted } from "../../../data/format/words";
+import { meterDisplay } from "../../../data/glucose/text/measuring";
+import { Disclosure, Paged, Row } from "../controls/Group";
+import { PendingBadge } from "../controls/States";
+import { useOpenSheet } from "../sheets/sheets";
 
 function ReadingRow({ reading }: { reading: DiaryReading }) {
   const open = useOpenSheet();

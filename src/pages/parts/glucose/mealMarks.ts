@@ -1,6 +1,6 @@
 import type { Plugin } from "chart.js";
+import { windowEndMs } from "../../../data/meals/rules/rating";
 import type { Rating } from "../../../data/schema/vocabulary";
-import { windowEndMs } from "../../../data/therapy/rating";
 import { SHAPES } from "../meals/shapes";
 
 export interface MealMark {

@@ -1,8 +1,8 @@
-import { restartTest, usePhase } from "../../../data/currentTest";
-import { hasReadingsSince } from "../../../data/measuring";
-import { usePatient } from "../../../data/patient";
-import { TEST_DAYS } from "../../../data/therapy/phase";
-import { useConfirm } from "../shell/feedback";
+import { usePatient } from "../../../data/account/patient";
+import { restartTest, usePhase } from "../../../data/glucose/currentTest";
+import { hasReadingsSince } from "../../../data/glucose/measuring";
+import { TEST_DAYS } from "../../../data/glucose/rules/phase";
+import { useConfirm } from "../feedback/feedback";
 
 export const RESTART_EXPLAINED = `Today becomes day 1 of ${TEST_DAYS}. Nothing is deleted, and you can undo this until the next report.`;
 

@@ -1,9 +1,9 @@
 import { NavContext } from "@ionic/react";
 import { useContext } from "react";
-import { restartTest, usePhase, useTestProgress } from "../../../data/currentTest";
-import { makeReport } from "../../../data/reports";
-import { counted } from "../../../data/text/words";
-import { useConfirm } from "../shell/feedback";
+import { counted } from "../../../data/format/words";
+import { restartTest, usePhase, useTestProgress } from "../../../data/glucose/currentTest";
+import { makeReport } from "../../../data/report/reports";
+import { useConfirm } from "../feedback/feedback";
 import { RESTART_EXPLAINED } from "./useLateStart";
 
 const REPORT_FIRST = {

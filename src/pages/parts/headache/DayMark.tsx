@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { DAY_KIND_LABELS } from "../../../data/text/headache";
-import { DAY_KINDS, type DayKind } from "../../../data/therapy/headache/days";
+import { DAY_KINDS, type DayKind } from "../../../data/headache/rules/days";
+import { DAY_KIND_LABELS } from "../../../data/headache/text/headache";
 import "./headache.css";
 
 /** Told apart by shape alone: a full square, a half-filled one, a dash, a dotted outline, a capsule and a dot. */

@@ -1,5 +1,5 @@
-import { EMERGENCY_SIGNS } from "../../../data/text/emergency";
-import { Cell, Disclosure } from "../ui/Group";
+import { EMERGENCY_SIGNS } from "../../../data/headache/text/emergency";
+import { Cell, Disclosure } from "../controls/Group";
 
 export const EmergencySigns = () => (
   <Disclosure

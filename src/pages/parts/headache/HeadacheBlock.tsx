@@ -1,16 +1,16 @@
 import { checkmarkOutline, moonOutline } from "ionicons/icons";
 import type { ReactNode } from "react";
 import { useClock } from "../../../data/clock";
-import { changeDay, fieldsOf, useHeadacheDay, type DayAnswer } from "../../../data/migraineDays";
-import { DAY_KIND_LABELS, dayDetails, dayTitle } from "../../../data/text/headache";
-import { hasHeadache, kindOf } from "../../../data/therapy/headache/days";
-import { useAttempt } from "../shell/feedback";
-import { useOpenSheet } from "../shell/sheets";
-import { Group, Row } from "../ui/Group";
-import { PendingBadge } from "../ui/States";
+import { changeDay, fieldsOf, useHeadacheDay, type DayAnswer } from "../../../data/headache/days";
+import { hasHeadache, kindOf } from "../../../data/headache/rules/days";
+import { DAY_KIND_LABELS, dayDetails, dayTitle } from "../../../data/headache/text/headache";
+import { Group, Row } from "../controls/Group";
+import { PendingBadge } from "../controls/States";
+import { useAttempt } from "../feedback/feedback";
+import { MedicineQuestion } from "../medicine/MedicineQuestion";
+import { MedicineRow } from "../medicine/MedicineRow";
+import { useOpenSheet } from "../sheets/sheets";
 import "./headache.css";
-import { MedicineQuestion } from "./MedicineQuestion";
-import { MedicineRow } from "./MedicineRow";
 
 /** A day's answer and medicines, or the taps that give them. */
 export function HeadacheBlock({ date, title, children }: { date: string; title: string; children?: ReactNode }) {

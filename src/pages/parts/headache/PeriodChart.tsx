@@ -1,9 +1,9 @@
 import type { CSSProperties } from "react";
-import { dateRange } from "../../../data/text/dates";
-import { baselineCounts, periodCounts } from "../../../data/text/headache";
-import { DAY_KINDS } from "../../../data/therapy/headache/days";
-import { PERIOD_DAYS, type Baseline, type Period } from "../../../data/therapy/headache/progress";
-import { Cell } from "../ui/Group";
+import { dateRange } from "../../../data/format/dates";
+import { DAY_KINDS } from "../../../data/headache/rules/days";
+import { PERIOD_DAYS, type Baseline, type Period } from "../../../data/headache/rules/progress";
+import { baselineCounts, periodCounts } from "../../../data/headache/text/headache";
+import { Cell } from "../controls/Group";
 import { DayMark, MarkLegend } from "./DayMark";
 import "./periodChart.css";
 

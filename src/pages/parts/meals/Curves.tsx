@@ -1,6 +1,6 @@
-import type { Side } from "../../../data/report/adviceItems";
-import { fitCurve, sharedScale } from "../../../data/report/curveScale";
-import { riseText } from "../../../data/report/riseText";
+import type { Side } from "../../../data/diet/outline/adviceItems";
+import { fitCurve, polylineOf, sharedScale } from "../../../data/meals/rules/curveScale";
+import { riseText } from "../../../data/meals/text/riseText";
 import type { Unit } from "../../../data/schema/units";
 import "./curves.css";
 import "./rating.css";
@@ -30,9 +30,7 @@ export function Overlay({ sides }: { sides: readonly Side[] }) {
           <polyline
             key={`${index} ${meal.id}`}
             className={`${strokeOf(sides, index)} ${meal.rating}`}
-            points={fitCurve(meal, scale, WIDTH, HEIGHT)
-              .points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
-              .join(" ")}
+            points={polylineOf(meal, scale, WIDTH, HEIGHT)}
           />
         )),
       )}

@@ -1,7 +1,7 @@
 import { imageOutline } from "ionicons/icons";
 import { useEffect, useRef, useState } from "react";
-import { usePhoto, usePhotoIdOf } from "../../../data/photos";
-import { Icon } from "../ui/Icon";
+import { usePhoto, usePhotoIdOf } from "../../../data/meals/photos";
+import { Icon } from "../controls/Icon";
 import "./photo.css";
 
 const ALT = "Photo of the meal";

@@ -1,5 +1,5 @@
 import { useClock } from "../../../data/clock";
-import { formatTime } from "../../../data/text/dates";
+import { formatTime } from "../../../data/format/dates";
 
 export function MeasuringTimes({ timesMs }: { timesMs: readonly number[] }) {
   const { zone } = useClock();

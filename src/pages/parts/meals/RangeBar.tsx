@@ -1,8 +1,8 @@
+import type { Forecast } from "../../../data/diet/rules/model";
+import { rangeText } from "../../../data/diet/text/forecast";
+import { AMBER_FROM_MGDL_MIN } from "../../../data/meals/rules/rating";
 import { RATINGS } from "../../../data/schema/vocabulary";
-import { rangeText } from "../../../data/text/forecast";
-import type { Forecast } from "../../../data/therapy/diet/model";
-import { AMBER_FROM_MGDL_MIN } from "../../../data/therapy/rating";
-import { percent } from "../ui/percent";
+import { percent } from "../controls/percent";
 import "./curves.css";
 import { RatingLabel } from "./Rating";
 

@@ -1,7 +1,7 @@
-import type { RankedOutline } from "../../../data/report/rankedMeals";
-import { formatTimeOfDay } from "../../../data/text/dates";
-import { iaucText } from "../../../data/text/findings";
-import { Paged } from "../ui/Group";
+import { formatTimeOfDay } from "../../../data/format/dates";
+import { iaucText } from "../../../data/meals/text/iauc";
+import type { RankedOutline } from "../../../data/report/outline/rankedMeals";
+import { Paged } from "../controls/Group";
 import { MealThumbnail } from "./MealPhoto";
 import { MealResult } from "./Rating";
 

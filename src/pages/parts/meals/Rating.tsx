@@ -1,9 +1,9 @@
-import { fitCurve, peakOf, type CurveScale } from "../../../data/report/curveScale";
+import { fitCurve, peakOf, polylineOf, type CurveScale } from "../../../data/meals/rules/curveScale";
+import type { WithStart } from "../../../data/meals/rules/highStarts";
+import { ratingText } from "../../../data/meals/text/meals";
 import type { RatedMeal } from "../../../data/schema/report";
 import { formatGlucose, formatGlucoseWithUnit, type Unit } from "../../../data/schema/units";
 import type { Rating } from "../../../data/schema/vocabulary";
-import { ratingText } from "../../../data/text/meals";
-import type { WithStart } from "../../../data/therapy/highStarts";
 import "./rating.css";
 import { SHAPES } from "./shapes";
 
@@ -30,8 +30,8 @@ interface Props {
 }
 
 function MealCurve({ meal, scale, unit }: Props) {
-  const { baselineY, points } = fitCurve(meal, scale, WIDTH, HEIGHT);
-  const line = points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(" ");
+  const { baselineY } = fitCurve(meal, scale, WIDTH, HEIGHT);
+  const line = polylineOf(meal, scale, WIDTH, HEIGHT);
   const [peakMin, peakMgdl] = peakOf(meal);
   const peak = `${formatGlucoseWithUnit(peakMgdl, unit)} at minute ${Math.round(peakMin)}`;
   return (

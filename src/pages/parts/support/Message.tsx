@@ -1,11 +1,11 @@
 import { useClock } from "../../../data/clock";
+import { dayName, formatTime } from "../../../data/format/dates";
 import { QUESTIONS_PER_DAY } from "../../../data/schema/support";
-import { removeRefused, sendAgain, type StoredMessage } from "../../../data/support";
-import { dayName, formatTime } from "../../../data/text/dates";
+import { removeRefused, sendAgain, type StoredMessage } from "../../../data/support/support";
 import { dateOf } from "../../../data/time/calendar";
-import { useAttempt, useToast } from "../shell/feedback";
-import { Button } from "../ui/Button";
-import { Problem } from "../ui/States";
+import { Button } from "../controls/Button";
+import { Problem } from "../controls/States";
+import { useAttempt, useToast } from "../feedback/feedback";
 
 function Refusal({ id, reason }: { id: string; reason: string }) {
   const attempt = useAttempt();

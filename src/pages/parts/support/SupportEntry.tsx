@@ -1,9 +1,9 @@
 import { chatbubbleOutline } from "ionicons/icons";
 import { useEffect } from "react";
-import { refreshServerInfo, useServerInfo } from "../../../data/account";
-import { useHasThread, useUnreadReplyCount } from "../../../data/support";
-import { counted } from "../../../data/text/words";
-import { List, Row } from "../ui/Group";
+import { refreshServerInfo, useServerInfo } from "../../../data/account/account";
+import { counted } from "../../../data/format/words";
+import { useHasThread, useUnreadReplyCount } from "../../../data/support/support";
+import { List, Row } from "../controls/Group";
 
 /** With large text an address takes two lines, and parts at its @. */
 function linkTo(address: string) {

@@ -1,4 +1,4 @@
-import { useUnreadReplyCount } from "../../../data/support";
+import { useUnreadReplyCount } from "../../../data/support/support";
 import "./support.css";
 
 /** On the tab that leads to the thread, as a reply would otherwise wait unseen. */

@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { getDocumentProxy } from "unpdf";
-import { foodsOf } from "../../../therapy/testing/diaries";
-import { reportOutline } from "../../outline";
+import { foodsOf } from "../../../testing/diaries";
+import { reportOutline } from "../../outline/outline";
 import { reportPdf } from "../reportPdf";
 
 const roboto = (cut) =>
@@ -19,13 +19,11 @@ const JPEG = Buffer.from("ffd8ffe000104a46494600010100000100010000ffc0000b080001
  */
 export async function readPdf(report, today = report.history) {
   const drawn = [];
-  const lettering = {
+  const renderer = {
     widthOf: (text, { size }) => [...text].length * size,
     pictureOf: (text) => (drawn.push(text), `data:image/jpeg;base64,${JPEG.toString("base64")}`),
   };
-  const pdf = await getDocumentProxy(
-    new Uint8Array(reportPdf(reportOutline(report, foodsOf(today)), FONTS, lettering)),
-  );
+  const pdf = await getDocumentProxy(new Uint8Array(reportPdf(reportOutline(report, foodsOf(today)), FONTS, renderer)));
   const pages = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);

@@ -1,0 +1,51 @@
+import { useHasSettled } from "../background";
+import { usePhase } from "../glucose/currentTest";
+import { loadEvidence } from "../meals/evidence";
+import { assessEvidence } from "../meals/rules/assessDiary";
+import { withStarts, type WithStart } from "../meals/rules/highStarts";
+import { rankMeals } from "../meals/rules/rankMeals";
+import type { Meal } from "../schema/diary";
+import type { RatedMeal } from "../schema/report";
+import type { Database } from "../store/database";
+import { useQuery } from "../store/session";
+import { DAY_MS } from "../time/calendar";
+import { useDiet } from "./diet";
+import { learn } from "./rules/dishes";
+import { MEALS_LEARNT_FROM } from "./rules/model";
+import { outlookOf } from "./rules/outlook";
+
+const DAYS_AT_A_TIME = 28;
+
+/**
+ * Goes back from one stretch of readings to the one before, so the months without a sensor cost nothing. A start is
+ * high against those of its own stretch, as no two sensors read alike.
+ */
+async function latestRatedMeals(db: Database, nowMs: number) {
+  const rated: WithStart<RatedMeal>[] = [];
+  for (let beforeMs = nowMs; rated.length < MEALS_LEARNT_FROM;) {
+    const last = await db.readings.lastSampleBefore(beforeMs);
+    if (!last) break;
+    beforeMs = last.atMs - DAYS_AT_A_TIME * DAY_MS;
+    rated.push(...withStarts(rankMeals(assessEvidence(await loadEvidence(db, beforeMs, last.atMs), nowMs))));
+  }
+  return rated;
+}
+
+/**
+ * Forecasts meals from all that the diary has rated, since the report too. The learning is done once, so that each key
+ * costs one prediction. Null during a test: a forecast would change what is eaten.
+ */
+export function useForecaster() {
+  const isAdvised = usePhase().report !== undefined;
+  const diet = useDiet()?.diet;
+  const hasSettled = useHasSettled();
+  return useQuery(
+    async (db) => {
+      if (!isAdvised) return null;
+      if (!hasSettled || !diet) return undefined;
+      const learnt = learn(await latestRatedMeals(db, Date.now()), diet.learnt.foods);
+      return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, diet) };
+    },
+    [isAdvised, hasSettled, diet],
+  );
+}

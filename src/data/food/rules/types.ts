@@ -1,0 +1,77 @@
+import type { FoodCorrection } from "../../schema/foodCorrection";
+import type { DietType } from "../../schema/vocabulary";
+
+export interface Nutrients {
+  /** Includes the fibre. */
+  carbG: number;
+  fibreG: number;
+  kcal: number;
+}
+
+/** A row of the table. */
+export interface Food {
+  /** Stored in patients' corrections, so it never changes. */
+  id: string;
+  /** As shown, in lower case unless it is a proper name: "white rice", "Greek yoghurt". */
+  name: string;
+  /** All that it is typed as, `name` first. */
+  names: readonly string[];
+  /** Those of its names that may well mean something else: "chips", "biscuit", "squash". */
+  ambiguousNames: readonly string[];
+  /** Foods that can stand in for each other: "bread", "grain", "fruit". */
+  family: string;
+  per100g: Nutrients;
+  servingG: number;
+  portionsG: { cup?: number; slice?: number; piece?: number };
+  recipe: Recipe;
+  traits: readonly Trait[];
+}
+
+/** Ids of foods and ingredients, the main one first. `contents.ts` follows them down to the allergens. */
+export interface Recipe {
+  usually: readonly string[];
+  /** In some recipes, or as traces. */
+  sometimes: readonly string[];
+}
+
+export type Trait =
+  | "alcohol"
+  | "sweet"
+  | "sugary"
+  | "caffeine"
+  | "supplement"
+  /** Among the slower or smaller sources of carbohydrate in its family. */
+  | "gentle"
+  /** It takes a filling or a flavour, which is named before it: "peach yoghurt", "leek risotto". */
+  | "base"
+  /** It could hold anything: "soup", "sandwich". */
+  | "varied";
+
+/** Known: every word that matters is accounted for, or the patient said what it is. Guessed: part of it matches. */
+type Certainty = "known" | "guessed" | "unknown";
+
+export interface FoodPart extends Nutrients {
+  food: Food;
+  grams: number;
+  /** The line says beyond doubt that this food was eaten. No other part may be named by advice. */
+  isSure: boolean;
+}
+
+/** One line of a meal. Its nutrients are those of its parts, and 18 g of carbohydrate for anything unknown in it. */
+export interface IdentifiedItem extends Nutrients {
+  certainty: Certainty;
+  /** "Soup + bread" has two. A medicine or an unknown name has none. */
+  parts: readonly FoodPart[];
+  /** The line names a medicine or a supplement, alone or beside a food. */
+  medicine: boolean;
+}
+
+/** All that is personal about foods. Plain data; results are remembered for as long as the same object is passed. */
+export interface FoodContext {
+  dietType: DietType;
+  allergies: readonly string[];
+  /** As typed in the history, doses and all. */
+  medicines: readonly string[];
+  /** Oldest first: of two for one name, the later holds. */
+  corrections: readonly FoodCorrection[];
+}

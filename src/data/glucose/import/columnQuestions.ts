@@ -1,0 +1,96 @@
+import { MINUTE_MS } from "../../time/calendar";
+import type { Delays } from "./delays";
+import { columnsOf, type Column, type Frame } from "./frame";
+import { quote, shown } from "./importError";
+import type { ColumnQuestion, DelayQuestion } from "./result";
+import { cellAt } from "./rows";
+import type { TimeColumns } from "./timeColumns";
+
+const SHOWN_ROWS = 3;
+const SHOWN_COLUMNS = 30;
+
+export const nameOf = ({ name, index }: Pick<Column, "name" | "index">) => shown(name) || `Column ${index + 1}`;
+
+const listed = (columns: Column[]) => columns.map((column) => quote(nameOf(column))).join(", ");
+
+function startOfTable(header: string[], rows: string[][]) {
+  const start = rows.slice(0, SHOWN_ROWS);
+  const columns = columnsOf(header, start)
+    .filter(({ cells }) => cells.length > 0)
+    .slice(0, SHOWN_COLUMNS);
+  return {
+    names: columns.map(nameOf),
+    rows: start.map((cells) => columns.map(({ index }) => shown(cellAt(cells, index)))),
+  };
+}
+
+export function askGlucoseColumn(
+  { header, examples }: Frame,
+  columns: Column[],
+  isHeadedAsGlucose: boolean,
+): ColumnQuestion {
+  const choices = columns.slice(0, SHOWN_COLUMNS);
+  const valued = examples.filter((cells) => choices.some(({ index }) => /\d/.test(cellAt(cells, index))));
+  const unmarked =
+    header.length > 0 ? "No column is headed as single glucose readings." : "This file has no header row.";
+  const cause =
+    isHeadedAsGlucose && choices.length > 1
+      ? `This file has several columns that may be glucose: ${listed(choices)}.`
+      : unmarked;
+  return {
+    status: "askGlucoseColumn",
+    message: `${cause} Which column holds the glucose readings?`,
+    isHeadedAsGlucose,
+    firstRows: startOfTable(header, valued),
+    choices: choices.map((column) => ({
+      columns: [column.index],
+      name: nameOf(column),
+      examples: column.cells.slice(0, SHOWN_ROWS).map((cell) => shown(cell)),
+    })),
+  };
+}
+
+export const askTimeColumn = (header: string[], rows: string[][], candidates: TimeColumns[]): ColumnQuestion => ({
+  status: "askTimeColumn",
+  message:
+    "This file leaves open which of its dates and times is that of a reading. Which column says when it was taken?",
+  isHeadedAsGlucose: true,
+  firstRows: startOfTable(header, rows),
+  choices: candidates.map((time) => ({
+    columns: time.columns.map(({ index }) => index),
+    name: time.columns.map(nameOf).join(" and "),
+    examples: rows
+      .map((cells) => shown(time.textOf(cells)))
+      .filter(Boolean)
+      .slice(0, SHOWN_ROWS),
+  })),
+});
+
+export function askDelays(
+  header: string[],
+  rows: string[][],
+  time: TimeColumns,
+  value: Column,
+  delays: Delays,
+): DelayQuestion {
+  const examplesOf = (valuesIn: Delays["valuesIn"]) =>
+    rows
+      .flatMap((cells) =>
+        valuesIn(cells).map(({ column, delayMin }) => ({
+          clockMs: (time.parse(time.textOf(cells))?.clockMs ?? NaN) + delayMin * MINUTE_MS,
+          value: shown(cellAt(cells, column)),
+        })),
+      )
+      .filter(({ clockMs }) => !Number.isNaN(clockMs))
+      .slice(0, SHOWN_ROWS);
+  return {
+    status: "askDelays",
+    message: `This file counts minutes or hours under ${listed(delays.columns)}. Were the readings taken that much later than the time in their row?`,
+    columnNames: listed(delays.columns),
+    firstRows: startOfTable(header, rows),
+    examples: {
+      add: examplesOf((cells) => delays.valuesIn(cells)),
+      ignore: examplesOf(() => [{ column: value.index, delayMin: 0 }]),
+    },
+  };
+}

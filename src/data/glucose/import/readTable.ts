@@ -1,0 +1,113 @@
+import { dateRange, possibleDateOrders } from "./dateOrder";
+import { collectEntries, type Entry, type Series } from "./entries";
+import { splitText } from "./frame";
+import { ImportError, quote } from "./importError";
+import { refuseOtherFormats } from "./otherFormats";
+import { refuseImplausible } from "./plausibility";
+import type { Clock, OnProgress, ReadFile, ReadOptions, ReadResult, Source } from "./result";
+import type { Rows } from "./rows";
+import { instantFinder, toSamples, type Timing } from "./samples";
+import { sectionsOf, type Section } from "./sections";
+import { isKnownGlucose, orFailure, within } from "./sources";
+import { findTable, NO_READINGS, type Table } from "./table";
+import { GLUCOSE } from "./words";
+
+/** The share of the time that has passed once the cells are read. */
+const ENTRIES_SHARE = 0.8;
+const EXAMPLE_VALUES = 5;
+
+/** Turns the rows of a glucose export into readings, a question for the patient, or the reason why it can't. */
+export function readTable(rows: Rows, options: ReadOptions, onProgress?: OnProgress): Source[] {
+  const sections = sectionsOf(rows);
+  return sections.flatMap((section, place) => {
+    const { name, columnNames, isPreamble } = section;
+    const onRead = (fraction: number) => onProgress?.((ENTRIES_SHARE * (place + fraction)) / sections.length);
+    const sources = within(
+      name,
+      orFailure(() => readSection(section, options, onRead)),
+    );
+    if (isPreamble && sources.every(({ result }) => !isKnownGlucose(result))) return [];
+    return sources.map((source) => ({
+      ...source,
+      columnNames: source.name === name ? columnNames : undefined,
+      mayBeGlucose: sections.length > 1 && (source.result.status !== "failed" || GLUCOSE.test(name)),
+    }));
+  });
+}
+
+function readSection(section: Section, options: ReadOptions, onProgress: OnProgress): Source[] {
+  const table = findTable(section, options);
+  if ("status" in table) return [{ name: "", result: table }];
+
+  const sources = [...collectEntries(table, onProgress)];
+  if (sources.length === 0) throw new ImportError(NO_READINGS);
+  return sources.flatMap(([name, series]) =>
+    within(
+      name,
+      orFailure(() => [{ name: "", result: readSeries(table, series, section.rows.count, options) }]),
+    ),
+  );
+}
+
+export function readText(text: string, options: ReadOptions, onProgress?: OnProgress) {
+  refuseOtherFormats(text);
+  return readTable(splitText(text.replace(/^\uFEFF+/, "")), options, onProgress);
+}
+
+function readSeries(table: Table, series: Series, rowCount: number, options: ReadOptions): ReadResult {
+  const { entries } = series;
+  const { layout } = table;
+  const unitless = entries.filter(({ amount, unit }) => amount !== undefined && !unit);
+  const unit = unitless.length > 0 ? options.unit : (entries.find((entry) => entry.unit)?.unit ?? "mgdl");
+  if (!unit) {
+    return {
+      status: "askUnit",
+      message: "This file does not name the unit of its glucose values. Are they in mg/dL or in mmol/L?",
+      columnName: table.valueName,
+      exampleValues: unitless.slice(0, EXAMPLE_VALUES).map(({ valueText }) => valueText),
+    };
+  }
+
+  const orders = possibleDateOrders(entries);
+  const dateOrder = orders.find((order) => orders.length === 1 || order === options.dateOrder);
+  if (!dateOrder) {
+    const which = orders.includes("ymd") ? "the day, the month or the year" : "the day or the month";
+    return {
+      status: "askDateOrder",
+      message: `The dates in this file can be read in more than one order. Does ${which} come first?`,
+      ranges: orders.map((order) => dateRange(entries, order)),
+    };
+  }
+
+  const timing = { zone: options.zone, dateOrder };
+  const doubt = table.zone && !table.zone.timesAreLocal && !layout.timesAreUtc && firstOpenTime(entries, timing);
+  if (doubt && !options.clock) {
+    const message = `This file mentions a time zone, in ${quote(table.zone?.name ?? "")}, and leaves open whether its times are local or in UTC.`;
+    return { status: "askClock", message, firstMs: doubt };
+  }
+  const clock = layout.timesAreUtc || (doubt && options.clock === "utc") ? "utc" : "local";
+
+  const found = toSamples(entries, { ...layout, ...timing, clock, unit });
+  const file: ReadFile = {
+    status: "read",
+    layoutName: layout.name,
+    unit,
+    usesZone: clock === "local" && entries.some(({ offsetMin, zone }) => (offsetMin ?? zone) === undefined),
+    ...found,
+    skipped: series.skipped.concat(found.skipped).sort((a, b) => a.line - b.line),
+    otherRows: rowCount - series.rowCount,
+  };
+  refuseImplausible(entries, file);
+  return file;
+}
+
+/** The first time that the file leaves open, as a local time and in UTC. Beside an offset of zero, both are the same. */
+function firstOpenTime(entries: Entry[], timing: Omit<Timing, "clock">): Record<Clock, number> | undefined {
+  const entry = entries.find(
+    ({ date, offsetMin, zone }) => offsetMin === undefined && zone !== 0 && !Number.isNaN(date[timing.dateOrder]),
+  );
+  if (!entry) return undefined;
+  const [utc = NaN] = instantFinder({ ...timing, clock: "utc" })(entry);
+  const [local = utc] = instantFinder({ ...timing, clock: "local" })(entry);
+  return { local, utc };
+}

@@ -1,0 +1,10 @@
+import * as z from "zod";
+import { typedNumber } from "../../forms/typed";
+import { stripCount } from "../../schema/measuring";
+
+export const stripsForm = z.object({
+  count: z
+    .string()
+    .transform((typed) => typedNumber(typed, "strips"))
+    .pipe(stripCount),
+});

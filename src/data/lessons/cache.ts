@@ -1,0 +1,40 @@
+import { readClock } from "../device/readClock";
+import { lull } from "../store/lull";
+import { currentDb, session } from "../store/session";
+import { createSignal } from "../store/signal";
+import { api } from "../sync/api";
+import { keepTrying } from "../sync/retrying";
+
+const AFTER_QUIET_MS = 500;
+
+/** Why the lessons could not be fetched, or null if nothing has gone wrong. */
+export const lessonFailure = createSignal<unknown>(null);
+
+/** All lessons at once, so that later ones open offline. Once a day, so that a correction reaches every phone. */
+async function fetchLessons() {
+  if (!session.get()) return;
+  const db = currentDb();
+  const { today } = readClock();
+  try {
+    if ((await db.lessons.get(1))?.fetchedOn === today) return;
+    const lessons = await api.lessons();
+    await db.transaction("rw", db.lessons, async () => {
+      await db.lessons.clear();
+      await db.lessons.bulkPut(lessons.map((lesson) => ({ ...lesson, fetchedOn: today })));
+    });
+    lessonFailure.set(null);
+  } catch (error) {
+    lessonFailure.set(error);
+    throw error;
+  }
+}
+
+let runner: ReturnType<typeof keepTrying> | undefined;
+
+export const refreshLessons = () => (runner ??= keepTrying(fetchLessons)).run();
+
+export function followLessons() {
+  session.subscribe(() => void refreshLessons());
+  // As with syncing, Home is drawn from what the phone has before the network gets any time.
+  void lull(AFTER_QUIET_MS).then(refreshLessons);
+}

@@ -1,0 +1,43 @@
+import * as z from "zod";
+import { momentField } from "../../forms/moment";
+import { refuse, trimmedOrNull } from "../../forms/typed";
+import { mealItemSchema, mealSchema, NEEDS_FOOD_OR_PHOTO, typedItemsSchema, type MealItem } from "../../schema/diary";
+
+const typedItem = z
+  .object({ name: z.string().trim(), portion: trimmedOrNull })
+  .transform((item) => (item.name || item.portion ? item : null))
+  .pipe(mealItemSchema.nullable());
+
+export const mealForm = (now: () => number) =>
+  z
+    .object({
+      when: momentField(now),
+      type: mealSchema.shape.type,
+      items: z.array(typedItem).transform((lines, context) => {
+        const items = typedItemsSchema.safeParse(lines.filter((line) => line !== null));
+        return items.data ?? refuse(context, items.error.issues[0]!.message, 0, "name");
+      }),
+      /** A photo that the meal had already is known by its id alone. */
+      photo: z.object({ id: z.string(), dataUrl: z.string().optional() }).nullable(),
+    })
+    .refine(({ items, photo }) => items.length > 0 || photo, {
+      error: NEEDS_FOOD_OR_PHOTO,
+      path: ["items", 0, "name"],
+      // A wrong time must not hide this.
+      when: ({ issues }) => !issues.some(({ path }) => path?.[0] === "items"),
+    })
+    .transform(({ when, type, items, photo }) => ({
+      eatenAt: when.at,
+      type,
+      items,
+      zone: when.zone,
+      photoId: photo?.id ?? null,
+      newPhoto: photo?.dataUrl,
+    }));
+
+export type MealFields = z.input<ReturnType<typeof mealForm>>;
+
+export const toItemFields = (items: MealItem[]) => items.map(({ name, portion }) => ({ name, portion: portion ?? "" }));
+
+/** The lines that name a food so far, while the form is still being filled. */
+export const itemsSoFar = (lines: MealFields["items"]) => lines.flatMap((line) => typedItem.safeParse(line).data ?? []);

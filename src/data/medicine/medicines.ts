@@ -1,0 +1,63 @@
+import { usePatient } from "../account/patient";
+import type { Intake } from "../schema/headache";
+import type { MedicineClass, Relief } from "../schema/headacheVocabulary";
+import { toEntries, type Database } from "../store/database";
+import { currentDb } from "../store/session";
+import { sharedQuery } from "../store/sharedQuery";
+import { remove, save } from "../store/write";
+import { lastDays } from "../time/spans";
+import { intakesBetween, recentIntakes } from "./queries";
+import { MEDICINE_WINDOW_DAYS, medicineKey, medicinesTaken, medicineUse } from "./rules/medicineDays";
+
+/** The same on every phone, so that a medicine entered twice on one day is stored once. */
+export const intakeId = ({ date, name }: Pick<Intake, "date" | "name">) =>
+  `${date}_${[...medicineKey(name)].slice(0, 44).join("")}`;
+
+const isNamed = (name: string) => (other: { name: string }) => medicineKey(other.name) === medicineKey(name);
+
+const useMedicinesAmong = sharedQuery(async (db, date: string, acuteMeds: string[]) => {
+  const { from, to } = lastDays(MEDICINE_WINDOW_DAYS, date);
+  const [inWindow, recent] = await Promise.all([intakesBetween(db, from, to), recentIntakes(db)]);
+  const taken = inWindow.filter((intake) => intake.date === date);
+  const named = [...medicinesTaken(recent), ...acuteMeds.map((name) => ({ name }))];
+  const untaken = named.filter(({ name }, at) => named.findIndex(isNamed(name)) === at && !taken.some(isNamed(name)));
+  return { taken, others: untaken.map(({ name }) => name), uses: medicineUse(inWindow, date) };
+});
+
+/** A day's medicines, the patient's own with the usual one first, and their use in the 30 days up to that day. */
+export const useMedicines = (date: string) => useMedicinesAmong(date, usePatient().history.acuteMeds ?? []);
+
+/** The kind belongs to the medicine, so its other days change with it. */
+function reclassify(db: Database, name: string, kind: Pick<Intake, "medicineClass" | "isClassChosen">) {
+  return db.atomically(async () => {
+    const all = await db
+      .indexed("intake")
+      .filter((record) => !record.deleted && isNamed(name)(record.data))
+      .toArray();
+    for (const { id, ...intake } of toEntries<"intake">(all)) await save(db, "intake", id, { ...intake, ...kind });
+  });
+}
+
+export const setMedicineClass = (name: string, medicineClass: MedicineClass) =>
+  reclassify(currentDb(), name, { medicineClass, isClassChosen: true });
+
+/** A medicine that is neither known nor recognised is saved all the same, and its kind is asked afterwards. */
+export async function takeMedicine(date: string, name: string) {
+  const db = currentDb();
+  const earlier = (await recentIntakes(db)).find(isNamed(name));
+  const medicineClass =
+    earlier && earlier.medicineClass !== "unknown"
+      ? earlier.medicineClass
+      : (await import("./rules/recognise")).recogniseMedicine(name);
+  const intake = { date, name, medicineClass, ...(earlier?.isClassChosen && { isClassChosen: true as const }) };
+  await db.atomically(async () => {
+    if (earlier && earlier.medicineClass !== medicineClass) await reclassify(db, name, { medicineClass });
+    await save(db, "intake", intakeId(intake), { ...intake, helped: null }, {});
+  });
+  return { needsClass: medicineClass === "unknown" && !earlier?.isClassChosen };
+}
+
+export const setRelief = ({ id, ...intake }: Intake & { id: string }, helped: Relief | null) =>
+  save(currentDb(), "intake", id, { ...intake, helped }, intake);
+
+export const deleteIntake = (id: string) => remove(currentDb(), "intake", id);

@@ -1,0 +1,141 @@
+import { dequal } from "dequal/lite";
+import { useEffect, useEffectEvent } from "react";
+import { usePatient } from "../account/patient";
+import { readClock, useClock } from "../clock";
+import { notifier, type NotificationPermission } from "../device/notifications";
+import { useTestProgress } from "../glucose/currentTest";
+import { migraineDaysBetween } from "../headache/queries";
+import { loadLessons } from "../lessons/lessons";
+import { lessonsStart } from "../lessons/rules/lessons";
+import type { ReminderChoices } from "../schema/reminders";
+import { currentDb, session, useQuery } from "../store/session";
+import { createSignal, createStoredSignal, useSignal } from "../store/signal";
+import { saveSingle } from "../store/write";
+import { addDays, MINUTE_MS } from "../time/calendar";
+import { REMINDER_KINDS, scheduleOf, type Reminder, type ReminderKind } from "./rules/reminders";
+import { REMINDER_TEXTS } from "./text/reminders";
+
+const NONE_CHOSEN = { fingerPrick: false, lesson: false, lessonTime: "12:30", evening: false, eveningTime: "20:00" };
+
+const allowance = createSignal<{ permission: NotificationPermission; isExact: boolean } | undefined>(undefined);
+
+async function checkAllowance(asked = notifier.permission()) {
+  const [permission, isExact] = await Promise.all([asked, notifier.isExact()]);
+  if (!dequal({ permission, isExact }, allowance.get())) allowance.set({ permission, isExact });
+  return permission;
+}
+
+// The patient changes both in the phone's settings, and then comes back.
+document.addEventListener("visibilitychange", () => void checkAllowance());
+void checkAllowance();
+
+/** Undefined until the phone has said. */
+export const useReminderAllowance = () => useSignal(allowance);
+
+export const PLATFORM = notifier.platform;
+
+export async function allowExactAlarms() {
+  await notifier.askForExact();
+  await checkAllowance();
+}
+
+/** Kept by the phone, as the permission is. */
+const wasExactOffered = createStoredSignal<true>("exactAlarmsOffered");
+
+/** Calls `offer` once, when a finger prick's reminder could come too late. */
+export function useExactAlarmOffer(offer: () => unknown) {
+  const usesMeter = useTestProgress()?.device === "meter";
+  const isReminded = useReminderChoices()?.fingerPrick;
+  const allowed = useReminderAllowance();
+  const isDue = usesMeter && isReminded && allowed?.permission === "granted" && !allowed.isExact;
+  const makeOffer = useEffectEvent(offer);
+  useEffect(() => {
+    if (!isDue || wasExactOffered.get()) return;
+    wasExactOffered.set(true);
+    makeOffer();
+  }, [isDue]);
+}
+
+export const useReminderChoices = () =>
+  useQuery(async (db): Promise<ReminderChoices> => (await db.single("reminders")) ?? NONE_CHOSEN, []);
+
+export function chooseReminders(changes: Partial<ReminderChoices>) {
+  const db = currentDb();
+  return db.atomically(async () => {
+    const before = (await db.single("reminders")) ?? NONE_CHOSEN;
+    await saveSingle(db, "reminders", { ...before, ...changes }, before);
+  });
+}
+
+/** The phone is asked at the first tick, when the patient knows what the question is for. */
+export async function turnReminder(kind: ReminderKind, isOn: boolean) {
+  if (!isOn || (await checkAllowance(notifier.ask())) === "granted") await chooseReminders({ [kind]: isOn });
+}
+
+const toNotification = ({ kind, atMs }: Reminder) => ({
+  id: Math.floor(atMs / MINUTE_MS) * REMINDER_KINDS.length + REMINDER_KINDS.indexOf(kind),
+  atMs,
+  ...REMINDER_TEXTS[kind],
+});
+
+/** Unknown at first, as the phone may still hold an earlier run's. */
+let planned: Reminder[] | undefined;
+let planning = Promise.resolve();
+
+// An alarm stays as exact as it was when it was set.
+allowance.subscribe(() => (planned = undefined));
+
+/** Time passing is no change: planning again would cancel a reminder that is due and that Android is slow to show. */
+function plan(schedule: Reminder[], nowMs: number) {
+  if (
+    dequal(
+      schedule,
+      planned?.filter(({ atMs }) => atMs > nowMs),
+    )
+  )
+    return;
+  planned = schedule;
+  planning = planning.then(() => notifier.plan(schedule.map(toNotification))).catch(() => void (planned = undefined));
+}
+
+function cancelAll() {
+  planned = undefined;
+  plan([], Date.now());
+}
+
+/** Keeps the phone's reminders equal to the schedule, for as long as the therapy's screens are shown. */
+export function usePlannedReminders() {
+  const clock = useClock();
+  const start = lessonsStart(usePatient().testStart);
+  const pricksMs = useTestProgress()?.pricksDueMs;
+  const allowed = useReminderAllowance();
+  const stored = useQuery(
+    async (db) => {
+      const choices = await db.single("reminders");
+      if (!choices) return null;
+      const [lessons, days] = await Promise.all([
+        loadLessons(db),
+        migraineDaysBetween(db, clock.today, addDays(clock.today, 1)),
+      ]);
+      return { choices, days, doneOrders: lessons.flatMap(({ order, isDone }) => (isDone ? order : [])) };
+    },
+    [clock.today],
+  );
+
+  useEffect(() => {
+    if (stored === undefined || !allowed || !session.get()) return;
+    const { nowMs, zone } = readClock();
+    if (!stored || allowed.permission !== "granted") return plan([], nowMs);
+    const { choices, days, doneOrders } = stored;
+    plan(scheduleOf({ choices, nowMs, zone, pricksMs: pricksMs ?? [], lessons: { start, doneOrders }, days }), nowMs);
+  }, [stored, allowed, pricksMs, start, clock]);
+
+  useEffect(() => cancelAll, []);
+}
+
+/** A session can also end while no screen plans: before they have loaded, or just before the app was closed. */
+export function cancelRemindersWhenSignedOut() {
+  const cancelIfSignedOut = () => session.get() ?? cancelAll();
+  session.subscribe(cancelIfSignedOut);
+  cancelIfSignedOut();
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import type { SyncMark } from "../../../data/account/syncStatus";
+
+/** The app's motif: a two-hour curve over its baseline. */
+export function Motif() {
+  const curve = "M6 62c34 0 38-54 72-54 38 0 44 54 116 54";
+  return (
+    <svg className="motif" viewBox="0 0 200 70" aria-hidden="true">
+      <path d={`${curve}z`} className="area" />
+      <path d="M6 62h188" className="baseline" />
+      <path d={curve} className="line" />
+    </svg>
+  );
+}
+
+export function EmptyState({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <div className="empty">
+      <Motif />
+      <h2>{title}</h2>
+      <p className="detail">{children}</p>
+    </div>
+  );
+}
+
+export const Loading = () => (
+  <p className="loading detail" role="status">
+    Loading…
+  </p>
+);
+
+export function Notice({ title, children }: { title?: string; children: ReactNode }) {
+  return (
+    <div className="notice" role="note">
+      {title && <strong>{title}</strong>}
+      {children}
+    </div>
+  );
+}
+
+export const Problem = ({ children, id }: { children: ReactNode; id?: string }) =>
+  children ? (
+    <p className="field-error" role="alert" id={id}>
+      {children}
+    </p>
+  ) : null;
+
+export function PendingBadge({ mark }: { mark: SyncMark }) {
+  if (!mark) return null;
+  if (mark.refusal === undefined) return <span className="badge">Pending</span>;
+  return <span className="field-error">Kept on this phone, but the server refused it: {mark.refusal}</span>;
+}
+
+export const ReportNotFound = () => (
+  <EmptyState title="This report is not on this phone">Go back to see the reports that are.</EmptyState>
+);

@@ -1,0 +1,46 @@
+import { addOutline, ellipsisHorizontal, medkitOutline } from "ionicons/icons";
+import { listed } from "../../../data/format/words";
+import { takeMedicine, useMedicines } from "../../../data/medicine/medicines";
+import { mostPressing } from "../../../data/medicine/rules/medicineDays";
+import { medicineUseText } from "../../../data/medicine/text/medicines";
+import { IconButton } from "../controls/Button";
+import { Row } from "../controls/Group";
+import { Icon } from "../controls/Icon";
+import { useAttempt } from "../feedback/feedback";
+import "../headache/headache.css";
+
+/** A day's medicines in one line, or one tap for the usual one. `onOpen` leads to the rest. */
+export function MedicineRow({ date, onOpen }: { date: string; onOpen: () => unknown }) {
+  const medicines = useMedicines(date);
+  const attempt = useAttempt();
+  if (!medicines) return null;
+
+  const { taken, others, uses } = medicines;
+  const [usual] = others;
+  const pressing = mostPressing(uses);
+  if (taken.length > 0) {
+    return (
+      <Row icon={medkitOutline} onClick={onOpen}>
+        <span>Took {listed(taken.map(({ name }) => name))}</span>
+        {pressing && <span className="detail">{medicineUseText(pressing)}</span>}
+      </Row>
+    );
+  }
+  if (usual === undefined) {
+    return (
+      <Row icon={medkitOutline} onClick={onOpen}>
+        Log a medicine
+      </Row>
+    );
+  }
+  const take = async () => (await takeMedicine(date, usual)).needsClass && onOpen();
+  return (
+    <div className="usual-medicine">
+      <button type="button" className="row" onClick={() => attempt(take())}>
+        <Icon icon={addOutline} />
+        <span className="row-text">Log {usual}</span>
+      </button>
+      <IconButton icon={ellipsisHorizontal} label="Other medicines" onClick={onOpen} />
+    </div>
+  );
+}

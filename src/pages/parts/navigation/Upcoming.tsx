@@ -1,0 +1,6 @@
+import { useUpcoming } from "../../../data/diet/upcoming";
+
+export function Upcoming() {
+  useUpcoming();
+  return null;
+}

@@ -1,0 +1,50 @@
+import { createContext, useContext } from "react";
+import type { DayInView } from "../../../data/diary/diary";
+import type { SavedReading } from "../../../data/glucose/readings";
+import type { SavedMeal } from "../../../data/meals/meals";
+import type { ToastOptions } from "../feedback/feedback";
+
+/** Some of the history's questions, asked by themselves. */
+export type HistoryPart = "optional" | "allergies";
+
+/** Without a day or an instant, a new entry is for now. */
+export type SheetRequest =
+  | { sheet: "meal"; day?: DayInView; edited?: SavedMeal }
+  | { sheet: "reading"; day?: DayInView; at?: string; edited?: SavedReading }
+  | { sheet: "migraine" | "medicine"; date: string }
+  | { sheet: "import"; file: File }
+  | { sheet: "strips" | "low" }
+  | { sheet: "history"; part?: HistoryPart };
+
+export function sheetTitle(request: SheetRequest) {
+  if (request.sheet === "meal") return request.edited ? "Edit meal" : "Log meal";
+  if (request.sheet === "reading") return request.edited ? "Edit reading" : "Add reading";
+  return {
+    migraine: "Your head",
+    medicine: "Medicines",
+    import: "Import readings",
+    strips: "Your strips",
+    low: "Reading saved",
+    history: "Your history",
+  }[request.sheet];
+}
+
+/** Called within a sheet, it takes that one's place, whose form counts as finished. */
+export type OpenSheet = (request: SheetRequest) => void;
+
+/** It never changes, so that the screens behind a sheet are not drawn again when it opens. */
+export const OpenSheetContext = createContext<OpenSheet | null>(null);
+
+export const useOpenSheet = () => useContext(OpenSheetContext)!;
+
+export interface SheetControls {
+  title: string;
+  /** Closes without a question once the work is saved, and then shows the message. */
+  close: (message?: string, options?: ToastOptions) => Promise<void>;
+  cancel: () => void;
+}
+
+export const SheetContext = createContext<SheetControls | null>(null);
+
+/** The sheet that the caller is in. */
+export const useSheet = () => useContext(SheetContext)!;

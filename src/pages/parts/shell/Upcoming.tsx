@@ -1,6 +1,0 @@
-import { useUpcoming } from "../../../data/upcoming";
-
-export function Upcoming() {
-  useUpcoming();
-  return null;
-}
