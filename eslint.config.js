@@ -1,6 +1,7 @@
 import js from "@eslint/js";
 import { createTypeScriptImportResolver } from "eslint-import-resolver-typescript";
 import { importX } from "eslint-plugin-import-x";
+import lingui from "eslint-plugin-lingui";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
@@ -21,9 +22,20 @@ const pure = ["src/data/memoize.ts", `src/data/{${pureFolders}}/*`, "src/data/*/
 const withEffects = [`src/data/{${folders.slice(pureFolders.length)}}/*.ts`, "src/data/!(memoize).ts"];
 /** The same for the parts of pages that belong to no subject. */
 const generalParts = ["controls", "feedback", "sheets", "navigation", "forms"];
+/** Word lists that the app reads with, and the sample patient's own entries. */
+const notSentences = [
+  "src/data/food/table/**",
+  "src/data/medicine/rules/{names,descriptions}.ts",
+  "src/data/sample/**",
+];
 const screens = readdirSync(new URL("src/pages", import.meta.url)).filter((name) => name !== "parts");
 
 const forbidPackages = (message, ...group) => ["error", { patterns: [{ group, message }] }];
+
+const earlyMessage = {
+  selector: "CallExpression[callee.object.name='m']:not(:function *)",
+  message: "Word a message when it is shown, as the language can change. Keep the function until then.",
+};
 
 const zones = [
   { target: "src/data", from: "src", except: ["./data"], message: "Data never imports pages." },
@@ -60,7 +72,7 @@ const zones = [
 ];
 
 export default defineConfig(
-  globalIgnores(["dist", "android", "ios", "test-results", "playwright-report"]),
+  globalIgnores(["dist", "android", "ios", "messages/compiled", "test-results", "playwright-report"]),
   js.configs.recommended,
   { languageOptions: { globals: { ...globals.browser, ...globals.node } } },
   { files: ["**/*.{ts,tsx}"], extends: [tseslint.configs.recommended] },
@@ -85,6 +97,23 @@ export default defineConfig(
   },
   { files: ["src/**/*.{ts,tsx}"], ignores: tests, extends: [reactHooks.configs.flat.recommended] },
   {
+    files: ["src/**/*.{ts,tsx}"],
+    ignores: [...tests, ...notSentences],
+    plugins: { lingui },
+    rules: {
+      "lingui/no-unlocalized-strings": [
+        "warn",
+        {
+          ignore: ["^(?![A-Z])\\S+$", "^[A-Z0-9_-]+$", "^[^A-Za-z]*$"],
+          ignoreNames: ["className", "d", "viewBox"],
+          // Its message is for developers. A patient sees what `describeFailure` says.
+          ignoreFunctions: ["Error"],
+          useTsTypes: true,
+        },
+      ],
+    },
+  },
+  {
     files: ["src/pages/**"],
     rules: {
       "no-restricted-imports": forbidPackages(
@@ -106,6 +135,11 @@ export default defineConfig(
     },
   },
   {
+    files: ["src/**/*.{ts,tsx}", "server/**/*.ts"],
+    ignores: tests,
+    rules: { "no-restricted-syntax": ["error", earlyMessage] },
+  },
+  {
     files: ["src/data/**/*.tsx"],
     rules: { "no-restricted-syntax": ["error", { selector: "Program", message: "src/data holds no JSX." }] },
   },
@@ -123,6 +157,7 @@ export default defineConfig(
       ),
       "no-restricted-syntax": [
         "error",
+        earlyMessage,
         {
           selector:
             "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",

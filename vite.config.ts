@@ -4,8 +4,9 @@ import { compression } from "vite-plugin-compression2";
 import { VitePWA } from "vite-plugin-pwa";
 import manifest from "./package.json" with { type: "json" };
 import { compileEagerly, precompute } from "./scripts/bundling.ts";
-import { splitIonic } from "./scripts/splitIonic.ts";
+import { messages } from "./scripts/catalogue.ts";
 import { folderDigest } from "./scripts/folderDigest.ts";
+import { splitIonic } from "./scripts/splitIonic.ts";
 import { POLICY_MARK } from "./server/http/policyMark.ts";
 
 /** `--mode phone` builds for Capacitor, whose files are on the phone already and need no cache or compression. */
@@ -34,6 +35,7 @@ export default defineConfig(({ mode }) => ({
   },
   plugins: [
     react(),
+    messages(),
     precompute,
     splitIonic,
     compileEagerly,

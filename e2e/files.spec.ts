@@ -116,5 +116,5 @@ test("a file's only news, a Low, reaches the doctor's note, and a low reading in
   await expect(phone.text("1 reading lies in the future")).toBeVisible();
   await phone.closeSheet("Import");
   await phone.goTo("Home");
-  await expect(phone.text(/or “Low”, on 3 Mar 2027\./)).toBeVisible();
+  await expect(phone.text(/on 3 Mar 2027 at 03:00: “Low”/)).toBeVisible();
 });

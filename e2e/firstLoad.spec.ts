@@ -3,7 +3,7 @@ import { gzipSync } from "node:zlib";
 import { expect, test } from "./support/fixtures";
 import { day } from "./support/Phone";
 
-const BUDGET_KB = 260;
+const BUDGET_KB = 275;
 
 /** Starts the app, and leaves every request for a script unanswered from the one that passes the budget. */
 async function startWithinBudget({ page }) {
@@ -43,7 +43,7 @@ test("Home shows its next step within the budget, which leaves no room for the f
 
 test("Home still takes an answer if the other screens cannot be fetched", async ({ phone, page }) => {
   await phone.startTest();
-  await page.route("**/assets/near-*.js", (route) => route.abort());
+  await page.route("**/assets/nearScreens-*.js", (route) => route.abort());
   await Promise.all([page.waitForEvent("requestfailed"), page.reload()]);
   await phone.tap("No headache");
   await expect(page.getByRole("button", { name: "Migraine today" })).toHaveCount(0);

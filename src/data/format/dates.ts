@@ -1,32 +1,37 @@
+import * as m from "#messages";
 import { addDays, wallClock } from "../time/calendar";
-import { listed, LOCALE, once } from "./words";
+import { listed } from "./lists";
+import { formatter } from "./locale";
 
 /** A calendar date or a time of day belongs to no zone, so it is read and written as UTC. */
-function formatter(options: Intl.DateTimeFormatOptions) {
-  const format = once(() => new Intl.DateTimeFormat(LOCALE, { ...options, timeZone: "UTC" }));
+function dateFormat(options: Intl.DateTimeFormatOptions) {
+  const format = formatter((locale) => new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" }));
   return (date: string) => format().format(Date.parse(date));
 }
 
 // The month is a word, so that no reader can take it for the day.
-export const dayAndMonth = formatter({ day: "numeric", month: "short" });
+export const dayAndMonth = dateFormat({ day: "numeric", month: "short" });
 
-export const fullDate = formatter({ day: "numeric", month: "short", year: "numeric" });
+export const fullDate = dateFormat({ day: "numeric", month: "short", year: "numeric" });
 
-export const monthAndYear = formatter({ month: "long", year: "numeric" });
+export const monthAndYear = dateFormat({ month: "long", year: "numeric" });
 
-const weekday = formatter({ weekday: "short" });
+const weekday = dateFormat({ weekday: "short" });
 
-export const weekdayAndDate = (date: string) => `${weekday(date)} ${dayAndMonth(date)}`;
+export const weekdayAndDate = (date: string) =>
+  m.date_with_weekday({ weekday: weekday(date), date: dayAndMonth(date) });
 
 const isSameYear = (a: string, b: string) => a.slice(0, 4) === b.slice(0, 4);
 
 /** With the year only if it is not this one. */
 export const weekdayAndYear = (date: string, today: string) =>
-  isSameYear(date, today) ? weekdayAndDate(date) : `${weekday(date)} ${fullDate(date)}`;
+  isSameYear(date, today)
+    ? weekdayAndDate(date)
+    : m.date_with_weekday({ weekday: weekday(date), date: fullDate(date) });
 
 export function dayName(date: string, today: string) {
-  if (date === today) return "Today";
-  return date === addDays(today, -1) ? "Yesterday" : weekdayAndYear(date, today);
+  if (date === today) return m.date_today();
+  return date === addDays(today, -1) ? m.date_yesterday() : weekdayAndYear(date, today);
 }
 
 /** Dates in order, each year named once, after its last. */
@@ -35,11 +40,11 @@ export const dateList = (dates: readonly string[]) =>
 
 export function dateRange(from: string, to: string) {
   if (from === to) return fullDate(to);
-  return `${isSameYear(from, to) ? dayAndMonth(from) : fullDate(from)} to ${fullDate(to)}`;
+  return m.date_range({ from: isSameYear(from, to) ? dayAndMonth(from) : fullDate(from), to: fullDate(to) });
 }
 
-const uses12Hours = once(() => new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hour12);
-const in12Hours = formatter({ hour: "numeric", minute: "2-digit", hourCycle: "h12" });
+const uses12Hours = formatter(() => new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hour12);
+const in12Hours = dateFormat({ hour: "numeric", minute: "2-digit", hourCycle: "h12" });
 
 /** A time of day such as `14:05`, on the phone's 12-hour or 24-hour clock. */
 export const formatTimeOfDay = (time: string) =>

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
+import { formatGlucose } from "../format/numbers";
 import { formatIauc } from "../meals/text/iauc";
-import { formatGlucose, isInRange, RANGE_LABELS, toMgdl, UNITS } from "./units";
+import { isInRange, RANGE_LABELS, toMgdl, UNITS } from "./units";
 
 test("6.0 mmol/L is stored as about 108.1 mg/dL", () => expect(toMgdl(6, "mmol")).toBeCloseTo(108.1, 1));
 

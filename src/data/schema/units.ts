@@ -18,9 +18,3 @@ export const isInRange = (valueMgdl: number) => valueMgdl >= MIN_MGDL && valueMg
 
 /** Two values that agree to 0.1 mg/dL are the same value. */
 export const toTenthsMgdl = (valueMgdl: number) => Math.round(valueMgdl * 10);
-
-export const formatGlucose = (valueMgdl: number, unit: Unit) =>
-  fromMgdl(valueMgdl, unit).toFixed(unit === "mmol" ? 1 : 0);
-
-export const formatGlucoseWithUnit = (valueMgdl: number, unit: Unit) =>
-  `${formatGlucose(valueMgdl, unit)} ${UNIT_LABELS[unit]}`;

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useClock } from "../../data/clock";
 import { dateRange, dayAndMonth, formatTime } from "../../data/format/dates";
-import { counted, listed } from "../../data/format/words";
+import { listed } from "../../data/format/lists";
+import { counted } from "../../data/format/words";
 import { undoImport, useImports } from "../../data/glucose/imports";
 import { dateOf } from "../../data/time/calendar";
 import { FirstFew, Group } from "../parts/controls/Group";

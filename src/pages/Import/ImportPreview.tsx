@@ -1,7 +1,8 @@
 import { memo, useId, useState } from "react";
 import { useClock } from "../../data/clock";
 import { dateRange, dayAndMonth, formatTime, fullDate } from "../../data/format/dates";
-import { counted, formatNumber } from "../../data/format/words";
+import { formatNumber } from "../../data/format/numbers";
+import { counted } from "../../data/format/words";
 import type { Period } from "../../data/glucose/import/period";
 import type { Preview } from "../../data/glucose/imports";
 import { UNIT_LABELS } from "../../data/schema/units";

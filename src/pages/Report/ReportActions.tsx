@@ -2,7 +2,7 @@ import { refreshOutline, shareOutline } from "ionicons/icons";
 import { useEffect, useState } from "react";
 import { useLocation } from "react-router-dom";
 import { usePatient } from "../../data/account/patient";
-import { listed } from "../../data/format/words";
+import { listed } from "../../data/format/lists";
 import type { Outline } from "../../data/report/outline/outline";
 import { changesSinceReport, makeReport, preparePdf, sharePdf, useChangesSinceReport } from "../../data/report/reports";
 import type { ReportChange } from "../../data/report/rules/reportChanges";

@@ -1,9 +1,11 @@
+import * as m from "#messages";
 import { saveWeek } from "../../data/programme/programme";
 import { KEEPING_LABELS } from "../../data/programme/text/programme";
 import type { PickedChange } from "../../data/schema/programme";
 import { KEEPINGS, type Keeping } from "../../data/schema/programmeVocabulary";
 import { List, Row } from "../parts/controls/Group";
 import { Lead } from "../parts/controls/Lead";
+import { Sentence } from "../parts/controls/Sentence";
 import { useAttempt, useToast } from "../parts/feedback/feedback";
 import { ChangeText } from "./ChangeText";
 
@@ -20,10 +22,16 @@ export function CheckIn({ week, change }: { week: number; change: PickedChange }
     <>
       <Lead above="Check-in" title={`How did week ${week} go?`}>
         <p>
-          You picked:{" "}
-          <strong>
-            <ChangeText change={change} />
-          </strong>
+          <Sentence
+            message={m.you_picked}
+            values={{
+              change: (
+                <strong>
+                  <ChangeText change={change} />
+                </strong>
+              ),
+            }}
+          />
         </p>
       </Lead>
       <List title="How often did you do it?" note="A week that did not work out costs nothing.">

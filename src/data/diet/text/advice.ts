@@ -1,9 +1,11 @@
 import type { Food } from "../../food/rules/types";
-import { capitalised, listed, LOCALE, once, timesOf } from "../../format/words";
+import { listed, listedWithOr } from "../../format/lists";
+import { formatGlucoseWithUnit } from "../../format/numbers";
+import { capitalised, timesOf } from "../../format/words";
 import { HIGH_START_FROM_MGDL } from "../../meals/rules/highStarts";
 import { MEALS_FOR_A_TIP } from "../../meals/rules/ratingCounts";
 import { RATING_LABELS } from "../../meals/text/meals";
-import { formatGlucoseWithUnit, type Unit } from "../../schema/units";
+import type { Unit } from "../../schema/units";
 import { RATINGS, type Rating } from "../../schema/vocabulary";
 import type { Change } from "../rules/change";
 import type { PortionFinding } from "../rules/portions";
@@ -41,8 +43,6 @@ export function foodList(foods: readonly Food[]) {
 
 export const foodsTitle = (foods: readonly Food[]) => capitalised(foodList(foods));
 
-const alternatives = once(() => new Intl.ListFormat(LOCALE, { type: "disjunction" }));
-
 export function changeText({ kind, eat, leave, type }: Change) {
   switch (kind) {
     case "meal":
@@ -53,7 +53,7 @@ export function changeText({ kind, eat, leave, type }: Change) {
       return `Have ${foodList(eat)} instead of ${foodList(leave)}`;
     case "idea":
       return eat.length > 0
-        ? `Have a smaller portion of ${foodList(leave)}, or try ${alternatives().format(eat.map(({ name }) => name))}`
+        ? `Have a smaller portion of ${foodList(leave)}, or try ${listedWithOr(eat.map(({ name }) => name))}`
         : `Have a smaller portion of ${foodList(leave)}`;
     case "portion":
       return `Keep the portion of ${foodList(leave)} small`;

@@ -1,4 +1,4 @@
-import { listed } from "../../format/words";
+import { listed } from "../../format/lists";
 import { MIN_EVALUABLE_MEALS } from "../../glucose/rules/phase";
 import { ratingOf } from "../../meals/rules/rating";
 import type { Rating } from "../../schema/vocabulary";

@@ -1,4 +1,5 @@
-import { capitalised, listed } from "../../format/words";
+import { listed } from "../../format/lists";
+import { capitalised } from "../../format/words";
 import type { FoundFood } from "../rules/search";
 import type { IdentifiedItem } from "../rules/types";
 

@@ -1,9 +1,10 @@
 import * as z from "zod";
+import { formatGlucose } from "../../format/numbers";
 import { momentField } from "../../forms/moment";
 import { refuse, typedNumber } from "../../forms/typed";
 import type { Reading } from "../../schema/diary";
 import type { OffScale } from "../../schema/measuring";
-import { formatGlucose, isInRange, RANGE_LABELS, toMgdl, UNIT_LABELS, UNITS, type Unit } from "../../schema/units";
+import { isInRange, RANGE_LABELS, toMgdl, UNIT_LABELS, UNITS, type Unit } from "../../schema/units";
 
 function rangeMessage(value: number, unit: Unit) {
   const other = unit === "mgdl" ? "mmol" : "mgdl";

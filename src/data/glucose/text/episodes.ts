@@ -1,8 +1,9 @@
 import { greatest } from "d3-array";
 import { formatTimeOfDay, fullDate } from "../../format/dates";
+import { formatGlucoseWithUnit } from "../../format/numbers";
 import { counted, timesOf } from "../../format/words";
 import type { GlucoseEpisode } from "../../schema/reportParts";
-import { formatGlucoseWithUnit, type Unit } from "../../schema/units";
+import type { Unit } from "../../schema/units";
 import { HIGH_FROM_MGDL, LOW_BELOW_MGDL, mayBePressure } from "../rules/episodes";
 
 /** An episode's when, how far and how long. */

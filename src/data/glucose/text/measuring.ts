@@ -1,7 +1,8 @@
+import { formatGlucoseWithUnit } from "../../format/numbers";
 import { counted } from "../../format/words";
 import { BASELINE_MIN, MAX_GAP_MIN, MIN_READINGS, WINDOW_MIN, type NoEvaluation } from "../../meals/rules/rating";
 import type { Device, OffScale } from "../../schema/measuring";
-import { formatGlucoseWithUnit, type Unit } from "../../schema/units";
+import type { Unit } from "../../schema/units";
 import { PRICKS_PER_MEAL } from "../rules/pricks";
 import { stripPlan, STRIPS_FOR_A_REPORT } from "../rules/stripPlan";
 

@@ -1,3 +1,4 @@
+import { formatFixed } from "../../format/numbers";
 import { fromMgdl, UNIT_LABELS, type Unit } from "../../schema/units";
 import type { Rating } from "../../schema/vocabulary";
 import { AMBER_FROM_MGDL_MIN, RED_FROM_MGDL_MIN } from "../rules/rating";
@@ -6,7 +7,7 @@ export const iaucUnit = (unit: Unit) => `${UNIT_LABELS[unit]}·min`;
 
 /** In mmol/L·min it takes two decimals to keep 1999 and 2000 mg/dL·min, which differ in rating, apart. */
 export const formatIauc = (iaucMgdlMin: number, unit: Unit) =>
-  fromMgdl(iaucMgdlMin, unit).toFixed(unit === "mmol" ? 2 : 0);
+  formatFixed(fromMgdl(iaucMgdlMin, unit), unit === "mmol" ? 2 : 0);
 
 export function ratingLimits(unit: Unit): Record<Rating, string> {
   const amber = formatIauc(AMBER_FROM_MGDL_MIN, unit);

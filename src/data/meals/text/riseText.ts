@@ -1,5 +1,6 @@
+import { formatGlucoseWithUnit } from "../../format/numbers";
 import type { RatedMeal } from "../../schema/report";
-import { formatGlucoseWithUnit, type Unit } from "../../schema/units";
+import type { Unit } from "../../schema/units";
 import { peakOf } from "../rules/curveScale";
 
 /** How far the highest of these curves rose above its level before the meal. */

@@ -1,4 +1,5 @@
-import { listed, plural } from "../../format/words";
+import { listed } from "../../format/lists";
+import { plural } from "../../format/words";
 import type { Week } from "../../schema/programme";
 import { IMPRESSIONS, PROGRAMME_WEEKS, type Impression, type Keeping } from "../../schema/programmeVocabulary";
 import { WEEKS_IN_A_REVIEW } from "../rules/weeks";

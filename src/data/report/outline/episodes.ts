@@ -1,8 +1,8 @@
 import { dateList } from "../../format/dates";
+import { formatGlucoseWithUnit } from "../../format/numbers";
 import { groupsOf, HIGH_FROM_MGDL, LOW_BELOW_MGDL, needsFollowUp } from "../../glucose/rules/episodes";
 import { episodeFacts, episodesText } from "../../glucose/text/episodes";
 import type { Report } from "../../schema/report";
-import { formatGlucoseWithUnit } from "../../schema/units";
 
 const EPISODES_LISTED = 20;
 const DAYS_NAMED = 5;

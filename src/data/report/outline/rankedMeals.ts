@@ -1,11 +1,12 @@
 import { weekdayAndDate } from "../../format/dates";
+import { formatGlucose, formatGlucoseWithUnit } from "../../format/numbers";
 import { peakOf, sharedScale } from "../../meals/rules/curveScale";
 import { withStarts, type WithStart } from "../../meals/rules/highStarts";
 import { WINDOW_MIN } from "../../meals/rules/rating";
 import { formatIauc, iaucUnit } from "../../meals/text/iauc";
 import { foodsWithPortions, mealTypeLabel, ratingText, WHY_HIGH_STARTS_DIFFER } from "../../meals/text/meals";
 import type { RatedMeal, Report } from "../../schema/report";
-import { formatGlucose, formatGlucoseWithUnit, UNIT_LABELS } from "../../schema/units";
+import { UNIT_LABELS } from "../../schema/units";
 import { wallClock } from "../../time/calendar";
 
 export function rankedOutline({ meals: rated, unit, zone }: Report) {

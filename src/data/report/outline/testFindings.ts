@@ -1,5 +1,7 @@
 import { dateRange, fullDate } from "../../format/dates";
-import { counted, listed } from "../../format/words";
+import { listed } from "../../format/lists";
+import { formatGlucose, formatGlucoseWithUnit, formatPercent } from "../../format/numbers";
+import { counted } from "../../format/words";
 import { MIN_EVALUABLE_MEALS } from "../../glucose/rules/phase";
 import { TIGHT_RANGE } from "../../glucose/rules/summary";
 import { peakOf } from "../../meals/rules/curveScale";
@@ -8,13 +10,13 @@ import { formatIauc, iaucUnit } from "../../meals/text/iauc";
 import { RATING_LABELS } from "../../meals/text/meals";
 import type { Report } from "../../schema/report";
 import type { TestFigures } from "../../schema/reportParts";
-import { formatGlucose, formatGlucoseWithUnit, UNIT_LABELS, type Unit } from "../../schema/units";
+import { UNIT_LABELS, type Unit } from "../../schema/units";
 import { RATINGS } from "../../schema/vocabulary";
 import { figuresOf } from "../rules/report";
 import { completeness } from "../text/findings";
 import { episodesOutline } from "./episodes";
 
-const percent = (share: number) => (share > 0 && share < 0.005 ? "under 1%" : `${Math.round(100 * share)}%`);
+const percent = (share: number) => (share > 0 && share < 0.005 ? "under 1%" : formatPercent(share));
 
 const rangeIn = (unit: Unit) =>
   `${formatGlucose(TIGHT_RANGE.fromMgdl, unit)} to ${formatGlucoseWithUnit(TIGHT_RANGE.toMgdl, unit)}`;

@@ -1,4 +1,5 @@
-import { counted, listed } from "../../format/words";
+import { listed } from "../../format/lists";
+import { counted } from "../../format/words";
 import { MAX_GAP_MIN, MIN_READINGS } from "../../meals/rules/rating";
 import type { Report } from "../../schema/report";
 import { OBSTACLES, type Obstacle } from "../../schema/vocabulary";

@@ -1,8 +1,9 @@
+import { formatGlucoseWithUnit } from "../../format/numbers";
 import { EPISODE_MIN, HIGH_FROM_MGDL, LOW_BELOW_MGDL, NIGHT_LOWS_MIN, RECENT_DAYS } from "../../glucose/rules/episodes";
 import { COVERED_SHARE, MIN_SENSOR_DAYS } from "../../glucose/rules/summary";
 import { PERIOD_DAYS } from "../../headache/rules/progress";
 import { BASELINE_MIN, MAX_GAP_MIN, MIN_READINGS, WINDOW_MIN } from "../../meals/rules/rating";
-import { formatGlucoseWithUnit, type Unit } from "../../schema/units";
+import type { Unit } from "../../schema/units";
 
 export const COUNTING =
   "The patient marks each day as migraine, another headache or free of headache; the app checks no diagnostic " +

@@ -3,7 +3,8 @@ import { useState } from "react";
 import { deleteAccount, signOut, useSession } from "../../../data/account/account";
 import { countDrafts, syncEverything, useSyncStatus } from "../../../data/account/syncStatus";
 import { exportData } from "../../../data/export/dataExport";
-import { counted, formatNumber } from "../../../data/format/words";
+import { formatNumber } from "../../../data/format/numbers";
+import { counted } from "../../../data/format/words";
 import { List, Row } from "../controls/Group";
 import { FAILURE_SHOWN_MS, useAttempt, useConfirm, useSlowAttempt, useToast } from "../feedback/feedback";
 

@@ -1,7 +1,7 @@
 import { chevronDown, chevronForward } from "ionicons/icons";
 import { createContext, startTransition, useContext, useEffect, useId, useState, type ReactNode } from "react";
 import { Link } from "react-router-dom";
-import { formatNumber } from "../../../data/format/words";
+import { formatNumber } from "../../../data/format/numbers";
 import { Icon } from "./Icon";
 
 interface GroupProps {

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from "react";
+import { formatGlucose, formatGlucoseWithUnit } from "../../../data/format/numbers";
 import { counted } from "../../../data/format/words";
-import { formatGlucose, formatGlucoseWithUnit } from "../../../data/schema/units";
 import { deferred } from "../controls/deferred";
 import type { GlucoseChartProps } from "./GlucoseChart";
 

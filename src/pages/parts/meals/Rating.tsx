@@ -1,8 +1,9 @@
+import { formatGlucose, formatGlucoseWithUnit } from "../../../data/format/numbers";
 import { fitCurve, peakOf, polylineOf, type CurveScale } from "../../../data/meals/rules/curveScale";
 import type { WithStart } from "../../../data/meals/rules/highStarts";
 import { ratingText } from "../../../data/meals/text/meals";
 import type { RatedMeal } from "../../../data/schema/report";
-import { formatGlucose, formatGlucoseWithUnit, type Unit } from "../../../data/schema/units";
+import type { Unit } from "../../../data/schema/units";
 import type { Rating } from "../../../data/schema/vocabulary";
 import "./rating.css";
 import { SHAPES } from "./shapes";

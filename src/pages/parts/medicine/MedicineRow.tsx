@@ -1,5 +1,5 @@
 import { addOutline, ellipsisHorizontal, medkitOutline } from "ionicons/icons";
-import { listed } from "../../../data/format/words";
+import { listed } from "../../../data/format/lists";
 import { takeMedicine, useMedicines } from "../../../data/medicine/medicines";
 import { mostPressing } from "../../../data/medicine/rules/medicineDays";
 import { medicineUseText } from "../../../data/medicine/text/medicines";

@@ -1,7 +1,7 @@
 import type { ComponentProps } from "react";
 import { usePatient } from "../../../data/account/patient";
 import { useSyncStatus } from "../../../data/account/syncStatus";
-import { formatNumber } from "../../../data/format/words";
+import { formatNumber } from "../../../data/format/numbers";
 import { SampleFooter } from "./SampleFooter";
 import { Screen } from "./Screen";
 

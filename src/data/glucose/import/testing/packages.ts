@@ -1,5 +1,6 @@
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from "@zip.js/zip.js/lib/zip-core-native.js";
-import { formatGlucose, type Unit } from "../../../schema/units";
+import { formatGlucose } from "../../../format/numbers";
+import type { Unit } from "../../../schema/units";
 import type { Sample } from "../../../schema/vocabulary";
 import { DAY_MS, MINUTE_MS, toInstant } from "../../../time/calendar";
 

@@ -1,5 +1,6 @@
 import Papa from "papaparse";
-import { formatGlucose, UNIT_LABELS, type Unit } from "../../../schema/units";
+import { formatGlucose } from "../../../format/numbers";
+import { UNIT_LABELS, type Unit } from "../../../schema/units";
 import type { Sample } from "../../../schema/vocabulary";
 import { MINUTE_MS, toInstant, wallClock } from "../../../time/calendar";
 
