@@ -1,11 +1,11 @@
+import * as m from "#messages";
 import { moonOutline, nutritionOutline, partlySunnyOutline, sunnyOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { useDiet } from "../../data/diet/diet";
 import { itemsOf, type AdviceOutline, type MarkedItem } from "../../data/diet/outline/advice";
 import { menuFor } from "../../data/diet/outline/myDiet";
-import { LIST_HEADINGS, LIST_NOTES, NO_ADVICE, type ListKind } from "../../data/diet/text/advice";
+import type { ListKind } from "../../data/diet/text/advice";
 import { dateRange } from "../../data/format/dates";
-import { counted } from "../../data/format/words";
 import { usePhase } from "../../data/glucose/currentTest";
 import { mealTypeLabel } from "../../data/meals/text/meals";
 import { addDays } from "../../data/time/calendar";
@@ -33,12 +33,12 @@ function Tomorrow({ diet, path }: Props) {
   const count = itemsOf(steady, ...STEADY_LISTS).length;
   if (count === 0) return null;
   return (
-    <section className="group menu" aria-label="Meals for tomorrow">
+    <section className="group menu" aria-label={m.diet_tomorrow_label()}>
       {menu.map(({ type, item }) => (
         <ItemRow key={type} item={item} path={path} above={mealTypeLabel(type)} icon={ICONS[type]} />
       ))}
       {count > menu.length && (
-        <Disclosure label={`All ${count} steady meals`}>
+        <Disclosure label={m.diet_all_steady({ count })}>
           <div className="inset">
             {steady.flatMap(({ heading, items }) => [
               <h3 key={heading} className="eyebrow">
@@ -56,7 +56,7 @@ function Tomorrow({ diet, path }: Props) {
 function Folded({ label, note, items, path }: { label: string; note?: string; items: MarkedItem[]; path: string }) {
   if (items.length === 0) return null;
   return (
-    <Disclosure label={`${label} (${items.length})`}>
+    <Disclosure label={m.diet_folded({ label, count: items.length })}>
       <div className="inset">
         {note && (
           <Cell>
@@ -73,7 +73,7 @@ function OpenList({ kind, heading, note, items, path }: AdviceOutline["lists"][n
   const RowOfKind = kind === "swaps" ? SwapRow : ItemRow;
   return (
     <Group title={heading} note={note}>
-      <FirstFew items={items} count={ITEMS_SHOWN} moreLabel={`${items.length - ITEMS_SHOWN} more`}>
+      <FirstFew items={items} count={ITEMS_SHOWN} moreLabel={m.diet_more({ count: items.length - ITEMS_SHOWN })}>
         {(item) => <RowOfKind key={item.id} item={item} path={path} />}
       </FirstFew>
     </Group>
@@ -94,13 +94,13 @@ function Diet({ diet, path }: Props) {
     <>
       <div className="stack tight">
         <div>
-          <h2 className="headline">{hasMenu ? "What to eat tomorrow" : "What your test found"}</h2>
+          <h2 className="headline">{hasMenu ? m.diet_tomorrow() : m.diet_found()}</h2>
           <p className="detail">
-            From {counted(report.meals.length, "rated meal")}, {dateRange(report.testStart, report.testEnd)}
+            {m.diet_basis({ count: report.meals.length, dates: dateRange(report.testStart, report.testEnd) })}
           </p>
         </div>
         {withheld && <Notice>{withheld}</Notice>}
-        {!withheld && lists.length === 0 && <p>{NO_ADVICE}</p>}
+        {!withheld && lists.length === 0 && <p>{m.advice_none()}</p>}
         <Tomorrow diet={diet} path={path} />
       </div>
       {first}
@@ -109,8 +109,13 @@ function Diet({ diet, path }: Props) {
         <UnclearNames learnt={diet.diet.learnt} />
         {unconfirmed.length + dismissed.length > 0 && (
           <Group>
-            <Folded label={LIST_HEADINGS.unconfirmed} note={LIST_NOTES.unconfirmed} items={unconfirmed} path={path} />
-            <Folded label="Dismissed" items={dismissed} path={path} />
+            <Folded
+              label={m.advice_list_unconfirmed()}
+              note={m.advice_note_unconfirmed()}
+              items={unconfirmed}
+              path={path}
+            />
+            <Folded label={m.diet_dismissed_list()} items={dismissed} path={path} />
           </Group>
         )}
         <p className="detail">{caveat}</p>
@@ -124,18 +129,10 @@ export function DietPage({ tab }: { tab: string }) {
   const diet = useDiet();
   const isTesting = !usePhase().report;
   return (
-    <TabScreen title="My diet" start={<BackButton to={tab} />}>
+    <TabScreen title={m.diet_title()} start={<BackButton to={tab} />}>
       {diet === undefined && <Loading />}
-      {diet === null && (
-        <EmptyState title="Your diet comes with your report">
-          Finish the test, and this shows which of your own meals keep your glucose steady.
-        </EmptyState>
-      )}
-      {diet && isTesting && (
-        <EmptyState title="My diet rests during your test">
-          Eat as you usually do now. Your new report brings it back, with fresh advice.
-        </EmptyState>
-      )}
+      {diet === null && <EmptyState title={m.diet_before_report_title()}>{m.diet_before_report_text()}</EmptyState>}
+      {diet && isTesting && <EmptyState title={m.diet_resting_title()}>{m.diet_resting_text()}</EmptyState>}
       {diet && !isTesting && <Diet diet={diet} path={`${tab}/diet`} />}
     </TabScreen>
   );

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useIonRouter } from "@ionic/react";
 import { checkmark } from "ionicons/icons";
 import { useMemo } from "react";
@@ -27,21 +28,22 @@ function Actions({ item, backTo }: { item: MarkedItem; backTo: string }) {
     await saveMarks(item, { dismissed: true });
     if (router.canGoBack()) router.goBack();
     else router.push(backTo, "back", "replace");
-    toast("Dismissed.", { undo: () => saveMarks(item, { dismissed: false }) });
+    toast(m.diet_dismissed(), { undo: () => saveMarks(item, { dismissed: false }) });
   }
 
-  if (item.dismissed) return <Button onClick={() => attempt(saveMarks(item, { dismissed: false }))}>Bring back</Button>;
+  if (item.dismissed)
+    return <Button onClick={() => attempt(saveMarks(item, { dismissed: false }))}>{m.diet_bring_back()}</Button>;
   return (
     <>
       <Button kind="quiet" onClick={() => attempt(dismiss())}>
-        Dismiss
+        {m.diet_dismiss()}
       </Button>
       <Button
         kind={item.tried ? "secondary" : "primary"}
         icon={item.tried ? checkmark : undefined}
         onClick={() => attempt(saveMarks(item, { tried: !item.tried }))}
       >
-        {item.tried ? "Tried" : "Mark as tried"}
+        {item.tried ? m.diet_tried() : m.diet_mark_tried()}
       </Button>
     </>
   );
@@ -53,7 +55,7 @@ function Evidence({ item, listNote, report }: { item: MarkedItem; listNote?: str
   const sides = item.sides.filter(({ meals }) => meals.length > 0);
   // On its own, a flat line says little.
   const steepest = ranked.meals.slice(-1).filter(({ rating }) => item.rating === "green" && rating !== "green");
-  const forScale = steepest.map((meal) => ({ label: "Your largest rise, to compare", meals: [meal] }));
+  const forScale = steepest.map((meal) => ({ label: m.diet_largest_rise(), meals: [meal] }));
   return (
     <>
       <div className="stack tight">
@@ -63,14 +65,14 @@ function Evidence({ item, listNote, report }: { item: MarkedItem; listNote?: str
         </p>
       </div>
       {sides.length > 0 && (
-        <Group note="Glucose after each meal. The dotted line is the level before it.">
+        <Group note={m.diet_curves_note()}>
           <Cell>
             <Curves sides={[...forScale, ...sides]} unit={unit} />
           </Cell>
         </Group>
       )}
       {item.forecast && (
-        <Group title="Next time">
+        <Group title={m.diet_next_time()}>
           <Cell>
             <RangeBar forecast={item.forecast} />
           </Cell>
@@ -78,7 +80,7 @@ function Evidence({ item, listNote, report }: { item: MarkedItem; listNote?: str
       )}
       {sides.length > 0 && (
         <Group>
-          <Disclosure label="The meals behind this">
+          <Disclosure label={m.diet_meals_behind()}>
             <div className="inset">
               <RatedMeals ranked={ranked} meals={sides.flatMap(({ meals }) => meals)} />
             </div>
@@ -98,15 +100,13 @@ export function EvidencePage({ tab }: { tab: string }) {
   const backTo = `${tab}/diet`;
   return (
     <TabScreen
-      title={list?.heading ?? "My diet"}
+      title={list?.heading ?? m.diet_title()}
       start={<BackButton to={backTo} />}
       footer={item && list?.kind !== "unconfirmed" && <Actions item={item} backTo={backTo} />}
     >
       {diet === undefined && <Loading />}
       {diet && item && <Evidence item={item} listNote={list?.note} report={diet.report} />}
-      {diet !== undefined && !item && (
-        <EmptyState title="This is no longer part of your diet">Go back to see what is.</EmptyState>
-      )}
+      {diet !== undefined && !item && <EmptyState title={m.diet_gone_title()}>{m.diet_gone_text()}</EmptyState>}
     </TabScreen>
   );
 }

@@ -1,7 +1,7 @@
+import * as m from "#messages";
 import { useMemo, useState } from "react";
 import type { Learnt } from "../../data/diet/rules/dishes";
 import { unclearNames } from "../../data/diet/rules/unclearNames";
-import { counted } from "../../data/format/words";
 import { Group, Row } from "../parts/controls/Group";
 import { FoodCorrection } from "../parts/food/FoodCorrection";
 
@@ -12,11 +12,11 @@ export function UnclearNames({ learnt }: { learnt: Learnt }) {
   if (names.length === 0) return null;
   return (
     <>
-      <Group title="Say what these are" note="The app gives no advice on a food that it is not sure of.">
+      <Group title={m.diet_unclear_title()} note={m.diet_unclear_note()}>
         {names.map(({ name, mealCount }) => (
           <Row key={name} onClick={() => setAsked(name === asked ? null : name)}>
-            <span>You logged “{name}”</span>
-            <span className="detail">In {counted(mealCount, "rated meal")}</span>
+            <span>{m.diet_unclear_name({ name })}</span>
+            <span className="detail">{m.diet_unclear_count({ count: mealCount })}</span>
           </Row>
         ))}
       </Group>

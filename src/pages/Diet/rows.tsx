@@ -1,6 +1,7 @@
+import * as m from "#messages";
 import type { MarkedItem } from "../../data/diet/outline/advice";
 import { middleOf } from "../../data/diet/outline/adviceItems";
-import { foodList } from "../../data/diet/text/advice";
+import { foodList } from "../../data/food/text/foods";
 import { Row } from "../parts/controls/Group";
 import { Overlay } from "../parts/meals/Curves";
 import { RatingShape } from "../parts/meals/Rating";
@@ -11,7 +12,7 @@ interface RowProps {
   path: string;
 }
 
-const Tried = ({ item }: { item: MarkedItem }) => item.tried && <span className="badge">✓ Tried</span>;
+const Tried = ({ item }: { item: MarkedItem }) => item.tried && <span className="badge">{m.diet_tried_badge()}</span>;
 
 export function ItemRow({ item, path, above, icon }: RowProps & { above?: string; icon?: string }) {
   return (
@@ -36,7 +37,7 @@ export function SwapRow({ item, path }: RowProps) {
       <span className="swap">
         <span className="row-text">
           <strong>{option?.label}</strong>
-          <span className="detail">instead of {foodList(item.change.leave)}</span>
+          <span className="detail">{m.advice_instead_of({ replaced: foodList(item.change.leave) })}</span>
           <Tried item={item} />
         </span>
         <span className="swap-curves">

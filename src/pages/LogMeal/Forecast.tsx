@@ -1,9 +1,11 @@
+import * as m from "#messages";
 import { useDeferredValue, useMemo } from "react";
 import { usePatient } from "../../data/account/patient";
 import { useForecaster } from "../../data/diet/forecast";
 import type { Outlook } from "../../data/diet/rules/outlook";
-import { changeText, foodList } from "../../data/diet/text/advice";
+import { changeText } from "../../data/diet/text/change";
 import { basisText, cannotTellText, VERDICTS } from "../../data/diet/text/forecast";
+import { foodList } from "../../data/food/text/foods";
 import type { Meal } from "../../data/schema/diary";
 import { Cell, Group } from "../parts/controls/Group";
 import { Curves } from "../parts/meals/Curves";
@@ -17,7 +19,7 @@ function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }>
       <Cell>
         <div>
           <p className="title" role="status">
-            <strong>{VERDICTS[verdict]}</strong>
+            <strong>{VERDICTS[verdict]()}</strong>
           </p>
           <p className="detail">{basisText(counts)}</p>
         </div>
@@ -26,18 +28,16 @@ function Expected({ outlook }: { outlook: Extract<Outlook, { cannotTell: null }>
       {change && (
         <Cell>
           <div>
-            <p className="detail">
-              {change.kind === "idea"
-                ? "For a smaller rise another time (general advice, not measured)"
-                : "For a smaller rise another time"}
+            <p className="detail">{change.kind === "idea" ? m.forecast_idea_intro() : m.forecast_swap_intro()}</p>
+            <p>
+              {change.kind === "idea" ? `${changeText(change)}.` : m.forecast_swap({ foods: foodList(change.eat) })}
             </p>
-            <p>{change.kind === "idea" ? `${changeText(change)}.` : `You could have ${foodList(change.eat)}.`}</p>
           </div>
         </Cell>
       )}
       {earlier.length > 0 && (
         <Cell>
-          <Curves sides={[{ label: "When you had it before", meals: earlier }]} unit={unit} />
+          <Curves sides={[{ label: m.forecast_earlier(), meals: earlier }]} unit={unit} />
         </Cell>
       )}
     </>
@@ -53,7 +53,7 @@ export function Forecast({ meal }: { meal?: Pick<Meal, "type" | "items"> }) {
   if (!outlook) return null;
   if (outlook.cannotTell === null) {
     return (
-      <Group title="Forecast">
+      <Group title={m.forecast_heading()}>
         <Expected outlook={outlook} />
       </Group>
     );
@@ -62,10 +62,10 @@ export function Forecast({ meal }: { meal?: Pick<Meal, "type" | "items"> }) {
   // Half a name is always unknown, so this waits for a pause: each key makes it a new element.
   return (
     <div key={why} className="after-a-pause">
-      <Group title="Forecast">
+      <Group title={m.forecast_heading()}>
         <Cell>
           <div role="status">
-            <strong>No forecast for this one</strong>
+            <strong>{m.forecast_none()}</strong>
             <p className="detail">{why}</p>
           </div>
         </Cell>

@@ -1,9 +1,9 @@
+import * as m from "#messages";
 import { useRef, useState } from "react";
 import { identify, isCorrected } from "../../data/food/rules/identify";
 import { completionsOf, type Searchable } from "../../data/food/rules/search";
 import type { FoodContext } from "../../data/food/rules/types";
-import { takenAs } from "../../data/food/text/foods";
-import { capitalised } from "../../data/format/words";
+import { asTitle, takenAs } from "../../data/food/text/foods";
 import { mealItemSchema } from "../../data/schema/diary";
 import { FoodCorrection } from "../parts/food/FoodCorrection";
 
@@ -44,13 +44,13 @@ export function LineHelp({ name: typed, portion, context, ownFoods, onPick }: Pr
         aria-expanded={isAsking}
         onClick={() => setAskedAbout(isAsking ? null : name)}
       >
-        {!isHalfTyped && `${takenAs(item)}. `}
-        <span>{isAsking ? "Leave it" : item.certainty === "unknown" ? "Say what it is" : "Change"}</span>
+        {!isHalfTyped && `${takenAs(item)} `}
+        <span>{isAsking ? m.food_leave() : item.certainty === "unknown" ? m.food_say_what() : m.food_change()}</span>
       </button>
       {isAsking && <FoodCorrection name={name} context={context} onDone={closeQuestion} />}
       {completions.length > 0 && (
-        <div className="chips" role="group" aria-label="Suggestions">
-          {completions.map(capitalised).map((food) => (
+        <div className="chips" role="group" aria-label={m.food_suggestions()}>
+          {completions.map(asTitle).map((food) => (
             <button key={food} type="button" className="chip" onClick={() => onPick(food)}>
               {food}
             </button>

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { unclearAllergies } from "../../food/rules/allergies";
 import type { FoodContext } from "../../food/rules/types";
 import type { Report } from "../../schema/report";
@@ -52,12 +53,15 @@ export const itemsOf = (lists: readonly AdviceList[], ...kinds: text.ListKind[])
 function summaryOf(lists: AdviceList[]) {
   const measured = (kind: text.ListKind) => itemsOf(lists, kind).filter(({ sides }) => sides.length > 0);
   const points = [
-    { label: "Steady meals", items: [...measured("breakfast").slice(0, 1), ...measured("main").slice(0, 2)] },
-    { label: "Swap", items: itemsOf(lists, "swaps").slice(0, 1) },
-    { label: "Limit", items: itemsOf(lists, "portions", "limit").slice(0, 4) },
-    { label: "Also", items: itemsOf(lists, "pattern", "ideas").slice(0, 1) },
+    {
+      label: m.advice_summary_steady(),
+      items: [...measured("breakfast").slice(0, 1), ...measured("main").slice(0, 2)],
+    },
+    { label: m.advice_summary_swap(), items: itemsOf(lists, "swaps").slice(0, 1) },
+    { label: m.advice_summary_limit(), items: itemsOf(lists, "portions", "limit").slice(0, 4) },
+    { label: m.advice_summary_also(), items: itemsOf(lists, "pattern", "ideas").slice(0, 1) },
   ].filter(({ items }) => items.length > 0);
-  if (points.length === 0) return [{ label: "Findings", text: text.NO_ADVICE }];
+  if (points.length === 0) return [{ label: m.advice_summary_none(), text: m.advice_none() }];
   return points.map(({ label, items }) => ({ label, text: items.map(({ title }) => title).join("; ") }));
 }
 
@@ -70,7 +74,7 @@ function outlineAnew(report: Report, foods: FoodContext, marks: StoredMarks) {
     });
     // Without its latte, a dish can be the same as another.
     const distinct = marked.filter(({ title }, index) => marked.findIndex((one) => one.title === title) === index);
-    return { kind, heading: text.LIST_HEADINGS[kind], note: text.LIST_NOTES[kind], items: distinct };
+    return { kind, heading: text.LIST_HEADINGS[kind](), note: text.LIST_NOTES[kind]?.(), items: distinct };
   });
   const lists = all
     .map((list) => ({ ...list, items: list.items.filter(({ dismissed }) => !dismissed) }))
@@ -79,11 +83,11 @@ function outlineAnew(report: Report, foods: FoodContext, marks: StoredMarks) {
   return {
     report,
     diet,
-    heading: "Food advice",
+    heading: m.advice_heading(),
     /** The main advice: at most four points, and at least one. */
     summary: summaryOf(lists),
-    caveat: text.CAVEAT,
-    withheld: unclear.length > 0 ? text.unclearAllergiesText(unclear) : null,
+    caveat: m.advice_caveat(),
+    withheld: unclear.length > 0 ? m.advice_unclear_allergies({ allergies: text.typedNames(unclear) }) : null,
     /** None is empty, and none holds what the patient has dismissed. */
     lists,
     all,

@@ -1,3 +1,5 @@
+import * as m from "#messages";
+import { foodList, foodsTitle } from "../../food/text/foods";
 import type { WithStart } from "../../meals/rules/highStarts";
 import { countRatings } from "../../meals/rules/ratingCounts";
 import type { RatedMeal } from "../../schema/report";
@@ -9,6 +11,7 @@ import type { MealToRepeat } from "../rules/steady";
 import type { Swap } from "../rules/swaps";
 import type { Tip } from "../rules/tips";
 import * as text from "../text/advice";
+import { changeText } from "../text/change";
 
 type ShownMeal = WithStart<RatedMeal>;
 
@@ -42,11 +45,12 @@ const side = (label: string, meals: readonly ShownMeal[]): Side => ({
   meals: meals.toSorted((a, b) => a.iaucMgdlMin - b.iaucMgdlMin),
 });
 
-const seen = (meals: readonly ShownMeal[]) => text.risesSeen(countRatings(meals));
+const seen = (meals: readonly ShownMeal[]) => text.risesSeenTitle(countRatings(meals));
+const seenInSentence = (meals: readonly ShownMeal[]) => text.risesSeen(countRatings(meals));
 
 export function mealItem({ change, dish, standing }: MealToRepeat): AdviceItem {
-  const own = side(text.foodsTitle(change.eat), dish.rated);
-  const notes = { steady: undefined, light: text.LIGHT_NOTE, gentlest: text.GENTLEST_NOTE };
+  const own = side(foodsTitle(change.eat), dish.rated);
+  const notes = { steady: undefined, light: m.advice_light_note(), gentlest: m.advice_gentlest_note() };
   return {
     change,
     title: own.label,
@@ -60,34 +64,34 @@ export function mealItem({ change, dish, standing }: MealToRepeat): AdviceItem {
 
 export const starterItem = (change: Change): AdviceItem => ({
   change,
-  title: text.foodsTitle(change.eat),
-  evidence: text.STARTER_EVIDENCE,
-  note: text.STARTER_NOTE,
+  title: foodsTitle(change.eat),
+  evidence: m.advice_starter_evidence(),
+  note: m.advice_starter_note(),
   sides: [],
 });
 
 export const swapItem = ({ change, instead, option }: Swap): AdviceItem => ({
   change,
-  title: text.swapTitle(change),
-  evidence: text.swapEvidence(seen(instead.rated), seen(option.rated)),
-  sides: [side(text.foodsTitle(change.leave), instead.rated), side(text.foodsTitle(change.eat), option.rated)],
+  title: m.advice_swap_title({ foods: foodsTitle(change.eat), replaced: foodList(change.leave) }),
+  evidence: m.advice_swap_evidence({ rises: seen(option.rated), replacedRises: seenInSentence(instead.rated) }),
+  sides: [side(foodsTitle(change.leave), instead.rated), side(foodsTitle(change.eat), option.rated)],
 });
 
 export function ideaItem(change: Change, meals: readonly ShownMeal[]): AdviceItem {
-  const label = `A meal with ${text.foodList(change.leave)}`;
+  const food = foodList(change.leave);
   return {
     change,
-    title: text.changeText(change),
-    evidence: `${label}: ${seen(meals).toLowerCase()}`,
-    sides: [side(label, meals)],
+    title: changeText(change),
+    evidence: m.advice_idea_evidence({ food, rises: seenInSentence(meals) }),
+    sides: [side(m.advice_idea_meal({ food }), meals)],
   };
 }
 
 export const portionItem = (finding: PortionFinding): AdviceItem => ({
   change: { kind: "portion", eat: [], leave: [finding.food] },
-  title: text.foodsTitle([finding.food]),
+  title: foodsTitle([finding.food]),
   evidence: text.portionEvidence(finding),
-  sides: [side("Large portions", finding.large.meals), side("Small portions", finding.small.meals)],
+  sides: [side(m.advice_large_portions(), finding.large.meals), side(m.advice_small_portions(), finding.small.meals)],
 });
 
 export function tipItem(tip: Tip): AdviceItem {
@@ -96,8 +100,8 @@ export function tipItem(tip: Tip): AdviceItem {
     kind === "prefer"
       ? { kind, eat: foods, leave: [] }
       : { kind: kind === "mixed" ? "limit" : kind, eat: [], leave: foods };
-  const title = kind === "pattern" ? text.changeText(change) : text.foodsTitle(foods);
-  const sides = [side(kind === "pattern" ? "Breakfasts" : title, meals)];
+  const title = kind === "pattern" ? changeText(change) : foodsTitle(foods);
+  const sides = [side(kind === "pattern" ? m.advice_breakfasts() : title, meals)];
   if (kind === "mixed") return { change, title, evidence: seen(meals), sides };
   const rating = kind === "prefer" ? "green" : "red";
   return { change, title, rating, evidence: text.tipEvidence(tip), note: text.tipNote(tip), sides };

@@ -7,7 +7,7 @@ import { readPdf } from "../../report/pdf/testing/readPdf";
 import { DIET_TYPES, MEAL_TYPES, RATINGS } from "../../schema/vocabulary";
 import { diaryOf, foodsOf, HISTORY, mealAt, reportOn, SEEDED, START } from "../../testing/diaries";
 import { outlookOf } from "../rules/outlook";
-import { changeText } from "../text/advice";
+import { changeText } from "../text/change";
 import { adviceOutline, itemsOf } from "./advice";
 import { changesToTry, menuFor } from "./myDiet";
 

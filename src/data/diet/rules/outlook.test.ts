@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { diaryOf, foodsOf, mealAt, reportOn } from "../../testing/diaries";
-import { changeText } from "../text/advice";
+import { changeText } from "../text/change";
 import { deriveDiet } from "./diet";
 import { markIdsOf } from "./marks";
 import { outlookOf } from "./outlook";

@@ -19,7 +19,7 @@ export interface Tip {
 }
 
 /** How many of a tip's meals speak for it. */
-export const supportOf = ({ kind, counts }: Tip) => (kind === "prefer" ? counts.green : counts.red);
+const supportOf = ({ kind, counts }: Tip) => (kind === "prefer" ? counts.green : counts.red);
 
 export function isHint(tip: Tip) {
   const [{ green, red }, total] = [tip.counts, tip.meals.length];

@@ -1,7 +1,7 @@
 import { fromStoredChange, isSafe, toStoredChange, type Change } from "../../diet/rules/change";
 import { changeId, marksAmong, type StoredMarks } from "../../diet/rules/marks";
 import { readTypedChange, withTypedMarks } from "../../diet/rules/typedAdvice";
-import { changeText } from "../../diet/text/advice";
+import { changeText } from "../../diet/text/change";
 import type { FoodContext } from "../../food/rules/types";
 import type { PickedChange } from "../../schema/programme";
 import { HABITS } from "./habits";

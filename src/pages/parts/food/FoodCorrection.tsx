@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { correctName } from "../../../data/food/corrections";
 import { isCorrected } from "../../../data/food/rules/identify";
 import { foodsLike, searchFoods } from "../../../data/food/rules/search";
@@ -22,17 +23,17 @@ export function FoodCorrection({ name, context, onDone }: Props) {
   });
   return (
     <FoodPicker
-      question={`What is “${name}”?`}
-      note="Your answer holds for every meal with this name."
+      question={m.food_question({ name })}
+      note={m.food_question_note()}
       foodsFor={(search) =>
         (search ? searchFoods(search) : foodsLike(name)).map((found) =>
           answer(foundFoodLabel(found), { is: "food", food: found.food.id }),
         )
       }
       others={[
-        answer("A medicine, not a food", { is: "medicine" }),
-        answer("None of these", { is: "unlisted" }),
-        ...(isCorrected(name, context) ? [answer("Forget my earlier answer", null)] : []),
+        answer(m.food_is_medicine(), { is: "medicine" }),
+        answer(m.food_is_unlisted(), { is: "unlisted" }),
+        ...(isCorrected(name, context) ? [answer(m.food_forget_answer(), null)] : []),
       ]}
     />
   );

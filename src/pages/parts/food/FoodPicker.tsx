@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useEffect, useRef, type KeyboardEvent } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { Cell, Group } from "../controls/Group";
@@ -33,9 +34,9 @@ export function FoodPicker({ question, note, foodsFor, others }: Props) {
       <Group title={question} note={note}>
         <Cell>
           <FormProvider {...form}>
-            <Field name="foodSearch" label="Search the foods" enterkeyhint="search" onKeyDown={ignoreEnter} />
+            <Field name="foodSearch" label={m.food_search()} enterkeyhint="search" onKeyDown={ignoreEnter} />
           </FormProvider>
-          {search && foods.length === 0 && <p className="detail">No food has that name. Try its main ingredient.</p>}
+          {search && foods.length === 0 && <p className="detail">{m.food_search_empty()}</p>}
         </Cell>
         {[...foods, ...others].map(({ label, pick }) => (
           <button key={label} type="button" className="row" onClick={pick}>
