@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { diaryDraft } from "./data/drafts";
 import { far, near } from "./later";
@@ -27,7 +28,7 @@ const History = far("HistorySheet");
 
 const SHEET_DRAFT = diaryDraft("sheet");
 
-const DISCARD = { question: "Discard what you entered?", yes: "Discard", no: "Keep editing" };
+const discardQuestion = () => ({ question: m.discard_question(), yes: m.discard_yes(), no: m.discard_no() });
 
 function contentOf(request: SheetRequest) {
   switch (request.sheet) {
@@ -112,7 +113,7 @@ export function Sheets({ children }: { children: ReactNode }) {
 
   async function canDismiss(_data: unknown, role?: string) {
     const mustAsk = role !== "done" && opened?.draft.isChanged();
-    if (mustAsk && !(await confirm(DISCARD))) return false;
+    if (mustAsk && !(await confirm(discardQuestion()))) return false;
     await opened?.draft.end();
     return true;
   }

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react";
 import { IonReactRouter } from "@ionic/react-router";
 import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOutline } from "ionicons/icons";
@@ -36,11 +37,11 @@ function EarlierMeals() {
 }
 
 const TABS = [
-  { tab: "home", label: "Home", icon: homeOutline, page: <HomePage /> },
-  { tab: "diary", label: "Diary", icon: bookOutline, page: <DiaryPage /> },
-  { tab: "glucose", label: "Glucose", icon: waterOutline, page: <GlucosePage /> },
-  { tab: "report", label: "Report", icon: documentTextOutline, page: <ReportPage /> },
-  { tab: "settings", label: "Settings", icon: optionsOutline, page: <SettingsPage /> },
+  { tab: "home", label: m.tab_home, icon: homeOutline, page: <HomePage /> },
+  { tab: "diary", label: m.tab_diary, icon: bookOutline, page: <DiaryPage /> },
+  { tab: "glucose", label: m.tab_glucose, icon: waterOutline, page: <GlucosePage /> },
+  { tab: "report", label: m.tab_report, icon: documentTextOutline, page: <ReportPage /> },
+  { tab: "settings", label: m.tab_settings, icon: optionsOutline, page: <SettingsPage /> },
 ];
 
 export function Tabs() {
@@ -77,7 +78,7 @@ export function Tabs() {
           {TABS.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>
               <Icon icon={icon} />
-              <span>{label}</span>
+              <span>{label()}</span>
               {tab === "settings" && <UnreadDot />}
             </IonTabButton>
           ))}

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Fragment, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
@@ -103,7 +104,7 @@ export function useHistoryForm(draft: HistoryDraft, { occasion, onStep, onSubmit
           Back
         </Button>
       )}
-      <Button onClick={goOn}>{isLast ? "Submit" : "Next"}</Button>
+      <Button onClick={goOn}>{isLast ? "Submit" : m.next()}</Button>
     </>
   );
   return { step, content, footer };

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useEffect } from "react";
 import { describeFailure } from "../../data/account/failure";
 import { refreshLessons, useLessonFailure } from "../../data/lessons/lessons";
@@ -16,7 +17,7 @@ export function NotFetched() {
         {describeFailure(failure)} Once they have arrived, they work offline.
       </EmptyState>
       <Button kind="secondary" disabled={isBusy} onClick={() => attempt(refreshLessons())}>
-        Try again
+        {m.try_again()}
       </Button>
     </>
   );

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { calendarOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { capitalised } from "../../data/format/words";
@@ -50,7 +51,7 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
           />
         </div>
       )}
-      <Button onClick={() => attempt(saveWeek(week, { reviewedOn: today }))}>Continue</Button>
+      <Button onClick={() => attempt(saveWeek(week, { reviewedOn: today }))}>{m.continue_on()}</Button>
     </>
   );
 }

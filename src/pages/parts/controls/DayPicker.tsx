@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { calendarOutline, chevronBack, chevronForward } from "ionicons/icons";
 import { useState } from "react";
 import { useClock } from "../../../data/clock";
@@ -28,13 +29,18 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
 
   return (
     <div className="day-picker">
-      <IconButton icon={chevronBack} label="Previous day" data-repeatable onClick={() => onChange(addDays(date, -1))} />
+      <IconButton
+        icon={chevronBack}
+        label={m.day_picker_previous()}
+        data-repeatable
+        onClick={() => onChange(addDays(date, -1))}
+      />
       <div className="day-name">
         <h2 aria-live="polite">{dayName(date, today)}</h2>
         <Icon icon={calendarOutline} />
         <input
           type="date"
-          aria-label="Day"
+          aria-label={m.day_picker_field_label()}
           value={typed ?? date}
           max={last}
           onChange={({ target }) => take(target.value)}
@@ -43,13 +49,13 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
         />
       </div>
       {date !== today && (
-        <button type="button" className="link" aria-label="Go to today" onClick={() => onChange(today)}>
-          Today
+        <button type="button" className="link" aria-label={m.day_picker_go_to_today()} onClick={() => onChange(today)}>
+          {m.date_today()}
         </button>
       )}
       <IconButton
         icon={chevronForward}
-        label="Next day"
+        label={m.day_picker_next()}
         data-repeatable
         disabled={date >= last}
         onClick={() => onChange(addDays(date, 1))}

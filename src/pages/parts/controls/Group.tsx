@@ -1,7 +1,7 @@
+import * as m from "#messages";
 import { chevronDown, chevronForward } from "ionicons/icons";
 import { createContext, startTransition, useContext, useEffect, useId, useState, type ReactNode } from "react";
 import { Link } from "react-router-dom";
-import { formatNumber } from "../../../data/format/numbers";
 import { Icon } from "./Icon";
 
 interface GroupProps {
@@ -136,7 +136,7 @@ export function Paged<T>({ items, children }: PagedProps<T>) {
       {items.slice(0, drawn).map(children)}
       {items.length > shown && (
         <button type="button" className="row more" onClick={() => setShown(shown * 3)}>
-          Show more ({formatNumber(items.length - shown)} left)
+          {m.list_show_more({ count: items.length - shown })}
         </button>
       )}
     </>

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { ReactNode } from "react";
 import type { SyncMark } from "../../../data/account/syncStatus";
 
@@ -25,7 +26,7 @@ export function EmptyState({ title, children }: { title: string; children: React
 
 export const Loading = () => (
   <p className="loading detail" role="status">
-    Loading…
+    {m.loading()}
   </p>
 );
 
@@ -47,10 +48,10 @@ export const Problem = ({ children, id }: { children: ReactNode; id?: string }) 
 
 export function PendingBadge({ mark }: { mark: SyncMark }) {
   if (!mark) return null;
-  if (mark.refusal === undefined) return <span className="badge">Pending</span>;
-  return <span className="field-error">Kept on this phone, but the server refused it: {mark.refusal}</span>;
+  if (mark.refusal === undefined) return <span className="badge">{m.sync_entry_pending()}</span>;
+  return <span className="field-error">{m.sync_entry_refused({ reason: mark.refusal })}</span>;
 }
 
 export const ReportNotFound = () => (
-  <EmptyState title="This report is not on this phone">Go back to see the reports that are.</EmptyState>
+  <EmptyState title={m.missing_report_title()}>{m.missing_report_detail()}</EmptyState>
 );

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { IonAlert } from "@ionic/react";
 import type { Confirmation } from "./feedback";
 
@@ -6,7 +7,7 @@ export const Alert = ({
   question,
   detail,
   yes,
-  no = "Cancel",
+  no = m.cancel(),
   isHarmless,
   onAnswer,
 }: Confirmation & { onAnswer: (isYes: boolean) => void }) => (

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { Component, type ComponentType, type ReactNode } from "react";
 import { Button } from "../controls/Button";
 import { EmptyState } from "../controls/States";
@@ -17,12 +18,9 @@ export class ErrorBoundary extends Component<Props> {
     const { frame: Frame, children } = this.props;
     if (!this.state.hasFailed) return children;
     return (
-      <Frame title="Something went wrong">
-        <EmptyState title="This screen could not be shown">
-          Nothing that you saved was changed. If it happens again, check that your phone has free space and that the
-          browser lets this app store data.
-        </EmptyState>
-        <Button onClick={() => location.reload()}>Open the app again</Button>
+      <Frame title={m.crash_screen_title()}>
+        <EmptyState title={m.crash_screen_heading()}>{m.crash_screen_advice()}</EmptyState>
+        <Button onClick={() => location.reload()}>{m.crash_screen_reopen()}</Button>
       </Frame>
     );
   }

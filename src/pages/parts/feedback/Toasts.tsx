@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { IonToast } from "@ionic/react";
 import { useCallback, useState, type ReactNode } from "react";
 import { describeFailure } from "../../../data/account/failure";
@@ -18,7 +19,7 @@ export function Toasts({ children }: { children: ReactNode }) {
 
   const takeBack = () =>
     void undo?.().then(
-      () => show("Brought back."),
+      () => show(m.undo_done()),
       (error) => show(describeFailure(error), { undo }),
     );
 
@@ -33,7 +34,7 @@ export function Toasts({ children }: { children: ReactNode }) {
           duration={durationMs}
           // Ionic's own -1 would take the button out of the keyboard's reach.
           htmlAttributes={{ tabindex: undefined }}
-          buttons={undo && [{ text: "Undo", handler: takeBack }]}
+          buttons={undo && [{ text: m.undo(), handler: takeBack }]}
         />
       )}
     </ToastContext>

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { IonInput } from "@ionic/react";
 import type { ComponentProps, CSSProperties } from "react";
 import { useClock } from "../../../data/clock";
@@ -25,7 +26,7 @@ export function PickerField({ type, max, onPick, ...props }: PickerProps) {
   // While a year is being typed it can have six digits, which no formatter takes.
   const isDate = /^\d{4}-/.test(text.value);
   const shown = type === "date" ? isDate && dayName(text.value, today) : text.value && formatTimeOfDay(text.value);
-  const style = { "--shown": `"${shown || "Choose"}"` } as CSSProperties;
+  const style = { "--shown": `"${shown || m.picker_empty()}"` } as CSSProperties;
   return (
     <IonInput type={type} max={type === "date" ? (max ?? today) : undefined} data-picker="" style={style} {...text} />
   );

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useEffect } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useClock } from "../../../data/clock";
@@ -72,12 +73,18 @@ export function MomentFields({ timeLabel, entryTime, isBlank }: Props) {
     <>
       <div className="side-by-side">
         <PickerField name="when.time" type="time" label={timeLabel} onPick={followTime} />
-        <PickerField name="when.date" type="date" label="Date" max={lastDate} onPick={entryTime.keepDate} />
+        <PickerField
+          name="when.date"
+          type="date"
+          label={m.entry_time_date_label()}
+          max={lastDate}
+          onPick={entryTime.keepDate}
+        />
       </div>
       {zones.length > 1 && (
         <ChoiceField
           name="when.zone"
-          label="Local time in"
+          label={m.entry_time_zone_label()}
           options={Object.fromEntries(zones.toSorted().map((zone) => [zone, cityOf(zone)]))}
           revalidates="when.time"
           onChoose={keepZone}

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useState } from "react";
 import { readClock } from "../../../data/clock";
 import type { DayInView } from "../../../data/diary/diary";
@@ -59,13 +60,19 @@ export function useEntryTime({ day, at, zone, relatedMs = [] }: Origin) {
   async function confirmed(instant: string, zone: string) {
     const moment = toMoment(Date.parse(instant), zone);
     if (daysBetween(moment.date, initial.date) > UNQUESTIONED_DAYS) {
-      const question = `Was this on ${fullDate(moment.date)}?`;
-      const detail = `That is ${daysBetween(moment.date, opened.today)} days ago.`;
-      return (await confirm({ question, detail, yes: "Yes, save", no: "Change the date" })) ? instant : null;
+      const question = m.entry_time_long_ago_question({ date: fullDate(moment.date) });
+      const detail = m.entry_time_long_ago_detail({ count: daysBetween(moment.date, opened.today) });
+      const isMeant = await confirm({
+        question,
+        detail,
+        yes: m.entry_time_long_ago_yes(),
+        no: m.entry_time_long_ago_no(),
+      });
+      return isMeant ? instant : null;
     }
     const other = !isForNow && !isDatePicked && acrossMidnight(moment, at ? [Date.parse(at)] : relatedMs, Date.now());
     if (!other) return instant;
-    const question = `On which day was this ${formatTimeOfDay(moment.time)}?`;
+    const question = m.entry_time_which_day_question({ time: formatTimeOfDay(moment.time) });
     const isOther = await confirm({
       question,
       yes: weekdayAndDate(other.date),

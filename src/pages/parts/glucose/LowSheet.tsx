@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useRecentLow } from "../../../data/glucose/lows";
 import { isUrgent } from "../../../data/glucose/rules/recentLow";
 import { Button } from "../controls/Button";
@@ -10,6 +11,6 @@ export function LowSheet() {
   const low = useRecentLow();
   const { cancel } = useSheet();
   // A shaking finger may tap Save again. Nothing in its place must take urgent advice away.
-  const footer = low && !isUrgent(low.state) && <Button onClick={cancel}>Done</Button>;
+  const footer = low && !isUrgent(low.state) && <Button onClick={cancel}>{m.done()}</Button>;
   return <Sheet footer={footer}>{low && <LowAdvice low={low} />}</Sheet>;
 }

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useWatch } from "react-hook-form";
 import { usePatient } from "../../../data/account/patient";
@@ -27,7 +28,7 @@ export function StripsSheet() {
     });
 
   return (
-    <Sheet footer={<Button onClick={save}>Save</Button>}>
+    <Sheet footer={<Button onClick={save}>{m.save()}</Button>}>
       <Form form={form} onSubmit={save}>
         <Field name="count" label="How many unused strips do you have?" inputmode="numeric" data-autofocus="" />
         <p aria-live="polite">{stripsSummary(typed?.count)}</p>

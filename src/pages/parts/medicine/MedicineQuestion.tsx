@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { changeDay } from "../../../data/headache/days";
 import { medicineInDoubt } from "../../../data/headache/rules/days";
 import { useMedicines } from "../../../data/medicine/medicines";
@@ -22,14 +23,14 @@ export function MedicineQuestion({ entry, onYes }: { entry: HeadacheDay; onYes?:
       <div className="side-by-side">
         {onYes && (
           <Button kind="secondary" onClick={onYes}>
-            Yes
+            {m.yes()}
           </Button>
         )}
         <Button
           kind="secondary"
           onClick={() => attempt(changeDay(entry.date, entry, { medicineNotForMigraine: true }))}
         >
-          No
+          {m.no()}
         </Button>
       </div>
     </Cell>

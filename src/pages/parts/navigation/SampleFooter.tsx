@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { signOut, useSession } from "../../../data/account/account";
 
 export function SampleFooter() {
@@ -5,9 +6,9 @@ export function SampleFooter() {
   if (session?.email !== null) return null;
   return (
     <p className="detail centred">
-      This is generated data, not a real person.{" "}
+      {m.sample_footer_note()}{" "}
       <button type="button" className="link" onClick={() => void signOut(session)}>
-        Leave the sample
+        {m.sample_footer_leave()}
       </button>
     </p>
   );

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { IonBackButton, IonButtons, IonContent, IonFooter, IonHeader, IonPage, IonToolbar } from "@ionic/react";
 import { chevronBack, close } from "ionicons/icons";
 import type { ReactNode } from "react";
@@ -53,10 +54,10 @@ export function Screen(props: Props) {
 
 export function Sheet(props: Pick<Props, "footer" | "children">) {
   const { title, cancel } = useSheet();
-  return <Frame title={title} end={<IconButton icon={close} label="Close" onClick={cancel} />} {...props} />;
+  return <Frame title={title} end={<IconButton icon={close} label={m.close()} onClick={cancel} />} {...props} />;
 }
 
 /** Leads to the screen before, or to `to` if the app was opened at this one. */
 export const BackButton = ({ to }: { to: string }) => (
-  <IonBackButton defaultHref={to} icon={chevronBack} text="" aria-label="Back" />
+  <IonBackButton defaultHref={to} icon={chevronBack} text="" aria-label={m.back()} />
 );

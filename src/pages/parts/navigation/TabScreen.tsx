@@ -1,7 +1,7 @@
+import * as m from "#messages";
 import type { ComponentProps } from "react";
 import { usePatient } from "../../../data/account/patient";
 import { useSyncStatus } from "../../../data/account/syncStatus";
-import { formatNumber } from "../../../data/format/numbers";
 import { SampleFooter } from "./SampleFooter";
 import { Screen } from "./Screen";
 
@@ -10,9 +10,9 @@ function PendingCount() {
   const waitingCount = pendingCount - refused.length;
   return (
     <>
-      {areEntriesArriving && <span className="badge">Fetching older entries</span>}
-      {waitingCount > 0 && <span className="badge">{formatNumber(waitingCount)} pending</span>}
-      {refused.length > 0 && <span className="badge problem">{refused.length} refused</span>}
+      {areEntriesArriving && <span className="badge">{m.sync_badge_fetching()}</span>}
+      {waitingCount > 0 && <span className="badge">{m.sync_badge_pending({ count: waitingCount })}</span>}
+      {refused.length > 0 && <span className="badge problem">{m.sync_badge_refused({ count: refused.length })}</span>}
     </>
   );
 }
@@ -21,7 +21,7 @@ function PendingCount() {
 export function TabScreen({ children, ...props }: ComponentProps<typeof Screen>) {
   const isSample = usePatient().email === null;
   return (
-    <Screen end={isSample ? <span className="badge">Sample patient</span> : <PendingCount />} {...props}>
+    <Screen end={isSample ? <span className="badge">{m.sample_badge()}</span> : <PendingCount />} {...props}>
       {children}
       <SampleFooter />
     </Screen>

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { createContext, useContext } from "react";
 import type { DayInView } from "../../../data/diary/diary";
 import type { SavedReading } from "../../../data/glucose/readings";
@@ -17,16 +18,16 @@ export type SheetRequest =
   | { sheet: "history"; part?: HistoryPart };
 
 export function sheetTitle(request: SheetRequest) {
-  if (request.sheet === "meal") return request.edited ? "Edit meal" : "Log meal";
-  if (request.sheet === "reading") return request.edited ? "Edit reading" : "Add reading";
+  if (request.sheet === "meal") return request.edited ? m.sheet_title_edit_meal() : m.sheet_title_log_meal();
+  if (request.sheet === "reading") return request.edited ? m.sheet_title_edit_reading() : m.sheet_title_add_reading();
   return {
-    migraine: "Your head",
-    medicine: "Medicines",
-    import: "Import readings",
-    strips: "Your strips",
-    low: "Reading saved",
-    history: "Your history",
-  }[request.sheet];
+    migraine: m.sheet_title_headache,
+    medicine: m.sheet_title_medicines,
+    import: m.sheet_title_import,
+    strips: m.sheet_title_test_strips,
+    low: m.sheet_title_low_reading_saved,
+    history: m.sheet_title_medical_history,
+  }[request.sheet]();
 }
 
 /** Called within a sheet, it takes that one's place, whose form counts as finished. */
