@@ -28,6 +28,7 @@ const notSentences = [
   "src/data/medicine/rules/{names,descriptions}.ts",
   "src/data/sample/**",
 ];
+const svgPath = "^M[\\d .-]+[A-Za-z\\d .-]*z$";
 const screens = readdirSync(new URL("src/pages", import.meta.url)).filter((name) => name !== "parts");
 
 const forbidPackages = (message, ...group) => ["error", { patterns: [{ group, message }] }];
@@ -104,7 +105,7 @@ export default defineConfig(
       "lingui/no-unlocalized-strings": [
         "warn",
         {
-          ignore: ["^(?![A-Z])\\S+$", "^[A-Z0-9_-]+$", "^[^A-Za-z]*$"],
+          ignore: ["^(?![A-Z])\\S+$", "^[A-Z0-9_-]+$", "^[^A-Za-z]*$", svgPath],
           ignoreNames: ["className", "d", "viewBox"],
           // Its message is for developers. A patient sees what `describeFailure` says.
           ignoreFunctions: ["Error"],

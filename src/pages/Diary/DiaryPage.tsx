@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { addOutline, calendarOutline, restaurantOutline } from "ionicons/icons";
 import { usePatient } from "../../data/account/patient";
 import { useDiaryDay, type DiaryDay } from "../../data/diary/diary";
@@ -18,31 +19,24 @@ function Day({ day: { date, place, entries, meals, readings, offScale } }: { day
   const hidesRatings = isInTest && meals.some((meal) => meal.assessment.evaluable && !meal.result);
   return (
     <>
-      <Group
-        title="Meals"
-        note={
-          hidesRatings && "Ratings appear with your report, so that they do not change what you eat during the test."
-        }
-      >
-        {entries.length === 0 && (
-          <EmptyState title="No meals on this day">Log everything that you eat and drink, except water.</EmptyState>
-        )}
+      <Group title={m.diary_meals_heading()} note={hidesRatings && m.diary_ratings_hidden()}>
+        {entries.length === 0 && <EmptyState title={m.diary_no_meals_title()}>{m.diary_no_meals_hint()}</EmptyState>}
         {entries.map((row) => (
           <MealRow key={row.entry.id} row={row} scale={scale} />
         ))}
         <Row icon={restaurantOutline} onClick={() => open({ sheet: "meal", day: place })}>
-          Log meal
+          {m.meal_log_button()}
         </Row>
       </Group>
-      <HeadacheBlock key={date} date={date} title="Your head">
+      <HeadacheBlock key={date} date={date} title={m.diary_headache_heading()}>
         <Row icon={calendarOutline} to="/diary/calendar">
-          Calendar
+          {m.diary_calendar_link()}
         </Row>
       </HeadacheBlock>
-      <Group title="Readings">
+      <Group title={m.readings_heading()}>
         <ReadingList key={date} readings={readings} offScale={offScale} />
         <Row icon={addOutline} onClick={() => open({ sheet: "reading", day: place })}>
-          Add reading
+          {m.reading_add_button()}
         </Row>
       </Group>
     </>
@@ -53,7 +47,7 @@ export function DiaryPage() {
   const [date, setDate] = useChosenDay();
   const day = useDiaryDay(date);
   return (
-    <TabScreen title="Diary">
+    <TabScreen title={m.diary_title()}>
       <DayPicker date={date} onChange={setDate} />
       {day ? <Day day={day} /> : <Loading />}
     </TabScreen>

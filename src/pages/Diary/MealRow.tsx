@@ -1,9 +1,10 @@
+import * as m from "#messages";
 import { usePatient } from "../../data/account/patient";
 import type { DiaryMeal, DiaryRow } from "../../data/diary/diary";
 import { formatTime } from "../../data/format/dates";
 import { whyUnrated } from "../../data/glucose/text/measuring";
 import type { CurveScale } from "../../data/meals/rules/curveScale";
-import { foodsWithPortions, mealTypeLabel, NO_MEAL } from "../../data/meals/text/meals";
+import { foodsWithPortions, mealTypeLabel } from "../../data/meals/text/meals";
 import { riseText } from "../../data/meals/text/riseText";
 import { MINUTE_MS } from "../../data/time/calendar";
 import { Row } from "../parts/controls/Group";
@@ -15,9 +16,9 @@ import { useOpenSheet } from "../parts/sheets/sheets";
 function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
   const { unit, device } = usePatient();
   const { assessment, result } = meal;
-  if (meal.isBeforeTest) return <span className="detail">From before your test, so it does not count.</span>;
+  if (meal.isBeforeTest) return <span className="detail">{m.diary_meal_before_test()}</span>;
   if (result) return <MealResult meal={result} scale={scale} unit={unit} detail={riseText([result], unit)} />;
-  if (assessment.evaluable) return <strong className="detail">✓ Rated</strong>;
+  if (assessment.evaluable) return <strong className="detail">✓ {m.diary_meal_rated()}</strong>;
   const at = (minute: number) => formatTime(Date.parse(meal.eatenAt) + minute * MINUTE_MS, meal.zone);
   const [status, reason] = whyUnrated(assessment, { isWaiting: meal.isWaiting, device }, at);
   return (
@@ -51,10 +52,10 @@ export function MealRow({
       {begins && (isMeasured || begins.assessment.evaluable) && <Status meal={begins} scale={scale} />}
       {role.countedAs === "part" && (
         <span className="detail">
-          Part of your {role.meal.type} of {formatTime(role.meal.eatenAt, zone)}.
+          {m.diary_part_of_meal({ type: role.meal.type, time: formatTime(role.meal.eatenAt, zone) })}
         </span>
       )}
-      {isMeasured && role.countedAs === "nothing" && <span className="detail">{NO_MEAL}</span>}
+      {isMeasured && role.countedAs === "nothing" && <span className="detail">{m.meal_too_slight()}</span>}
     </Row>
   );
 }

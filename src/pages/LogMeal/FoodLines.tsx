@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { addOutline, closeOutline, repeatOutline } from "ionicons/icons";
 import { useMemo, useState, type KeyboardEvent } from "react";
 import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
@@ -24,8 +25,8 @@ function EarlierDishes({ onPick }: { onPick: (dish: Meal) => void }) {
   const sorted = [...dishes.toSorted((a, b) => fitOf(b) - fitOf(a)), ...extras];
   if (sorted.length === 0) return null;
   return (
-    <Group title="Or repeat an earlier meal">
-      <FirstFew items={sorted} count={DISHES_SHOWN} moreLabel="More earlier meals">
+    <Group title={m.log_meal_repeat_heading()}>
+      <FirstFew items={sorted} count={DISHES_SHOWN} moreLabel={m.log_meal_repeat_more()}>
         {(dish, index) => (
           <Row key={index} icon={repeatOutline} onClick={() => onPick(dish)}>
             {foodsWithPortions(dish.items)}
@@ -76,20 +77,29 @@ export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void
             enterkeyhint: "next",
             isLabelHidden: index > 0,
           } as const;
-          const label = (text: string) => (index === 0 ? text : `${text} ${index + 1}`);
+          const line = index + 1;
           return (
             <div key={id} className="stack tight" onFocus={() => setActiveId(id)}>
               <div className="food-line">
                 <Field
                   name={`items.${index}.name`}
-                  label={label("Food or drink")}
-                  placeholder="One per line"
+                  label={index === 0 ? m.log_meal_food_label() : m.log_meal_food_of_line({ line })}
+                  placeholder={m.log_meal_food_placeholder()}
                   autocapitalize="sentences"
                   {...shared}
                 />
-                <Field name={`items.${index}.portion`} label={label("Portion")} placeholder="Optional" {...shared} />
+                <Field
+                  name={`items.${index}.portion`}
+                  label={index === 0 ? m.log_meal_portion_label() : m.log_meal_portion_of_line({ line })}
+                  placeholder={m.log_meal_portion_placeholder()}
+                  {...shared}
+                />
                 {fields.length > 1 && (
-                  <IconButton icon={closeOutline} label={`Remove line ${index + 1}`} onClick={() => remove(index)} />
+                  <IconButton
+                    icon={closeOutline}
+                    label={m.log_meal_remove_line({ line })}
+                    onClick={() => remove(index)}
+                  />
                 )}
               </div>
               {context && (
@@ -106,7 +116,7 @@ export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void
         })}
         {!isEmpty && (
           <Button kind="quiet" icon={addOutline} onClick={addLine}>
-            Add another food
+            {m.log_meal_add_food()}
           </Button>
         )}
       </div>

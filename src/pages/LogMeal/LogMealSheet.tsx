@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -62,7 +63,7 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
       const eatenAt = await entryTime.confirmed(joinedAt ?? meal.eatenAt, meal.zone);
       if (!eatenAt) return;
       await saveMeal({ ...meal, eatenAt }, edited);
-      await close("Meal saved.");
+      await close(m.log_meal_saved());
     });
   }
   const save = () => saveAt();
@@ -73,14 +74,14 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
   const footer = join ? (
     <>
       <Button className="wide" onClick={join}>
-        Add it at {formatTime(moving.other.eatenAt, when.zone)}
+        {m.log_meal_add_to_meal({ time: formatTime(moving.other.eatenAt, when.zone) })}
       </Button>
       <Button className="wide" kind="quiet" onClick={save}>
-        Start the meal at {formatTime(moving.whole.eatenAt, when.zone)}
+        {m.log_meal_move_start({ time: formatTime(moving.whole.eatenAt, when.zone) })}
       </Button>
     </>
   ) : (
-    <Button onClick={save}>Save</Button>
+    <Button onClick={save}>{m.save()}</Button>
   );
 
   const forecast = <Forecast meal={placement?.kind === "nothing" ? undefined : placement?.whole} />;
@@ -88,7 +89,7 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
   return (
     <Sheet footer={footer}>
       <Form form={form} onSubmit={join ?? save}>
-        <MomentFields timeLabel="Time of first bite" entryTime={entryTime} isBlank={isBlank} />
+        <MomentFields timeLabel={m.log_meal_time_label()} entryTime={entryTime} isBlank={isBlank} />
         <PhotoField isAdding={addingPhoto !== null} onAdding={waitFor} />
         <FoodLines onRepeat={setRepeated} />
         {placement && <PlacementNotice placement={placement} />}

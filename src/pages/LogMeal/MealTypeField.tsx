@@ -1,8 +1,9 @@
+import * as m from "#messages";
 import { memo, useEffect } from "react";
-import { labelled } from "../../data/format/words";
 import { useEatenBefore } from "../../data/meals/meals";
 import type { MealFields } from "../../data/meals/rules/mealForm";
 import { suggestMealType } from "../../data/meals/rules/mealTiming";
+import { mealTypeLabel } from "../../data/meals/text/meals";
 import { MEAL_TYPES, type MealType } from "../../data/schema/vocabulary";
 import { dateOf } from "../../data/time/calendar";
 import { dateOfMeal } from "../../data/time/places";
@@ -29,9 +30,10 @@ export const MealTypeField = memo(function MealTypeField({ atMs, zone, repeated,
     const had = meals?.filter((meal) => dateOfMeal(meal, zone) === dateOf(atMs, zone)).map(({ type }) => type);
     preset("type", suggestMealType(atMs, zone, { had, repeated }));
   }, [isSuggested, atMs, zone, meals, repeated, preset]);
+  const options = Object.fromEntries(MEAL_TYPES.map((type) => [type, mealTypeLabel(type)]));
   return (
     <Below>
-      <ChoiceField name="type" label="Meal type" options={labelled(MEAL_TYPES)} onChoose={() => setSuggested(false)} />
+      <ChoiceField name="type" label={m.log_meal_type_label()} options={options} onChoose={() => setSuggested(false)} />
     </Below>
   );
 });

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useClock } from "../../data/clock";
 import { useFoodContext } from "../../data/food/foods";
 import { useTestProgress } from "../../data/glucose/currentTest";
@@ -15,17 +16,16 @@ export function Measuring({ eatenAtMs, meal }: { eatenAtMs: number; meal: Meal }
   const progress = useTestProgress();
   const foods = useFoodContext();
   if (!progress || !foods || progress.device === "none" || windowEndMs(eatenAtMs) < nowMs) return null;
-  if (progress.device === "sensor") return <p className="detail">Your sensor measures this meal by itself.</p>;
-  if (!progress.plan)
-    return <p className="detail">To be rated, a meal needs glucose readings from before and after.</p>;
+  if (progress.device === "sensor") return <p className="detail">{m.log_meal_sensor_measures()}</p>;
+  if (!progress.plan) return <p className="detail">{m.log_meal_needs_readings()}</p>;
 
   if (!isPlanned({ ...meal, dishKey: plateOf(meal.items, foods).dishKey }, progress.plan)) {
-    return meal.items.length > 0 && <p className="detail">Your plan needs no strips for this one.</p>;
+    return meal.items.length > 0 && <p className="detail">{m.log_meal_needs_no_strips()}</p>;
   }
   return (
-    <Group title="Measure this meal">
+    <Group title={m.log_meal_measure_heading()}>
       <Cell>
-        <p>Just before the first bite, then at</p>
+        <p>{m.log_meal_measure_above_times()}</p>
         <MeasuringTimes timesMs={pricksFor(eatenAtMs, [], eatenAtMs).dueMs} />
       </Cell>
     </Group>

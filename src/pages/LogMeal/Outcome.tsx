@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { ReactNode } from "react";
 import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
@@ -5,7 +6,6 @@ import { useDiaryDay } from "../../data/diary/diary";
 import type { SavedMeal } from "../../data/meals/meals";
 import { sharedScale } from "../../data/meals/rules/curveScale";
 import { iaucText } from "../../data/meals/text/iauc";
-import { WHY_HIGH_STARTS_DIFFER } from "../../data/meals/text/meals";
 import { riseText } from "../../data/meals/text/riseText";
 import { dateOfMeal } from "../../data/time/places";
 import { Cell, Group } from "../parts/controls/Group";
@@ -19,12 +19,12 @@ export function Outcome({ entry, children }: { entry: SavedMeal; children: React
   const result = day.meals.find(({ id }) => id === entry.id)?.result;
   if (!result) return children;
 
-  const area = iaucText(result.iaucMgdlMin, unit);
+  const iauc = iaucText(result.iaucMgdlMin, unit);
   return (
-    <Group title="What was measured" note={`The rating goes by the shaded area, so by how high and how long: ${area}.`}>
+    <Group title={m.log_meal_outcome_heading()} note={m.log_meal_outcome_note({ iauc })}>
       <Cell>
         <MealResult meal={result} scale={sharedScale([result])} unit={unit} detail={riseText([result], unit)} />
-        {result.startedHigh && <p className="detail">{WHY_HIGH_STARTS_DIFFER}</p>}
+        {result.startedHigh && <p className="detail">{m.rating_started_high_explained()}</p>}
       </Cell>
     </Group>
   );

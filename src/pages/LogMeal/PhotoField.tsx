@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { cameraOutline, closeOutline, imagesOutline } from "ionicons/icons";
 import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
@@ -8,8 +9,6 @@ import { Button, IconButton } from "../parts/controls/Button";
 import { Problem } from "../parts/controls/States";
 import { useDraft } from "../parts/forms/draft";
 import { Picture, SavedPhoto } from "../parts/meals/MealPhoto";
-
-const FAILED = "The photo could not be added. Try again, or save the meal without it.";
 
 interface Props {
   isAdding: boolean;
@@ -26,7 +25,7 @@ export function PhotoField({ isAdding, onAdding }: Props) {
   const hasFood = useWatch<MealFields, "items">({ name: "items" }).some(({ name }) => name);
 
   function fail(error: unknown) {
-    setProblem(describeFailure(error, FAILED));
+    setProblem(describeFailure(error, m.log_meal_photo_failed()));
     return null;
   }
 
@@ -47,9 +46,9 @@ export function PhotoField({ isAdding, onAdding }: Props) {
       <div className="stack tight">
         <div className="photo">
           {photo.dataUrl ? <Picture dataUrl={photo.dataUrl} /> : <SavedPhoto id={photo.id} />}
-          <IconButton icon={closeOutline} label="Remove photo" onClick={() => field.onChange(null)} />
+          <IconButton icon={closeOutline} label={m.log_meal_photo_remove()} onClick={() => field.onChange(null)} />
         </div>
-        {!hasFood && <p className="detail">You can save the meal now, and name its foods later.</p>}
+        {!hasFood && <p className="detail">{m.log_meal_photo_is_enough()}</p>}
       </div>
     );
   }
@@ -57,15 +56,15 @@ export function PhotoField({ isAdding, onAdding }: Props) {
     <div className="stack tight">
       <div className="side-by-side">
         <Button kind="secondary" icon={cameraOutline} disabled={isAdding} onClick={() => add("camera")}>
-          Take photo
+          {m.log_meal_photo_take()}
         </Button>
         <Button kind="secondary" icon={imagesOutline} disabled={isAdding} onClick={() => add("gallery")}>
-          From gallery
+          {m.log_meal_photo_from_gallery()}
         </Button>
       </div>
       {isAdding && (
         <p role="status" className="detail">
-          Adding the photo…
+          {m.log_meal_photo_adding()}
         </p>
       )}
       <Problem>{problem}</Problem>

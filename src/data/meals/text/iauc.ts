@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { formatFixed } from "../../format/numbers";
 import { fromMgdl, UNIT_LABELS, type Unit } from "../../schema/units";
 import type { Rating } from "../../schema/vocabulary";
@@ -19,4 +20,5 @@ export const IAUC_EXPLAINED =
   "The iAUC is the area between the glucose curve and its level before the meal, over two hours. " +
   "The limits between the ratings are this app's own and are not clinically validated.";
 
-export const iaucText = (iaucMgdlMin: number, unit: Unit) => `iAUC ${formatIauc(iaucMgdlMin, unit)} ${iaucUnit(unit)}`;
+export const iaucText = (iaucMgdlMin: number, unit: Unit) =>
+  m.rating_iauc({ value: formatIauc(iaucMgdlMin, unit), unit: iaucUnit(unit) });

@@ -1,23 +1,23 @@
-import { capitalised } from "../../format/words";
+import * as m from "#messages";
 import type { MealItem } from "../../schema/diary";
 import type { MealType, Rating } from "../../schema/vocabulary";
 
 export const RATING_LABELS: Record<Rating, string> = { green: "Small rise", amber: "Medium rise", red: "Large rise" };
 
-export const ratingText = (rating: Rating, startedHigh: boolean) =>
-  startedHigh ? `${RATING_LABELS[rating]}, started high` : RATING_LABELS[rating];
+const RATINGS = { green: m.rating_small, amber: m.rating_medium, red: m.rating_large };
+
+export const ratingText = (rating: Rating, startedHigh = false) =>
+  startedHigh ? m.rating_started_high({ rating: RATINGS[rating]() }) : RATINGS[rating]();
 
 export const WHY_HIGH_STARTS_DIFFER =
   "Glucose was already high at the first bite. From there it falls whatever is eaten, so a small rise says little about the meal.";
 
-export const mealTypeLabel = (type: MealType) => capitalised(type);
+const TYPES = { breakfast: m.meal_breakfast, lunch: m.meal_lunch, dinner: m.meal_dinner, snack: m.meal_snack };
 
-/** For a meal that was logged by its photo alone. */
-const UNNAMED = "Not named yet";
+export const mealTypeLabel = (type: MealType) => TYPES[type]();
 
-export const foodNames = (items: readonly MealItem[]) => items.map((item) => item.name).join(", ") || UNNAMED;
+/** A meal that was logged by its photo alone has none. */
+export const foodNames = (items: readonly MealItem[]) => items.map((item) => item.name).join(", ") || m.meal_unnamed();
 
 export const foodsWithPortions = (items: readonly MealItem[]) =>
-  items.map(({ name, portion }) => (portion ? `${name} (${portion})` : name)).join(", ") || UNNAMED;
-
-export const NO_MEAL = "Too slight to count as a meal, so it spoils no rating.";
+  items.map(({ name, portion }) => (portion ? `${name} (${portion})` : name)).join(", ") || m.meal_unnamed();

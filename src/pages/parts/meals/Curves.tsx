@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { Side } from "../../../data/diet/outline/adviceItems";
 import { fitCurve, polylineOf, sharedScale } from "../../../data/meals/rules/curveScale";
 import { riseText } from "../../../data/meals/text/riseText";
@@ -14,7 +15,7 @@ const latest = ({ meals }: Side) =>
   [...meals].sort((a, b) => b.eatenAt.localeCompare(a.eatenAt)).slice(0, CURVES_OF_A_SIDE);
 
 /** Of two sides, the one to leave is dashed. */
-const strokeOf = (sides: readonly Side[], index: number) => (index < sides.length - 1 ? "line dashed" : "line");
+const dashOf = (sides: readonly Side[], index: number) => (index < sides.length - 1 ? "dashed" : "");
 
 const scaleOf = (sides: readonly Side[]) => sharedScale(sides.flatMap(latest));
 
@@ -29,7 +30,7 @@ export function Overlay({ sides }: { sides: readonly Side[] }) {
         latest(side).map((meal) => (
           <polyline
             key={`${index} ${meal.id}`}
-            className={`${strokeOf(sides, index)} ${meal.rating}`}
+            className={`line ${dashOf(sides, index)} ${meal.rating}`}
             points={polylineOf(meal, scale, WIDTH, HEIGHT)}
           />
         )),
@@ -44,14 +45,14 @@ export function Curves({ sides, unit }: { sides: readonly Side[]; unit: Unit }) 
     <figure className="curves">
       <Overlay sides={sides} />
       <div className="axis detail" aria-hidden="true">
-        <span>First bite</span>
-        <span>2 hours</span>
+        <span>{m.curve_axis_start()}</span>
+        <span>{m.curve_axis_end()}</span>
       </div>
       <figcaption>
         {sides.map((side, index) => (
           <span key={side.label} className="key">
             <svg viewBox="0 0 24 8" aria-hidden="true">
-              <path className={strokeOf(sides, index)} d="M1 4h22" />
+              <path className={`line ${dashOf(sides, index)}`} d="M1 4h22" />
             </svg>
             <span className="row-text">
               <span>{side.label}</span>

@@ -1,12 +1,13 @@
+import * as m from "#messages";
 import { imageOutline } from "ionicons/icons";
 import { useEffect, useRef, useState } from "react";
 import { usePhoto, usePhotoIdOf } from "../../../data/meals/photos";
 import { Icon } from "../controls/Icon";
 import "./photo.css";
 
-const ALT = "Photo of the meal";
-
-export const Picture = ({ dataUrl }: { dataUrl: string }) => <img src={dataUrl} alt={ALT} decoding="async" />;
+export const Picture = ({ dataUrl }: { dataUrl: string }) => (
+  <img src={dataUrl} alt={m.meal_photo_description()} decoding="async" />
+);
 
 export function SavedPhoto({ id }: { id: string }) {
   const dataUrl = usePhoto(id);
@@ -14,7 +15,7 @@ export function SavedPhoto({ id }: { id: string }) {
   return (
     <span className="photo-absent">
       <Icon icon={imageOutline} />
-      <span className="detail">The photo has not reached this phone yet.</span>
+      <span className="detail">{m.meal_photo_absent()}</span>
     </span>
   );
 }

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { formatTimeOfDay } from "../../../data/format/dates";
 import { iaucText } from "../../../data/meals/text/iauc";
 import type { RankedOutline } from "../../../data/report/outline/rankedMeals";
@@ -14,7 +15,7 @@ export function RatedMeals({ ranked, meals }: { ranked: RankedOutline; meals: Ra
         return (
           <article key={meal.id} className="rated-meal">
             <span className="rank">
-              {rank && <span className="visually-hidden">Rank </span>}
+              {rank && <span className="visually-hidden">{m.meal_rank_label()} </span>}
               {rank}
             </span>
             <div className="row-text">

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { formatGlucose, formatGlucoseWithUnit } from "../../../data/format/numbers";
 import { fitCurve, peakOf, polylineOf, type CurveScale } from "../../../data/meals/rules/curveScale";
 import type { WithStart } from "../../../data/meals/rules/highStarts";
@@ -34,13 +35,13 @@ function MealCurve({ meal, scale, unit }: Props) {
   const { baselineY } = fitCurve(meal, scale, WIDTH, HEIGHT);
   const line = polylineOf(meal, scale, WIDTH, HEIGHT);
   const [peakMin, peakMgdl] = peakOf(meal);
-  const peak = `${formatGlucoseWithUnit(peakMgdl, unit)} at minute ${Math.round(peakMin)}`;
+  const description = m.curve_description({
+    baseline: formatGlucose(meal.baselineMgdl, unit),
+    peak: formatGlucoseWithUnit(peakMgdl, unit),
+    minute: Math.round(peakMin),
+  });
   return (
-    <span
-      className={`curve ${meal.rating}`}
-      role="img"
-      aria-label={`Curve from ${formatGlucose(meal.baselineMgdl, unit)} to a peak of ${peak}`}
-    >
+    <span className={`curve ${meal.rating}`} role="img" aria-label={description}>
       <svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         {/* The inner frame cuts the shading off at the baseline, as the iAUC does. */}
         <svg height={baselineY}>
