@@ -22,13 +22,15 @@ const pure = ["src/data/memoize.ts", `src/data/{${pureFolders}}/*`, "src/data/*/
 const withEffects = [`src/data/{${folders.slice(pureFolders.length)}}/*.ts`, "src/data/!(memoize).ts"];
 /** The same for the parts of pages that belong to no subject. */
 const generalParts = ["controls", "feedback", "sheets", "navigation", "forms"];
-/** Word lists that the app reads with, and the sample patient's own entries. */
+/** Word lists that the app reads with, the sample patient's own entries, and text for programs. */
 const notSentences = [
   "src/data/food/table/**",
   "src/data/medicine/rules/{names,descriptions}.ts",
-  "src/data/sample/**",
+  "src/data/sample/{generateDiary,sampleWeeks,fillSample}.ts",
+  "src/data/{schema/kinds,store/versions,store/readingTable,export/json,device/bugsnag,account/crashReports}.ts",
 ];
 const svgPath = "^M[\\d .-]+[A-Za-z\\d .-]*z$";
+const cameraCancelled = "^User cancelled photos app$";
 const screens = readdirSync(new URL("src/pages", import.meta.url)).filter((name) => name !== "parts");
 
 const forbidPackages = (message, ...group) => ["error", { patterns: [{ group, message }] }];
@@ -105,10 +107,10 @@ export default defineConfig(
       "lingui/no-unlocalized-strings": [
         "warn",
         {
-          ignore: ["^(?![A-Z])\\S+$", "^[A-Z0-9_-]+$", "^[^A-Za-z]*$", svgPath],
+          ignore: ["^(?![A-Z])\\S+$", "^[A-Z0-9_-]+$", "^[^A-Za-z]*$", svgPath, cameraCancelled],
           ignoreNames: ["className", "d", "viewBox"],
           // Its message is for developers. A patient sees what `describeFailure` says.
-          ignoreFunctions: ["Error"],
+          ignoreFunctions: ["Error", "matchMedia"],
           useTsTypes: true,
         },
       ],

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { readClock } from "../clock";
 import { formatTime, weekdayAndDate } from "../format/dates";
 import { rulesOf } from "../schema/kinds";
@@ -6,26 +7,26 @@ import type { Database } from "../store/database";
 import { entryById } from "../store/queries";
 import { useQuery } from "../store/session";
 import { dateOf } from "../time/calendar";
+import { ENTRY_NAMES } from "./text/entryNames";
 
-const moment = (instant: string, zone = readClock().zone) =>
-  `${weekdayAndDate(dateOf(Date.parse(instant), zone))} at ${formatTime(instant, zone)}`;
-
-/** Where the Diary shows an entry. Null for a deleted one, and for what it does not show. */
-async function placeInDiary(db: Database, kind: Kind, id: string) {
-  const entry = await entryById(db, kind, id);
-  if (!entry) return null;
-  const { eatenAt, takenAt, date, zone } = entry as Partial<Record<"eatenAt" | "takenAt" | "date" | "zone", string>>;
-  const instant = eatenAt ?? takenAt;
-  if (instant) return moment(instant, zone);
-  return date && !rulesOf(kind).isSingle ? weekdayAndDate(date) : null;
+/** Null for a deleted entry, and for what the Diary does not show. */
+async function nameInDiary(db: Database, kind: Kind, id: string) {
+  const stored = await entryById(db, kind, id);
+  if (!stored || rulesOf(kind).isSingle) return null;
+  const fields = stored as Partial<Record<"eatenAt" | "takenAt" | "date" | "zone", string>>;
+  const { eatenAt, takenAt = eatenAt, date, zone = readClock().zone } = fields;
+  const entry = ENTRY_NAMES[kind]();
+  if (!takenAt) return date ? m.entry_name_with_date({ entry, date: weekdayAndDate(date) }) : null;
+  const day = dateOf(Date.parse(takenAt), zone);
+  return m.entry_name_with_time({ entry, date: weekdayAndDate(day), time: formatTime(takenAt, zone) });
 }
 
 /** A record as the patient knows it, such as "A meal of Mon 1 Mar at 07:00". */
 export const useEntryName = ({ kind, id }: { kind: Kind; id: string }) =>
   useQuery(
     async (db) => {
-      const place = await placeInDiary(db, kind, id);
-      return { name: rulesOf(kind).name + (place ? ` of ${place}` : ""), isInDiary: place !== null };
+      const name = await nameInDiary(db, kind, id);
+      return { name: name ?? ENTRY_NAMES[kind](), isInDiary: name !== null };
     },
     [kind, id],
   );

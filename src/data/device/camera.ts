@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { Camera, type MediaResult } from "@capacitor/camera";
 import { NotAllowed } from "../schema/notAllowed";
 
@@ -6,15 +7,11 @@ export type PhotoSource = "camera" | "gallery";
 /** On the web the plugin has no code for this, only the message. */
 const CANCELLED = ["OS-PLUG-CAMR-0006", "OS-PLUG-CAMR-0020", "User cancelled photos app"];
 
-const WITHOUT = "You can save the meal without a photo.";
-
-const REFUSALS: Record<string, string> = {
-  "OS-PLUG-CAMR-0003": `The app may not use the camera. To allow it, open your phone's Settings and find this app. ${WITHOUT}`,
-  "OS-PLUG-CAMR-0005": `The app may not open your photos. To allow it, open your phone's Settings and find this app. ${WITHOUT}`,
-  "OS-PLUG-CAMR-0007": `This device has no camera. ${WITHOUT}`,
+const REFUSALS: Record<string, () => string> = {
+  "OS-PLUG-CAMR-0003": m.camera_not_allowed,
+  "OS-PLUG-CAMR-0005": m.camera_gallery_not_allowed,
+  "OS-PLUG-CAMR-0007": m.camera_missing,
 };
-
-export const NOT_A_PICTURE = "The app cannot read this file as a picture. Choose a JPEG or PNG photo.";
 
 // In a browser, `webUseInput` opens the phone's own camera app, which asks for permission itself and can be used with
 // a screen reader.
@@ -39,11 +36,11 @@ export async function pickPicture(source: PhotoSource) {
   const picked = await open(source).catch((error: Error & { code?: string }) => {
     const reason = error.code ?? error.message;
     if (CANCELLED.includes(reason)) return null;
-    throw REFUSALS[reason] ? new NotAllowed(REFUSALS[reason]) : error;
+    throw REFUSALS[reason] ? new NotAllowed(REFUSALS[reason]()) : error;
   });
   if (picked === null) return null;
   // The web's gallery leaves out a chosen file that is no image.
-  if (!picked?.webPath) throw new NotAllowed(NOT_A_PICTURE);
+  if (!picked?.webPath) throw new NotAllowed(m.camera_not_a_picture());
   const picture = await read(picked.webPath);
   URL.revokeObjectURL(picked.webPath);
   // A picture from the gallery may be the patient's own file. And a file that stays must not cost her the photo.

@@ -1,5 +1,5 @@
+import * as m from "#messages";
 import { NotAllowed } from "../schema/notAllowed";
-import { NOT_A_PICTURE } from "./camera";
 
 /** Several times what a phone's camera writes. */
 const MAX_ORIGINAL_MB = 50;
@@ -11,12 +11,12 @@ const MAX_ORIGINAL_MB = 50;
 export async function shrinkPicture(versions: Blob[]) {
   const smallEnough = versions.filter(({ size }) => size <= MAX_ORIGINAL_MB * 1e6);
   if (smallEnough.length === 0) {
-    throw new NotAllowed(`This picture is larger than ${MAX_ORIGINAL_MB} MB. Choose a smaller one.`);
+    throw new NotAllowed(m.camera_picture_too_large({ megabytes: MAX_ORIGINAL_MB }));
   }
   const worker = new Worker(new URL("./shrinkPicture.worker.ts", import.meta.url), { type: "module" });
   return new Promise<Blob>((resolve, reject) => {
     worker.onmessage = ({ data }: MessageEvent<Blob | null>) =>
-      data ? resolve(data) : reject(new NotAllowed(NOT_A_PICTURE));
+      data ? resolve(data) : reject(new NotAllowed(m.camera_not_a_picture()));
     worker.onerror = (event) => {
       // Else it would also count as a crash of the page.
       event.preventDefault();

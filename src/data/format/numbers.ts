@@ -1,5 +1,6 @@
+import * as m from "#messages";
 import { memoize } from "../memoize";
-import { fromMgdl, UNIT_LABELS, type Unit } from "../schema/units";
+import { fromMgdl, TYPED_RANGES, UNIT_LABELS, type Unit } from "../schema/units";
 import { formatter } from "./locale";
 
 const numbers = formatter((locale) => new Intl.NumberFormat(locale));
@@ -27,3 +28,13 @@ export const formatGlucose = (valueMgdl: number, unit: Unit) =>
 
 export const formatGlucoseWithUnit = (valueMgdl: number, unit: Unit) =>
   `${formatGlucose(valueMgdl, unit)} ${UNIT_LABELS[unit]}`;
+
+/** Such as "20 to 600 mg/dL". */
+export function formatGlucoseRange(unit: Unit) {
+  const [lowest, highest] = TYPED_RANGES[unit];
+  return m.glucose_accepted_range({
+    lowest: formatNumber(lowest),
+    highest: formatNumber(highest),
+    unit: UNIT_LABELS[unit],
+  });
+}

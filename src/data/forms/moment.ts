@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import * as z from "zod";
 import { calendarDate } from "../schema/fields";
 import {
@@ -72,16 +73,16 @@ export function acrossMidnight(moment: Moment, relatedMs: readonly number[], now
 export const momentField = (now: () => number) =>
   momentSchema.transform((moment, context) => {
     const { date, time, zone } = moment;
-    if (!isDate(date)) return refuse(context, "Enter a date from the year 2000 on.", "date");
-    if (!isComplete(moment)) return refuse(context, "Enter the time.", "time");
+    if (!isDate(date)) return refuse(context, m.invalid_date(), "date");
+    if (!isComplete(moment)) return refuse(context, m.invalid_time(), "time");
     const atMs = instantOfMoment(moment);
-    if (atMs === null) return refuse(context, "Choose where you were at that time.", "zone");
+    if (atMs === null) return refuse(context, m.invalid_place(), "zone");
     if (toMoment(atMs, zone).time !== time) {
-      return refuse(context, "The clocks went forward that night, so this time did not exist.", "time");
+      return refuse(context, m.invalid_skipped_time(), "time");
     }
     if (isInFuture(atMs, now())) {
       const field = date > dateOf(now(), zone) ? "date" : "time";
-      return refuse(context, "This is in the future. Check the date and the time.", field);
+      return refuse(context, m.invalid_future(), field);
     }
     return { at: toInstant(atMs), zone };
   });

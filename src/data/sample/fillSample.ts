@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { CONSENT_VERSION } from "../account/text/notices";
 import { readClock } from "../clock";
 import { adviceOutline } from "../diet/outline/advice";
@@ -21,7 +22,6 @@ import { SAMPLE_DAYS, sampleHeadaches, sampleWeeks } from "./sampleWeeks";
 
 const ANSWERS: Omit<History, "completedAt"> = {
   ...SAMPLE_ANSWERS,
-  name: "Sample Patient",
   birthDate: "1991-04-12",
   sex: "female",
   otherHeadacheDaysPerMonth: 3,
@@ -51,7 +51,7 @@ export async function fillSample(db: Database) {
   await db.atomically(async () => {
     await Promise.all([
       put("consent", [{ consentAt: updatedAt, wordingVersion: CONSENT_VERSION }]),
-      put("history", [{ ...ANSWERS, completedAt: updatedAt }]),
+      put("history", [{ ...ANSWERS, name: m.sample_patient_name(), completedAt: updatedAt }]),
       put("testStart", [{ date: start, earlier: [] }]),
       put("meal", [...meals, ...recent], () => crypto.randomUUID()),
       put("migraineDay", days, ({ date }) => date),

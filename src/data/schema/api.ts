@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import * as z from "zod";
 import { emailAddress, list, text } from "./fields";
 import { PAGE_SIZE } from "./protocol";
@@ -12,7 +13,7 @@ const CODE_FORM = new RegExp(`^(\\d{${CODE_DIGITS.short}}|\\d{${CODE_DIGITS.long
 const signInCode = z
   .string()
   .transform((code) => code.replace(/[\s-]/g, ""))
-  .pipe(z.string().regex(CODE_FORM, "Enter all the digits of your code."));
+  .pipe(z.string().regex(CODE_FORM, { error: m.invalid_sign_in_code }));
 
 export const verifyRequestSchema = z.object({
   email: emailAddress,
@@ -37,7 +38,7 @@ export type Pull = z.infer<typeof pullSchema>;
 
 /** The changes stay unchecked here: `parseChange` takes them one by one. */
 export const syncRequestSchema = pullSchema.extend({
-  changes: list(z.unknown(), PAGE_SIZE, `Send at most ${PAGE_SIZE} changes at a time.`),
+  changes: list(z.unknown(), PAGE_SIZE, m.invalid_too_many_changes),
 });
 
 /** The body of `PUT /anamnesis` and `POST /reports`. Both answer as `POST /sync` does. */

@@ -1,5 +1,6 @@
+import * as m from "#messages";
 import * as z from "zod";
-import { filledText, instant, INVALID, isStorable, withPlainMessages } from "./fields";
+import { filledText, instant, isStorable, withPlainMessages } from "./fields";
 import { isValidId } from "./ids";
 import { KINDS } from "./kinds";
 import { dataSchemas, lineageSchema, type Change } from "./records";
@@ -16,10 +17,10 @@ const envelopeSchema = z.object({
 const undoneSchema = z.object({ undone: z.literal(true) });
 
 const refusalOf = (path: PropertyKey[]) =>
-  path.length > 0 ? `The server cannot use its value for “${path.join(" ")}”.` : "This is not a record.";
+  path.length > 0 ? m.invalid_record_field({ field: path.join(" ") }) : m.invalid_record_shape();
 
 function describe({ issues: [issue] }: z.ZodError) {
-  return issue && issue.message !== INVALID ? issue.message : refusalOf(issue?.path ?? []);
+  return issue && issue.message !== m.invalid_value() ? issue.message : refusalOf(issue?.path ?? []);
 }
 
 const MAX_UNKNOWN_VALUES = 100;
@@ -60,6 +61,6 @@ export function parseChange(input: unknown): { change: Change } | { message: str
   const sent = data as Record<string, unknown>;
   const unknownKeys = Object.keys(sent).filter((key) => !Object.hasOwn(parsed.data, key));
   const unknown = Object.fromEntries(unknownKeys.slice(0, MAX_UNKNOWN_VALUES + 1).map((key) => [key, sent[key]]));
-  if (!isSmallAndStorable(unknown)) return { message: "It holds more than this server can keep." };
+  if (!isSmallAndStorable(unknown)) return { message: m.invalid_record_size() };
   return { change: { ...name, deleted, data: { ...unknown, ...parsed.data } } };
 }

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import * as z from "zod";
 import { calendarDate, count, filledText, instant, list, text, timeZone, valueMgdl } from "./fields";
 import { MAX_OFF_SCALE_SPANS, MAX_SPANS, ROOM_TO_MERGE } from "./protocol";
@@ -8,13 +9,13 @@ import { MEAL_TYPES } from "./vocabulary";
 const zone = timeZone.optional();
 
 export const mealItemSchema = z.object({
-  name: filledText(300, "Name the food, or remove this line."),
+  name: filledText(300, m.invalid_food_name),
   portion: text(100).nullable(),
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
 
 const MAX_FOODS = 50;
-export const typedItemsSchema = list(mealItemSchema, MAX_FOODS, `A meal holds at most ${MAX_FOODS} foods.`);
+export const typedItemsSchema = list(mealItemSchema, MAX_FOODS, m.invalid_too_many_foods);
 
 export const mealSchema = z.object({
   eatenAt: instant,
@@ -27,13 +28,10 @@ export const mealSchema = z.object({
 });
 export type Meal = z.infer<typeof mealSchema>;
 
-export const NEEDS_FOOD_OR_PHOTO = "Add at least one food or drink, or a photo.";
-
 /** With a photo, the foods can be named later. */
-export const loggedMealSchema = mealSchema.refine(
-  ({ items, photoId }) => items.length > 0 || photoId,
-  NEEDS_FOOD_OR_PHOTO,
-);
+export const loggedMealSchema = mealSchema.refine(({ items, photoId }) => items.length > 0 || photoId, {
+  error: m.invalid_meal_empty,
+});
 
 export const readingSchema = z.object({
   takenAt: instant,

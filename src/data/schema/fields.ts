@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import * as z from "zod";
 import { MAX_MGDL, MIN_MGDL } from "./units";
 
@@ -8,6 +9,12 @@ export const calendarDate = z.iso.date();
 
 export const count = z.int().min(0);
 
+/** A count that a patient types. */
+export function countUpTo(most: number) {
+  const refusal = { error: () => m.invalid_whole_number({ most }) };
+  return z.int(refusal).min(0, refusal).max(most, refusal);
+}
+
 export const valueMgdl = z.number().min(MIN_MGDL).max(MAX_MGDL);
 
 /** PostgreSQL aborts a whole transaction on a NUL or on half of a surrogate pair. */
@@ -16,21 +23,24 @@ export const isStorable = (value: string) => !value.includes("\0") && !/\p{Surro
 export const text = (maxLength: number) =>
   z
     .string()
-    .max(maxLength, `Use at most ${maxLength} characters.`)
-    .refine(isStorable, "This holds a character that cannot be saved. Please type it again.");
+    .max(maxLength, { error: () => m.invalid_text_too_long({ count: maxLength }) })
+    .refine(isStorable, { error: m.invalid_character });
 
-export const filledText = (maxLength: number, whenEmpty = "This cannot be empty.") =>
-  text(maxLength).refine((value) => value.trim() !== "", whenEmpty);
+export const filledText = (maxLength: number, whenEmpty: () => string = m.invalid_empty) =>
+  text(maxLength).refine((value) => value.trim() !== "", { error: whenEmpty });
 
 /** Stands in for zod's own messages, which are not written for patients. */
-export const INVALID = "This value is not valid.";
-export const withPlainMessages = { error: () => INVALID };
+export const withPlainMessages = { error: m.invalid_value };
 
 /** Unlike `z.array`, it refuses a long list unread and stops at the first fault, so a refusal costs no time. */
-export const list = <Element extends z.ZodType>(element: Element, max: number, whenLong = `List at most ${max}.`) =>
+export const list = <Element extends z.ZodType>(
+  element: Element,
+  max: number,
+  whenLong: (limit: { count: number }) => string = m.invalid_list_too_long,
+) =>
   z.custom<z.input<Element>[]>(Array.isArray).transform((elements, context) => {
     const parsed: z.output<Element>[] = [];
-    if (elements.length > max) context.addIssue({ code: "custom", message: whenLong });
+    if (elements.length > max) context.addIssue({ code: "custom", message: whenLong({ count: max }) });
     for (let index = 0; index < elements.length && context.issues.length === 0; index++) {
       // Parsing with options takes five times as long, so only a fault is parsed again for its message.
       const { data, success } = element.safeParse(elements[index]);
@@ -59,5 +69,5 @@ export const emailAddress = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254, "This e-mail address is too long.")
-  .pipe(z.email({ pattern: z.regexes.html5Email, error: "Enter an e-mail address, such as name@example.org." }));
+  .max(254, { error: m.invalid_email_too_long })
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: m.invalid_email }));

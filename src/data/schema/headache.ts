@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import * as z from "zod";
 import { calendarDate, filledText, list, text } from "./fields";
 import { DURATIONS, MAX_FACTS, MEDICINE_CLASSES, RELIEFS } from "./headacheVocabulary";
@@ -31,8 +32,8 @@ export type HeadacheDay = z.infer<typeof headacheDaySchema>;
 /** One medicine on one day, however many doses. It says nothing of the day's headache. */
 export const intakeSchema = z.object({
   date: calendarDate,
-  name: filledText(100, "Name the medicine."),
-  medicineClass: z.enum(MEDICINE_CLASSES, "Choose what kind of medicine it is."),
+  name: filledText(100, m.invalid_medicine_name),
+  medicineClass: z.enum(MEDICINE_CLASSES, { error: m.invalid_medicine_class }),
   /** The patient has said so, and the name no longer decides. */
   isClassChosen: flag,
   helped: z.enum(RELIEFS).nullable(),

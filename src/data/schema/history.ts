@@ -1,20 +1,19 @@
+import * as m from "#messages";
 import * as z from "zod";
-import { calendarDate, filledText, instant, list } from "./fields";
+import { calendarDate, countUpTo, filledText, instant, list } from "./fields";
 import { CONTRACEPTIONS, SEXES } from "./headacheVocabulary";
 import { ROOM_TO_MERGE } from "./protocol";
 import { DIET_TYPES } from "./vocabulary";
 
-const yesOrNo = z.boolean("Choose yes or no.");
+const yesOrNo = z.boolean({ error: m.invalid_yes_or_no });
 const MAX_NAMES = 30;
 export const typedNamesSchema = list(filledText(100), MAX_NAMES);
 const names = list(filledText(100), MAX_NAMES * ROOM_TO_MERGE);
 
-const daysMessage = "Enter a whole number from 0 to 31.";
-const heightMessage = "Enter your height in centimetres, from 100 to 250.";
-const weightMessage = "Enter your weight in kilograms, from 25 to 350.";
-const drinksMessage = "Enter a whole number from 0 to 30.";
+const heightMessage = { error: m.invalid_height };
+const weightMessage = { error: m.invalid_weight };
 
-const daysPerMonth = z.int(daysMessage).min(0, daysMessage).max(31, daysMessage);
+const daysPerMonth = countUpTo(31);
 
 export const answersSchema = z.object({
   doctorDiagnosis: yesOrNo,
@@ -24,7 +23,7 @@ export const answersSchema = z.object({
   diabetes: yesOrNo,
   pregnant: yesOrNo,
   eatingDisorder: yesOrNo,
-  dietType: z.enum(DIET_TYPES, "Choose how you eat."),
+  dietType: z.enum(DIET_TYPES, { error: m.invalid_diet_type }),
   allergies: names,
   heightCm: z.int(heightMessage).min(100, heightMessage).max(250, heightMessage),
   weightKg: z.number(weightMessage).min(25, weightMessage).max(350, weightMessage),
@@ -33,7 +32,7 @@ export const answersSchema = z.object({
   acuteMeds: names.optional(),
   earlierPreventives: names.optional(),
   contraception: z.enum(CONTRACEPTIONS).nullish(),
-  caffeineDrinksPerDay: z.int(drinksMessage).min(0, drinksMessage).max(30, drinksMessage).nullish(),
+  caffeineDrinksPerDay: countUpTo(30).nullish(),
   name: filledText(100).nullish(),
   birthDate: calendarDate.nullish(),
   sex: z.enum(SEXES).nullish(),

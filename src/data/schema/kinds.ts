@@ -8,8 +8,6 @@ import type { DataOf, Kind } from "./records";
 export type Renaming = "never" | "similarName" | "anyName";
 
 export interface KindRules<Data> {
-  /** How messages name a record of this kind. */
-  name: string;
   /** Its key in the JSON export. */
   exportKey: string;
   /** A user has one such record, whose id is the kind's name. */
@@ -33,18 +31,16 @@ export interface KindRules<Data> {
  * phone sends the kinds in this order: a long import must not hold up anything else.
  */
 const RULES = {
-  consent: { name: "Your consent", exportKey: "consent", isSingle: true },
+  consent: { exportKey: "consent", isSingle: true },
   testStart: {
-    name: "The start of your test",
     exportKey: "testStart",
     isSingle: true,
     // A phone that knew nothing of the running test must not start it again.
     outranks: (a, b) => (a.earlier.length === b.earlier.length ? a.date < b.date : a.earlier.length > b.earlier.length),
   },
-  unit: { name: "Your glucose unit", exportKey: "unit", isSingle: true },
-  measuring: { name: "How you measure", exportKey: "measuring", isSingle: true },
+  unit: { exportKey: "unit", isSingle: true },
+  measuring: { exportKey: "measuring", isSingle: true },
   history: {
-    name: "Your history",
     exportKey: "history",
     isSingle: true,
     route: { method: "PUT", url: "/anamnesis" },
@@ -55,47 +51,42 @@ const RULES = {
       earlierPreventives: "similarName",
     },
   },
-  historyDraft: { name: "Your unfinished history", exportKey: "historyDraft", isSingle: true },
+  historyDraft: { exportKey: "historyDraft", isSingle: true },
   meal: {
-    name: "A meal",
     exportKey: "meals",
     indexes: "data.eatenAt, data.photoId",
     lists: { items: "anyName" },
   },
-  foodCorrection: { name: "A correction of a food's name", exportKey: "foodCorrections" },
+  foodCorrection: { exportKey: "foodCorrections" },
   migraineDay: {
-    name: "A migraine entry",
     exportKey: "migraineDays",
     worse: { intensity: Math.max, duration: (a, b) => (DURATIONS.indexOf(a) > DURATIONS.indexOf(b) ? a : b) },
     notes: ["note"],
   },
-  intake: { name: "A medicine entry", exportKey: "intakes", indexes: "data.date" },
-  acknowledgement: { name: "A note that you have read", exportKey: "acknowledgements" },
+  intake: { exportKey: "intakes", indexes: "data.date" },
+  acknowledgement: { exportKey: "acknowledgements" },
   programme: {
-    name: "The start of your twelve weeks",
     exportKey: "programme",
     isSingle: true,
     outranks: (a, b) => a.start < b.start,
   },
-  week: { name: "One of your twelve weeks", exportKey: "weeks" },
+  week: { exportKey: "weeks" },
   report: {
-    name: "A report",
     exportKey: "reports",
     indexes: "[data.createdAt+data.testStart+data.testEnd]",
     route: { method: "POST", url: "/reports" },
   },
-  recommendation: { name: "A mark on a tip", exportKey: "recommendations" },
+  recommendation: { exportKey: "recommendations" },
   supportRead: {
-    name: "Which replies you have read",
     exportKey: "supportRead",
     isSingle: true,
     outranks: (a, b) => a.upTo > b.upTo,
   },
-  lessonProgress: { name: "A finished lesson", exportKey: "lessonProgress" },
-  reminders: { name: "Your reminders", exportKey: "reminders", isSingle: true },
-  offScale: { name: "A meter's HI or LO", exportKey: "offScale" },
-  import: { name: "An import", exportKey: "imports", indexes: "data.lastAt" },
-  reading: { name: "A reading", exportKey: "readings" },
+  lessonProgress: { exportKey: "lessonProgress" },
+  reminders: { exportKey: "reminders", isSingle: true },
+  offScale: { exportKey: "offScale" },
+  import: { exportKey: "imports", indexes: "data.lastAt" },
+  reading: { exportKey: "readings" },
 } as const satisfies { [K in Kind]: KindRules<DataOf<K>> };
 
 export const KINDS = Object.keys(RULES) as Kind[];

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import * as z from "zod";
 import { list } from "./fields";
 
@@ -13,7 +14,7 @@ const questionSchema = z
     answer: z.int().min(0),
     why: sentence,
   })
-  .refine(({ options, answer }) => answer < options.length, "The answer must be one of the options.");
+  .refine(({ options, answer }) => answer < options.length, { error: m.invalid_quiz_answer });
 
 const barsSchema = z.strictObject({
   bars: list(z.strictObject({ label: sentence, value: z.number().positive(), shown: sentence }), 4).refine(atLeast(2)),

@@ -1,9 +1,7 @@
 import * as z from "zod";
-import { instant, timeZone } from "./fields";
+import { countUpTo, instant, timeZone } from "./fields";
 
-const stripsMessage = "Enter a whole number from 0 to 1000.";
-
-export const stripCount = z.int(stripsMessage).min(0, stripsMessage).max(1000, stripsMessage);
+export const stripCount = countUpTo(1000);
 
 /** How the patient measures glucose. With "none" the test waits. */
 export const measuringSchema = z.object({

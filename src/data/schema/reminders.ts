@@ -1,6 +1,7 @@
+import * as m from "#messages";
 import * as z from "zod";
 
-const timeOfDay = z.iso.time({ precision: -1, error: "Choose a time." });
+const timeOfDay = z.iso.time({ precision: -1, error: m.invalid_time_of_day });
 
 export const reminderChoicesSchema = z.object({
   fingerPrick: z.boolean(),

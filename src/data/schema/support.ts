@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import * as z from "zod";
 import { filledText } from "./fields";
 
@@ -5,10 +6,12 @@ const MAX_MESSAGE_LENGTH = 2000;
 
 export const QUESTIONS_PER_DAY = 30;
 
-export const messageFormSchema = z.object({ text: filledText(MAX_MESSAGE_LENGTH, "Write your message first.") });
+export const messageFormSchema = z.object({ text: filledText(MAX_MESSAGE_LENGTH, m.invalid_message_empty) });
 
 /** The sender chooses the id, which makes the request safe to repeat. */
-export const messageRequestSchema = messageFormSchema.extend({ id: z.uuid("The id must be a UUID.").toLowerCase() });
+export const messageRequestSchema = messageFormSchema.extend({
+  id: z.uuid({ error: m.invalid_message_id }).toLowerCase(),
+});
 
 export interface SupportMessage {
   id: string;

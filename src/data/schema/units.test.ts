@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { formatGlucose } from "../format/numbers";
+import { formatGlucose, formatGlucoseRange } from "../format/numbers";
 import { formatIauc } from "../meals/text/iauc";
-import { isInRange, RANGE_LABELS, toMgdl, UNITS } from "./units";
+import { isInRange, toMgdl, UNITS } from "./units";
 
 test("6.0 mmol/L is stored as about 108.1 mg/dL", () => expect(toMgdl(6, "mmol")).toBeCloseTo(108.1, 1));
 
@@ -15,7 +15,9 @@ test("readings from 20 to 600 mg/dL are accepted, and no others", () => {
 });
 
 test.each(UNITS)("both ends of the range that is named in %s are accepted", (unit) => {
-  const ends = RANGE_LABELS[unit].match(/[\d.]+/g).map((end) => isInRange(toMgdl(Number(end), unit)));
+  const ends = formatGlucoseRange(unit)
+    .match(/[\d.]+/g)
+    .map((end) => isInRange(toMgdl(Number(end), unit)));
   expect(ends).toEqual([true, true]);
 });
 

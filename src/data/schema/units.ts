@@ -8,7 +8,10 @@ export const MAX_MGDL = 600;
 const MGDL_PER_MMOL = 18.016;
 
 /** The limits in mmol/L are rounded inwards, so that both are accepted when typed. */
-export const RANGE_LABELS: Record<Unit, string> = { mgdl: "20 to 600 mg/dL", mmol: "1.2 to 33.3 mmol/L" };
+export const TYPED_RANGES: Record<Unit, [lowest: number, highest: number]> = {
+  mgdl: [MIN_MGDL, MAX_MGDL],
+  mmol: [1.2, 33.3],
+};
 
 export const toMgdl = (value: number, unit: Unit) => (unit === "mmol" ? value * MGDL_PER_MMOL : value);
 

@@ -21,10 +21,7 @@ export async function setLacksBefore(state: State, id: string | undefined) {
   if (id) await state.put("yes", PREFIX + id);
 }
 
-export class StillArriving extends Error {
-  override message =
-    "This needs meals and readings that are still on their way to this phone. Stay online, and try again shortly.";
-}
+export class StillArriving extends Error {}
 
 /** Nothing may be concluded from a period that is incomplete, so reading one fails. */
 export async function requireArrivedSince(state: State, from: string) {

@@ -1,5 +1,6 @@
+import { formatGlucoseRange } from "../../format/numbers";
 import { memoize } from "../../memoize";
-import { isInRange, RANGE_LABELS, toMgdl, toTenthsMgdl, type Unit } from "../../schema/units";
+import { isInRange, toMgdl, toTenthsMgdl, type Unit } from "../../schema/units";
 import type { OffScaleMark, Sample } from "../../schema/vocabulary";
 import { MINUTE_MS } from "../../time/calendar";
 import type { DateOrder } from "./dates";
@@ -81,7 +82,7 @@ function unusableValue({ valueText, amount }: Entry, side: OffScaleMark["side"] 
   if (amount !== undefined) {
     return isInRange(toMgdl(amount, unit))
       ? `${quote(valueText)} is an error code of the sensor.`
-      : `${quote(valueText)} is outside ${RANGE_LABELS[unit]}.`;
+      : `${quote(valueText)} is outside ${formatGlucoseRange(unit)}.`;
   }
   if (side) return `${quote(valueText)} is too ${side} for the device to measure.`;
   return valueText ? `${quote(valueText)} is not a glucose value.` : "The value is missing.";

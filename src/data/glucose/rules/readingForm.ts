@@ -1,15 +1,15 @@
 import * as z from "zod";
-import { formatGlucose } from "../../format/numbers";
+import { formatGlucose, formatGlucoseRange } from "../../format/numbers";
 import { momentField } from "../../forms/moment";
 import { refuse, typedNumber } from "../../forms/typed";
 import type { Reading } from "../../schema/diary";
 import type { OffScale } from "../../schema/measuring";
-import { isInRange, RANGE_LABELS, toMgdl, UNIT_LABELS, UNITS, type Unit } from "../../schema/units";
+import { isInRange, toMgdl, UNIT_LABELS, UNITS, type Unit } from "../../schema/units";
 
 function rangeMessage(value: number, unit: Unit) {
   const other = unit === "mgdl" ? "mmol" : "mgdl";
   const hint = isInRange(toMgdl(value, other)) ? ` If your meter shows ${UNIT_LABELS[other]}, choose that unit.` : "";
-  return `This is outside the range of ${RANGE_LABELS[unit]}.${hint}`;
+  return `This is outside the range of ${formatGlucoseRange(unit)}.${hint}`;
 }
 
 /** What a meter shows beyond its range, if that is what was typed. */

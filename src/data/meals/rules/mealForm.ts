@@ -1,7 +1,8 @@
+import * as m from "#messages";
 import * as z from "zod";
 import { momentField } from "../../forms/moment";
 import { refuse, trimmedOrNull } from "../../forms/typed";
-import { mealItemSchema, mealSchema, NEEDS_FOOD_OR_PHOTO, typedItemsSchema, type MealItem } from "../../schema/diary";
+import { mealItemSchema, mealSchema, typedItemsSchema, type MealItem } from "../../schema/diary";
 
 const typedItem = z
   .object({ name: z.string().trim(), portion: trimmedOrNull })
@@ -21,7 +22,7 @@ export const mealForm = (now: () => number) =>
       photo: z.object({ id: z.string(), dataUrl: z.string().optional() }).nullable(),
     })
     .refine(({ items, photo }) => items.length > 0 || photo, {
-      error: NEEDS_FOOD_OR_PHOTO,
+      error: m.invalid_meal_empty,
       path: ["items", 0, "name"],
       // A wrong time must not hide this.
       when: ({ issues }) => !issues.some(({ path }) => path?.[0] === "items"),
