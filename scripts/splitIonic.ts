@@ -4,7 +4,7 @@ import type { Plugin } from "vite";
 const IONIC_COPIES = {
   welcome: /pages\/parts\/forms\/Fields\.tsx$/,
   near: /pages\/parts\/\w+\/(LongField|Choices|Tick|Modal)\.tsx$/,
-  alert: /pages\/parts\/shell\/Alert\.tsx$/,
+  alert: /pages\/parts\/feedback\/Alert\.tsx$/,
 };
 
 /**

@@ -8,8 +8,8 @@ import { Gate } from "./pages/parts/navigation/Gate";
 import { Screen } from "./pages/parts/navigation/Screen";
 
 // A start needs only one of the two: Welcome's fields, or the router and Home.
-const WelcomePage = deferred(() => import("./pages/Welcome/WelcomePage"))("WelcomePage");
-const SignedIn = deferred(() => import("./SignedIn"))("SignedIn");
+const WelcomePage = deferred(() => import("./pages/Welcome/WelcomePage"), "WelcomePage");
+const SignedIn = deferred(() => import("./SignedIn"), "SignedIn");
 
 export function App() {
   const session = useSession();

@@ -1,7 +1,7 @@
 import * as m from "#messages";
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { diaryDraft } from "./data/drafts";
-import { far, near } from "./later";
+import { deferred } from "./pages/parts/controls/deferred";
 import { ErrorBoundary } from "./pages/parts/feedback/ErrorBoundary";
 import { useConfirm, useToast } from "./pages/parts/feedback/feedback";
 import { createDraft, DraftContext, type Draft } from "./pages/parts/forms/draft";
@@ -16,15 +16,15 @@ import {
 } from "./pages/parts/sheets/sheets";
 import { useBackToClose } from "./pages/parts/sheets/useBackToClose";
 
-const Modal = near("Modal");
-const LogMeal = near("LogMealSheet");
-const Reading = far("ReadingSheet");
-const Low = far("LowSheet");
-const Migraine = near("MigraineSheet");
-const Medicine = near("MedicineSheet");
-const Import = far("ImportSheet");
-const Strips = far("StripsSheet");
-const History = far("HistorySheet");
+const Modal = deferred(() => import("./pages/parts/sheets/Modal"), "Modal");
+const LogMeal = deferred(() => import("./pages/LogMeal/LogMealSheet"), "LogMealSheet");
+const Reading = deferred(() => import("./pages/parts/glucose/ReadingSheet"), "ReadingSheet");
+const Low = deferred(() => import("./pages/parts/glucose/LowSheet"), "LowSheet");
+const Migraine = deferred(() => import("./pages/parts/headache/MigraineSheet"), "MigraineSheet");
+const Medicine = deferred(() => import("./pages/parts/medicine/MedicineSheet"), "MedicineSheet");
+const Import = deferred(() => import("./pages/Import/ImportSheet"), "ImportSheet");
+const Strips = deferred(() => import("./pages/parts/glucose/StripsSheet"), "StripsSheet");
+const History = deferred(() => import("./pages/History/HistorySheet"), "HistorySheet");
 
 const SHEET_DRAFT = diaryDraft("sheet");
 

@@ -4,16 +4,16 @@ import { OutboxContext, useLoadedOutbox } from "./data/account/syncStatus";
 import { TestProgressContext, useLoadedTestProgress } from "./data/glucose/currentTest";
 import { exclusionsOf } from "./data/history/rules/suitability";
 import { useHasHomeLoaded } from "./data/home";
-import { far } from "./later";
 import { FirstSyncPage } from "./pages/FirstSyncPage";
+import { deferred } from "./pages/parts/controls/deferred";
 import { Gate } from "./pages/parts/navigation/Gate";
 import { Sheets } from "./Sheets";
 import { Tabs } from "./Tabs";
 
-const ConsentPage = far("ConsentPage");
-const NotSuitablePage = far("NotSuitablePage");
-const HistoryPage = far("HistoryPage");
-const AccountActions = far("AccountActions");
+const ConsentPage = deferred(() => import("./pages/ConsentPage"), "ConsentPage");
+const NotSuitablePage = deferred(() => import("./pages/NotSuitablePage"), "NotSuitablePage");
+const HistoryPage = deferred(() => import("./pages/History/HistoryPage"), "HistoryPage");
+const AccountActions = deferred(() => import("./pages/parts/account/AccountActions"), "AccountActions");
 
 const firstSync = (
   <FirstSyncPage>

@@ -3,9 +3,8 @@ import { createRoot } from "react-dom/client";
 import { App } from "./App";
 import { reportCrash, watchForCrashes } from "./data/account/crashReports";
 import { setUpShell } from "./data/device/shell";
+import { prefetch } from "./data/idle";
 import { followLessons } from "./data/lessons/cache";
-import { loadReminders } from "./data/reminders/loadReminders";
-import { awaited } from "./data/store/lull";
 import { persistentSignalsLoaded } from "./data/store/persistentSignal";
 import { currentDb, session } from "./data/store/session";
 import { loadStoredResults } from "./data/store/storedResult";
@@ -27,7 +26,7 @@ if (location.pathname === "/") history.replaceState(null, "", "/home");
 void persistentSignalsLoaded().then(() => {
   // Opening the database and fetching Home's code would otherwise follow each other, after the first render. Whatever
   // needs them later reports a failure.
-  if (session.get()) void awaited(Promise.allSettled([loadStoredResults(currentDb()), import("./SignedIn")]));
+  if (session.get()) void Promise.allSettled([loadStoredResults(currentDb()), import("./SignedIn")]);
   watchForCrashes();
   // React tells the window only of errors that no boundary has caught.
   const onCaughtError = (error: unknown) => {
@@ -37,5 +36,5 @@ void persistentSignalsLoaded().then(() => {
   createRoot(document.getElementById("root")!, { onCaughtError }).render(<App />);
   followSession();
   followLessons();
-  void loadReminders().then((reminders) => reminders?.cancelRemindersWhenSignedOut());
+  prefetch(async () => (await import("./data/reminders/reminders")).cancelRemindersWhenSignedOut());
 });

@@ -1,5 +1,5 @@
-import { useHasSettled } from "../background";
 import { usePhase } from "../glucose/currentTest";
+import { useIsIdle } from "../idle";
 import { loadEvidence } from "../meals/evidence";
 import { assessEvidence } from "../meals/rules/assessDiary";
 import { withStarts, type WithStart } from "../meals/rules/highStarts";
@@ -38,14 +38,14 @@ async function latestRatedMeals(db: Database, nowMs: number) {
 export function useForecaster() {
   const isAdvised = usePhase().report !== undefined;
   const diet = useDiet()?.diet;
-  const hasSettled = useHasSettled();
+  const isIdle = useIsIdle();
   return useQuery(
     async (db) => {
       if (!isAdvised) return null;
-      if (!hasSettled || !diet) return undefined;
+      if (!isIdle || !diet) return undefined;
       const learnt = learn(await latestRatedMeals(db, Date.now()), diet.learnt.foods);
       return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, diet) };
     },
-    [isAdvised, hasSettled, diet],
+    [isAdvised, isIdle, diet],
   );
 }

@@ -1,11 +1,9 @@
 import { readClock } from "../device/readClock";
-import { lull } from "../store/lull";
+import { whenIdle } from "../idle";
 import { currentDb, session } from "../store/session";
 import { createSignal } from "../store/signal";
 import { api } from "../sync/api";
 import { keepTrying } from "../sync/retrying";
-
-const AFTER_QUIET_MS = 500;
 
 /** Why the lessons could not be fetched, or null if nothing has gone wrong. */
 export const lessonFailure = createSignal<unknown>(null);
@@ -36,5 +34,5 @@ export const refreshLessons = () => (runner ??= keepTrying(fetchLessons)).run();
 export function followLessons() {
   session.subscribe(() => void refreshLessons());
   // As with syncing, Home is drawn from what the phone has before the network gets any time.
-  void lull(AFTER_QUIET_MS).then(refreshLessons);
+  void whenIdle().then(refreshLessons);
 }

@@ -1,7 +1,6 @@
 import { useLiveQuery } from "dexie-react-hooks";
 import { StillArriving } from "./arrival";
 import { Database } from "./database";
-import { awaited } from "./lull";
 import { createPersistentSignal } from "./persistentSignal";
 import { createStoredSignal } from "./signal";
 
@@ -45,7 +44,7 @@ function whileArriving(error: unknown) {
 }
 
 export const runQuery = async <T>(query: (db: Database) => Promise<T>) =>
-  session.get() ? awaited(query(currentDb())).catch(whileArriving) : undefined;
+  session.get() ? query(currentDb()).catch(whileArriving) : undefined;
 
 /** Undefined while loading, and while entries that it needs are on their way. Runs again whenever what it read changes. */
 export function useQuery<T>(query: (db: Database) => Promise<T>, deps: unknown[]) {

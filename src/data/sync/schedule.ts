@@ -1,6 +1,6 @@
 import { liveQuery } from "dexie";
+import { whenIdle } from "../idle";
 import { ACCOUNT_DELETED } from "../schema/protocol";
-import { lull } from "../store/lull";
 import { currentDb, session, welcomeNotice, type Session } from "../store/session";
 import { createSignal } from "../store/signal";
 import { api } from "./api";
@@ -15,8 +15,6 @@ import { syncThread } from "./thread";
 
 /** Lets a form finish closing first, and gathers the writes of a few quick taps into one request. */
 const AFTER_SAVE_MS = 400;
-/** Lets Home be drawn from what the phone has, before the network gets any time. */
-const AFTER_QUIET_MS = 500;
 const PULL_EVERY_MS = 60_000;
 
 /** Why the last round failed, or null if it did not. */
@@ -107,7 +105,8 @@ export const syncThreadNow = async () => syncing?.runThread();
 
 export function followSession() {
   session.subscribe(restart);
-  void lull(AFTER_QUIET_MS).then(() => {
+  // Home is drawn from what the phone has, before the network gets any time.
+  void whenIdle().then(() => {
     if (!syncing) restart();
     void runCleanups();
   });

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { refreshServerInfo, useIsDeletionPending, useServerInfo, useWelcomeNotices } from "../../data/account/account";
 import { APP_NAME, DISCLAIMER } from "../../data/account/text/notices";
 import { welcomeDraft } from "../../data/drafts";
+import { useEndOfStart } from "../../data/idle";
 import { Button } from "../parts/controls/Button";
 import { Motif, Notice } from "../parts/controls/States";
 import { useSlowAttempt } from "../parts/feedback/feedback";
@@ -60,6 +61,7 @@ function SignIn() {
 }
 
 export function WelcomePage() {
+  useEndOfStart();
   const notices = useWelcomeNotices();
   const isDeletionPending = useIsDeletionPending();
   useEffect(() => void refreshServerInfo(), []);

@@ -1,28 +1,25 @@
 import { useEffect, useState, type JSXElementConstructor } from "react";
-import { awaited, inLull } from "../../../data/background";
+import { prefetch } from "../../../data/idle";
 
 /**
- * Gives the components of a file that stays out of the first load, and is fetched in a lull after it. Unlike React's
- * `lazy`, they render at once if the code is there, without the pause that Suspense adds.
+ * A component that stays out of the first load, and is prefetched after it. Unlike React's `lazy`, it renders as soon as
+ * its code is there, without the pause that Suspense adds.
  */
-export function deferred<File extends object>(load: () => Promise<File>) {
-  let preloaded: File | undefined;
-  const preload = async () => (preloaded = await load());
-  // If this fails, a component tries again when it is needed, and reports the failure then.
-  inLull(preload);
+export function deferred<File, Name extends keyof File>(importFile: () => Promise<File>, name: Name) {
+  let loaded: JSXElementConstructor<object> | undefined;
+  const load = async () => (loaded = (await importFile())[name] as JSXElementConstructor<object>);
+  prefetch(load);
 
-  return <Name extends keyof File>(name: Name) =>
-    function Deferred(props: object) {
-      const [{ file, error }, setState] = useState<{ file?: File; error?: Error }>({ file: preloaded });
-      useEffect(() => {
-        if (file) return;
-        awaited(preload()).then(
-          (loaded) => setState({ file: loaded }),
-          (failure: Error) => setState({ error: failure }),
-        );
-      }, [file]);
-      if (error) throw error;
-      const Loaded = file?.[name] as JSXElementConstructor<object> | undefined;
-      return Loaded ? <Loaded {...props} /> : null;
-    } as File[Name];
+  return function Deferred(props: object) {
+    const [{ Loaded, error }, setState] = useState<{ Loaded?: typeof loaded; error?: Error }>({ Loaded: loaded });
+    useEffect(() => {
+      if (Loaded) return;
+      load().then(
+        (component) => setState({ Loaded: component }),
+        (failure: Error) => setState({ error: failure }),
+      );
+    }, [Loaded]);
+    if (error) throw error;
+    return Loaded ? <Loaded {...props} /> : null;
+  } as File[Name];
 }

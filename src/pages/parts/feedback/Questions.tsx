@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactNode } from "react";
 import { deferred } from "../controls/deferred";
 import { ConfirmContext, type Confirm, type Confirmation } from "./feedback";
 
-const Alert = deferred(() => import("./Alert"))("Alert");
+const Alert = deferred(() => import("./Alert"), "Alert");
 
 type Asked = Confirmation & { id: string; resolve: (isYes: boolean) => void };
 

@@ -4,7 +4,7 @@ import { counted } from "../../../data/format/words";
 import { deferred } from "../controls/deferred";
 import type { GlucoseChartProps } from "./GlucoseChart";
 
-const GlucoseChart = deferred(() => import("./GlucoseChart"))("GlucoseChart");
+const GlucoseChart = deferred(() => import("./GlucoseChart"), "GlucoseChart");
 
 /** A glucose chart with its text equivalent. It needs at least one sample. */
 export function ChartFigure({ children, ...chart }: PropsWithChildren<Omit<GlucoseChartProps, "description">>) {

@@ -2,6 +2,7 @@ import * as m from "#messages";
 import { IonBackButton, IonButtons, IonContent, IonFooter, IonHeader, IonPage, IonToolbar } from "@ionic/react";
 import { chevronBack, close } from "ionicons/icons";
 import type { ReactNode } from "react";
+import { useEndOfStart } from "../../../data/idle";
 import { IconButton } from "../controls/Button";
 import { useSheet } from "../sheets/sheets";
 import "./layout.css";
@@ -45,6 +46,7 @@ function Frame({ title, start, end, footer, scrollKey, children }: Props) {
 }
 
 export function Screen(props: Props) {
+  useEndOfStart();
   return (
     <IonPage>
       <Frame {...props} />

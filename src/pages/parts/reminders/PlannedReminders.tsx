@@ -1,8 +1,5 @@
-import { useEffect, useState } from "react";
-import { loadReminders } from "../../../data/reminders/loadReminders";
+import { allowExactAlarms, useExactAlarmOffer, usePlannedReminders } from "../../../data/reminders/reminders";
 import { useAttempt, useConfirm } from "../feedback/feedback";
-
-type Reminders = NonNullable<Awaited<ReturnType<typeof loadReminders>>>;
 
 const EXACT_ALARMS = {
   question: "Let reminders come on time?",
@@ -13,11 +10,7 @@ const EXACT_ALARMS = {
   isHarmless: true,
 };
 
-function Planner({
-  reminders: { usePlannedReminders, useExactAlarmOffer, allowExactAlarms },
-}: {
-  reminders: Reminders;
-}) {
+export function PlannedReminders() {
   const confirm = useConfirm();
   const attempt = useAttempt();
   usePlannedReminders();
@@ -25,10 +18,4 @@ function Planner({
     if (await confirm(EXACT_ALARMS)) await attempt(allowExactAlarms());
   });
   return null;
-}
-
-export function PlannedReminders() {
-  const [reminders, setReminders] = useState<Reminders | null>(null);
-  useEffect(() => void loadReminders().then(setReminders), []);
-  return reminders && <Planner reminders={reminders} />;
 }

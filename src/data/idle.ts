@@ -1,0 +1,33 @@
+import { useEffect, useState } from "react";
+
+/** Lets a screen that has just opened be painted. Safari has no `requestIdleCallback`. */
+const PAUSE_MS = 50;
+
+let endStart: () => void;
+const start = new Promise<void>((resolve) => (endStart = resolve));
+
+/** Every screen calls this. Until the first is there, nothing else may load. */
+export const useEndOfStart = () => useEffect(endStart, []);
+
+/** Resolves when work may begin that no screen waits for. */
+export const whenIdle = () => start.then(() => new Promise((resolve) => setTimeout(resolve, PAUSE_MS)));
+
+/** False at first, so that long work for later does not hold up the opening of the caller's screen. */
+export function useIsIdle() {
+  const [isIdle, setIdle] = useState(false);
+  useEffect(() => void whenIdle().then(() => setIdle(true)), []);
+  return isIdle;
+}
+
+let queue: Promise<unknown> = Promise.resolve();
+
+/**
+ * Loads what a later tap will need. One at a time, so that a tap never waits behind more than one. A failure is left
+ * for that tap to report.
+ */
+export function prefetch(load: () => Promise<unknown>) {
+  queue = queue
+    .then(whenIdle)
+    .then(load)
+    .catch(() => undefined);
+}

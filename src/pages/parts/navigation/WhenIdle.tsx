@@ -1,0 +1,9 @@
+import type { ReactNode } from "react";
+import { useIsIdle } from "../../../data/idle";
+import { ErrorBoundary } from "../feedback/ErrorBoundary";
+
+const Unseen = () => null;
+
+/** For work that nobody has asked for yet. If it fails, the screen stays. */
+export const WhenIdle = ({ children }: { children: ReactNode }) =>
+  useIsIdle() && <ErrorBoundary frame={Unseen}>{children}</ErrorBoundary>;

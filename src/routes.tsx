@@ -1,0 +1,38 @@
+import * as m from "#messages";
+import { bookOutline, documentTextOutline, homeOutline, optionsOutline, waterOutline } from "ionicons/icons";
+import { createElement, type ComponentType } from "react";
+import { HomePage } from "./pages/Home/HomePage";
+import { deferred } from "./pages/parts/controls/deferred";
+
+export const TABS = [
+  { tab: "home", label: m.tab_home, icon: homeOutline },
+  { tab: "diary", label: m.tab_diary, icon: bookOutline },
+  { tab: "glucose", label: m.tab_glucose, icon: waterOutline },
+  { tab: "report", label: m.tab_report, icon: documentTextOutline },
+  { tab: "settings", label: m.tab_settings, icon: optionsOutline },
+];
+
+const screen = <File, Name extends keyof File>(importFile: () => Promise<File>, name: Name, props?: object) =>
+  createElement(deferred(importFile, name) as ComponentType, props);
+
+/** They are prefetched in this order. A path starts with its tab's, which is how Android's Back finds the way up. */
+export const ROUTES = {
+  "/home": <HomePage />,
+  "/diary": screen(() => import("./pages/Diary/DiaryPage"), "DiaryPage"),
+  "/glucose": screen(() => import("./pages/Glucose/GlucosePage"), "GlucosePage"),
+  "/report": screen(() => import("./pages/Report/ReportPage"), "ReportPage"),
+  "/settings": screen(() => import("./pages/Settings/SettingsPage"), "SettingsPage"),
+  "/home/test": screen(() => import("./pages/Test/TestPage"), "TestPage"),
+  "/home/week": screen(() => import("./pages/Week/WeekPage"), "WeekPage"),
+  "/home/progress": screen(() => import("./pages/ProgressPage"), "ProgressPage"),
+  "/home/lessons/:id": screen(() => import("./pages/Lessons/LessonPage"), "LessonPage"),
+  "/home/lessons": screen(() => import("./pages/Lessons/LessonsPage"), "LessonsPage"),
+  "/home/diet": screen(() => import("./pages/Diet/DietPage"), "DietPage", { tab: "/home" }),
+  "/home/diet/:slug": screen(() => import("./pages/Diet/EvidencePage"), "EvidencePage", { tab: "/home" }),
+  "/diary/calendar": screen(() => import("./pages/Calendar/CalendarPage"), "CalendarPage"),
+  "/report/diet": screen(() => import("./pages/Diet/DietPage"), "DietPage", { tab: "/report" }),
+  "/report/diet/:slug": screen(() => import("./pages/Diet/EvidencePage"), "EvidencePage", { tab: "/report" }),
+  "/report/earlier/:reportId": screen(() => import("./pages/Report/EarlierReportPage"), "EarlierReportPage"),
+  "/settings/reminders": screen(() => import("./pages/Settings/RemindersPage"), "RemindersPage"),
+  "/settings/support": screen(() => import("./pages/SupportPage"), "SupportPage"),
+};
