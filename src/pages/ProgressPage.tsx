@@ -1,16 +1,16 @@
+import * as m from "#messages";
 import { useState } from "react";
 import { dateRange } from "../data/format/dates";
 import { useProgress } from "../data/headache/progress";
 import { leadingPeriod, PERIOD_DAYS, type Baseline, type Period } from "../data/headache/rules/progress";
 import {
-  CHANGE_CAVEAT,
   comparedWithBaseline,
   COUNTING_EXPLAINED,
   migraineCount,
   sinceThen,
   unknownDays,
 } from "../data/headache/text/headache";
-import { medicineSummary } from "../data/medicine/text/medicines";
+import { withRelief } from "../data/medicine/text/medicines";
 import { Cell, Disclosure, Facts, Group, Row } from "./parts/controls/Group";
 import { EmptyState, Loading } from "./parts/controls/States";
 import { PeriodChart } from "./parts/headache/PeriodChart";
@@ -51,7 +51,7 @@ function Progress() {
       {leading ? (
         <>
           <Finding period={leading} latest={periods.at(-1)!} baseline={baseline} />
-          <Group note={isCompared && CHANGE_CAVEAT}>
+          <Group note={isCompared && m.progress_change_caveat()}>
             <PeriodChart periods={periods} baseline={baseline} />
             {hasEarlier && <Row onClick={() => setPeriodCount(periodCount * 3)}>Show earlier periods</Row>}
           </Group>
@@ -66,7 +66,12 @@ function Progress() {
         <Row to="/diary/calendar">Fill in days on the calendar</Row>
         {medicines.length > 0 && (
           <Disclosure label="Your medicines in these periods">
-            <Facts rows={medicines.map((medicine) => [medicine.name, medicineSummary(medicine)])} />
+            <Facts
+              rows={medicines.map(({ name, days, helped }) => [
+                name,
+                withRelief(m.progress_medicine_days({ days }), helped),
+              ])}
+            />
           </Disclosure>
         )}
         <Disclosure label="How days are counted">

@@ -16,6 +16,8 @@ export const fullDate = dateFormat({ day: "numeric", month: "short", year: "nume
 
 export const monthAndYear = dateFormat({ month: "long", year: "numeric" });
 
+export const shortMonthAndYear = dateFormat({ month: "short", year: "numeric" });
+
 const weekday = dateFormat({ weekday: "short" });
 
 export const weekdayAndDate = (date: string) =>

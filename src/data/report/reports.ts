@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { loadPatient } from "../account/patient";
 import { readClock } from "../clock";
 import { shareFile } from "../device/files";
@@ -38,7 +39,7 @@ async function loadFirstTest(db: Database, start: string, tests: Tests, nowMs: n
 async function draftReport(db: Database, { nowMs, today, ...clock }: Clock, renewedId?: string) {
   const patient = await loadPatient(db);
   const { email, unit, history, testStart, reports, programme } = patient;
-  if (!history || !testStart) throw new NotAllowed("The test has not begun.");
+  if (!history || !testStart) throw new NotAllowed(m.report_make_not_begun());
   const lastId = renewedId ?? reports[0]?.id;
   const last = (lastId && (await entryById(db, "report", lastId))) || undefined;
   const start = renewedId && last ? last.testStart : testStart.date;
@@ -80,7 +81,7 @@ export function storeReport(db: Database, clock: Clock, renewedId?: string) {
     if (changes?.length === 0) return renewedId;
     // An update needs no meals: deleted readings must not keep the headache days from the doctor.
     if (!changes && !missingForReport(testDayOf(fresh.testStart, clock.today), fresh.meals.length).nothing) {
-      throw new NotAllowed(`A report needs ${TEST_DAYS} days and ${MIN_EVALUABLE_MEALS} meals that can be rated.`);
+      throw new NotAllowed(m.report_make_too_early({ days: TEST_DAYS, meals: MIN_EVALUABLE_MEALS }));
     }
     const id = crypto.randomUUID();
     await save(db, "report", id, fresh);

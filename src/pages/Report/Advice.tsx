@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { AdviceOutline } from "../../data/diet/outline/advice";
 import { Cell, Disclosure, Group } from "../parts/controls/Group";
 import { Notice } from "../parts/controls/States";
@@ -17,7 +18,7 @@ export function Advice({ advice: { heading, summary, withheld, lists, caveat } }
           ))}
         </Cell>
         {lists.length > 0 && (
-          <Disclosure label="All the advice">
+          <Disclosure label={m.report_all_advice_label()}>
             <div className="inset">
               {lists.map((list) => (
                 <Cell key={list.kind}>

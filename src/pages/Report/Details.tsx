@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { Outline } from "../../data/report/outline/outline";
 import { Cell, Disclosure, Facts, Group } from "../parts/controls/Group";
 import { percent } from "../parts/controls/percent";
@@ -51,8 +52,13 @@ export function Comparison({ heading, finding, caveat, rows }: NonNullable<Test[
   return (
     <Group title={heading} note={caveat}>
       <Cell>{finding}</Cell>
-      <Disclosure label="Both tests in figures">
-        <Facts rows={rows.map(([label = "", first, now]) => [label, `First ${first}, now ${now}`])} />
+      <Disclosure label={m.report_comparison_figures_label()}>
+        <Facts
+          rows={rows.map(([label = "", first = "", now = ""]) => [
+            label,
+            m.report_comparison_first_and_now({ first, now }),
+          ])}
+        />
       </Disclosure>
     </Group>
   );
@@ -61,8 +67,8 @@ export function Comparison({ heading, finding, caveat, rows }: NonNullable<Test[
 /** What the patient knows already, or seldom wants, is folded away. */
 export function Details({ outline: { test, medicines, changes, history, method, purpose } }: { outline: Outline }) {
   return (
-    <Group title="Also in your report">
-      <Disclosure label={test.profile?.heading ?? "Glucose readings"}>
+    <Group title={m.report_details_heading()}>
+      <Disclosure label={test.profile?.heading ?? m.report_readings_label()}>
         <Cell>
           <p>{test.glucose}</p>
           {test.profile && <Profile {...test.profile} />}

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { NavContext, useIonRouter } from "@ionic/react";
 import { trashOutline } from "ionicons/icons";
 import { useContext } from "react";
@@ -25,16 +26,16 @@ export function EarlierReportPage() {
   async function remove() {
     const undo = await deleteReport(reportId);
     goBack("/report");
-    toast("Report deleted.", { undo });
+    toast(m.report_delete_done(), { undo });
   }
 
   return (
-    <TabScreen title="Earlier report" start={<BackButton to="/report" />} scrollKey={reportId}>
+    <TabScreen title={m.report_earlier_screen_title()} start={<BackButton to="/report" />} scrollKey={reportId}>
       <ReportView id={reportId} onShow={show}>
         {/* My diet rests on the newest report, so that one stays. */}
         {reports[0]?.id !== reportId && (
           <Button kind="danger" icon={trashOutline} onClick={() => attempt(remove())}>
-            Delete this report
+            {m.report_delete_button()}
           </Button>
         )}
       </ReportView>

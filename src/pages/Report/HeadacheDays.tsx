@@ -1,12 +1,7 @@
+import * as m from "#messages";
 import { dateRange } from "../../data/format/dates";
 import { hasHeadache, type CalendarDay } from "../../data/headache/rules/days";
-import {
-  CHANGE_CAVEAT,
-  comparedWithBaseline,
-  dayTitle,
-  migraineCount,
-  unknownDays,
-} from "../../data/headache/text/headache";
+import { comparedWithBaseline, dayTitle, migraineCount, unknownDays } from "../../data/headache/text/headache";
 import type { HeadacheOutline } from "../../data/report/outline/headacheDays";
 import { Cell, Disclosure, Facts, Group } from "../parts/controls/Group";
 import { DayMark, MarkLegend } from "../parts/headache/DayMark";
@@ -25,8 +20,7 @@ function Calendar({ months }: Pick<HeadacheOutline, "months">) {
               <li key={date}>
                 <span className="detail">{Number(date.slice(8))}</span>
                 <span className="visually-hidden">
-                  {dayTitle(entry)}
-                  {tookMedicine && ", medicine"}
+                  {tookMedicine ? m.report_calendar_day_with_medicine({ day: dayTitle(entry) }) : dayTitle(entry)}
                 </span>
                 <DayMark kind={kind} />
                 {tookMedicine && <DayMark kind="medicine" />}
@@ -39,7 +33,7 @@ function Calendar({ months }: Pick<HeadacheOutline, "months">) {
       <MarkLegend>
         {months.some(({ days }) => days.some(hadPeriod)) && (
           <li>
-            <DayMark kind="period" /> Period
+            <DayMark kind="period" /> {m.headache_detail_period()}
           </li>
         )}
       </MarkLegend>
@@ -53,7 +47,7 @@ export function HeadacheDays({ heading, chart, rows, remarks, note, months }: He
     return (
       <Group title={heading} note={note}>
         <Cell>{said}</Cell>
-        <Disclosure label="Week by week">
+        <Disclosure label={m.report_days_by_week_label()}>
           <Facts rows={rows.map(({ dates = "", migraine }) => [dates, migraine])} />
         </Disclosure>
       </Group>
@@ -61,7 +55,7 @@ export function HeadacheDays({ heading, chart, rows, remarks, note, months }: He
   }
   const { leading, periods, baseline } = chart;
   return (
-    <Group title={heading} note={periods.some(({ comparison }) => comparison) && CHANGE_CAVEAT}>
+    <Group title={heading} note={periods.some(({ comparison }) => comparison) && m.progress_change_caveat()}>
       <Cell>
         <div>
           <p className="detail">{dateRange(leading.from, leading.to)}</p>
@@ -71,11 +65,11 @@ export function HeadacheDays({ heading, chart, rows, remarks, note, months }: He
           {comparedWithBaseline(leading, baseline)} {unknownDays(leading)}
         </p>
       </Cell>
-      <Disclosure label="Every four weeks">
+      <Disclosure label={m.report_days_by_period_label()}>
         <PeriodChart periods={periods} baseline={baseline} />
         {said.length > 0 && <Cell>{said}</Cell>}
       </Disclosure>
-      <Disclosure label="Calendar">
+      <Disclosure label={m.report_calendar_heading()}>
         <Calendar months={months} />
       </Disclosure>
     </Group>

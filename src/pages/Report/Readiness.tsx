@@ -1,7 +1,7 @@
+import * as m from "#messages";
 import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
 import { weekdayAndDate } from "../../data/format/dates";
-import { counted } from "../../data/format/words";
 import type { TestProgress } from "../../data/glucose/currentTest";
 import { MIN_EVALUABLE_MEALS, TEST_DAYS } from "../../data/glucose/rules/phase";
 import { leftOutReasons } from "../../data/report/text/findings";
@@ -17,27 +17,34 @@ export function Readiness({ progress }: { progress: TestProgress }) {
   const { obstacles, missing, evaluableMeals, mealsForImport } = progress;
   const { today } = useClock();
   const { make, isMaking, problem } = useMakeReport();
-  const report = usePatient().reports.length > 0 ? "new report" : "report";
+  const [ready, notReady] =
+    usePatient().reports.length > 0
+      ? [m.report_ready_title_new, m.report_not_ready_title_new]
+      : [m.report_ready_title, m.report_not_ready_title];
   const unrated = leftOutReasons(obstacles);
 
   return (
     <>
       <div className="stack tight">
-        <h2 className="headline">{missing.nothing ? `Ready for your ${report}` : `Your ${report} is not ready yet`}</h2>
-        <p>It will rank your meals, suggest foods, and give you a PDF for your doctor.</p>
+        <h2 className="headline">{missing.nothing ? ready() : notReady()}</h2>
+        <p>{m.report_ready_preview()}</p>
       </div>
       <Group
-        title={missing.nothing ? "What you have" : "What is still missing"}
-        note={unrated && `Not rated so far: ${unrated}.`}
+        title={missing.nothing ? m.report_ready_have_heading() : m.report_ready_missing_heading()}
+        note={unrated && m.report_ready_not_rated({ mealsByReason: unrated })}
       >
         <Cell>
           <div>
-            <strong>{missing.days > 0 ? counted(missing.days, "more day") : `✓ ${TEST_DAYS} days`}</strong>
+            <strong>
+              {missing.days > 0
+                ? m.report_ready_days_missing({ count: missing.days })
+                : m.report_ready_days_done({ count: TEST_DAYS })}
+            </strong>
             {missing.days > 0 && (
               <p className="detail">
                 {progress.hasBegun
-                  ? `You can finish on ${weekdayAndDate(addDays(today, missing.days))}.`
-                  : "They begin once you can measure."}
+                  ? m.report_ready_finish_on({ date: weekdayAndDate(addDays(today, missing.days)) })
+                  : m.report_ready_days_not_begun()}
               </p>
             )}
           </div>
@@ -45,25 +52,31 @@ export function Readiness({ progress }: { progress: TestProgress }) {
         <Cell>
           <div>
             <strong>
-              {missing.meals > 0 ? counted(missing.meals, "more rated meal") : `✓ ${evaluableMeals} rated meals`}
+              {missing.meals > 0
+                ? m.report_ready_meals_missing({ count: missing.meals })
+                : m.report_ready_meals_done({ count: evaluableMeals })}
             </strong>
             <p className="detail">
               {missing.meals > 0
-                ? `You have ${evaluableMeals} of ${MIN_EVALUABLE_MEALS}. Meals keep counting after day ${TEST_DAYS}.`
-                : "More meals, and the same meal twice, make the advice firmer."}
+                ? m.report_ready_meals_so_far({
+                    count: evaluableMeals,
+                    needed: MIN_EVALUABLE_MEALS,
+                    lastDay: TEST_DAYS,
+                  })
+                : m.report_ready_more_meals_help()}
             </p>
           </div>
         </Cell>
       </Group>
       {mealsForImport > 0 && (
-        <Notice title={`${counted(mealsForImport, "meal is", "meals are")} waiting for readings`}>
-          <p>Import your sensor&apos;s file{missing.nothing && " first"}, so that they can count.</p>
+        <Notice title={m.report_ready_waiting_title({ count: mealsForImport })}>
+          <p>{missing.nothing ? m.report_ready_import_first() : m.report_ready_import()}</p>
           <ImportButton kind={missing.nothing ? "secondary" : "primary"} />
         </Notice>
       )}
       {missing.nothing && (
         <div className="stack tight">
-          <Button onClick={make}>{isMaking ? "Making your report…" : "Finish and make my report"}</Button>
+          <Button onClick={make}>{isMaking ? m.report_make_busy() : m.report_make_button()}</Button>
           <Problem>{problem}</Problem>
         </div>
       )}

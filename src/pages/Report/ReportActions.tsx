@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { refreshOutline, shareOutline } from "ionicons/icons";
 import { useEffect, useState } from "react";
 import { useLocation } from "react-router-dom";
@@ -13,12 +14,12 @@ import { useAttempt, useSlowAttempt, useToast } from "../parts/feedback/feedback
 /** After the report has been drawn, so that neither the check nor the PDF's code slows the screen down. */
 const SETTLE_MS = 300;
 
-const CHANGE_NAMES: Record<Exclude<ReportChange, "age">, string> = {
-  headaches: "your headache and medicine days",
-  weeks: "your weekly changes",
-  meals: "your meals and readings",
-  history: "your history",
-  unit: "your glucose unit",
+const CHANGE_NAMES: Record<Exclude<ReportChange, "age">, () => string> = {
+  headaches: m.report_update_behind_on_headaches,
+  weeks: m.report_update_behind_on_weeks,
+  meals: m.report_update_behind_on_meals,
+  history: m.report_update_behind_on_history,
+  unit: m.report_update_behind_on_unit,
 };
 
 /** Ionic keeps a screen alive behind others, where it must not go on working. */
@@ -69,42 +70,42 @@ export function ReportActions({ id, outline, onShow }: Props) {
       if (!updatedId || updatedId === id) setUpdating(false);
     }
     onShow?.(updatedId ?? id);
-    toast("Your report is up to date.");
+    toast(m.report_update_done());
   }
 
   const exportButton = (label: string, kind?: "secondary") => (
     <Button
       kind={kind}
       icon={shareOutline}
-      onClick={() => isExporting || attemptExport(share(), "The PDF could not be made. Please try again.")}
+      onClick={() => isExporting || attemptExport(share(), m.report_export_failed())}
     >
-      {isExporting ? "Making the PDF…" : label}
+      {isExporting ? m.report_export_busy() : label}
     </Button>
   );
 
-  if (isUpdating) return <Button icon={refreshOutline}>Updating…</Button>;
+  if (isUpdating) return <Button icon={refreshOutline}>{m.report_update_busy()}</Button>;
   if (!isLatest) {
     return (
-      <Notice title="There is a newer report">
-        <p>This one ends on {outline.madeOn}.</p>
-        <Button onClick={() => onShow(latestId)}>Open the newest</Button>
-        {exportButton("Export this one", "secondary")}
+      <Notice title={m.report_newer_title()}>
+        <p>{m.report_newer_this_ends({ date: outline.madeOn })}</p>
+        <Button onClick={() => onShow(latestId)}>{m.report_newer_open_button()}</Button>
+        {exportButton(m.report_export_older_button(), "secondary")}
       </Notice>
     );
   }
-  if (!changes?.length) return exportButton("Export PDF");
+  if (!changes?.length) return exportButton(m.report_export_button());
   const hasDiary = outline.headaches.chart !== null;
-  const behind = changes.flatMap((change) => (change === "age" ? [] : CHANGE_NAMES[change]));
+  const behind = changes.flatMap((change) => (change === "age" ? [] : CHANGE_NAMES[change]()));
   return (
-    <Notice title="This report can be updated">
+    <Notice title={m.report_update_title()}>
       <p>
-        This report ends on {outline.madeOn}. {!hasDiary && "It lacks your headache diary."}
-        {hasDiary && behind.length > 0 && `It is behind on ${listed(behind)}.`}
+        {m.report_update_ends({ date: outline.madeOn })} {!hasDiary && m.report_update_lacks_diary()}
+        {hasDiary && behind.length > 0 && m.report_update_behind_on({ subjects: listed(behind) })}
       </p>
       <Button icon={refreshOutline} onClick={() => attempt(update())}>
-        Update the report
+        {m.report_update_button()}
       </Button>
-      {exportButton("Export it as it is", "secondary")}
+      {exportButton(m.report_export_outdated_button(), "secondary")}
     </Notice>
   );
 }

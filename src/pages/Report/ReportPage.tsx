@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useIonRouter } from "@ionic/react";
 import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
@@ -19,13 +20,16 @@ function EarlierReports({ shownId }: { shownId: string | undefined }) {
   const { zone } = useClock();
   if (earlier.length === 0) return null;
   return (
-    <Group title="Earlier reports">
-      <FirstFew items={earlier} count={REPORTS_SHOWN} moreLabel="Older reports">
+    <Group title={m.report_earlier_heading()}>
+      <FirstFew items={earlier} count={REPORTS_SHOWN} moreLabel={m.report_earlier_more_label()}>
         {({ id, createdAt, testStart, testEnd }) => (
           <Row key={id} onClick={() => router.push(`/report/earlier/${id}`)}>
             <span>{dateRange(testStart, testEnd)}</span>
             <span className="detail">
-              Made {fullDate(dateOf(Date.parse(createdAt), zone))} at {formatTime(createdAt, zone)}
+              {m.report_earlier_made({
+                date: fullDate(dateOf(Date.parse(createdAt), zone)),
+                time: formatTime(createdAt, zone),
+              })}
             </span>
           </Row>
         )}
@@ -46,7 +50,7 @@ export function ReportPage() {
     </>
   );
   return (
-    <TabScreen title="Report" scrollKey={report?.id}>
+    <TabScreen title={m.report_screen_title()} scrollKey={report?.id}>
       {report && <ReportView id={report.id}>{otherTests}</ReportView>}
       {!report && (progress ? <Readiness progress={progress} /> : <Loading />)}
       {!report && otherTests}

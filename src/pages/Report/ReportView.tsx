@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useMemo, type ReactNode } from "react";
 import { useReport } from "../../data/account/patient";
 import { useMarks } from "../../data/diet/marks";
@@ -17,7 +18,7 @@ import { TestFinding } from "./TestFinding";
 function FollowUps({ points }: Outline["followUps"]) {
   if (points.length === 0) return null;
   return (
-    <Notice title="For your doctor to follow up">
+    <Notice title={m.report_follow_ups_notice_title()}>
       {points.map((point) => (
         <p key={point}>{point}</p>
       ))}
@@ -52,7 +53,7 @@ export function ReportView({ id, onShow, children }: Props) {
         <ReportActions key={id} id={id} outline={outline} onShow={onShow} />
         {!onShow && (
           <Button kind="secondary" routerLink="/report/diet">
-            My diet
+            {m.report_my_diet_button()}
           </Button>
         )}
       </div>
@@ -72,7 +73,7 @@ export function ReportView({ id, onShow, children }: Props) {
           </Group>
         )}
         <p className="detail">
-          Made on {outline.madeOn}. {outline.disclaimer}
+          {m.report_made_on({ date: outline.madeOn })} {outline.disclaimer}
         </p>
       </Below>
     </>

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { arrowUndoOutline, refreshOutline } from "ionicons/icons";
 import { usePatient } from "../../data/account/patient";
 import { fullDate } from "../../data/format/dates";
@@ -17,23 +18,26 @@ export function TestActions() {
   const previousStart = report ? undefined : testStart.earlier.at(-1);
 
   async function askToUndo(start: string) {
-    const detail = `You return to the test that began on ${fullDate(start)}. Everything logged since then counts towards it.`;
-    if (await confirm({ question: "Undo the restart?", detail, yes: "Undo restart" }))
-      await attempt(undoRestart(testStart));
+    const isSure = await confirm({
+      question: m.report_undo_restart_question(),
+      detail: m.report_undo_restart_detail({ date: fullDate(start) }),
+      yes: m.report_undo_restart_confirm(),
+    });
+    if (isSure) await attempt(undoRestart(testStart));
   }
 
   if (!canRestart && !previousStart) return null;
   return (
-    <Group title="Your test">
+    <Group title={m.report_your_test_heading()}>
       {canRestart && (
         <Row icon={refreshOutline} onClick={() => void attempt(ask())}>
-          <span>Start the test again</span>
-          <span className="detail">Another {TEST_DAYS} days, from today.</span>
+          <span>{m.report_restart_button()}</span>
+          <span className="detail">{m.report_restart_detail({ days: TEST_DAYS })}</span>
         </Row>
       )}
       {previousStart && (
         <Row icon={arrowUndoOutline} onClick={() => void askToUndo(previousStart)}>
-          Undo the restart
+          {m.report_undo_restart_button()}
         </Row>
       )}
     </Group>

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { fitCurve, polylineOf } from "../../data/meals/rules/curveScale";
 import type { Outline } from "../../data/report/outline/outline";
 import { Lead } from "../parts/controls/Lead";
@@ -15,7 +16,7 @@ const someOf = <T,>(all: T[]) => all.filter((_, index) => index % Math.ceil(all.
 export function TestFinding({ test, ranked: { meals, highStarts, scale } }: Pick<Outline, "test" | "ranked">) {
   const { baselineY } = fitCurve({ curve: [], baselineMgdl: 0 }, scale, WIDTH, HEIGHT);
   return (
-    <Lead above={`${test.heading}, ${test.period}`} title={test.finding}>
+    <Lead above={test.title} title={test.finding}>
       {test.shortfall && <p>{test.shortfall}</p>}
       {meals.length + highStarts.meals.length > 0 && (
         <figure className="group rises">
@@ -38,7 +39,9 @@ export function TestFinding({ test, ranked: { meals, highStarts, scale } }: Pick
               </li>
             ))}
           </ul>
-          <figcaption className="detail">{test.highStarts} Each line is the two hours after a meal.</figcaption>
+          <figcaption className="detail">
+            {test.highStarts} {m.report_curves_caption()}
+          </figcaption>
         </figure>
       )}
     </Lead>

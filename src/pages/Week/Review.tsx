@@ -3,7 +3,7 @@ import { calendarOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { capitalised } from "../../data/format/words";
 import { isExact } from "../../data/headache/rules/days";
-import { CHANGE_CAVEAT, comparedWithBaseline, migraineCount, unknownDays } from "../../data/headache/text/headache";
+import { comparedWithBaseline, migraineCount, unknownDays } from "../../data/headache/text/headache";
 import { saveWeek, useReview, type Programme } from "../../data/programme/programme";
 import { weekAmong } from "../../data/programme/rules/weeks";
 import { IMPRESSION_LABELS, IMPRESSION_QUESTION, reviewedWeeks } from "../../data/programme/text/programme";
@@ -32,7 +32,7 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
           {comparedWithBaseline(period, baseline)} {unknownDays(period)}
         </p>
       </Lead>
-      <Group note={periods.some(({ comparison }) => comparison) && CHANGE_CAVEAT}>
+      <Group note={periods.some(({ comparison }) => comparison) && m.progress_change_caveat()}>
         <PeriodChart periods={periods} baseline={baseline} />
         {!isExact(period) && (
           <Row icon={calendarOutline} to="/diary/calendar">

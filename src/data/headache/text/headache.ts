@@ -76,9 +76,6 @@ export function comparedWithBaseline(summary: Summary, { migraineDaysPerMonth: r
   }[comparison.direction];
 }
 
-export const CHANGE_CAVEAT =
-  "Migraine varies by itself from month to month, and memory is rough. A change need not be due to what you eat.";
-
 /** A period's row of the chart in words. */
 export function periodCounts({ migraine, otherHeadache, free, unknown, medicine, lost, length }: DayCounts) {
   const counts = Object.entries({ migraine, "other headache": otherHeadache, "headache-free": free, unknown });

@@ -2,15 +2,10 @@ import * as m from "#messages";
 import type { MealItem } from "../../schema/diary";
 import type { MealType, Rating } from "../../schema/vocabulary";
 
-export const RATING_LABELS: Record<Rating, string> = { green: "Small rise", amber: "Medium rise", red: "Large rise" };
-
 const RATINGS = { green: m.rating_small, amber: m.rating_medium, red: m.rating_large };
 
 export const ratingText = (rating: Rating, startedHigh = false) =>
   startedHigh ? m.rating_started_high({ rating: RATINGS[rating]() }) : RATINGS[rating]();
-
-export const WHY_HIGH_STARTS_DIFFER =
-  "Glucose was already high at the first bite. From there it falls whatever is eaten, so a small rise says little about the meal.";
 
 const TYPES = { breakfast: m.meal_breakfast, lunch: m.meal_lunch, dinner: m.meal_dinner, snack: m.meal_snack };
 

@@ -1,5 +1,5 @@
+import * as m from "#messages";
 import { fullDate } from "../../format/dates";
-import { counted } from "../../format/words";
 import { RELIEFS, type Contraception, type MedicineClass, type Relief } from "../../schema/headacheVocabulary";
 import { MEDICINE_WINDOW_DAYS, type MedicineUse } from "../rules/medicineDays";
 
@@ -60,8 +60,8 @@ export const CONTRACEPTION_LABELS: Record<Contraception, string> = {
 };
 
 /** Such as "6 days: helped on 4, did not help on 1". */
-export function medicineSummary({ days, helped }: { days: number; helped: Record<Relief, number> }) {
+export function withRelief(daysTaken: string, helped: Record<Relief, number>) {
   const answers = RELIEFS.filter((relief) => helped[relief] > 0);
-  const effects = answers.map((relief) => `${RELIEF_LABELS[relief].toLowerCase()} on ${helped[relief]}`);
-  return [counted(days, "day"), effects.join(", ")].filter(Boolean).join(": ");
+  const effects = answers.map((relief) => m.medicine_relief_days({ relief, days: helped[relief] }));
+  return [daysTaken, effects.join(", ")].filter(Boolean).join(": ");
 }

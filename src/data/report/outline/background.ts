@@ -1,29 +1,41 @@
+import * as m from "#messages";
 import { fullDate } from "../../format/dates";
-import { counted } from "../../format/words";
+import { formatNumber } from "../../format/numbers";
 import { historyRows } from "../../history/text/historyRows";
-import { CONTRACEPTION_LABELS } from "../../medicine/text/medicines";
 import type { History } from "../../schema/history";
 import type { Report } from "../../schema/report";
 
 export function patientOutline({ email, history: { name, birthDate, sex } }: Report) {
-  const address = email ?? "Sample patient";
-  const details = [birthDate && `born ${fullDate(birthDate)}`, sex, name && address].filter(Boolean);
+  const address = email ?? m.report_patient_sample();
+  const details = [
+    birthDate && m.report_patient_born({ date: fullDate(birthDate) }),
+    sex && m.report_patient_sex({ sex }),
+    name && address,
+  ].filter(Boolean);
   return { name: name ?? address, details: details.join(" · ") };
 }
 
 /** What a neurologist asks that no other section of page 1 answers. */
 function briefOf({ doctorDiagnosis, aura, contraception, caffeineDrinksPerDay: drinks }: History) {
   return [
-    doctorDiagnosis ? "Migraine confirmed by a doctor" : "Migraine not confirmed by a doctor",
-    aura ? "With aura" : "No aura",
-    contraception && `Hormonal contraception: ${CONTRACEPTION_LABELS[contraception].toLowerCase()}`,
-    typeof drinks === "number" && `${counted(drinks, "caffeine drink")} a day`,
-  ].flatMap((sentence) => (sentence ? `${sentence}.` : []));
+    doctorDiagnosis ? m.report_history_diagnosed() : m.report_history_not_diagnosed(),
+    aura ? m.report_history_aura() : m.report_history_no_aura(),
+    contraception && m.report_history_contraception({ kind: contraception }),
+    typeof drinks === "number" && m.report_history_caffeine({ drinks }),
+  ].filter(Boolean);
 }
 
+const nutritionOf = ({ heightCm, weightKg, dietType, allergies }: History) => [
+  m.report_history_height_and_weight({ height: formatNumber(heightCm), weight: formatNumber(weightKg) }),
+  m.report_history_diet({ diet: dietType }),
+  allergies.length > 0
+    ? m.report_history_allergies({ allergies: allergies.join(", ") })
+    : m.report_history_no_allergies(),
+];
+
 export const historyOutline = ({ history }: Report) => ({
-  heading: "History, self-reported",
+  heading: m.report_history_heading(),
   brief: briefOf(history).join(" "),
-  nutrition: `${history.heightCm} cm, ${history.weightKg} kg. Diet: ${history.dietType}. Food allergies: ${history.allergies.join(", ") || "none"}.`,
+  nutrition: nutritionOf(history).join(" "),
   rows: historyRows(history),
 });

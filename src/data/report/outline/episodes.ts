@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { dateList } from "../../format/dates";
 import { formatGlucoseWithUnit } from "../../format/numbers";
 import { groupsOf, HIGH_FROM_MGDL, LOW_BELOW_MGDL, needsFollowUp } from "../../glucose/rules/episodes";
@@ -11,33 +12,39 @@ export function episodesOutline({ glucoseEpisodes = [], diary, unit }: Report) {
   if (!diary || glucoseEpisodes.length === 0) return null;
   const count = glucoseEpisodes.length;
   return {
-    heading: "Lows and highs",
+    heading: m.report_episodes_heading(),
     /** Those that are no matter to follow up. */
     minor: groupsOf(glucoseEpisodes)
       .filter((episodes) => !needsFollowUp(episodes, diary.today))
       .map((episodes) => episodesText(episodes, unit)),
-    columns: { when: "Began", extreme: "Lowest or highest", length: "Length", device: "Device" },
+    columns: {
+      when: m.report_episodes_column_began(),
+      extreme: m.report_episodes_column_extreme(),
+      length: m.report_episodes_column_length(),
+      device: m.report_episodes_column_device(),
+    },
     rows: glucoseEpisodes.slice(-EPISODES_LISTED).map((episode) => ({
       ...episodeFacts(episode, unit),
-      device: { sensor: "Sensor", meter: "Meter" }[episode.device],
+      device: m.report_episodes_device({ device: episode.device }),
     })),
-    note: count > EPISODES_LISTED ? `These are the latest ${EPISODES_LISTED} of ${count}.` : null,
+    note: count > EPISODES_LISTED ? m.report_episodes_latest_only({ count: EPISODES_LISTED, total: count }) : null,
   };
-}
-
-function someDays(dates: string[]) {
-  const named = dateList(dates.slice(-DAYS_NAMED));
-  return dates.length > DAYS_NAMED ? `${dates.length} days, most recently ${named}` : named;
 }
 
 /** Reports up to 0.2.0 hold only the days, so a sensor's slip cannot be told from a real low. */
 export function unusualDaysNote({ glucoseEpisodes, unusualDays: { low, high }, unit }: Report) {
   if (glucoseEpisodes || low.length + high.length === 0) return [];
-  const limit = (valueMgdl: number) => formatGlucoseWithUnit(valueMgdl, unit);
+  const valuesOf = (dates: string[], limitMgdl: number) => ({
+    limit: formatGlucoseWithUnit(limitMgdl, unit),
+    count: dates.length,
+    dates: dateList(dates.slice(-DAYS_NAMED)),
+  });
+  const lowDays = low.length > DAYS_NAMED ? m.report_low_days_many : m.report_low_days;
+  const highDays = high.length > DAYS_NAMED ? m.report_high_days_many : m.report_high_days;
   const sentences = [
-    low.length > 0 && `Glucose read below ${limit(LOW_BELOW_MGDL)}, or “Low”, on ${someDays(low)}.`,
-    high.length > 0 && `Glucose read ${limit(HIGH_FROM_MGDL)} or more, or “High”, on ${someDays(high)}.`,
-    "Sensors and meters can err, and this report holds no times or values. An updated one does.",
+    low.length > 0 && lowDays(valuesOf(low, LOW_BELOW_MGDL)),
+    high.length > 0 && highDays(valuesOf(high, HIGH_FROM_MGDL)),
+    m.report_low_or_high_days_caveat(),
   ];
   return [sentences.filter(Boolean).join(" ")];
 }

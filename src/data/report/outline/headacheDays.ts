@@ -1,6 +1,7 @@
+import * as m from "#messages";
 import { group } from "d3-array";
-import { dateRange, fullDate } from "../../format/dates";
-import { counted } from "../../format/words";
+import { dateRange, fullDate, shortMonthAndYear } from "../../format/dates";
+import { formatFixed } from "../../format/numbers";
 import { calendarDays, isExact, kindOf, type CalendarDay } from "../../headache/rules/days";
 import {
   baselineOf,
@@ -10,7 +11,6 @@ import {
   periodsOf,
   type Period,
 } from "../../headache/rules/progress";
-import { DETAIL_LABELS, DURATION_LABELS } from "../../headache/text/headache";
 import { weekAmong, weekOf } from "../../programme/rules/weeks";
 import { impressionScore } from "../../programme/text/programme";
 import { DAY_DETAILS } from "../../schema/headacheVocabulary";
@@ -22,35 +22,38 @@ import { dateOf } from "../../time/calendar";
 import { datesOf, lastDays } from "../../time/spans";
 
 const NONE = "–";
+const SYMPTOMS = DAY_DETAILS.filter((detail) => detail !== "dayLost");
 
-const COLUMNS = {
+const columnHeads = () => ({
   dates: "",
-  answered: "Days answered",
-  migraine: "Migraine days",
-  headache: "Headache days, all",
-  medicine: "Medicine days",
-  lost: "Days lost",
-  intensity: "Mean intensity",
-  change: "Change from the baseline",
-};
+  answered: m.report_days_column_answered(),
+  migraine: m.report_days_column_migraine(),
+  headache: m.report_days_column_headache(),
+  medicine: m.report_days_column_medicine(),
+  lost: m.report_days_column_lost(),
+  intensity: m.report_days_column_intensity(),
+  change: m.report_days_column_change(),
+});
 
-export type Column = keyof typeof COLUMNS;
-export type DayRow = Partial<Record<Column, string>> & { label: string };
+export type Column = keyof ReturnType<typeof columnHeads>;
+type Cells = Partial<Record<Column, string>>;
+export type DayRow = Cells & { label: string };
 
 /** The row's migraine days less the baseline's. With gaps there may have been more. */
 function changeOf(period: Period) {
   const { comparison } = period;
-  if (!comparison) return "too few days";
+  if (!comparison) return m.report_days_change_too_few();
   const { direction, changeDays } = comparison;
-  if (direction === "unclear") return "no clear change";
-  if (direction === "fewer") return isExact(period) ? `−${-changeDays}` : `−${-changeDays} at best`;
-  return isExact(period) ? `+${changeDays}` : `+${changeDays} or more`;
+  if (direction === "unclear") return m.report_days_change_unclear();
+  if (direction === "fewer")
+    return isExact(period) ? `−${-changeDays}` : m.report_days_change_fewer_at_best({ days: -changeDays });
+  return isExact(period) ? `+${changeDays}` : m.report_days_change_more_at_least({ days: changeDays });
 }
 
 function labelOf({ isBeforeAdvice, from, to }: Period, adviceFrom: string) {
-  if (isBeforeAdvice) return "Before advice";
+  if (isBeforeAdvice) return m.report_days_row_before_advice();
   const [first, last] = [weekOf(adviceFrom, from), weekOf(adviceFrom, to)];
-  return first === last ? `Week ${first}` : `Weeks ${first} to ${last}`;
+  return first === last ? m.report_days_row_week({ week: first }) : m.report_days_row_weeks({ first, last });
 }
 
 function rowOf(period: Period, adviceFrom: string): DayRow {
@@ -60,12 +63,12 @@ function rowOf(period: Period, adviceFrom: string): DayRow {
   return {
     label: labelOf(period, adviceFrom),
     dates: dateRange(period.from, period.to),
-    answered: `${answered} of ${length}`,
+    answered: m.report_count_of_total({ count: answered, total: length }),
     migraine: cell(period.migraine),
     headache: cell(period.headache),
     medicine: cell(period.medicine),
     lost: cell(period.lost),
-    intensity: meanIntensity?.toFixed(1) ?? NONE,
+    intensity: meanIntensity === null ? NONE : formatFixed(meanIntensity, 1),
     change: changeOf(period),
   };
 }
@@ -73,10 +76,10 @@ function rowOf(period: Period, adviceFrom: string): DayRow {
 function baselineRow({ history, zone }: Report): DayRow {
   const { migraineDaysPerMonth, headacheDaysPerMonth } = baselineOf(history);
   return {
-    label: "Baseline",
+    label: m.report_days_row_baseline(),
     // The date matters: the history can be edited after the test has begun.
-    dates: `Recalled ${fullDate(dateOf(Date.parse(history.completedAt), zone))}`,
-    answered: "A month",
+    dates: m.report_days_baseline_recalled({ date: fullDate(dateOf(Date.parse(history.completedAt), zone)) }),
+    answered: m.report_days_baseline_length(),
     migraine: String(migraineDaysPerMonth),
     headache: headacheDaysPerMonth?.toString() ?? NONE,
   };
@@ -85,23 +88,24 @@ function baselineRow({ history, zone }: Report): DayRow {
 /** Each is an optional mark, so the counts are lower bounds. */
 function featuresOf({ days }: ReportDiary) {
   const attacks = days.filter((day) => kindOf(day) === "migraine");
-  const marks = [
-    ...DAY_DETAILS.filter((detail) => detail !== "dayLost").map(
-      (detail) => [DETAIL_LABELS[detail], attacks.filter((day) => day[detail])] as const,
-    ),
-    [DURATION_LABELS.over12h, attacks.filter(({ duration }) => duration === "over12h")] as const,
-  ].flatMap(([label, marked]) => (marked.length > 0 ? `${label.toLowerCase()} ${marked.length}` : []));
-  return marks.length > 0 ? [`Marked in ${counted(attacks.length, "migraine day")}: ${marks.join(", ")}.`] : [];
+  const marks = attacks.flatMap((day) => [...SYMPTOMS.filter((symptom) => day[symptom]), day.duration]);
+  const counts = [...SYMPTOMS, "over12h"].flatMap((symptom) => {
+    const days = marks.filter((mark) => mark === symptom).length;
+    return days > 0 ? m.report_days_symptom_count({ symptom, days }) : [];
+  });
+  return counts.length > 0 ? [m.report_days_symptoms({ days: attacks.length, symptomCounts: counts.join(", ") })] : [];
 }
 
 function impressionOf({ weeks }: ReportDiary) {
   const { impression, reviewedOn } = weekAmong(weeks, PROGRAMME_WEEKS) ?? {};
-  return impression && reviewedOn ? [`Own view on ${fullDate(reviewedOn)}: ${impressionScore(impression)}.`] : [];
+  return impression && reviewedOn
+    ? [m.report_days_own_view({ date: fullDate(reviewedOn), score: impressionScore(impression) })]
+    : [];
 }
 
 function byMonth(days: CalendarDay[]) {
   const months = group(days, ({ date }) => date.slice(0, 7));
-  return [...months.values()].map((own) => ({ name: fullDate(own[0]!.date).replace(/^\d+ /, ""), days: own }));
+  return [...months.values()].map((own) => ({ name: shortMonthAndYear(own[0]!.date), days: own }));
 }
 
 function fromDiary(report: Report, diary: ReportDiary) {
@@ -116,19 +120,20 @@ function fromDiary(report: Report, diary: ReportDiary) {
   const partial = periods.reduce((sum, { partlyAnswered }) => sum + partlyAnswered, 0);
   const inDoubt = periods.reduce((sum, period) => sum + period.inDoubt, 0);
   const note = [
-    `Change is a period's migraine days less the baseline's ${baseline.migraineDaysPerMonth}, which is for a whole month.`,
-    `It needs ${PERIOD_DAYS} days, ${MIN_ANSWERED_DAYS} of them answered. An unanswered day is unknown, not free.`,
-    partial > 0 && `On ${counted(partial, "day")}, other headaches were not asked about.`,
-    "Migraine varies by itself and recall is rough, so a change need not be due to diet.",
-    diary.start < held.from && `Days before ${fullDate(held.from)} are not in this report.`,
+    m.report_days_note_change({
+      baselineDays: baseline.migraineDaysPerMonth,
+      periodDays: PERIOD_DAYS,
+      answeredDays: MIN_ANSWERED_DAYS,
+    }),
+    partial > 0 && m.report_days_note_partly_answered({ days: partial }),
+    m.report_days_note_caveat(),
+    diary.start < held.from && m.report_days_note_begins_later({ date: fullDate(held.from) }),
   ];
   return {
-    columns: COLUMNS as Partial<typeof COLUMNS>,
+    columns: columnHeads() as Cells,
     rows: periods.map((period) => rowOf(period, diary.adviceFrom)),
     remarks: [
-      ...(inDoubt > 0
-        ? [`A migraine medicine was taken on ${counted(inDoubt, "day")} marked as without migraine.`]
-        : []),
+      ...(inDoubt > 0 ? [m.report_days_medicine_in_doubt({ days: inDoubt })] : []),
       ...impressionOf(diary),
       ...featuresOf(diary),
     ],
@@ -143,21 +148,21 @@ function fromTotals({
   migraine: { total, weeks },
 }: Report): Omit<ReturnType<typeof fromDiary>, "chart"> & { chart: null } {
   return {
-    columns: { dates: COLUMNS.dates, migraine: COLUMNS.migraine },
+    columns: { dates: "", migraine: m.report_days_column_migraine() },
     rows: weeks.map(({ from, to, migraineDays }) => ({
       label: "",
       dates: dateRange(from, to),
       migraine: migraineDays > 0 ? `≥ ${migraineDays}` : NONE,
     })),
-    remarks: [`${counted(total.migraineDays, "migraine day")} logged from ${dateRange(total.from, total.to)}.`],
-    note: "This report does not say which other days were free of migraine, so it gives no rate and no comparison.",
+    remarks: [m.report_days_total_only({ days: total.migraineDays, dateRange: dateRange(total.from, total.to) })],
+    note: m.report_days_total_only_note(),
     chart: null,
     months: [],
   };
 }
 
 export const headacheOutline = (report: Report) => ({
-  heading: "Headache days",
+  heading: m.report_days_heading(),
   baseline: baselineRow(report),
   ...(report.diary ? fromDiary(report, report.diary) : fromTotals(report)),
 });

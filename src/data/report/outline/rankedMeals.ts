@@ -1,10 +1,11 @@
+import * as m from "#messages";
 import { weekdayAndDate } from "../../format/dates";
 import { formatGlucose, formatGlucoseWithUnit } from "../../format/numbers";
 import { peakOf, sharedScale } from "../../meals/rules/curveScale";
 import { withStarts, type WithStart } from "../../meals/rules/highStarts";
 import { WINDOW_MIN } from "../../meals/rules/rating";
 import { formatIauc, iaucUnit } from "../../meals/text/iauc";
-import { foodsWithPortions, mealTypeLabel, ratingText, WHY_HIGH_STARTS_DIFFER } from "../../meals/text/meals";
+import { foodsWithPortions, mealTypeLabel, ratingText } from "../../meals/text/meals";
 import type { RatedMeal, Report } from "../../schema/report";
 import { UNIT_LABELS } from "../../schema/units";
 import { wallClock } from "../../time/calendar";
@@ -29,30 +30,35 @@ export function rankedOutline({ meals: rated, unit, zone }: Report) {
       rating: ratingText(meal.rating, meal.startedHigh),
       iauc: formatIauc(meal.iaucMgdlMin, unit),
       baseline: formatGlucose(meal.baselineMgdl, unit),
-      peak: hasRisen ? [formatGlucose(peakMgdl, unit), `${Math.round(peakMin)} min`] : ["no rise"],
+      peak: hasRisen
+        ? [formatGlucose(peakMgdl, unit), m.report_ranked_minutes({ minutes: Math.round(peakMin) })]
+        : [m.report_ranked_no_rise()],
     };
   }
 
   return {
-    heading: "All meals, smallest rise first",
-    note:
-      `Times are the first bite, in local time. All curves share one scale: ${WINDOW_MIN} minutes across, and ` +
-      `from ${bottom} to ${top} around the level before the meal, which is dotted. The shaded area is the iAUC.`,
-    axes: { top, baseline: "Baseline", start: "0", end: `${WINDOW_MIN} min` },
+    heading: m.report_ranked_heading(),
+    note: m.report_ranked_note({ minutes: WINDOW_MIN, bottom, top }),
+    axes: {
+      top,
+      baseline: m.report_ranked_glucose_baseline(),
+      start: "0",
+      end: m.report_ranked_minutes({ minutes: WINDOW_MIN }),
+    },
     columns: {
-      rank: ["Rank"],
-      when: ["Eaten"],
-      foods: ["Foods (portions)"],
-      rating: ["Rating"],
-      iauc: ["iAUC", iaucUnit(unit)],
-      baseline: ["Baseline", UNIT_LABELS[unit]],
-      peak: ["Peak", UNIT_LABELS[unit]],
-      curve: ["Two-hour curve"],
+      rank: [m.report_ranked_column_rank()],
+      when: [m.report_ranked_column_eaten()],
+      foods: [m.report_ranked_column_foods()],
+      rating: [m.report_ranked_column_rating()],
+      iauc: [m.report_ranked_column_iauc(), iaucUnit(unit)],
+      baseline: [m.report_ranked_glucose_baseline(), UNIT_LABELS[unit]],
+      peak: [m.report_ranked_column_peak(), UNIT_LABELS[unit]],
+      curve: [m.report_ranked_column_curve()],
     },
     meals,
     highStarts: {
-      heading: "Meals that started high",
-      note: `${WHY_HIGH_STARTS_DIFFER} These meals are not ranked.`,
+      heading: m.report_ranked_high_starts_heading(),
+      note: `${m.rating_started_high_explained()} ${m.report_ranked_high_starts_note()}`,
       meals: all.filter(({ startedHigh }) => startedHigh),
     },
     scale,

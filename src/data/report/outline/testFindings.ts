@@ -1,13 +1,13 @@
+import * as m from "#messages";
 import { dateRange, fullDate } from "../../format/dates";
 import { listed } from "../../format/lists";
 import { formatGlucose, formatGlucoseWithUnit, formatPercent } from "../../format/numbers";
-import { counted } from "../../format/words";
 import { MIN_EVALUABLE_MEALS } from "../../glucose/rules/phase";
 import { TIGHT_RANGE } from "../../glucose/rules/summary";
 import { peakOf } from "../../meals/rules/curveScale";
 import { highStartAmong } from "../../meals/rules/highStarts";
 import { formatIauc, iaucUnit } from "../../meals/text/iauc";
-import { RATING_LABELS } from "../../meals/text/meals";
+import { ratingText } from "../../meals/text/meals";
 import type { Report } from "../../schema/report";
 import type { TestFigures } from "../../schema/reportParts";
 import { UNIT_LABELS, type Unit } from "../../schema/units";
@@ -16,76 +16,90 @@ import { figuresOf } from "../rules/report";
 import { completeness } from "../text/findings";
 import { episodesOutline } from "./episodes";
 
-const percent = (share: number) => (share > 0 && share < 0.005 ? "under 1%" : formatPercent(share));
+const percent = (share: number) =>
+  share > 0 && share < 0.005 ? m.report_test_under_one_percent() : formatPercent(share);
 
-const rangeIn = (unit: Unit) =>
-  `${formatGlucose(TIGHT_RANGE.fromMgdl, unit)} to ${formatGlucoseWithUnit(TIGHT_RANGE.toMgdl, unit)}`;
+const rangeIn = (unit: Unit) => ({
+  low: formatGlucose(TIGHT_RANGE.fromMgdl, unit),
+  high: formatGlucoseWithUnit(TIGHT_RANGE.toMgdl, unit),
+});
 
 const totalOf = ({ counts }: TestFigures) => counts.green + counts.amber + counts.red;
 
-const largeRises = (test: TestFigures) => `${test.counts.red} of ${totalOf(test)}`;
-
 function findingOf(test: TestFigures) {
   const [{ red, green }, total] = [test.counts, totalOf(test)];
-  if (total === 0) return "No meal could be rated";
-  if (green === total) return `All ${total} of your rated meals gave a small rise`;
-  if (red === total) return `All ${total} of your rated meals gave a large rise`;
-  return `${red === 0 ? "None" : red} of your ${total} rated meals gave a large rise`;
+  if (total === 0) return m.report_test_finding_no_meals();
+  if (green === total) return m.report_test_finding_all_small({ total });
+  if (red === total) return m.report_test_finding_all_large({ total });
+  return m.report_test_finding_large({ count: red, total });
 }
 
 /** A first report has enough meals, so an update has fewer only after a deletion or a correction. */
 function shortfallOf(rated: number) {
   if (rated >= MIN_EVALUABLE_MEALS) return null;
   return rated === 0
-    ? "No meal can be rated any more, as meals or readings were deleted or changed. This report lacks the test's ratings and food advice."
-    : `Only ${counted(rated, "meal")} can still be rated, as meals or readings were deleted or changed. A test needs ${MIN_EVALUABLE_MEALS}, so its ratings and food advice are incomplete.`;
+    ? m.report_test_no_meals_left()
+    : m.report_test_few_meals_left({ count: rated, needed: MIN_EVALUABLE_MEALS });
 }
 
 function glucoseLine({ glucose, meals, unit }: Report) {
   const peakMgdl = meals.reduce((peak, meal) => Math.max(peak, peakOf(meal)[1]), glucose?.peakMgdl ?? 0);
   const peak = formatGlucoseWithUnit(peakMgdl, unit);
-  if (peakMgdl === 0) return "There are no readings.";
-  if (!glucose) return `The highest reading after a rated meal was ${peak}.`;
-  if (!glucose.sensor) return `Peak ${peak}. The readings cover too little of the day for a mean or a time in range.`;
+  if (peakMgdl === 0) return m.report_test_no_readings();
+  if (!glucose) return m.report_test_peak_after_meal({ peak });
+  if (!glucose.sensor) return m.report_test_peak_only({ peak });
   const { days, meanMgdl, shareInRange, shareBelow } = glucose.sensor;
-  const inRange = `${percent(shareInRange)} of the time at ${rangeIn(unit)}, ${percent(shareBelow)} below`;
-  return `Sensor on ${counted(days, "day")}: mean ${formatGlucoseWithUnit(meanMgdl, unit)}; ${inRange}; peak ${peak}.`;
+  return m.report_test_sensor({
+    ...rangeIn(unit),
+    days,
+    peak,
+    mean: formatGlucoseWithUnit(meanMgdl, unit),
+    percentInRange: percent(shareInRange),
+    percentBelow: percent(shareBelow),
+  });
 }
 
 /** It sets the figures side by side and calls neither test better, as the difference may be noise. */
 function comparisonOf(first: TestFigures, now: TestFigures, unit: Unit) {
   const both = (label: string, valueOf: (test: TestFigures) => string) => [label, valueOf(first), valueOf(now)];
   const rows = [
-    both("Dates", ({ from, to }) => dateRange(from, to)),
-    ...RATINGS.map((rating) => both(RATING_LABELS[rating], (test) => `${test.counts[rating]} of ${totalOf(test)}`)),
-    both(`Median iAUC, ${iaucUnit(unit)}`, (test) => formatIauc(test.medianIaucMgdlMin, unit)),
+    both(m.report_comparison_row_dates(), ({ from, to }) => dateRange(from, to)),
+    ...RATINGS.map((rating) =>
+      both(ratingText(rating), (test) => m.report_count_of_total({ count: test.counts[rating], total: totalOf(test) })),
+    ),
+    both(m.report_comparison_row_median({ unit: iaucUnit(unit) }), (test) => formatIauc(test.medianIaucMgdlMin, unit)),
   ];
   if (first.sensor && now.sensor) {
     rows.push(
-      both(`Mean, ${UNIT_LABELS[unit]}`, ({ sensor }) => formatGlucose(sensor!.meanMgdl, unit)),
-      both(`Time at ${rangeIn(unit)}`, ({ sensor }) => percent(sensor!.shareInRange)),
+      both(m.report_comparison_row_mean({ unit: UNIT_LABELS[unit] }), ({ sensor }) =>
+        formatGlucose(sensor!.meanMgdl, unit),
+      ),
+      both(m.report_comparison_row_in_range(rangeIn(unit)), ({ sensor }) => percent(sensor!.shareInRange)),
     );
   }
   return {
-    heading: "Against the first test",
-    finding: `A large rise followed ${largeRises(now)} meals, and ${largeRises(first)} in the first test.`,
-    caveat:
-      "The same meal often gives quite a different rise on another day, and no two sensors read alike. " +
-      "A difference can be chance, and says nothing about migraine.",
-    columns: ["", "First test", "This test"],
+    heading: m.report_comparison_heading(),
+    finding: m.report_comparison_finding({
+      count: now.counts.red,
+      total: totalOf(now),
+      firstCount: first.counts.red,
+      firstTotal: totalOf(first),
+    }),
+    caveat: m.report_comparison_caveat(),
+    columns: ["", m.report_comparison_column_first(), m.report_comparison_column_now()],
     rows,
   };
 }
 
 function sourcesOf({ readingCounts, leftOut, meals, mealsFrom, testStart }: Report) {
   const sources = [
-    readingCounts.import > 0 && `${counted(readingCounts.import, "reading")} from a file`,
-    readingCounts.manual > 0 && `${counted(readingCounts.manual, "reading")} entered by hand`,
+    readingCounts.import > 0 && m.report_test_source_file({ count: readingCounts.import }),
+    readingCounts.manual > 0 && m.report_test_source_by_hand({ count: readingCounts.manual }),
   ].filter((source) => source !== false);
   return [
-    leftOut.overlap > meals.length && "With two hours between meals, more of them count.",
-    `Around the meals: ${listed(sources) || "no readings"}.`,
-    mealsFrom && `The test began on ${fullDate(testStart)}. This report holds its latest meals.`,
+    leftOut.overlap > meals.length && m.report_test_space_meals(),
+    sources.length > 0 ? m.report_test_sources({ readingsBySource: listed(sources) }) : m.report_test_sources_none(),
+    mealsFrom && m.report_test_latest_meals_only({ date: fullDate(testStart) }),
   ].filter(Boolean);
 }
 
@@ -94,16 +108,18 @@ export function testOutline(report: Report) {
   const figures = figuresOf(report);
   const profile = glucose?.profile ?? [];
   const highStarts = report.meals.filter(highStartAmong(report.meals)).length;
+  const period = dateRange(figures.from, figures.to);
   return {
-    heading: "Glucose test",
-    period: dateRange(figures.from, figures.to),
+    heading: m.report_test_heading(),
+    period,
+    title: m.report_test_title({ dateRange: period }),
     finding: findingOf(figures),
     ratings: RATINGS.map((rating) => ({
       rating,
-      label: RATING_LABELS[rating],
-      count: counted(figures.counts[rating], "meal"),
+      label: ratingText(rating),
+      count: m.report_test_meal_count({ count: figures.counts[rating] }),
     })),
-    highStarts: highStarts > 0 ? `${highStarts} of these started high, which can hide a rise.` : "",
+    highStarts: highStarts > 0 ? m.report_test_high_starts({ count: highStarts }) : "",
     shortfall: shortfallOf(report.meals.length),
     glucose: glucoseLine(report),
     episodes: episodesOutline(report),
@@ -123,10 +139,12 @@ function profileOutline(hours: NonNullable<Report["glucose"]>["profile"], unit: 
   const line = (key: "lowMgdl" | "medianMgdl" | "highMgdl") =>
     hours.map((one) => ({ x: (one.hour + 0.5) / 24, y: yOf(one[key]) }));
   return {
-    heading: "Glucose through the day",
-    note:
-      `The line is each hour's median, and the band holds eight readings in ten. The dotted lines mark ${rangeIn(unit)}. ` +
-      `The median is highest, at ${formatGlucoseWithUnit(highest.medianMgdl, unit)}, in the hour from ${clock(highest.hour)}.`,
+    heading: m.report_profile_heading(),
+    note: m.report_profile_note({
+      ...rangeIn(unit),
+      highestMedian: formatGlucoseWithUnit(highest.medianMgdl, unit),
+      time: clock(highest.hour),
+    }),
     median: line("medianMgdl"),
     band: [...line("highMgdl"), ...line("lowMgdl").reverse()],
     levels: Object.values(TIGHT_RANGE).map((valueMgdl) => ({

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { FoodContext } from "../../food/rules/types";
 import { dateRange, fullDate } from "../../format/dates";
 import {
@@ -7,7 +8,7 @@ import {
   medicineUse,
   type MedicineUse,
 } from "../../medicine/rules/medicineDays";
-import { MEDICINE_GROUP_LABELS, medicineSummary } from "../../medicine/text/medicines";
+import { MEDICINE_GROUP_LABELS, withRelief } from "../../medicine/text/medicines";
 import { changesTried } from "../../programme/rules/weeks";
 import { changeToday } from "../../programme/text/pickedChange";
 import { howItWent } from "../../programme/text/programme";
@@ -16,8 +17,11 @@ import type { ReportDiary } from "../../schema/reportParts";
 import { datesOf, lastDays } from "../../time/spans";
 
 function daysAgainstLimit({ group, dates, limitDays }: MedicineUse) {
-  const name = group === "several" ? "Together" : MEDICINE_GROUP_LABELS[group];
-  return `${name}: ${dates.length} of ${MEDICINE_WINDOW_DAYS} days${limitDays === null ? "" : ` (limit ${limitDays})`}.`;
+  const name = group === "several" ? m.report_medicines_together() : MEDICINE_GROUP_LABELS[group];
+  const values = { group: name, days: dates.length, totalDays: MEDICINE_WINDOW_DAYS };
+  return limitDays === null
+    ? m.report_medicines_days(values)
+    : m.report_medicines_days_with_limit({ ...values, limitDays });
 }
 
 const recentUse = ({ intakes, today }: ReportDiary) => ({
@@ -32,16 +36,19 @@ export function medicineOutline({ history, diary }: Report) {
   const taken = medicinesTaken(intakes);
   const unlogged = acuteMeds.filter((name) => !taken.some((one) => medicineKey(one.name) === medicineKey(name)));
   const facts = [
-    { label: "Preventive", text: preventiveMeds.join(", ") || "None" },
-    { label: "Earlier preventives", text: earlierPreventives.join(", ") },
+    { label: m.report_medicines_preventive(), text: preventiveMeds.join(", ") || m.report_medicines_no_preventive() },
+    { label: m.report_medicines_earlier_preventives(), text: earlierPreventives.join(", ") },
     ...(diary ? [recentUse(diary)] : []),
-    ...taken.map((one, index) => ({
-      label: index === 0 ? `Since ${fullDate(since!)}` : "",
-      text: `${one.name} on ${medicineSummary(one)}`,
+    ...taken.map(({ name, days, helped }, index) => ({
+      label: index === 0 ? m.report_medicines_since({ date: fullDate(since!) }) : "",
+      text: withRelief(m.report_medicines_taken({ medicine: name, days }), helped),
     })),
-    { label: taken.length > 0 ? "Also for attacks" : "For attacks", text: unlogged.join(", ") },
+    {
+      label: taken.length > 0 ? m.report_medicines_also_for_attacks() : m.report_medicines_for_attacks(),
+      text: unlogged.join(", "),
+    },
   ];
-  return { heading: "Medicines", facts: facts.filter(({ text }) => text) };
+  return { heading: m.report_medicines_heading(), facts: facts.filter(({ text }) => text) };
 }
 
 export function changesOutline({ diary }: Report, foods: FoodContext) {
@@ -49,5 +56,5 @@ export function changesOutline({ diary }: Report, foods: FoodContext) {
     sentence: changeToday(change, foods).sentence,
     outcome: howItWent(weeks),
   }));
-  return { heading: "Changes tried", changes };
+  return { heading: m.report_changes_heading(), changes };
 }

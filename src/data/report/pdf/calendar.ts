@@ -1,6 +1,7 @@
+import * as m from "#messages";
 import type { jsPDF } from "jspdf";
 import { DAY_KINDS, hasHeadache, type CalendarDay, type DayKind } from "../../headache/rules/days";
-import { DAY_KIND_LABELS, DETAIL_LABELS } from "../../headache/text/headache";
+import { DAY_KIND_LABELS } from "../../headache/text/headache";
 import type { HeadacheOutline } from "../outline/headacheDays";
 import type { Part } from "./fitting";
 import type { Block } from "./layout";
@@ -45,11 +46,11 @@ function drawDay(pdf: PdfWriter, { date, kind, entry, tookMedicine }: CalendarDa
 function drawKey(pdf: PdfWriter, top: number) {
   const { doc } = pdf;
   const middleY = top + BOX.height / 2;
-  const labels = { ...DAY_KIND_LABELS, migraine: "Migraine, intensity 0 to 10" };
+  const labels = { ...DAY_KIND_LABELS, migraine: m.pdf_calendar_key_migraine() };
   const entries: [label: string, width: number, draw: (x: number) => unknown][] = [
     ...DAY_KINDS.map((kind): (typeof entries)[number] => [labels[kind], STEP + 1, (x) => drawKind(doc, kind, x, top)]),
-    ["Medicine", 8, (x) => drawMedicine(doc, x + 3, middleY)],
-    [DETAIL_LABELS.period, 8, (x) => drawPeriod(doc, x + 3, middleY)],
+    [m.pdf_calendar_key_medicine(), 8, (x) => drawMedicine(doc, x + 3, middleY)],
+    [m.headache_detail_period(), 8, (x) => drawPeriod(doc, x + 3, middleY)],
   ];
   let x = BODY.left;
   for (const [label, width, draw] of entries) {
@@ -76,7 +77,7 @@ export function calendar(pdf: PdfWriter, months: HeadacheOutline["months"]): Par
     },
   ];
   return {
-    name: "Calendar",
+    name: m.report_calendar_heading(),
     head: [[{ height: TEXT.label.lineHeight + 3, draw: drawDates }]],
     items: months.map(monthRow),
     foot: [[{ height: BOX.height + 2, draw: (top) => drawKey(pdf, top + 2) }]],

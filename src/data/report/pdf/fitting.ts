@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { decorated, heightOf, section, space, type Block, type Line } from "./layout";
 import { BODY, TEXT } from "./style";
 import type { PdfWriter } from "./writer";
@@ -30,8 +31,8 @@ export function fit(pdf: PdfWriter, parts: Part[], cuts: Cut[], height: number) 
   const pages = new Map<Part, number>();
 
   function pointerTo(part: Part, count: number): Line {
-    const what = count === 0 ? "See" : part.keepsLatest ? "The earlier ones are on" : "The rest is on";
-    const draw = (top: number) => pdf.write(`${what} page ${pages.get(part)}.`, TEXT.soft, BODY.left, top);
+    const pointer = count === 0 ? m.pdf_see_page : part.keepsLatest ? m.pdf_earlier_on_page : m.pdf_rest_on_page;
+    const draw = (top: number) => pdf.write(pointer({ page: pages.get(part)! }), TEXT.soft, BODY.left, top);
     return { height: TEXT.soft.lineHeight, draw };
   }
 

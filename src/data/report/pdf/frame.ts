@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { Outline } from "../outline/outline";
 import { COLOURS, PAGE, TEXT } from "./style";
 import type { PdfWriter } from "./writer";
@@ -11,7 +12,7 @@ export function drawFrames(pdf: PdfWriter, { patient, madeOn, banner }: Outline)
   for (let page = 1; page <= pages; page++) {
     pdf.doc.setPage(page);
     pdf.write(name, TEXT.note, PAGE.left, PAGE.footerY);
-    pdf.write(`Report of ${madeOn} · Page ${page} of ${pages}`, TEXT.note, PAGE.right, PAGE.footerY, "right");
+    pdf.write(m.pdf_footer({ date: madeOn, page, pages }), TEXT.note, PAGE.right, PAGE.footerY, "right");
     if (banner) {
       pdf.doc.setFillColor(COLOURS.shade).rect(PAGE.left, PAGE.bannerY, PAGE.right - PAGE.left, 12, "F");
       pdf.write(banner, TEXT.strong, (PAGE.left + PAGE.right) / 2, PAGE.bannerY, "center");

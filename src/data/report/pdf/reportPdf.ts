@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { Outline } from "../outline/outline";
 import { adviceChapter } from "./adviceSection";
 import { drawFrames } from "./frame";
@@ -18,14 +19,14 @@ const CHAPTER_GAP = 16;
 export function reportPdf(outline: Outline, fonts: Fonts, renderer: TextRenderer): ArrayBuffer {
   const pdf = new PdfWriter(fonts, renderer);
   const { doc } = pdf;
-  doc.setProperties({ title: outline.title, creator: outline.maker }).setLanguage("en");
+  doc.setProperties({ title: outline.title, creator: outline.maker }).setLanguage(outline.language);
 
   const { summary, continued } = summaryPage(pdf, outline);
 
   doc.addPage();
   let y = PAGE.top;
   if (continued.length > 0) {
-    y = flow(pdf, [wideParagraph(pdf, "Continued from page 1", TEXT.heading), ...continued], y) + CHAPTER_GAP;
+    y = flow(pdf, [wideParagraph(pdf, m.pdf_continued_heading(), TEXT.heading), ...continued], y) + CHAPTER_GAP;
   }
   y = flow(pdf, testChapter(pdf, outline), y) + CHAPTER_GAP;
   y = flow(pdf, adviceChapter(pdf, outline.advice), y) + CHAPTER_GAP;

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { Outline } from "../outline/outline";
 import { adviceSummary } from "./adviceSection";
 import { calendar } from "./calendar";
@@ -15,7 +16,7 @@ function masthead(pdf: PdfWriter, { title, maker, madeOn, patient }: Outline): B
   return [
     ...decorated(wideParagraph(pdf, title, TEXT.title), (top) => {
       pdf.write(maker, TEXT.label, PAGE.right, top - 2, "right");
-      pdf.write(`Entries up to ${madeOn}`, TEXT.strong, PAGE.right, top + 10, "right");
+      pdf.write(m.pdf_entries_up_to({ date: madeOn }), TEXT.strong, PAGE.right, top + 10, "right");
     }),
     ...wideParagraph(pdf, patient.name, TEXT.patient, 2),
     ...(patient.details ? wideParagraph(pdf, patient.details, TEXT.soft, 1) : []),
@@ -29,7 +30,7 @@ function followUps(pdf: PdfWriter, { heading, points, whenNone }: Outline["follo
 }
 
 const history = (pdf: PdfWriter, { brief, nutrition }: Outline["history"]): Part => ({
-  name: "History",
+  name: m.pdf_history_heading(),
   items: [paragraph(pdf, brief), paragraph(pdf, nutrition)],
 });
 

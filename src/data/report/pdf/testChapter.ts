@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { Outline } from "../outline/outline";
 import { trace } from "./figures";
 import { paragraph, row, section, wideParagraph, type Block } from "./layout";
@@ -38,17 +39,19 @@ function comparisonTable(pdf: PdfWriter, { columns, rows, caveat }: NonNullable<
 }
 
 function episodeTable(pdf: PdfWriter, { columns, rows, note }: NonNullable<Test["episodes"]>) {
-  const line = ({ when, extreme, length, device }: typeof columns, style: TextStyle = TEXT.body) =>
-    row(pdf, ...[when, extreme, length, device].map((text, index) => ({ text, x: EPISODE_XS[index], style })));
+  const line = (
+    { when, extreme, length, device }: Record<keyof typeof columns, string>,
+    style: TextStyle = TEXT.body,
+  ) => row(pdf, ...[when, extreme, length, device].map((text, index) => ({ text, x: EPISODE_XS[index], style })));
   return [line(columns, TEXT.strong), ...rows.map((one) => line(one)), note ? paragraph(pdf, note, TEXT.note) : []];
 }
 
 export function testChapter(pdf: PdfWriter, { purpose, test }: Outline): Block[] {
-  const { heading, period, completeness, profile, episodes, comparison } = test;
+  const { title, completeness, profile, episodes, comparison } = test;
   return [
     [
-      wideParagraph(pdf, `${heading}, ${period}`, TEXT.heading),
-      ...section(pdf, "Meals", [paragraph(pdf, purpose), paragraph(pdf, completeness)]),
+      wideParagraph(pdf, title, TEXT.heading),
+      ...section(pdf, m.pdf_meals_heading(), [paragraph(pdf, purpose), paragraph(pdf, completeness)]),
     ],
     profile ? section(pdf, profile.heading, [profileChart(pdf, profile), paragraph(pdf, profile.note, TEXT.note)]) : [],
     episodes ? section(pdf, episodes.heading, episodeTable(pdf, episodes)) : [],

@@ -1,23 +1,23 @@
+import * as m from "#messages";
 import { listed } from "../../format/lists";
-import { counted } from "../../format/words";
 import { MAX_GAP_MIN, MIN_READINGS } from "../../meals/rules/rating";
 import type { Report } from "../../schema/report";
 import { OBSTACLES, type Obstacle } from "../../schema/vocabulary";
 
-const LEFT_OUT_REASONS: Record<Obstacle, string> = {
-  overlap: "within two hours of another meal",
-  inProgress: "whose two hours had not passed",
-  noReadings: "without readings",
-  noBaseline: "without a reading before the first bite",
-  tooFewReadings: `with fewer than ${MIN_READINGS} readings`,
-  gap: `with a gap of over ${MAX_GAP_MIN} minutes in the readings`,
+const LEFT_OUT_REASONS: Record<Obstacle, (values: { count: number }) => string> = {
+  overlap: m.report_meals_left_out_overlap,
+  inProgress: m.report_meals_left_out_in_progress,
+  noReadings: m.report_meals_left_out_no_readings,
+  noBaseline: m.report_meals_left_out_no_baseline,
+  tooFewReadings: ({ count }) => m.report_meals_left_out_too_few_readings({ count, readings: MIN_READINGS }),
+  gap: ({ count }) => m.report_meals_left_out_gap({ count, minutes: MAX_GAP_MIN }),
 };
 
 export const leftOutReasons = (leftOut: Report["leftOut"]) =>
-  listed(OBSTACLES.filter((why) => leftOut[why] > 0).map((why) => `${leftOut[why]} ${LEFT_OUT_REASONS[why]}`));
+  listed(OBSTACLES.filter((why) => leftOut[why] > 0).map((why) => LEFT_OUT_REASONS[why]({ count: leftOut[why] })));
 
 export function completeness({ meals, leftOut }: Report) {
   const left = OBSTACLES.reduce((sum, why) => sum + leftOut[why], 0);
-  const rated = `${meals.length} of ${counted(meals.length + left, "logged meal")} could be rated.`;
-  return left === 0 ? rated : `${rated} Left out: ${leftOutReasons(leftOut)}.`;
+  const rated = m.report_test_rated({ count: meals.length, total: meals.length + left });
+  return left === 0 ? rated : `${rated} ${m.report_test_left_out({ mealsByReason: leftOutReasons(leftOut) })}`;
 }

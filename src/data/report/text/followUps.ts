@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { fullDate } from "../../format/dates";
 import { episodesText } from "../../glucose/text/episodes";
 import { MEDICINE_WINDOW_DAYS } from "../../medicine/rules/medicineDays";
@@ -10,20 +11,22 @@ export function followUpText(followUp: FollowUp, unit: Unit, lastDay?: string): 
   switch (followUp.code) {
     case "auraWithContraception":
       return followUp.isSurelyCombined
-        ? "Aura with a combined pill, patch or ring raises the risk of a stroke. The prescriber should review this soon."
-        : "Aura with hormonal contraception of unknown kind. The combined kinds raise the risk of a stroke with aura, so the prescriber should review this soon.";
+        ? m.follow_up_aura_with_combined_contraception()
+        : m.follow_up_aura_with_unknown_contraception();
     case "frequentHeadache":
-      return `A headache of any kind on ${followUp.daysPerMonth} days a month, as recalled, is frequent enough to need a doctor's review.`;
-    case "frequentInDiary":
+      return m.follow_up_frequent_headache({ days: followUp.daysPerMonth });
+    case "frequentInDiary": {
+      const values = { days: followUp.dates.length, totalDays: MEDICINE_WINDOW_DAYS };
       return lastDay
-        ? `A headache was logged on ${followUp.dates.length} of the ${MEDICINE_WINDOW_DAYS} days up to ${fullDate(lastDay)}, which is frequent enough to need a doctor's review.`
-        : `A headache was logged on ${followUp.dates.length} of the last ${MEDICINE_WINDOW_DAYS} days, which is frequent enough to need a doctor's review.`;
+        ? m.follow_up_frequent_in_diary_up_to({ ...values, date: fullDate(lastDay) })
+        : m.follow_up_frequent_in_diary(values);
+    }
     case "medicineLimit":
       return `${medicineUseText(followUp.use, lastDay)} ${OVERUSE_EXPLAINED}`;
     case "noDiagnosis":
-      return "No doctor has confirmed the migraine diagnosis.";
+      return m.follow_up_no_diagnosis();
     case "frequentMigraine":
-      return `Migraine on ${followUp.daysPerMonth} days a month, as recalled, is frequent enough to need a doctor's review.`;
+      return m.follow_up_frequent_migraine({ days: followUp.daysPerMonth });
     case "unusualGlucose":
       return followUp.groups.map((episodes) => episodesText(episodes, unit));
   }
