@@ -1,6 +1,7 @@
+import * as m from "#messages";
 import { useState } from "react";
 import { giveConsent } from "../data/account/patient";
-import { CONSENT_VERSION, DISCLAIMER, INTENDED_USE, URGENT_CARE } from "../data/account/text/notices";
+import { CONSENT_VERSION } from "../data/account/text/notices";
 import { diaryDraft } from "../data/drafts";
 import { MIN_MIGRAINE_DAYS_PER_MONTH } from "../data/history/rules/suitability";
 import { AccountActions } from "./parts/account/AccountActions";
@@ -13,12 +14,8 @@ import { useDraft } from "./parts/forms/draft";
 import { WithDraft } from "./parts/forms/WithDraft";
 import { Screen } from "./parts/navigation/Screen";
 
-// A change to the wording on this screen needs a new CONSENT_VERSION.
-const STATEMENTS = [
-  "I am 18 or older.",
-  "I have read who the app is for, and I want to try food advice on my own. I understand that it makes no diagnosis.",
-  "I agree that my health data is stored on this phone and on the app's server, to run the test and write my report. I can withdraw this at any time by deleting my account.",
-];
+// A change to the wording in consent.json needs a new CONSENT_VERSION.
+const STATEMENTS = [m.consent_statement_adult, m.consent_statement_purpose, m.consent_statement_health_data];
 
 /** A tick holds only for the wording that it was given to. */
 const TICKS_DRAFT = diaryDraft(`consent-${CONSENT_VERSION}`);
@@ -41,44 +38,44 @@ function Consent() {
   }
 
   return (
-    <Screen title="Before you start">
-      <Group title="What the app does">
+    <Screen title={m.consent_title()}>
+      <Group title={m.consent_what_it_does()}>
         <Cell>
-          <p>{INTENDED_USE}</p>
+          <p>{m.app_intended_use()}</p>
         </Cell>
       </Group>
-      <Group title="Who it is for">
+      <Group title={m.consent_who_it_is_for()}>
         <Cell>
           <ul className="bullets">
-            <li>You have migraine on at least {MIN_MIGRAINE_DAYS_PER_MONTH} days a month.</li>
-            <li>You want to try improving it through what you eat.</li>
-            <li>You have a glucose sensor or a finger-prick meter.</li>
-            <li>You do not have diabetes or an eating disorder, and you are not pregnant.</li>
+            <li>{m.consent_for_migraine_days({ days: MIN_MIGRAINE_DAYS_PER_MONTH })}</li>
+            <li>{m.consent_for_diet()}</li>
+            <li>{m.consent_for_device()}</li>
+            <li>{m.consent_for_no_exclusion()}</li>
           </ul>
         </Cell>
       </Group>
-      <Group title="What it does not do">
+      <Group title={m.consent_what_it_does_not()}>
         <Cell>
-          <p>{DISCLAIMER}</p>
-          <p>{URGENT_CARE}</p>
+          <p>{m.app_disclaimer()}</p>
+          <p>{m.app_urgent_care()}</p>
         </Cell>
       </Group>
       <div className="stack tight">
-        <Group title="Your consent">
+        <Group title={m.consent_statements_title()}>
           {STATEMENTS.map((statement, index) => (
             <Tick
-              key={statement}
+              key={index}
               checked={ticked[index]!}
               isInvalid={hasTried && !ticked[index]}
               onChange={(checked) => tick(ticked.with(index, checked))}
             >
-              {statement}
+              {statement()}
             </Tick>
           ))}
         </Group>
-        <Problem>{hasTried && !isComplete && "To continue, tick all three boxes."}</Problem>
+        <Problem>{hasTried && !isComplete && m.consent_incomplete()}</Problem>
         <Button onClick={() => (isComplete ? attempt(giveConsent().then(draft.end)) : setTried(true))}>
-          Agree and continue
+          {m.consent_agree()}
         </Button>
       </div>
       <AccountActions />

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { ReactNode } from "react";
 import { syncEverything, useSyncStatus } from "../data/account/syncStatus";
 import { Button } from "./parts/controls/Button";
@@ -8,15 +9,15 @@ import { Screen } from "./parts/navigation/Screen";
 export function FirstSyncPage({ children }: { children: ReactNode }) {
   const { failure } = useSyncStatus();
   return (
-    <Screen title="Signing in">
+    <Screen title={m.first_sync_title()}>
       <div role="status">
-        <EmptyState title={failure ? "Your diary has not arrived yet" : "Fetching your diary…"}>
-          {failure?.message ?? "This phone needs it once. After that, the app also works offline."}
+        <EmptyState title={failure ? m.first_sync_failed() : m.first_sync_fetching()}>
+          {failure?.message ?? m.first_sync_detail()}
         </EmptyState>
       </div>
       {failure && (
         <>
-          <Button onClick={() => void syncEverything()}>Try again</Button>
+          <Button onClick={() => void syncEverything()}>{m.try_again()}</Button>
           {children}
         </>
       )}

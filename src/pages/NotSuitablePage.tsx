@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { close } from "ionicons/icons";
 import { useState } from "react";
 import { MIN_MIGRAINE_DAYS_PER_MONTH, type Exclusion } from "../data/history/rules/suitability";
@@ -11,11 +12,11 @@ import { useBackToClose } from "./parts/sheets/useBackToClose";
 import { SupportEntry } from "./parts/support/SupportEntry";
 import { Thread } from "./parts/support/Thread";
 
-const REASONS: Record<Exclusion, string> = {
-  fewMigraineDays: `The app is made for people with migraine on at least ${MIN_MIGRAINE_DAYS_PER_MONTH} days a month.`,
-  diabetes: "With diabetes, advice on food and glucose belongs with your care team.",
-  pregnant: "In pregnancy, glucose behaves differently, and changes of diet belong with your doctor or midwife.",
-  eatingDisorder: "With an eating disorder, logging and rating meals can do harm.",
+const REASONS: Record<Exclusion, () => string> = {
+  fewMigraineDays: () => m.not_suitable_few_migraine_days({ days: MIN_MIGRAINE_DAYS_PER_MONTH }),
+  diabetes: m.not_suitable_diabetes,
+  pregnant: m.not_suitable_pregnant,
+  eatingDisorder: m.not_suitable_eating_disorder,
 };
 
 export function NotSuitablePage({ exclusions }: { exclusions: Exclusion[] }) {
@@ -26,24 +27,25 @@ export function NotSuitablePage({ exclusions }: { exclusions: Exclusion[] }) {
   useBackToClose(isWriting, closeThread);
   if (isWriting) {
     return (
-      <Screen title="Support" scrollKey="support" end={<IconButton icon={close} label="Close" onClick={closeThread} />}>
+      <Screen
+        title={m.support_title()}
+        scrollKey="support"
+        end={<IconButton icon={close} label={m.close()} onClick={closeThread} />}
+      >
         <Thread />
       </Screen>
     );
   }
   return (
-    <Screen title="Not suitable">
-      <h2 className="headline">This app is not right for you at the moment</h2>
+    <Screen title={m.not_suitable_title()}>
+      <h2 className="headline">{m.not_suitable_headline()}</h2>
       <Group>
         {exclusions.map((exclusion) => (
-          <Cell key={exclusion}>{REASONS[exclusion]}</Cell>
+          <Cell key={exclusion}>{REASONS[exclusion]()}</Cell>
         ))}
       </Group>
-      <p>
-        Your doctor can help you find a prevention that fits. If an answer was wrong, or has changed, you can correct
-        it.
-      </p>
-      <Button onClick={() => open({ sheet: "history" })}>Review my answers</Button>
+      <p>{m.not_suitable_advice()}</p>
+      <Button onClick={() => open({ sheet: "history" })}>{m.not_suitable_review_answers()}</Button>
       <SupportEntry onClick={() => setWriting(true)} />
       <AccountActions withExport />
       <SampleFooter />

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useIonRouter } from "@ionic/react";
 import { BackButton } from "./parts/navigation/Screen";
 import { TabScreen } from "./parts/navigation/TabScreen";
@@ -7,7 +8,7 @@ export function SupportPage() {
   // Ionic keeps a screen alive behind other tabs, where a reply must not count as read.
   const isInView = useIonRouter().routeInfo.pathname === "/settings/support";
   return (
-    <TabScreen title="Support" start={<BackButton to="/settings" />}>
+    <TabScreen title={m.support_title()} start={<BackButton to="/settings" />}>
       {isInView && <Thread />}
     </TabScreen>
   );

@@ -1,9 +1,8 @@
+import * as m from "#messages";
 import Papa from "papaparse";
 import { adviceOutline } from "../diet/outline/advice";
 import { loadFoodContext } from "../food/context";
 import type { FoodContext } from "../food/rules/types";
-import { formatGlucose } from "../format/numbers";
-import { capitalised } from "../format/words";
 import { OFF_SCALE_LABELS } from "../glucose/text/measuring";
 import { dayDetails, dayTitle } from "../headache/text/headache";
 import { historyRows } from "../history/text/historyRows";
@@ -15,13 +14,13 @@ import { spanOfWeeks } from "../programme/rules/weeks";
 import { changeToday } from "../programme/text/pickedChange";
 import { howItWent, impressionScore } from "../programme/text/programme";
 import type { Reading } from "../schema/diary";
-import { UNIT_LABELS } from "../schema/units";
+import { fromMgdl, UNIT_LABELS, type Unit } from "../schema/units";
 import type { Database } from "../store/database";
 import { offsetIn, toInstant } from "../time/calendar";
 import { zoneOfReading } from "../time/places";
 import { writeReadings, type Everything } from "./everything";
 
-const COLUMNS = ["Time", "Entry", "Glucose (mg/dL)", "Details", "Note"];
+const DEVICES = { sensor: m.csv_device_sensor, meter: m.csv_device_meter, none: m.csv_device_none };
 
 type Row = [time: string, entry: string, valueMgdl: number | null, details: string, note?: string];
 
@@ -47,100 +46,125 @@ function* rowsOf(
   local: (instant: string, zone?: string) => string,
 ): Generator<Row> {
   const { email, consent, history, testStart } = all;
-  yield [local(all.exportedAt), "Export", null, email ?? "Sample patient: generated data"];
-  if (consent) yield [local(consent.consentAt), "Consent", null, `Wording version ${consent.wordingVersion}`];
+  yield [local(all.exportedAt), m.csv_entry_export(), null, email ?? m.csv_sample_patient()];
+  if (consent)
+    yield [
+      local(consent.consentAt),
+      m.csv_entry_consent(),
+      null,
+      m.csv_consent_version({ version: consent.wordingVersion }),
+    ];
   if (history) {
     for (const [label, answer] of historyRows(history))
-      yield [local(history.completedAt), "History", null, label, answer];
+      yield [local(history.completedAt), m.csv_entry_history(), null, label, answer];
   }
-  for (const date of testStart ? [...testStart.earlier, testStart.date] : []) yield [date, "Test start", null, ""];
+  for (const date of testStart ? [...testStart.earlier, testStart.date] : [])
+    yield [date, m.csv_entry_test_start(), null, ""];
   for (const { eatenAt, type, items, zone, isUnmeasured } of all.meals) {
-    yield [local(eatenAt, zone), "Meal", null, foodsWithPortions(items), mealTypeLabel(type)];
-    if (isUnmeasured) yield [local(eatenAt, zone), "Not measuring this one", null, foodsWithPortions(items)];
+    yield [local(eatenAt, zone), m.csv_entry_meal(), null, foodsWithPortions(items), mealTypeLabel(type)];
+    if (isUnmeasured) yield [local(eatenAt, zone), m.csv_entry_unmeasured_meal(), null, foodsWithPortions(items)];
   }
   for (const { name, meaning } of all.foodCorrections) {
-    yield [local(all.exportedAt), "Food correction", null, name, meaning.is === "food" ? meaning.food : meaning.is];
+    yield [
+      local(all.exportedAt),
+      m.csv_entry_food_correction(),
+      null,
+      name,
+      meaning.is === "food" ? meaning.food : meaning.is,
+    ];
   }
   for (const day of all.migraineDays) {
     const [entry, ...strength] =
-      day.intensity === null ? [dayTitle(day)] : ["Migraine day", `Intensity ${day.intensity} of 10`];
+      day.intensity === null
+        ? [dayTitle(day)]
+        : [m.csv_entry_migraine_day(), m.csv_intensity({ intensity: day.intensity })];
     yield [day.date, entry, null, [...strength, ...dayDetails(day)].join(", "), day.note ?? ""];
-    if (day.medicineNotForMigraine) yield [day.date, "Medicine was not for a migraine", null, ""];
+    if (day.medicineNotForMigraine) yield [day.date, m.csv_entry_not_for_migraine(), null, ""];
   }
   for (const { date, name, medicineClass, helped } of all.intakes.map(withNumbersRead)) {
     yield [
       date,
-      "Medicine",
+      m.csv_entry_medicine(),
       null,
       `${name} (${MEDICINE_GROUP_LABELS[medicineClass]})`,
       helped ? RELIEF_LABELS[helped] : "",
     ];
   }
   for (const { id, facts } of all.acknowledgements) {
-    if (facts.length > 0) yield ["", "Acknowledged", null, id, facts.join(", ")];
+    if (facts.length > 0) yield ["", m.csv_entry_acknowledged(), null, id, facts.join(", ")];
   }
-  if (all.programme) yield [all.programme.start, "Twelve weeks start", null, ""];
+  if (all.programme) yield [all.programme.start, m.csv_entry_programme_start(), null, ""];
   for (const week of all.weeks) {
     const from = all.programme ? spanOfWeeks(all.programme.start, week.number).from : "";
     const change = week.change ? changeToday(week.change, foods).sentence : "";
-    if (week.change || week.kept) yield [from, "Weekly change", null, change, howItWent([week])];
-    if (week.reviewedOn) yield [week.reviewedOn, "Review", null, `Week ${week.number}`];
-    if (week.impression) yield [week.reviewedOn ?? "", "Own view", null, impressionScore(week.impression)];
-    if (week.isDiaryAlone) yield [week.reviewedOn ?? "", "After the twelve weeks", null, "Keep the diary alone"];
+    if (week.change || week.kept) yield [from, m.csv_entry_weekly_change(), null, change, howItWent([week])];
+    if (week.reviewedOn)
+      yield [week.reviewedOn, m.csv_entry_review(), null, m.csv_review_week({ number: week.number })];
+    if (week.impression) yield [week.reviewedOn ?? "", m.csv_entry_own_view(), null, impressionScore(week.impression)];
+    if (week.isDiaryAlone) yield [week.reviewedOn ?? "", m.csv_entry_after_programme(), null, m.csv_diary_alone()];
   }
-  for (const { id, completedAt } of all.lessonProgress) yield [local(completedAt), "Lesson done", null, id];
+  for (const { id, completedAt } of all.lessonProgress) yield [local(completedAt), m.csv_entry_lesson_done(), null, id];
   for (const { sentAt, fromSupport, text } of all.supportMessages) {
-    yield [local(sentAt), fromSupport ? "Reply from support" : "Message to support", null, text];
+    yield [local(sentAt), fromSupport ? m.csv_entry_support_reply() : m.csv_entry_support_message(), null, text];
   }
   for (const report of all.reports) {
     const { createdAt, testStart, testEnd, meals } = report;
-    yield [local(createdAt), "Report", null, `Test from ${testStart} to ${testEnd}`];
+    yield [local(createdAt), m.csv_entry_report(), null, m.csv_report_period({ from: testStart, to: testEnd })];
     for (const { eatenAt, items, rating, iaucMgdlMin, zone, startedHigh } of withStarts(meals)) {
-      const result = `${ratingText(rating, startedHigh)}, iAUC ${iaucMgdlMin} mg/dL·min`;
-      yield [local(eatenAt, zone), "Rated meal", null, foodsWithPortions(items), result];
+      const result = m.csv_meal_result({ rating: ratingText(rating, startedHigh), area: iaucMgdlMin });
+      yield [local(eatenAt, zone), m.csv_entry_rated_meal(), null, foodsWithPortions(items), result];
     }
     const diet = adviceOutline(report, foods, all.recommendations);
-    if (diet.withheld) yield [local(createdAt), "Advice withheld", null, diet.withheld];
+    if (diet.withheld) yield [local(createdAt), m.csv_entry_advice_withheld(), null, diet.withheld];
     for (const { heading, items } of diet.all) {
       for (const { title, evidence, tried, dismissed } of items) {
-        const notes = [evidence, tried && "Tried", dismissed && "Dismissed"];
+        const notes = [evidence, tried && m.csv_advice_tried(), dismissed && m.csv_advice_dismissed()];
         yield [local(createdAt), heading, null, title, notes.filter(Boolean).join(". ")];
       }
     }
   }
-  if (all.measuring) yield ["", "Measures with", null, capitalised(all.measuring.device)];
+  if (all.measuring) yield ["", m.csv_entry_device(), null, DEVICES[all.measuring.device]()];
   const strips = all.measuring?.strips;
-  if (strips) yield [local(strips.countedAt), "Strips counted", null, String(strips.count)];
+  if (strips) yield [local(strips.countedAt), m.csv_entry_strips(), null, String(strips.count)];
   for (const { takenAt, zone, side } of all.offScale) {
-    yield [local(takenAt, zone), `Meter read ${OFF_SCALE_LABELS[side]}`, null, ""];
+    yield [local(takenAt, zone), m.csv_entry_meter_off_scale({ display: OFF_SCALE_LABELS[side] }), null, ""];
   }
   for (const { importedAt, readingCount, offScaleDays } of all.imports) {
-    yield [local(importedAt), "Import", null, `${readingCount} readings`];
-    for (const date of offScaleDays.low) yield [date, "Sensor read Low", null, ""];
-    for (const date of offScaleDays.high) yield [date, "Sensor read High", null, ""];
+    yield [local(importedAt), m.csv_entry_import(), null, m.csv_import_readings({ count: readingCount })];
+    for (const date of offScaleDays.low) yield [date, m.csv_entry_sensor_low(), null, ""];
+    for (const date of offScaleDays.high) yield [date, m.csv_entry_sensor_high(), null, ""];
   }
 }
+
+const glucoseColumn = (unit: Unit) => m.csv_column_glucose({ unit: UNIT_LABELS[unit] });
 
 export async function csvParts(db: Database, all: Everything, phoneZone: string): Promise<BlobPart[]> {
   const local = (instant: string, zone = phoneZone) => localTime(instant, zone);
   const zoneOf = zoneOfReading(all.imports);
   const readingRow = ({ takenAt, valueMgdl, source, ...place }: Reading): Row => [
     local(takenAt, zoneOf(place)),
-    "Reading",
+    m.csv_entry_reading(),
     valueMgdl,
-    source === "manual" ? "Typed" : "Imported",
+    source === "manual" ? m.csv_reading_typed() : m.csv_reading_imported(),
   ];
 
   // The patient's own unit comes last, so that the other columns are where programs expect them.
   const ownUnits = all.unit === "mmol" ? [all.unit] : [];
+  const columns = [
+    m.csv_column_time(),
+    m.csv_column_entry(),
+    glucoseColumn("mgdl"),
+    m.csv_column_details(),
+    m.csv_column_note(),
+  ];
   const cells = ([time, entry, valueMgdl, details, note = ""]: Row) => [
     ...[time, entry, valueMgdl && Number(valueMgdl.toFixed(1)), asText(details), asText(note)],
-    ...ownUnits.map((unit) => valueMgdl && formatGlucose(valueMgdl, unit)),
+    ...ownUnits.map((unit) => valueMgdl && fromMgdl(valueMgdl, unit).toFixed(1)),
   ];
   const lines = (rows: Iterable<Row>) => `\r\n${Papa.unparse(Array.from(rows, cells))}`;
   return [
     // Without a byte-order mark, Excel reads the file in the system's code page.
-    Papa.BYTE_ORDER_MARK + Papa.unparse([[...COLUMNS, ...ownUnits.map((unit) => `Glucose (${UNIT_LABELS[unit]})`)]]),
+    Papa.BYTE_ORDER_MARK + Papa.unparse([[...columns, ...ownUnits.map(glucoseColumn)]]),
     lines(rowsOf(all, await loadFoodContext(db), local)),
     ...(await writeReadings(db, (readings) => lines(readings.map(readingRow)))),
   ];

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { dequal } from "dequal/lite";
 import { useEffect, useEffectEvent } from "react";
 import { usePatient } from "../account/patient";
@@ -13,7 +14,6 @@ import { createSignal, createStoredSignal, useSignal } from "../store/signal";
 import { saveSingle } from "../store/write";
 import { addDays, MINUTE_MS } from "../time/calendar";
 import { REMINDER_KINDS, scheduleOf, type Reminder, type ReminderKind } from "./rules/reminders";
-import { REMINDER_TEXTS } from "./text/reminders";
 
 const NONE_CHOSEN = { fingerPrick: false, lesson: false, lessonTime: "12:30", evening: false, eveningTime: "20:00" };
 
@@ -72,14 +72,21 @@ export async function turnReminder(kind: ReminderKind, isOn: boolean) {
   if (!isOn || (await checkAllowance(notifier.ask())) === "granted") await chooseReminders({ [kind]: isOn });
 }
 
+/** Anyone may see a locked screen, so these name no illness, measurement or food. */
+const TEXTS: Record<ReminderKind, () => { title: string; body: string }> = {
+  fingerPrick: () => ({ title: m.notification_finger_prick_title(), body: m.notification_finger_prick_body() }),
+  lesson: () => ({ title: m.notification_lesson_title(), body: m.notification_lesson_body() }),
+  evening: () => ({ title: m.notification_evening_title(), body: m.notification_evening_body() }),
+};
+
 const toNotification = ({ kind, atMs }: Reminder) => ({
   id: Math.floor(atMs / MINUTE_MS) * REMINDER_KINDS.length + REMINDER_KINDS.indexOf(kind),
   atMs,
-  ...REMINDER_TEXTS[kind],
+  ...TEXTS[kind](),
 });
 
 /** Unknown at first, as the phone may still hold an earlier run's. */
-let planned: Reminder[] | undefined;
+let planned: ReturnType<typeof toNotification>[] | undefined;
 let planning = Promise.resolve();
 
 // An alarm stays as exact as it was when it was set.
@@ -87,15 +94,12 @@ allowance.subscribe(() => (planned = undefined));
 
 /** Time passing is no change: planning again would cancel a reminder that is due and that Android is slow to show. */
 function plan(schedule: Reminder[], nowMs: number) {
-  if (
-    dequal(
-      schedule,
-      planned?.filter(({ atMs }) => atMs > nowMs),
-    )
-  )
-    return;
-  planned = schedule;
-  planning = planning.then(() => notifier.plan(schedule.map(toNotification))).catch(() => void (planned = undefined));
+  // Compared with their words, so that the phone keeps none in an earlier language.
+  const notifications = schedule.map(toNotification);
+  const stillToCome = planned?.filter(({ atMs }) => atMs > nowMs);
+  if (dequal(notifications, stillToCome)) return;
+  planned = notifications;
+  planning = planning.then(() => notifier.plan(notifications)).catch(() => void (planned = undefined));
 }
 
 function cancelAll() {

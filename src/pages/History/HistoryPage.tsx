@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { diaryDraft } from "../../data/drafts";
 import { saveHistoryDraft, useHistoryDraft } from "../../data/history/history";
 import type { HistoryDraft } from "../../data/schema/history";
@@ -14,10 +15,10 @@ const STEP_DRAFT = diaryDraft("history");
 function FirstHistory({ draft }: { draft: HistoryDraft }) {
   const { end } = useDraft();
   const toast = useToast();
-  const onSubmitted = () => end().then(() => toast("Your history is saved."));
+  const onSubmitted = () => end().then(() => toast(m.history_saved()));
   const { step, content, footer } = useHistoryForm(draft, { occasion: "first", onStep: saveHistoryDraft, onSubmitted });
   return (
-    <Screen title="Your history" footer={footer}>
+    <Screen title={m.history_page_title()} footer={footer}>
       {content}
       {step === 0 && <AccountActions />}
     </Screen>

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useStoredPatient } from "../../data/account/patient";
 import type { Answers } from "../../data/schema/history";
 import { Sheet } from "../parts/navigation/Screen";
@@ -8,7 +9,7 @@ function EditedHistory({ answers, part }: { answers: Answers; part?: HistoryPart
   const { close } = useSheet();
   const { content, footer } = useHistoryForm(
     { step: 0, answers },
-    { occasion: part ?? "edit", onSubmitted: () => close("Your history is saved.") },
+    { occasion: part ?? "edit", onSubmitted: () => close(m.history_saved()) },
   );
   return <Sheet footer={footer}>{content}</Sheet>;
 }

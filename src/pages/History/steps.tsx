@@ -1,70 +1,61 @@
+import * as m from "#messages";
 import type { ReactNode } from "react";
-import { labelled } from "../../data/format/words";
 import type { Question } from "../../data/history/rules/historyForm";
-import { CONTRACEPTION_LABELS } from "../../data/medicine/text/medicines";
-import { SEXES } from "../../data/schema/headacheVocabulary";
-import { DIET_TYPES } from "../../data/schema/vocabulary";
+import { contraceptionLabels, dietLabels, sexLabels } from "../../data/history/text/choices";
 import { ChoiceField } from "../parts/forms/ChoiceField";
 import { Field, PickerField } from "../parts/forms/Fields";
 import { LongField } from "../parts/forms/LongField";
 import type { HistoryPart } from "../parts/sheets/sheets";
 import { AllergyField } from "./AllergyField";
 
-const YES_OR_NO = { yes: "Yes", no: "No" };
-
 type Asked = Partial<Record<Question, (name: Question) => ReactNode>>;
 
 const yesOrNo = (label: string, hint?: string) =>
   function YesOrNo(name: Question) {
-    return <ChoiceField name={name} label={label} hint={hint} options={YES_OR_NO} />;
+    return <ChoiceField name={name} label={label} hint={hint} options={{ yes: m.yes(), no: m.no() }} />;
   };
 
 const OPTIONAL = {
-  name: (name) => (
-    <Field name={name} label="Name (optional)" hint="For the top of your doctor's PDF." autocomplete="name" />
+  name: (name) => <Field name={name} label={m.history_name_label()} hint={m.history_name_hint()} autocomplete="name" />,
+  birthDate: (name) => <PickerField name={name} type="date" label={m.history_birth_date_label()} />,
+  sex: (name) => (
+    <ChoiceField
+      name={name}
+      label={m.history_sex_label()}
+      options={{ ...sexLabels(), "": m.history_sex_not_given() }}
+    />
   ),
-  birthDate: (name) => <PickerField name={name} type="date" label="Date of birth (optional)" />,
-  sex: (name) => <ChoiceField name={name} label="Sex (optional)" options={{ ...labelled(SEXES), "": "Not given" }} />,
   otherHeadacheDaysPerMonth: (name) => (
     <Field
       name={name}
-      label="Days with another headache (optional)"
-      hint="Per month, on top of the migraine days."
+      label={m.history_other_headache_days_label()}
+      hint={m.history_other_headache_days_hint()}
       inputmode="numeric"
     />
   ),
   acuteMeds: (name) => (
-    <LongField
-      name={name}
-      label="Medicines for attacks (optional)"
-      hint="With commas between, and the usual one first. You can then log it with one tap."
-    />
+    <LongField name={name} label={m.history_acute_medicines_label()} hint={m.history_acute_medicines_hint()} />
   ),
   earlierPreventives: (name) => (
-    <LongField name={name} label="Preventives that you tried before (optional)" hint="With commas between." />
+    <LongField name={name} label={m.history_earlier_preventives_label()} hint={m.history_earlier_preventives_hint()} />
   ),
   contraception: (name) => (
     <ChoiceField
       name={name}
-      label="Hormonal contraception (optional)"
-      hint="Some kinds do not go with an aura."
-      options={CONTRACEPTION_LABELS}
+      label={m.history_contraception_label()}
+      hint={m.history_contraception_hint()}
+      options={contraceptionLabels()}
     />
   ),
   caffeineDrinksPerDay: (name) => (
-    <Field
-      name={name}
-      label="Drinks with caffeine a day (optional)"
-      hint="Coffee, black or green tea, cola and energy drinks."
-      inputmode="numeric"
-    />
+    <Field name={name} label={m.history_caffeine_label()} hint={m.history_caffeine_hint()} inputmode="numeric" />
   ),
 } satisfies Asked;
 
 const { otherHeadacheDaysPerMonth, acuteMeds, contraception, ...personal } = OPTIONAL;
 
 interface Step {
-  title: string;
+  title: () => string;
   asked: Asked;
 }
 
@@ -72,70 +63,56 @@ const allergies = (name: Question) => <AllergyField name={name} />;
 
 /** For a history that was given before these questions were asked as they are now. */
 export const PARTS: Record<HistoryPart, Step> = {
-  optional: { title: "More for your doctor", asked: OPTIONAL },
-  allergies: { title: "Your allergies", asked: { allergies } },
+  optional: { title: m.history_step_optional, asked: OPTIONAL },
+  allergies: { title: m.history_step_allergies, asked: { allergies } },
 };
 
 /** Contraception matters for safety only with an aura, and is then asked beside it. */
 export const allSteps = (hasAura: boolean, showsMore: boolean): Step[] => [
   {
-    title: "Your migraine",
+    title: m.history_step_migraine,
     asked: {
-      doctorDiagnosis: yesOrNo("Has a doctor confirmed that you have migraine?"),
+      doctorDiagnosis: yesOrNo(m.history_diagnosis_question()),
       migraineDaysPerMonth: (name) => (
         <Field
           name={name}
-          label="Migraine days per month"
-          hint="On average, in the three months before you first used this app."
+          label={m.history_migraine_days_label()}
+          hint={m.history_migraine_days_hint()}
           inputmode="numeric"
         />
       ),
       otherHeadacheDaysPerMonth,
-      aura: yesOrNo("Do you get an aura?", "Such as flickering lines, blind spots or tingling before an attack."),
+      aura: yesOrNo(m.history_aura_question(), m.history_aura_hint()),
       ...(hasAura && { contraception }),
     },
   },
   {
-    title: "Your health",
+    title: m.history_step_health,
     asked: {
-      diabetes: yesOrNo("Do you have diabetes?"),
-      pregnant: yesOrNo("Are you pregnant?"),
-      eatingDisorder: yesOrNo("Do you have an eating disorder?"),
+      diabetes: yesOrNo(m.history_diabetes_question()),
+      pregnant: yesOrNo(m.history_pregnant_question()),
+      eatingDisorder: yesOrNo(m.history_eating_disorder_question()),
       preventiveMeds: (name) => (
-        <LongField
-          name={name}
-          label="Preventive medication"
-          hint="What you take regularly against migraine, with commas between. Leave it empty if there is none."
-        />
+        <LongField name={name} label={m.history_preventives_label()} hint={m.history_preventives_hint()} />
       ),
       acuteMeds,
     },
   },
   {
-    title: "How you eat",
+    title: m.history_step_eating,
     asked: {
       dietType: (name) => (
-        <ChoiceField
-          name={name}
-          label="Diet"
-          hint="Omnivores eat meat and fish; pescatarians eat fish but no meat."
-          options={labelled(DIET_TYPES)}
-        />
+        <ChoiceField name={name} label={m.history_diet_label()} hint={m.history_diet_hint()} options={dietLabels()} />
       ),
       allergies,
     },
   },
   {
-    title: "About you",
+    title: m.history_step_about_you,
     asked: {
-      heightCm: (name) => <Field name={name} label="Height in cm" inputmode="decimal" />,
+      heightCm: (name) => <Field name={name} label={m.history_height_label()} inputmode="decimal" />,
       weightKg: (name) => (
-        <Field
-          name={name}
-          label="Weight in kg"
-          hint="Only for your doctor's report. The app sets no weight goal."
-          inputmode="decimal"
-        />
+        <Field name={name} label={m.history_weight_label()} hint={m.history_weight_hint()} inputmode="decimal" />
       ),
       ...(showsMore && personal),
       ...(showsMore && !hasAura && { contraception }),

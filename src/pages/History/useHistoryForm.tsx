@@ -78,13 +78,9 @@ export function useHistoryForm(draft: HistoryDraft, { occasion, onStep, onSubmit
   const content = (
     <Form form={form} onSubmit={goOn}>
       <div>
-        {steps.length > 1 && (
-          <p className="detail">
-            Step {step + 1} of {steps.length}
-          </p>
-        )}
+        {steps.length > 1 && <p className="detail">{m.history_step_number({ step: step + 1, total: steps.length })}</p>}
         <h2 className="headline" ref={heading} tabIndex={-1}>
-          {title}
+          {title()}
         </h2>
       </div>
       {questions.map((name) => (
@@ -92,7 +88,7 @@ export function useHistoryForm(draft: HistoryDraft, { occasion, onStep, onSubmit
       ))}
       {isLast && !showsMore && (
         <Button kind="quiet" onClick={() => setShowsMore(true)}>
-          Add more for your doctor (optional)
+          {m.history_add_more()}
         </Button>
       )}
     </Form>
@@ -101,10 +97,10 @@ export function useHistoryForm(draft: HistoryDraft, { occasion, onStep, onSubmit
     <>
       {step > 0 && (
         <Button kind="secondary" onClick={() => attempt(goTo(step - 1))}>
-          Back
+          {m.back()}
         </Button>
       )}
-      <Button onClick={goOn}>{isLast ? "Submit" : m.next()}</Button>
+      <Button onClick={goOn}>{isLast ? m.history_submit() : m.next()}</Button>
     </>
   );
   return { step, content, footer };

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
 import { dayName } from "../../data/format/dates";
@@ -64,7 +65,7 @@ function CurveFigure({ curves, own, caption }: Curves & { caption: string }) {
         ))}
       </svg>
       <p className="spread detail" aria-hidden="true">
-        <span>First bite</span> <span>2 hours</span>
+        <span>{m.lesson_figure_start()}</span> <span>{m.lesson_figure_end()}</span>
       </p>
       <ul className="figure-key">
         {shown.map(({ label, ...curve }, index) => (
@@ -78,7 +79,7 @@ function CurveFigure({ curves, own, caption }: Curves & { caption: string }) {
         ))}
       </ul>
       <figcaption className="detail">
-        {caption} {ownCurves.length > 0 ? "These are your own readings." : "This is a sketch, not a measurement."}
+        {caption} {ownCurves.length > 0 ? m.lesson_figure_own() : m.lesson_figure_sketch()}
       </figcaption>
     </figure>
   );

@@ -1,9 +1,10 @@
+import * as m from "#messages";
 import { useParams } from "react-router-dom";
 import { useClock } from "../../data/clock";
 import { usePhase } from "../../data/glucose/currentTest";
 import { completeLesson, nextLesson, useLessons, type ListedLesson } from "../../data/lessons/lessons";
 import { waitsForReport } from "../../data/lessons/rules/lessons";
-import { LESSONS_NOT_REVIEWED, openingDay, WAIT_FOR_REPORT } from "../../data/lessons/text/lessons";
+import { opening } from "../../data/lessons/text/lessons";
 import { Button } from "../parts/controls/Button";
 import { Below, Cell, Disclosure, Group } from "../parts/controls/Group";
 import { EmptyState, Loading, Notice } from "../parts/controls/States";
@@ -23,20 +24,21 @@ interface Props {
 function Finish({ lesson, next }: Props) {
   const attempt = useAttempt();
   const { today } = useClock();
-  const then = next?.state === "locked" ? `Lesson ${next.order} opens ${openingDay(next.opensOn, today)}.` : "";
+  const then =
+    next?.state === "locked" ? m.lesson_next_opens({ number: next.order, ...opening(next.opensOn, today) }) : "";
   return (
     <div className="stack tight">
-      {!lesson.isDone && <Button onClick={() => attempt(completeLesson(lesson.id))}>Mark as done</Button>}
+      {!lesson.isDone && <Button onClick={() => attempt(completeLesson(lesson.id))}>{m.lesson_mark_done()}</Button>}
       <p role="status" className="centred">
-        {lesson.isDone && `This lesson is done. ${then}`}
+        {lesson.isDone && `${m.lesson_is_done()} ${then}`}
       </p>
       {lesson.isDone && next?.state === "open" && (
         <Button routerLink={`/home/lessons/${next.id}`} routerDirection="none">
-          Next: {next.title}
+          {m.lesson_go_to_next({ title: next.title })}
         </Button>
       )}
       <Button kind="quiet" routerLink="/home/lessons" routerDirection="back">
-        All lessons
+        {m.lesson_go_to_all()}
       </Button>
     </div>
   );
@@ -48,18 +50,18 @@ function Reader({ lesson, next }: Props) {
   return (
     <>
       <h2 className="headline">{lesson.title}</h2>
-      {mustWait && <Notice>{WAIT_FOR_REPORT}</Notice>}
-      {lesson.isOvertaken && <Notice>This lesson is for the days of a test. Yours is finished.</Notice>}
+      {mustWait && <Notice>{m.lesson_wait_for_report()}</Notice>}
+      {lesson.isOvertaken && <Notice>{m.lesson_test_finished()}</Notice>}
       <LessonText lesson={lesson} />
-      <Notice title={mustWait ? "One thing to do once you have your report" : "One thing to do"}>
+      <Notice title={mustWait ? m.lesson_action_after_report() : m.lesson_action()}>
         <p>{lesson.action}</p>
       </Notice>
       <Below>
         <Quiz questions={lesson.quiz} />
       </Below>
       <Finish lesson={lesson} next={next} />
-      <Group note={LESSONS_NOT_REVIEWED}>
-        <Disclosure label="Sources">
+      <Group note={m.lessons_not_reviewed()}>
+        <Disclosure label={m.lesson_sources()}>
           <Cell>
             <ul className="bullets detail sources">
               {lesson.sources.map((source) => (
@@ -82,14 +84,14 @@ export function LessonPage() {
   function content() {
     if (!lessons) return <Loading />;
     if (lessons.length === 0) return <NotFetched />;
-    if (!lesson) return <EmptyState title="There is no such lesson">Go back to see the lessons.</EmptyState>;
+    if (!lesson) return <EmptyState title={m.lesson_missing_title()}>{m.lesson_missing_detail()}</EmptyState>;
     if (lesson.state !== "locked") return <Reader key={id} lesson={lesson} next={nextLesson(lessons)} />;
-    return <EmptyState title={lesson.title}>This lesson opens {openingDay(lesson.opensOn, today)}.</EmptyState>;
+    return <EmptyState title={lesson.title}>{m.lesson_locked(opening(lesson.opensOn, today))}</EmptyState>;
   }
 
   return (
     <TabScreen
-      title={lesson ? `Lesson ${lesson.order}` : "Lesson"}
+      title={lesson ? m.lesson_title({ number: lesson.order }) : m.lesson_title_without_number()}
       start={<BackButton to="/home/lessons" />}
       scrollKey={id}
     >

@@ -1,7 +1,8 @@
+import * as m from "#messages";
 import { checkmark, lockClosedOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { useLessons, type ListedLesson } from "../../data/lessons/lessons";
-import { LESSONS_NOT_REVIEWED, openingDay } from "../../data/lessons/text/lessons";
+import { opening } from "../../data/lessons/text/lessons";
 import { Disclosure, FirstFew, Group, Row } from "../parts/controls/Group";
 import { Icon } from "../parts/controls/Icon";
 import { Loading } from "../parts/controls/States";
@@ -16,7 +17,11 @@ function Readable({ title, lessons }: { title: string; lessons: ListedLesson[] }
   if (lessons.length === 0) return null;
   return (
     <Group title={title}>
-      <FirstFew items={lessons} count={SHOWN_AT_FIRST} moreLabel={`${lessons.length - SHOWN_AT_FIRST} more`}>
+      <FirstFew
+        items={lessons}
+        count={SHOWN_AT_FIRST}
+        moreLabel={m.lessons_more({ count: lessons.length - SHOWN_AT_FIRST })}
+      >
         {({ id, order, title, isDone }) => (
           <Row key={id} to={`/home/lessons/${id}`} icon={isDone ? checkmark : undefined}>
             {order}. {title}
@@ -36,7 +41,7 @@ function Locked({ lesson }: { lesson: ListedLesson }) {
         <span>
           {lesson.order}. {lesson.title}
         </span>
-        <span className="detail">Opens {openingDay(lesson.opensOn, today)}</span>
+        <span className="detail">{m.lessons_row_opens(opening(lesson.opensOn, today))}</span>
       </span>
     </div>
   );
@@ -48,17 +53,17 @@ function Lessons({ lessons }: { lessons: ListedLesson[] }) {
   return (
     <>
       <div className="stack tight">
-        <h2 className="headline">
-          {inState("done").length} of {lessons.length} done
-        </h2>
-        <p>Each takes two minutes. {soonest && "A new one opens every day, and none closes again."}</p>
+        <h2 className="headline">{m.lessons_done_count({ done: inState("done").length, total: lessons.length })}</h2>
+        <p>
+          {m.lessons_length()} {soonest && m.lessons_open_daily()}
+        </p>
       </div>
-      <Readable title="Ready to read" lessons={inState("open")} />
+      <Readable title={m.lessons_group_open()} lessons={inState("open")} />
       {soonest && (
-        <Group title="Still to come">
+        <Group title={m.lessons_group_locked()}>
           <Locked lesson={soonest} />
           {later.length > 0 && (
-            <Disclosure label={`${later.length} more`}>
+            <Disclosure label={m.lessons_more({ count: later.length })}>
               {later.map((lesson) => (
                 <Locked key={lesson.id} lesson={lesson} />
               ))}
@@ -66,8 +71,8 @@ function Lessons({ lessons }: { lessons: ListedLesson[] }) {
           )}
         </Group>
       )}
-      <Readable title="Done" lessons={inState("done")} />
-      <p className="detail">{LESSONS_NOT_REVIEWED}</p>
+      <Readable title={m.lessons_group_done()} lessons={inState("done")} />
+      <p className="detail">{m.lessons_not_reviewed()}</p>
     </>
   );
 }
@@ -75,7 +80,7 @@ function Lessons({ lessons }: { lessons: ListedLesson[] }) {
 export function LessonsPage() {
   const lessons = useLessons();
   return (
-    <TabScreen title="Lessons" start={<BackButton to="/home" />}>
+    <TabScreen title={m.lessons_title()} start={<BackButton to="/home" />}>
       {!lessons && <Loading />}
       {lessons && (lessons.length > 0 ? <Lessons lessons={lessons} /> : <NotFetched />)}
     </TabScreen>

@@ -13,8 +13,8 @@ export function NotFetched() {
   if (!failure) return <Loading />;
   return (
     <>
-      <EmptyState title="The lessons are not on this phone yet">
-        {describeFailure(failure)} Once they have arrived, they work offline.
+      <EmptyState title={m.lessons_not_fetched_title()}>
+        {describeFailure(failure)} {m.lessons_not_fetched_detail()}
       </EmptyState>
       <Button kind="secondary" disabled={isBusy} onClick={() => attempt(refreshLessons())}>
         {m.try_again()}

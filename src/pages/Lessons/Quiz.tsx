@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useState } from "react";
 import type { Lesson } from "../../data/schema/lesson";
 import { Choices } from "../parts/controls/Choices";
@@ -10,7 +11,9 @@ function Question({ q, options, answer, why }: Lesson["quiz"][number]) {
       <div role="status">
         {chosen !== null && (
           <p>
-            <strong>{Number(chosen) === answer ? "Yes." : `Not quite. The answer is “${options[answer]}”.`}</strong>{" "}
+            <strong>
+              {Number(chosen) === answer ? m.lesson_quiz_right() : m.lesson_quiz_wrong({ answer: options[answer]! })}
+            </strong>{" "}
             {why}
           </p>
         )}
@@ -22,7 +25,7 @@ function Question({ q, options, answer, why }: Lesson["quiz"][number]) {
 /** Nothing is scored or stored, and a lesson can be finished without it. */
 export const Quiz = ({ questions }: { questions: Lesson["quiz"] }) => (
   <section className="stack">
-    <h3 className="title">A short quiz</h3>
+    <h3 className="title">{m.lesson_quiz_title()}</h3>
     {questions.map((question) => (
       <Question key={question.q} {...question} />
     ))}

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useEffect, useEffectEvent } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { usePatient } from "../../data/account/patient";
@@ -10,7 +11,6 @@ import {
   useReminderChoices,
 } from "../../data/reminders/reminders";
 import type { ReminderKind } from "../../data/reminders/rules/reminders";
-import { HOW_TO_ALLOW, MAY_BE_LATE, ONLY_WHILE_OPEN } from "../../data/reminders/text/reminders";
 import type { ReminderChoices } from "../../data/schema/reminders";
 import { Button } from "../parts/controls/Button";
 import { Cell, Group } from "../parts/controls/Group";
@@ -28,21 +28,28 @@ interface Option {
   time?: { name: "lessonTime" | "eveningTime"; label: string };
 }
 
-const OPTIONS: Option[] = [
-  { kind: "fingerPrick", label: "Finger pricks", note: "When a reading is due after a meal that you are measuring." },
+const options = (): Option[] => [
+  { kind: "fingerPrick", label: m.reminders_finger_prick(), note: m.reminders_finger_prick_note() },
   {
     kind: "lesson",
-    label: "The day's lesson",
-    note: "Unless you have read it, or it is a migraine day.",
-    time: { name: "lessonTime", label: "Time for the lesson" },
+    label: m.reminders_lesson(),
+    note: m.reminders_lesson_note(),
+    time: { name: "lessonTime", label: m.reminders_lesson_time() },
   },
   {
     kind: "evening",
-    label: "The evening question",
-    note: "Unless you have already said how your head was.",
-    time: { name: "eveningTime", label: "Time for the question" },
+    label: m.reminders_evening(),
+    note: m.reminders_evening_note(),
+    time: { name: "eveningTime", label: m.reminders_evening_time() },
   },
 ];
+
+/** No app may ask again after a refusal. */
+const HOW_TO_ALLOW = {
+  android: m.reminders_allow_on_android,
+  ios: m.reminders_allow_on_ios,
+  web: m.reminders_allow_in_browser,
+};
 
 function Options({ choices, isAllowed }: { choices: ReminderChoices; isAllowed: boolean }) {
   const usesMeter = usePatient().device === "meter";
@@ -60,18 +67,20 @@ function Options({ choices, isAllowed }: { choices: ReminderChoices; isAllowed: 
   );
   return (
     <FormProvider {...form}>
-      {OPTIONS.filter(({ kind }) => usesMeter || kind !== "fingerPrick").map(({ kind, label, note, time }) => (
-        <Group key={kind} note={note}>
-          <Tick checked={isAllowed && choices[kind]} onChange={(isOn) => attempt(turnReminder(kind, isOn))}>
-            {label}
-          </Tick>
-          {time && isAllowed && choices[kind] && (
-            <Cell>
-              <PickerField type="time" {...time} />
-            </Cell>
-          )}
-        </Group>
-      ))}
+      {options()
+        .filter(({ kind }) => usesMeter || kind !== "fingerPrick")
+        .map(({ kind, label, note, time }) => (
+          <Group key={kind} note={note}>
+            <Tick checked={isAllowed && choices[kind]} onChange={(isOn) => attempt(turnReminder(kind, isOn))}>
+              {label}
+            </Tick>
+            {time && isAllowed && choices[kind] && (
+              <Cell>
+                <PickerField type="time" {...time} />
+              </Cell>
+            )}
+          </Group>
+        ))}
     </FormProvider>
   );
 }
@@ -84,17 +93,17 @@ export function RemindersPage() {
     if (!choices || !allowed) return <Loading />;
     const { permission, isExact } = allowed;
     if (permission === "denied") {
-      return <EmptyState title="Notifications are turned off">{HOW_TO_ALLOW[PLATFORM]}</EmptyState>;
+      return <EmptyState title={m.reminders_turned_off()}>{HOW_TO_ALLOW[PLATFORM]()}</EmptyState>;
     }
     return (
       <>
         <Options choices={choices} isAllowed={permission === "granted"} />
-        {PLATFORM === "web" && <Notice>{ONLY_WHILE_OPEN}</Notice>}
+        {PLATFORM === "web" && <Notice>{m.reminders_only_while_open()}</Notice>}
         {!isExact && permission === "granted" && choices.fingerPrick && (
           <Notice>
-            <p>{MAY_BE_LATE}</p>
+            <p>{m.reminders_may_be_late()}</p>
             <Button kind="secondary" onClick={() => attempt(allowExactAlarms())}>
-              Allow exact reminders
+              {m.reminders_allow_exact()}
             </Button>
           </Notice>
         )}
@@ -102,7 +111,7 @@ export function RemindersPage() {
     );
   }
   return (
-    <TabScreen title="Reminders" start={<BackButton to="/settings" />}>
+    <TabScreen title={m.reminders_title()} start={<BackButton to="/settings" />}>
       {content()}
     </TabScreen>
   );

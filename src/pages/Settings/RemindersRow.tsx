@@ -1,15 +1,15 @@
+import * as m from "#messages";
 import { notificationsOutline } from "ionicons/icons";
 import { PLATFORM, useReminderAllowance } from "../../data/reminders/reminders";
-import { ONLY_WHILE_OPEN } from "../../data/reminders/text/reminders";
 import { List, Row } from "../parts/controls/Group";
 
 export function RemindersRow() {
   const isDenied = useReminderAllowance()?.permission === "denied";
   return (
-    <List note={PLATFORM === "web" && !isDenied && ONLY_WHILE_OPEN}>
+    <List note={PLATFORM === "web" && !isDenied && m.reminders_only_while_open()}>
       <Row icon={notificationsOutline} to="/settings/reminders">
-        <span>Reminders</span>
-        {isDenied && <span className="detail">Not allowed yet. See how to turn them on.</span>}
+        <span>{m.reminders_title()}</span>
+        {isDenied && <span className="detail">{m.reminders_not_allowed_yet()}</span>}
       </Row>
     </List>
   );

@@ -1,6 +1,6 @@
+import * as m from "#messages";
 import { createOutline } from "ionicons/icons";
 import { setUnit, usePatient } from "../../data/account/patient";
-import { APP_NAME, DISCLAIMER, INTENDED_USE } from "../../data/account/text/notices";
 import { historyRows } from "../../data/history/text/historyRows";
 import { UNIT_LABELS } from "../../data/schema/units";
 import { AccountActions } from "../parts/account/AccountActions";
@@ -20,33 +20,33 @@ export function SettingsPage() {
   const open = useOpenSheet();
   const attempt = useAttempt();
   return (
-    <TabScreen title="Settings">
+    <TabScreen title={m.settings_title()}>
       <Choices
-        label="Glucose unit"
+        label={m.settings_glucose_unit()}
         options={UNIT_LABELS}
         value={unit}
         onChange={(chosen) => attempt(setUnit(chosen))}
       />
       <RemindersRow />
       <SupportEntry to="/settings/support" />
-      <Group title="Medical history">
-        <Disclosure label="Your answers">
+      <Group title={m.settings_history_title()}>
+        <Disclosure label={m.settings_history_answers()}>
           <Facts rows={historyRows(history)} />
         </Disclosure>
         <Row icon={createOutline} onClick={() => open({ sheet: "history" })}>
-          Edit history
+          {m.settings_history_edit()}
         </Row>
       </Group>
       {email !== null && <SyncState />}
       <CrashReports />
       <AccountActions withExport />
-      <Group title="About this app" note={`${APP_NAME} ${import.meta.env.VITE_APP_VERSION}`}>
-        <Disclosure label="What it is for">
-          <Cell>{INTENDED_USE}</Cell>
+      <Group title={m.settings_about_title()} note={`${m.app_name()} ${import.meta.env.VITE_APP_VERSION}`}>
+        <Disclosure label={m.settings_about_purpose()}>
+          <Cell>{m.app_intended_use()}</Cell>
         </Disclosure>
         <EmergencySigns />
         <Cell>
-          <p className="detail">{DISCLAIMER}</p>
+          <p className="detail">{m.app_disclaimer()}</p>
         </Cell>
       </Group>
     </TabScreen>

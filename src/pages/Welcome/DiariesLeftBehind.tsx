@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { removeDiaryLeftBehind, useDiariesLeftBehind } from "../../data/account/account";
 import { Button } from "../parts/controls/Button";
 import { useAttempt, useConfirm, useToast } from "../parts/feedback/feedback";
@@ -11,15 +12,18 @@ export function DiariesLeftBehind() {
   const toast = useToast();
 
   async function askToRemove(email: string) {
-    const detail = "Entries that never reached the server are lost. The account, and what it holds, stays as it is.";
-    if (!(await confirm({ question: "Remove this diary from the phone?", detail, yes: "Remove" }))) return;
+    const detail = m.welcome_remove_diary_detail();
+    if (
+      !(await confirm({ question: m.welcome_remove_diary_question(), detail, yes: m.welcome_remove_diary_confirm() }))
+    )
+      return;
     await removeDiaryLeftBehind(email);
-    toast("The diary has been removed from this phone.");
+    toast(m.welcome_remove_diary_done());
   }
 
   return useDiariesLeftBehind().map((email) => (
     <Button key={email} kind="quiet" onClick={() => attempt(askToRemove(email))}>
-      Remove the diary of {masked(email)} from this phone
+      {m.welcome_remove_diary({ email: masked(email) })}
     </Button>
   ));
 }

@@ -1,7 +1,9 @@
+import * as m from "#messages";
 import * as z from "zod";
 import { unclearAllergies } from "../../food/rules/allergies";
 import { refuse, splitList, trimmedOrNull, typedNumber } from "../../forms/typed";
 import { answersSchema, typedNamesSchema, type Answers } from "../../schema/history";
+import { allergyLabel, storedAllergy } from "../text/allergies";
 
 const yesOrNo = z.preprocess((choice: string | null) => (choice ? choice === "yes" : null), answersSchema.shape.aura);
 
@@ -15,15 +17,15 @@ const typedNames = z
     return checked.data ?? refuse(context, checked.error.issues[0]!.message);
   });
 
-const numberIn = (unitLabel: string) => z.string().transform((typed) => typedNumber(typed, unitLabel));
+const typedAllergies = typedNames.transform((labels) => labels.map(storedAllergy));
 
-const optionalNumberIn = (unitLabel: string) =>
-  trimmedOrNull.transform((typed) => (typed === null ? null : typedNumber(typed, unitLabel)));
+const numberIn = (unitLabel: () => string) => z.string().transform((typed) => typedNumber(typed, unitLabel()));
+
+const optionalNumberIn = (unitLabel: () => string) =>
+  trimmedOrNull.transform((typed) => (typed === null ? null : typedNumber(typed, unitLabel())));
 
 const optionalChoice = <Choice extends z.ZodType>(choice: Choice) =>
   z.preprocess((chosen: string) => chosen || null, choice);
-
-const BIRTH_DATE_MESSAGE = "Enter the date on which you were born, or leave this empty.";
 
 /** Nobody is under 3 cm tall, so such a number is in metres. */
 function typedHeightCm(typed: string) {
@@ -33,29 +35,33 @@ function typedHeightCm(typed: string) {
 
 export const historyForm = z.object({
   doctorDiagnosis: yesOrNo,
-  migraineDaysPerMonth: numberIn("days").pipe(answersSchema.shape.migraineDaysPerMonth),
+  migraineDaysPerMonth: numberIn(m.history_unit_typed_after_days).pipe(answersSchema.shape.migraineDaysPerMonth),
   aura: yesOrNo,
   preventiveMeds: typedNames,
   diabetes: yesOrNo,
   pregnant: yesOrNo,
   eatingDisorder: yesOrNo,
   dietType: z.preprocess((choice: string | null) => choice, answersSchema.shape.dietType),
-  allergies: typedNames,
+  allergies: typedAllergies,
   heightCm: z.string().transform(typedHeightCm).pipe(answersSchema.shape.heightCm),
-  weightKg: numberIn("kg").pipe(answersSchema.shape.weightKg),
-  otherHeadacheDaysPerMonth: optionalNumberIn("days").pipe(answersSchema.shape.otherHeadacheDaysPerMonth.unwrap()),
+  weightKg: numberIn(() => "kg").pipe(answersSchema.shape.weightKg),
+  otherHeadacheDaysPerMonth: optionalNumberIn(m.history_unit_typed_after_days).pipe(
+    answersSchema.shape.otherHeadacheDaysPerMonth.unwrap(),
+  ),
   acuteMeds: typedNames,
   earlierPreventives: typedNames,
   contraception: optionalChoice(answersSchema.shape.contraception),
-  caffeineDrinksPerDay: optionalNumberIn("cups").pipe(answersSchema.shape.caffeineDrinksPerDay.unwrap()),
+  caffeineDrinksPerDay: optionalNumberIn(m.history_unit_typed_after_drinks).pipe(
+    answersSchema.shape.caffeineDrinksPerDay.unwrap(),
+  ),
   name: trimmedOrNull.pipe(answersSchema.shape.name.unwrap()),
-  birthDate: trimmedOrNull.pipe(z.iso.date(BIRTH_DATE_MESSAGE).nullable()),
+  birthDate: trimmedOrNull.pipe(z.iso.date({ error: m.history_invalid_birth_date }).nullable()),
   sex: optionalChoice(answersSchema.shape.sex),
 });
 
-const clearAllergies = typedNames.transform((allergies, context) => {
+const clearAllergies = typedAllergies.transform((allergies, context) => {
   const [unclear] = unclearAllergies(allergies);
-  return unclear ? refuse(context, `The app does not recognise “${unclear}”. Say below what it is.`) : allergies;
+  return unclear ? refuse(context, m.history_invalid_allergy({ allergy: unclear })) : allergies;
 });
 
 const LONGEST_MONTH_DAYS = 31;
@@ -77,18 +83,15 @@ function plausibleAnswers(today: string, { migraineDaysPerMonth = 0, heightCm }:
     allergies: clearAllergies,
     birthDate: birthDate
       .refine((date) => !date || (date >= yearsBefore(today, AGE.oldest) && date < today), {
-        error: BIRTH_DATE_MESSAGE,
+        error: m.history_invalid_birth_date,
         abort: true,
       })
-      .refine(
-        (date) => !date || date <= yearsBefore(today, AGE.adult),
-        `This app is for adults of ${AGE.adult} or older. Check the year.`,
-      ),
+      .refine((date) => !date || date <= yearsBefore(today, AGE.adult), m.history_invalid_age({ age: AGE.adult })),
     otherHeadacheDaysPerMonth: otherHeadacheDaysPerMonth.refine(
       (days) => (days ?? 0) + migraineDaysPerMonth <= LONGEST_MONTH_DAYS,
-      "With your migraine days, that is more than a month has. Count only days without a migraine.",
+      m.history_invalid_headache_days(),
     ),
-    weightKg: weightKg.refine(fitsHeight, "This weight does not fit your height. Check both."),
+    weightKg: weightKg.refine(fitsHeight, m.history_invalid_weight_for_height()),
   };
 }
 
@@ -109,8 +112,10 @@ function toTyped(answer: Answers[Question] | undefined) {
   return Array.isArray(answer) ? answer.join(", ") : String(answer ?? "");
 }
 
-export const toHistoryFields = (answers: Partial<Answers>) =>
-  Object.fromEntries(QUESTIONS.map((question) => [question, toTyped(answers[question])])) as HistoryFields;
+export function toHistoryFields(answers: Partial<Answers>) {
+  const shown = { ...answers, allergies: answers.allergies?.map(allergyLabel) };
+  return Object.fromEntries(QUESTIONS.map((question) => [question, toTyped(shown[question])])) as HistoryFields;
+}
 
 /** The answers that are valid so far. */
 export const validAnswers = (fields: HistoryFields): Partial<Answers> =>

@@ -1,32 +1,37 @@
+import * as m from "#messages";
 import { fullDate } from "../../format/dates";
-import { capitalised } from "../../format/words";
-import { CONTRACEPTION_LABELS } from "../../medicine/text/medicines";
+import { formatNumber } from "../../format/numbers";
 import type { Answers } from "../../schema/history";
+import { allergyLabel } from "./allergies";
+import { contraceptionLabels, dietLabels, sexLabels } from "./choices";
 
-const yesOrNo = (answer: boolean) => (answer ? "Yes" : "No");
+const yesOrNo = (answer: boolean) => (answer ? m.yes() : m.no());
 
 /** An optional question that was left blank has no row. */
 export function historyRows(answers: Answers) {
   const { birthDate, sex, contraception } = answers;
   const rows: [label: string, answer: string | null | undefined][] = [
-    ["Name", answers.name],
-    ["Date of birth", birthDate && fullDate(birthDate)],
-    ["Sex", sex && capitalised(sex)],
-    ["Diagnosis confirmed by a doctor", yesOrNo(answers.doctorDiagnosis)],
-    ["Migraine days a month, as recalled", String(answers.migraineDaysPerMonth)],
-    ["Other headache days a month, as recalled", answers.otherHeadacheDaysPerMonth?.toString()],
-    ["Aura", yesOrNo(answers.aura)],
-    ["Medicines for attacks", answers.acuteMeds?.join(", ")],
-    ["Preventive medication", answers.preventiveMeds.join(", ") || "None"],
-    ["Earlier preventives", answers.earlierPreventives?.join(", ")],
-    ["Hormonal contraception", contraception && CONTRACEPTION_LABELS[contraception]],
-    ["Diabetes", yesOrNo(answers.diabetes)],
-    ["Pregnant", yesOrNo(answers.pregnant)],
-    ["Eating disorder", yesOrNo(answers.eatingDisorder)],
-    ["Diet", capitalised(answers.dietType)],
-    ["Allergies", answers.allergies.join(", ") || "None"],
-    ["Drinks with caffeine a day", answers.caffeineDrinksPerDay?.toString()],
-    ["Height and weight", `${answers.heightCm} cm, ${answers.weightKg} kg`],
+    [m.history_row_name(), answers.name],
+    [m.history_row_birth_date(), birthDate && fullDate(birthDate)],
+    [m.history_row_sex(), sex && sexLabels()[sex]],
+    [m.history_row_diagnosis(), yesOrNo(answers.doctorDiagnosis)],
+    [m.history_row_migraine_days(), String(answers.migraineDaysPerMonth)],
+    [m.history_row_other_headache_days(), answers.otherHeadacheDaysPerMonth?.toString()],
+    [m.history_row_aura(), yesOrNo(answers.aura)],
+    [m.history_row_acute_medicines(), answers.acuteMeds?.join(", ")],
+    [m.history_row_preventives(), answers.preventiveMeds.join(", ") || m.history_row_no_preventives()],
+    [m.history_row_earlier_preventives(), answers.earlierPreventives?.join(", ")],
+    [m.history_row_contraception(), contraception && contraceptionLabels()[contraception]],
+    [m.history_row_diabetes(), yesOrNo(answers.diabetes)],
+    [m.history_row_pregnant(), yesOrNo(answers.pregnant)],
+    [m.history_row_eating_disorder(), yesOrNo(answers.eatingDisorder)],
+    [m.history_row_diet(), dietLabels()[answers.dietType]],
+    [m.history_row_allergies(), answers.allergies.map(allergyLabel).join(", ") || m.history_row_no_allergies()],
+    [m.history_row_caffeine(), answers.caffeineDrinksPerDay?.toString()],
+    [
+      m.history_row_body(),
+      m.history_row_body_answer({ height: answers.heightCm, weight: formatNumber(answers.weightKg) }),
+    ],
   ];
   return rows.filter((row): row is [label: string, answer: string] => Boolean(row[1]));
 }

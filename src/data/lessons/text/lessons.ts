@@ -1,11 +1,11 @@
 import { weekdayAndDate } from "../../format/dates";
 import { addDays } from "../../time/calendar";
 
-export const LESSONS_NOT_REVIEWED =
-  "The lessons were written by an AI model from summaries of published research. No clinician has reviewed them, " +
-  "and they do not replace your doctor's advice.";
-
-export const WAIT_FOR_REPORT = "Until you have the report of your test, keep to your usual meals and habits.";
+/** The values of a message that says when a lesson opens. */
+export const opening = (date: string, today: string) => ({
+  day: date === addDays(today, 1) ? "tomorrow" : "later",
+  date: weekdayAndDate(date),
+});
 
 /** Follows the word "opens". */
 export const openingDay = (date: string, today: string) =>

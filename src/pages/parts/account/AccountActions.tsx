@@ -1,23 +1,17 @@
+import * as m from "#messages";
 import { downloadOutline, logOutOutline, trashOutline } from "ionicons/icons";
 import { useState } from "react";
 import { deleteAccount, signOut, useSession } from "../../../data/account/account";
 import { countDrafts, syncEverything, useSyncStatus } from "../../../data/account/syncStatus";
 import { exportData } from "../../../data/export/dataExport";
 import { formatNumber } from "../../../data/format/numbers";
-import { counted } from "../../../data/format/words";
 import { List, Row } from "../controls/Group";
 import { FAILURE_SHOWN_MS, useAttempt, useConfirm, useSlowAttempt, useToast } from "../feedback/feedback";
-
-const EXPORT_FAILED = "The export could not be made. Please try again.";
-const WIPE_FAILED = "The diary could not be removed from this phone. Close the app and open it again.";
 
 /** Enough for a working connection to send what is waiting. On one that hangs, the question must not wait. */
 const LAST_SYNC_MS = 800;
 
-const EXPORTS = { csv: "Export for a spreadsheet (CSV)", json: "Export a complete copy (JSON)" };
-
-const MAY_BE_BEHIND =
-  "The server could not be reached, so this file may lack recent entries from other phones and replies from support. Export again later.";
+const EXPORTS = { csv: m.export_as_csv, json: m.export_as_json };
 
 /** Fewer are fetched before the count could be read. */
 const MANY_PHOTOS = 20;
@@ -31,39 +25,36 @@ function ExportRow({ format }: { format: keyof typeof EXPORTS }) {
     setPhotos({ done: 0, total: 0 });
     const { isCaughtUp, missingPhotoCount } = await exportData(format, setPhotos);
     const gaps = [
-      missingPhotoCount > 0 && `${counted(missingPhotoCount, "photo")} could not be fetched for this copy.`,
-      !isCaughtUp && MAY_BE_BEHIND,
-      isCaughtUp && missingPhotoCount > 0 && "It holds everything else. Export again later.",
+      missingPhotoCount > 0 && m.export_photos_missing({ count: missingPhotoCount }),
+      !isCaughtUp && m.export_may_be_behind(),
+      isCaughtUp && missingPhotoCount > 0 && m.export_holds_the_rest(),
     ].filter(Boolean);
     if (gaps.length > 0) toast(gaps.join(" "), { durationMs: FAILURE_SHOWN_MS });
   }
 
   const isAddingPhotos = photos.total > MANY_PHOTOS && photos.done < photos.total;
   const progress = isAddingPhotos
-    ? `Adding photo ${formatNumber(photos.done)} of ${formatNumber(photos.total)}…`
-    : "Making the file…";
+    ? m.export_adding_photo({ done: formatNumber(photos.done), total: formatNumber(photos.total) })
+    : m.export_making_file();
   return (
-    <Row icon={downloadOutline} onClick={() => void (isBusy || attempt(run(), EXPORT_FAILED))}>
-      {isBusy ? progress : EXPORTS[format]}
+    <Row icon={downloadOutline} onClick={() => void (isBusy || attempt(run(), m.export_failed()))}>
+      {isBusy ? progress : EXPORTS[format]()}
     </Row>
   );
 }
 
 function whatSignOutLoses(unsentCount: number, draftCount: number, canExport: boolean) {
   const losses = [
-    unsentCount > 0 && `${counted(unsentCount, "entry has", "entries have")} not reached the server and will be lost.`,
-    unsentCount > 0 &&
-      (canExport
-        ? "To keep your entries, cancel and connect first, or export your data."
-        : "To keep your entries, cancel and connect first."),
-    draftCount > 0 &&
-      `${counted(draftCount, "half-written message or form is", "half-written messages or forms are")} only on this phone and will be lost.`,
+    unsentCount > 0 && m.sign_out_loses_entries({ count: unsentCount }),
+    unsentCount > 0 && (canExport ? m.sign_out_keep_by_connecting_or_export() : m.sign_out_keep_by_connecting()),
+    draftCount > 0 && m.sign_out_loses_drafts({ count: draftCount }),
   ].filter(Boolean);
-  const ofDiary = "Your diary is removed from this phone. It stays in your account, and comes back when you sign in.";
-  return (unsentCount > 0 ? losses : [...losses, ofDiary]).join(" ");
+  return (unsentCount > 0 ? losses : [...losses, m.sign_out_diary_stays()]).join(" ");
 }
 
-function Account({ session, canExport }: { session: NonNullable<ReturnType<typeof useSession>>; canExport: boolean }) {
+type SignedIn = Extract<ReturnType<typeof useSession>, { token: string }>;
+
+function Account({ session, canExport }: { session: SignedIn; canExport: boolean }) {
   const confirm = useConfirm();
   const attempt = useAttempt();
   const { pendingCount } = useSyncStatus();
@@ -76,24 +67,23 @@ function Account({ session, canExport }: { session: NonNullable<ReturnType<typeo
     const gaveUp = new Promise<number>((resolve) => setTimeout(resolve, LAST_SYNC_MS, pendingCount));
     const unsentCount = await Promise.race([syncEverything(), gaveUp]).finally(() => setSyncing(false));
     const detail = whatSignOutLoses(unsentCount, draftCount, canExport);
-    const yes = unsentCount + draftCount > 0 ? "Sign out anyway" : "Sign out";
-    if (await confirm({ question: "Sign out?", detail, yes })) await signOut(session);
+    const yes = unsentCount + draftCount > 0 ? m.sign_out_anyway() : m.sign_out();
+    if (await confirm({ question: m.sign_out_question(), detail, yes })) await signOut(session);
   }
 
   async function askToDelete() {
-    const detail =
-      "Your history, diary and reports are erased from this phone and from the server. This cannot be undone.";
-    if (await confirm({ question: "Delete your account?", detail, yes: "Delete everything" }))
+    const detail = m.account_delete_detail();
+    if (await confirm({ question: m.account_delete_question(), detail, yes: m.account_delete_confirm() }))
       await deleteAccount(session);
   }
 
   return (
-    <List title="Account" note={`Signed in as ${session.email}`}>
-      <Row icon={logOutOutline} onClick={() => void attempt(askToSignOut(), WIPE_FAILED)}>
-        {isSyncing ? "Sending your entries…" : "Sign out"}
+    <List title={m.account_title()} note={m.account_signed_in_as({ email: session.email })}>
+      <Row icon={logOutOutline} onClick={() => void attempt(askToSignOut(), m.account_wipe_failed())}>
+        {isSyncing ? m.sign_out_sending() : m.sign_out()}
       </Row>
-      <Row icon={trashOutline} isDanger onClick={() => void attempt(askToDelete(), WIPE_FAILED)}>
-        Delete account
+      <Row icon={trashOutline} isDanger onClick={() => void attempt(askToDelete(), m.account_wipe_failed())}>
+        {m.account_delete()}
       </Row>
     </List>
   );
@@ -104,7 +94,7 @@ export function AccountActions({ withExport = false }: { withExport?: boolean })
   return (
     <>
       {withExport && (
-        <List title="Export your data" note="Both files hold your health data. Share them only with people you trust.">
+        <List title={m.export_title()} note={m.export_note()}>
           <ExportRow format="csv" />
           <ExportRow format="json" />
         </List>

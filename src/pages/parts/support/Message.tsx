@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useClock } from "../../../data/clock";
 import { dayName, formatTime } from "../../../data/format/dates";
 import { QUESTIONS_PER_DAY } from "../../../data/schema/support";
@@ -10,16 +11,16 @@ import { useAttempt, useToast } from "../feedback/feedback";
 function Refusal({ id, reason }: { id: string; reason: string }) {
   const attempt = useAttempt();
   const toast = useToast();
-  const remove = () => attempt(removeRefused(id).then((undo) => toast("Message deleted.", { undo })));
+  const remove = () => attempt(removeRefused(id).then((undo) => toast(m.support_message_deleted(), { undo })));
   return (
     <>
       <Problem>{reason}</Problem>
       <div className="side-by-side">
         <Button kind="quiet" onClick={() => attempt(sendAgain(id))}>
-          Try again
+          {m.try_again()}
         </Button>
         <Button kind="danger" onClick={remove}>
-          Delete
+          {m.support_message_delete()}
         </Button>
       </div>
     </>
@@ -28,23 +29,22 @@ function Refusal({ id, reason }: { id: string; reason: string }) {
 
 export function Message({ id, fromSupport, text, sentAt, unsent, isNew }: StoredMessage & { isNew: boolean }) {
   const { zone, today } = useClock();
-  const when = `${dayName(dateOf(Date.parse(sentAt), zone), today)}, ${formatTime(sentAt, zone)}`;
-  const waiting = unsent?.refusal === undefined ? "Waiting to be sent" : "Not sent";
+  const when = m.support_message_time({
+    day: dayName(dateOf(Date.parse(sentAt), zone), today),
+    time: formatTime(sentAt, zone),
+  });
+  const waiting = unsent?.refusal === undefined ? m.support_message_waiting() : m.support_message_not_sent();
   return (
     <li className={fromSupport ? "message" : "message own"}>
       <div className="spread">
-        <strong>{fromSupport ? "Support" : "You"}</strong>
-        {isNew && <span className="badge unread">New</span>}
+        <strong>{fromSupport ? m.support_message_from_support() : m.support_message_from_patient()}</strong>
+        {isNew && <span className="badge unread">{m.support_message_new()}</span>}
         {unsent ? <span className="badge">{waiting}</span> : <span className="detail">{when}</span>}
       </div>
       <p className="typed" dir="auto">
         {text}
       </p>
-      {unsent?.isOverLimit && (
-        <p className="detail">
-          Support takes {QUESTIONS_PER_DAY} messages a day. This one is sent by itself once there is room.
-        </p>
-      )}
+      {unsent?.isOverLimit && <p className="detail">{m.support_message_over_limit({ limit: QUESTIONS_PER_DAY })}</p>}
       {unsent?.refusal !== undefined && <Refusal id={id} reason={unsent.refusal} />}
     </li>
   );

@@ -1,9 +1,10 @@
+import * as m from "#messages";
 import { chatbubbleOutline } from "ionicons/icons";
 import { useEffect } from "react";
 import { refreshServerInfo, useServerInfo } from "../../../data/account/account";
-import { counted } from "../../../data/format/words";
 import { useHasThread, useUnreadReplyCount } from "../../../data/support/support";
 import { List, Row } from "../controls/Group";
+import { Sentence } from "../controls/Sentence";
 
 /** With large text an address takes two lines, and parts at its @. */
 function linkTo(address: string) {
@@ -19,7 +20,13 @@ function linkTo(address: string) {
 
 export function SupportAddress() {
   const address = useServerInfo()?.supportEmail;
-  return address && <p>Questions? Write to {linkTo(address)}.</p>;
+  return (
+    address && (
+      <p>
+        <Sentence message={m.support_address_alone} values={{ address: linkTo(address) }} />
+      </p>
+    )
+  );
 }
 
 /** Leads to the thread, or gives the address alone where nobody could answer one. */
@@ -30,11 +37,13 @@ export function SupportEntry(way: { to: string } | { onClick: () => void }) {
   useEffect(() => void refreshServerInfo(), []);
   if (!takesMessages && !hasThread) return <SupportAddress />;
   return (
-    <List note={supportEmail && <>Or write to {linkTo(supportEmail)}.</>}>
+    <List
+      note={supportEmail && <Sentence message={m.support_address_as_well} values={{ address: linkTo(supportEmail) }} />}
+    >
       <Row icon={chatbubbleOutline} {...way}>
         <span className="spread">
-          <span>Support</span>
-          {unreadCount > 0 && <span className="badge unread">{counted(unreadCount, "new reply", "new replies")}</span>}
+          <span>{m.support_title()}</span>
+          {unreadCount > 0 && <span className="badge unread">{m.support_unread_count({ count: unreadCount })}</span>}
         </span>
       </Row>
     </List>

@@ -1,7 +1,7 @@
+import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useServerInfo, useSession } from "../../../data/account/account";
-import { URGENT_CARE } from "../../../data/account/text/notices";
 import { diaryDraft } from "../../../data/drafts";
 import { messageFormSchema } from "../../../data/schema/support";
 import { markRepliesRead, sendMessage, useThread } from "../../../data/support/support";
@@ -25,12 +25,8 @@ function Composer() {
   }
   return (
     <Form form={form} onSubmit={send}>
-      <LongField
-        name="text"
-        label="Your message"
-        hint="Support sees what you write here, and nothing from your diary."
-      />
-      <Button onClick={send}>Send</Button>
+      <LongField name="text" label={m.support_message_label()} hint={m.support_message_hint()} />
+      <Button onClick={send}>{m.support_send()}</Button>
     </Form>
   );
 }
@@ -50,14 +46,10 @@ function Messages({ messages, readUpTo }: NonNullable<ReturnType<typeof useThrea
   useEffect(() => void list.current?.lastElementChild?.scrollIntoView({ block: "start" }), []);
 
   if (messages.length === 0) {
-    return (
-      <EmptyState title="How can we help?">
-        Ask about the app, your test or a file. Support is free, and answers here.
-      </EmptyState>
-    );
+    return <EmptyState title={m.support_empty_title()}>{m.support_empty_detail()}</EmptyState>;
   }
   return (
-    <ol ref={list} className="thread" aria-label="Messages" aria-live="polite">
+    <ol ref={list} className="thread" aria-label={m.support_thread_label()} aria-live="polite">
       {messages.map((message) => (
         <Message key={message.id} {...message} isNew={message.fromSupport && message.sentAt > readAtOpening} />
       ))}
@@ -68,7 +60,7 @@ function Messages({ messages, readUpTo }: NonNullable<ReturnType<typeof useThrea
 function WayToWrite() {
   const isSample = useSession()?.token === null;
   const takesMessages = useServerInfo()?.takesMessages;
-  if (isSample) return <p className="detail">This conversation is invented. Sign in to write to support.</p>;
+  if (isSample) return <p className="detail">{m.support_sample_note()}</p>;
   if (!takesMessages) return <SupportAddress />;
   return (
     <WithDraft store={MESSAGE_DRAFT}>
@@ -84,8 +76,8 @@ export function Thread() {
     <>
       <Messages {...thread} />
       <WayToWrite />
-      <Notice title="Not for emergencies">
-        An answer can take days, and support gives no medical advice. {URGENT_CARE}
+      <Notice title={m.support_emergency_title()}>
+        {m.support_emergency_note()} {m.app_urgent_care()}
       </Notice>
     </>
   );
