@@ -108,7 +108,7 @@ export default defineConfig(
         "warn",
         {
           ignore: ["^(?![A-Z])\\S+$", "^[A-Z0-9_-]+$", "^[^A-Za-z]*$", svgPath, cameraCancelled],
-          ignoreNames: ["className", "d", "viewBox"],
+          ignoreNames: ["className", "d", "viewBox", "font", "FONT_NAME"],
           // Its message is for developers. A patient sees what `describeFailure` says.
           ignoreFunctions: ["Error", "matchMedia"],
           useTsTypes: true,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { EMERGENCY_SIGNS } from "../../src/data/headache/text/emergency";
+import { emergencySigns } from "../../src/data/headache/text/emergency";
 import { HABITS } from "../../src/data/programme/text/habits";
 import { toMgdl } from "../../src/data/schema/units";
 import { clientOf, times } from "../testing/client";
@@ -69,7 +69,7 @@ test.each(["numbness", "double vision", "drowsiness", "rash", "pregnant"])(
   "the lesson and the diary both give %s as a reason to call the emergency number",
   (sign) => {
     expect(textOf("red-flags").split("## ")[1]).toContain(sign);
-    expect(EMERGENCY_SIGNS[0].signs.join()).toContain(sign);
+    expect(emergencySigns()[0].signs.join()).toContain(sign);
   },
 );
 

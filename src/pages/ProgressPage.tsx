@@ -2,15 +2,15 @@ import * as m from "#messages";
 import { useState } from "react";
 import { dateRange } from "../data/format/dates";
 import { useProgress } from "../data/headache/progress";
-import { leadingPeriod, PERIOD_DAYS, type Baseline, type Period } from "../data/headache/rules/progress";
 import {
-  comparedWithBaseline,
-  COUNTING_EXPLAINED,
-  migraineCount,
-  sinceThen,
-  unknownDays,
-} from "../data/headache/text/headache";
-import { withRelief } from "../data/medicine/text/medicines";
+  leadingPeriod,
+  MIN_ANSWERED_DAYS,
+  PERIOD_DAYS,
+  type Baseline,
+  type Period,
+} from "../data/headache/rules/progress";
+import { comparedWithBaseline, migraineCount, sinceThen, unknownDays } from "../data/headache/text/counts";
+import { withRelief } from "../data/medicine/text/relief";
 import { Cell, Disclosure, Facts, Group, Row } from "./parts/controls/Group";
 import { EmptyState, Loading } from "./parts/controls/States";
 import { PeriodChart } from "./parts/headache/PeriodChart";
@@ -21,13 +21,11 @@ import { TabScreen } from "./parts/navigation/TabScreen";
 const FIRST_PERIODS = 5;
 
 function Finding({ period, latest, baseline }: { period: Period; latest: Period; baseline: Baseline }) {
+  const dates = dateRange(period.from, period.to);
   return (
     <div className="stack tight">
       <div>
-        <p className="detail">
-          {period.length === PERIOD_DAYS && "Four weeks: "}
-          {dateRange(period.from, period.to)}
-        </p>
+        <p className="detail">{period.length === PERIOD_DAYS ? m.progress_four_weeks({ dateRange: dates }) : dates}</p>
         <h2 className="headline">{migraineCount(period)}</h2>
       </div>
       <p>
@@ -53,19 +51,19 @@ function Progress() {
           <Finding period={leading} latest={periods.at(-1)!} baseline={baseline} />
           <Group note={isCompared && m.progress_change_caveat()}>
             <PeriodChart periods={periods} baseline={baseline} />
-            {hasEarlier && <Row onClick={() => setPeriodCount(periodCount * 3)}>Show earlier periods</Row>}
+            {hasEarlier && (
+              <Row onClick={() => setPeriodCount(periodCount * 3)}>{m.progress_earlier_periods_button()}</Row>
+            )}
           </Group>
         </>
       ) : (
-        <EmptyState title="Nothing to count yet">
-          Answer “How is your head?” on Home, on good days too. Your days will add up here.
-        </EmptyState>
+        <EmptyState title={m.progress_empty_title()}>{m.progress_empty_hint()}</EmptyState>
       )}
       <MedicineDays uses={uses} />
       <Group>
-        <Row to="/diary/calendar">Fill in days on the calendar</Row>
+        <Row to="/diary/calendar">{m.progress_calendar_link()}</Row>
         {medicines.length > 0 && (
-          <Disclosure label="Your medicines in these periods">
+          <Disclosure label={m.progress_medicines_label()}>
             <Facts
               rows={medicines.map(({ name, days, helped }) => [
                 name,
@@ -74,11 +72,11 @@ function Progress() {
             />
           </Disclosure>
         )}
-        <Disclosure label="How days are counted">
+        <Disclosure label={m.progress_counting_label()}>
           <Cell>
-            {COUNTING_EXPLAINED.map((line) => (
-              <p key={line}>{line}</p>
-            ))}
+            <p>{m.progress_counting_answers()}</p>
+            <p>{m.progress_counting_periods({ days: PERIOD_DAYS })}</p>
+            <p>{m.progress_counting_comparison({ days: MIN_ANSWERED_DAYS })}</p>
           </Cell>
         </Disclosure>
       </Group>
@@ -87,7 +85,7 @@ function Progress() {
 }
 
 export const ProgressPage = () => (
-  <TabScreen title="Progress" start={<BackButton to="/home" />}>
+  <TabScreen title={m.progress_screen_title()} start={<BackButton to="/home" />}>
     <Progress />
   </TabScreen>
 );

@@ -9,7 +9,8 @@ import { historyRows } from "../history/text/historyRows";
 import { withStarts } from "../meals/rules/highStarts";
 import { foodsWithPortions, mealTypeLabel, ratingText } from "../meals/text/meals";
 import { withNumbersRead } from "../medicine/rules/numbers";
-import { MEDICINE_GROUP_LABELS, RELIEF_LABELS } from "../medicine/text/medicines";
+import { MEDICINE_GROUP_LABELS } from "../medicine/text/medicines";
+import { RELIEF_LABELS } from "../medicine/text/relief";
 import { spanOfWeeks } from "../programme/rules/weeks";
 import { changeToday } from "../programme/text/pickedChange";
 import { howItWent, impressionScore } from "../programme/text/programme";
@@ -86,8 +87,8 @@ function* rowsOf(
       date,
       m.csv_entry_medicine(),
       null,
-      `${name} (${MEDICINE_GROUP_LABELS[medicineClass]})`,
-      helped ? RELIEF_LABELS[helped] : "",
+      `${name} (${MEDICINE_GROUP_LABELS[medicineClass]()})`,
+      helped ? RELIEF_LABELS[helped]() : "",
     ];
   }
   for (const { id, facts } of all.acknowledgements) {

@@ -18,7 +18,7 @@ export const monthAndYear = dateFormat({ month: "long", year: "numeric" });
 
 export const shortMonthAndYear = dateFormat({ month: "short", year: "numeric" });
 
-const weekday = dateFormat({ weekday: "short" });
+export const weekday = dateFormat({ weekday: "short" });
 
 export const weekdayAndDate = (date: string) =>
   m.date_with_weekday({ weekday: weekday(date), date: dayAndMonth(date) });

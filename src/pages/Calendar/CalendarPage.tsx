@@ -1,10 +1,12 @@
+import * as m from "#messages";
 import { chevronBack, chevronForward } from "ionicons/icons";
 import { useState } from "react";
 import { useClock } from "../../data/clock";
 import { monthAndYear, weekdayAndDate } from "../../data/format/dates";
 import { useCalendar } from "../../data/headache/days";
 import { hasHeadache } from "../../data/headache/rules/days";
-import { dayDetails, dayTitle, migraineCount, periodCounts } from "../../data/headache/text/headache";
+import { migraineCount, periodCounts } from "../../data/headache/text/counts";
+import { dayDetails, dayTitle } from "../../data/headache/text/headache";
 import { addDays, monthOf } from "../../data/time/calendar";
 import { IconButton } from "../parts/controls/Button";
 import { Cell, Group, Paged, Row } from "../parts/controls/Group";
@@ -26,7 +28,7 @@ function Month({ month, today }: { month: ReturnType<typeof monthOf>; today: str
   const withHeadache = days.flatMap(({ entry }) => (entry && hasHeadache(entry) ? [entry] : []));
   return (
     <>
-      <Group note={`${periodCounts(counts)} Tap a day to fill it in or correct it.`}>
+      <Group note={`${periodCounts(counts)} ${m.calendar_hint()}`}>
         <Cell>
           <strong aria-live="polite">{migraineCount(counts)}</strong>
         </Cell>
@@ -35,14 +37,14 @@ function Month({ month, today }: { month: ReturnType<typeof monthOf>; today: str
           <MarkLegend>
             {withHeadache.some(({ period }) => period) && (
               <li>
-                <DayMark kind="period" /> Period
+                <DayMark kind="period" /> {m.headache_detail_period()}
               </li>
             )}
           </MarkLegend>
         </Cell>
       </Group>
       {withHeadache.length > 0 && (
-        <Group title="Days with a headache">
+        <Group title={m.calendar_headache_days_heading()}>
           <Paged items={withHeadache}>
             {(entry) => (
               <Row key={entry.date} onClick={() => pick(entry.date)}>
@@ -64,18 +66,18 @@ export function CalendarPage() {
   const [chosen, setChosen] = useState<string | null>(null);
   const month = monthOf(chosen ?? today);
   return (
-    <TabScreen title="Calendar" start={<BackButton to="/diary" />}>
+    <TabScreen title={m.calendar_screen_title()} start={<BackButton to="/diary" />}>
       <div className="month-picker">
         <IconButton
           icon={chevronBack}
-          label="Previous month"
+          label={m.calendar_previous_month()}
           data-repeatable
           onClick={() => setChosen(addDays(month.from, -1))}
         />
         <h2>{monthAndYear(month.from)}</h2>
         <IconButton
           icon={chevronForward}
-          label="Next month"
+          label={m.calendar_next_month()}
           data-repeatable
           disabled={month.to >= today}
           onClick={() => setChosen(addDays(month.to, 1))}

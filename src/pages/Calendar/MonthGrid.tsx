@@ -1,4 +1,5 @@
-import { weekdayAndDate } from "../../data/format/dates";
+import * as m from "#messages";
+import { weekday, weekdayAndDate } from "../../data/format/dates";
 import { hasHeadache, type CalendarDay } from "../../data/headache/rules/days";
 import { dayDetails, dayTitle } from "../../data/headache/text/headache";
 import { DayMark } from "../parts/headache/DayMark";
@@ -7,7 +8,11 @@ import { DayMark } from "../parts/headache/DayMark";
 const columnOf = (date: string) => new Date(date).getUTCDay() || 7;
 
 function describe({ date, entry, tookMedicine }: CalendarDay) {
-  const facts = [dayTitle(entry), ...(entry ? dayDetails(entry) : []), ...(tookMedicine ? ["Medicine"] : [])];
+  const facts = [
+    dayTitle(entry),
+    ...(entry ? dayDetails(entry) : []),
+    ...(tookMedicine ? [m.headache_mark_medicine()] : []),
+  ];
   return `${weekdayAndDate(date)}: ${facts.join(", ")}`;
 }
 
@@ -23,7 +28,7 @@ export function MonthGrid({ days, today, onPick }: Props) {
     <div className="month-grid">
       {firstWeek.map(({ date }) => (
         <span key={`heading${date}`} className="detail" aria-hidden="true">
-          {weekdayAndDate(date).slice(0, 2)}
+          {weekday(date).slice(0, 2)}
         </span>
       ))}
       {days.map((day) => {

@@ -1,7 +1,8 @@
 import * as m from "#messages";
 import { dateRange } from "../../data/format/dates";
 import { hasHeadache, type CalendarDay } from "../../data/headache/rules/days";
-import { comparedWithBaseline, dayTitle, migraineCount, unknownDays } from "../../data/headache/text/headache";
+import { comparedWithBaseline, migraineCount, unknownDays } from "../../data/headache/text/counts";
+import { dayTitle } from "../../data/headache/text/headache";
 import type { HeadacheOutline } from "../../data/report/outline/headacheDays";
 import { Cell, Disclosure, Facts, Group } from "../parts/controls/Group";
 import { DayMark, MarkLegend } from "../parts/headache/DayMark";

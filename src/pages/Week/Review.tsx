@@ -3,7 +3,7 @@ import { calendarOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { capitalised } from "../../data/format/words";
 import { isExact } from "../../data/headache/rules/days";
-import { comparedWithBaseline, migraineCount, unknownDays } from "../../data/headache/text/headache";
+import { comparedWithBaseline, migraineCount, unknownDays } from "../../data/headache/text/counts";
 import { saveWeek, useReview, type Programme } from "../../data/programme/programme";
 import { weekAmong } from "../../data/programme/rules/weeks";
 import { IMPRESSION_LABELS, IMPRESSION_QUESTION, reviewedWeeks } from "../../data/programme/text/programme";

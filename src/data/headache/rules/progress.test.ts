@@ -13,7 +13,7 @@ import {
   otherHeadache,
 } from "../../testing/headaches";
 import { datesBetween } from "../../time/calendar";
-import { comparedWithBaseline, migraineCount, unknownDays } from "../text/headache";
+import { comparedWithBaseline, migraineCount, unknownDays } from "../text/counts";
 import { baselineOf, leadingPeriod, periodsOf, summarise } from "./progress";
 
 const SIX = baselineOf({ migraineDaysPerMonth: 6 });

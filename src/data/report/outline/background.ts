@@ -1,6 +1,7 @@
 import * as m from "#messages";
 import { fullDate } from "../../format/dates";
 import { formatNumber } from "../../format/numbers";
+import { allergyLabel } from "../../history/text/allergies";
 import { historyRows } from "../../history/text/historyRows";
 import type { History } from "../../schema/history";
 import type { Report } from "../../schema/report";
@@ -29,7 +30,7 @@ const nutritionOf = ({ heightCm, weightKg, dietType, allergies }: History) => [
   m.report_history_height_and_weight({ height: formatNumber(heightCm), weight: formatNumber(weightKg) }),
   m.report_history_diet({ diet: dietType }),
   allergies.length > 0
-    ? m.report_history_allergies({ allergies: allergies.join(", ") })
+    ? m.report_history_allergies({ allergies: allergies.map(allergyLabel).join(", ") })
     : m.report_history_no_allergies(),
 ];
 

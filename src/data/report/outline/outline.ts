@@ -1,6 +1,5 @@
 import { getLocale } from "#language";
 import * as m from "#messages";
-import { APP_NAME, DISCLAIMER } from "../../account/text/notices";
 import { adviceOutline } from "../../diet/outline/advice";
 import type { StoredMarks } from "../../diet/rules/marks";
 import type { FoodContext } from "../../food/rules/types";
@@ -41,7 +40,7 @@ export function reportOutline({ diary, ...stored }: Report, foods: FoodContext, 
   return {
     language: getLocale(),
     title: m.report_title(),
-    maker: APP_NAME,
+    maker: m.app_name(),
     fileName: m.report_file_name({ date: madeOn }),
     patient: patientOutline(report),
     banner: report.email === null ? m.report_sample_banner() : null,
@@ -56,7 +55,7 @@ export function reportOutline({ diary, ...stored }: Report, foods: FoodContext, 
     advice: adviceOutline(report, foods, marks),
     ranked: rankedOutline(report),
     method: methodOutline(report),
-    disclaimer: DISCLAIMER,
+    disclaimer: m.app_disclaimer(),
   };
 }
 

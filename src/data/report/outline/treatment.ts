@@ -8,7 +8,8 @@ import {
   medicineUse,
   type MedicineUse,
 } from "../../medicine/rules/medicineDays";
-import { MEDICINE_GROUP_LABELS, withRelief } from "../../medicine/text/medicines";
+import { MEDICINE_GROUP_LABELS } from "../../medicine/text/medicines";
+import { withRelief } from "../../medicine/text/relief";
 import { changesTried } from "../../programme/rules/weeks";
 import { changeToday } from "../../programme/text/pickedChange";
 import { howItWent } from "../../programme/text/programme";
@@ -17,7 +18,7 @@ import type { ReportDiary } from "../../schema/reportParts";
 import { datesOf, lastDays } from "../../time/spans";
 
 function daysAgainstLimit({ group, dates, limitDays }: MedicineUse) {
-  const name = group === "several" ? m.report_medicines_together() : MEDICINE_GROUP_LABELS[group];
+  const name = group === "several" ? m.report_medicines_together() : MEDICINE_GROUP_LABELS[group]();
   const values = { group: name, days: dates.length, totalDays: MEDICINE_WINDOW_DAYS };
   return limitDays === null
     ? m.report_medicines_days(values)

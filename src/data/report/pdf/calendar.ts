@@ -46,10 +46,14 @@ function drawDay(pdf: PdfWriter, { date, kind, entry, tookMedicine }: CalendarDa
 function drawKey(pdf: PdfWriter, top: number) {
   const { doc } = pdf;
   const middleY = top + BOX.height / 2;
-  const labels = { ...DAY_KIND_LABELS, migraine: m.pdf_calendar_key_migraine() };
+  const labels = { ...DAY_KIND_LABELS, migraine: m.pdf_calendar_key_migraine };
   const entries: [label: string, width: number, draw: (x: number) => unknown][] = [
-    ...DAY_KINDS.map((kind): (typeof entries)[number] => [labels[kind], STEP + 1, (x) => drawKind(doc, kind, x, top)]),
-    [m.pdf_calendar_key_medicine(), 8, (x) => drawMedicine(doc, x + 3, middleY)],
+    ...DAY_KINDS.map((kind): (typeof entries)[number] => [
+      labels[kind](),
+      STEP + 1,
+      (x) => drawKind(doc, kind, x, top),
+    ]),
+    [m.headache_mark_medicine(), 8, (x) => drawMedicine(doc, x + 3, middleY)],
     [m.headache_detail_period(), 8, (x) => drawPeriod(doc, x + 3, middleY)],
   ];
   let x = BODY.left;

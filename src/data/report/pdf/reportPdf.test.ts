@@ -1,6 +1,6 @@
+import * as m from "#messages";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { DISCLAIMER } from "../../account/text/notices";
 import { FOODS } from "../../food/table/foods";
 import { historyRows } from "../../history/text/historyRows";
 import { toPicked } from "../../programme/text/pickedChange";
@@ -48,7 +48,7 @@ describe("page 1", () => {
       "Food allergies: Kiwi.",
       "Sensor on 14 days: mean 99 mg/dL; 97% of the time at 70 to 140 mg/dL",
       ...outlineOf(report).advice.summary.map(({ label }) => label),
-      DISCLAIMER,
+      m.app_disclaimer(),
     ]) {
       expect(summary).toContain(part);
     }
@@ -102,7 +102,7 @@ describe("page 1", () => {
         }
         const pdf = await readPdf(report);
         expectCleanPages(pdf);
-        expect(pdf.summary).toContain(DISCLAIMER);
+        expect(pdf.summary).toContain(m.app_disclaimer());
       }),
       { ...SEEDED, numRuns: 12 },
     );
@@ -165,7 +165,7 @@ describe("a crowded report", () => {
     const pdf = await readPdf(report);
     expectCleanPages(pdf);
     expect(followUps(report)).toHaveLength(13);
-    for (const line of [...followUps(report), "Baseline", DISCLAIMER])
+    for (const line of [...followUps(report), "Baseline", m.app_disclaimer()])
       expect(pdf.summary).toContain(line.replace(/\s/g, " "));
 
     const [, page] = pdf.summary.match(/Changes tried See page (\d+)/);
@@ -182,7 +182,7 @@ describe("a crowded report", () => {
     const report = crowded(entries, numbered(30, wide(100)), { email: `${"w".repeat(242)}@example.org`, unit: "mmol" });
     const pdf = await readPdf(report);
     expectCleanPages(pdf);
-    for (const line of [...followUps(report), "Food advice", DISCLAIMER])
+    for (const line of [...followUps(report), "Food advice", m.app_disclaimer()])
       expect(pdf.summary).toContain(line.replace(/\s/g, " "));
     expect(count(pdf.text.slice(pdf.text.indexOf("All meals, smallest")), "W")).toBeGreaterThanOrEqual(4 * 50 * 298);
   });
@@ -286,7 +286,7 @@ describe("what the patient typed", () => {
           ),
         );
         expectCleanPages(pdf);
-        expect(pdf.summary).toContain(DISCLAIMER);
+        expect(pdf.summary).toContain(m.app_disclaimer());
       }),
       { ...SEEDED, numRuns: 15 },
     );

@@ -2,7 +2,7 @@ import * as m from "#messages";
 import { fullDate } from "../../format/dates";
 import { episodesText } from "../../glucose/text/episodes";
 import { MEDICINE_WINDOW_DAYS } from "../../medicine/rules/medicineDays";
-import { medicineUseText, OVERUSE_EXPLAINED } from "../../medicine/text/medicines";
+import { medicineUseText } from "../../medicine/text/medicines";
 import type { Unit } from "../../schema/units";
 import type { FollowUp } from "../rules/followUps";
 
@@ -22,7 +22,7 @@ export function followUpText(followUp: FollowUp, unit: Unit, lastDay?: string): 
         : m.follow_up_frequent_in_diary(values);
     }
     case "medicineLimit":
-      return `${medicineUseText(followUp.use, lastDay)} ${OVERUSE_EXPLAINED}`;
+      return `${medicineUseText(followUp.use, lastDay)} ${m.medicine_overuse_explained()}`;
     case "noDiagnosis":
       return m.follow_up_no_diagnosis();
     case "frequentMigraine":

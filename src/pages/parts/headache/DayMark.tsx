@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { ReactNode } from "react";
 import { DAY_KINDS, type DayKind } from "../../../data/headache/rules/days";
 import { DAY_KIND_LABELS } from "../../../data/headache/text/headache";
@@ -13,11 +14,11 @@ export function MarkLegend({ children }: { children?: ReactNode }) {
     <ul className="mark-legend detail" aria-hidden="true">
       {DAY_KINDS.map((kind) => (
         <li key={kind}>
-          <DayMark kind={kind} /> {DAY_KIND_LABELS[kind]}
+          <DayMark kind={kind} /> {DAY_KIND_LABELS[kind]()}
         </li>
       ))}
       <li>
-        <DayMark kind="medicine" /> Medicine
+        <DayMark kind="medicine" /> {m.headache_mark_medicine()}
       </li>
       {children}
     </ul>

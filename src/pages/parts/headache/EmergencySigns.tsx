@@ -1,16 +1,17 @@
-import { EMERGENCY_SIGNS } from "../../../data/headache/text/emergency";
+import * as m from "#messages";
+import { emergencySigns } from "../../../data/headache/text/emergency";
 import { Cell, Disclosure } from "../controls/Group";
 
 export const EmergencySigns = () => (
   <Disclosure
     label={
       <>
-        <span>Emergency signs</span>
-        <span className="detail">Sudden and extreme, or with weakness, confusion or a stiff neck? Get help now.</span>
+        <span>{m.emergency_signs_label()}</span>
+        <span className="detail">{m.emergency_signs_summary()}</span>
       </>
     }
   >
-    {EMERGENCY_SIGNS.map(({ title, signs }) => (
+    {emergencySigns().map(({ title, signs }) => (
       <Cell key={title}>
         <strong>{title}</strong>
         <ul className="bullets">

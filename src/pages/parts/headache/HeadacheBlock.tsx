@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { checkmarkOutline, moonOutline } from "ionicons/icons";
 import type { ReactNode } from "react";
 import { useClock } from "../../../data/clock";
@@ -40,11 +41,11 @@ export function HeadacheBlock({ date, title, children }: { date: string; title: 
       ) : (
         <div className="head-answers">
           <button type="button" onClick={edit}>
-            {isToday ? "Migraine today" : "Migraine day"}
+            {isToday ? m.headache_migraine_today_button() : m.headache_migraine_day_button()}
           </button>
           {(["otherHeadache", "free"] as const).map((kind) => (
             <button key={kind} type="button" onClick={() => answer(kind)}>
-              {DAY_KIND_LABELS[kind]}
+              {DAY_KIND_LABELS[kind]()}
             </button>
           ))}
         </div>

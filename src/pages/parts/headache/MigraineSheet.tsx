@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useClock } from "../../../data/clock";
 import { dayName } from "../../../data/format/dates";
@@ -27,7 +28,7 @@ const INTENSITIES = Array.from({ length: 11 }, (_, intensity) => intensity);
 function Details({ entry, change }: { entry: HeadacheDay; change: (changes: Partial<HeadacheDay>) => unknown }) {
   return (
     <fieldset className="field">
-      <legend>Saved. Add more if you like</legend>
+      <legend>{m.headache_sheet_details_label()}</legend>
       <div className="chips one-of-three">
         {DURATIONS.map((duration) => (
           <Chip
@@ -35,14 +36,14 @@ function Details({ entry, change }: { entry: HeadacheDay; change: (changes: Part
             isOn={entry.duration === duration}
             onChange={(isOn) => change({ duration: isOn ? duration : null })}
           >
-            {DURATION_LABELS[duration]}
+            {DURATION_LABELS[duration]()}
           </Chip>
         ))}
       </div>
       <div className="chips symptoms">
         {DAY_DETAILS.map((detail) => (
           <Chip key={detail} isOn={entry[detail] === true} onChange={(isOn) => change({ [detail]: isOn || null })}>
-            {DETAIL_LABELS[detail]}
+            {DETAIL_LABELS[detail]()}
           </Chip>
         ))}
       </div>
@@ -69,14 +70,14 @@ function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
     });
 
   return (
-    <Sheet footer={entry && <Button onClick={() => leave(close)}>Done</Button>}>
+    <Sheet footer={entry && <Button onClick={() => leave(close)}>{m.done()}</Button>}>
       <Group>
         <EmergencySigns />
       </Group>
       <Form form={form} onSubmit={() => leave(close)}>
         <fieldset className="field">
-          <legend>{dayName(date, today)}: how strong was the migraine?</legend>
-          <p className="detail">At its worst, from 0 (no pain, such as aura alone) to 10. One tap saves the day.</p>
+          <legend>{m.headache_sheet_intensity_question({ day: dayName(date, today) })}</legend>
+          <p className="detail">{m.headache_sheet_intensity_hint()}</p>
           <div className="intensities">
             {INTENSITIES.map((intensity) => (
               <Chip key={intensity} isOn={entry?.intensity === intensity} onChange={() => answer(intensity)}>
@@ -87,7 +88,7 @@ function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
           <div className="side-by-side">
             {(["otherHeadache", "free"] as const).map((kind) => (
               <Chip key={kind} isOn={kindOf(entry) === kind} onChange={() => answer(kind)}>
-                {DAY_KIND_LABELS[kind]}
+                {DAY_KIND_LABELS[kind]()}
               </Chip>
             ))}
           </div>
@@ -101,7 +102,7 @@ function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
         </Group>
         {entry && (
           <Below>
-            <LongField name="note" label="Note (optional)" />
+            <LongField name="note" label={m.headache_sheet_note_label()} />
           </Below>
         )}
       </Form>

@@ -1,8 +1,9 @@
+import * as m from "#messages";
 import type { CSSProperties } from "react";
 import { dateRange } from "../../../data/format/dates";
 import { DAY_KINDS } from "../../../data/headache/rules/days";
 import { PERIOD_DAYS, type Baseline, type Period } from "../../../data/headache/rules/progress";
-import { baselineCounts, periodCounts } from "../../../data/headache/text/headache";
+import { baselineCounts, periodCounts } from "../../../data/headache/text/counts";
 import { Cell } from "../controls/Group";
 import { DayMark, MarkLegend } from "./DayMark";
 import "./periodChart.css";
@@ -18,7 +19,7 @@ function PeriodRow({ period }: { period: Period }) {
     <li>
       <span className="spread">
         <strong>{dateRange(period.from, period.to)}</strong>
-        {period.isBeforeAdvice && <span className="detail">Before advice</span>}
+        {period.isBeforeAdvice && <span className="detail">{m.progress_chart_before_advice()}</span>}
       </span>
       <span className="day-tally" data-compared={period.comparison !== null}>
         {DAY_KINDS.flatMap((kind) => marks(kind, period[kind]))}
@@ -35,7 +36,7 @@ export function PeriodChart({ periods, baseline }: { periods: Period[]; baseline
     <Cell>
       <ol className="period-chart" style={{ "--baseline": share(migraineDaysPerMonth) } as CSSProperties}>
         <li>
-          <strong>Before the diary, as you recalled</strong>
+          <strong>{m.progress_chart_recalled_heading()}</strong>
           <span className="recalled" aria-hidden="true">
             <span style={{ width: share(headacheDaysPerMonth ?? migraineDaysPerMonth) }} />
           </span>
@@ -47,7 +48,7 @@ export function PeriodChart({ periods, baseline }: { periods: Period[]; baseline
       </ol>
       <MarkLegend>
         <li>
-          <span className="baseline-key" /> Recalled migraine days
+          <span className="baseline-key" /> {m.progress_chart_recalled_key()}
         </li>
       </MarkLegend>
     </Cell>

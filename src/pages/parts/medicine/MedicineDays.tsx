@@ -1,6 +1,7 @@
+import * as m from "#messages";
 import type { ReactNode } from "react";
 import { MEDICINE_WINDOW_DAYS, type MedicineUse } from "../../../data/medicine/rules/medicineDays";
-import { LIMITS_EXPLAINED, medicineUseText, OVERUSE_EXPLAINED } from "../../../data/medicine/text/medicines";
+import { medicineUseText } from "../../../data/medicine/text/medicines";
 import { Cell, Group } from "../controls/Group";
 import "../headache/headache.css";
 
@@ -9,7 +10,10 @@ export function MedicineDays({ uses, children }: { uses: MedicineUse[]; children
   if (uses.length === 0) return null;
   const hasReached = uses.some(({ level }) => level === "reached");
   return (
-    <Group title="Medicine days" note={`${hasReached ? OVERUSE_EXPLAINED : ""} ${LIMITS_EXPLAINED}`}>
+    <Group
+      title={m.medicine_days_heading()}
+      note={`${hasReached ? m.medicine_overuse_explained() : ""} ${m.medicine_limits_explained()}`}
+    >
       {uses.map((use) => (
         <Cell key={use.group}>
           <p>{medicineUseText(use)}</p>

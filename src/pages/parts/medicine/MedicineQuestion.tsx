@@ -15,9 +15,9 @@ export function MedicineQuestion({ entry, onYes }: { entry: HeadacheDay; onYes?:
   return (
     <Cell>
       <div role="status">
-        <p>Did you take {medicine.name} for a migraine?</p>
+        <p>{m.medicine_for_migraine_question({ medicine: medicine.name })}</p>
         <p className="detail">
-          An attack that a medicine stopped still makes a migraine day. {!onYes && "If so, tap its strength above."}
+          {m.medicine_for_migraine_reason()} {!onYes && m.medicine_for_migraine_hint()}
         </p>
       </div>
       <div className="side-by-side">

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { addOutline, ellipsisHorizontal, medkitOutline } from "ionicons/icons";
 import { listed } from "../../../data/format/lists";
 import { takeMedicine, useMedicines } from "../../../data/medicine/medicines";
@@ -21,7 +22,7 @@ export function MedicineRow({ date, onOpen }: { date: string; onOpen: () => unkn
   if (taken.length > 0) {
     return (
       <Row icon={medkitOutline} onClick={onOpen}>
-        <span>Took {listed(taken.map(({ name }) => name))}</span>
+        <span>{m.medicine_row_taken({ medicines: listed(taken.map(({ name }) => name)) })}</span>
         {pressing && <span className="detail">{medicineUseText(pressing)}</span>}
       </Row>
     );
@@ -29,7 +30,7 @@ export function MedicineRow({ date, onOpen }: { date: string; onOpen: () => unkn
   if (usual === undefined) {
     return (
       <Row icon={medkitOutline} onClick={onOpen}>
-        Log a medicine
+        {m.medicine_row_log()}
       </Row>
     );
   }
@@ -38,9 +39,9 @@ export function MedicineRow({ date, onOpen }: { date: string; onOpen: () => unkn
     <div className="usual-medicine">
       <button type="button" className="row" onClick={() => attempt(take())}>
         <Icon icon={addOutline} />
-        <span className="row-text">Log {usual}</span>
+        <span className="row-text">{m.medicine_row_log_usual({ medicine: usual })}</span>
       </button>
-      <IconButton icon={ellipsisHorizontal} label="Other medicines" onClick={onOpen} />
+      <IconButton icon={ellipsisHorizontal} label={m.medicine_row_others_label()} onClick={onOpen} />
     </div>
   );
 }

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { closeOutline } from "ionicons/icons";
 import { useEffect, useRef, useState } from "react";
@@ -11,7 +12,7 @@ import {
   takeMedicine,
   useMedicines,
 } from "../../../data/medicine/medicines";
-import { MEDICINE_CLASS_CHOICES, MEDICINE_GROUP_LABELS, RELIEF_LABELS } from "../../../data/medicine/text/medicines";
+import { RELIEF_LABELS } from "../../../data/medicine/text/relief";
 import type { Intake } from "../../../data/schema/headache";
 import { RELIEFS, type MedicineClass } from "../../../data/schema/headacheVocabulary";
 import { Button, IconButton } from "../controls/Button";
@@ -26,6 +27,19 @@ import { Sheet } from "../navigation/Screen";
 import { useSheet } from "../sheets/sheets";
 import { MedicineDays } from "./MedicineDays";
 
+/** The classes as a patient can tell them apart. */
+const classChoices = (): Record<MedicineClass, string> => ({
+  triptan: m.medicine_kind_triptan(),
+  simple: m.medicine_kind_simple(),
+  combination: m.medicine_kind_combination(),
+  opioid: m.medicine_kind_opioid(),
+  ergot: m.medicine_kind_ergot(),
+  gepant: m.medicine_kind_gepant(),
+  ditan: m.medicine_kind_ditan(),
+  other: m.medicine_kind_other(),
+  unknown: m.medicine_kind_unknown(),
+});
+
 function Taken({ intake }: { intake: Intake & { id: string } }) {
   const { id, name, medicineClass, helped } = intake;
   const [isAsking, setAsking] = useState(medicineClass === "unknown");
@@ -34,7 +48,7 @@ function Taken({ intake }: { intake: Intake & { id: string } }) {
   useEffect(() => void (isAsking && heading.current?.scrollIntoView()), [isAsking]);
   const attempt = useAttempt();
   const toast = useToast();
-  const removeIt = async () => toast(`${name} removed.`, { undo: await deleteIntake(id) });
+  const removeIt = async () => toast(m.medicine_sheet_removed({ medicine: name }), { undo: await deleteIntake(id) });
   const choose = (chosen: MedicineClass) => attempt(setMedicineClass(name, chosen).then(() => setAsking(false)));
 
   return (
@@ -44,29 +58,37 @@ function Taken({ intake }: { intake: Intake & { id: string } }) {
           <strong>{name}</strong>
           {!isAsking && (
             <button type="button" className="link detail" onClick={() => setAsking(true)}>
-              Counted under {MEDICINE_GROUP_LABELS[medicineClass].toLowerCase()}
+              {m.medicine_sheet_counted_under({ kind: medicineClass })}
             </button>
           )}
         </div>
-        <IconButton icon={closeOutline} label={`Remove ${name}`} onClick={() => attempt(removeIt())} />
+        <IconButton
+          icon={closeOutline}
+          label={m.medicine_sheet_remove_label({ medicine: name })}
+          onClick={() => attempt(removeIt())}
+        />
       </div>
       {isAsking && (
         <Choices
-          label="What kind of medicine is it?"
-          hint="The pack or its leaflet names what is in it."
-          options={MEDICINE_CLASS_CHOICES}
+          label={m.medicine_kind_question()}
+          hint={m.medicine_kind_hint()}
+          options={classChoices()}
           value={medicineClass === "unknown" ? null : medicineClass}
           onChange={choose}
         />
       )}
-      <div className="chips one-of-three" role="group" aria-label={`Did ${name} help?`}>
+      <div
+        className="chips one-of-three"
+        role="group"
+        aria-label={m.medicine_sheet_relief_question({ medicine: name })}
+      >
         {RELIEFS.map((relief) => (
           <Chip
             key={relief}
             isOn={helped === relief}
             onChange={(isOn) => attempt(setRelief(intake, isOn ? relief : null))}
           >
-            {RELIEF_LABELS[relief]}
+            {RELIEF_LABELS[relief]()}
           </Chip>
         ))}
       </div>
@@ -85,13 +107,20 @@ export function MedicineSheet({ date }: { date: string }) {
   if (!medicines) return null;
 
   const { taken, others, uses } = medicines;
+  const day = dayName(date, today);
   const addTyped = () => submit(({ name }) => takeMedicine(date, name).then(() => form.reset({ name: "" })));
   return (
     <Sheet
-      footer={typed ? <Button onClick={addTyped}>Add medicine</Button> : <Button onClick={() => close()}>Done</Button>}
+      footer={
+        typed ? (
+          <Button onClick={addTyped}>{m.medicine_sheet_add_button()}</Button>
+        ) : (
+          <Button onClick={() => close()}>{m.done()}</Button>
+        )
+      }
     >
       {taken.length > 0 && (
-        <Group title={`${dayName(date, today)}: you took`}>
+        <Group title={m.medicine_sheet_taken_heading({ day })}>
           {taken.map((intake) => (
             <Taken key={intake.id} intake={intake} />
           ))}
@@ -100,7 +129,9 @@ export function MedicineSheet({ date }: { date: string }) {
       <Form form={form} onSubmit={addTyped}>
         {others.length > 0 && (
           <fieldset className="field">
-            <legend>{taken.length > 0 ? "Anything else?" : `${dayName(date, today)}: what did you take?`}</legend>
+            <legend>
+              {taken.length > 0 ? m.medicine_sheet_more_question() : m.medicine_sheet_first_question({ day })}
+            </legend>
             <div className="chips">
               {others.map((name) => (
                 <button key={name} type="button" className="chip" onClick={() => attempt(takeMedicine(date, name))}>
@@ -112,8 +143,10 @@ export function MedicineSheet({ date }: { date: string }) {
         )}
         <Field
           name="name"
-          label={taken.length + others.length > 0 ? "Another medicine" : "Medicine"}
-          hint="One that you took against a headache or an attack, not a daily preventive."
+          label={
+            taken.length + others.length > 0 ? m.medicine_sheet_another_name_label() : m.medicine_sheet_name_label()
+          }
+          hint={m.medicine_sheet_name_hint()}
         />
       </Form>
       {date === today && <MedicineDays uses={uses} />}
