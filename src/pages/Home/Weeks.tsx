@@ -1,8 +1,10 @@
+import * as m from "#messages";
 import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
 import { useChangeToday, useProgramme } from "../../data/programme/programme";
-import { weekOf } from "../../data/programme/rules/weeks";
-import { reviewedWeeks, weekThought, weekTitle, WHY_PICK_ANOTHER } from "../../data/programme/text/programme";
+import { reviewedWeeks, weekOf } from "../../data/programme/rules/weeks";
+import { WHY_PICK_ANOTHER } from "../../data/programme/text/checkedChange";
+import { weekThought, weekTitle } from "../../data/programme/text/week";
 import type { PickedChange } from "../../data/schema/programme";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
 import { Button } from "../parts/controls/Button";
@@ -15,16 +17,16 @@ function Practise({ week, change }: { week: number; change: PickedChange }) {
   const today = useChangeToday(change);
   if (today?.withdrawn) {
     return (
-      <NextCard title="Pick another change" action={toWeek("Pick a change")}>
-        <p>{WHY_PICK_ANOTHER[today.withdrawn]}</p>
+      <NextCard title={m.week_pick_another()} action={toWeek(m.home_weeks_pick_button())}>
+        <p>{WHY_PICK_ANOTHER[today.withdrawn]()}</p>
       </NextCard>
     );
   }
   return (
-    <NextCard title={today?.sentence ?? "Your change for this week"}>
+    <NextCard title={today?.sentence ?? m.week_your_change()}>
       <p>{weekThought(week)}</p>
       <Button kind="quiet" routerLink="/home/week">
-        See your week
+        {m.home_weeks_see_week_button()}
       </Button>
     </NextCard>
   );
@@ -36,7 +38,7 @@ function NextInWeeks() {
   switch (next.step) {
     case "pick":
       return (
-        <NextCard title="Pick one change for this week" action={toWeek("Pick a change")}>
+        <NextCard title={m.home_weeks_pick_title()} action={toWeek(m.home_weeks_pick_button())}>
           <p>{weekThought(next.week)}</p>
         </NextCard>
       );
@@ -44,28 +46,31 @@ function NextInWeeks() {
       return <Practise week={next.week} change={next.change} />;
     case "checkIn":
       return (
-        <NextCard title={`How did week ${next.week} go?`} action={toWeek("Check in")}>
-          <p>It is one question, and there is no wrong answer.</p>
+        <NextCard title={m.week_check_in_title({ week: next.week })} action={toWeek(m.home_weeks_check_in_button())}>
+          <p>{m.home_weeks_check_in_hint()}</p>
         </NextCard>
       );
     case "review":
       return (
-        <NextCard title={`Look back on ${reviewedWeeks(next.week)}`} action={toWeek("See your review")}>
-          <p>Your migraine days of those four weeks, beside what you recalled at the start.</p>
+        <NextCard
+          title={m.home_weeks_review_title(reviewedWeeks(next.week))}
+          action={toWeek(m.home_weeks_review_button())}
+        >
+          <p>{m.home_weeks_review_hint()}</p>
         </NextCard>
       );
     case "whatNext":
       return (
-        <NextCard title="Choose how to go on" action={toWeek("See both ways")}>
-          <p>You can test your meals again, or simply keep your diary.</p>
+        <NextCard title={m.home_weeks_next_title()} action={toWeek(m.home_weeks_next_button())}>
+          <p>{m.home_weeks_next_hint()}</p>
         </NextCard>
       );
     case "diary":
       return (
-        <NextCard title="Keep your diary">
-          <p>Answer for good days too. Before you see your doctor, update your report and take it along.</p>
+        <NextCard title={m.home_weeks_diary_title()}>
+          <p>{m.home_weeks_diary_hint()}</p>
           <Button kind="quiet" routerLink="/home/week">
-            See your twelve weeks
+            {m.home_weeks_diary_button()}
           </Button>
         </NextCard>
       );
@@ -78,9 +83,9 @@ export function Weeks() {
   const week = weekOf(usePatient().programme.start ?? today, today);
   return (
     <>
-      <section className="stack tight" aria-label="Progress">
+      <section className="stack tight" aria-label={m.home_weeks_label()}>
         <div>
-          <p className="detail">Recommendation phase</p>
+          <p className="detail">{m.home_weeks_phase()}</p>
           <h2 className="headline">{weekTitle(week)}</h2>
         </div>
         {week <= PROGRAMME_WEEKS && (

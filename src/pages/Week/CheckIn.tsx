@@ -1,6 +1,5 @@
 import * as m from "#messages";
 import { saveWeek } from "../../data/programme/programme";
-import { KEEPING_LABELS } from "../../data/programme/text/programme";
 import type { PickedChange } from "../../data/schema/programme";
 import { KEEPINGS, type Keeping } from "../../data/schema/programmeVocabulary";
 import { List, Row } from "../parts/controls/Group";
@@ -9,18 +8,24 @@ import { Sentence } from "../parts/controls/Sentence";
 import { useAttempt, useToast } from "../parts/feedback/feedback";
 import { ChangeText } from "./ChangeText";
 
+const KEEPING_LABELS: Record<Keeping, () => string> = {
+  most: m.week_check_in_most,
+  some: m.week_check_in_some,
+  none: m.week_check_in_none,
+};
+
 export function CheckIn({ week, change }: { week: number; change: PickedChange }) {
   const attempt = useAttempt();
   const toast = useToast();
 
   async function answer(kept: Keeping) {
     await saveWeek(week, { kept });
-    toast(`Week ${week} noted.`, { undo: () => saveWeek(week, { kept: null }) });
+    toast(m.week_check_in_saved({ week }), { undo: () => saveWeek(week, { kept: null }) });
   }
 
   return (
     <>
-      <Lead above="Check-in" title={`How did week ${week} go?`}>
+      <Lead above={m.week_check_in_above_title()} title={m.week_check_in_title({ week })}>
         <p>
           <Sentence
             message={m.you_picked}
@@ -34,10 +39,10 @@ export function CheckIn({ week, change }: { week: number; change: PickedChange }
           />
         </p>
       </Lead>
-      <List title="How often did you do it?" note="A week that did not work out costs nothing.">
+      <List title={m.week_check_in_question()} note={m.week_check_in_note()}>
         {KEEPINGS.map((kept) => (
           <Row key={kept} onClick={() => void attempt(answer(kept))}>
-            {KEEPING_LABELS[kept]}
+            {KEEPING_LABELS[kept]()}
           </Row>
         ))}
       </List>

@@ -1,10 +1,12 @@
+import * as m from "#messages";
 import { useDiet } from "../../data/diet/diet";
 import { changesToTry } from "../../data/diet/outline/myDiet";
+import { changeText } from "../../data/diet/text/change";
 import { saveWeek, useChangeToday, type Programme } from "../../data/programme/programme";
 import { inOrderOfOffer, weekAmong } from "../../data/programme/rules/weeks";
 import { HABITS, pickedHabit } from "../../data/programme/text/habits";
 import { toPicked } from "../../data/programme/text/pickedChange";
-import { weekThought } from "../../data/programme/text/programme";
+import { weekThought } from "../../data/programme/text/week";
 import type { PickedChange } from "../../data/schema/programme";
 import { FirstFew, Group, Row } from "../parts/controls/Group";
 import { Lead } from "../parts/controls/Lead";
@@ -15,14 +17,19 @@ const OFFERED = 3;
 
 type Pick = (change: PickedChange) => void;
 
-function Offer({ title, changes, pick }: { title: string; changes: PickedChange[]; pick: Pick }) {
+/** `text` is for the screen. The sentence in `change` is only stored. */
+type Offered = { id: string; text: string; change: PickedChange };
+
+const offer = (change: PickedChange, text: string): Offered => ({ id: change.id, text, change });
+
+function Offer({ title, changes, pick }: { title: string; changes: Offered[]; pick: Pick }) {
   if (changes.length === 0) return null;
   return (
     <Group title={title}>
-      <FirstFew items={changes} count={OFFERED} moreLabel="More to choose from">
-        {(change) => (
-          <Row key={change.id} onClick={() => pick(change)}>
-            {change.sentence}
+      <FirstFew items={changes} count={OFFERED} moreLabel={m.week_pick_more_label()}>
+        {({ id, text, change }) => (
+          <Row key={id} onClick={() => pick(change)}>
+            {text}
           </Row>
         )}
       </FirstFew>
@@ -37,21 +44,22 @@ export function PickChange({ programme: { week, weeks }, onPicked }: { programme
   if (diet === undefined) return <Loading />;
 
   const pick: Pick = (change) => void attempt(saveWeek(week, { change }).then(onPicked));
-  const offered = (changes: PickedChange[], turn?: number) =>
+  const offered = (changes: Offered[], turn?: number) =>
     inOrderOfOffer(changes, weeks, turn).filter(({ id }) => id !== last?.id);
-  const fromDiet = diet ? changesToTry(diet).map(({ change }) => toPicked(change)) : [];
+  const fromDiet = diet ? changesToTry(diet).map(({ change }) => offer(toPicked(change), changeText(change))) : [];
+  const habits = HABITS.map((habit) => offer(pickedHabit(habit), habit.sentence()));
   return (
     <>
-      <Lead above="This week" title="Pick one change">
+      <Lead above={m.week_pick_above_title()} title={m.week_pick_title()}>
         <p>{weekThought(week)}</p>
       </Lead>
       {last && !last.withdrawn && (
-        <Group title="The same as last week">
+        <Group title={m.week_pick_same_heading()}>
           <Row onClick={() => pick(last.change)}>{last.sentence}</Row>
         </Group>
       )}
-      <Offer title="From My diet" changes={offered(fromDiet)} pick={pick} />
-      <Offer title="From the lessons" changes={offered(HABITS.map(pickedHabit), week - 1)} pick={pick} />
+      <Offer title={m.week_pick_diet_heading()} changes={offered(fromDiet)} pick={pick} />
+      <Offer title={m.week_pick_lessons_heading()} changes={offered(habits, week - 1)} pick={pick} />
     </>
   );
 }

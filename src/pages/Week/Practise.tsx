@@ -1,11 +1,12 @@
+import * as m from "#messages";
 import { nutritionOutline, schoolOutline, swapHorizontalOutline } from "ionicons/icons";
 import { useState } from "react";
 import { useDiet } from "../../data/diet/diet";
 import { weekdayAndDate } from "../../data/format/dates";
 import { useChangeToday, type Programme } from "../../data/programme/programme";
 import { spanOfWeeks } from "../../data/programme/rules/weeks";
+import { WHY_PICK_ANOTHER } from "../../data/programme/text/checkedChange";
 import { HABITS } from "../../data/programme/text/habits";
-import { WHY_PICK_ANOTHER } from "../../data/programme/text/programme";
 import type { PickedChange } from "../../data/schema/programme";
 import { List, Row } from "../parts/controls/Group";
 import { Lead } from "../parts/controls/Lead";
@@ -22,7 +23,7 @@ export function Practise({ programme, change }: { programme: Programme; change: 
   if (isPicking || today.withdrawn) {
     return (
       <>
-        {today.withdrawn && <Notice>{WHY_PICK_ANOTHER[today.withdrawn]}</Notice>}
+        {today.withdrawn && <Notice>{WHY_PICK_ANOTHER[today.withdrawn]()}</Notice>}
         <PickChange programme={programme} onPicked={() => setPicking(false)} />
       </>
     );
@@ -32,25 +33,22 @@ export function Practise({ programme, change }: { programme: Programme; change: 
   const nextWeek = spanOfWeeks(programme.start, programme.week + 1);
   return (
     <>
-      <Lead above="Your change for this week" title={today.sentence}>
-        <p>
-          Do it as often as suits you. It is fine to skip it on a migraine day. On {weekdayAndDate(nextWeek.from)} you
-          can say how it went.
-        </p>
+      <Lead above={m.week_your_change()} title={today.sentence}>
+        <p>{m.week_practise_hint({ date: weekdayAndDate(nextWeek.from) })}</p>
       </Lead>
       <List>
         {advice && (
           <Row icon={nutritionOutline} to={`/home/diet/${advice.slug}`}>
-            The meals behind it
+            {m.week_practise_meals_link()}
           </Row>
         )}
         {habit && (
           <Row icon={schoolOutline} to={`/home/lessons/${habit.lessonId}`}>
-            The lesson behind it
+            {m.week_practise_lesson_link()}
           </Row>
         )}
         <Row icon={swapHorizontalOutline} onClick={() => setPicking(true)}>
-          Pick another change
+          {m.week_pick_another()}
         </Row>
       </List>
     </>

@@ -1,12 +1,11 @@
 import * as m from "#messages";
 import { calendarOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
-import { capitalised } from "../../data/format/words";
 import { isExact } from "../../data/headache/rules/days";
 import { comparedWithBaseline, migraineCount, unknownDays } from "../../data/headache/text/counts";
 import { saveWeek, useReview, type Programme } from "../../data/programme/programme";
-import { weekAmong } from "../../data/programme/rules/weeks";
-import { IMPRESSION_LABELS, IMPRESSION_QUESTION, reviewedWeeks } from "../../data/programme/text/programme";
+import { reviewedWeeks, weekAmong } from "../../data/programme/rules/weeks";
+import { impressionLabels } from "../../data/programme/text/outcomes";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
 import { Button } from "../parts/controls/Button";
 import { Choices } from "../parts/controls/Choices";
@@ -27,7 +26,7 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
   const period = periods.at(-1)!;
   return (
     <>
-      <Lead above={capitalised(reviewedWeeks(week))} title={migraineCount(period)}>
+      <Lead above={m.week_review_above_title(reviewedWeeks(week))} title={migraineCount(period)}>
         <p>
           {comparedWithBaseline(period, baseline)} {unknownDays(period)}
         </p>
@@ -36,16 +35,16 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
         <PeriodChart periods={periods} baseline={baseline} />
         {!isExact(period) && (
           <Row icon={calendarOutline} to="/diary/calendar">
-            Fill in days that you remember
+            {m.week_review_calendar_link()}
           </Row>
         )}
       </Group>
       {week === PROGRAMME_WEEKS && (
         <div className="scale">
           <Choices
-            label={IMPRESSION_QUESTION}
-            hint="Your own view goes into your doctor's report. You can leave it out."
-            options={IMPRESSION_LABELS}
+            label={m.week_impression_question()}
+            hint={m.week_impression_hint()}
+            options={impressionLabels()}
             value={weekAmong(weeks, week)?.impression ?? null}
             onChange={(impression) => attempt(saveWeek(week, { impression }))}
           />

@@ -1,8 +1,10 @@
+import * as m from "#messages";
 import { dateRange } from "../../data/format/dates";
 import { usePhase } from "../../data/glucose/currentTest";
 import { useProgramme, type Programme } from "../../data/programme/programme";
 import { changesTried, spanOfWeeks } from "../../data/programme/rules/weeks";
-import { howItWent, weekTitle } from "../../data/programme/text/programme";
+import { howItWent } from "../../data/programme/text/outcomes";
+import { weekTitle } from "../../data/programme/text/week";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
 import { Cell, Group } from "../parts/controls/Group";
 import { Lead } from "../parts/controls/Lead";
@@ -33,7 +35,7 @@ function Step({ programme }: { programme: Programme }) {
     case "diary":
       return (
         <Lead above={dateRange(from, to)} title={weekTitle(week)}>
-          <p>Keep the changes that suited you. Progress goes on counting your days.</p>
+          <p>{m.week_all_done_hint()}</p>
         </Lead>
       );
   }
@@ -43,9 +45,9 @@ function TriedSoFar({ programme: { weeks, week } }: { programme: Programme }) {
   const tried = changesTried(weeks.filter(({ number }) => number < week));
   if (tried.length === 0) return null;
   return (
-    <Group title="What you have tried">
+    <Group title={m.week_tried_heading()}>
       {tried.map(({ change, weeks }) => (
-        <Cell key={change.sentence}>
+        <Cell key={weeks[0]!.number}>
           <div>
             <p>
               <ChangeText change={change} />
@@ -62,14 +64,12 @@ export function WeekPage() {
   const stored = useProgramme();
   // A change would spoil a test of the usual meals.
   const programme = usePhase().report ? stored : null;
-  const title = programme && programme.week <= PROGRAMME_WEEKS ? weekTitle(programme.week) : "Twelve weeks";
+  const title = programme && programme.week <= PROGRAMME_WEEKS ? weekTitle(programme.week) : m.week_screen_title();
   const step = programme?.next.step;
   return (
     <TabScreen title={title} start={<BackButton to="/home" />} scrollKey={step}>
       {programme === undefined && <Loading />}
-      {programme === null && (
-        <EmptyState title="Weekly changes wait for your report">Until then, eat as you usually do.</EmptyState>
-      )}
+      {programme === null && <EmptyState title={m.week_waiting_title()}>{m.week_waiting_hint()}</EmptyState>}
       {programme && <Step programme={programme} />}
       {programme && (step === "practise" || step === "review" || step === "diary") && (
         <TriedSoFar programme={programme} />

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { NavContext } from "@ionic/react";
 import { bookOutline, refreshOutline } from "ionicons/icons";
 import { useContext } from "react";
@@ -15,20 +16,17 @@ export function WhatNext() {
   const choose = (saving: Promise<unknown>) => void attempt(saving.then(() => goBack("/home")));
   return (
     <>
-      <Lead above="After twelve weeks" title="How would you like to go on?">
-        <p>Either way, this is a good time to take your report to your doctor.</p>
+      <Lead above={m.week_next_above_title()} title={m.week_next_title()}>
+        <p>{m.week_next_hint()}</p>
       </Lead>
-      <List note="You can start a new test at any later time, from the Report tab.">
+      <List note={m.week_next_note()}>
         <Row icon={bookOutline} onClick={() => choose(saveWeek(PROGRAMME_WEEKS, { isDiaryAlone: true }))}>
-          <span>Keep the diary alone</span>
-          <span className="detail">No measuring. My diet and your progress stay.</span>
+          <span>{m.week_next_diary_button()}</span>
+          <span className="detail">{m.week_next_diary_detail()}</span>
         </Row>
         <Row icon={refreshOutline} onClick={() => choose(restartTest())}>
-          <span>Start a new test</span>
-          <span className="detail">
-            {TEST_DAYS} more days of measuring, for advice on the way you eat now. My diet rests until its report, which
-            roughly compares the two tests.
-          </span>
+          <span>{m.week_next_test_button()}</span>
+          <span className="detail">{m.week_next_test_detail({ days: TEST_DAYS })}</span>
         </Row>
       </List>
     </>

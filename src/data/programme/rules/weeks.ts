@@ -16,6 +16,8 @@ export const spanOfWeeks = (start: string, first: number, last = first): Span =>
   to: addDays(start, last * WEEK_DAYS - 1),
 });
 
+export const reviewedWeeks = (last: number) => ({ first: last - WEEKS_IN_A_REVIEW + 1, last });
+
 export const weekAmong = <W extends Week>(weeks: readonly W[], number: number) =>
   weeks.find((week) => week.number === number);
 

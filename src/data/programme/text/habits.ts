@@ -1,22 +1,23 @@
+import * as m from "#messages";
 /**
  * The lessons' actions that can be kept up for a week. None names a food, so each suits any allergy and diet. The ids
  * are stored with a patient's choices and must not change.
  */
 export const HABITS = [
-  { id: "regular-meals", lesson: 17, lessonId: "regular-meals", sentence: "Eat regularly, with a snack at hand" },
-  { id: "protein", lesson: 18, lessonId: "pairing-foods", sentence: "Add a protein that suits you to breakfast" },
-  {
-    id: "coarser-starch",
-    lesson: 19,
-    lessonId: "grains-and-starch",
-    sentence: "Have a coarser form of a usual starch",
-  },
-  { id: "starch-last", lesson: 20, lessonId: "food-order", sentence: "Eat the starch last at one meal a day" },
-  { id: "water", lesson: 21, lessonId: "drinks", sentence: "Have water in place of a sweet drink" },
-  { id: "walk", lesson: 22, lessonId: "after-eating", sentence: "Walk for ten minutes after one meal a day" },
-  { id: "waking-time", lesson: 23, lessonId: "evenings-and-sleep", sentence: "Get up at the same time each day" },
-  { id: "exercise", lesson: 24, lessonId: "exercise-and-weight", sentence: "Exercise gently on a good day" },
-  { id: "relax", lesson: 25, lessonId: "stress", sentence: "Relax for ten minutes a day" },
+  { id: "regular-meals", lesson: 17, lessonId: "regular-meals", sentence: m.habit_regular_meals },
+  { id: "protein", lesson: 18, lessonId: "pairing-foods", sentence: m.habit_protein },
+  { id: "coarser-starch", lesson: 19, lessonId: "grains-and-starch", sentence: m.habit_coarser_starch },
+  { id: "starch-last", lesson: 20, lessonId: "food-order", sentence: m.habit_starch_last },
+  { id: "water", lesson: 21, lessonId: "drinks", sentence: m.habit_water },
+  { id: "walk", lesson: 22, lessonId: "after-eating", sentence: m.habit_walk },
+  { id: "waking-time", lesson: 23, lessonId: "evenings-and-sleep", sentence: m.habit_waking_time },
+  { id: "exercise", lesson: 24, lessonId: "exercise-and-weight", sentence: m.habit_exercise },
+  { id: "relax", lesson: 25, lessonId: "stress", sentence: m.habit_relax },
 ] as const;
 
-export const pickedHabit = ({ id, sentence }: (typeof HABITS)[number]) => ({ id, sentence, foods: [] });
+/** Only 0.2.0 shows the stored sentence, and it speaks English. */
+export const pickedHabit = ({ id, sentence }: (typeof HABITS)[number]) => ({
+  id,
+  sentence: sentence({}, { locale: "en" }),
+  foods: [],
+});

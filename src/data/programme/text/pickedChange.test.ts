@@ -4,7 +4,7 @@ import { changesToTry } from "../../diet/outline/myDiet";
 import { markIdsOf } from "../../diet/rules/marks";
 import { weekSchema } from "../../schema/programme";
 import { diaryOf, foodsOf, reportOn, sampleReport } from "../../testing/diaries";
-import { changeToday, toPicked } from "./pickedChange";
+import { changeToday, checkChange, toPicked } from "./pickedChange";
 
 const [{ change: lessBaguette }] = changesToTry(
   adviceOutline(reportOn(diaryOf(Array(3).fill(["red", ["French stick"]]))), foodsOf()),
@@ -13,6 +13,15 @@ const [{ change: lessBaguette }] = changesToTry(
 test("a picked change is worded from its ids, and not from the sentence stored beside them", () => {
   const picked = { ...toPicked(lessBaguette), sentence: "Anything" };
   expect(changeToday(picked, foodsOf())).toMatchObject({ sentence: "Have baguette less often", withdrawn: null });
+});
+
+test("what Home keeps between starts is the kind, the foods' names and the verdict", () => {
+  const picked = toPicked(lessBaguette);
+  expect(checkChange(picked, foodsOf())).toEqual({
+    id: picked.id,
+    advice: { kind: "limit", eat: [], leave: [{ name: "baguette" }] },
+    withdrawn: null,
+  });
 });
 
 test("one to have less often is withdrawn once it is an allergen", () => {

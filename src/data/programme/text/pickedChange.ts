@@ -4,8 +4,8 @@ import { readTypedChange, withTypedMarks } from "../../diet/rules/typedAdvice";
 import { changeText } from "../../diet/text/change";
 import type { FoodContext } from "../../food/rules/types";
 import type { PickedChange } from "../../schema/programme";
+import { checkedChangeText, type CheckedChange } from "./checkedChange";
 import { HABITS } from "./habits";
-import { WITHDRAWN_CHANGE } from "./programme";
 
 export const toPicked = (change: Change): PickedChange => ({
   id: changeId(change),
@@ -14,24 +14,24 @@ export const toPicked = (change: Change): PickedChange => ({
   foods: change.eat.map(({ name }) => name),
 });
 
-/**
- * The only way from a picked change to a screen or a file: an allergy can have been added since it was picked.
- * `withdrawn` says why it is no longer one to keep to.
- */
-export function changeToday(picked: PickedChange, foods: FoodContext, marks: StoredMarks = []) {
-  const habit = HABITS.find(({ id }) => id === picked.id);
-  if (habit) return { id: picked.id, sentence: habit.sentence, withdrawn: null };
+const namesOf = (foods: Change["eat"]) => foods.map(({ name }) => ({ name }));
 
-  const withheld = (why: keyof typeof WITHDRAWN_CHANGE) => ({
-    id: picked.id,
-    sentence: WITHDRAWN_CHANGE[why],
-    withdrawn: why,
-  });
+/** The only way from a picked change to a screen or a file: an allergy can have been added since it was picked. */
+export function checkChange(picked: PickedChange, foods: FoodContext, marks: StoredMarks = []): CheckedChange {
+  const withoutAdvice = (withdrawn: CheckedChange["withdrawn"]) => ({ id: picked.id, advice: null, withdrawn });
+  if (HABITS.some(({ id }) => id === picked.id)) return withoutAdvice(null);
+
   const change = picked.advice ? fromStoredChange(picked.advice) : readTypedChange(picked, foods);
-  if (!change) return withheld("unclear");
-  if (!isSafe(change, foods)) return withheld("excluded");
+  if (!change) return withoutAdvice("unclear");
+  if (!isSafe(change, foods)) return withoutAdvice("excluded");
 
   const eaten = [{ items: picked.foods.map((name) => ({ name, portion: null })) }];
   const { dismissed } = marksAmong(withTypedMarks(marks, eaten, foods))(change);
-  return { id: changeId(change), sentence: changeText(change), withdrawn: dismissed ? ("dismissed" as const) : null };
+  const advice = { kind: change.kind, type: change.type, eat: namesOf(change.eat), leave: namesOf(change.leave) };
+  return { id: changeId(change), advice, withdrawn: dismissed ? "dismissed" : null };
+}
+
+export function changeToday(picked: PickedChange, foods: FoodContext, marks?: StoredMarks) {
+  const checked = checkChange(picked, foods, marks);
+  return { ...checked, sentence: checkedChangeText(checked) };
 }

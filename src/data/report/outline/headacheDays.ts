@@ -12,7 +12,7 @@ import {
   type Period,
 } from "../../headache/rules/progress";
 import { weekAmong, weekOf } from "../../programme/rules/weeks";
-import { impressionScore } from "../../programme/text/programme";
+import { impressionScore } from "../../programme/text/outcomes";
 import { DAY_DETAILS } from "../../schema/headacheVocabulary";
 import { PROGRAMME_WEEKS } from "../../schema/programmeVocabulary";
 import type { Report } from "../../schema/report";

@@ -11,8 +11,8 @@ import {
 import { MEDICINE_GROUP_LABELS } from "../../medicine/text/medicines";
 import { withRelief } from "../../medicine/text/relief";
 import { changesTried } from "../../programme/rules/weeks";
+import { howItWent } from "../../programme/text/outcomes";
 import { changeToday } from "../../programme/text/pickedChange";
-import { howItWent } from "../../programme/text/programme";
 import type { Report } from "../../schema/report";
 import type { ReportDiary } from "../../schema/reportParts";
 import { datesOf, lastDays } from "../../time/spans";
