@@ -12,6 +12,8 @@ import { giveUpAfter, giveUpOnSilence } from "./http/silence";
 import { Workload } from "./http/workload";
 import { lessonRoutes } from "./lessons/routes";
 import { photoRoutes } from "./photos/routes";
+import { pushRoutes } from "./push/routes";
+import type { PushServices } from "./push/services";
 import { operatorRoutes, supportRoutes, type Operator } from "./support/routes";
 import { recordRoutes } from "./sync/routes";
 
@@ -27,6 +29,7 @@ export interface ApiOptions {
   supportEmail: string;
   /** Null if nobody could answer a support thread. */
   operator: Operator | null;
+  pushServices: PushServices;
   crashCollector?: CrashCollector;
   requestsPerMinute?: number;
 }
@@ -45,6 +48,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
     trial,
     supportEmail,
     operator,
+    pushServices,
     crashCollector,
     requestsPerMinute = REQUESTS_PER_MINUTE,
   } = options;
@@ -86,6 +90,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
     });
   await forAccounts((scope) => recordRoutes(scope, db, workload));
   await forAccounts((scope) => photoRoutes(scope, db));
+  await forAccounts((scope) => pushRoutes(scope, db, pushServices));
   await forAccounts((scope) => supportRoutes(scope, db, operator));
   if (operator) await inOwnScope(app, (scope) => operatorRoutes(scope, db, operator));
 

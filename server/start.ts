@@ -8,6 +8,8 @@ import { mailer } from "./config/mail";
 import { httpUrl, type Settings } from "./config/settings";
 import { reasonOf, StartError } from "./config/StartError";
 import { openDatabase } from "./database/open";
+import { startPushing } from "./push/dispatch";
+import { KNOWN_PUSH_SERVICES } from "./push/services";
 import { leaveTrialAccess, mailedOperator, trialOperator } from "./support/operators";
 
 const CLEAN_UP_INTERVAL_MS = 60 * 60 * 1000;
@@ -34,7 +36,7 @@ function recipientsOf({ deployment, supportEmail, operatorToken }: Settings) {
   return { sender: mailSender(sendMail), operator };
 }
 
-export async function startServer(settings: Settings, webDir: string) {
+export async function startServer(settings: Settings, webDir: string, pushServices = KNOWN_PUSH_SERVICES) {
   const { deployment, supportEmail, crashCollector, corsOrigins, trustProxy, logLevel } = settings;
   const { db, close: closeDatabase } = await openDatabase(
     { databaseUrl: deployment?.databaseUrl, dataDir: settings.dataDir },
@@ -47,6 +49,7 @@ export async function startServer(settings: Settings, webDir: string) {
     operator,
     trial: !deployment,
     supportEmail,
+    pushServices,
     crashCollector,
     corsOrigins,
     trustProxy,
@@ -57,10 +60,11 @@ export async function startServer(settings: Settings, webDir: string) {
   const cleanUp = () => deleteExpired(db).catch((err: unknown) => app.log.error({ err }, "clean-up failed"));
   await cleanUp();
   const cleanUpTimer = setInterval(() => void cleanUp(), CLEAN_UP_INTERVAL_MS);
+  const pushing = await startPushing({ db, services: pushServices, supportEmail, log: app.log });
 
   async function stop() {
     clearInterval(cleanUpTimer);
-    await app.close();
+    await Promise.all([app.close(), pushing.stop()]);
     await Promise.race([closeDatabase(), setTimeout(CLOSE_DATABASE_MS, null, { ref: false })]);
   }
 

@@ -1,6 +1,15 @@
 import { and, eq, not } from "drizzle-orm";
 import { isUnexpired, MINUTES_PER_DAY, minutesFromNow, type Database } from "../database/database";
-import { attempts, deletedAccounts, longCodes, photos, sessions, signInCodes, users } from "../database/tables";
+import {
+  attempts,
+  deletedAccounts,
+  longCodes,
+  photos,
+  pushReminders,
+  sessions,
+  signInCodes,
+  users,
+} from "../database/tables";
 import { forgetAttempts, lockSubject } from "./attempts";
 import { forgetCodes } from "./codes";
 import { hash } from "./hash";
@@ -51,7 +60,7 @@ export async function deleteAccount(db: Database, userId: string, announce: (mar
 }
 
 export async function deleteExpired(db: Database) {
-  for (const table of [sessions, signInCodes, longCodes, attempts, photos]) {
+  for (const table of [sessions, signInCodes, longCodes, attempts, photos, pushReminders]) {
     await db.delete(table).where(not(isUnexpired(table)));
   }
 }

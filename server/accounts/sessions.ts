@@ -14,6 +14,8 @@ const RENEWAL_INTERVAL_MIN = 60;
 
 export const accountDeleted = () => new ApiError(401, ACCOUNT_DELETED, "This account has been deleted.");
 
+const signedOut = () => new ApiError(401, "signed_out", "Please sign in again.");
+
 export const bearerOf = (authorization = "") => authorization.replace(/^Bearer +/i, "");
 
 const ofBearer = (authorization?: string) => eq(sessions.tokenHash, hash(bearerOf(authorization)));
@@ -31,7 +33,7 @@ export async function authenticate(db: Database, authorization?: string) {
     .select({ userId: sessions.userId, isDue: isDue.mapWith(Boolean) })
     .from(sessions)
     .where(and(ofBearer(authorization), isUnexpired(sessions)));
-  if (!session) throw new ApiError(401, "signed_out", "Please sign in again.");
+  if (!session) throw signedOut();
 
   if (session.isDue) {
     const expiresAt = minutesFromNow(IDLE_LIFETIME_MIN);
@@ -41,6 +43,14 @@ export async function authenticate(db: Database, authorization?: string) {
       .where(and(ofBearer(authorization), isDue));
   }
   return session.userId;
+}
+
+/** Keeps a session from ending, and its other requests waiting, until the transaction is over. */
+export async function lockSession(tx: Database, authorization?: string) {
+  const [session] = await tx.select().from(sessions).where(ofBearer(authorization)).for("update");
+  if (!session) throw signedOut();
+  if (!session.userId) throw accountDeleted();
+  return { tokenHash: session.tokenHash, userId: session.userId };
 }
 
 /** A deleted account's token stays, so that a repeat of the deletion is still answered. */

@@ -13,6 +13,7 @@ import {
   timestamp,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { PushMessage } from "../../src/data/schema/push";
 import type { Kind } from "../../src/data/schema/records";
 
 const expiresAt = () => timestamp("expires_at", { withTimezone: true }).notNull();
@@ -119,6 +120,47 @@ export const sessions = pgTable(
     expiresAt: expiresAt(),
   },
   (table) => [index("sessions_by_user").on(table.userId)],
+);
+
+/** The one pair of keys that all servers sign their pushes with. */
+export const pushKeys = pgTable("push_keys", {
+  isOnlyRow: boolean("is_only_row").primaryKey().default(true),
+  publicKey: text("public_key").notNull(),
+  privateKey: text("private_key").notNull(),
+});
+
+/** A browser that takes reminders. It ends with its session, and with its account, which a session can outlast. */
+export const pushSubscriptions = pgTable(
+  "push_subscriptions",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: owner(),
+    tokenHash: text("token_hash")
+      .notNull()
+      .unique()
+      .references(() => sessions.tokenHash, { onDelete: "cascade" }),
+    endpoint: text().notNull().unique(),
+    keys: jsonb().$type<{ p256dh: string; auth: string }>().notNull(),
+  },
+  (table) => [index("push_subscriptions_by_user").on(table.userId)],
+);
+
+export const pushReminders = pgTable(
+  "push_reminders",
+  {
+    subscriptionId: uuid("subscription_id")
+      .notNull()
+      .references(() => pushSubscriptions.id, { onDelete: "cascade" }),
+    id: integer().notNull(),
+    /** Null once a server has taken the reminder. The row stays until it expires, so that no upload brings it back. */
+    dueAt: timestamp("due_at", { withTimezone: true }),
+    expiresAt: expiresAt(),
+    message: jsonb().$type<PushMessage>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.subscriptionId, table.id] }),
+    index("push_reminders_by_time").on(table.dueAt),
+  ],
 );
 
 export const signInCodes = pgTable("sign_in_codes", {

@@ -33,6 +33,11 @@ function watch(child: ChildProcess) {
   return { pid: child.pid!, exited, printed, stop };
 }
 
+export function startFromSource(scriptUrl: string, settings: Record<string, string>, ...args: string[]) {
+  const options = { env: { PORT: "0", ...settings }, cwd: inProject("") };
+  return watch(spawn(process.execPath, ["--import", "tsx", fileURLToPath(scriptUrl), ...args], options));
+}
+
 /** Bundles the server into a throw-away package, and runs that bundle as real processes. */
 export async function buildServer() {
   const folder = await mkdtemp(join(tmpdir(), "server-"));

@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import type { CodeSender } from "../accounts/codes";
 import { buildApp, type AppOptions } from "../app";
 import { readSettings } from "../config/settings";
+import { startPushing } from "../push/dispatch";
 import { backUp, openTestDatabase, restore, type Backup } from "./testDatabase";
 
 export const TEST_CODE = "000000";
@@ -33,6 +34,8 @@ export async function startTestServer({ port = 0, sender, db: sharedDb, ...optio
       ...sender,
     },
     operator: { token: TEST_OPERATOR_TOKEN, notify: () => undefined },
+    // Tests post to nothing but a stand-in of their own.
+    pushServices: { has: () => false },
     trial: true,
     supportEmail,
     corsOrigins,
@@ -43,6 +46,8 @@ export async function startTestServer({ port = 0, sender, db: sharedDb, ...optio
     log: { level: "error", stream: { write: (line) => line.includes("deleted-account:") || console.error(line) } },
     ...options,
   });
+  const services = options.pushServices;
+  const pushing = services && (await startPushing({ db, services, supportEmail, log: app.log }));
 
   return {
     /** Without `/api` and without a closing slash. */
@@ -54,7 +59,7 @@ export async function startTestServer({ port = 0, sender, db: sharedDb, ...optio
     /** `restore({})` empties the database. */
     restore: (backup: Backup) => restore(db, backup),
     async close() {
-      await app.close();
+      await Promise.all([app.close(), pushing?.stop()]);
       await closeDatabase?.();
     },
   };
