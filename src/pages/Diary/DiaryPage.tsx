@@ -47,7 +47,7 @@ export function DiaryPage() {
   const [date, setDate] = useChosenDay();
   const day = useDiaryDay(date);
   return (
-    <TabScreen title={m.diary_title()}>
+    <TabScreen title={m.tab_diary()}>
       <DayPicker date={date} onChange={setDate} />
       {day ? <Day day={day} /> : <Loading />}
     </TabScreen>

@@ -2,7 +2,7 @@ import * as m from "#messages";
 import { usePatient } from "../../data/account/patient";
 import type { DiaryMeal, DiaryRow } from "../../data/diary/diary";
 import { formatTime } from "../../data/format/dates";
-import { whyUnrated } from "../../data/glucose/text/measuring";
+import { whyUnrated } from "../../data/glucose/text/unrated";
 import type { CurveScale } from "../../data/meals/rules/curveScale";
 import { foodsWithPortions, mealTypeLabel } from "../../data/meals/text/meals";
 import { riseText } from "../../data/meals/text/riseText";
@@ -20,10 +20,10 @@ function Status({ meal, scale }: { meal: DiaryMeal; scale: CurveScale }) {
   if (result) return <MealResult meal={result} scale={scale} unit={unit} detail={riseText([result], unit)} />;
   if (assessment.evaluable) return <strong className="detail">✓ {m.diary_meal_rated()}</strong>;
   const at = (minute: number) => formatTime(Date.parse(meal.eatenAt) + minute * MINUTE_MS, meal.zone);
-  const [status, reason] = whyUnrated(assessment, { isWaiting: meal.isWaiting, device }, at);
+  const [status, ...reasons] = whyUnrated(assessment, { isWaiting: meal.isWaiting, device }, at);
   return (
     <span className="detail">
-      <strong>{status}</strong> {reason}
+      <strong>{status}</strong> {reasons.join(" ")}
     </span>
   );
 }

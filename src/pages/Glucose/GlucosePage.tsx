@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { addOutline } from "ionicons/icons";
 import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
@@ -16,9 +17,9 @@ import { DayChart } from "./DayChart";
 import { ImportList } from "./ImportList";
 
 const HOW_TO_ADD = {
-  sensor: "They appear when you import your sensor's file.",
-  meter: "Add one from your meter.",
-  none: "They appear once you have a sensor or a meter.",
+  sensor: m.glucose_empty_hint_sensor,
+  meter: m.glucose_empty_hint_meter,
+  none: m.glucose_empty_hint_no_device,
 };
 
 function NoReadings({ earlier, onGoTo }: { earlier: string | null | undefined; onGoTo: (date: string) => void }) {
@@ -26,10 +27,14 @@ function NoReadings({ earlier, onGoTo }: { earlier: string | null | undefined; o
   const { device } = usePatient();
   return (
     <>
-      <EmptyState title="No readings on this day">
-        {device ? HOW_TO_ADD[device] : "Import a sensor's file, or add a reading from a meter."}
+      <EmptyState title={m.glucose_empty_title()}>
+        {device ? HOW_TO_ADD[device]() : m.glucose_empty_hint_undecided()}
       </EmptyState>
-      {earlier && <Row onClick={() => onGoTo(earlier)}>Go to the readings of {weekdayAndYear(earlier, today)}</Row>}
+      {earlier && (
+        <Row onClick={() => onGoTo(earlier)}>
+          {m.glucose_go_to_earlier_day({ date: weekdayAndYear(earlier, today) })}
+        </Row>
+      )}
     </>
   );
 }
@@ -42,7 +47,7 @@ export function GlucosePage() {
   const { device } = usePatient();
   const hasReadings = day && day.readings.length + day.offScale.length > 0;
   return (
-    <TabScreen title="Glucose">
+    <TabScreen title={m.tab_glucose()}>
       <DayPicker date={date} onChange={setDate} />
       {!day && <Loading />}
       {day && day.readings.length > 0 && (
@@ -61,13 +66,13 @@ export function GlucosePage() {
           icon={addOutline}
           onClick={() => open({ sheet: "reading", day: day?.place })}
         >
-          Add reading
+          {m.reading_add_button()}
         </Button>
         <ImportButton kind={device === "sensor" ? "primary" : "secondary"} />
       </div>
       {device !== "meter" && device !== "none" && <FileHelp />}
       {hasReadings && (
-        <Group title="Readings">
+        <Group title={m.readings_heading()}>
           <ReadingList key={day.date} readings={day.readings} offScale={day.offScale} />
         </Group>
       )}

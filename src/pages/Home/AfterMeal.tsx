@@ -1,7 +1,7 @@
+import * as m from "#messages";
 import { addOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { formatTime } from "../../data/format/dates";
-import { counted } from "../../data/format/words";
 import { useRecentLow } from "../../data/glucose/lows";
 import { setUnmeasured } from "../../data/glucose/measuring";
 import type { PauseStep, PrickStep } from "../../data/glucose/rules/nextStep";
@@ -13,8 +13,6 @@ import { MeasuringTimes } from "../parts/meals/MeasuringTimes";
 import { useOpenSheet } from "../parts/sheets/sheets";
 import { NextCard } from "./NextCard";
 
-const EAT_IF_UNWELL = "Water is fine, and do eat if you feel unwell.";
-
 export function Pricks({ next: { state, dueMs, meal } }: { next: PrickStep }) {
   const open = useOpenSheet();
   const { nowMs, zone } = useClock();
@@ -24,40 +22,41 @@ export function Pricks({ next: { state, dueMs, meal } }: { next: PrickStep }) {
 
   async function waveOff() {
     await setUnmeasured(meal.id, true);
-    toast("No more finger pricks for this meal.", { undo: () => setUnmeasured(meal.id, false) });
+    toast(m.prick_skip_meal_done(), { undo: () => setUnmeasured(meal.id, false) });
   }
 
   const isBaseline = state === "baseline";
   const action = (
     <>
       <Button icon={addOutline} onClick={() => open({ sheet: "reading", at: isBaseline ? meal.eatenAt : undefined })}>
-        {isBaseline ? "Add reading from before the meal" : "Add reading"}
+        {isBaseline ? m.prick_add_baseline() : m.reading_add_button()}
       </Button>
       <Button kind="quiet" onClick={() => attempt(waveOff())}>
-        Not measuring this one
+        {m.prick_skip_meal()}
       </Button>
     </>
   );
 
   if (state === "missed") {
     return (
-      <NextCard title="A finger prick is missing" action={action}>
-        <p>If you took it, add it with its time. If not, save your strips: this meal cannot be rated.</p>
+      <NextCard title={m.prick_missed_title()} action={action}>
+        <p>{m.prick_missed_advice()}</p>
       </NextCard>
     );
   }
   const waitMin = Math.ceil((dueMs[0]! - nowMs) / MINUTE_MS);
-  const countdown = waitMin > 0 ? `Measure in ${counted(waitMin, "minute")}` : "Measure now";
+  const countdown = waitMin > 0 ? m.prick_due_in({ minutes: waitMin }) : m.prick_due_now();
   return (
-    <NextCard title={isBaseline ? "Enter your starting value" : countdown} action={action}>
+    <NextCard title={isBaseline ? m.prick_baseline_title() : countdown} action={action}>
       {isBaseline ? (
-        <p>The reading that you took just before the first bite, at {formatTime(meal.eatenAt, zone)}.</p>
+        <p>{m.prick_baseline_hint({ time: formatTime(meal.eatenAt, zone) })}</p>
       ) : (
         <>
           <MeasuringTimes timesMs={dueMs} />
           {!low && (
             <p className="detail">
-              Eat nothing until {formatTime(windowEndMs(Date.parse(meal.eatenAt)), zone)}. {EAT_IF_UNWELL}
+              {m.pause_eat_nothing_until({ time: formatTime(windowEndMs(Date.parse(meal.eatenAt)), zone) })}{" "}
+              {m.pause_eat_if_unwell()}
             </p>
           )}
         </>
@@ -69,7 +68,7 @@ export function Pricks({ next: { state, dueMs, meal } }: { next: PrickStep }) {
 export function Pause({ next: { meal, untilMs, why } }: { next: PauseStep }) {
   const open = useOpenSheet();
   const attempt = useAttempt();
-  const until = formatTime(untilMs, useClock().zone);
+  const time = formatTime(untilMs, useClock().zone);
   const low = useRecentLow();
 
   async function measure() {
@@ -78,27 +77,29 @@ export function Pause({ next: { meal, untilMs, why } }: { next: PauseStep }) {
   }
 
   // No rating is worth going without food then.
-  if (low) return <NextCard title="Log whatever you eat or drink" />;
+  if (low) return <NextCard title={m.pause_after_low()} />;
   switch (why) {
     case "counts":
       return (
-        <NextCard title={`Wait until ${until} to eat again`}>
-          <p>Then this meal can be rated. {EAT_IF_UNWELL}</p>
+        <NextCard title={m.pause_wait_title({ time })}>
+          <p>
+            {m.pause_wait_reason()} {m.pause_eat_if_unwell()}
+          </p>
         </NextCard>
       );
     case "spoilt":
       return (
-        <NextCard title={`A meal counts again from ${until}`}>
-          <p>Your last two were less than two hours apart, so neither is rated. It was right to log both.</p>
+        <NextCard title={m.pause_overlap_title({ time })}>
+          <p>{m.pause_overlap_reason()}</p>
         </NextCard>
       );
     case "unmeasured":
       return (
-        <NextCard title="No finger pricks for this meal">
+        <NextCard title={m.pause_unmeasured_title()}>
           <p>
-            A meal counts again from {until}.{" "}
+            {m.pause_unmeasured_hint({ time })}{" "}
             <button type="button" className="link" onClick={() => attempt(measure())}>
-              Measure this one anyway
+              {m.pause_measure_anyway()}
             </button>
           </p>
         </NextCard>

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useUnclearAllergies } from "../../data/food/foods";
 import { Button } from "../parts/controls/Button";
 import { Notice } from "../parts/controls/States";
@@ -9,10 +10,10 @@ export function AllergyNote() {
   const open = useOpenSheet();
   if (!allergy) return null;
   return (
-    <Notice title={`What is your allergy “${allergy}”?`}>
-      <p>The app does not recognise it, and suggests no food until it does.</p>
+    <Notice title={m.home_allergy_question({ allergy })}>
+      <p>{m.home_allergy_reason()}</p>
       <Button kind="secondary" onClick={() => open({ sheet: "history", part: "allergies" })}>
-        Explain this allergy
+        {m.home_allergy_explain()}
       </Button>
     </Notice>
   );

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { ReactNode } from "react";
 import { usePatient } from "../../data/account/patient";
 import { useUnclearAllergies } from "../../data/food/foods";
@@ -19,14 +20,14 @@ function Invitation() {
   // The question about an allergy opens the same form, and matters more.
   if (useUnclearAllergies()?.length !== 0) return null;
   return (
-    <Notice title="A few more questions for your doctor">
-      <p>Medicines, contraception and other headaches make your report more useful. All are optional.</p>
+    <Notice title={m.home_invitation_title()}>
+      <p>{m.home_invitation_reason()}</p>
       <div className="side-by-side">
         <Button kind="secondary" onClick={() => open({ sheet: "history", part: "optional" })}>
-          Add them
+          {m.home_invitation_accept()}
         </Button>
         <Button kind="quiet" onClick={() => attempt(declineInvitation())}>
-          No thanks
+          {m.home_invitation_decline()}
         </Button>
       </div>
     </Notice>
@@ -50,16 +51,16 @@ export function DoctorNotes({ children }: { children: ReactNode }) {
     );
   }
 
-  const putAway = async () => toast("Put away. Your report still says it.", { undo: await acknowledgeNotes(notes) });
+  const putAway = async () => toast(m.home_see_doctor_dismissed(), { undo: await acknowledgeNotes(notes) });
   return (
-    <Notice title="Please see your doctor about this">
+    <Notice title={m.home_see_doctor_title()}>
       {notes
         .flatMap((note) => followUpText(note, unit))
         .map((line) => (
           <p key={line}>{line}</p>
         ))}
       <Button kind="secondary" onClick={() => attempt(putAway())}>
-        Got it
+        {m.home_see_doctor_dismiss()}
       </Button>
     </Notice>
   );

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { flaskOutline, nutritionOutline, statsChartOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { usePhase, useTestProgress } from "../../data/glucose/currentTest";
@@ -26,14 +27,14 @@ export function HomePage() {
   const isLowUrgent = low && isUrgent(low.state);
   const hasNextStep = Boolean(report ?? progress);
   return (
-    <TabScreen title="Home">
+    <TabScreen title={m.tab_home()}>
       {low && <LowAdvice low={low} />}
       {!isLowUrgent && (report ? <Weeks /> : <Standing />)}
       {!isLowUrgent && !report && (progress ? <NextInTest progress={progress} /> : <Loading />)}
       {/* All this waits for the next step, so that it never moves under a finger. */}
       {hasNextStep && (
         <>
-          <HeadacheBlock date={today} title="How is your head?" />
+          <HeadacheBlock date={today} title={m.home_headache_heading()} />
           <Below>
             <AllergyNote />
             <DoctorNotes>
@@ -43,17 +44,17 @@ export function HomePage() {
             <List>
               {(progress?.device === "sensor" || progress?.device === "meter") && (
                 <Row icon={flaskOutline} to="/home/test">
-                  Your test
+                  {m.home_link_test()}
                 </Row>
               )}
               {report && (
                 <Row icon={nutritionOutline} to="/home/diet">
-                  My diet
+                  {m.home_link_diet()}
                 </Row>
               )}
               <LessonRow />
               <Row icon={statsChartOutline} to="/home/progress">
-                Progress
+                {m.home_link_progress()}
               </Row>
             </List>
           </Below>

@@ -1,8 +1,13 @@
+import * as m from "#messages";
 import { schoolOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
+import { weekdayAndDate } from "../../data/format/dates";
 import { nextLesson, useLessons } from "../../data/lessons/lessons";
-import { openingDay } from "../../data/lessons/text/lessons";
+import { addDays } from "../../data/time/calendar";
 import { Row } from "../parts/controls/Group";
+
+const whenItOpens = (date: string, today: string) =>
+  date === addDays(today, 1) ? m.home_lesson_opens_tomorrow() : m.home_lesson_opens_on({ date: weekdayAndDate(date) });
 
 /** Leads straight into a lesson that waits to be read, and otherwise to the list. */
 export function LessonRow() {
@@ -12,16 +17,16 @@ export function LessonRow() {
   if (next?.state === "open") {
     return (
       <Row icon={schoolOutline} to={`/home/lessons/${next.id}`}>
-        <span>Lesson {next.order}</span>
+        <span>{m.home_lesson_number({ number: next.order })}</span>
         <span className="detail">{next.title}</span>
       </Row>
     );
   }
-  const withoutNext = lessons.length > 0 ? "Here to read at any time" : "Two minutes a day";
+  const withoutNext = lessons.length > 0 ? m.home_lessons_all_open() : m.home_lessons_teaser();
   return (
     <Row icon={schoolOutline} to="/home/lessons">
-      <span>Lessons</span>
-      <span className="detail">{next ? `The next opens ${openingDay(next.opensOn, today)}` : withoutNext}</span>
+      <span>{m.home_link_lessons()}</span>
+      <span className="detail">{next ? whenItOpens(next.opensOn, today) : withoutNext}</span>
     </Row>
   );
 }

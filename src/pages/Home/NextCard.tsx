@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { restaurantOutline } from "ionicons/icons";
 import type { ReactNode } from "react";
 import { Button } from "../parts/controls/Button";
@@ -15,14 +16,14 @@ export function NextCard({ title, action, children }: Props) {
   const open = useOpenSheet();
   const logMeal = (
     <Button kind={action ? "secondary" : "primary"} icon={restaurantOutline} onClick={() => open({ sheet: "meal" })}>
-      Log meal
+      {m.meal_log_button()}
     </Button>
   );
   return (
     <div className="stack tight">
-      <section className="group cell next" aria-label="Next step">
+      <section className="group cell next" aria-label={m.next_step_label()}>
         <div>
-          <p className="detail">Next</p>
+          <p className="detail">{m.next_step_caption()}</p>
           <h2 className="title">{title}</h2>
         </div>
         {children}

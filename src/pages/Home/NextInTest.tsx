@@ -1,5 +1,5 @@
+import * as m from "#messages";
 import { useClock } from "../../data/clock";
-import { counted } from "../../data/format/words";
 import type { TestProgress } from "../../data/glucose/currentTest";
 import { STRIPS_FOR_A_REPORT, type StripPlan } from "../../data/glucose/rules/stripPlan";
 import { firstToCome } from "../../data/meals/rules/mealTiming";
@@ -13,17 +13,17 @@ import { useOpenSheet } from "../parts/sheets/sheets";
 import { Pause, Pricks } from "./AfterMeal";
 import { NextCard } from "./NextCard";
 
-const PRICK_FIRST = "Prick your finger just before the first bite, then log the meal.";
-
 function Planned({ plan: { toRepeat, toChoose, takesAny } }: { plan: StripPlan }) {
   const { nowMs, zone } = useClock();
-  if (takesAny) return <NextCard title="Measure your next main meal or breakfast">{PRICK_FIRST}</NextCard>;
+  if (takesAny) return <NextCard title={m.next_measure_any_meal()}>{m.next_prick_first()}</NextCard>;
   const type = firstToCome(toChoose, nowMs, zone);
   const [again] = toRepeat;
   return (
-    <NextCard title={type ? `Measure a usual ${type}` : `Measure ${foodNames(again!.items)} again`}>
+    <NextCard
+      title={type ? m.next_measure_usual_meal({ type }) : m.next_measure_again({ foods: foodNames(again!.items) })}
+    >
       <p>
-        {type ? "Choose one that you will eat again this fortnight." : "Whenever you next have it."} {PRICK_FIRST}
+        {type ? m.next_measure_usual_meal_hint() : m.next_measure_again_hint()} {m.next_prick_first()}
       </p>
     </NextCard>
   );
@@ -40,22 +40,19 @@ export function NextInTest({ progress: { next, device, missing, mealsForImport }
     <>
       <ImportButton />
       <TabLink tab="glucose" kind="quiet">
-        How to get the file
+        {m.next_file_help_link()}
       </TabLink>
     </>
   );
 
   switch (next.step) {
     case "device":
-      return <NextCard title="How will you measure your glucose?" action={devices} />;
+      return <NextCard title={m.device_question()} action={devices} />;
     case "equip":
       return (
-        <NextCard title="Get a sensor or a meter" action={devices}>
-          <p>
-            Ask at a pharmacy for a glucose sensor that lasts 14 days, such as FreeStyle Libre, or for a finger-prick
-            meter with lancets and 50 strips. A sensor is easier, and rates more meals.
-          </p>
-          <p className="detail">Your headache diary and lessons run meanwhile.</p>
+        <NextCard title={m.next_equip_title()} action={devices}>
+          <p>{m.next_equip_advice()}</p>
+          <p className="detail">{m.next_equip_meanwhile()}</p>
         </NextCard>
       );
     case "pricks":
@@ -67,45 +64,41 @@ export function NextInTest({ progress: { next, device, missing, mealsForImport }
     case "strips":
       return (
         <NextCard
-          title={`Get ${counted(next.plan.stripsLacking, "more strip")}`}
-          action={<Button onClick={() => open({ sheet: "strips" })}>Count my strips again</Button>}
+          title={m.next_strips_title({ count: next.plan.stripsLacking })}
+          action={<Button onClick={() => open({ sheet: "strips" })}>{m.strips_count_again()}</Button>}
         >
-          <p>A report takes {STRIPS_FOR_A_REPORT} in all. Meals keep counting until you have them.</p>
+          <p>{m.next_strips_reason({ strips: STRIPS_FOR_A_REPORT })}</p>
         </NextCard>
       );
     case "firstMeal":
     case "nextMeal":
       return (
-        <NextCard title={next.step === "firstMeal" ? "Log today's first meal" : "Log your next meal"}>
-          <p>
-            {device === "meter"
-              ? "Your planned meals are measured, so no more finger pricks are needed."
-              : "Eat as you usually do, with two hours between meals."}
-          </p>
+        <NextCard title={next.step === "firstMeal" ? m.next_log_first_meal() : m.next_log_another_meal()}>
+          <p>{device === "meter" ? m.next_log_meal_hint_meter() : m.next_log_meal_hint_sensor()}</p>
         </NextCard>
       );
     case "firstImport":
       return (
-        <NextCard title="Try a first import" action={howToImport}>
-          <p>It shows whether your sensor&apos;s file fits your meals, while there is still time to mend it.</p>
+        <NextCard title={m.next_first_import_title()} action={howToImport}>
+          <p>{m.next_first_import_reason()}</p>
         </NextCard>
       );
     case "import":
       return (
-        <NextCard title="Import your sensor's file" action={howToImport}>
-          <p>Its readings can rate {counted(mealsForImport, "more meal")}.</p>
+        <NextCard title={m.next_import_title()} action={howToImport}>
+          <p>{m.next_import_reason({ count: mealsForImport })}</p>
         </NextCard>
       );
     case "moreMeals":
       return (
-        <NextCard title={`Log ${counted(missing.meals, "more meal")} with readings`}>
-          <p>Meals still count, so you can simply carry on. Keep two hours between them.</p>
+        <NextCard title={m.next_more_meals_title({ count: missing.meals })}>
+          <p>{m.next_more_meals_hint()}</p>
         </NextCard>
       );
     case "finish":
       return (
-        <NextCard title="Finish your test" action={<TabLink tab="report">Go to your report</TabLink>}>
-          <p>You have enough meals for your food advice and your doctor&apos;s report.</p>
+        <NextCard title={m.next_finish_title()} action={<TabLink tab="report">{m.next_finish_link()}</TabLink>}>
+          <p>{m.next_finish_reason()}</p>
         </NextCard>
       );
   }

@@ -1,5 +1,5 @@
+import * as m from "#messages";
 import { dayAndMonth } from "../../data/format/dates";
-import { counted, plural } from "../../data/format/words";
 import { leaveWeekOpen, markFree, useOpenWeek } from "../../data/headache/days";
 import { Button } from "../parts/controls/Button";
 import { Cell, Group } from "../parts/controls/Group";
@@ -12,25 +12,22 @@ export function WeekQuestion() {
   if (!week) return null;
 
   const { from, to, dates } = week;
-  const days = counted(dates.length, "day");
-  const sayYes = async () => toast(`${days} marked free of headache.`, { undo: await markFree(dates) });
-  const sayNo = async () =>
-    toast("They stay unknown. The Diary's calendar can fill them in.", { undo: await leaveWeekOpen(week) });
+  const count = dates.length;
+  const sayYes = async () => toast(m.week_question_marked_free({ count }), { undo: await markFree(dates) });
+  const sayNo = async () => toast(m.week_question_left_open(), { undo: await leaveWeekOpen(week) });
   return (
     <Group>
       <Cell>
         <div>
-          <p>{dates.length === 7 ? "Was last week free of headache?" : "Were the other days free of headache?"}</p>
-          <p className="detail">
-            {days} from {dayAndMonth(from)} to {dayAndMonth(to)} {plural(dates.length, "has", "have")} no answer.
-          </p>
+          <p>{count === 7 ? m.week_question_whole_week() : m.week_question_other_days()}</p>
+          <p className="detail">{m.week_question_open_days({ count, from: dayAndMonth(from), to: dayAndMonth(to) })}</p>
         </div>
         <div className="side-by-side">
           <Button kind="secondary" onClick={() => attempt(sayYes())}>
-            Yes, all free
+            {m.week_question_yes()}
           </Button>
           <Button kind="secondary" onClick={() => attempt(sayNo())}>
-            No, or not sure
+            {m.week_question_no()}
           </Button>
         </div>
       </Cell>

@@ -1,5 +1,5 @@
+import * as m from "#messages";
 import { weekdayAndDate } from "../../data/format/dates";
-import { counted } from "../../data/format/words";
 import { useCoverage } from "../../data/glucose/measuring";
 import { Group } from "../parts/controls/Group";
 import { Loading } from "../parts/controls/States";
@@ -16,22 +16,19 @@ export function Coverage() {
     <>
       <div className="stack tight">
         <h2 className="headline">
-          {covered === 0 ? "No readings yet" : `Readings on ${covered} of ${counted(days.length, "day")}`}
+          {covered === 0 ? m.coverage_no_readings() : m.coverage_headline({ covered, days: days.length })}
         </h2>
-        <p>
-          A day fills in when you import it. If one stays short, keep your phone nearer the sensor, or scan it more
-          often.
-        </p>
+        <p>{m.coverage_advice()}</p>
       </div>
       <ImportButton />
-      <Group title="Day by day">
+      <Group title={m.coverage_days_heading()}>
         {days.map(({ date, hours }) => (
           <div key={date} className="coverage">
             <span>{weekdayAndDate(date)}</span>
             <span className="hours" aria-hidden="true">
               <span style={{ width: `${Math.min(100, (100 * hours) / HOURS_IN_DAY)}%` }} />
             </span>
-            <span className="detail">{hours === 0 ? "None" : counted(hours, "hour")}</span>
+            <span className="detail">{hours === 0 ? m.coverage_no_hours() : m.coverage_hours({ hours })}</span>
           </div>
         ))}
       </Group>

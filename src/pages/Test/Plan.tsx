@@ -1,4 +1,5 @@
-import { capitalised, counted, timesOf } from "../../data/format/words";
+import * as m from "#messages";
+import { capitalised } from "../../data/format/words";
 import type { StripPlan } from "../../data/glucose/rules/stripPlan";
 import { foodNames } from "../../data/meals/text/meals";
 import { Button } from "../parts/controls/Button";
@@ -10,26 +11,28 @@ export function Plan({ plan: { stripsLeft, dishes, toRepeat, toChoose } }: { pla
   const rows = [
     ...dishes.map((dish): [string, string] => [
       capitalised(foodNames(dish.items)),
-      toRepeat.includes(dish) ? "Measure once more" : `✓ Measured ${timesOf(dish.times)}`,
+      toRepeat.includes(dish) ? m.strip_plan_measure_once_more() : `✓ ${m.strip_plan_measured({ times: dish.times })}`,
     ]),
     ...toChoose.map((type, index): [string, string] => [
-      `${toChoose.indexOf(type) < index ? "Another" : "A"} usual ${type}`,
-      "Measure twice",
+      toChoose.indexOf(type) < index ? m.strip_plan_another_meal({ type }) : m.strip_plan_usual_meal({ type }),
+      m.strip_plan_measure_twice(),
     ]),
   ];
   return (
     <>
       <div className="stack tight">
-        <h2 className="headline">{stripsLeft === null ? "Your plan" : `${counted(stripsLeft, "strip")} left`}</h2>
-        <p>One measurement can mislead, so your strips go furthest on a few usual meals, each measured twice.</p>
+        <h2 className="headline">
+          {stripsLeft === null ? m.strip_plan_title() : m.strip_plan_strips_left({ count: stripsLeft })}
+        </h2>
+        <p>{m.strip_plan_reason()}</p>
       </div>
       {rows.length > 0 && (
-        <Group title="Meals to measure" note="Log your other meals and snacks too. They need no strips.">
+        <Group title={m.strip_plan_meals_heading()} note={m.strip_plan_other_meals()}>
           <Facts rows={rows} />
         </Group>
       )}
       <Button kind="secondary" onClick={() => open({ sheet: "strips" })}>
-        Count my strips again
+        {m.strips_count_again()}
       </Button>
     </>
   );

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { refreshOutline } from "ionicons/icons";
 import { usePhase, useTestProgress, type TestProgress } from "../../data/glucose/currentTest";
 import { List, Row } from "../parts/controls/Group";
@@ -17,12 +18,12 @@ function Running({ progress: { device, plan } }: { progress: TestProgress }) {
     <>
       {device === "sensor" && <Coverage />}
       {plan && <Plan plan={plan} />}
-      {device === "none" && <h2 className="headline">You have nothing to measure with yet</h2>}
-      <List title={device ? "Has something changed?" : "How will you measure your glucose?"}>
+      {device === "none" && <h2 className="headline">{m.test_page_no_device()}</h2>}
+      <List title={device ? m.test_page_change_heading() : m.device_question()}>
         <DeviceRows chosen={device} />
         {canRestart && (
           <Row icon={refreshOutline} onClick={() => void attempt(ask())}>
-            Start the test again
+            {m.test_page_restart()}
           </Row>
         )}
       </List>
@@ -34,9 +35,9 @@ export function TestPage() {
   const progress = useTestProgress();
   const { report } = usePhase();
   return (
-    <TabScreen title="Your test" start={<BackButton to="/home" />}>
+    <TabScreen title={m.test_page_title()} start={<BackButton to="/home" />}>
       {progress && <Running progress={progress} />}
-      {report && <EmptyState title="Your test is finished">Go back to see what comes next.</EmptyState>}
+      {report && <EmptyState title={m.test_page_finished_title()}>{m.test_page_finished_hint()}</EmptyState>}
     </TabScreen>
   );
 }

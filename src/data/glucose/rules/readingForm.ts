@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import * as z from "zod";
 import { formatGlucose, formatGlucoseRange } from "../../format/numbers";
 import { momentField } from "../../forms/moment";
@@ -8,8 +9,9 @@ import { isInRange, toMgdl, UNIT_LABELS, UNITS, type Unit } from "../../schema/u
 
 function rangeMessage(value: number, unit: Unit) {
   const other = unit === "mgdl" ? "mmol" : "mgdl";
-  const hint = isInRange(toMgdl(value, other)) ? ` If your meter shows ${UNIT_LABELS[other]}, choose that unit.` : "";
-  return `This is outside the range of ${formatGlucoseRange(unit)}.${hint}`;
+  const problem = m.reading_out_of_range({ range: formatGlucoseRange(unit) });
+  if (!isInRange(toMgdl(value, other))) return problem;
+  return `${problem} ${m.reading_try_other_unit({ unit: UNIT_LABELS[other] })}`;
 }
 
 /** What a meter shows beyond its range, if that is what was typed. */
@@ -31,8 +33,7 @@ export const readingForm = (now: () => number, edited?: Reading | OffScale) =>
         if (side) return { side };
         const number = typedNumber(value, UNIT_LABELS[unit]);
         const example = formatGlucose(101, unit);
-        if (Number.isNaN(number))
-          return refuse(context, `Enter the number on your meter, such as ${example}.`, "value");
+        if (Number.isNaN(number)) return refuse(context, m.reading_not_a_number({ example }), "value");
         const valueMgdl = toMgdl(number, unit);
         return isInRange(valueMgdl) ? { valueMgdl, unit } : refuse(context, rangeMessage(number, unit), "value");
       }),

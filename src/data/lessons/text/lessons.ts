@@ -6,7 +6,3 @@ export const opening = (date: string, today: string) => ({
   day: date === addDays(today, 1) ? "tomorrow" : "later",
   date: weekdayAndDate(date),
 });
-
-/** Follows the word "opens". */
-export const openingDay = (date: string, today: string) =>
-  date === addDays(today, 1) ? "tomorrow" : `on ${weekdayAndDate(date)}`;

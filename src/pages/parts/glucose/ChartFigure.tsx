@@ -1,6 +1,6 @@
+import * as m from "#messages";
 import type { PropsWithChildren } from "react";
 import { formatGlucose, formatGlucoseWithUnit } from "../../../data/format/numbers";
-import { counted } from "../../../data/format/words";
 import { deferred } from "../controls/deferred";
 import type { GlucoseChartProps } from "./GlucoseChart";
 
@@ -17,11 +17,11 @@ export function ChartFigure({ children, ...chart }: PropsWithChildren<Omit<Gluco
     values.reduce((a, b) => Math.max(a, b)),
     chart.unit,
   );
-  const summary = `${counted(values.length, "reading")}${values.length > 1 ? `, from ${lowest} to` : " of"} ${highest}`;
+  const summary = m.glucose_chart_summary({ count: values.length, lowest, highest });
   return (
     <figure className="cell">
       <div className="chart">
-        <GlucoseChart {...chart} description={`Glucose chart: ${summary}`} />
+        <GlucoseChart {...chart} description={m.glucose_chart_description({ summary })} />
       </div>
       <figcaption className="detail">
         {children}

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { hourglassOutline, pulseOutline, waterOutline } from "ionicons/icons";
 import { setDevice } from "../../../data/glucose/measuring";
 import type { Device } from "../../../data/schema/measuring";
@@ -15,17 +16,17 @@ export function DeviceRows({ chosen }: { chosen: Device | null }) {
     <>
       {chosen !== "sensor" && (
         <Row icon={pulseOutline} onClick={() => void attempt(setDevice("sensor").then(offerIfUnmeasured))}>
-          I wear a sensor
+          {m.device_choose_sensor()}
         </Row>
       )}
       {chosen !== "meter" && (
         <Row icon={waterOutline} onClick={() => open({ sheet: "strips" })}>
-          I have a finger-prick meter
+          {m.device_choose_meter()}
         </Row>
       )}
       {chosen !== "none" && (
         <Row icon={hourglassOutline} onClick={() => void attempt(setDevice("none"))}>
-          I have nothing yet
+          {m.device_choose_none()}
         </Row>
       )}
     </>

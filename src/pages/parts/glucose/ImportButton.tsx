@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { documentAttachOutline } from "ionicons/icons";
 import { useRef, type ComponentProps } from "react";
 import { Button } from "../controls/Button";
@@ -12,7 +13,7 @@ interface Props {
 const NOT_MEDIA = "text/*,application/*,.csv,.tsv,.txt,.xlsx,.xls,.zip,.xml";
 
 /** Opens the system's file picker. */
-export function ImportButton({ kind, children = "Import a file" }: Props) {
+export function ImportButton({ kind, children = m.glucose_import_button() }: Props) {
   const open = useOpenSheet();
   const picker = useRef<HTMLInputElement>(null);
 

@@ -1,7 +1,7 @@
+import * as m from "#messages";
 import { usePatient } from "../../../data/account/patient";
 import type { DiaryDay, DiaryReading } from "../../../data/diary/diary";
 import { formatTime } from "../../../data/format/dates";
-import { counted } from "../../../data/format/words";
 import { meterDisplay } from "../../../data/glucose/text/measuring";
 import { Disclosure, Paged, Row } from "../controls/Group";
 import { PendingBadge } from "../controls/States";
@@ -29,7 +29,7 @@ export function ReadingList({ readings, offScale }: Pick<DiaryDay, "readings" | 
   const imported = readings.filter(({ source }) => source === "import");
   const label = (
     <span className="spread">
-      <span>{counted(imported.length, "imported reading")}</span>
+      <span>{m.readings_imported({ count: imported.length })}</span>
       <PendingBadge mark={imported.find(({ mark }) => mark)?.mark ?? null} />
     </span>
   );

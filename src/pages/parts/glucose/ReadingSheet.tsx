@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useFormContext, useWatch } from "react-hook-form";
 import { usePatient } from "../../../data/account/patient";
@@ -9,7 +10,7 @@ import { loadRecentLow } from "../../../data/glucose/lows";
 import { deleteReading, saveReading, type SavedReading } from "../../../data/glucose/readings";
 import { readingForm, typedOffScale } from "../../../data/glucose/rules/readingForm";
 import { isRecent } from "../../../data/glucose/rules/recentLow";
-import { OFF_SCALE_ADVICE, OFF_SCALE_LABELS } from "../../../data/glucose/text/measuring";
+import { OFF_SCALE_LABELS } from "../../../data/glucose/text/measuring";
 import { UNIT_LABELS, type Unit } from "../../../data/schema/units";
 import { Button } from "../controls/Button";
 import { Notice } from "../controls/States";
@@ -22,6 +23,9 @@ import { useEntryTime } from "../forms/useEntryTime";
 import { Sheet } from "../navigation/Screen";
 import { useOpenSheet, useSheet } from "../sheets/sheets";
 
+/** Shown in the form at once. For LO, the whole advice follows the save. */
+const OFF_SCALE_ADVICE = { high: m.reading_hi_advice, low: m.reading_lo_advice };
+
 /** A number pad has no letters, so these fill the field in. */
 function BeyondRange() {
   const { setValue } = useFormContext();
@@ -29,10 +33,10 @@ function BeyondRange() {
   const side = typedOffScale(useWatch<Record<string, string>>({ name: "glucose.value" }));
   const atMs = instantOfMoment(useWatch<{ when: Moment }, "when">({ name: "when" }));
   const isNow = atMs !== null && isRecent(atMs, nowMs);
-  if (side) return <Notice title="This is noted for your doctor">{isNow && OFF_SCALE_ADVICE[side]}</Notice>;
+  if (side) return <Notice title={m.reading_off_scale_title()}>{isNow && OFF_SCALE_ADVICE[side]()}</Notice>;
   return (
     <p className="detail">
-      No number on your meter?
+      {m.reading_off_scale_question()}
       {Object.values(OFF_SCALE_LABELS).map((label) => (
         <button
           key={label}
@@ -69,16 +73,26 @@ export function ReadingSheet({ day, at, edited }: { day?: DayInView; at?: string
       await saveReading({ ...reading, takenAt }, edited);
       const hasAdvice = isRecent(Date.parse(takenAt), Date.now()) && (await loadRecentLow());
       if (hasAdvice) open({ sheet: "low" });
-      else await close("Reading saved.");
+      else await close(m.reading_saved());
     });
 
   return (
-    <Sheet footer={<Button onClick={save}>Save</Button>}>
+    <Sheet footer={<Button onClick={save}>{m.save()}</Button>}>
       <Form form={form} onSubmit={save}>
-        <Field name="glucose.value" label="Glucose" inputmode="decimal" data-autofocus={edited ? undefined : ""} />
+        <Field
+          name="glucose.value"
+          label={m.reading_value_label()}
+          inputmode="decimal"
+          data-autofocus={edited ? undefined : ""}
+        />
         <BeyondRange />
-        <ChoiceField name="glucose.unit" label="Unit" options={UNIT_LABELS} revalidates="glucose.value" />
-        <MomentFields timeLabel="Time" entryTime={entryTime} isBlank={isBlank} />
+        <ChoiceField
+          name="glucose.unit"
+          label={m.reading_unit_label()}
+          options={UNIT_LABELS}
+          revalidates="glucose.value"
+        />
+        <MomentFields timeLabel={m.reading_time_label()} entryTime={entryTime} isBlank={isBlank} />
       </Form>
       {edited && <DeleteButton what="reading" remove={() => deleteReading(edited)} />}
     </Sheet>

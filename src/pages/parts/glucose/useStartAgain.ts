@@ -1,18 +1,18 @@
+import * as m from "#messages";
 import { NavContext } from "@ionic/react";
 import { useContext } from "react";
-import { counted } from "../../../data/format/words";
 import { restartTest, usePhase, useTestProgress } from "../../../data/glucose/currentTest";
+import { TEST_DAYS } from "../../../data/glucose/rules/phase";
 import { makeReport } from "../../../data/report/reports";
 import { useConfirm } from "../feedback/feedback";
-import { RESTART_EXPLAINED } from "./useLateStart";
 
-const REPORT_FIRST = {
-  question: "Make this test's report first?",
-  detail: "It has enough days and meals. Once you start again, it cannot get a report.",
-  yes: "Make my report",
-  no: "Go on without it",
+const reportFirst = () => ({
+  question: m.restart_report_first_question(),
+  detail: m.restart_report_first_detail(),
+  yes: m.restart_report_first_yes(),
+  no: m.restart_report_first_no(),
   isHarmless: true,
-};
+});
 
 export function useStartAgain() {
   const { testDay, report } = usePhase();
@@ -21,20 +21,18 @@ export function useStartAgain() {
   const { changeTab } = useContext(NavContext);
 
   function whatIsLost() {
-    if (report) return "My diet, forecasts and weekly changes rest meanwhile.";
+    if (report) return m.restart_pauses_diet();
     const waiting = progress?.mealsForImport ?? 0;
-    return waiting > 0
-      ? `This test then gets no report, though ${counted(waiting, "meal is", "meals are")} only waiting for your sensor's file.`
-      : "This test then gets no report.";
+    return waiting > 0 ? m.restart_loses_waiting_meals({ count: waiting }) : m.restart_loses_report();
   }
 
   async function ask() {
-    if (progress?.missing.nothing && (await confirm(REPORT_FIRST))) {
+    if (progress?.missing.nothing && (await confirm(reportFirst()))) {
       await makeReport();
       return changeTab("report", "/report");
     }
-    const detail = `${whatIsLost()} ${RESTART_EXPLAINED}`;
-    if (await confirm({ question: "Start the test again?", detail, yes: "Start today" })) await restartTest();
+    const detail = `${whatIsLost()} ${m.restart_explained({ days: TEST_DAYS })}`;
+    if (await confirm({ question: m.restart_question(), detail, yes: m.restart_yes() })) await restartTest();
   }
 
   return { canRestart: testDay > 1 && progress?.hasBegun !== false, ask };
