@@ -14,6 +14,9 @@ const MAX_HELD_BYTES = 16 * 1024 * 1024;
 /** Parsed and checked, records take up to twenty times their bytes. */
 const MAX_PARSED_BYTES = MAX_SYNC_BODY_BYTES;
 
+/** More would wait for longer than it takes a phone to try again. */
+const MAX_WAITING_TO_PARSE = 5;
+
 /** A saved meal is never refused, and waits for nobody else's import. */
 const SMALL_BYTES = 32 * 1024;
 
@@ -65,7 +68,10 @@ export class Workload {
         done(null, counted(body, count));
       });
     });
-    scope.addHook("onSend", (request, _reply, payload, done) => {
+    scope.addHook("onSend", (request, reply, payload, done) => {
+      // Fastify hangs up after a body that it stopped reading, but a busy server takes seconds to accept a new connection.
+      if (reply.statusCode === 503 && reply.hasHeader("connection") && request.raw.complete)
+        reply.header("connection", "keep-alive");
       request.body = undefined;
       if (typeof payload === "string" || payload instanceof Buffer) this.hold(request, payload.length);
       done();
@@ -108,6 +114,8 @@ export class Workload {
     const bodyBytes = request.body instanceof Buffer ? request.body.length : 0;
     for (let wanted = bodyBytes; ;) {
       let [granted, needed] = [wanted > SMALL_BYTES ? wanted : 0, bodyBytes];
+      // A request without a body is a download, which cannot be refused once it has begun.
+      if (granted > 0 && bodyBytes > 0 && this.#parsed.waitingCount >= MAX_WAITING_TO_PARSE) throw unavailable();
       if (granted > 0) await this.#parsed.enter(granted, state.ended);
       try {
         return await work((records) => {

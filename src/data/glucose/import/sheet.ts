@@ -23,8 +23,9 @@ const LAST_DAY_COUNT = 110_000;
 /** A workbook's times have no zone. They are counts of days, and a time of day alone falls on day zero. */
 function dateText(days: number, dayZeroMs: number) {
   if (!(days >= 0 && days < LAST_DAY_COUNT)) return "#VALUE!";
-  const clock = toInstant(dayZeroMs + Math.round((days * DAY_MS) / 1000) * 1000).slice(0, 19);
-  return days < 1 ? clock.slice(11) : clock.replace("T", " ");
+  const instant = toInstant(dayZeroMs + Math.round((days * DAY_MS) / 1000) * 1000);
+  const [date, clock] = [instant.slice(0, 10), instant.slice(11, 19)];
+  return days < 1 ? clock : [date, clock].join(" ");
 }
 
 function cellText(written: string, type: string, style: number, { strings, isDateStyle, dayZeroMs }: Workbook) {
