@@ -1,13 +1,10 @@
+import { getLocale } from "#language";
+import * as m from "#messages";
 import type { TakenFile, Wanted } from "./import/period";
 import type { OnProgress, ReadFile, ReadOptions, ReadResult } from "./import/result";
 import type { WorkerReply, WorkerRequest } from "./readFile.worker";
 
 type Outcome = Exclude<ReadResult, ReadFile> | TakenFile;
-
-const NOT_OPENED: Outcome = {
-  status: "failed",
-  message: "This file could not be opened. Save it to this phone, then pick it again.",
-};
 
 function unpack({ result }: Extract<WorkerReply, { result: unknown }>): Outcome {
   if (result.status !== "read") return result;
@@ -32,9 +29,9 @@ export function openInWorker(file: Blob) {
         worker.onerror = (event) => {
           // Else it would also count as a crash of the page.
           event.preventDefault();
-          resolve(NOT_OPENED);
+          resolve({ status: "failed", message: m.import_error_not_opened() });
         };
-        worker.postMessage({ id, file, options, wanted } satisfies WorkerRequest);
+        worker.postMessage({ id, file, options, wanted, locale: getLocale() } satisfies WorkerRequest);
       }),
     close: () => worker.terminate(),
   };

@@ -1,3 +1,4 @@
+import { setLocale, type Locale } from "#language";
 import { glucoseFileReader } from "./import/glucoseFile";
 import { takePeriod, type TakenFile, type Wanted } from "./import/period";
 import type { ReadFile, ReadOptions, ReadResult } from "./import/result";
@@ -7,6 +8,8 @@ export interface WorkerRequest {
   file: Blob;
   options: ReadOptions;
   wanted: Wanted;
+  /** The page's language, in which causes and skipped rows are worded. */
+  locale: Locale;
 }
 
 /** Cloning a million small objects would freeze the screen for seconds. Their numbers are handed over at no cost. */
@@ -21,7 +24,8 @@ const reply = (message: WorkerReply, transfer: Transferable[] = []) => postMessa
 /** A worker serves one file. */
 let read: ReturnType<typeof glucoseFileReader> | undefined;
 
-async function answer({ id, file, options, wanted }: WorkerRequest) {
+async function answer({ id, file, options, wanted, locale }: WorkerRequest) {
+  await setLocale(locale, { reload: false });
   let reportedPercent = 0;
   const result = await (read ??= glucoseFileReader(file))(options, (progress) => {
     const percent = Math.floor(progress * 100);

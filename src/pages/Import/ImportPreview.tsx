@@ -1,8 +1,8 @@
+import * as m from "#messages";
 import { memo, useId, useState } from "react";
 import { useClock } from "../../data/clock";
 import { dateRange, dayAndMonth, formatTime, fullDate } from "../../data/format/dates";
 import { formatNumber } from "../../data/format/numbers";
-import { counted } from "../../data/format/words";
 import type { Period } from "../../data/glucose/import/period";
 import type { Preview } from "../../data/glucose/imports";
 import { UNIT_LABELS } from "../../data/schema/units";
@@ -17,8 +17,8 @@ function ZoneField({ zone, onChange }: Pick<Props, "zone" | "onChange">) {
   const zones = new Set([useClock().zone, "UTC", ...Intl.supportedValuesOf("timeZone")]);
   return (
     <div className="field">
-      <label htmlFor={id}>Time zone of the file</label>
-      <p className="detail">Change it if you wore the sensor in another zone.</p>
+      <label htmlFor={id}>{m.import_zone_label()}</label>
+      <p className="detail">{m.import_zone_hint()}</p>
       <select id={id} className="input" value={zone} onChange={({ target }) => onChange({ zone: target.value })}>
         {[...zones].map((name) => (
           <option key={name} value={name}>
@@ -36,32 +36,18 @@ function Warnings({ preview }: { preview: Preview }) {
   return (
     <>
       {futureCount > 0 && (
-        <Notice title={`${counted(futureCount, "reading lies", "readings lie")} in the future`}>
-          Such readings are left out. Check the dates and the time zone before you import.
-        </Notice>
+        <Notice title={m.import_future_title({ count: futureCount })}>{m.import_future_advice()}</Notice>
       )}
       {newCount === 0 && newOffScaleDayCount > 0 && (
-        <Notice title={`Your sensor read “Low” or “High” on ${counted(newOffScaleDayCount, "day")}`}>
-          There are no new readings. Import the file to put this in the notes for your doctor.
-        </Notice>
+        <Notice title={m.import_off_scale_title({ days: newOffScaleDayCount })}>{m.import_off_scale_advice()}</Notice>
       )}
       {newCount + newOffScaleDayCount + futureCount === 0 && (
-        <Notice title="Nothing new">Your diary already knows every reading of these days.</Notice>
+        <Notice title={m.import_nothing_new_title()}>{m.import_nothing_new_reason()}</Notice>
       )}
-      {mixesWithEarlier && (
-        <Notice title="An earlier import has other readings for this time">
-          Together they would give wrong ratings. Choose the time zone and source that you used then, or undo the
-          earlier import first.
-        </Notice>
-      )}
+      {mixesWithEarlier && <Notice title={m.import_overlap_title()}>{m.import_overlap_advice()}</Notice>}
       {newCount > 0 && mealsCovered === 0 && (
-        <Notice
-          title={
-            endsBeforeTest ? "These readings are all from before your test" : "These readings cover none of your meals"
-          }
-        >
-          You can import them. If you logged meals while you wore the sensor, check that this is the right file and
-          period.
+        <Notice title={endsBeforeTest ? m.import_before_test_title() : m.import_no_meals_title()}>
+          {m.import_no_meals_advice()}
         </Notice>
       )}
     </>
@@ -72,11 +58,15 @@ function PeriodChoice({ choice, onChange }: { choice: NonNullable<Preview["choic
   const { period, testStart, testCount, allCount, firstMs } = choice;
   const [picked, setPicked] = useState(period);
   const firstDay = dateOf(firstMs, useClock().zone);
+  const older = m.import_period_older({ count: allCount - testCount, date: fullDate(firstDay) });
   return (
     <Choices
-      label="Which days do you want?"
-      hint={`The file also has ${counted(allCount - testCount, "reading")} from before your test, back to ${fullDate(firstDay)}. ${picked === "test" ? "They are left out unless you choose the whole file." : "Your test does not need them."}`}
-      options={{ test: `Since my test began on ${dayAndMonth(testStart)}`, all: "The whole file" }}
+      label={m.import_period_question()}
+      hint={`${older} ${picked === "test" ? m.import_period_older_left_out() : m.import_period_older_not_needed()}`}
+      options={{
+        test: m.import_period_since_test({ date: dayAndMonth(testStart) }),
+        all: m.import_period_whole_file(),
+      }}
       value={picked}
       onChange={(period) => {
         setPicked(period);
@@ -90,7 +80,8 @@ function Curve({ preview: { shownSamples, unit } }: { preview: Preview }) {
   // Times are shown as the diary will show them, so a wrong zone is seen to move them.
   const { zone } = useClock();
   const [firstMs, lastMs] = [shownSamples[0]!.atMs, shownSamples.at(-1)!.atMs];
-  const moment = (atMs: number) => `${dayAndMonth(dateOf(atMs, zone))}, ${formatTime(atMs, zone)}`;
+  const moment = (atMs: number) =>
+    m.import_date_and_time({ date: dayAndMonth(dateOf(atMs, zone)), time: formatTime(atMs, zone) });
   return (
     <Group>
       <ChartFigure
@@ -101,8 +92,8 @@ function Curve({ preview: { shownSamples, unit } }: { preview: Preview }) {
       />
       <Facts
         rows={[
-          ["First reading", moment(firstMs)],
-          ["Last reading", moment(lastMs)],
+          [m.import_first_reading(), moment(firstMs)],
+          [m.import_last_reading(), moment(lastMs)],
         ]}
       />
     </Group>
@@ -122,43 +113,39 @@ export const ImportPreview = memo(function ImportPreview({ preview, zone, onChan
   const [firstDay, lastDay] = [shownSamples[0], shownSamples.at(-1)].map((one) => one && dateOf(one.atMs, ownZone));
 
   const counts: [string, string][] = [
-    ["New readings", formatNumber(preview.newCount)],
-    ["Duplicates skipped", formatNumber(preview.duplicateCount)],
-    ["Rows skipped", formatNumber(skipped.length)],
-    ["Meals that can now be rated", formatNumber(preview.mealsGained)],
+    [m.import_count_new(), formatNumber(preview.newCount)],
+    [m.import_count_duplicates(), formatNumber(preview.duplicateCount)],
+    [m.import_count_skipped(), formatNumber(skipped.length)],
+    [m.import_count_meals(), formatNumber(preview.mealsGained)],
   ];
-  if (deletedEarlier > 0) counts.push(["Left out, as you deleted them", formatNumber(deletedEarlier)]);
+  if (deletedEarlier > 0) counts.push([m.import_count_deleted(), formatNumber(deletedEarlier)]);
 
   return (
     <>
       <div>
-        <h2 className="title">{firstDay && lastDay ? dateRange(firstDay, lastDay) : "No readings with a number"}</h2>
-        <p>
-          {preview.layoutName}, in {UNIT_LABELS[preview.unit]}
-        </p>
+        <h2 className="title">
+          {firstDay && lastDay ? dateRange(firstDay, lastDay) : m.import_title_without_readings()}
+        </h2>
+        <p>{m.import_layout_and_unit({ layout: preview.layoutName, unit: UNIT_LABELS[preview.unit] })}</p>
       </div>
       <Warnings preview={preview} />
       {choice && <PeriodChoice choice={choice} onChange={onChange} />}
-      <Group
-        note={
-          otherRows > 0 && `Not counted: ${counted(otherRows, "other row")}, such as titles, events and unused scans.`
-        }
-      >
+      <Group note={otherRows > 0 && m.import_other_rows({ count: otherRows })}>
         <Facts rows={counts} />
       </Group>
       {firstDay && <Curve preview={preview} />}
       {preview.usesZone ? (
         <ZoneField zone={zone} onChange={onChange} />
       ) : (
-        <p className="detail">The file states its own time zone.</p>
+        <p className="detail">{m.import_zone_in_file()}</p>
       )}
       {skipped.length > 0 && (
-        <Group title="Skipped rows">
+        <Group title={m.import_skipped_heading()}>
           <Paged items={skipped}>
             {({ line, reason }, index) => (
               <Cell key={index}>
                 <p className="detail">
-                  <strong>Line {line}:</strong> {reason}
+                  <strong>{m.import_skipped_line({ line })}</strong> {reason}
                 </p>
               </Cell>
             )}

@@ -1,7 +1,7 @@
+import * as m from "#messages";
 import { useCallback, useState } from "react";
 import { describeFailure } from "../../data/account/failure";
 import { readClock } from "../../data/clock";
-import { counted } from "../../data/format/words";
 import type { Period } from "../../data/glucose/import/period";
 import type { Answers } from "../../data/glucose/import/result";
 import { confirmImport, type Preview } from "../../data/glucose/imports";
@@ -16,12 +16,11 @@ import { ImportPreview } from "./ImportPreview";
 import { FileQuestion } from "./Questions";
 import { useImportStep } from "./useImportStep";
 
-const MIX_ANYWAY = {
-  question: "Mix two sets of readings?",
-  detail:
-    "An earlier import has other readings for the same time. If both are from one sensor, the ratings will be wrong.",
-  yes: "Import anyway",
-};
+const mixAnyway = () => ({
+  question: m.import_mix_question(),
+  detail: m.import_mix_detail(),
+  yes: m.import_mix_yes(),
+});
 
 function Progress({ label, fraction }: { label: string; fraction: number }) {
   return (
@@ -49,12 +48,12 @@ function FileImport({ file }: { file: File }) {
   );
 
   async function save(preview: Preview) {
-    if (preview.mixesWithEarlier && !(await confirm(MIX_ANYWAY))) return;
+    if (preview.mixesWithEarlier && !(await confirm(mixAnyway()))) return;
     setSavedFraction(0);
     setProblem(undefined);
     try {
       const count = await confirmImport(preview, setSavedFraction);
-      await close(count > 0 ? `${counted(count, "reading")} imported.` : "Noted for your doctor.");
+      await close(count > 0 ? m.import_done({ count }) : m.import_done_without_readings());
     } catch (error) {
       setSavedFraction(null);
       setProblem(describeFailure(error));
@@ -62,17 +61,17 @@ function FileImport({ file }: { file: File }) {
   }
 
   function footer() {
-    if (isReading) return <Progress label="Reading the file…" fraction={fraction} />;
-    if (savedFraction !== null) return <Progress label="Saving the readings…" fraction={savedFraction} />;
-    if (step?.status === "failed") return <ImportButton>Pick another file</ImportButton>;
-    if (step && "choices" in step) return <ImportButton kind="secondary">None: pick another file</ImportButton>;
+    if (isReading) return <Progress label={m.import_progress_reading()} fraction={fraction} />;
+    if (savedFraction !== null) return <Progress label={m.import_progress_saving()} fraction={savedFraction} />;
+    if (step?.status === "failed") return <ImportButton>{m.import_pick_another_file()}</ImportButton>;
+    if (step && "choices" in step) return <ImportButton kind="secondary">{m.import_no_column_fits()}</ImportButton>;
     if (step?.status !== "read") return null;
-    if (step.newCount + step.newOffScaleDayCount === 0) return <Button onClick={cancel}>Done</Button>;
+    if (step.newCount + step.newOffScaleDayCount === 0) return <Button onClick={cancel}>{m.done()}</Button>;
     return (
       <>
         <Problem>{problem}</Problem>
         <Button className="wide" onClick={() => save(step)}>
-          {step.newCount > 0 ? `Import ${counted(step.newCount, "reading")}` : "Import"}
+          {step.newCount > 0 ? m.import_confirm({ count: step.newCount }) : m.import_confirm_without_readings()}
         </Button>
       </>
     );
@@ -84,7 +83,7 @@ function FileImport({ file }: { file: File }) {
       return (
         <>
           <div className="stack tight" role="alert">
-            <h2 className="title">This file was not imported</h2>
+            <h2 className="title">{m.import_failed_title()}</h2>
             <p>{step.message}</p>
           </div>
           <FileHelp />
@@ -92,7 +91,7 @@ function FileImport({ file }: { file: File }) {
       );
     }
     // An answered question goes at once, so that it cannot be answered twice.
-    if (!step || isReading) return <p>A long history can take a minute. Nothing is saved until you have seen it.</p>;
+    if (!step || isReading) return <p>{m.import_progress_hint()}</p>;
     return <FileQuestion question={step} onAnswer={(answer) => setAnswers([...answers, answer])} />;
   }
 
@@ -102,7 +101,7 @@ function FileImport({ file }: { file: File }) {
       {content()}
       {answers.length > 0 && !isReading && savedFraction === null && (
         <Button kind="quiet" onClick={() => setAnswers(answers.slice(0, -1))}>
-          Change my last answer
+          {m.import_change_answer()}
         </Button>
       )}
     </Sheet>

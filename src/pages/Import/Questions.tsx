@@ -1,16 +1,26 @@
+import * as m from "#messages";
 import type { ReactNode } from "react";
 import { useClock } from "../../data/clock";
 import { dateRange, dayAndMonth, formatTime } from "../../data/format/dates";
-import { counted } from "../../data/format/words";
-import { DELAY_USES, type Answers, type ColumnQuestion, type Question } from "../../data/glucose/import/result";
-import { UNIT_LABELS, UNITS, type Unit } from "../../data/schema/units";
+import {
+  ALL_PARTS,
+  DELAY_USES,
+  type Answers,
+  type ColumnQuestion,
+  type Question,
+} from "../../data/glucose/import/result";
+import { UNIT_LABELS, UNITS } from "../../data/schema/units";
 import { dateOf } from "../../data/time/calendar";
 import { List, Row } from "../parts/controls/Group";
 import "./import.css";
 
-const USUAL_VALUES: Record<Unit, string> = { mgdl: "70 to 160", mmol: "4 to 9" };
-const ORDER_LABELS = { dmy: "The day comes first", mdy: "The month comes first", ymd: "The year comes first" };
-const DELAY_LABELS = { add: "That much later", ignore: "Only at the time in the row" };
+const USUAL_VALUES = { mgdl: { lowest: 70, highest: 160 }, mmol: { lowest: 4, highest: 9 } };
+const ORDER_LABELS = {
+  dmy: m.import_date_order_day_first,
+  mdy: m.import_date_order_month_first,
+  ymd: m.import_date_order_year_first,
+};
+const DELAY_LABELS = { add: m.import_delays_add, ignore: m.import_delays_ignore };
 
 interface Wording {
   title: string;
@@ -20,7 +30,7 @@ interface Wording {
 
 function FirstRows({ names, rows }: ColumnQuestion["firstRows"]) {
   return (
-    <div className="first-rows group" role="region" aria-label="The first rows of the file" tabIndex={0}>
+    <div className="first-rows group" role="region" aria-label={m.import_first_rows_label()} tabIndex={0}>
       <table>
         <thead>
           <tr>
@@ -54,7 +64,7 @@ function columnWording(
     title,
     lead: (
       <>
-        <p>The file leaves it open. It begins like this:</p>
+        <p>{m.import_column_lead()}</p>
         <FirstRows {...firstRows} />
       </>
     ),
@@ -70,43 +80,46 @@ function wordingOf(question: Question, zone: string): Wording {
   switch (question.status) {
     case "askSource":
       return {
-        title: "Which readings do you want?",
-        lead: <p>This file has several tables or sources. Pick the one with the glucose readings of your test.</p>,
+        title: m.import_source_title(),
+        lead: <p>{m.import_source_lead()}</p>,
         options: question.sources.map(({ name, readings }) => ({
-          label: name,
+          label: name === ALL_PARTS ? m.import_source_all() : name,
           detail: readings
-            ? `${counted(readings.count, "reading")}, ${dateRange(dateOf(readings.firstMs, zone), dateOf(readings.lastMs, zone))}`
-            : "Open it to see what it holds",
+            ? m.import_source_summary({
+                count: readings.count,
+                period: dateRange(dateOf(readings.firstMs, zone), dateOf(readings.lastMs, zone)),
+              })
+            : m.import_source_unread(),
           answer: { source: name },
         })),
       };
     case "askGlucoseColumn":
-      return columnWording("Which column has your glucose?", question, ([glucoseColumn]) => ({ glucoseColumn }));
+      return columnWording(m.import_column_glucose_title(), question, ([glucoseColumn]) => ({ glucoseColumn }));
     case "askTimeColumn":
-      return columnWording("Which column says when you measured?", question, (timeColumns) => ({ timeColumns }));
+      return columnWording(m.import_column_time_title(), question, (timeColumns) => ({ timeColumns }));
     case "askDelays":
       return {
-        title: "When did you measure?",
+        title: m.import_delays_title(),
         lead: (
           <>
-            <p>The file counts minutes or hours under {question.columnNames}. It begins like this:</p>
+            <p>{m.import_delays_lead({ columns: question.columnNames })}</p>
             <FirstRows {...question.firstRows} />
           </>
         ),
         options: DELAY_USES.map((delays) => ({
-          label: DELAY_LABELS[delays],
+          label: DELAY_LABELS[delays](),
           detail: question.examples[delays]
-            .map(({ clockMs, value }) => `${value} at ${formatTime(clockMs, "UTC")}`)
+            .map(({ clockMs, value }) => m.import_delays_example({ value, time: formatTime(clockMs, "UTC") }))
             .join(" · "),
           answer: { delays },
         })),
       };
     case "askUnit":
       return {
-        title: "Which unit does your meter use?",
+        title: m.import_unit_title(),
         lead: (
           <>
-            <p>The file does not say. Its values under “{question.columnName}” look like this:</p>
+            <p>{m.import_unit_lead({ column: question.columnName })}</p>
             <p>
               <strong>{question.exampleValues.join(" · ")}</strong>
             </p>
@@ -114,29 +127,29 @@ function wordingOf(question: Question, zone: string): Wording {
         ),
         options: UNITS.map((unit) => ({
           label: UNIT_LABELS[unit],
-          detail: `Values are mostly from ${USUAL_VALUES[unit]}`,
+          detail: m.import_unit_usual_values(USUAL_VALUES[unit]),
           answer: { unit },
         })),
       };
     case "askDateOrder":
       return {
-        title: "When were these readings taken?",
-        lead: <p>The dates in this file can be read in more than one way.</p>,
+        title: m.import_date_order_title(),
+        lead: <p>{m.import_date_order_lead()}</p>,
         options: question.ranges.map(({ order, from, to }) => ({
           label: dateRange(from, to),
-          detail: ORDER_LABELS[order],
+          detail: ORDER_LABELS[order](),
           answer: { dateOrder: order },
         })),
       };
     case "askClock": {
       const firstAt = (atMs: number) =>
-        `The first reading would be on ${dayAndMonth(dateOf(atMs, zone))}, ${formatTime(atMs, zone)}`;
+        m.import_clock_first_reading({ date: dayAndMonth(dateOf(atMs, zone)), time: formatTime(atMs, zone) });
       return {
-        title: "Which clock do the readings follow?",
-        lead: <p>The file does not say. If in doubt, look up a reading in your sensor's app and compare.</p>,
+        title: m.import_clock_title(),
+        lead: <p>{m.import_clock_lead()}</p>,
         options: [
-          { label: "Local time", detail: firstAt(question.firstMs.local), answer: { clock: "local" } },
-          { label: "World time (UTC)", detail: firstAt(question.firstMs.utc), answer: { clock: "utc" } },
+          { label: m.import_clock_local(), detail: firstAt(question.firstMs.local), answer: { clock: "local" } },
+          { label: m.import_clock_utc(), detail: firstAt(question.firstMs.utc), answer: { clock: "utc" } },
         ],
       };
     }

@@ -1,10 +1,9 @@
+import * as m from "#messages";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { describeFailure } from "../../data/account/failure";
 import type { Period } from "../../data/glucose/import/period";
 import type { Answers } from "../../data/glucose/import/result";
 import { openGlucoseFile, type ImportStep, type OpenFile } from "../../data/glucose/imports";
-
-const PREVIEW_FAILED = "The file could not be compared with your diary. Please try again.";
 
 /** The step for the choices last worked out. While it `isReading` for others, the old one can stay in view. */
 export function useImportStep(file: File, zone: string, answers: Answers[], period: Period) {
@@ -24,7 +23,7 @@ export function useImportStep(file: File, zone: string, answers: Answers[], peri
     let isCurrent = true;
     void opened.current
       ?.preview(request.options, request.period, (fraction) => setProgress({ request, fraction }))
-      .catch((error): ImportStep => ({ status: "failed", message: describeFailure(error, PREVIEW_FAILED) }))
+      .catch((error): ImportStep => ({ status: "failed", message: describeFailure(error, m.import_preview_failed()) }))
       .then((step) => isCurrent && setDone({ request, step }));
     return () => void (isCurrent = false);
   }, [file, request]);

@@ -1,5 +1,5 @@
 import * as m from "#messages";
-import { capitalised } from "../../data/format/words";
+import { asTitle } from "../../data/food/text/foods";
 import type { StripPlan } from "../../data/glucose/rules/stripPlan";
 import { foodNames } from "../../data/meals/text/meals";
 import { Button } from "../parts/controls/Button";
@@ -10,7 +10,7 @@ export function Plan({ plan: { stripsLeft, dishes, toRepeat, toChoose } }: { pla
   const open = useOpenSheet();
   const rows = [
     ...dishes.map((dish): [string, string] => [
-      capitalised(foodNames(dish.items)),
+      asTitle(foodNames(dish.items)),
       toRepeat.includes(dish) ? m.strip_plan_measure_once_more() : `✓ ${m.strip_plan_measured({ times: dish.times })}`,
     ]),
     ...toChoose.map((type, index): [string, string] => [

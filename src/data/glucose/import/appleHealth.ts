@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { memoize } from "../../memoize";
 import { isInRange, toMgdl, type Unit } from "../../schema/units";
 import type { Sample } from "../../schema/vocabulary";
@@ -59,8 +60,7 @@ function recordScanner(onRecord: (tag: string, line: number) => void) {
     },
     finish() {
       scan(rest);
-      if (!hasEnded)
-        throw new ImportError("This is not a complete Apple Health export. Export it again in the Health app.");
+      if (!hasEnded) throw new ImportError(m.import_error_apple_incomplete());
     },
   };
 }
@@ -85,7 +85,7 @@ export function appleHealthReader() {
     const time = parseTime(timeText);
     if (time?.offsetMin === undefined || !time.date.isCertain || Number.isNaN(time.date.ymd))
       series.skipped.push({ line, reason: unreadableTime(timeText) });
-    else if (!unit) series.skipped.push({ line, reason: `${quote(unitText)} is not a unit of glucose.` });
+    else if (!unit) series.skipped.push({ line, reason: m.import_row_unknown_unit({ cell: quote(unitText) }) });
     else {
       const amount = parseValue(valueText)?.amount;
       const entry = {
@@ -106,10 +106,7 @@ export function appleHealthReader() {
 
   function finish() {
     scanner.finish();
-    if (count === 0)
-      throw new ImportError(
-        "This Apple Health export has no glucose readings. Allow your sensor's app to write blood glucose to Health, or export a file from that app.",
-      );
+    if (count === 0) throw new ImportError(m.import_error_apple_no_readings());
     return () => [...sources].map(([name, series]) => toSource(name, series));
   }
   return { push: (chunk: string) => scanner.push(chunk), finish };
@@ -122,14 +119,14 @@ function toSource(escapedName: string, series: Series): Source {
   const unusable = toSamples(series.unusable, { zone: "UTC", dateOrder: "ymd", clock: "local", unit });
   const skipped = series.skipped.concat(unusable.skipped).sort((a, b) => a.line - b.line);
   if (samples.length === 0) {
-    const message = `This file has no usable glucose readings. Line ${skipped[0]?.line}: ${skipped[0]?.reason}`;
+    const message = m.import_error_apple_no_usable_rows(skipped[0]!);
     return { name, result: { status: "failed", message } };
   }
   return {
     name,
     result: {
       status: "read",
-      layoutName: `Apple Health, from ${shown(name)}`,
+      layoutName: m.import_layout_apple_health({ app: shown(name) }),
       unit,
       usesZone: false,
       samples,

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { BlobReader, Uint8ArrayWriter, ZipReader, type FileEntry } from "@zip.js/zip.js/lib/zip-core-native.js";
 import { ImportError } from "./importError";
 import { refuseOversize, refuseTooManySources } from "./limits";
@@ -18,7 +19,7 @@ export type Contents = { kind: "workbook" | "tables"; files: PackedFile[] } | { 
 
 export function damaged(cause: unknown): never {
   if (cause instanceof ImportError) throw cause;
-  throw new ImportError("This ZIP file or workbook is damaged or incomplete. Export it again.", { cause });
+  throw new ImportError(m.import_error_zip_damaged(), { cause });
 }
 
 const toPackedFile = (entry: FileEntry): PackedFile => ({
@@ -34,14 +35,12 @@ async function filesIn(archive: Blob) {
   const files: PackedFile[] = [];
   let count = 0;
   for await (const entry of reader.getEntriesGenerator()) {
-    if ((count += 1) > MAX_ENTRIES) throw new ImportError(`This ZIP file holds too many files. ${UNPACK}`);
-    if (entry.encrypted) throw new ImportError(`This ZIP file has a password. ${UNPACK}`);
+    if ((count += 1) > MAX_ENTRIES) throw new ImportError(m.import_error_zip_too_many_files());
+    if (entry.encrypted) throw new ImportError(m.import_error_zip_password());
     if (!entry.directory && !entry.filename.startsWith("__MACOSX/")) files.push(toPackedFile(entry));
   }
   return files;
 }
-
-const UNPACK = "Unpack it and choose the file with the glucose readings.";
 
 export const nameOf = ({ path }: PackedFile) => path.slice(path.lastIndexOf("/") + 1);
 
@@ -61,9 +60,7 @@ export async function contentsOf(archive: Blob): Promise<Contents> {
   if (matching(/^xl\/workbook\.xml$/).length > 0)
     return { kind: "workbook", files: withinLimit(matching(/\.(xml|rels)$/)) };
   if (matching(/^(\[Content_Types\]\.xml|mimetype)$|\.iwa$/).length > 0)
-    throw new ImportError(
-      "This is a document or a spreadsheet of another kind. Open it and save it as CSV or as .xlsx.",
-    );
+    throw new ImportError(m.import_error_other_document());
 
   // Apple translates the name of export.xml. The clinical document beside it has the same name with "cda".
   const [xml] = matching(/(?<!cda)\.xml$/i).sort((a, b) => b.size - a.size);
@@ -75,8 +72,7 @@ export async function contentsOf(archive: Blob): Promise<Contents> {
 
   const named = tables.filter((file) => GLUCOSE.test(nameOf(file)));
   const chosen = named.length > 0 ? named : tables;
-  if (chosen.length === 0)
-    throw new ImportError(`Found no CSV file or Apple Health export in this ZIP file. ${UNPACK}`);
+  if (chosen.length === 0) throw new ImportError(m.import_error_zip_without_table());
   refuseTooManySources(chosen.length);
   return { kind: "tables", files: withinLimit(chosen) };
 }

@@ -1,3 +1,5 @@
+import * as m from "#messages";
+import { listed } from "../../format/lists";
 import { MINUTE_MS } from "../../time/calendar";
 import type { Delays } from "./delays";
 import { columnsOf, type Column, type Frame } from "./frame";
@@ -9,9 +11,10 @@ import type { TimeColumns } from "./timeColumns";
 const SHOWN_ROWS = 3;
 const SHOWN_COLUMNS = 30;
 
-export const nameOf = ({ name, index }: Pick<Column, "name" | "index">) => shown(name) || `Column ${index + 1}`;
+export const nameOf = ({ name, index }: Pick<Column, "name" | "index">) =>
+  shown(name) || m.import_unnamed_column({ number: index + 1 });
 
-const listed = (columns: Column[]) => columns.map((column) => quote(nameOf(column))).join(", ");
+const quotedNames = (columns: Column[]) => columns.map((column) => quote(nameOf(column))).join(", ");
 
 function startOfTable(header: string[], rows: string[][]) {
   const start = rows.slice(0, SHOWN_ROWS);
@@ -31,15 +34,12 @@ export function askGlucoseColumn(
 ): ColumnQuestion {
   const choices = columns.slice(0, SHOWN_COLUMNS);
   const valued = examples.filter((cells) => choices.some(({ index }) => /\d/.test(cellAt(cells, index))));
-  const unmarked =
-    header.length > 0 ? "No column is headed as single glucose readings." : "This file has no header row.";
+  const unmarked = header.length > 0 ? m.import_ask_column_none_headed() : m.import_ask_column_no_header();
   const cause =
-    isHeadedAsGlucose && choices.length > 1
-      ? `This file has several columns that may be glucose: ${listed(choices)}.`
-      : unmarked;
+    isHeadedAsGlucose && choices.length > 1 ? m.import_ask_column_several({ columns: quotedNames(choices) }) : unmarked;
   return {
     status: "askGlucoseColumn",
-    message: `${cause} Which column holds the glucose readings?`,
+    message: `${cause} ${m.import_ask_column()}`,
     isHeadedAsGlucose,
     firstRows: startOfTable(header, valued),
     choices: choices.map((column) => ({
@@ -52,13 +52,12 @@ export function askGlucoseColumn(
 
 export const askTimeColumn = (header: string[], rows: string[][], candidates: TimeColumns[]): ColumnQuestion => ({
   status: "askTimeColumn",
-  message:
-    "This file leaves open which of its dates and times is that of a reading. Which column says when it was taken?",
+  message: m.import_ask_time_column(),
   isHeadedAsGlucose: true,
   firstRows: startOfTable(header, rows),
   choices: candidates.map((time) => ({
     columns: time.columns.map(({ index }) => index),
-    name: time.columns.map(nameOf).join(" and "),
+    name: listed(time.columns.map(nameOf)),
     examples: rows
       .map((cells) => shown(time.textOf(cells)))
       .filter(Boolean)
@@ -85,8 +84,8 @@ export function askDelays(
       .slice(0, SHOWN_ROWS);
   return {
     status: "askDelays",
-    message: `This file counts minutes or hours under ${listed(delays.columns)}. Were the readings taken that much later than the time in their row?`,
-    columnNames: listed(delays.columns),
+    message: m.import_ask_delays({ columns: quotedNames(delays.columns) }),
+    columnNames: quotedNames(delays.columns),
     firstRows: startOfTable(header, rows),
     examples: {
       add: examplesOf((cells) => delays.valuesIn(cells)),

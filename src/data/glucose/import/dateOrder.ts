@@ -1,6 +1,7 @@
+import * as m from "#messages";
 import { DAY_MS, toInstant } from "../../time/calendar";
 import { midnightMs, type DateOrder, type WrittenDate } from "./dates";
-import { EXPORT_AGAIN, ImportError } from "./importError";
+import { ImportError } from "./importError";
 
 interface DatedRow {
   line: number;
@@ -49,7 +50,7 @@ function yearLastOrders(rows: DatedRow[], open: DatedRow[]): DateOrder[] {
   }
   if (dayFirst.length === monthFirst.length || fewer > Math.ceil(open.length / ROWS_PER_MISTAKE)) {
     throw new ImportError(
-      `The dates in this file disagree: line ${dayFirst[0]?.line} has the day first, and line ${monthFirst[0]?.line} the month. ${EXPORT_AGAIN}`,
+      m.import_error_dates_disagree({ dayFirstLine: dayFirst[0]!.line, monthFirstLine: monthFirst[0]!.line }),
     );
   }
   const order = dayFirst.length > monthFirst.length ? "dmy" : "mdy";
@@ -98,8 +99,6 @@ function refuseHalfConverted(rows: DatedRow[], unconverted: number[]) {
   });
   if (converted.length === 0 || swapped.some(Number.isNaN)) return;
   if (spanMs(swapped.concat(unconverted)) < spanMs(readAs(converted, "ymd").concat(unconverted))) {
-    throw new ImportError(
-      `A spreadsheet program seems to have swapped day and month in some dates, as in line ${converted[0]?.line}. ${EXPORT_AGAIN}`,
-    );
+    throw new ImportError(m.import_error_dates_swapped({ line: converted[0]!.line }));
   }
 }

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { memoize } from "../../memoize";
 import type { Unit } from "../../schema/units";
 import { MINUTE_MS } from "../../time/calendar";
@@ -24,8 +25,10 @@ export interface Entry extends Timestamp {
 }
 
 export function unreadableTime(text: string) {
-  if (!text.trim()) return "The date and time are missing.";
-  return isClock(text.trim()) ? `${quote(text)} has no date.` : `${quote(text)} is not a date and time.`;
+  if (!text.trim()) return m.import_row_no_time();
+  return isClock(text.trim())
+    ? m.import_row_no_date({ cell: quote(text) })
+    : m.import_row_unreadable_time({ cell: quote(text) });
 }
 
 const ROWS_PER_PROGRESS = 5000;
@@ -59,7 +62,7 @@ export function collectEntries(table: Table, onProgress?: OnProgress) {
     if (cells.length === 1 && looksLikeRow(cellAt(cells, 0))) {
       takeRow(cells).skipped.push({
         line,
-        reason: `${quote(cellAt(cells, 0))} has other separators than the header.`,
+        reason: m.import_row_other_separators({ row: quote(cellAt(cells, 0)) }),
       });
       continue;
     }
@@ -82,8 +85,7 @@ export function collectEntries(table: Table, onProgress?: OnProgress) {
     for (const { column, delayMin } of values) {
       const valueText = wholeValue(table, row, column);
       if (valueText === undefined) skipped.push({ line, reason: splitByComma(cells, column) });
-      else if (Number.isNaN(delayMin))
-        skipped.push({ line, reason: "The row does not say how many minutes had passed." });
+      else if (Number.isNaN(delayMin)) skipped.push({ line, reason: m.import_row_no_minutes() });
       else {
         const value = parseValue(valueText);
         const clockMs = timestamp.clockMs + Math.round(delayMin * MINUTE_MS);
@@ -121,5 +123,5 @@ function wholeValue({ body, header, layout }: Table, { cells, width }: Row, colu
 
 function splitByComma(cells: string[], column: number) {
   const split = firstSplit(cells, column);
-  return `The row has more cells than the header, so ${quote(cells.slice(split, split + 2).join(","))} may be one number or two.`;
+  return m.import_row_split_number({ cells: quote(cells.slice(split, split + 2).join(",")) });
 }

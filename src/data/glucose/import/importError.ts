@@ -1,9 +1,22 @@
+import type { Failure } from "./result";
+
+import * as m from "#messages";
+
 /** Ends the reading of a file. The message is for the patient: the cause, then what to do. */
-export class ImportError extends Error {}
+export class ImportError extends Error {
+  readonly code: Failure["code"];
+
+  constructor(message: string, options?: ErrorOptions & Pick<Failure, "code">) {
+    super(message, options);
+    this.code = options?.code;
+  }
+}
+
+export const noReadings = () => new ImportError(m.import_error_no_readings(), { code: "noReadings" });
 
 /** For a `catch`: turns an import error into a result, and lets every other error pass. */
-export function toFailure(error: unknown) {
-  if (error instanceof ImportError) return { status: "failed", message: error.message } as const;
+export function toFailure(error: unknown): Failure {
+  if (error instanceof ImportError) return { status: "failed", code: error.code, message: error.message };
   throw error;
 }
 
@@ -15,6 +28,4 @@ export function shown(cell: string, maxLength = MAX_SHOWN_LENGTH) {
   return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
 }
 
-export const quote = (cell: string) => `“${shown(cell)}”`;
-
-export const EXPORT_AGAIN = "Export the file again and import it without opening it in another program.";
+export const quote = (cell: string) => m.import_quoted({ text: shown(cell) });

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import type { Unit } from "../../schema/units";
 import { holds, type Column, type Frame } from "./frame";
 import { mayHoldReadings, unitColumns } from "./glucoseColumn";
@@ -49,7 +50,7 @@ function libreByRecordType({ columns, examples }: Frame): Layout | undefined {
       continue;
     const unit = unitIn(historic.name);
     return {
-      name: "FreeStyle Libre",
+      name: m.import_layout_libre(),
       // Scans are another signal than the historic values, and would shift the baseline among them.
       valueColumn(cells) {
         if (cellAt(cells, historic.index)) return historic.index;
@@ -77,7 +78,7 @@ function libreByPosition({ columns, body }: Frame): Layout | undefined {
   const sensor = (hasHistoric ? historic : scan).index;
   const strips = strip && unitIn(strip.name) === unit ? strip.index : -1;
   return {
-    name: "FreeStyle Libre",
+    name: m.import_layout_libre(),
     valueColumn(cells) {
       if (cellAt(cells, sensor)) return sensor;
       // A note with an unquoted comma spills into the strip column.
@@ -108,7 +109,7 @@ function clarity({ header, columns, examples }: Frame): Layout | undefined {
   const readingType = !egvColumn && sensorRow ? typeOf(sensorRow) : "egv";
   const unit = unitIn(value.name);
   return {
-    name: "Dexcom Clarity",
+    name: m.import_layout_clarity(),
     valueColumn: (cells) => (typeOf(cells) === readingType ? value.index : undefined),
     unitOf: () => unit,
     nextCellIsEmpty: isUnedited,
@@ -124,7 +125,7 @@ function nightscout({ header, columns }: Frame): Layout | undefined {
   const [value, ...otherNumbers] = some((cell) => /^\d{1,3}(\.0)?$/.test(cell));
   if (!value || otherNumbers.length > 0 || some(parseNumericTime).length === 0) return undefined;
   return {
-    name: "Nightscout",
+    name: m.import_layout_nightscout(),
     valueColumn: (cells) => (cellAt(cells, value.index) ? value.index : undefined),
     unitOf: () => "mgdl",
     hasErrorCodes: true,

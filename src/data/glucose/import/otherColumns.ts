@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { median } from "d3-array";
 import { HOUR_MS, MINUTE_MS } from "../../time/calendar";
 import { DATE_ORDERS } from "./dates";
@@ -15,9 +16,6 @@ const SENSOR_STEP_MS = 16 * MINUTE_MS;
 const SENSOR_ROWS = 5;
 /** From a peak down to a fasting value, and from a fasting value up to the highest peaks. */
 const ALIKE_RATIO = { from: 0.5, to: 3 };
-
-export const PERIODS =
-  "Each value in this file stands for a period, such as an hour, so these are averages. Export single readings, not grouped by time.";
 
 /** Each row's time on its own clock. The order of day and month is still open, so it serves only to compare rows. */
 export const clockTimesMs = (time: TimeColumns, rows: string[][]) =>
@@ -75,5 +73,5 @@ export function refusePeriods(candidates: TimeColumns[], rows: string[][]) {
     const lengthMs = (endsMs[row] ?? NaN) - startMs;
     return lengthMs > SENSOR_STEP_MS && startMs % (HOUR_MS / 2) === 0;
   });
-  if (periods.length > rows.length * 0.8) throw new ImportError(PERIODS);
+  if (periods.length > rows.length * 0.8) throw new ImportError(m.import_error_averages());
 }

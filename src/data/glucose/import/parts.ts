@@ -1,9 +1,9 @@
+import * as m from "#messages";
 import { bisector, group, sum } from "d3-array";
 import type { Sample } from "../../schema/vocabulary";
 import { quote } from "./importError";
 import type { ReadFile, ReadResult, Source } from "./result";
 import { withoutDuplicates } from "./samples";
-import { NO_READINGS } from "./table";
 import { PERSON } from "./words";
 
 const byTime = bisector(({ atMs }: Sample) => atMs);
@@ -16,7 +16,7 @@ function standsAlone({ samples }: ReadFile, all: Sample[]) {
 
 /** Tables with the same columns that follow each other in time, as one series. What stops one of them stops all. */
 export function joinParts(parts: Source[]): ReadResult | undefined {
-  const filled = parts.filter(({ result }) => result.status !== "failed" || result.message !== NO_READINGS);
+  const filled = parts.filter(({ result }) => result.status !== "failed" || result.code !== "noReadings");
   if (filled.some(({ columnNames }) => !columnNames || columnNames !== filled[0]?.columnNames)) return undefined;
   const stopped = filled.find(({ result }) => result.status !== "read");
   if (stopped) return stopped.result;
@@ -30,7 +30,10 @@ export function joinParts(parts: Source[]): ReadResult | undefined {
     samples,
     duplicates: sum(files, ({ file }) => file.duplicates + file.samples.length) - samples.length,
     skipped: files.flatMap(({ name, file }) =>
-      file.skipped.map(({ line, reason }) => ({ line, reason: `${reason} This is in ${quote(name)}.` })),
+      file.skipped.map(({ line, reason }) => ({
+        line,
+        reason: `${reason} ${m.import_row_is_in_part({ part: quote(name) })}`,
+      })),
     ),
     otherRows: sum(files, ({ file }) => file.otherRows),
     offScale: files.flatMap(({ file }) => file.offScale).sort((a, b) => a.atMs - b.atMs),

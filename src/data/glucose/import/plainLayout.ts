@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { holds, type Column, type Frame } from "./frame";
 import { findUnitColumn, glucoseKindColumns, isGlucoseKind } from "./glucoseColumn";
 import type { Layout } from "./layouts";
@@ -84,7 +85,7 @@ export function plainLayout(frame: Frame, value: Column): Layout {
     !tags.some(({ index }) => NO_READING_TAG.test(cellAt(cells, index)));
 
   return {
-    name: isSamsung ? "Samsung Health" : "Table of readings",
+    name: isSamsung ? m.import_layout_samsung() : m.import_layout_plain(),
     valueColumn: (cells) => (isReading(cells) ? value.index : undefined),
     soleColumn: value,
     unitOf: (cells) => headerUnit ?? rowUnit(cells) ?? (isStoredAsMmol ? "mmol" : undefined),

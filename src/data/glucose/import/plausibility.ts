@@ -1,8 +1,8 @@
+import * as m from "#messages";
 import { pairs } from "d3-array";
 import { HOUR_MS, MINUTE_MS } from "../../time/calendar";
 import type { Entry } from "./entries";
-import { EXPORT_AGAIN, ImportError } from "./importError";
-import { PERIODS } from "./otherColumns";
+import { ImportError } from "./importError";
 import type { ReadFile } from "./result";
 import { SENSOR_FLOOR_MGDL } from "./samples";
 
@@ -27,20 +27,13 @@ export function refuseImplausible(entries: Entry[], { samples, duplicates, skipp
   const isMostlyUnusable =
     misfits.length > Math.max(PATTERN_ROWS, samples.length) || untimed > Math.max(1, entries.length);
   if ((samples.length === 0 && !isOnlyOffScale) || isMostlyUnusable) {
-    const example = misfits[0] ?? skipped[0];
-    const verdict =
-      samples.length === 0 ? "This file has no usable glucose readings" : "Most rows of this file cannot be used";
-    throw new ImportError(
-      `${verdict}. Line ${example?.line}: ${example?.reason} Check the unit and the times, or export the file again.`,
-    );
+    const verdict = samples.length === 0 ? m.import_error_no_usable_rows : m.import_error_most_rows_unusable;
+    throw new ImportError(verdict(misfits[0] ?? skipped[0]!));
   }
 
   const instants = samples.filter(({ atMs }, index) => atMs !== samples[index - 1]?.atMs).length;
-  if (samples.length > PATTERN_ROWS && samples.length > instants * SAMPLES_PER_INSTANT) {
-    throw new ImportError(
-      `Many different readings share one time, so the times of day seem to be lost. ${EXPORT_AGAIN}`,
-    );
-  }
+  if (samples.length > PATTERN_ROWS && samples.length > instants * SAMPLES_PER_INSTANT)
+    throw new ImportError(m.import_error_times_lost());
 
   const clashes = samples.filter(({ atMs, valueMgdl }, index) => {
     const previous = samples[index - 1];
@@ -49,11 +42,7 @@ export function refuseImplausible(entries: Entry[], { samples, duplicates, skipp
       (valueMgdl - previous.valueMgdl > METER_ERROR_MGDL || atMs === samples[index - 2]?.atMs)
     );
   });
-  if (clashes.length > 1 && clashes.length >= samples.length / 5) {
-    throw new ImportError(
-      "Many rows give different readings for the same time. Give each the time at which it was measured, not that of the meal, and keep one device to a file.",
-    );
-  }
+  if (clashes.length > 1 && clashes.length >= samples.length / 5) throw new ImportError(m.import_error_times_clash());
 
   // 08:00-09:00 reads like a time that is nine hours behind UTC.
   const periods = entries.filter(({ clockMs, offsetMin = 0 }) => {
@@ -61,32 +50,21 @@ export function refuseImplausible(entries: Entry[], { samples, duplicates, skipp
     return lengthMs > 0 && lengthMs <= 2 * HOUR_MS;
   });
   if (periods.length > entries.length / 2 && new Set(periods.map(({ offsetMin }) => offsetMin)).size > 2)
-    throw new ImportError(PERIODS);
+    throw new ImportError(m.import_error_averages());
 
-  if (entries.length >= TELLING_ROWS && entries.every(({ clockMs }) => clockMs === 0)) {
-    throw new ImportError(
-      "All times are midnight, so these are daily averages, or the times of day are lost. Export single readings, not grouped by day.",
-    );
-  }
+  if (entries.length >= TELLING_ROWS && entries.every(({ clockMs }) => clockMs === 0))
+    throw new ImportError(m.import_error_all_midnight());
 
   // Ketones in mmol/L and glucose in g/L lie here.
   const veryLow = samples.filter(({ valueMgdl }) => valueMgdl < SENSOR_FLOOR_MGDL).length;
-  if (unit === "mmol" && veryLow >= TELLING_ROWS && veryLow > samples.length / 2) {
-    throw new ImportError(
-      "Most values in this file are too low to be glucose readings. Check the column and the unit.",
-    );
-  }
+  if (unit === "mmol" && veryLow >= TELLING_ROWS && veryLow > samples.length / 2)
+    throw new ImportError(m.import_error_values_too_low());
 
   const amounts = unit === "mmol" ? entries.flatMap(({ amount }) => amount ?? []) : [];
-  if (amounts.length > PATTERN_ROWS && amounts.every(Number.isInteger) && new Set(amounts).size > 1) {
-    throw new ImportError(`No value in mmol/L has a decimal, so a comma seems to have split them. ${EXPORT_AGAIN}`);
-  }
+  if (amounts.length > PATTERN_ROWS && amounts.every(Number.isInteger) && new Set(amounts).size > 1)
+    throw new ImportError(m.import_error_decimals_lost());
 
-  if (lacksHalfOfDay(entries)) {
-    throw new ImportError(
-      `All times lie between 1:00 and 12:59, so AM and PM seem to be lost. Write times like 13:30, or export the file again.`,
-    );
-  }
+  if (lacksHalfOfDay(entries)) throw new ImportError(m.import_error_am_pm_lost());
 }
 
 /** Only hours from 1 to 12: each of them on more than one day, or a day that runs on from 12:30 to 1:30. */

@@ -1,7 +1,8 @@
+import * as m from "#messages";
 import { dateRange, possibleDateOrders } from "./dateOrder";
 import { collectEntries, type Entry, type Series } from "./entries";
 import { splitText } from "./frame";
-import { ImportError, quote } from "./importError";
+import { noReadings, quote } from "./importError";
 import { refuseOtherFormats } from "./otherFormats";
 import { refuseImplausible } from "./plausibility";
 import type { Clock, OnProgress, ReadFile, ReadOptions, ReadResult, Source } from "./result";
@@ -9,7 +10,7 @@ import type { Rows } from "./rows";
 import { instantFinder, toSamples, type Timing } from "./samples";
 import { sectionsOf, type Section } from "./sections";
 import { isKnownGlucose, orFailure, within } from "./sources";
-import { findTable, NO_READINGS, type Table } from "./table";
+import { findTable, type Table } from "./table";
 import { GLUCOSE } from "./words";
 
 /** The share of the time that has passed once the cells are read. */
@@ -40,7 +41,7 @@ function readSection(section: Section, options: ReadOptions, onProgress: OnProgr
   if ("status" in table) return [{ name: "", result: table }];
 
   const sources = [...collectEntries(table, onProgress)];
-  if (sources.length === 0) throw new ImportError(NO_READINGS);
+  if (sources.length === 0) throw noReadings();
   return sources.flatMap(([name, series]) =>
     within(
       name,
@@ -62,7 +63,7 @@ function readSeries(table: Table, series: Series, rowCount: number, options: Rea
   if (!unit) {
     return {
       status: "askUnit",
-      message: "This file does not name the unit of its glucose values. Are they in mg/dL or in mmol/L?",
+      message: m.import_ask_unit(),
       columnName: table.valueName,
       exampleValues: unitless.slice(0, EXAMPLE_VALUES).map(({ valueText }) => valueText),
     };
@@ -71,10 +72,9 @@ function readSeries(table: Table, series: Series, rowCount: number, options: Rea
   const orders = possibleDateOrders(entries);
   const dateOrder = orders.find((order) => orders.length === 1 || order === options.dateOrder);
   if (!dateOrder) {
-    const which = orders.includes("ymd") ? "the day, the month or the year" : "the day or the month";
     return {
       status: "askDateOrder",
-      message: `The dates in this file can be read in more than one order. Does ${which} come first?`,
+      message: orders.includes("ymd") ? m.import_ask_day_month_or_year() : m.import_ask_day_or_month(),
       ranges: orders.map((order) => dateRange(entries, order)),
     };
   }
@@ -82,7 +82,7 @@ function readSeries(table: Table, series: Series, rowCount: number, options: Rea
   const timing = { zone: options.zone, dateOrder };
   const doubt = table.zone && !table.zone.timesAreLocal && !layout.timesAreUtc && firstOpenTime(entries, timing);
   if (doubt && !options.clock) {
-    const message = `This file mentions a time zone, in ${quote(table.zone?.name ?? "")}, and leaves open whether its times are local or in UTC.`;
+    const message = m.import_ask_clock({ place: quote(table.zone?.name ?? "") });
     return { status: "askClock", message, firstMs: doubt };
   }
   const clock = layout.timesAreUtc || (doubt && options.clock === "utc") ? "utc" : "local";

@@ -71,6 +71,9 @@ export interface DelayQuestion {
   examples: Record<DelayUse, { clockMs: number; value: string }[]>;
 }
 
+/** The answer that takes a file's parts as one series. It is the same in every language. */
+export const ALL_PARTS = "All of them" as const;
+
 interface SourceQuestion {
   status: "askSource";
   message: string;
@@ -86,7 +89,14 @@ export type Question =
   | { status: "askDateOrder"; message: string; ranges: { order: DateOrder; from: string; to: string }[] }
   | { status: "askClock"; message: string; firstMs: Record<Clock, number> };
 
-export type ReadResult = ReadFile | Question | { status: "failed"; message: string };
+export interface Failure {
+  status: "failed";
+  /** For a cause that the reading of other parts of the file depends on. */
+  code?: "noReadings";
+  message: string;
+}
+
+export type ReadResult = ReadFile | Question | Failure;
 
 /** One of the series in a file: a sheet, a section, a file in an archive, or what one app wrote to a health store. */
 export interface Source {

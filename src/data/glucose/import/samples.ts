@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { formatGlucoseRange } from "../../format/numbers";
 import { memoize } from "../../memoize";
 import { isInRange, toMgdl, toTenthsMgdl, type Unit } from "../../schema/units";
@@ -68,8 +69,8 @@ export function toSamples(entries: Entry[], settings: Settings) {
       skipped.push({ line, reason: unusableValue(entry, side, entry.unit ?? unit) });
     } else if (instants.length === 1) found.push({ atMs, valueMgdl });
     else {
-      const fate = instants.length === 0 ? "omitted" : "repeated";
-      skipped.push({ line, reason: `${quote(timeText)} is in the hour that a clock change ${fate}.` });
+      const reason = instants.length === 0 ? m.import_row_hour_omitted : m.import_row_hour_repeated;
+      skipped.push({ line, reason: reason({ cell: quote(timeText) }) });
     }
   }
 
@@ -79,13 +80,14 @@ export function toSamples(entries: Entry[], settings: Settings) {
 }
 
 function unusableValue({ valueText, amount }: Entry, side: OffScaleMark["side"] | undefined, unit: Unit) {
+  const cell = quote(valueText);
   if (amount !== undefined) {
     return isInRange(toMgdl(amount, unit))
-      ? `${quote(valueText)} is an error code of the sensor.`
-      : `${quote(valueText)} is outside ${formatGlucoseRange(unit)}.`;
+      ? m.import_row_error_code({ cell })
+      : m.import_row_out_of_range({ cell, range: formatGlucoseRange(unit) });
   }
-  if (side) return `${quote(valueText)} is too ${side} for the device to measure.`;
-  return valueText ? `${quote(valueText)} is not a glucose value.` : "The value is missing.";
+  if (side) return side === "low" ? m.import_row_too_low({ cell }) : m.import_row_too_high({ cell });
+  return valueText ? m.import_row_not_a_value({ cell }) : m.import_row_no_value();
 }
 
 /** Sorts in place. */

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { monthNamed } from "./dates";
 import { filledCells, holdsDate, looksLikeHeader, namesOf } from "./frame";
 import { shown } from "./importError";
@@ -119,7 +120,10 @@ export function sectionsOf(rows: Rows): Section[] {
     const end = tables[place + 1]?.start ?? rows.count;
     const indexOf = (index: number) => inherited[index] ?? table.start + index - inherited.length;
     return {
-      name: name && names.indexOf(name) === place ? name : `${name} (line ${rows.at(table.start).line})`.trim(),
+      name:
+        name && names.indexOf(name) === place
+          ? name
+          : m.import_section_at_line({ name, line: rows.at(table.start).line }).trim(),
       rows: {
         ...rows,
         count: inherited.length + end - table.start,

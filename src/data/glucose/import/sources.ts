@@ -1,9 +1,9 @@
+import * as m from "#messages";
 import { quote, shown, toFailure } from "./importError";
 import { joinParts, withNumberedPartsJoined } from "./parts";
-import type { ReadResult, Source } from "./result";
+import { ALL_PARTS, type ReadResult, type Source } from "./result";
 
 const MAX_NAME_LENGTH = 100;
-const ALL_PARTS = "All of them";
 const JOINT = ": ";
 
 /** Names the sources of one sheet or packed file after it. */
@@ -29,7 +29,10 @@ function summaryOf(result: ReadResult) {
 export const isKnownGlucose = (result: ReadResult) =>
   result.status === "askGlucoseColumn" ? result.isHeadedAsGlucose : result.status !== "failed";
 
-const withShownName = (source: Source) => ({ ...source, name: shown(source.name, MAX_NAME_LENGTH) || "No name" });
+const withShownName = (source: Source) => ({
+  ...source,
+  name: shown(source.name, MAX_NAME_LENGTH) || m.import_unnamed_source(),
+});
 
 /**
  * The result of the one source with readings, or of the one picked, or else the question which it is to be. Sources for
@@ -54,7 +57,7 @@ export function pickSource(all: Source[], picked: string | undefined): ReadResul
   if (together && answer === ALL_PARTS) return together;
   return {
     status: "askSource",
-    message: `This file has several tables, sections or sources: ${usable.map(({ name }) => quote(name)).join(", ")}. Which one has your glucose readings?`,
+    message: m.import_ask_source({ sources: usable.map(({ name }) => quote(name)).join(", ") }),
     sources: (together ? [{ name: ALL_PARTS, result: together }, ...usable] : usable)
       .map(({ name, result }) => ({ name, readings: summaryOf(result) }))
       .sort((a, b) => (b.readings?.lastMs ?? 0) - (a.readings?.lastMs ?? 0)),

@@ -1,8 +1,9 @@
+import * as m from "#messages";
 import { askDelays, askGlucoseColumn, askTimeColumn, nameOf } from "./columnQuestions";
 import { delayMinIn, delaysInColumn, delaysInHeader, namesDuration, type Delays } from "./delays";
 import { columnsOf, filledCells, findFrame, type Column, type Frame } from "./frame";
 import { headedColumns, markedColumns, possibleColumns, settleColumn } from "./glucoseColumn";
-import { ImportError, quote } from "./importError";
+import { ImportError, noReadings, quote } from "./importError";
 import { makersLayout, type Layout } from "./layouts";
 import { clockTimesMs, columnsAlike, isSensorSeries, refusePeriods } from "./otherColumns";
 import { plainLayout } from "./plainLayout";
@@ -28,7 +29,7 @@ const ADJACENT_ROWS = 20;
 function findLayout(frame: Frame, { glucoseColumn }: Answers): Layout | ColumnQuestion {
   if (glucoseColumn !== undefined) {
     const picked = frame.columns[glucoseColumn];
-    if (!picked) throw new ImportError(`This file has no column ${glucoseColumn + 1}.`);
+    if (!picked) throw new ImportError(m.import_error_no_such_column({ number: glucoseColumn + 1 }));
     return plainLayout(frame, picked);
   }
   const makers = makersLayout(frame);
@@ -43,15 +44,17 @@ function findLayout(frame: Frame, { glucoseColumn }: Answers): Layout | ColumnQu
     marked.length > 0
       ? marked.filter(({ cells }) => cells.length > 0)
       : possibleColumns(frame.columns).filter((column) => !namesDuration(column));
-  if (choices.length === 0) throw new ImportError(marked.length > 0 ? NO_READINGS : NO_GLUCOSE_COLUMN);
+  if (choices.length === 0)
+    throw marked.length > 0 ? noReadings() : new ImportError(m.import_error_no_glucose_column());
   if (timeCandidates(frame.columns).length === 0)
-    throw new ImportError(marked.length > 0 ? noTimes(frame.body.at(0)) : NO_GLUCOSE_COLUMN);
+    throw new ImportError(marked.length > 0 ? noTimes(frame.body.at(0)) : m.import_error_no_glucose_column());
   return askGlucoseColumn(frame, choices, marked.length > 0);
 }
 
 /** Finds the header, below any titles, and what its columns hold, or asks. */
 export function findTable({ rows, fileTitles }: Section, answers: Answers): Table | Question {
-  if (findRow(rows, (cells) => cells.some((cell) => cell.trim())) === undefined) throw new ImportError(EMPTY);
+  if (findRow(rows, (cells) => cells.some((cell) => cell.trim())) === undefined)
+    throw new ImportError(m.import_error_empty());
   const frame = findFrame(
     rows,
     (frame) => makersLayout(frame) !== undefined || headedColumns(frame.columns).length > 0,
@@ -62,7 +65,7 @@ export function findTable({ rows, fileTitles }: Section, answers: Answers): Tabl
   const { header, body, examples } = frame;
   const isReading = (cells: string[]) => layout.valueColumn(cells) !== undefined;
   const firstIndex = findRow(body, isReading);
-  if (firstIndex === undefined) throw new ImportError(NO_READINGS);
+  if (firstIndex === undefined) throw noReadings();
   const first = body.at(firstIndex);
   // The examples can miss every reading of a meter among the steps and heartbeats of a health app's export.
   const candidateRows = examples.some(isReading)
@@ -122,11 +125,4 @@ function explainLog(
   };
 }
 
-const EMPTY = "This file is empty, so it has no glucose readings. Export it again.";
-const NO_GLUCOSE_COLUMN =
-  "Found no glucose readings: no column is headed as glucose or looks like it. Choose the export of your sensor or meter app, or give your own file a header row such as “Time,Glucose (mg/dL)”.";
-
-export const NO_READINGS = "This file has no glucose readings in it. Export a period in which you measured.";
-
-const noTimes = ({ line, cells }: Row) =>
-  `Found no glucose readings with a date and a time of day. Line ${line} reads ${quote(filledCells(cells).join(", "))}. Write times like 2026-03-13 08:15, or export the file again.`;
+const noTimes = ({ line, cells }: Row) => m.import_error_no_times({ line, row: quote(filledCells(cells).join(", ")) });

@@ -45,7 +45,7 @@ async function readSharedStrings(file: PackedFile | undefined) {
 /** The workbook's parts, by their ids and by their types, such as "styles". Their file names are free. */
 async function readRelations(fileAt: (path: string) => PackedFile | undefined) {
   const parts = new Map<string, PackedFile>();
-  await readXml(fileAt("xl/_rels/workbook.xml.rels") ?? damaged("The list of parts is missing."), {
+  await readXml(fileAt("xl/_rels/workbook.xml.rels") ?? damaged(new Error("The list of parts is missing.")), {
     open(_tag, attributes) {
       const { Id = "", Type = "", Target = "" } = attributes();
       const file = fileAt(Target.startsWith("/") ? Target.slice(1) : `xl/${Target}`);
@@ -68,10 +68,11 @@ export async function sheetsOf(files: PackedFile[], onProgress: OnProgress) {
       if (tag === "workbookPr" && (date1904 === "1" || date1904 === "true")) dayZeroMs = DAY_ZERO_MS.oldMac;
       if (tag !== "sheet") return;
       const [, id] = Object.entries(others).find(([key]) => key.endsWith(":id")) ?? [];
-      refuseTooManySources(names.set(parts.get(`#${id}`) ?? damaged("A sheet is missing."), decode(name)).size);
+      const part = parts.get(`#${id}`) ?? damaged(new Error("A sheet is missing."));
+      refuseTooManySources(names.set(part, decode(name)).size);
     },
   });
-  if (names.size === 0) damaged("There is no sheet.");
+  if (names.size === 0) damaged(new Error("There is no sheet."));
 
   const sheetBytes = [...names.keys()].reduce((sum, { size }) => sum + size, 0);
   let [rowCount, bytesRead] = [0, 0];
