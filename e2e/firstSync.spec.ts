@@ -1,6 +1,6 @@
 import { history, meal } from "../server/testing/changes";
 import { signIn, times } from "../server/testing/client";
-import { CONSENT_VERSION } from "../src/data/account/text/notices";
+import { CONSENT_VERSION } from "../src/data/account/rules/consent";
 import { sensorSeries, writePlain } from "../src/data/glucose/import/testing/writers";
 import { importedReadingId } from "../src/data/schema/ids";
 import { LOWEST_STAMP } from "../src/data/schema/protocol";

@@ -169,7 +169,7 @@ test("a 503 is retried without a tap", async ({ phone, page }) => {
   await phone.syncNow();
   await page.route(SYNC, answerWith(503, "unavailable", "Back soon."), { times: 2 });
   await phone.choose("Glucose unit", "mmol/L");
-  await expect(phone.text("Back soon.")).toBeVisible();
+  await expect(phone.text("The server is not available right now.")).toBeVisible();
   await expect(phone.text("Everything on this phone is in your account.")).toBeVisible();
 });
 

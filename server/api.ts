@@ -7,7 +7,7 @@ import type { CodeSender } from "./accounts/codes";
 import { leavingRoutes, signInRoutes } from "./accounts/routes";
 import { requireAccount, userIdOf } from "./accounts/sessions";
 import type { Database } from "./database/database";
-import { ApiError, notFound, unavailable } from "./http/errors";
+import { notFound, unavailable, wordedError } from "./http/errors";
 import { giveUpAfter, giveUpOnSilence } from "./http/silence";
 import { Workload } from "./http/workload";
 import { lessonRoutes } from "./lessons/routes";
@@ -66,8 +66,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
   await app.register(rateLimit, {
     max: requestsPerMinute,
     timeWindow: "1 minute",
-    errorResponseBuilder: () =>
-      new ApiError(429, "too_many_requests", "The server is busy. Please try again in a minute."),
+    errorResponseBuilder: () => wordedError(429, "too_many_requests"),
   });
 
   app.get("/health", { onRequest: giveUpAfter(HEALTH_SILENCE_MS) }, async (request): Promise<HealthReply> => {

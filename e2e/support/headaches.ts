@@ -1,6 +1,6 @@
 import { history, report } from "../../server/testing/changes";
 import { signIn } from "../../server/testing/client";
-import { CONSENT_VERSION } from "../../src/data/account/text/notices";
+import { CONSENT_VERSION } from "../../src/data/account/rules/consent";
 import { day, type Phone } from "./Phone";
 
 const at = (number: number) => `${day(number)}T08:00:00.000Z`;

@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { CODE_DIGITS } from "../../src/data/schema/api";
 import type { SendMail } from "../config/mail";
 import { randomCode, type CodeSender } from "./codes";
@@ -15,11 +16,11 @@ export const terminalSender: CodeSender = {
 
 /** Whoever sees the inbox learns nothing of the patient's health, so the message does not even name the app. */
 const messageWith = (code: string, lifetimeMin: number) => ({
-  subject: "Your sign-in code",
+  subject: m.mail_code_subject(),
   text: [
-    `Your sign-in code is ${readable(code)}.`,
-    `It works once, within ${lifetimeMin} minutes.`,
-    "If you did not ask for it, you can ignore this message.",
+    m.mail_code({ code: readable(code) }),
+    m.mail_code_lifetime({ minutes: lifetimeMin }),
+    m.mail_code_not_asked_for(),
   ].join("\n\n"),
 });
 

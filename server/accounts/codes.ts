@@ -1,9 +1,10 @@
 import { and, eq, lt, sql } from "drizzle-orm";
 import { randomInt } from "node:crypto";
 import { CODE_DIGITS } from "../../src/data/schema/api";
+import type { ErrorValues } from "../../src/data/schema/errors";
 import { isUnexpired, minutesFromNow, type Database } from "../database/database";
 import { longCodes, signInCodes } from "../database/tables";
-import { ApiError } from "../http/errors";
+import { wordedError } from "../http/errors";
 import { forgetAttempts, lockSubject, recentAttempts, recordAttempt, WINDOW_MIN, withdrawAttempts } from "./attempts";
 import { hash } from "./hash";
 
@@ -29,7 +30,8 @@ export const randomCode = (digits: number) => Array.from({ length: digits }, () 
 
 const hashCode = (email: string, code: string) => hash(`${code} ${email}`);
 
-const tooManyCodes = (message: string, waitSec: number) => new ApiError(429, "too_many_codes", message, waitSec);
+const tooManyCodes = (values: ErrorValues, retryAfterSec: number) =>
+  wordedError(429, "too_many_codes", { values, retryAfterSec });
 
 /** Counts the sending against both limits, and decides the code's length. */
 async function admit(tx: Database, sender: CodeSender, addressHash: string, clientHash: string) {
@@ -37,15 +39,10 @@ async function admit(tx: Database, sender: CodeSender, addressHash: string, clie
   await lockSubject(tx, clientHash);
 
   const toAddress = await recentAttempts(tx, addressHash, "send");
-  if (toAddress.total >= sender.perAddressPerHour) {
-    const message = "Several codes have been sent to this address. Enter the newest one: it still works.";
-    throw tooManyCodes(message, toAddress.waitSec);
-  }
+  if (toAddress.total >= sender.perAddressPerHour) throw tooManyCodes({ cause: "address" }, toAddress.waitSec);
   const byClient = await recentAttempts(tx, clientHash, "send");
   if (byClient.total >= sender.perClientPerHour) {
-    const later = new Intl.RelativeTimeFormat("en").format(Math.ceil(byClient.waitSec / 60), "minute");
-    const message = `No code was sent, as many were asked for on this network. Try another network, or again ${later}.`;
-    throw tooManyCodes(message, byClient.waitSec);
+    throw tooManyCodes({ cause: "network", minutes: Math.ceil(byClient.waitSec / 60) }, byClient.waitSec);
   }
 
   const failures = await recentAttempts(tx, addressHash, "failure");
@@ -77,9 +74,9 @@ export async function sendCode(db: Database, sender: CodeSender, email: string, 
   }
 }
 
-const codeExpired = () => new ApiError(400, "code_expired", "This code is no longer valid. Please ask for a new one.");
+const codeExpired = () => wordedError(400, "code_expired");
 
-const wrongCode = (advice: string) => new ApiError(400, "wrong_code", `That code is not right. Please ${advice}.`);
+const wrongCode = (values?: ErrorValues) => wordedError(400, "wrong_code", { values });
 
 async function refusalOfShort(tx: Database, addressHash: string, codeHash: string) {
   if ((await recentAttempts(tx, addressHash, "failure")).total >= FAILURES_PER_DAY) return codeExpired();
@@ -93,7 +90,7 @@ async function refusalOfShort(tx: Database, addressHash: string, codeHash: strin
   if (!sent) return codeExpired();
   if (sent.codeHash === codeHash) return null;
   await recordAttempt(tx, addressHash, "failure");
-  return wrongCode(sent.tries < TRIES_PER_CODE ? "check the newest code and try again" : "ask for a new one");
+  return sent.tries < TRIES_PER_CODE ? wrongCode() : wrongCode({ cause: "no_tries_left" });
 }
 
 async function refusalOfLong(tx: Database, addressHash: string, codeHash: string) {
@@ -102,7 +99,7 @@ async function refusalOfLong(tx: Database, addressHash: string, codeHash: string
     .from(longCodes)
     .where(and(eq(longCodes.addressHash, addressHash), isUnexpired(longCodes)));
   if (sent.length === 0) return codeExpired();
-  return sent.some((one) => one.codeHash === codeHash) ? null : wrongCode("check the newest code and try again");
+  return sent.some((one) => one.codeHash === codeHash) ? null : wrongCode();
 }
 
 export async function forgetCodes(tx: Database, addressHash: string) {

@@ -39,7 +39,13 @@ test("a full account refuses what would add to it, says why, and still deletes",
   const { applied, rejected } = await phone.sync([meal("new"), meal("kept", "egg", stamp(1)), deleted(meal("unsent"))]);
   expect(applied.map(({ id }) => id)).toEqual(["kept", "unsent"]);
   expect(rejected).toEqual([
-    { kind: "meal", id: "new", message: expect.stringContaining("Your account is full (10 GB)") },
+    {
+      kind: "meal",
+      id: "new",
+      code: "account_full",
+      values: { limit: 10 },
+      message: expect.stringContaining("Your account is full (10 GB)"),
+    },
   ]);
   expect(await phone.send("POST", "/reports", report("r"))).toMatchObject({
     status: 413,

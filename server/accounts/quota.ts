@@ -1,4 +1,5 @@
-import { ApiError } from "../http/errors";
+import { errorReply } from "../../src/data/schema/errors";
+import { wordedError } from "../http/errors";
 
 /** Five years of sensor readings count as 0.2 GB, and five photos a day for that long as at most 2.8 GB. */
 export const QUOTA_BYTES = 10e9;
@@ -9,9 +10,9 @@ export const ROW_BYTES = 200;
 /** A deletion can take a little room itself, and must work in a full account. */
 const DELETION_QUOTA_BYTES = 1.01 * QUOTA_BYTES;
 
-export const ACCOUNT_FULL = `Your account is full (${QUOTA_BYTES / 1e9} GB), so this stays on your phone. Delete old photos or imports to make room.`;
+export const ACCOUNT_FULL = errorReply("account_full", { limit: QUOTA_BYTES / 1e9 });
 
-export const accountFull = () => new ApiError(413, "account_full", ACCOUNT_FULL);
+export const accountFull = () => wordedError(413, "account_full", { values: ACCOUNT_FULL.values });
 
 export const hasRoom = (storedBytes: number, growthBytes: number, isDeletion: boolean) =>
   growthBytes <= 0 || storedBytes + growthBytes <= (isDeletion ? DELETION_QUOTA_BYTES : QUOTA_BYTES);

@@ -3,7 +3,7 @@ import type { FastifyInstance } from "fastify";
 import { deletedRequestSchema, otpRequestSchema, verifyRequestSchema } from "../../src/data/schema/api";
 import { MailError } from "../config/mail";
 import type { Database } from "../database/database";
-import { ApiError } from "../http/errors";
+import { wordedError } from "../http/errors";
 import { sendCode, type CodeSender } from "./codes";
 import { deleteAccount, wasDeleted } from "./erasure";
 import { deletionLine } from "./restore";
@@ -23,7 +23,7 @@ export function signInRoutes(app: FastifyInstance, db: Database, sender: CodeSen
     } catch (error) {
       if (!(error instanceof MailError)) throw error;
       request.log.error({ err: error }, "the server at SMTP_URL did not take a message");
-      throw new ApiError(503, "mail_failed", "The code could not be sent. Check the address, or try again shortly.");
+      throw wordedError(503, "mail_failed");
     }
     return reply.code(204).send();
   });

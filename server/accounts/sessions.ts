@@ -4,7 +4,7 @@ import { randomBytes } from "node:crypto";
 import { ACCOUNT_DELETED } from "../../src/data/schema/protocol";
 import { isUnexpired, MINUTES_PER_DAY, minutesFromNow, type Database } from "../database/database";
 import { sessions } from "../database/tables";
-import { ApiError } from "../http/errors";
+import { wordedError } from "../http/errors";
 import { hash } from "./hash";
 
 const IDLE_LIFETIME_MIN = 30 * MINUTES_PER_DAY;
@@ -12,9 +12,9 @@ const IDLE_LIFETIME_MIN = 30 * MINUTES_PER_DAY;
 /** Use extends a session at most this often, so that most requests write nothing. */
 const RENEWAL_INTERVAL_MIN = 60;
 
-export const accountDeleted = () => new ApiError(401, ACCOUNT_DELETED, "This account has been deleted.");
+export const accountDeleted = () => wordedError(401, ACCOUNT_DELETED);
 
-const signedOut = () => new ApiError(401, "signed_out", "Please sign in again.");
+const signedOut = () => wordedError(401, "signed_out");
 
 export const bearerOf = (authorization = "") => authorization.replace(/^Bearer +/i, "");
 

@@ -1,5 +1,5 @@
 import { text as readAll } from "node:stream/consumers";
-import type { ErrorReply } from "../../src/data/schema/api";
+import type { ErrorReply } from "../../src/data/schema/errors";
 import { THREADS_PER_PAGE, type SupportThread } from "../../src/data/schema/support";
 import type { Settings } from "../config/settings";
 import { reasonOf, StartError } from "../config/StartError";

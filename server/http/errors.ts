@@ -1,26 +1,28 @@
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { ZodError } from "zod";
-import type { ErrorReply } from "../../src/data/schema/api";
+import { errorReply, type ErrorCode, type ErrorReply, type ErrorValues } from "../../src/data/schema/errors";
 import { codesOf } from "./logging";
 
-/** The app shows the message to the patient as it stands. */
 export class ApiError extends Error {
   constructor(
     readonly statusCode: number,
     readonly code: string,
     message: string,
-    readonly retryAfterSec?: number,
+    readonly details: { values?: ErrorValues; retryAfterSec?: number } = {},
   ) {
     super(message);
   }
 }
 
-export const notFound = () => new ApiError(404, "not_found", "There is nothing at this address.");
+/** An error that a patient may read. Her phone words it from the code and the values, as this does in English. */
+export const wordedError = (statusCode: number, code: ErrorCode, details?: ApiError["details"]) =>
+  new ApiError(statusCode, code, errorReply(code, details?.values).message, details);
 
-export const tooLarge = () => new ApiError(413, "too_large", "This is too large to send to the server.");
+export const notFound = () => wordedError(404, "not_found");
 
-export const unavailable = () =>
-  new ApiError(503, "unavailable", "The server is not available right now. Please try again in a moment.");
+export const tooLarge = () => wordedError(413, "too_large");
+
+export const unavailable = () => wordedError(503, "unavailable");
 
 /** PostgreSQL's classes for a lost connection, a full disk and a shutdown, and Node's codes for a failed connection. */
 const isOutage = (error: Error) => codesOf(error).some((code) => /^(08|53|57P|ECONN|ETIMEDOUT)/.test(String(code)));
@@ -32,14 +34,15 @@ function toApiError(error: Error & { statusCode?: number }) {
   const { statusCode = 500 } = error;
   if (statusCode === 404) return notFound();
   if (statusCode === 413) return tooLarge();
-  if (statusCode < 500) return new ApiError(statusCode, "invalid_request", "The server could not read this request.");
+  if (statusCode < 500) return wordedError(statusCode, "invalid_request");
   if (isOutage(error)) return unavailable();
-  return new ApiError(500, "server_error", "Something went wrong on the server. Please try again in a moment.");
+  return wordedError(500, "server_error");
 }
 
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
-  const { statusCode, code, message, retryAfterSec } = toApiError(error);
+  const { statusCode, code, message, details } = toApiError(error);
+  const { values, retryAfterSec } = details;
   if (statusCode >= 500 && !(error instanceof ApiError)) request.log.error({ err: error }, "request failed");
   if (retryAfterSec) reply.header("retry-after", retryAfterSec);
-  reply.code(statusCode).send({ code, message } satisfies ErrorReply);
+  reply.code(statusCode).send({ code, message, values } satisfies ErrorReply);
 }

@@ -5,7 +5,7 @@ import { messageRequestSchema } from "../../src/data/schema/support";
 import { hash } from "../accounts/hash";
 import { bearerOf, userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
-import { ApiError } from "../http/errors";
+import { ApiError, wordedError } from "../http/errors";
 import { addQuestion, addReply, readMessages, readThreads } from "./threads";
 
 /** Room for a longest message whose every character is escaped. */
@@ -21,8 +21,7 @@ export function supportRoutes(app: FastifyInstance, db: Database, operator: Oper
   app.get("/support/messages", (request) => readMessages(db, userIdOf(request)));
 
   app.post("/support/messages", { bodyLimit }, async (request, reply) => {
-    if (!operator)
-      throw new ApiError(404, "not_found", "Support cannot be reached in the app. Please write an e-mail.");
+    if (!operator) throw wordedError(404, "not_found", { values: { cause: "support_off" } });
     const userId = userIdOf(request);
     if (await addQuestion(db, userId, messageRequestSchema.parse(request.body))) {
       // The message is stored, so the patient neither waits for the mail server nor hears of its failure.

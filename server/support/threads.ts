@@ -8,7 +8,7 @@ import {
 import { accountDeleted } from "../accounts/sessions";
 import { MINUTES_PER_DAY, minutesFromNow, type Database } from "../database/database";
 import { supportMessages as messages, users } from "../database/tables";
-import { ApiError } from "../http/errors";
+import { ApiError, wordedError } from "../http/errors";
 
 const MESSAGES_PER_THREAD = 1000;
 
@@ -63,7 +63,7 @@ async function lockThread(tx: Database, userId: string) {
 
 function refuseFull(ids: string[]) {
   if (ids.length < MESSAGES_PER_THREAD) return;
-  throw new ApiError(413, "thread_full", "This conversation is full. Please go on by e-mail.");
+  throw wordedError(413, "thread_full");
 }
 
 /** Returns whether the message is new. A repeat changes nothing, whatever its text. */
@@ -80,8 +80,7 @@ export const addQuestion = (db: Database, userId: string, { id, text }: NewMessa
       and(eq(messages.userId, userId), eq(messages.fromSupport, false), isRecent),
     );
     if (recentCount >= QUESTIONS_PER_DAY) {
-      const message = `Support takes ${QUESTIONS_PER_DAY} messages a day. This one will be sent later.`;
-      throw new ApiError(429, "too_many_messages", message, 60 * 60);
+      throw wordedError(429, "too_many_messages", { values: { limit: QUESTIONS_PER_DAY }, retryAfterSec: 60 * 60 });
     }
     await tx.insert(messages).values({ userId, id, text, fromSupport: false });
     return true;

@@ -2,7 +2,7 @@ import { and, eq } from "drizzle-orm";
 import { CURSOR_UNKNOWN } from "../../src/data/schema/protocol";
 import type { Database } from "../database/database";
 import { checkpoints, type users } from "../database/tables";
-import { ApiError } from "../http/errors";
+import { wordedError } from "../http/errors";
 
 /** The cursor of a user without any write. It vouches for nothing, so no restore can make it false. */
 const START = "0";
@@ -45,5 +45,5 @@ export async function readCursor(
   if (checkpoint && Number(position) <= user.position && (await isHeld(checkpoint))) {
     return { position: Number(position), seenPosition: seen === "null" ? null : Number(seen) };
   }
-  throw new ApiError(409, CURSOR_UNKNOWN, "The server needs your diary again. The app will send it.");
+  throw wordedError(409, CURSOR_UNKNOWN);
 }

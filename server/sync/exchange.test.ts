@@ -95,7 +95,9 @@ describe("a change", () => {
   ])("that holds %s is rejected by name and holds up no other", async (_, bad, message) => {
     const phone = await signIn(server);
     const { applied, rejected } = await phone.sync([meal("a"), bad, meal("b")]);
-    expect(rejected).toEqual([{ kind: bad?.kind ?? "", id: bad?.id ?? "", message: expect.stringContaining(message) }]);
+    expect(rejected).toEqual([
+      { kind: bad?.kind ?? "", id: bad?.id ?? "", code: "invalid_record", message: expect.stringContaining(message) },
+    ]);
     expect(idsOf(applied)).toEqual(["a", "b"]);
     expect((await phone.pull()).changes).toEqual([meal("a"), meal("b")]);
   });

@@ -8,7 +8,7 @@ import { MAX_SYNC_BODY_BYTES } from "../../src/data/schema/protocol";
 import type { Change } from "../../src/data/schema/records";
 import { ownRouteOf } from "../../src/data/schema/routes";
 import { hash } from "../accounts/hash";
-import { ACCOUNT_FULL, accountFull } from "../accounts/quota";
+import { ACCOUNT_FULL } from "../accounts/quota";
 import { bearerOf, userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { deferJsonParsing } from "../http/boundedJson";
@@ -29,7 +29,7 @@ function sortOut(inputs: unknown[]) {
       valid.push(parsed.change);
     } else {
       const message = "message" in parsed ? parsed.message : `A ${parsed.change.kind} is sent through its own route.`;
-      rejected.push({ ...nameSchema.parse(input), message });
+      rejected.push({ ...nameSchema.parse(input), code: "invalid_record", message });
     }
   }
   return { valid, rejected };
@@ -81,9 +81,10 @@ export function recordRoutes(app: FastifyInstance, db: Database, workload: Workl
           const parsed = parseChange({ ...document, kind, deleted: false });
           if ("message" in parsed) throw new ApiError(400, "invalid_record", parsed.message);
           const reply = await exchange(db, clientOf(request), [parsed.change], { since, limit, lacksBefore }, willRead);
-          const message = reply.rejected[0]?.message;
-          if (message) throw message === ACCOUNT_FULL ? accountFull() : new ApiError(400, "invalid_record", message);
-          return reply;
+          const [refusal] = reply.rejected;
+          if (!refusal) return reply;
+          const { code, message, values } = refusal;
+          throw new ApiError(code === ACCOUNT_FULL.code ? 413 : 400, code, message, { values });
         }),
     });
 

@@ -1,3 +1,4 @@
+import { errorReply, type ErrorReply } from "../../src/data/schema/errors";
 import { isImportedReadingId } from "../../src/data/schema/ids";
 import { rulesOf } from "../../src/data/schema/kinds";
 import type { Change } from "../../src/data/schema/records";
@@ -17,8 +18,7 @@ const MAX_MERGED_BYTES = 16 * 1024 * 1024;
 /** Merging compares each element of a list, or line of a note, with each other. This many take a fraction of a second. */
 const MAX_COMPARISONS = 1_000_000;
 
-const TOO_MUCH_TO_MERGE =
-  "Together with what another phone has added, this is too long. Shorten it on either phone, and send it again.";
+const TOO_MUCH_TO_MERGE = errorReply("invalid_record", { cause: "too_long_to_merge" });
 
 type Place = Awaited<ReturnType<typeof locate>>[number];
 
@@ -59,7 +59,7 @@ function elementCount({ kind, data }: Change) {
 /** What each record becomes, without those that stay as they are, and why some changes cannot be taken. */
 function mergeAll(changes: Change[], stored: Map<string, Place>, rivals: Map<string, Change>, sender: Sender) {
   const outcomes = new Map<string, { version: Change; replaced?: Change; writer?: string }>();
-  const refusals = new Map<string, string>();
+  const refusals = new Map<string, ErrorReply>();
   let comparisons = 0;
   for (const change of changes) {
     const key = keyOf(change);
@@ -114,8 +114,8 @@ export async function write(
 
   const applied = changes.filter((change) => !refusals.has(keyOf(change)));
   const rejected = changes.flatMap(({ kind, id }) => {
-    const message = refusals.get(keyOf({ kind, id }));
-    return message ? [{ kind, id, message }] : [];
+    const refusal = refusals.get(keyOf({ kind, id }));
+    return refusal ? [{ kind, id, ...refusal }] : [];
   });
   const owedKeys = new Set(applied.filter((change) => written.get(keyOf(change))?.version !== change).map(keyOf));
   const owed = [...owedKeys].map((key): Placed => written.get(key) ?? stored.get(key)!);

@@ -1,7 +1,7 @@
 import * as m from "#messages";
 import { useState } from "react";
 import { giveConsent } from "../data/account/patient";
-import { CONSENT_VERSION } from "../data/account/text/notices";
+import { CONSENT_VERSION } from "../data/account/rules/consent";
 import { diaryDraft } from "../data/drafts";
 import { MIN_MIGRAINE_DAYS_PER_MONTH } from "../data/history/rules/suitability";
 import { AccountActions } from "./parts/account/AccountActions";

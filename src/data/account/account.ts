@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { useEffect, useState } from "react";
 import type { HealthReply } from "../schema/api";
 import { NotAllowed } from "../schema/notAllowed";
@@ -43,7 +44,7 @@ export async function sendCode(email: string) {
     await Promise.all([api.sendCode(email), refreshServerInfo()]);
     return null;
   } catch (error) {
-    if (error instanceof ApiError && error.code === "too_many_codes") return error.message;
+    if (error instanceof ApiError && error.code === "too_many_codes") return error.reply;
     throw error;
   }
 }
@@ -58,7 +59,7 @@ async function ownerOfDiary(email: string) {
 export async function signIn(email: string, code: string) {
   const { token, user, formerAccountDeleted } = await api.verify(email, code, await ownerOfDiary(email));
   if (pendingDeletions().some(({ userId }) => userId === user.id)) {
-    throw new NotAllowed("This account is still being deleted. Please ask for a new code in a few minutes.");
+    throw new NotAllowed(m.sign_in_still_being_deleted());
   }
   // Before the session begins, which would send the diary.
   if (formerAccountDeleted) await removeDiary(user.email);

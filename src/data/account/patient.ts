@@ -8,7 +8,7 @@ import { sharedQuery } from "../store/sharedQuery";
 import { saveSingle } from "../store/write";
 import { dateOf, toInstant } from "../time/calendar";
 import { reportSummaries } from "./reportSummaries";
-import { CONSENT_VERSION } from "./text/notices";
+import { CONSENT_VERSION } from "./rules/consent";
 
 export async function loadPatient(db: Database) {
   const [consent, history, testStart, unit, measuring, reports, programme, caughtUp] = await Promise.all([

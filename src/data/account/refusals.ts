@@ -3,9 +3,10 @@ import { readClock } from "../clock";
 import { formatTime, weekdayAndDate } from "../format/dates";
 import { rulesOf } from "../schema/kinds";
 import type { Kind } from "../schema/records";
-import type { Database } from "../store/database";
+import type { Database, OutboxEntry } from "../store/database";
 import { entryById } from "../store/queries";
 import { useQuery } from "../store/session";
+import { refusalReason } from "../sync/refusalReason";
 import { dateOf } from "../time/calendar";
 import { ENTRY_NAMES } from "./text/entryNames";
 
@@ -30,3 +31,6 @@ export const useEntryName = ({ kind, id }: { kind: Kind; id: string }) =>
     },
     [kind, id],
   );
+
+export const useRefusalReason = (mark: OutboxEntry) =>
+  useQuery((db) => refusalReason(db, mark), [mark.key, mark.refusal]);

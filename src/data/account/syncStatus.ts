@@ -1,7 +1,7 @@
 import { createContext, useContext } from "react";
 import type { Kind } from "../schema/records";
 import { lacksBefore } from "../store/arrival";
-import { outboxKey, parseOutboxKey, type Database } from "../store/database";
+import { outboxKey, parseOutboxKey, type Database, type OutboxEntry } from "../store/database";
 import { unsentPhotos } from "../store/photos";
 import { currentDb, session, useQuery } from "../store/session";
 import { useSignal } from "../store/signal";
@@ -9,7 +9,7 @@ import { syncFailure, syncNow } from "../sync/schedule";
 import { photoFailure } from "../sync/sendPhotos";
 
 /** Null once the server has the entry. */
-export type SyncMark = { refusal?: string } | null;
+export type SyncMark = OutboxEntry | null;
 
 // The sample patient has no server to wait for.
 const hasAccount = () => Boolean(session.get()?.token);
@@ -45,7 +45,7 @@ async function loadOutbox(db: Database) {
   ]);
   return {
     pendingCount,
-    refused: refused.map(({ key, refusal }) => ({ ...parseOutboxKey(key), refusal })),
+    refused: refused.map((mark) => ({ ...parseOutboxKey(mark.key), mark })),
     areEntriesArriving: Boolean(lackingBefore),
   };
 }

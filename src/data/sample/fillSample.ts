@@ -1,5 +1,5 @@
 import * as m from "#messages";
-import { CONSENT_VERSION } from "../account/text/notices";
+import { CONSENT_VERSION } from "../account/rules/consent";
 import { readClock } from "../clock";
 import { adviceOutline } from "../diet/outline/advice";
 import { changesToTry } from "../diet/outline/myDiet";

@@ -1,5 +1,6 @@
 import * as m from "#messages";
 import * as z from "zod";
+import type { ErrorReply } from "./errors";
 import { emailAddress, list, text } from "./fields";
 import { PAGE_SIZE } from "./protocol";
 import type { Change, Kind } from "./records";
@@ -52,7 +53,7 @@ export const documentRequestSchema = pullSchema.extend({
 
 export interface SyncReply {
   applied: { kind: Kind; id: string; updatedAt: string }[];
-  rejected: { kind: string; id: string; message: string }[];
+  rejected: ({ kind: string; id: string } & ErrorReply)[];
   serverChanges: Change[];
   now: string;
   more: boolean;
@@ -81,9 +82,4 @@ export interface HealthReply {
   /** Whether somebody can answer a support thread. If not, the app offers the address alone. */
   takesMessages: boolean;
   crashCollector?: CrashCollector;
-}
-
-export interface ErrorReply {
-  code: string;
-  message: string;
 }

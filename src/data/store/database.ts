@@ -1,4 +1,5 @@
 import { Dexie, type Table } from "dexie";
+import type { Refusal } from "../schema/errors";
 import type { SingleKind } from "../schema/kinds";
 import type { Lesson } from "../schema/lesson";
 import type { StoredPhoto } from "../schema/photo";
@@ -11,15 +12,16 @@ import { declareVersions } from "./versions";
 // Dexie takes any page on localhost for a developer's, and records a stack for each request. Android serves the app there.
 Dexie.debug = false;
 
-/** Marks a record that the server has not acknowledged. The record itself is what gets sent. */
-export interface OutboxEntry {
+/**
+ * Marks a record that the server has not acknowledged. The record itself is what gets sent. A refused record is not sent
+ * again until it changes.
+ */
+export interface OutboxEntry extends Partial<Refusal> {
   key: string;
-  /** The server's message, if it refused the record. A refused record is not sent again until it changes. */
-  refusal?: string;
 }
 
 /** `unsent` is set until the server has the message, and holds its reason if it refused or put the message off. */
-export type StoredMessage = SupportMessage & { unsent?: { refusal?: string; isOverLimit?: true } };
+export type StoredMessage = SupportMessage & { unsent?: Partial<Refusal> & { isOverLimit?: true } };
 
 export const outboxKey = (kind: Kind, id: string) => `${kind}/${id}`;
 

@@ -1,5 +1,7 @@
+import * as m from "#messages";
 import type { AxiosError, AxiosRequestConfig } from "axios";
-import type { ErrorReply, HealthReply, SyncReply, VerifyReply } from "../schema/api";
+import type { HealthReply, SyncReply, VerifyReply } from "../schema/api";
+import { errorReply, wordError, type ErrorReply } from "../schema/errors";
 import type { Lesson } from "../schema/lesson";
 import { isJpeg, PHOTO_TYPE, type MissingPhotosReply } from "../schema/photo";
 import { ownRouteOf } from "../schema/routes";
@@ -11,7 +13,6 @@ import type { ThreadCalls } from "./thread";
 const TIMEOUT_MS = 15_000;
 /** The largest photo takes 25 seconds at 96 kbit/s. */
 const PHOTO_TIMEOUT_MS = 60_000;
-const UNREACHABLE = "The server cannot be reached. Check your connection and try again.";
 
 /** Below this, a body fits into one packet anyway. */
 const COMPRESS_FROM_BYTES = 1400;
@@ -26,10 +27,13 @@ async function encode(body: unknown) {
   return { data, headers: { "Content-Type": "application/json", "Content-Encoding": "gzip" } };
 }
 
+const unreachable = (code: string | null = null) => new ApiError(m.error_unreachable(), null, code);
+
 function toApiError({ response, code }: AxiosError<Partial<ErrorReply> | null>) {
-  if (!response) return new ApiError(UNREACHABLE, null, code === "ETIMEDOUT" ? TIMED_OUT : null);
-  const message = response.data?.message ?? `The server answered with error ${response.status}. Try again later.`;
-  return new ApiError(message, response.status, response.data?.code ?? null);
+  if (!response) return unreachable(code === "ETIMEDOUT" ? TIMED_OUT : null);
+  const { status, data } = response;
+  const reply = data?.message ? { ...data, message: data.message } : errorReply("unexplained", { status });
+  return new ApiError(wordError(reply), status, reply.code ?? null, reply.values);
 }
 
 /**
@@ -58,7 +62,7 @@ export function createApi(origin: string) {
         throw toApiError(error);
       });
     // A hotel's sign-in page answers 200 to everything. That must not count as the server's word.
-    if (field ? data?.[field] === undefined : status !== 204) throw new ApiError(UNREACHABLE, null, null);
+    if (field ? data?.[field] === undefined : status !== 204) throw unreachable();
     return data;
   }
 
@@ -67,7 +71,7 @@ export function createApi(origin: string) {
     async health() {
       const response = await fetch(`${origin}/api/health`, { signal: AbortSignal.timeout(TIMEOUT_MS) });
       const reply = (await response.json()) as Partial<HealthReply> | null;
-      if (reply?.trial === undefined) throw new ApiError(UNREACHABLE, null, null);
+      if (reply?.trial === undefined) throw unreachable();
       return reply as HealthReply;
     },
     lessons: () => call<Lesson[]>({ url: "/lessons" }, { field: "map" }),
@@ -94,7 +98,7 @@ export function createApi(origin: string) {
       async download(id: string) {
         const request = { url: `/photos/${id}`, responseType: "arraybuffer", timeout: PHOTO_TIMEOUT_MS } as const;
         const bytes = await call<ArrayBuffer>(request, { token, field: "byteLength" });
-        if (!isJpeg(new Uint8Array(bytes))) throw new ApiError(UNREACHABLE, null, null);
+        if (!isJpeg(new Uint8Array(bytes))) throw unreachable();
         return bytes;
       },
     }),

@@ -1,3 +1,5 @@
+import type { ErrorReply, ErrorValues } from "../schema/errors";
+
 /** The code of a request that the phone gave up on. */
 export const TIMED_OUT = "timed_out";
 
@@ -8,8 +10,14 @@ export class ApiError extends Error {
     /** Null if no answer came. */
     readonly status: number | null,
     readonly code: string | null,
+    readonly values?: ErrorValues,
   ) {
     super(message);
+  }
+
+  /** What the phone keeps of it. */
+  get reply(): ErrorReply {
+    return { code: this.code ?? "", message: this.message, values: this.values };
   }
 
   /** Whether the same request may succeed later. */

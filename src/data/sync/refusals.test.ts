@@ -16,7 +16,9 @@ describe("refusals", () => {
     await saveMeal(a, "1", REFUSED);
     await saveMeal(a, "2", "soup");
     await syncInTurn(a, b);
-    expect(await a.db.outbox.toArray()).toEqual([{ key: "meal/1", refusal: expect.stringMatching(/cannot be saved/) }]);
+    expect(await a.db.outbox.toArray()).toEqual([
+      { key: "meal/1", code: "invalid_record", refusal: expect.stringMatching(/cannot be saved/) },
+    ]);
     expect(await foods(b)).toEqual(["soup"]);
 
     await saveMeal(a, "1", "eggs");
@@ -57,8 +59,8 @@ describe("refusals", () => {
     await save(a.db, "report", "2", report("2").data);
     await syncInTurn(b, a, b);
     expect(await a.db.outbox.toArray()).toEqual([
-      { key: "history/history", refusal: expect.stringMatching(/^Enter your weight/) },
-      { key: "report/1", refusal: expect.stringMatching(/testStart/) },
+      { key: "history/history", code: "invalid_record", refusal: expect.stringMatching(/^Enter your weight/) },
+      { key: "report/1", code: "invalid_record", refusal: expect.stringMatching(/testStart/) },
     ]);
     expect(await foods(a)).toEqual(["soup"]);
     expect(await firstId(b, "report")).toBe("2");
@@ -71,7 +73,7 @@ describe("refusals", () => {
       changes.some(({ id }) => id === "3") ? Promise.reject(new ApiError("No", 400, null)) : a.exchange(changes, since),
     );
     await b.sync();
-    expect(await a.db.outbox.toArray()).toEqual([{ key: "meal/3", refusal: "No" }]);
+    expect(await a.db.outbox.toArray()).toEqual([{ key: "meal/3", code: "", refusal: "No" }]);
     expect(await foods(b)).toEqual(["food 1", "food 2", "food 4", "food 5"]);
   });
 

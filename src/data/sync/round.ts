@@ -1,4 +1,6 @@
+import * as m from "#messages";
 import type { Pull, SyncReply } from "../schema/api";
+import { toRefusal } from "../schema/errors";
 import { KINDS, rulesOf } from "../schema/kinds";
 import { CURSOR_UNKNOWN, LACKS_ALL, MAX_SYNC_BODY_BYTES, PAGE_SIZE } from "../schema/protocol";
 import type { Change, Kind, StoredRecord } from "../schema/records";
@@ -67,9 +69,9 @@ async function keysStillAsSent(db: Database, sent: { kind: Kind; id: string; upd
 
 function markRefused(db: Database, batch: Change[], rejected: SyncReply["rejected"]) {
   return db.atomically(async () => {
-    for (const { kind, id, message } of rejected) {
+    for (const { kind, id, ...reply } of rejected) {
       const sent = batch.filter((change) => change.kind === kind && change.id === id);
-      for (const key of await keysStillAsSent(db, sent)) await db.outbox.put({ key, refusal: message });
+      for (const key of await keysStillAsSent(db, sent)) await db.outbox.put({ key, ...toRefusal(reply) });
     }
   });
 }
@@ -155,7 +157,7 @@ export async function syncRound(db: Database, exchange: Exchange, pace = new Pac
     const wishes = { limit: pace.size, lacksBefore: isNewPhone ? LACKS_ALL : await lacksBefore(db.table("syncState")) };
     try {
       const reply = await pace.time(exchange(batch, since, wishes));
-      if (!answersAll(reply, batch)) throw new ApiError("The server's answer was incomplete.", null, null);
+      if (!answersAll(reply, batch)) throw new ApiError(m.error_incomplete_answer(), null, null);
       await applyReply(db, batch, reply);
       more = reply.more;
     } catch (error) {
@@ -165,7 +167,7 @@ export async function syncRound(db: Database, exchange: Exchange, pace = new Pac
       else if (!isRefusalOfBody(error) || batch.length === 0) throw error;
       // A proxy's size limit refuses a whole request. Only a record that is refused on its own is to blame.
       else if (batch.length > 1) pace.shrink(batch.length / 2);
-      else await markRefused(db, batch, [{ ...batch[0]!, message: error.message }]);
+      else await markRefused(db, batch, [{ ...batch[0]!, ...error.reply }]);
       more = true;
     }
   }

@@ -1,3 +1,4 @@
+import { toRefusal } from "../schema/errors";
 import type { SupportMessage } from "../schema/support";
 import type { Database } from "../store/database";
 import { ApiError } from "./apiError";
@@ -34,7 +35,7 @@ export async function syncThread(db: Database, calls: ThreadCalls) {
         await db.supportMessages.bulkUpdate(queued.slice(index).map(({ id }) => ({ key: id, changes })));
       }
       if (!(error instanceof ApiError) || error.isPassing || error.status === 401) throw error;
-      await db.supportMessages.update(message.id, { unsent: { refusal: error.message } });
+      await db.supportMessages.update(message.id, { unsent: toRefusal(error.reply) });
     });
   }
   if (queued.length > 0) await takeThread(db, await calls.fetch());

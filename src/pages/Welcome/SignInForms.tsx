@@ -1,8 +1,10 @@
+import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useForm, type Resolver } from "react-hook-form";
 import { sendCode, signIn } from "../../data/account/account";
 import { looksComplete } from "../../data/account/rules/emailAddress";
+import { wordError, type ErrorReply } from "../../data/schema/errors";
 import { Button } from "../parts/controls/Button";
 import { useAttempt, useToast } from "../parts/feedback/feedback";
 import { useDraft } from "../parts/forms/draft";
@@ -18,45 +20,40 @@ const checkEmail: Resolver<{ email: string }> = async (...typed) =>
 const checkCode: Resolver<{ email: string; code: string }> = async (...typed) =>
   zodResolver((await schemas()).verifyRequestSchema)(...typed);
 
-const INCOMPLETE = "This address cannot be right. Check its dots and its ending, as in name@example.org.";
-
-export function EmailForm({ onSent }: { onSent: (email: string, refusal: string | null) => void }) {
+export function EmailForm({ onSent }: { onSent: (email: string, refusal: ErrorReply | null) => void }) {
   const form = useKeptForm({ resolver: checkEmail, defaultValues: { email: "" } });
   const submit = useSubmit(form, "email");
   const sendTo = async (email: string) => onSent(email, await sendCode(email));
   const send = () =>
     submit(async ({ email }) => {
       if (looksComplete(email)) await sendTo(email);
-      else form.setError("email", { type: "incomplete", message: INCOMPLETE }, { shouldFocus: true });
+      else form.setError("email", { type: "incomplete", message: m.sign_in_email_incomplete() }, { shouldFocus: true });
     });
   return (
     <Form form={form} onSubmit={send}>
       <Field
         name="email"
         type="email"
-        label="E-mail address"
-        hint="New or returning: you get a code, and need no password."
+        label={m.sign_in_email_label()}
+        hint={m.sign_in_email_hint()}
         autocomplete="email"
       />
-      <Button onClick={send}>{form.formState.isSubmitting ? "Sending…" : "Send me a code"}</Button>
+      <Button onClick={send}>{form.formState.isSubmitting ? m.sign_in_sending_code() : m.sign_in_send_code()}</Button>
       {form.formState.errors.email?.type === "incomplete" && (
         <Button kind="quiet" onClick={() => submit(({ email }) => sendTo(email))}>
-          I already have an account with it
+          {m.sign_in_use_incomplete_email()}
         </Button>
       )}
     </Form>
   );
 }
 
-const STARTING_AFRESH =
-  "Your account had been deleted on another device, so its diary was removed from this phone. You are starting afresh.";
-
 interface CodeFormProps {
   email: string;
   /** Why no new code was sent, if none was. */
-  refusal: string | null;
+  refusal: ErrorReply | null;
   isTrial: boolean;
-  onResent: (refusal: string | null) => void;
+  onResent: (refusal: ErrorReply | null) => void;
   onBack: () => void;
 }
 
@@ -71,7 +68,7 @@ export function CodeForm({ email, refusal, isTrial, onResent, onBack }: CodeForm
     submit(async ({ code }) => {
       const wasDeleted = await signIn(email, code);
       await end();
-      if (wasDeleted) toast(STARTING_AFRESH, { durationMs: 12_000 });
+      if (wasDeleted) toast(m.sign_in_starting_afresh(), { durationMs: 12_000 });
     });
   async function resend() {
     const reason = await sendCode(email);
@@ -80,27 +77,25 @@ export function CodeForm({ email, refusal, isTrial, onResent, onBack }: CodeForm
       form.reset();
       form.setFocus("code");
     }
-    toast(reason ? "No new code was sent." : "A new code is on its way.");
+    toast(reason ? m.sign_in_no_new_code() : m.sign_in_new_code_sent());
   }
-  const source = isTrial
-    ? `This trial server prints the code for ${email} in its terminal.`
-    : `We sent it to ${email}.`;
+  const source = isTrial ? m.sign_in_code_in_terminal({ email }) : m.sign_in_code_sent_to({ email });
   return (
     <Form form={form} onSubmit={verify}>
       <Field
         name="code"
-        label="Sign-in code"
-        hint={refusal ?? source}
+        label={m.sign_in_code_label()}
+        hint={refusal ? wordError(refusal) : source}
         inputmode="numeric"
         autocomplete="one-time-code"
       />
-      <Button onClick={verify}>{form.formState.isSubmitting ? "Signing in…" : "Sign in"}</Button>
+      <Button onClick={verify}>{form.formState.isSubmitting ? m.sign_in_checking_code() : m.sign_in_submit()}</Button>
       <div className="side-by-side">
         <Button kind="quiet" onClick={() => attempt(resend())}>
-          Send a new code
+          {m.sign_in_send_new_code()}
         </Button>
         <Button kind="quiet" onClick={onBack}>
-          Change address
+          {m.sign_in_change_address()}
         </Button>
       </div>
     </Form>

@@ -1,9 +1,10 @@
+import * as m from "#messages";
 import { IonContent, IonPage } from "@ionic/react";
 import { useEffect } from "react";
 import { refreshServerInfo, useIsDeletionPending, useServerInfo, useWelcomeNotices } from "../../data/account/account";
-import { APP_NAME, DISCLAIMER } from "../../data/account/text/notices";
 import { welcomeDraft } from "../../data/drafts";
 import { useEndOfStart } from "../../data/idle";
+import type { ErrorReply } from "../../data/schema/errors";
 import { Button } from "../parts/controls/Button";
 import { Motif, Notice } from "../parts/controls/States";
 import { useSlowAttempt } from "../parts/feedback/feedback";
@@ -14,11 +15,10 @@ import { CodeForm, EmailForm } from "./SignInForms";
 import "./welcome.css";
 
 const NOTICES = {
-  expired: "Please sign in again. Your entries are still on this phone, and are sent once you have.",
-  deleted: "Your account is deleted. Its data has been erased from this phone and from the server.",
-  deletedElsewhere: "This account was deleted on another device, so its data has been removed from this phone too.",
-  deletionRefused:
-    "An account that was deleted on this phone still exists on the server, because its sign-in had expired. If it is yours, sign in and delete it again.",
+  expired: m.welcome_notice_expired,
+  deleted: m.welcome_notice_deleted,
+  deletedElsewhere: m.welcome_notice_deleted_elsewhere,
+  deletionRefused: m.welcome_notice_deletion_refused,
 };
 
 function SampleButton() {
@@ -27,7 +27,7 @@ function SampleButton() {
 
   return (
     <Button kind="secondary" disabled={isOpening} onClick={open}>
-      {isOpening ? "Preparing the sample…" : "Look around with a sample patient"}
+      {isOpening ? m.welcome_preparing_sample() : m.welcome_open_sample()}
     </Button>
   );
 }
@@ -36,8 +36,9 @@ function SignIn() {
   const isTrial = useServerInfo()?.trial ?? false;
   // Fetching the code from the mail app is when a phone is most likely to close this one.
   const [sentTo, setSentTo] = useKept<string | null>("sentTo", null);
-  const [refusal, setRefusal] = useKept<string | null>("refusal", null);
-  function askForCode(email: string, reason: string | null) {
+  // A draft of 0.2.0 holds the sentence alone.
+  const [refusal, setRefusal] = useKept<ErrorReply | string | null>("refusal", null);
+  function askForCode(email: string, reason: ErrorReply | null) {
     setSentTo(email);
     setRefusal(reason);
   }
@@ -45,7 +46,7 @@ function SignIn() {
     return (
       <CodeForm
         email={sentTo}
-        refusal={refusal}
+        refusal={typeof refusal === "string" ? { code: "", message: refusal } : refusal}
         isTrial={isTrial}
         onResent={setRefusal}
         onBack={() => setSentTo(null)}
@@ -72,26 +73,18 @@ export function WelcomePage() {
         <div className="column welcome">
           <div className="stack tight">
             <Motif />
-            <h1 className="headline">{APP_NAME}</h1>
-            <p>
-              Log your meals and glucose for 14 days. See which foods keep your glucose steady, and take a report to
-              your doctor.
-            </p>
+            <h1 className="headline">{m.app_name()}</h1>
+            <p>{m.welcome_summary()}</p>
           </div>
           {notices.map((notice) => (
-            <Notice key={notice}>{NOTICES[notice]}</Notice>
+            <Notice key={notice}>{NOTICES[notice]()}</Notice>
           ))}
-          {isDeletionPending && (
-            <Notice>
-              The deleted account is gone from this phone. The server erases it as soon as it can be reached, so keep
-              the app until this note has gone.
-            </Notice>
-          )}
+          {isDeletionPending && <Notice>{m.welcome_notice_deletion_pending()}</Notice>}
           <WithDraft store={welcomeDraft}>
             <SignIn />
           </WithDraft>
           <DiariesLeftBehind />
-          <p className="detail">{DISCLAIMER}</p>
+          <p className="detail">{m.app_disclaimer()}</p>
         </div>
       </IonContent>
     </IonPage>

@@ -1,5 +1,6 @@
 import * as m from "#messages";
 import type { ReactNode } from "react";
+import { useRefusalReason } from "../../../data/account/refusals";
 import type { SyncMark } from "../../../data/account/syncStatus";
 
 /** The app's motif: a two-hour curve over its baseline. */
@@ -46,10 +47,14 @@ export const Problem = ({ children, id }: { children: ReactNode; id?: string }) 
     </p>
   ) : null;
 
+function Refused({ mark }: { mark: NonNullable<SyncMark> }) {
+  const reason = useRefusalReason(mark);
+  return reason && <span className="field-error">{m.sync_entry_refused({ reason })}</span>;
+}
+
 export function PendingBadge({ mark }: { mark: SyncMark }) {
   if (!mark) return null;
-  if (mark.refusal === undefined) return <span className="badge">{m.sync_entry_pending()}</span>;
-  return <span className="field-error">{m.sync_entry_refused({ reason: mark.refusal })}</span>;
+  return mark.refusal === undefined ? <span className="badge">{m.sync_entry_pending()}</span> : <Refused mark={mark} />;
 }
 
 export const ReportNotFound = () => (

@@ -1,6 +1,7 @@
 import * as m from "#messages";
 import { useClock } from "../../../data/clock";
 import { dayName, formatTime } from "../../../data/format/dates";
+import { wordRefusal } from "../../../data/schema/errors";
 import { QUESTIONS_PER_DAY } from "../../../data/schema/support";
 import { removeRefused, sendAgain, type StoredMessage } from "../../../data/support/support";
 import { dateOf } from "../../../data/time/calendar";
@@ -45,7 +46,7 @@ export function Message({ id, fromSupport, text, sentAt, unsent, isNew }: Stored
         {text}
       </p>
       {unsent?.isOverLimit && <p className="detail">{m.support_message_over_limit({ limit: QUESTIONS_PER_DAY })}</p>}
-      {unsent?.refusal !== undefined && <Refusal id={id} reason={unsent.refusal} />}
+      {unsent?.refusal !== undefined && <Refusal id={id} reason={wordRefusal(unsent)} />}
     </li>
   );
 }
