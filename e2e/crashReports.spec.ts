@@ -1,4 +1,6 @@
+import { readFileSync } from "node:fs";
 import { createServer } from "node:http";
+import { SourceMap } from "node:module";
 import { startTestServer } from "../server/testing/testServer";
 import { expect, test as withoutKey } from "./support/fixtures";
 
@@ -93,6 +95,13 @@ test("errors that quote a meal, a reading and an address send none of them", asy
     lineNumber: expect.any(Number),
     columnNumber: expect.any(Number),
   });
+  const sources = last.exceptions[0].stacktrace.map(({ file, lineNumber, columnNumber }) => {
+    const map = new SourceMap(JSON.parse(readFileSync(`dist/sourcemaps/web${file}.map`, "utf8")));
+    const { originalSource, originalLine } = map.findEntry(lineNumber - 1, columnNumber - 1);
+    return map.payload.sourcesContent[map.payload.sources.indexOf(originalSource)]?.split("\n")[originalLine];
+  });
+  expect(sources[0]).toContain(".format(");
+  expect((await page.request.get(`${last.exceptions[0].stacktrace[0].file}.map`)).status()).toBe(404);
   expect(last.breadcrumbs.map(({ name }) => name)).toEqual(expect.arrayContaining(["Synced", "/diary"]));
   expect(collector.received[0].headers["bugsnag-api-key"]).toBe(API_KEY);
 });
