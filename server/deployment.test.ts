@@ -4,9 +4,10 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, onTestFin
 import { openPostgres } from "./database/postgres";
 import { meal } from "./testing/changes";
 import { clientOf, newAddress, signIn, times } from "./testing/client";
+import { runDocumentedCommands } from "./testing/guide";
 import { makeCertificate, startMailbox } from "./testing/mailbox";
 import { startRelay } from "./testing/relay";
-import { backUpAndRestore, killMidSync, runDocumentedCommands, stopMidRequest } from "./testing/scenarios";
+import { backUpAndRestore, killMidSync, stopMidRequest } from "./testing/scenarios";
 import { buildServer } from "./testing/serverProcess";
 import { createPostgresDatabase, postgresUrl, queryPostgres } from "./testing/testDatabase";
 

@@ -1,4 +1,5 @@
 import { open } from "node:fs/promises";
+import { createInterface } from "node:readline";
 import { deletionLine, finishRestore, marksIn, storedMarks } from "../accounts/restore";
 import type { DatabasePlace } from "../config/settings";
 import { reasonOf, StartError } from "../config/StartError";
@@ -23,7 +24,8 @@ async function readMarks(paths: string[]) {
   const marks = new Set<string>();
   for (const path of paths) {
     try {
-      for await (const line of (await open(path)).readLines()) marksIn(line).forEach((mark) => marks.add(mark));
+      const lines = path === "-" ? createInterface(process.stdin) : (await open(path)).readLines();
+      for await (const line of lines) marksIn(line).forEach((mark) => marks.add(mark));
     } catch (error) {
       throw new StartError(`${path} cannot be read, so nothing was changed: ${reasonOf(error)}.`);
     }

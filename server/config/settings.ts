@@ -99,7 +99,7 @@ export const HELP = [
   "  support show USER_ID         Print one thread.",
   "  support reply USER_ID TEXT   Answer it. With - as the text, read standard input.",
   "  deletions                    Print the list of deleted accounts. It holds no address.",
-  "  after-restore FILE...        End all sessions, and repeat the deletions in those lists or logs.",
+  "  after-restore FILE...        End all sessions, and repeat the deletions in those lists or logs. - is standard input.",
   "",
   "Settings are environment variables:",
   ...Object.entries(environmentSchema.shape).map(([name, { description }]) => `  ${name.padEnd(17)}${description}`),

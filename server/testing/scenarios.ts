@@ -1,4 +1,3 @@
-import { spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { request } from "node:http";
@@ -8,7 +7,7 @@ import { expect, vi } from "vitest";
 import { ACCOUNT_DELETED, CURSOR_UNKNOWN } from "../../src/data/schema/protocol";
 import { meal, readings } from "./changes";
 import { clientOf, inPages, signIn } from "./client";
-import { inProject } from "./serverProcess";
+import { runDocumentedCommands } from "./guide";
 
 /** What must hold for a trial and for a deployment alike. `start` starts a process on the same data each time. */
 type Start = () => Promise<Parameters<typeof signIn>[0] & { stop: (signal?: string) => Promise<{ code: number }> }>;
@@ -54,21 +53,6 @@ export async function stopMidRequest(start: Start, signal: string) {
   expect(await json(response)).toMatchObject({ applied: [{ id: "under way" }] });
   expect((await exited).code).toBe(0);
   expect((await phone.at((await start()).url).pull()).changes).toEqual([meal("under way")]);
-}
-
-/** As an operator pastes them: into a shell that goes on after a failure, and in which no setting is exported. */
-export function runDocumentedCommands(heading: string, cwd: string, settings: Record<string, string>) {
-  const page = readFileSync(inProject("docs/deployment.md"), "utf8");
-  const [, commands] = new RegExp(`# ${heading}\n[^#]*?\`\`\`sh\n([^\`]+)`).exec(page)!;
-  const variables = Object.entries(settings).map(([name, value]) => `${name}='${value}'\n`);
-  const env = { PATH: process.env.PATH, HOME: cwd };
-  const { status, stdout, stderr } = spawnSync("bash", ["-c", variables.join("") + commands], {
-    cwd,
-    env,
-    encoding: "utf8",
-  });
-  if (status !== 0) throw new Error(stderr);
-  return stdout + stderr;
 }
 
 export async function backUpAndRestore(start: Start, what: string, cwd: string, settings: Record<string, string>) {
