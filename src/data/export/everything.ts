@@ -4,7 +4,8 @@ import { toEntries, type Database, type Entry } from "../store/database";
 import { allEntries, unitInUse } from "../store/queries";
 import { toInstant } from "../time/calendar";
 
-const EXPORT_VERSION = 2;
+export const EXPORT_FORMAT = "migraine-nutrition-therapy";
+export const EXPORT_VERSION = 2;
 
 type Records = {
   [K in Exclude<Kind, "reading"> as ExportKey<K>]: K extends SingleKind ? DataOf<K> | null : Entry<K>[];
@@ -22,7 +23,7 @@ async function loadRecords(db: Database) {
 export async function loadEverything(db: Database, email: string | null, nowMs: number) {
   const records = await loadRecords(db);
   return {
-    format: "migraine-nutrition-therapy",
+    format: EXPORT_FORMAT,
     version: EXPORT_VERSION,
     exportedAt: toInstant(nowMs),
     email,

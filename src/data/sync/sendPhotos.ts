@@ -45,9 +45,10 @@ export function keepSendingPhotos(db: Database, server: PhotoApi) {
   let hasStopped = false;
   const runner = keepTrying(async () => {
     try {
-      // What the server lacks changes only with its records, and so with the cursor.
+      // What the server lacks changes only with its records, and so with the cursor. A copy that is read back can bring
+      // photos alone.
       const cursor = await db.syncState.get("cursor");
-      if (cursor === doneAtCursor) return;
+      if (cursor === doneAtCursor && (await photosDue(db)).length === 0) return;
       await sendPhotos(db, server);
       doneAtCursor = cursor;
       photoFailure.set(null);
