@@ -1,11 +1,14 @@
 import * as m from "#messages";
 import * as z from "zod";
 import { calendarDate, filledText, list, text } from "./fields";
-import { DURATIONS, MAX_FACTS, MEDICINE_CLASSES, RELIEFS } from "./headacheVocabulary";
+import { DURATIONS, MAX_DOSES, MAX_FACTS, MEDICINE_CLASSES, RELIEFS, UNKNOWN_TIME } from "./headacheVocabulary";
 import { ROOM_TO_MERGE } from "./protocol";
 
 /** Set or empty, never false: in a merge a value beats an empty field, so no phone clears what it had not seen. */
 const flag = z.literal(true).nullish();
+
+/** Such as `14:05`, by the clock of the place where the patient was on that day. */
+const timeOfDay = z.iso.time({ precision: -1 });
 
 const MAX_NOTE_LENGTH = 2000;
 export const typedNoteSchema = text(MAX_NOTE_LENGTH).nullable();
@@ -19,8 +22,19 @@ export const headacheDaySchema = z.object({
   otherHeadache: flag,
   headacheFree: flag,
   duration: z.enum(DURATIONS).nullish(),
+  /** Set on the day on which the attack began, and `endTime` on the day on which it ended. */
+  startTime: timeOfDay.nullish(),
+  endTime: timeOfDay.nullish(),
+  /** The attack of the day before went on past midnight. */
+  isContinued: flag,
+  /** It was logged while it lasted, and the patient has not said since that it is over. */
+  isOngoing: flag,
   aura: flag,
   nausea: flag,
+  vomiting: flag,
+  light: flag,
+  noise: flag,
+  /** Up to 0.2.0 one mark stood for both, so it does not say which hurt. */
   lightAndNoise: flag,
   period: flag,
   dayLost: flag,
@@ -37,6 +51,8 @@ export const intakeSchema = z.object({
   /** The patient has said so, and the name no longer decides. */
   isClassChosen: flag,
   helped: z.enum(RELIEFS).nullable(),
+  /** One for each dose, in any order. Without any, neither the number of doses nor their times are known. */
+  doseTimes: list(timeOfDay.or(z.literal(UNKNOWN_TIME)), MAX_DOSES * ROOM_TO_MERGE).optional(),
 });
 export type Intake = z.infer<typeof intakeSchema>;
 

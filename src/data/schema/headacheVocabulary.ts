@@ -2,7 +2,16 @@ export const DURATIONS = ["under4h", "4to12h", "over12h"] as const;
 export type Duration = (typeof DURATIONS)[number];
 
 /** What can be added to a day with a migraine or another headache. */
-export const DAY_DETAILS = ["aura", "nausea", "lightAndNoise", "period", "dayLost"] as const;
+export const DAY_DETAILS = [
+  "aura",
+  "nausea",
+  "vomiting",
+  "light",
+  "noise",
+  "lightAndNoise",
+  "period",
+  "dayLost",
+] as const;
 export type DayDetail = (typeof DAY_DETAILS)[number];
 
 /** "simple" is paracetamol, aspirin and the other NSAIDs. "other" is no painkiller, such as a medicine for nausea. */
@@ -21,6 +30,10 @@ export type MedicineClass = (typeof MEDICINE_CLASSES)[number];
 
 export const RELIEFS = ["yes", "partly", "no"] as const;
 export type Relief = (typeof RELIEFS)[number];
+
+/** Of one medicine on one day. */
+export const MAX_DOSES = 12;
+export const UNKNOWN_TIME = "unknown";
 
 /** The most that one acknowledgement holds. */
 export const MAX_FACTS = 400;

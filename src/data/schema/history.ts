@@ -39,8 +39,23 @@ export const answersSchema = z.object({
 });
 export type Answers = z.infer<typeof answersSchema>;
 
+/** A stretch of taking one preventive in one dose, which is part of its name. A date that is missing is not known. */
+const courseSchema = z.object({
+  name: filledText(100),
+  startedOn: calendarDate.nullish(),
+  /** In place of that: the day of the first history, if that named it. */
+  startedBefore: calendarDate.nullish(),
+  stoppedOn: calendarDate.nullish(),
+});
+
+const MAX_COURSES = 60;
+
 /** The submitted answers. `completedAt` dates the baseline, so only a change of the migraine days moves it. */
-export const historySchema = answersSchema.extend({ completedAt: instant });
+export const historySchema = answersSchema.extend({
+  completedAt: instant,
+  /** Only dates: `preventiveMeds` says what is taken now, as earlier releases and programs change that alone. */
+  preventiveCourses: list(courseSchema, MAX_COURSES * ROOM_TO_MERGE).optional(),
+});
 export type History = z.infer<typeof historySchema>;
 
 /** A record of its own, so that a half-filled form on one phone never replaces answers submitted on another. */

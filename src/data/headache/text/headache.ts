@@ -19,6 +19,9 @@ export const DURATION_LABELS: Record<Duration, () => string> = {
 export const DETAIL_LABELS: Record<DayDetail, () => string> = {
   aura: m.headache_detail_aura,
   nausea: m.headache_detail_nausea,
+  vomiting: m.headache_detail_vomiting,
+  light: m.headache_detail_light,
+  noise: m.headache_detail_noise,
   lightAndNoise: m.headache_detail_light_and_noise,
   period: m.headache_detail_period,
   dayLost: m.headache_detail_day_lost,

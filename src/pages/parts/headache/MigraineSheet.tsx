@@ -41,7 +41,7 @@ function Details({ entry, change }: { entry: HeadacheDay; change: (changes: Part
         ))}
       </div>
       <div className="chips symptoms">
-        {DAY_DETAILS.map((detail) => (
+        {DAY_DETAILS.filter((detail) => detail !== "lightAndNoise" || entry.lightAndNoise).map((detail) => (
           <Chip key={detail} isOn={entry[detail] === true} onChange={(isOn) => change({ [detail]: isOn || null })}>
             {DETAIL_LABELS[detail]()}
           </Chip>
