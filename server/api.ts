@@ -2,7 +2,9 @@ import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import { sql } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
-import type { CrashCollector, HealthReply } from "../src/data/schema/api";
+import { healthReplySchema, type CrashCollector, type HealthReply } from "../src/data/schema/replies";
+import { validateWithZod } from "./http/validation";
+import { serveOpenApi } from "./openapi/document";
 import type { CodeSender } from "./accounts/codes";
 import { leavingRoutes, signInRoutes } from "./accounts/routes";
 import { requireAccount, userIdOf } from "./accounts/sessions";
@@ -59,6 +61,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
   });
 
   giveUpOnSilence(app);
+  validateWithZod(app);
 
   // A route's body limit holds for the inflated body.
   await app.register(compress, { encodings: ["gzip", "identity"], requestEncodings: ["gzip", "identity"] });
@@ -69,7 +72,10 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
     errorResponseBuilder: () => wordedError(429, "too_many_requests"),
   });
 
-  app.get("/health", { onRequest: giveUpAfter(HEALTH_SILENCE_MS) }, async (request): Promise<HealthReply> => {
+  await serveOpenApi(app);
+
+  const schema = { summary: "Whether the server works, and what it offers", response: { 200: healthReplySchema } };
+  app.get("/health", { schema, onRequest: giveUpAfter(HEALTH_SILENCE_MS) }, async (request): Promise<HealthReply> => {
     await db.execute(sql`select 1`).catch((err: unknown) => {
       request.log.error({ err }, "the database does not answer");
       throw unavailable();
@@ -94,5 +100,5 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
   if (operator) await inOwnScope(app, (scope) => operatorRoutes(scope, db, operator));
 
   // Routes, where a not-found handler would leave these paths to the web app's wildcard.
-  for (const url of ["/", "/*"]) app.all(url, () => Promise.reject(notFound()));
+  for (const url of ["/", "/*"]) app.all(url, { schema: { hide: true } }, () => Promise.reject(notFound()));
 }

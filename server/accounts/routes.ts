@@ -1,3 +1,5 @@
+import { deletedReplySchema, verifyReplySchema } from "../../src/data/schema/replies";
+import { describeAccess } from "../openapi/document";
 import { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyInstance } from "fastify";
 import { deletedRequestSchema, otpRequestSchema, verifyRequestSchema } from "../../src/data/schema/api";
@@ -14,12 +16,28 @@ const UNKNOWN_CLIENT_WARNING =
   "A sign-in came without a trusted X-Forwarded-For header, so everyone behind that proxy shares one client's limits. " +
   "Have the proxy set the header, and list its address in TRUST_PROXY.";
 
+const SCHEMAS = {
+  otp: { summary: "Send a sign-in code", body: otpRequestSchema },
+  verify: {
+    summary: "Exchange the code for a token",
+    description: "`formerUserId` names the account whose diary the phone still holds for this address.",
+    body: verifyRequestSchema,
+    response: { 200: verifyReplySchema },
+  },
+  deleted: {
+    summary: "Whether an account was deleted, for a phone whose token has expired",
+    body: deletedRequestSchema,
+    response: { 200: deletedReplySchema },
+  },
+  logout: { summary: "End the session, whatever the token's state" },
+  deleteAccount: { summary: "Erase the account. It is safe to repeat" },
+};
+
 export function signInRoutes(app: FastifyInstance, db: Database, sender: CodeSender, expectsProxy: boolean) {
-  app.post("/auth/otp", async (request, reply) => {
-    const { email } = otpRequestSchema.parse(request.body);
+  app.post("/auth/otp", { schema: SCHEMAS.otp }, async (request, reply) => {
     if (expectsProxy && request.ips?.length === 1) request.log.warn(UNKNOWN_CLIENT_WARNING);
     try {
-      await sendCode(db, sender, email, normalizeIP(request.ip));
+      await sendCode(db, sender, request.body.email, normalizeIP(request.ip));
     } catch (error) {
       if (!(error instanceof MailError)) throw error;
       request.log.error({ err: error }, "the server at SMTP_URL did not take a message");
@@ -28,21 +46,20 @@ export function signInRoutes(app: FastifyInstance, db: Database, sender: CodeSen
     return reply.code(204).send();
   });
 
-  app.post("/auth/verify", (request) => signIn(db, verifyRequestSchema.parse(request.body)));
+  app.post("/auth/verify", { schema: SCHEMAS.verify }, ({ body }) => signIn(db, body));
 
-  // It takes no token, as it is for a phone whose token has expired. The id is random, so only its owner can ask.
-  app.post("/auth/deleted", async (request) => {
-    const { userId, email } = deletedRequestSchema.parse(request.body);
-    return { isDeleted: await wasDeleted(db, userId, email) };
-  });
+  // It takes no token. The id is random, so only its owner can ask.
+  app.post("/auth/deleted", { schema: SCHEMAS.deleted }, async ({ body }) => ({
+ isDeleted: await wasDeleted(db, body.userId, body.email) }));
 }
 
 export function leavingRoutes(app: FastifyInstance, db: Database) {
+  describeAccess(app, "session");
   // These take no body, but HTTP clients often name a content type all the same.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, _body, done) => done(null));
 
-  app.post("/auth/logout", async (request, reply) => {
+  app.post("/auth/logout", { schema: SCHEMAS.logout }, async (request, reply) => {
     await endSession(db, request.headers.authorization);
     return reply.code(204).send();
   });
@@ -50,7 +67,7 @@ export function leavingRoutes(app: FastifyInstance, db: Database) {
   // Whatever LOG_LEVEL says: once the database is lost, the log is the only record of a deletion.
   const deletionLog = app.log.child({}, { level: "info" });
 
-  app.delete("/account", async (request, reply) => {
+  app.delete("/account", { schema: SCHEMAS.deleteAccount }, async (request, reply) => {
     const userId = await authenticate(db, request.headers.authorization);
     if (userId) await deleteAccount(db, userId, (mark) => deletionLog.info(deletionLine(mark)));
     return reply.code(204).send();

@@ -1,3 +1,4 @@
+import { describeAccess } from "../openapi/document";
 import { and, eq, isNotNull, lt } from "drizzle-orm";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { randomBytes } from "node:crypto";
@@ -60,6 +61,7 @@ export async function endSession(db: Database, authorization?: string) {
 
 /** Closes a scope's routes to all but signed-in phones, before a body is read, so that no stranger can send megabytes. */
 export function requireAccount(scope: FastifyInstance, db: Database) {
+  describeAccess(scope, "session");
   scope.decorateRequest("userId", "");
   scope.addHook("preParsing", async (request) => {
     const userId = await authenticate(db, request.headers.authorization);

@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
-import type { VerifyReply, VerifyRequest } from "../../src/data/schema/api";
+import type { VerifyRequest } from "../../src/data/schema/api";
+import type { VerifyReply } from "../../src/data/schema/replies";
 import type { Database } from "../database/database";
 import { users } from "../database/tables";
 import { ApiError } from "../http/errors";

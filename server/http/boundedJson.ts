@@ -17,6 +17,8 @@ function hasTooManyContainers(json: string) {
  */
 export function deferJsonParsing(scope: FastifyInstance) {
   const parse = scope.getDefaultJsonParser("error", "error");
+  // The handler checks the body once it is parsed.
+  scope.setValidatorCompiler(() => () => true);
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser("application/json", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
   return (request: FastifyRequest) =>

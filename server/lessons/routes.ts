@@ -1,3 +1,4 @@
+import { lessonSchema } from "../../src/data/schema/lesson";
 import type { FastifyInstance } from "fastify";
 import { readLessons } from "./catalogue";
 
@@ -8,5 +9,6 @@ const SHARE_OF_REQUESTS = 0.1;
 export async function lessonRoutes(app: FastifyInstance, requestsPerMinute: number) {
   const lessons = await readLessons();
   const rateLimit = { max: Math.ceil(requestsPerMinute * SHARE_OF_REQUESTS) };
-  app.get("/lessons", { config: { rateLimit } }, () => lessons);
+  const schema = { summary: "All lessons, in order", response: { 200: lessonSchema.array() } };
+  app.get("/lessons", { schema, config: { rateLimit } }, () => lessons);
 }

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from "fastify";
-import { pushScheduleSchema, type PushKeyReply } from "../../src/data/schema/push";
+import { pushKeyReplySchema, pushScheduleSchema } from "../../src/data/schema/push";
 import { lockSession } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { ApiError } from "../http/errors";
@@ -9,11 +9,21 @@ import type { PushServices } from "./services";
 
 const bodyLimit = 64 * 1024;
 
-export function pushRoutes(app: FastifyInstance, db: Database, services: PushServices) {
-  app.get("/push/key", async (): Promise<PushKeyReply> => ({ publicKey: (await loadPushKeys(db)).publicKey }));
+const SCHEMAS = {
+  key: { summary: "The key that a browser subscribes to pushes with", response: { 200: pushKeyReplySchema } },
+  replace: {
+    summary: "Replace this session's reminders",
+    description: "Times are by the phone's clock, which shows `now`. A reminder that keeps its `id` is sent once.",
+    body: pushScheduleSchema,
+  },
+  end: { summary: "Remove this session's subscription and reminders" },
+};
 
-  app.put("/push/schedule", { bodyLimit }, async (request, reply) => {
-    const schedule = pushScheduleSchema.parse(request.body);
+export function pushRoutes(app: FastifyInstance, db: Database, services: PushServices) {
+  app.get("/push/key", { schema: SCHEMAS.key }, async () => ({ publicKey: (await loadPushKeys(db)).publicKey }));
+
+  app.put("/push/schedule", { schema: SCHEMAS.replace, bodyLimit }, async (request, reply) => {
+    const schedule = request.body;
     if (!services.has(new URL(schedule.subscription.endpoint))) {
       throw new ApiError(400, "unknown_push_service", "The server does not send reminders through this service.");
     }
@@ -23,7 +33,7 @@ export function pushRoutes(app: FastifyInstance, db: Database, services: PushSer
     return reply.code(204).send();
   });
 
-  app.delete("/push/schedule", async (request, reply) => {
+  app.delete("/push/schedule", { schema: SCHEMAS.end }, async (request, reply) => {
     await db.transaction(async (tx) => {
       const { tokenHash } = await lockSession(tx, request.headers.authorization);
       await endSubscription(tx, "tokenHash", tokenHash);

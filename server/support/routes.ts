@@ -1,11 +1,11 @@
 import type { FastifyInstance } from "fastify";
-import { randomUUID, timingSafeEqual } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import * as z from "zod";
-import { messageRequestSchema } from "../../src/data/schema/support";
-import { hash } from "../accounts/hash";
-import { bearerOf, userIdOf } from "../accounts/sessions";
+import { messageRequestSchema, supportMessageSchema, supportThreadSchema, THREADS_PER_PAGE } from "../../src/data/schema/support";
+import { requireToken } from "../http/requireToken";
+import { userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
-import { ApiError, wordedError } from "../http/errors";
+import { wordedError } from "../http/errors";
 import { addQuestion, addReply, readMessages, readThreads } from "./threads";
 
 /** Room for a longest message whose every character is escaped. */
@@ -17,13 +17,31 @@ export interface Operator {
   notify: (userId: string) => Promise<void> | void;
 }
 
-export function supportRoutes(app: FastifyInstance, db: Database, operator: Operator | null) {
-  app.get("/support/messages", (request) => readMessages(db, userIdOf(request)));
+const userId = z.uuid("A user id is a UUID, as the list of threads gives it.");
 
-  app.post("/support/messages", { bodyLimit }, async (request, reply) => {
+const SCHEMAS = {
+  messages: { summary: "The patient's thread, oldest first", response: { 200: supportMessageSchema.array() } },
+  ask: { summary: "Write to support. A repeat of the id changes nothing", body: messageRequestSchema },
+  threads: {
+    summary: `${THREADS_PER_PAGE} threads: unanswered first, the longest wait on top`,
+    description: "With `userId`, only that thread, and with its `messages`.",
+    querystring: z.object({ userId: userId.optional(), offset: z.coerce.number().int().min(0).default(0) }),
+    response: { 200: supportThreadSchema.array() },
+  },
+  reply: {
+    summary: "Answer a thread. With an id, it is safe to repeat",
+    params: z.object({ userId }),
+    body: messageRequestSchema.partial({ id: true }),
+  },
+};
+
+export function supportRoutes(app: FastifyInstance, db: Database, operator: Operator | null) {
+  app.get("/support/messages", { schema: SCHEMAS.messages }, (request) => readMessages(db, userIdOf(request)));
+
+  app.post("/support/messages", { schema: SCHEMAS.ask, bodyLimit }, async (request, reply) => {
     if (!operator) throw wordedError(404, "not_found", { values: { cause: "support_off" } });
     const userId = userIdOf(request);
-    if (await addQuestion(db, userId, messageRequestSchema.parse(request.body))) {
+    if (await addQuestion(db, userId, request.body)) {
       // The message is stored, so the patient neither waits for the mail server nor hears of its failure.
       Promise.resolve(operator.notify(userId)).catch((err: unknown) =>
         request.log.error({ err }, "SUPPORT_EMAIL was not told of a message"),
@@ -33,27 +51,19 @@ export function supportRoutes(app: FastifyInstance, db: Database, operator: Oper
   });
 }
 
-const userId = z.uuid("A user id is a UUID, as the list of threads gives it.");
-const threadsQuerySchema = z.object({ userId: userId.optional(), offset: z.coerce.number().int().min(0).default(0) });
-const replySchema = messageRequestSchema.extend({ id: messageRequestSchema.shape.id.default(() => randomUUID()) });
-
 export function operatorRoutes(app: FastifyInstance, db: Database, { token }: Operator) {
-  const expected = Buffer.from(hash(token));
-  app.addHook("preParsing", ({ headers }, _reply, _payload, done) => {
-    const isOperator = timingSafeEqual(Buffer.from(hash(bearerOf(headers.authorization))), expected);
-    done(isOperator ? null : new ApiError(401, "not_operator", "This is not the server's OPERATOR_TOKEN."));
-  });
+  requireToken(app, "OPERATOR_TOKEN", token);
 
-  app.get("/operator/threads", async (request) => {
-    const query = threadsQuerySchema.parse(request.query);
+  app.get("/operator/threads", { schema: SCHEMAS.threads }, async ({ query }) => {
     const threads = await readThreads(db, query);
     if (!query.userId) return threads;
     const messages = await readMessages(db, query.userId);
     return threads.map((thread) => ({ ...thread, messages }));
   });
 
-  app.post("/operator/threads/:userId/messages", { bodyLimit }, async (request, reply) => {
-    await addReply(db, z.object({ userId }).parse(request.params).userId, replySchema.parse(request.body));
+  app.post("/operator/threads/:userId/messages", { schema: SCHEMAS.reply, bodyLimit }, async (request, reply) => {
+    const { id = randomUUID(), text } = request.body;
+    await addReply(db, request.params.userId, { id, text });
     return reply.code(204).send();
   });
 }

@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import type { Pull, SyncReply } from "../../src/data/schema/api";
+import type { Pull } from "../../src/data/schema/api";
+import type { SyncReply } from "../../src/data/schema/replies";
 import { LACKS_ALL } from "../../src/data/schema/protocol";
 import type { Change } from "../../src/data/schema/records";
 import { accountDeleted } from "../accounts/sessions";

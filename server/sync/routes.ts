@@ -1,7 +1,9 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { Readable } from "node:stream";
 import * as z from "zod";
-import { documentRequestSchema, syncRequestSchema, type SyncReply } from "../../src/data/schema/api";
+import { documentRequestSchema, syncRequestSchema } from "../../src/data/schema/api";
+import type { SyncReply } from "../../src/data/schema/replies";
+import { SCHEMAS } from "./schemas";
 import { parseChange } from "../../src/data/schema/changes";
 import { KINDS, rulesOf } from "../../src/data/schema/kinds";
 import { MAX_SYNC_BODY_BYTES } from "../../src/data/schema/protocol";
@@ -43,7 +45,7 @@ const clientOf = (request: FastifyRequest) => ({
 export function recordRoutes(app: FastifyInstance, db: Database, workload: Workload) {
   const bodyOf = deferJsonParsing(app);
 
-  app.post("/sync", { bodyLimit: MAX_SYNC_BODY_BYTES }, (request) =>
+  app.post("/sync", { schema: SCHEMAS.sync, bodyLimit: MAX_SYNC_BODY_BYTES }, (request) =>
     workload.run(request, async (willRead): Promise<SyncReply> => {
       const { changes, ...pull } = syncRequestSchema.parse(await bodyOf(request));
       const { valid, rejected } = sortOut(changes);
@@ -74,6 +76,7 @@ export function recordRoutes(app: FastifyInstance, db: Database, workload: Workl
     if (!route) continue;
     app.route({
       ...route,
+      schema: SCHEMAS.write(kind),
       bodyLimit: MAX_SYNC_BODY_BYTES,
       handler: (request) =>
         workload.run(request, async (willRead) => {
@@ -88,7 +91,7 @@ export function recordRoutes(app: FastifyInstance, db: Database, workload: Workl
         }),
     });
 
-    app.get(route.url, async (request, reply) => {
+    app.get(route.url, { schema: SCHEMAS.read(kind) }, async (request, reply) => {
       const places = await locateKind(db, userIdOf(request), kind);
       const largestBytes = places.reduce((most, { sizeBytes }) => Math.max(most, sizeBytes), 0);
       if (!workload.hold(request, largestBytes)) throw unavailable();

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { SyncReply } from "../../src/data/schema/api";
+import type { SyncReply } from "../../src/data/schema/replies";
 import { PAGE_SIZE } from "../../src/data/schema/protocol";
 import type { Change } from "../../src/data/schema/records";
 

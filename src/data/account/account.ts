@@ -1,6 +1,6 @@
 import * as m from "#messages";
 import { useEffect, useState } from "react";
-import type { HealthReply } from "../schema/api";
+import type { HealthReply } from "../schema/replies";
 import { NotAllowed } from "../schema/notAllowed";
 import { Database } from "../store/database";
 import { addressesWithDiary, databaseName, session, welcomeNotice, type Session } from "../store/session";

@@ -1,5 +1,5 @@
 import Bugsnag, { type Event } from "@bugsnag/js";
-import type { CrashCollector } from "../schema/api";
+import type { CrashCollector } from "../schema/replies";
 
 /** Any object can be thrown, and its `name` may then be a food's. */
 const ERROR_CLASS = /^[A-Za-z]{0,40}(Error|Exception)$/;

@@ -1,9 +1,7 @@
 import * as m from "#messages";
 import * as z from "zod";
-import type { ErrorReply } from "./errors";
 import { emailAddress, list, text } from "./fields";
 import { PAGE_SIZE } from "./protocol";
-import type { Change, Kind } from "./records";
 
 export const otpRequestSchema = z.object({ email: emailAddress });
 
@@ -50,36 +48,3 @@ export const documentRequestSchema = pullSchema.extend({
   lineage: z.unknown().optional(),
   since: since.default(null),
 });
-
-export interface SyncReply {
-  applied: { kind: Kind; id: string; updatedAt: string }[];
-  rejected: ({ kind: string; id: string } & ErrorReply)[];
-  serverChanges: Change[];
-  now: string;
-  more: boolean;
-  /** For the next request. Absent once the phone has every imported reading. */
-  lacksBefore?: string;
-}
-
-export interface VerifyReply {
-  token: string;
-  user: { id: string; email: string; createdAt: string };
-  /** Whether `formerUserId` names an account that was deleted. The phone must then remove that diary. */
-  formerAccountDeleted: boolean;
-}
-
-/** Where the app sends the crash reports of patients who opt in. Bugsnag's key for that is public by design. */
-export interface CrashCollector {
-  apiKey: string;
-  endpoint: string;
-}
-
-export interface HealthReply {
-  status: "ok";
-  /** A trial server prints sign-in codes in its terminal, and the app then offers the sample patient. */
-  trial: boolean;
-  supportEmail: string;
-  /** Whether somebody can answer a support thread. If not, the app offers the address alone. */
-  takesMessages: boolean;
-  crashCollector?: CrashCollector;
-}

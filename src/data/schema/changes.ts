@@ -5,7 +5,7 @@ import { isValidId } from "./ids";
 import { KINDS } from "./kinds";
 import { dataSchemas, lineageSchema, type Change } from "./records";
 
-const envelopeSchema = z.object({
+export const envelopeSchema = z.object({
   kind: z.enum(KINDS),
   id: filledText(100),
   updatedAt: instant,
@@ -14,7 +14,7 @@ const envelopeSchema = z.object({
   lineage: lineageSchema.optional(),
 });
 
-const undoneSchema = z.object({ undone: z.literal(true) });
+export const undoneSchema = z.object({ undone: z.literal(true) });
 
 const refusalOf = (path: PropertyKey[]) =>
   path.length > 0 ? m.invalid_record_field({ field: path.join(" ") }) : m.invalid_record_shape();

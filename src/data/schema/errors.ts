@@ -1,20 +1,10 @@
 import * as m from "#messages";
+import type * as z from "zod";
+import type { errorReplySchema } from "./replies";
 
-/** What a sentence needs beside its code. */
-export interface ErrorValues {
-  /** Tells apart the sentences of one code. */
-  cause?: "address" | "network" | "no_tries_left" | "support_off" | "too_long_to_merge";
-  limit?: number;
-  minutes?: number;
-  status?: number;
-}
+export type ErrorReply = z.infer<typeof errorReplySchema>;
 
-export interface ErrorReply {
-  code: string;
-  /** In English. */
-  message: string;
-  values?: ErrorValues;
-}
+export type ErrorValues = NonNullable<ErrorReply["values"]>;
 
 /** An entry gives nothing where the server, which may be of another release, has not sent what its sentence needs. */
 const SENTENCES = {

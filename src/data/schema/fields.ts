@@ -32,13 +32,23 @@ export const filledText = (maxLength: number, whenEmpty: () => string = m.invali
 /** Stands in for zod's own messages, which are not written for patients. */
 export const withPlainMessages = { error: m.invalid_value };
 
+/** For the API's description, which cannot see into a custom check. */
+export const plainForms = new WeakMap<z.core.$ZodType, () => z.ZodType>();
+
+/** A check that is written for speed, with the ordinary schema that says the same. */
+export function fastCheck<Value>(check: (value: unknown) => boolean, plainForm: () => z.ZodType) {
+  const schema = z.custom<Value>(check);
+  plainForms.set(schema, plainForm);
+  return schema;
+}
+
 /** Unlike `z.array`, it refuses a long list unread and stops at the first fault, so a refusal costs no time. */
 export const list = <Element extends z.ZodType>(
   element: Element,
   max: number,
   whenLong: (limit: { count: number }) => string = m.invalid_list_too_long,
 ) =>
-  z.custom<z.input<Element>[]>(Array.isArray).transform((elements, context) => {
+  fastCheck<z.input<Element>[]>(Array.isArray, () => element.array().max(max)).transform((elements, context) => {
     const parsed: z.output<Element>[] = [];
     if (elements.length > max) context.addIssue({ code: "custom", message: whenLong({ count: max }) });
     for (let index = 0; index < elements.length && context.issues.length === 0; index++) {

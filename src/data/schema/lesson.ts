@@ -43,9 +43,10 @@ export const lessonHeadSchema = z.strictObject({
   quiz: list(questionSchema, 3).refine(atLeast(2)),
 });
 
-export interface Lesson extends z.infer<typeof lessonHeadSchema> {
-  id: string;
+export const lessonSchema = lessonHeadSchema.extend({
+  id: z.string(),
   /** From 1. It is also the day on which the lesson opens. */
-  order: number;
-  bodyMarkdown: string;
-}
+  order: z.int().min(1),
+  bodyMarkdown: z.string(),
+});
+export type Lesson = z.infer<typeof lessonSchema>;

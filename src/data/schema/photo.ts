@@ -9,11 +9,6 @@ export const isJpeg = (bytes: Uint8Array) => JPEG_START.every((byte, index) => b
 /** 409: none of the patient's meals on the server names this photo, so nothing would ever erase it. */
 export const PHOTO_UNUSED = "photo_unused";
 
-export interface MissingPhotosReply {
-  /** Of the photos that meals name and the server does not hold. */
-  ids: string[];
-}
-
 /** On the phone. It is a data URL, which a draft, an `<img>` and the export all take as it is. */
 export interface StoredPhoto {
   id: string;

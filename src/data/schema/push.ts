@@ -39,6 +39,5 @@ export type PushSchedule = z.infer<typeof pushScheduleSchema>;
 /** What the service worker receives. */
 export type PushMessage = Pick<z.infer<typeof reminderSchema>, "id" | "title" | "body" | "kind">;
 
-export interface PushKeyReply {
-  publicKey: string;
-}
+export const pushKeyReplySchema = z.object({ publicKey: z.base64url() });
+export type PushKeyReply = z.infer<typeof pushKeyReplySchema>;

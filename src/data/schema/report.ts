@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { foodIds } from "./advice";
 import { MAX_DAYS, mealItemSchema, mealSchema, offScaleDaysSchema } from "./diary";
-import { calendarDate, count, instant, list, text } from "./fields";
+import { calendarDate, count, fastCheck, instant, list, text } from "./fields";
 import { historySchema } from "./history";
 import { FOODS_IN_A_MEAL, MAX_EPISODES, MAX_MEALS } from "./reportLimits";
 import { glucoseEpisodeSchema, glucoseSummarySchema, reportDiarySchema, testFiguresSchema } from "./reportParts";
@@ -15,8 +15,9 @@ const MAX_CURVE_POINTS = 7201;
 const id = text(100);
 
 /** `z.tuple` would copy each of a report's many points into a list three times its size. */
-const point = z.custom<[number, number]>(
+const point = fastCheck<[number, number]>(
   (pair) => Array.isArray(pair) && pair.length === 2 && pair.every(Number.isFinite),
+  () => z.number().array().length(2),
 );
 
 const ratedMealSchema = mealSchema.extend({

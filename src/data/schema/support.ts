@@ -1,6 +1,6 @@
 import * as m from "#messages";
 import * as z from "zod";
-import { filledText } from "./fields";
+import { count, filledText, instant } from "./fields";
 
 const MAX_MESSAGE_LENGTH = 2000;
 
@@ -13,20 +13,22 @@ export const messageRequestSchema = messageFormSchema.extend({
   id: z.uuid({ error: m.invalid_message_id }).toLowerCase(),
 });
 
-export interface SupportMessage {
-  id: string;
-  fromSupport: boolean;
-  text: string;
-  sentAt: string;
-}
+export const supportMessageSchema = z.object({
+  id: z.uuid(),
+  fromSupport: z.boolean(),
+  text: z.string(),
+  sentAt: instant,
+});
+export type SupportMessage = z.infer<typeof supportMessageSchema>;
 
-export interface SupportThread {
-  userId: string;
-  isAnswered: boolean;
-  messageCount: number;
-  lastMessage: SupportMessage;
+export const supportThreadSchema = z.object({
+  userId: z.uuid(),
+  isAnswered: z.boolean(),
+  messageCount: count,
+  lastMessage: supportMessageSchema,
   /** Only when one thread was asked for. */
-  messages?: SupportMessage[];
-}
+  messages: supportMessageSchema.array().optional(),
+});
+export type SupportThread = z.infer<typeof supportThreadSchema>;
 
 export const THREADS_PER_PAGE = 200;

@@ -1,5 +1,6 @@
 import * as m from "#messages";
-import type { Pull, SyncReply } from "../schema/api";
+import type { Pull } from "../schema/api";
+import type { SyncReply } from "../schema/replies";
 import { toRefusal } from "../schema/errors";
 import { KINDS, rulesOf } from "../schema/kinds";
 import { CURSOR_UNKNOWN, LACKS_ALL, MAX_SYNC_BODY_BYTES, PAGE_SIZE } from "../schema/protocol";
