@@ -1,3 +1,4 @@
+import { metricsRoutes } from "./metrics/routes";
 import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import { sql } from "drizzle-orm";
@@ -32,6 +33,7 @@ export interface ApiOptions {
   /** Null if nobody could answer a support thread. */
   operator: Operator | null;
   pushServices: PushServices;
+  metricsToken?: string;
   crashCollector?: CrashCollector;
   requestsPerMinute?: number;
 }
@@ -51,6 +53,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
     supportEmail,
     operator,
     pushServices,
+    metricsToken,
     crashCollector,
     requestsPerMinute = REQUESTS_PER_MINUTE,
   } = options;
@@ -98,6 +101,7 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
   await forAccounts((scope) => pushRoutes(scope, db, pushServices));
   await forAccounts((scope) => supportRoutes(scope, db, operator));
   if (operator) await inOwnScope(app, (scope) => operatorRoutes(scope, db, operator));
+  if (metricsToken) await inOwnScope(app, (scope) => metricsRoutes(scope, db, workload, metricsToken));
 
   // Routes, where a not-found handler would leave these paths to the web app's wildcard.
   for (const url of ["/", "/*"]) app.all(url, { schema: { hide: true } }, () => Promise.reject(notFound()));

@@ -1,3 +1,4 @@
+import { countResponse } from "./metrics/counters";
 import Fastify, { LogController } from "fastify";
 import { api, type ApiOptions } from "./api";
 import { applyBrowserPolicy } from "./http/browserPolicy";
@@ -31,6 +32,7 @@ export async function buildApp({ corsOrigins, trustProxy, webDir, log, ...apiOpt
   });
   app.setErrorHandler(sendError);
   app.addHook("onResponse", logResponse);
+  app.addHook("onResponse", countResponse);
   await applyBrowserPolicy(app, apiOptions.trial, corsOrigins, apiOptions.crashCollector?.endpoint);
   finishRequestsOnClose(app);
 

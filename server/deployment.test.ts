@@ -50,13 +50,16 @@ describe.runIf(postgresUrl)("a deployment on PostgreSQL and SMTP", () => {
   test("answers 503 while the database is frozen, carries on when it thaws, and exits cleanly meanwhile", async () => {
     const relay = await startRelay(database.url);
     onTestFinished(relay.close);
-    const server = await start({ DATABASE_URL: relay.url });
+    const METRICS_TOKEN = "a-secret-for-the-metrics";
+    const server = await start({ DATABASE_URL: relay.url, METRICS_TOKEN });
     const phone = await signIn(server);
     const sync = () => phone.send("POST", "/sync", { changes: [meal("a")], since: null });
     const unavailable = { status: 503, body: { code: "unavailable" } };
 
     relay.freeze();
     expect(await Promise.all([phone.send("GET", "/health"), sync()])).toMatchObject([unavailable, unavailable]);
+    const metrics = await fetch(`${server.url}/api/metrics`, { headers: { authorization: `Bearer ${METRICS_TOKEN}` } });
+    expect((await metrics.text()).match(/^(database_|accounts).*/gm)).toEqual(["database_up 0"]);
     relay.thaw();
     expect((await sync()).status).toBe(200);
 

@@ -50,6 +50,7 @@ export async function startServer(settings: Settings, webDir: string, pushServic
     trial: !deployment,
     supportEmail,
     pushServices,
+    metricsToken: settings.metricsToken,
     crashCollector,
     corsOrigins,
     trustProxy,

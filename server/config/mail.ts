@@ -1,3 +1,4 @@
+import { mailFailures } from "../metrics/counters";
 import { createTransport } from "nodemailer";
 
 /** A silent mail server must fail the request before the server gives up on that. */
@@ -17,6 +18,7 @@ export function mailer(smtpUrl: string, from: string): SendMail {
   });
   return async (address, message) => {
     await transport.sendMail({ from, to: { name: "", address }, ...message }).catch((cause: unknown) => {
+      mailFailures.inc();
       throw new MailError("The message was not sent.", { cause });
     });
   };

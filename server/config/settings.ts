@@ -24,6 +24,10 @@ const port = z
   .refine((digits) => /^\d+$/.test(digits) && Number(digits) <= 65535, "must be a number from 0 to 65535")
   .transform(Number);
 
+const secret = z
+  .string()
+  .regex(/^[!-~]{16,}$/, "must be 16 or more ASCII characters without spaces, such as from `openssl rand -hex 32`");
+
 const mailbox = z.string().refine(accepts(emailAddress), "must be an e-mail address");
 
 const isOrigin = (origin: string) => /^[a-z][a-z\d+.-]*:\/\/[a-z\d.:[\]-]+$/.test(origin);
@@ -60,14 +64,12 @@ const environmentSchema = z.object({
     .optional()
     .describe(`Address that the app shows for help. Required to deploy. In a trial: ${TRIAL_SUPPORT_EMAIL}.`),
   MAIL_FROM: mailbox.optional().describe("Sender of the sign-in codes. Default: SUPPORT_EMAIL."),
-  OPERATOR_TOKEN: z
-    .string()
-    .regex(/^[!-~]{16,}$/, "must be 16 or more ASCII characters without spaces, such as from `openssl rand -hex 32`")
-    .optional()
+  OPERATOR_TOKEN: secret.optional()
     .describe("Secret that opens the support threads. Without it, a deployment's app offers SUPPORT_EMAIL alone."),
   SERVER_URL: urlOf(/^https?:\/\/[^/@]+\/?$/, "https://app.example.org")
     .optional()
     .describe("Where the support command finds the server of OPERATOR_TOKEN. Default: HOST and PORT."),
+  METRICS_TOKEN: secret.optional().describe("Secret that opens /api/metrics. Without it, there are no metrics."),
   BUGSNAG_API_KEY: z
     .string()
     .regex(/^[\da-f]{32}$/i, "must be a project's notifier key of 32 hexadecimal digits")
@@ -150,6 +152,9 @@ export function readDatabasePlace(environment: NodeJS.ProcessEnv): DatabasePlace
 export function readSettings(environment: NodeJS.ProcessEnv) {
   const data = readEnvironment(environment);
   const deployment = deploymentOf(data);
+  if (data.METRICS_TOKEN && data.METRICS_TOKEN === data.OPERATOR_TOKEN) {
+    throw new StartError("METRICS_TOKEN must differ from OPERATOR_TOKEN, which opens patients' messages.");
+  }
   return {
     deployment,
     port: data.PORT,
@@ -157,6 +162,7 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     dataDir: resolve(data.DATA_DIR),
     supportEmail: data.SUPPORT_EMAIL ?? TRIAL_SUPPORT_EMAIL,
     operatorToken: data.OPERATOR_TOKEN,
+    metricsToken: data.METRICS_TOKEN,
     serverUrl: data.SERVER_URL ?? httpUrl(data.HOST, data.PORT),
     crashCollector: crashCollectorOf(data),
     trustProxy: data.TRUST_PROXY,

@@ -57,6 +57,11 @@ export class Workload {
   #heldBytes = 0;
   #requests = new WeakMap<FastifyRequest, { heldBytes: number; ended: AbortSignal }>();
 
+  get backlog() {
+    const waitingCount = [...this.#accounts.values(), this.#parsed].reduce((sum, room) => sum + room.waitingCount, 0);
+    return { waitingCount, heldBytes: this.#heldBytes };
+  }
+
   /** Covers the routes that are added to the scope from now on. */
   guard(scope: FastifyInstance, accountOf: (request: FastifyRequest) => string) {
     scope.addHook("preParsing", (request, reply) => this.#takeTurn(request, reply, accountOf(request)));

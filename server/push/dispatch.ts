@@ -1,3 +1,4 @@
+import { pushFailures } from "../metrics/counters";
 import type { FastifyBaseLogger } from "fastify";
 import { setTimeout } from "node:timers/promises";
 import type { VapidKeys } from "web-push";
@@ -34,6 +35,7 @@ export async function startPushing({ db, services, supportEmail, log }: PushOpti
     const outcome = await post(reminder, keys);
     if (outcome.result === "sent") return;
     if (outcome.result === "gone") return endSubscription(db, "id", reminder.subscriptionId);
+    pushFailures.inc();
     // The rest of the address would let a reader of the log tell patients apart.
     log.warn({ service: new URL(reminder.endpoint).hostname, cause: outcome.cause }, "a push was not taken");
     if (outcome.result === "busy") await tryAgainLater(db, reminder);

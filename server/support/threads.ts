@@ -1,4 +1,5 @@
-import { and, count, desc, eq, gt, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { and, count, desc, eq, gt, notExists, sql } from "drizzle-orm";
 import {
   QUESTIONS_PER_DAY,
   THREADS_PER_PAGE,
@@ -52,6 +53,20 @@ export async function readThreads(db: Database, { userId, offset }: { userId?: s
     messageCount,
     lastMessage: toMessage(last),
   }));
+}
+
+/** Since the oldest question that no reply has followed was asked, or 0. */
+export async function longestWaitSec(db: Database) {
+  const replies = alias(messages, "replies");
+  const laterReplies = db
+    .select()
+    .from(replies)
+    .where(and(eq(replies.userId, messages.userId), eq(replies.fromSupport, true), gt(replies.position, messages.position)));
+  const [oldest] = await db
+    .select({ waitSec: sql`coalesce(floor(extract(epoch from now() - min(${messages.sentAt}))), 0)`.mapWith(Number) })
+    .from(messages)
+    .where(and(eq(messages.fromSupport, false), notExists(laterReplies)));
+  return oldest!.waitSec;
 }
 
 /** Writers take turns on the user's row, which also keeps the account from being deleted under them. */
