@@ -6,8 +6,8 @@ import type { FastifyInstance } from "fastify";
 import { healthReplySchema, type CrashCollector, type HealthReply } from "../src/data/schema/replies";
 import { validateWithZod } from "./http/validation";
 import { serveOpenApi } from "./openapi/document";
-import type { CodeSender } from "./accounts/codes";
-import { leavingRoutes, signInRoutes } from "./accounts/routes";
+import type { LegalDetails } from "./config/settings";
+import { leavingRoutes, signInRoutes, type SignInOptions } from "./accounts/routes";
 import { requireAccount, userIdOf } from "./accounts/sessions";
 import type { Database } from "./database/database";
 import { notFound, unavailable, wordedError } from "./http/errors";
@@ -25,11 +25,10 @@ const REQUESTS_PER_MINUTE = 1200;
 
 const HEALTH_SILENCE_MS = 2000;
 
-export interface ApiOptions {
+export interface ApiOptions extends SignInOptions {
   db: Database;
-  sender: CodeSender;
-  trial: boolean;
   supportEmail: string;
+  legal: LegalDetails;
   /** Null if nobody could answer a support thread. */
   operator: Operator | null;
   pushServices: PushServices;
@@ -48,8 +47,9 @@ const inOwnScope = (app: FastifyInstance, addRoutes: (scope: FastifyInstance) =>
 export async function api(app: FastifyInstance, options: ApiOptions) {
   const {
     db,
-    sender,
     trial,
+    needsInvitation,
+    legal,
     supportEmail,
     operator,
     pushServices,
@@ -83,10 +83,10 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
       request.log.error({ err }, "the database does not answer");
       throw unavailable();
     });
-    return { status: "ok", trial, supportEmail, takesMessages: operator !== null, crashCollector };
+    return { status: "ok", trial, needsInvitation, operatorName: legal.name, supportEmail, takesMessages: operator !== null, crashCollector };
   });
 
-  signInRoutes(app, db, sender, !trial);
+  signInRoutes(app, db, options);
   await lessonRoutes(app, requestsPerMinute);
   await inOwnScope(app, (scope) => leavingRoutes(scope, db));
   const workload = new Workload();

@@ -1,3 +1,4 @@
+import { legalPages } from "./legal/routes";
 import { countResponse } from "./metrics/counters";
 import Fastify, { LogController } from "fastify";
 import { api, type ApiOptions } from "./api";
@@ -19,6 +20,7 @@ export interface AppOptions extends ApiOptions {
 }
 
 export async function buildApp({ corsOrigins, trustProxy, webDir, log, ...apiOptions }: AppOptions) {
+  const { legal, trial, supportEmail, operator, crashCollector } = apiOptions;
   const app = Fastify({
     logger: loggerOptions(log),
     logController: new LogController({ disableRequestLogging: true }),
@@ -33,10 +35,11 @@ export async function buildApp({ corsOrigins, trustProxy, webDir, log, ...apiOpt
   app.setErrorHandler(sendError);
   app.addHook("onResponse", logResponse);
   app.addHook("onResponse", countResponse);
-  await applyBrowserPolicy(app, apiOptions.trial, corsOrigins, apiOptions.crashCollector?.endpoint);
+  await applyBrowserPolicy(app, trial, corsOrigins, crashCollector?.endpoint);
   finishRequestsOnClose(app);
 
   await app.register(api, { prefix: "/api", ...apiOptions });
+  legalPages(app, { ...legal, trial, supportEmail, takesMessages: operator !== null, crashCollector });
   await app.register(webApp, { webDir });
   return app;
 }

@@ -86,11 +86,13 @@ describe.runIf(postgresUrl)("a deployment on PostgreSQL and SMTP", () => {
     expect((await phone.send("GET", "/health")).body).toEqual({
       status: "ok",
       trial: false,
+      needsInvitation: false,
       supportEmail: "help@example.org",
       takesMessages: false,
     });
 
     const { output } = await first.stop();
+    expect(output).toContain("Set OPERATOR_NAME");
     expect(output).toContain("/api/auth/otp");
     expect(output).not.toMatch(new RegExp(`${phone.email}|${phone.token}|[ "]${mailbox.codeFor(phone.email)}`));
   });
@@ -131,6 +133,64 @@ describe.runIf(postgresUrl)("a deployment on PostgreSQL and SMTP", () => {
     const acknowledged = replies.flatMap(({ body }) => body.applied ?? []).map(({ id }) => meal(id));
     expect((await phone.pull()).changes).toEqual(expect.arrayContaining(acknowledged));
     expect(replies.filter(({ status }) => ![200, 500, 503].includes(status))).toEqual([]);
+  });
+
+  const operator = { OPERATOR_NAME: "Example Clinic", OPERATOR_ADDRESS: "1 Example Street" };
+  const run = (others, ...words) => built.run({ ...settings(), ...operator, ...others }, ...words).exited;
+
+  test("passes its check before the first start, which changes nothing and can send a test message", async () => {
+    const address = newAddress();
+    expect(await run({}, "check")).toEqual({ code: 0, output: expect.stringMatching(/^(ok .*\n){3}(note .*\n)+$/) });
+    expect((await run({}, "check", address)).code).toBe(0);
+    expect(mailbox.lastTo(address).from).toBe("help@example.org");
+    const tables = await queryPostgres(database.url, "select from pg_stat_user_tables");
+    expect(tables.rowCount).toBe(0);
+  });
+
+  test("hears from its check of every problem at once, and of no password", async () => {
+    const wrong = {
+      DATABASE_URL: `${database.url.replace("@", ":secret@")}_gone`,
+      SMTP_URL: mailbox.url.replace(/:p.*@/, ":secret@"),
+      OPERATOR_ADDRESS: "",
+    };
+    const { code, output } = await run(wrong, "check");
+    expect(code).toBe(1);
+    expect(output.match(/^PROBLEM.*/gm)).toEqual([
+      expect.stringMatching(/DATABASE_URL.*does not exist/),
+      expect.stringMatching(/SMTP_URL.*Wrong password/),
+      expect.stringContaining("OPERATOR_ADDRESS"),
+    ]);
+    expect(output).not.toContain("secret");
+
+    const readOnly = `${database.url}?options=-c%20default_transaction_read_only%3Don`;
+    expect((await run({ DATABASE_URL: readOnly }, "check")).output).toContain("cannot create tables");
+    expect((await run({}, "check", "refused@example.org")).output).toMatch(/PROBLEM.*No refused@example.org/);
+  });
+
+  test("admits new patients by the codes that its command makes, lists and revokes", async () => {
+    const INVITATIONS = "required";
+    const server = await start({ INVITATIONS });
+    expect((await run({ INVITATIONS }, "check")).output).toContain("No invitation is open");
+    const today = new Date().toISOString().slice(0, 10);
+    const [code] = /[A-Z-]{14}/.exec((await run({}, "invitations", "new", "2", "2999-01-31")).output);
+    expect((await run({ INVITATIONS }, "check")).output).not.toContain("No invitation is open");
+
+    await signIn({ ...server, invitation: code });
+    expect((await run({}, "invitations", "list")).output).toContain(
+      `${code}  last day (UTC): 2999-01-31  accounts left: 1`,
+    );
+    expect((await run({}, "invitations", "revoke", code.toLowerCase())).code).toBe(0);
+    await expect(signIn({ ...server, invitation: code })).rejects.toThrow("invitation_invalid");
+
+    expect((await run({}, "invitations", "new", "1", today)).code).toBe(0);
+    for (const [terms, cause] of [
+      [["0", today], "ACCOUNTS must be"],
+      [["1", "31.01.2999"], "YYYY-MM-DD"],
+      [["1", "2999-02-30"], "YYYY-MM-DD"],
+      [["1", "2020-01-01"], "has passed"],
+    ]) {
+      expect(await run({}, "invitations", "new", ...terms)).toEqual({ code: 1, output: expect.stringContaining(cause) });
+    }
   });
 
   test("keeps all that it acknowledged when it is killed mid-sync", () => killMidSync(start));

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { fileURLToPath } from "node:url";
 import { setFlagsFromString } from "node:v8";
-import { HELP, readDatabasePlace, readSettings, type Settings } from "./config/settings";
+import { HELP, namesOperator, NO_OPERATOR, readDatabasePlace, readSettings, type Settings } from "./config/settings";
 import { StartError } from "./config/StartError";
 
 /** The bundle is dist/server/main.js, and the web app dist/web. */
@@ -21,6 +21,7 @@ async function serve(settings: Settings) {
   const signalled = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
   console.log(`Migraine Nutrition Therapy is running at ${url}`);
   if (!settings.deployment) console.log(`This is a trial. Sign-in codes appear here. Data is in ${settings.dataDir}`);
+  else if (!namesOperator(settings.legal)) console.error(NO_OPERATOR);
   await signalled;
   await stop();
   // Connections to a frozen database or mail server would keep the process alive.
@@ -31,6 +32,9 @@ async function main([command, ...rest]: string[]) {
   if (command === "--help" || command === "-h") return console.log(HELP);
   const { env } = process;
   if (!command) return serve(readSettings(env));
+  if (command === "check") return (await import("./commands/check")).check(readSettings(env), rest);
+  if (command === "invitations")
+    return (await import("./commands/invitations")).invitations(readDatabasePlace(env), rest);
   if (command === "support") return (await import("./commands/support")).support(readSettings(env), rest);
   if (command === "deletions") return (await import("./commands/restore")).listDeletions(readDatabasePlace(env));
   if (command === "after-restore")

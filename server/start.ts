@@ -49,6 +49,8 @@ export async function startServer(settings: Settings, webDir: string, pushServic
     operator,
     trial: !deployment,
     supportEmail,
+    legal: settings.legal,
+    needsInvitation: settings.needsInvitation,
     pushServices,
     metricsToken: settings.metricsToken,
     crashCollector,

@@ -3,6 +3,7 @@ import { isUnexpired, MINUTES_PER_DAY, minutesFromNow, type Database } from "../
 import {
   attempts,
   deletedAccounts,
+  invitations,
   longCodes,
   photos,
   pushReminders,
@@ -60,7 +61,7 @@ export async function deleteAccount(db: Database, userId: string, announce: (mar
 }
 
 export async function deleteExpired(db: Database) {
-  for (const table of [sessions, signInCodes, longCodes, attempts, photos, pushReminders]) {
+  for (const table of [sessions, signInCodes, longCodes, attempts, photos, pushReminders, invitations]) {
     await db.delete(table).where(not(isUnexpired(table)));
   }
 }

@@ -20,7 +20,8 @@ const SCHEMAS = {
   otp: { summary: "Send a sign-in code", body: otpRequestSchema },
   verify: {
     summary: "Exchange the code for a token",
-    description: "`formerUserId` names the account whose diary the phone still holds for this address.",
+    description: "`formerUserId` names the account whose diary the phone still holds for this address. " +
+"`invitation` is read only if the server asks for one and the address has no account.",
     body: verifyRequestSchema,
     response: { 200: verifyReplySchema },
   },
@@ -33,9 +34,16 @@ const SCHEMAS = {
   deleteAccount: { summary: "Erase the account. It is safe to repeat" },
 };
 
-export function signInRoutes(app: FastifyInstance, db: Database, sender: CodeSender, expectsProxy: boolean) {
+export interface SignInOptions {
+  sender: CodeSender;
+  trial: boolean;
+  /** For a new account. */
+  needsInvitation: boolean;
+}
+
+export function signInRoutes(app: FastifyInstance, db: Database, { sender, trial, needsInvitation }: SignInOptions) {
   app.post("/auth/otp", { schema: SCHEMAS.otp }, async (request, reply) => {
-    if (expectsProxy && request.ips?.length === 1) request.log.warn(UNKNOWN_CLIENT_WARNING);
+    if (!trial && request.ips?.length === 1) request.log.warn(UNKNOWN_CLIENT_WARNING);
     try {
       await sendCode(db, sender, request.body.email, normalizeIP(request.ip));
     } catch (error) {
@@ -46,7 +54,7 @@ export function signInRoutes(app: FastifyInstance, db: Database, sender: CodeSen
     return reply.code(204).send();
   });
 
-  app.post("/auth/verify", { schema: SCHEMAS.verify }, ({ body }) => signIn(db, body));
+  app.post("/auth/verify", { schema: SCHEMAS.verify }, ({ body }) => signIn(db, body, needsInvitation));
 
   // It takes no token. The id is random, so only its owner can ask.
   app.post("/auth/deleted", { schema: SCHEMAS.deleted }, async ({ body }) => ({

@@ -8,7 +8,7 @@ import { sessions } from "../database/tables";
 import { wordedError } from "../http/errors";
 import { hash } from "./hash";
 
-const IDLE_LIFETIME_MIN = 30 * MINUTES_PER_DAY;
+export const IDLE_LIFETIME_MIN = 30 * MINUTES_PER_DAY;
 
 /** Use extends a session at most this often, so that most requests write nothing. */
 const RENEWAL_INTERVAL_MIN = 60;

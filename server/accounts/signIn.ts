@@ -1,9 +1,10 @@
+import { takePlace } from "./invitations";
 import { eq } from "drizzle-orm";
 import type { VerifyRequest } from "../../src/data/schema/api";
 import type { VerifyReply } from "../../src/data/schema/replies";
 import type { Database } from "../database/database";
 import { users } from "../database/tables";
-import { ApiError } from "../http/errors";
+import { ApiError, wordedError } from "../http/errors";
 import { redeemCode } from "./codes";
 import { wasDeleted } from "./erasure";
 import { startSession } from "./sessions";
@@ -31,10 +32,24 @@ async function startAccountSession(tx: Database, email: string, formerUserId?: s
   return { token, user: { id: user.id, email, createdAt: user.createdAt.toISOString() }, formerAccountDeleted };
 }
 
-export async function signIn(db: Database, { email, code, formerUserId }: VerifyRequest) {
-  const outcome = await db.transaction(
-    async (tx) => (await redeemCode(tx, email, code)) ?? startAccountSession(tx, email, formerUserId),
-  );
+/**
+ * Comes after the address has been proved, so only its owner learns that it has no account. A refusal is thrown, which
+ * undoes the use of the sign-in code: the patient can send that again with an invitation.
+ */
+async function admitInvited(tx: Database, { email, invitation }: VerifyRequest) {
+  if ((await tx.$count(users, eq(users.email, email))) > 0) return;
+  if (!invitation?.trim()) throw wordedError(403, "invitation_needed");
+  if (!(await takePlace(tx, invitation))) throw wordedError(403, "invitation_invalid");
+}
+
+export async function signIn(db: Database, request: VerifyRequest, needsInvitation: boolean) {
+  const { email, code, formerUserId } = request;
+  const outcome = await db.transaction(async (tx) => {
+    const refusal = await redeemCode(tx, email, code);
+    if (refusal) return refusal;
+    if (needsInvitation) await admitInvited(tx, request);
+    return startAccountSession(tx, email, formerUserId);
+  });
   if (outcome instanceof ApiError) throw outcome;
   return outcome;
 }

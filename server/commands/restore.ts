@@ -3,15 +3,7 @@ import { createInterface } from "node:readline";
 import { deletionLine, finishRestore, marksIn, storedMarks } from "../accounts/restore";
 import type { DatabasePlace } from "../config/settings";
 import { reasonOf, StartError } from "../config/StartError";
-import type { Database } from "../database/database";
-import { describeDatabase, openDatabase } from "../database/open";
-
-async function withDatabase<Result>(place: DatabasePlace, work: (db: Database) => Promise<Result>) {
-  const { db, close } = await openDatabase(place, { mayCreate: false });
-  // Standard output goes into the list of deletions.
-  console.error(`Opened ${describeDatabase(place)}.`);
-  return work(db).finally(close);
-}
+import { withDatabase } from "./withDatabase";
 
 const printDeletion = (mark: string) => console.log(deletionLine(mark));
 

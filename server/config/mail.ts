@@ -8,14 +8,20 @@ export class MailError extends Error {}
 
 export type SendMail = (address: string, message: { subject: string; text: string }) => Promise<void>;
 
-export function mailer(smtpUrl: string, from: string): SendMail {
-  const transport = createTransport({
-    url: smtpUrl,
+const transportTo = (url: string) =>
+  createTransport({
+    url,
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
+
+/** Connects and signs in, and sends nothing. */
+export const verifyMailServer = (smtpUrl: string) => transportTo(smtpUrl).verify();
+
+export function mailer(smtpUrl: string, from: string): SendMail {
+  const transport = transportTo(smtpUrl);
   return async (address, message) => {
     await transport.sendMail({ from, to: { name: "", address }, ...message }).catch((cause: unknown) => {
       mailFailures.inc();

@@ -1,11 +1,13 @@
+import { readFileSync } from "node:fs";
 import envPaths from "env-paths";
 import { isIPv6 } from "node:net";
 import { resolve } from "node:path";
 import * as z from "zod";
 import { emailAddress } from "../../src/data/schema/fields";
-import { StartError } from "./StartError";
+import { reasonOf, StartError } from "./StartError";
 
 const TRIAL_SUPPORT_EMAIL = "support@example.org";
+const DEFAULT_BACKUP_DAYS = 30;
 const LOG_LEVELS = ["error", "warn", "info", "silent"] as const;
 
 const listOf = (isItem: (item: string) => boolean, expected: string) =>
@@ -28,6 +30,8 @@ const secret = z
   .string()
   .regex(/^[!-~]{16,}$/, "must be 16 or more ASCII characters without spaces, such as from `openssl rand -hex 32`");
 
+const freeText = (description: string) => z.string().optional().describe(description);
+
 const mailbox = z.string().refine(accepts(emailAddress), "must be an e-mail address");
 
 const isOrigin = (origin: string) => /^[a-z][a-z\d+.-]*:\/\/[a-z\d.:[\]-]+$/.test(origin);
@@ -39,7 +43,7 @@ const isProxy = (proxy: string) =>
     proxy,
   );
 
-const isLoopback = (host: string) =>
+export const isLoopback = (host: string) =>
   host === "localhost" || host === "::1" || (host.startsWith("127.") && accepts(z.ipv4())(host));
 
 export const httpUrl = (host: string, port: number) => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
@@ -64,6 +68,25 @@ const environmentSchema = z.object({
     .optional()
     .describe(`Address that the app shows for help. Required to deploy. In a trial: ${TRIAL_SUPPORT_EMAIL}.`),
   MAIL_FROM: mailbox.optional().describe("Sender of the sign-in codes. Default: SUPPORT_EMAIL."),
+  OPERATOR_NAME: freeText("Your legal name, for the imprint, the privacy notice and the consent."),
+  OPERATOR_ADDRESS: freeText("Your street address."),
+  OPERATOR_PHONE: freeText("Your phone number."),
+  OPERATOR_DETAILS: freeText("Further lines of the imprint, separated by semicolons."),
+  PRIVACY_OFFICER: freeText("How to reach your data protection officer."),
+  PROCESSORS: freeText("Who hosts the server and carries its mail, and in which countries."),
+  BACKUP_DAYS: z
+    .string()
+    .regex(/^\d{1,4}$/, "must be a number of days, or 0 if you keep no backups")
+    .transform(Number)
+    .optional()
+    .describe(`How long you keep backups. Default: ${DEFAULT_BACKUP_DAYS}, and 0 in a trial.`),
+  PRIVACY_FILE: freeText("A file of Markdown or HTML that replaces the privacy notice."),
+  INVITATIONS: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(["off", "required"], "must be off or required"))
+    .prefault("off")
+    .describe("off, or required for a new account. Default: off."),
   OPERATOR_TOKEN: secret.optional()
     .describe("Secret that opens the support threads. Without it, a deployment's app offers SUPPORT_EMAIL alone."),
   SERVER_URL: urlOf(/^https?:\/\/[^/@]+\/?$/, "https://app.example.org")
@@ -97,6 +120,10 @@ export const HELP = [
   "keeps its data in DATA_DIR and prints the sign-in codes here.",
   "",
   "Commands, which take the same settings as the server:",
+  "  check [ADDRESS]              Try the settings, the database and the mail server. Mail ADDRESS a test.",
+  "  invitations new N LAST_DAY   Make a code that opens N accounts until a day, given as YYYY-MM-DD.",
+  "  invitations list             List the codes that can still be used.",
+  "  invitations revoke CODE      End one.",
   "  support list                 List the support threads, unanswered first.",
   "  support show USER_ID         Print one thread.",
   "  support reply USER_ID TEXT   Answer it. With - as the text, read standard input.",
@@ -104,7 +131,7 @@ export const HELP = [
   "  after-restore FILE...        End all sessions, and repeat the deletions in those lists or logs. - is standard input.",
   "",
   "Settings are environment variables:",
-  ...Object.entries(environmentSchema.shape).map(([name, { description }]) => `  ${name.padEnd(17)}${description}`),
+  ...Object.entries(environmentSchema.shape).map(([name, { description }]) => `  ${name.padEnd(18)}${description}`),
 ].join("\n");
 
 /** Null for a trial. Half a deployment is refused: it would print real patients' codes, or mail them for a trial. */
@@ -129,6 +156,35 @@ function crashCollectorOf({ BUGSNAG_API_KEY: apiKey, BUGSNAG_ENDPOINT }: z.infer
   const service = apiKey.startsWith("00000") ? "https://notify.bugsnag.smartbear.com" : "https://notify.bugsnag.com";
   return { apiKey, endpoint: BUGSNAG_ENDPOINT ?? service };
 }
+
+function readNotice(path: string) {
+  try {
+    const notice = new TextDecoder("utf-8", { fatal: true }).decode(readFileSync(path));
+    if (!notice.trim()) throw new Error("it is empty");
+    return notice;
+  } catch (error) {
+    throw new StartError(`PRIVACY_FILE must be a file of text in UTF-8: ${reasonOf(error)}.`);
+  }
+}
+
+const legalDetailsOf = (data: z.infer<typeof environmentSchema>, isTrial: boolean) => ({
+  name: data.OPERATOR_NAME,
+  address: data.OPERATOR_ADDRESS,
+  phone: data.OPERATOR_PHONE,
+  details: data.OPERATOR_DETAILS,
+  privacyOfficer: data.PRIVACY_OFFICER,
+  processors: data.PROCESSORS,
+  backupDays: data.BACKUP_DAYS ?? (isTrial ? 0 : DEFAULT_BACKUP_DAYS),
+  ownPrivacyNotice: data.PRIVACY_FILE && readNotice(data.PRIVACY_FILE),
+});
+
+export type LegalDetails = ReturnType<typeof legalDetailsOf>;
+
+export const namesOperator = ({ name, address }: LegalDetails) => Boolean(name && address);
+
+/** No reason not to start, since a deployment of 0.2.0 has neither setting. */
+export const NO_OPERATOR =
+  "Set OPERATOR_NAME and OPERATOR_ADDRESS. Without them, the imprint, the privacy notice and the consent are incomplete.";
 
 /** A message names a wrong setting but never quotes a URL, which may hold a password. */
 function readEnvironment(environment: NodeJS.ProcessEnv) {
@@ -161,6 +217,8 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
     supportEmail: data.SUPPORT_EMAIL ?? TRIAL_SUPPORT_EMAIL,
+    legal: legalDetailsOf(data, !deployment),
+    needsInvitation: data.INVITATIONS === "required",
     operatorToken: data.OPERATOR_TOKEN,
     metricsToken: data.METRICS_TOKEN,
     serverUrl: data.SERVER_URL ?? httpUrl(data.HOST, data.PORT),

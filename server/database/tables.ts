@@ -189,3 +189,10 @@ export const attempts = pgTable(
   },
   (table) => [index("attempts_by_subject").on(table.subjectHash, table.purpose)],
 );
+
+/** The codes are printed on leaflets and listed again, so they are not hashed. */
+export const invitations = pgTable("invitations", {
+  code: text().primaryKey(),
+  accountsLeft: integer("accounts_left").notNull(),
+  expiresAt: expiresAt(),
+});

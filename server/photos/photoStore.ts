@@ -9,7 +9,7 @@ import { ApiError } from "../http/errors";
 // A photo can be fetched, and counts against the quota, only while one of its owner's meals names it.
 
 /** A meal can return, by Undo or by an edit on a phone that was offline. No phone may then hold its photo. */
-const KEPT_ASIDE_MIN = 30 * MINUTES_PER_DAY;
+export const KEPT_ASIDE_MIN = 30 * MINUTES_PER_DAY;
 
 /** Five a day for ten years. */
 const MAX_MISSING = 20_000;

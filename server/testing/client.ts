@@ -35,8 +35,8 @@ export function clientOf(url: string, headers: Record<string, string> = {}) {
     send,
     sync,
     askForCode: (email: string) => send("POST", "/auth/otp", { email }),
-    verify: (email: string, code: string, formerUserId?: string) =>
-      send("POST", "/auth/verify", { email, code, formerUserId }),
+    verify: (email: string, code: string, formerUserId?: string, invitation?: string) =>
+      send("POST", "/auth/verify", { email, code, formerUserId, invitation }),
     putHistory: (history: object, since?: string): Promise<SyncReply> =>
       succeed("PUT", "/anamnesis", { ...history, since }),
     postReport: (report: object, since?: string): Promise<SyncReply> =>
@@ -59,12 +59,13 @@ export function clientOf(url: string, headers: Record<string, string> = {}) {
 interface Server {
   url: string;
   codeFor: (email: string) => string | Promise<string>;
+  invitation?: string;
 }
 
-export async function signIn({ url, codeFor }: Server, email = newAddress(), headers: Record<string, string> = {}) {
+export async function signIn({ url, codeFor, invitation }: Server, email = newAddress(), headers: Record<string, string> = {}) {
   const stranger = clientOf(url, headers);
   const asked = await stranger.askForCode(email);
-  const { status, body } = asked.status === 204 ? await stranger.verify(email, await codeFor(email)) : asked;
+  const { status, body } = asked.status === 204 ? await stranger.verify(email, await codeFor(email), undefined, invitation) : asked;
   if (status !== 200) throw new Error(`Sign-in failed: ${status} ${JSON.stringify(body)}`);
 
   const signedIn = { ...headers, authorization: `Bearer ${body.token}` };

@@ -23,7 +23,7 @@ export interface TestServerOptions extends Partial<Omit<AppOptions, "sender">> {
  */
 export async function startTestServer({ port = 0, sender, db: sharedDb, ...options }: TestServerOptions = {}) {
   const { db, close: closeDatabase } = sharedDb ? { db: sharedDb, close: undefined } : await openTestDatabase();
-  const { supportEmail, corsOrigins, trustProxy } = readSettings({});
+  const { supportEmail, legal, corsOrigins, trustProxy } = readSettings({});
   const app = await buildApp({
     db,
     sender: {
@@ -37,6 +37,8 @@ export async function startTestServer({ port = 0, sender, db: sharedDb, ...optio
     // Tests post to nothing but a stand-in of their own.
     pushServices: { has: () => false },
     trial: true,
+    needsInvitation: false,
+    legal,
     supportEmail,
     corsOrigins,
     trustProxy,

@@ -19,6 +19,7 @@ export const verifyRequestSchema = z.object({
   code: signInCode,
   /** The account whose diary the phone still holds for this address. */
   formerUserId: z.uuid().toLowerCase().optional(),
+  invitation: text(100).optional(),
 });
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 

@@ -12,6 +12,8 @@ const SENTENCES = {
   code_expired: m.error_code_expired,
   cursor_unknown: m.error_cursor_unknown,
   invalid_request: m.error_invalid_request,
+  invitation_invalid: m.error_invitation_invalid,
+  invitation_needed: m.error_invitation_needed,
   mail_failed: m.error_mail_failed,
   server_error: m.error_server_error,
   signed_out: m.error_signed_out,

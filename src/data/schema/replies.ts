@@ -67,6 +67,8 @@ export type CrashCollector = z.infer<typeof crashCollectorSchema>;
 export const healthReplySchema = z.object({
   status: z.literal("ok"),
   trial: z.boolean().describe("A trial prints sign-in codes in its terminal."),
+  needsInvitation: z.boolean().describe("Whether a new account needs an invitation code."),
+  operatorName: z.string().optional().describe("Whom patients give their consent to."),
   supportEmail: z.string(),
   takesMessages: z.boolean().describe("Whether somebody answers support threads. If not, there is only the address."),
   crashCollector: crashCollectorSchema.optional(),
