@@ -1,19 +1,19 @@
-import { metricsRoutes } from "./metrics/routes";
 import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import { sql } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import { healthReplySchema, type CrashCollector, type HealthReply } from "../src/data/schema/replies";
-import { validateWithZod } from "./http/validation";
-import { serveOpenApi } from "./openapi/document";
-import type { LegalDetails } from "./config/settings";
 import { leavingRoutes, signInRoutes, type SignInOptions } from "./accounts/routes";
 import { requireAccount, userIdOf } from "./accounts/sessions";
+import type { LegalDetails } from "./config/settings";
 import type { Database } from "./database/database";
 import { notFound, unavailable, wordedError } from "./http/errors";
 import { giveUpAfter, giveUpOnSilence } from "./http/silence";
+import { validateWithZod } from "./http/validation";
 import { Workload } from "./http/workload";
 import { lessonRoutes } from "./lessons/routes";
+import { metricsRoutes } from "./metrics/routes";
+import { serveOpenApi } from "./openapi/document";
 import { photoRoutes } from "./photos/routes";
 import { pushRoutes } from "./push/routes";
 import type { PushServices } from "./push/services";
@@ -83,7 +83,15 @@ export async function api(app: FastifyInstance, options: ApiOptions) {
       request.log.error({ err }, "the database does not answer");
       throw unavailable();
     });
-    return { status: "ok", trial, needsInvitation, operatorName: legal.name, supportEmail, takesMessages: operator !== null, crashCollector };
+    return {
+      status: "ok",
+      trial,
+      needsInvitation,
+      operatorName: legal.name,
+      supportEmail,
+      takesMessages: operator !== null,
+      crashCollector,
+    };
   });
 
   signInRoutes(app, db, options);

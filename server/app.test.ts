@@ -58,7 +58,13 @@ describe("the web app", () => {
 describe("the API", () => {
   test("reports its health and mode, and is never cached", async () => {
     const { body, headers } = await clientOf(server.url).send("GET", "/health");
-    expect(body).toEqual({ status: "ok", trial: true, needsInvitation: false, supportEmail: "support@example.org", takesMessages: true });
+    expect(body).toEqual({
+      status: "ok",
+      trial: true,
+      needsInvitation: false,
+      supportEmail: "support@example.org",
+      takesMessages: true,
+    });
     expect(headers.get("cache-control")).toBe("no-store");
   });
 

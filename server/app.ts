@@ -1,5 +1,3 @@
-import { legalPages } from "./legal/routes";
-import { countResponse } from "./metrics/counters";
 import Fastify, { LogController } from "fastify";
 import { api, type ApiOptions } from "./api";
 import { applyBrowserPolicy } from "./http/browserPolicy";
@@ -7,6 +5,8 @@ import { sendError } from "./http/errors";
 import { loggerOptions, logResponse, type LogOptions } from "./http/logging";
 import { finishRequestsOnClose } from "./http/shutdown";
 import { webApp } from "./http/webApp";
+import { legalPages } from "./legal/routes";
+import { countResponse } from "./metrics/counters";
 
 /** Routes that carry records set their own limit. */
 const BODY_LIMIT_BYTES = 4096;

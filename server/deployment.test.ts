@@ -189,7 +189,10 @@ describe.runIf(postgresUrl)("a deployment on PostgreSQL and SMTP", () => {
       [["1", "2999-02-30"], "YYYY-MM-DD"],
       [["1", "2020-01-01"], "has passed"],
     ]) {
-      expect(await run({}, "invitations", "new", ...terms)).toEqual({ code: 1, output: expect.stringContaining(cause) });
+      expect(await run({}, "invitations", "new", ...terms)).toEqual({
+        code: 1,
+        output: expect.stringContaining(cause),
+      });
     }
   });
 

@@ -28,7 +28,12 @@ export const openInvitations = (db: Database) =>
 
 /** Returns whether there was such a code. */
 export const revokeInvitation = async (db: Database, code: string) =>
-  (await db.delete(invitations).where(eq(invitations.code, asStored(code))).returning()).length > 0;
+  (
+    await db
+      .delete(invitations)
+      .where(eq(invitations.code, asStored(code)))
+      .returning()
+  ).length > 0;
 
 /** Returns whether it had a place left. Nothing records whose account took the place. */
 export async function takePlace(tx: Database, code: string) {

@@ -1,11 +1,11 @@
-import { deletedReplySchema, verifyReplySchema } from "../../src/data/schema/replies";
-import { describeAccess } from "../openapi/document";
 import { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyInstance } from "fastify";
 import { deletedRequestSchema, otpRequestSchema, verifyRequestSchema } from "../../src/data/schema/api";
+import { deletedReplySchema, verifyReplySchema } from "../../src/data/schema/replies";
 import { MailError } from "../config/mail";
 import type { Database } from "../database/database";
 import { wordedError } from "../http/errors";
+import { describeAccess } from "../openapi/document";
 import { sendCode, type CodeSender } from "./codes";
 import { deleteAccount, wasDeleted } from "./erasure";
 import { deletionLine } from "./restore";
@@ -20,8 +20,9 @@ const SCHEMAS = {
   otp: { summary: "Send a sign-in code", body: otpRequestSchema },
   verify: {
     summary: "Exchange the code for a token",
-    description: "`formerUserId` names the account whose diary the phone still holds for this address. " +
-"`invitation` is read only if the server asks for one and the address has no account.",
+    description:
+      "`formerUserId` names the account whose diary the phone still holds for this address. " +
+      "`invitation` is read only if the server asks for one and the address has no account.",
     body: verifyRequestSchema,
     response: { 200: verifyReplySchema },
   },
@@ -58,7 +59,8 @@ export function signInRoutes(app: FastifyInstance, db: Database, { sender, trial
 
   // It takes no token. The id is random, so only its owner can ask.
   app.post("/auth/deleted", { schema: SCHEMAS.deleted }, async ({ body }) => ({
- isDeleted: await wasDeleted(db, body.userId, body.email) }));
+    isDeleted: await wasDeleted(db, body.userId, body.email),
+  }));
 }
 
 export function leavingRoutes(app: FastifyInstance, db: Database) {

@@ -1,4 +1,3 @@
-import { describeAccess } from "../openapi/document";
 import { and, eq, isNotNull, lt } from "drizzle-orm";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { randomBytes } from "node:crypto";
@@ -6,6 +5,7 @@ import { ACCOUNT_DELETED } from "../../src/data/schema/protocol";
 import { isUnexpired, MINUTES_PER_DAY, minutesFromNow, type Database } from "../database/database";
 import { sessions } from "../database/tables";
 import { wordedError } from "../http/errors";
+import { describeAccess } from "../openapi/document";
 import { hash } from "./hash";
 
 export const IDLE_LIFETIME_MIN = 30 * MINUTES_PER_DAY;

@@ -1,4 +1,3 @@
-import { takePlace } from "./invitations";
 import { eq } from "drizzle-orm";
 import type { VerifyRequest } from "../../src/data/schema/api";
 import type { VerifyReply } from "../../src/data/schema/replies";
@@ -7,6 +6,7 @@ import { users } from "../database/tables";
 import { ApiError, wordedError } from "../http/errors";
 import { redeemCode } from "./codes";
 import { wasDeleted } from "./erasure";
+import { takePlace } from "./invitations";
 import { startSession } from "./sessions";
 
 /** An account gains one for each restore that lost it, so this only stops a script. */

@@ -1,11 +1,11 @@
 import { drizzle } from "drizzle-orm/node-postgres";
-import { openInvitations } from "../accounts/invitations";
 import pg from "pg";
+import { emailAddress } from "../../src/data/schema/fields";
+import { openInvitations } from "../accounts/invitations";
 import { mailer, verifyMailServer } from "../config/mail";
 import { isLoopback, namesOperator, NO_OPERATOR, type Settings } from "../config/settings";
 import { reasonOf, StartError } from "../config/StartError";
 import { describeDatabase } from "../database/open";
-import { emailAddress } from "../../src/data/schema/fields";
 
 const DATABASE_TIMEOUT_MS = 10_000;
 const OLDEST_POSTGRESQL = 15;

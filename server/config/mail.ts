@@ -1,5 +1,5 @@
-import { mailFailures } from "../metrics/counters";
 import { createTransport } from "nodemailer";
+import { mailFailures } from "../metrics/counters";
 
 /** A silent mail server must fail the request before the server gives up on that. */
 const SMTP_TIMEOUT_MS = 6000;

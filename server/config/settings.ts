@@ -1,5 +1,5 @@
-import { readFileSync } from "node:fs";
 import envPaths from "env-paths";
+import { readFileSync } from "node:fs";
 import { isIPv6 } from "node:net";
 import { resolve } from "node:path";
 import * as z from "zod";
@@ -87,7 +87,8 @@ const environmentSchema = z.object({
     .pipe(z.enum(["off", "required"], "must be off or required"))
     .prefault("off")
     .describe("off, or required for a new account. Default: off."),
-  OPERATOR_TOKEN: secret.optional()
+  OPERATOR_TOKEN: secret
+    .optional()
     .describe("Secret that opens the support threads. Without it, a deployment's app offers SUPPORT_EMAIL alone."),
   SERVER_URL: urlOf(/^https?:\/\/[^/@]+\/?$/, "https://app.example.org")
     .optional()

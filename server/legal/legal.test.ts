@@ -38,7 +38,10 @@ test("every page names the operator, whose words stay text", async () => {
 });
 
 test.each([
-  ["Bugsnag at crashes.example.org", { BUGSNAG_API_KEY: "a".repeat(32), BUGSNAG_ENDPOINT: "https://crashes.example.org" }],
+  [
+    "Bugsnag at crashes.example.org",
+    { BUGSNAG_API_KEY: "a".repeat(32), BUGSNAG_ENDPOINT: "https://crashes.example.org" },
+  ],
   ["messages to support", { OPERATOR_TOKEN: "a".repeat(16) }],
   ["up to 7 days longer", { BACKUP_DAYS: "7" }],
   ["No backups", { BACKUP_DAYS: "0" }],

@@ -1,5 +1,5 @@
-import { lessonSchema } from "../../src/data/schema/lesson";
 import type { FastifyInstance } from "fastify";
+import { lessonSchema } from "../../src/data/schema/lesson";
 import { readLessons } from "./catalogue";
 
 /** The reply is about 100 kB, and a phone asks once a day, so this route gets a small part of a client's requests. */

@@ -20,6 +20,9 @@ const requestDurations = new Histogram({
 });
 
 export function countResponse({ method, routeOptions }: FastifyRequest, reply: FastifyReply, done: () => void) {
-  requestDurations.observe({ method, route: routeOptions.url ?? "", status: reply.statusCode }, reply.elapsedTime / 1000);
+  requestDurations.observe(
+    { method, route: routeOptions.url ?? "", status: reply.statusCode },
+    reply.elapsedTime / 1000,
+  );
   done();
 }

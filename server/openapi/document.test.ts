@@ -1,5 +1,5 @@
-import Ajv from "ajv/dist/2020";
 import addFormats from "ajv-formats";
+import Ajv from "ajv/dist/2020";
 import { randomUUID } from "node:crypto";
 import { expect, onTestFinished, test } from "vitest";
 import { toInstant } from "../../src/data/time/calendar";

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { plainForms } from "../../src/data/schema/fields";
-import { changeSchema, errorReplySchema, syncReplySchema } from "../../src/data/schema/replies";
 import { dataSchemas, lineageSchema } from "../../src/data/schema/records";
+import { changeSchema, errorReplySchema, syncReplySchema } from "../../src/data/schema/replies";
 
 /** What several routes share stands once in the document, under these names. */
 const NAMED = {

@@ -1,7 +1,7 @@
-import { missingPhotosReplySchema } from "../../src/data/schema/replies";
 import type { FastifyInstance } from "fastify";
 import * as z from "zod";
 import { isJpeg, MAX_PHOTO_BYTES, PHOTO_TYPE } from "../../src/data/schema/photo";
+import { missingPhotosReplySchema } from "../../src/data/schema/replies";
 import { userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { notFound } from "../http/errors";
@@ -15,7 +15,12 @@ const jpegSchema = z.custom<Buffer>((body) => body instanceof Buffer && isJpeg(b
 
 const SCHEMAS = {
   missing: { summary: "The photos that meals name and the server lacks", response: { 200: missingPhotosReplySchema } },
-  upload: { summary: "Store a meal's photo. A repeat changes nothing", params, consumes: [PHOTO_TYPE], body: jpegSchema },
+  upload: {
+    summary: "Store a meal's photo. A repeat changes nothing",
+    params,
+    consumes: [PHOTO_TYPE],
+    body: jpegSchema,
+  },
   download: { summary: "A meal's photo", params, produces: [PHOTO_TYPE], response: { 200: jpegSchema } },
 };
 

@@ -1,8 +1,8 @@
-import { pushFailures } from "../metrics/counters";
 import type { FastifyBaseLogger } from "fastify";
 import { setTimeout } from "node:timers/promises";
 import type { VapidKeys } from "web-push";
 import type { Database } from "../database/database";
+import { pushFailures } from "../metrics/counters";
 import { loadPushKeys } from "./keys";
 import { createPoster, POST_TIMEOUT_MS } from "./post";
 import { endSubscription, takeDue, tryAgainLater, type DueReminder } from "./schedules";

@@ -1,11 +1,16 @@
 import type { FastifyInstance } from "fastify";
 import { randomUUID } from "node:crypto";
 import * as z from "zod";
-import { messageRequestSchema, supportMessageSchema, supportThreadSchema, THREADS_PER_PAGE } from "../../src/data/schema/support";
-import { requireToken } from "../http/requireToken";
+import {
+  messageRequestSchema,
+  supportMessageSchema,
+  supportThreadSchema,
+  THREADS_PER_PAGE,
+} from "../../src/data/schema/support";
 import { userIdOf } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { wordedError } from "../http/errors";
+import { requireToken } from "../http/requireToken";
 import { addQuestion, addReply, readMessages, readThreads } from "./threads";
 
 /** Room for a longest message whose every character is escaped. */

@@ -1,5 +1,5 @@
-import { alias } from "drizzle-orm/pg-core";
 import { and, count, desc, eq, gt, notExists, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import {
   QUESTIONS_PER_DAY,
   THREADS_PER_PAGE,
@@ -61,7 +61,9 @@ export async function longestWaitSec(db: Database) {
   const laterReplies = db
     .select()
     .from(replies)
-    .where(and(eq(replies.userId, messages.userId), eq(replies.fromSupport, true), gt(replies.position, messages.position)));
+    .where(
+      and(eq(replies.userId, messages.userId), eq(replies.fromSupport, true), gt(replies.position, messages.position)),
+    );
   const [oldest] = await db
     .select({ waitSec: sql`coalesce(floor(extract(epoch from now() - min(${messages.sentAt}))), 0)`.mapWith(Number) })
     .from(messages)

@@ -1,9 +1,9 @@
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { Pull } from "../../src/data/schema/api";
-import type { SyncReply } from "../../src/data/schema/replies";
 import { LACKS_ALL } from "../../src/data/schema/protocol";
 import type { Change } from "../../src/data/schema/records";
+import type { SyncReply } from "../../src/data/schema/replies";
 import { accountDeleted } from "../accounts/sessions";
 import type { Database } from "../database/database";
 import { checkpoints, users } from "../database/tables";

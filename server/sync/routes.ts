@@ -2,12 +2,11 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 import { Readable } from "node:stream";
 import * as z from "zod";
 import { documentRequestSchema, syncRequestSchema } from "../../src/data/schema/api";
-import type { SyncReply } from "../../src/data/schema/replies";
-import { SCHEMAS } from "./schemas";
 import { parseChange } from "../../src/data/schema/changes";
 import { KINDS, rulesOf } from "../../src/data/schema/kinds";
 import { MAX_SYNC_BODY_BYTES } from "../../src/data/schema/protocol";
 import type { Change } from "../../src/data/schema/records";
+import type { SyncReply } from "../../src/data/schema/replies";
 import { ownRouteOf } from "../../src/data/schema/routes";
 import { hash } from "../accounts/hash";
 import { ACCOUNT_FULL } from "../accounts/quota";
@@ -18,6 +17,7 @@ import { ApiError, unavailable } from "../http/errors";
 import type { Workload } from "../http/workload";
 import { exchange } from "./exchange";
 import { locateKind, readRecord, type Placed } from "./recordStore";
+import { SCHEMAS } from "./schemas";
 
 /** Whatever of its name an invalid change still has, so that the phone can mark the record. */
 const nameSchema = z.object({ kind: z.string().catch(""), id: z.string().catch("") }).catch({ kind: "", id: "" });

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import type { SyncReply } from "../../src/data/schema/replies";
 import { PAGE_SIZE } from "../../src/data/schema/protocol";
 import type { Change } from "../../src/data/schema/records";
+import type { SyncReply } from "../../src/data/schema/replies";
 
 export const newAddress = () => `patient-${randomUUID()}@example.org`;
 
@@ -62,10 +62,15 @@ interface Server {
   invitation?: string;
 }
 
-export async function signIn({ url, codeFor, invitation }: Server, email = newAddress(), headers: Record<string, string> = {}) {
+export async function signIn(
+  { url, codeFor, invitation }: Server,
+  email = newAddress(),
+  headers: Record<string, string> = {},
+) {
   const stranger = clientOf(url, headers);
   const asked = await stranger.askForCode(email);
-  const { status, body } = asked.status === 204 ? await stranger.verify(email, await codeFor(email), undefined, invitation) : asked;
+  const { status, body } =
+    asked.status === 204 ? await stranger.verify(email, await codeFor(email), undefined, invitation) : asked;
   if (status !== 200) throw new Error(`Sign-in failed: ${status} ${JSON.stringify(body)}`);
 
   const signedIn = { ...headers, authorization: `Bearer ${body.token}` };

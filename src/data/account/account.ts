@@ -1,7 +1,7 @@
 import * as m from "#messages";
 import { useEffect, useState } from "react";
-import type { HealthReply } from "../schema/replies";
 import { NotAllowed } from "../schema/notAllowed";
+import type { HealthReply } from "../schema/replies";
 import { Database } from "../store/database";
 import { addressesWithDiary, databaseName, session, welcomeNotice, type Session } from "../store/session";
 import { createStoredSignal, useSignal } from "../store/signal";

@@ -40,4 +40,3 @@ export type PushSchedule = z.infer<typeof pushScheduleSchema>;
 export type PushMessage = Pick<z.infer<typeof reminderSchema>, "id" | "title" | "body" | "kind">;
 
 export const pushKeyReplySchema = z.object({ publicKey: z.base64url() });
-export type PushKeyReply = z.infer<typeof pushKeyReplySchema>;

@@ -1,9 +1,9 @@
 import * as m from "#messages";
 import type { AxiosError, AxiosRequestConfig } from "axios";
-import type { HealthReply, MissingPhotosReply, SyncReply, VerifyReply } from "../schema/replies";
 import { errorReply, wordError, type ErrorReply } from "../schema/errors";
 import type { Lesson } from "../schema/lesson";
 import { isJpeg, PHOTO_TYPE } from "../schema/photo";
+import type { HealthReply, MissingPhotosReply, SyncReply, VerifyReply } from "../schema/replies";
 import { ownRouteOf } from "../schema/routes";
 import type { SupportMessage } from "../schema/support";
 import { ApiError, TIMED_OUT } from "./apiError";

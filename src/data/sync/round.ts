@@ -1,10 +1,10 @@
 import * as m from "#messages";
 import type { Pull } from "../schema/api";
-import type { SyncReply } from "../schema/replies";
 import { toRefusal } from "../schema/errors";
 import { KINDS, rulesOf } from "../schema/kinds";
 import { CURSOR_UNKNOWN, LACKS_ALL, MAX_SYNC_BODY_BYTES, PAGE_SIZE } from "../schema/protocol";
 import type { Change, Kind, StoredRecord } from "../schema/records";
+import type { SyncReply } from "../schema/replies";
 import { ownRouteOf } from "../schema/routes";
 import { lacksBefore, setLacksBefore } from "../store/arrival";
 import { outboxKey, parseOutboxKey, type Database } from "../store/database";
