@@ -1,9 +1,9 @@
 // The half of the evaluate command that reads the glucose file.
 import { openAsBlob, statSync } from "node:fs";
-import { DATE_ORDERS } from "../src/data/glucose/import/dates";
 import { glucoseFileReader } from "../src/data/glucose/import/glucoseFile";
 import { DELAY_USES, type ColumnQuestion, type Question } from "../src/data/glucose/import/result";
 import { UNITS } from "../src/data/schema/units";
+import { DATE_ORDERS } from "../src/data/tables/dates";
 
 /** The answers to the questions that the app would ask. */
 export const ANSWER_OPTIONS = {

@@ -1,4 +1,5 @@
 import { readClock } from "../clock";
+import { openInWorker } from "../device/fileWorker";
 import { loadEvidence } from "../meals/evidence";
 import { assessEvidence } from "../meals/rules/assessDiary";
 import { readingSpan, WINDOW_MIN } from "../meals/rules/rating";
@@ -7,11 +8,12 @@ import { removeImport, sortOutKnown, storeImport, type FreshReading } from "../s
 import { newOffScaleSpans } from "../store/offScaleMarks";
 import { allEntries } from "../store/queries";
 import { currentDb, useQuery } from "../store/session";
+import type { OnProgress } from "../tables/result";
 import { dateOf, MINUTE_MS } from "../time/calendar";
 import type { Period, TakenFile } from "./import/period";
-import type { OnProgress, ReadOptions } from "./import/result";
+import type { ReadOptions } from "./import/result";
 import { endWaitIfMeasured } from "./measuring";
-import { openInWorker } from "./readFile";
+import type { WorkerRequest, WorkerResult } from "./readFile.worker";
 
 /** An hour of a sensor's readings. Fewer beside an earlier file's are the edges of a gap being filled. */
 const OVERLAP_FROM_READINGS = 12;
@@ -57,13 +59,17 @@ export type Preview = Awaited<ReturnType<typeof previewOf>>;
 
 /** Keeps a file open until `close`, so that an answer or another period does not start all over. Saves nothing. */
 export function openGlucoseFile(file: Blob) {
-  const { read, close } = openInWorker(file);
+  const worker = new Worker(new URL("./readFile.worker.ts", import.meta.url), { type: "module" });
+  const { read, close } = openInWorker<WorkerRequest, WorkerResult>(worker, file);
   async function preview(options: ReadOptions, period: Period, onProgress: OnProgress) {
     const db = currentDb();
     const { nowMs, zone, today } = readClock();
     const testStart = (await db.single("testStart"))?.date ?? today;
-    const result = await read(options, { period, testStart, nowMs, zone }, onProgress);
-    return result.status === "read" ? previewOf(db, result, options.zone) : result;
+    const result = await read({ options, wanted: { period, testStart, nowMs, zone } }, onProgress);
+    if (result.status !== "read") return result;
+    const { timesMs, valuesMgdl, ...rest } = result;
+    const samples = Array.from(timesMs, (atMs, index) => ({ atMs, valueMgdl: valuesMgdl[index]! }));
+    return previewOf(db, { ...rest, samples }, options.zone);
   }
   return { preview, close };
 }

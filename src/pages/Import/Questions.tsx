@@ -2,14 +2,9 @@ import * as m from "#messages";
 import type { ReactNode } from "react";
 import { useClock } from "../../data/clock";
 import { dateRange, dayAndMonth, formatTime } from "../../data/format/dates";
-import {
-  ALL_PARTS,
-  DELAY_USES,
-  type Answers,
-  type ColumnQuestion,
-  type Question,
-} from "../../data/glucose/import/result";
+import { DELAY_USES, type Answers, type ColumnQuestion, type Question } from "../../data/glucose/import/result";
 import { UNIT_LABELS, UNITS } from "../../data/schema/units";
+import { ALL_PARTS } from "../../data/tables/result";
 import { dateOf } from "../../data/time/calendar";
 import { List, Row } from "../parts/controls/Group";
 import "./import.css";

@@ -2,12 +2,13 @@ import * as m from "#messages";
 import { memoize } from "../../memoize";
 import { isInRange, toMgdl, type Unit } from "../../schema/units";
 import type { Sample } from "../../schema/vocabulary";
+import { ImportError, quote, shown } from "../../tables/importError";
+import { refuseTooManyRows, refuseTooManySources } from "../../tables/limits";
+import type { SkippedRow } from "../../tables/result";
+import { timestampParser } from "../../tables/timestamps";
 import { unreadableTime, type Entry } from "./entries";
-import { ImportError, quote, shown } from "./importError";
-import { refuseTooManyRows, refuseTooManySources } from "./limits";
-import type { SkippedRow, Source } from "./result";
+import type { Source } from "./result";
 import { instantFinder, toSamples, withoutDuplicates } from "./samples";
-import { timestampParser } from "./timestamps";
 import { parseValue, unitIn } from "./values";
 
 // No XML parser reads these files: several versions of iOS write a broken DTD, repeated attributes or control characters.
@@ -18,8 +19,6 @@ const ENTITIES: Record<string, string> = { amp: "&", lt: "<", gt: ">", quot: '"'
 const RECORD_START = "<Record";
 const END = "</HealthData>";
 const MAX_TAG_LENGTH = 10_000;
-
-export const isAppleHealth = (start: string) => /<(!DOCTYPE )?HealthData\b/.test(start);
 
 interface Series {
   unit: Unit;

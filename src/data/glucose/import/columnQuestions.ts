@@ -1,31 +1,16 @@
 import * as m from "#messages";
 import { listed } from "../../format/lists";
+import { type Column } from "../../tables/columns";
+import { quote, shown } from "../../tables/importError";
+import { choiceOf, nameOf, SHOWN_COLUMNS, SHOWN_ROWS, startOfTable } from "../../tables/questions";
+import { cellAt } from "../../tables/rows";
 import { MINUTE_MS } from "../../time/calendar";
 import type { Delays } from "./delays";
-import { columnsOf, type Column, type Frame } from "./frame";
-import { quote, shown } from "./importError";
+import type { Frame } from "./frame";
 import type { ColumnQuestion, DelayQuestion } from "./result";
-import { cellAt } from "./rows";
 import type { TimeColumns } from "./timeColumns";
 
-const SHOWN_ROWS = 3;
-const SHOWN_COLUMNS = 30;
-
-export const nameOf = ({ name, index }: Pick<Column, "name" | "index">) =>
-  shown(name) || m.import_unnamed_column({ number: index + 1 });
-
 const quotedNames = (columns: Column[]) => columns.map((column) => quote(nameOf(column))).join(", ");
-
-function startOfTable(header: string[], rows: string[][]) {
-  const start = rows.slice(0, SHOWN_ROWS);
-  const columns = columnsOf(header, start)
-    .filter(({ cells }) => cells.length > 0)
-    .slice(0, SHOWN_COLUMNS);
-  return {
-    names: columns.map(nameOf),
-    rows: start.map((cells) => columns.map(({ index }) => shown(cellAt(cells, index)))),
-  };
-}
 
 export function askGlucoseColumn(
   { header, examples }: Frame,
@@ -42,11 +27,7 @@ export function askGlucoseColumn(
     message: `${cause} ${m.import_ask_column()}`,
     isHeadedAsGlucose,
     firstRows: startOfTable(header, valued),
-    choices: choices.map((column) => ({
-      columns: [column.index],
-      name: nameOf(column),
-      examples: column.cells.slice(0, SHOWN_ROWS).map((cell) => shown(cell)),
-    })),
+    choices: choices.map(choiceOf),
   };
 }
 

@@ -1,6 +1,6 @@
+import type { Column } from "../../tables/columns";
+import { cellAt } from "../../tables/rows";
 import { MINUTE_MS } from "../../time/calendar";
-import type { Column } from "./frame";
-import { cellAt } from "./rows";
 import { parseValue } from "./values";
 import { AFTER, BEFORE, HOURS, MINUTES, OTHER_QUANTITY } from "./words";
 

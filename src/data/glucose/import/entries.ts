@@ -1,14 +1,14 @@
 import * as m from "#messages";
 import { memoize } from "../../memoize";
 import type { Unit } from "../../schema/units";
+import { quote } from "../../tables/importError";
+import { refuseTooManySources } from "../../tables/limits";
+import type { OnProgress, SkippedRow } from "../../tables/result";
+import { cellAt, looksLikeRow, type Row } from "../../tables/rows";
+import { isClock, type Timestamp } from "../../tables/timestamps";
 import { MINUTE_MS } from "../../time/calendar";
 import { looksLikeHeader } from "./frame";
-import { quote } from "./importError";
-import { refuseTooManySources } from "./limits";
-import type { OnProgress, SkippedRow } from "./result";
-import { cellAt, looksLikeRow, type Row } from "./rows";
 import type { Table } from "./table";
-import { isClock, type Timestamp } from "./timestamps";
 import { parseValue } from "./values";
 import type { RowZone } from "./zoneColumn";
 

@@ -1,17 +1,10 @@
-import { MAX_COLUMNS } from "./limits";
+import { columnsOf, filledCells, holdsDate, isDated, spread, type Column } from "../../tables/columns";
+import { MAX_COLUMNS } from "../../tables/limits";
+import { cellAt, firstRows, rowsFrom, type Row, type Rows } from "../../tables/rows";
+import { isClock, isDate } from "../../tables/timestamps";
 import { withOmittedDates } from "./omittedDates";
-import { cellAt, firstRows, rowsFrom, splitRows, type Row, type Rows } from "./rows";
-import { isClock, isDate, parseNumericTime, parseTimestamp } from "./timestamps";
 import { isUnit, parseValue } from "./values";
 import { TIME_HEADING } from "./words";
-
-export interface Column {
-  index: number;
-  /** Empty if the header gives none. */
-  name: string;
-  /** The filled cells among the examples. */
-  cells: string[];
-}
 
 /** A header and the rows below it, before anything is known of what they hold. */
 export interface Frame {
@@ -25,50 +18,13 @@ export interface Frame {
   columns: Column[];
 }
 
-const DELIMITERS = ["\t", ";", ",", "|"];
-const START_CHARACTERS = 30_000;
 const START_ROWS = 100;
 const EXAMPLE_ROWS = 1000;
-const CELLS_TESTED = 100;
 const MAX_HEADERS_TRIED = 10;
 /** A title may have a date and a number. More such rows above a header are a table of their own. */
 const MAX_DATED_TITLES = 3;
 
-/** The first twenty indexes, so that the step cannot miss a kind of row that alternates with others, then about `count` more. */
-export function spread(length: number, count: number) {
-  const step = Math.ceil(length / count);
-  const indexes: number[] = [];
-  for (let index = 0; index < length; index += index < 20 ? 1 : step) indexes.push(index);
-  return indexes;
-}
-
-/** Whether a third of a column's filled cells pass the test. That leaves room for many bad rows. */
-export function holds({ cells }: Column, test: (cell: string) => unknown) {
-  const tested = spread(cells.length, CELLS_TESTED);
-  return tested.length > 0 && tested.filter((index) => test(cells[index] ?? "")).length >= tested.length / 3;
-}
-
-export function columnsOf(header: string[], examples: string[][]): Column[] {
-  const width = Math.min(MAX_COLUMNS, Math.max(header.length, ...examples.map((cells) => cells.length)));
-  return Array.from({ length: width }, (_, index) => ({
-    index,
-    name: header[index] ?? "",
-    cells: examples.map((cells) => cellAt(cells, index)).filter(Boolean),
-  }));
-}
-
 const examplesOf = (body: Rows) => spread(body.count, EXAMPLE_ROWS).map((index) => body.at(index).cells);
-
-export const holdsDate = (cell: string) =>
-  parseTimestamp(cell) !== null || isDate(cell) || parseNumericTime(cell) !== null;
-
-export const filledCells = (cells: string[]) =>
-  cells
-    .slice(0, MAX_COLUMNS)
-    .map((_, column) => cellAt(cells, column))
-    .filter(Boolean);
-
-export const namesOf = (cells: string[]) => cells.join("").replace(/[\s"]/g, "").toLowerCase();
 
 /** Among that many names, a number is a stray one. */
 const NAMES_PER_NUMBER = 5;
@@ -84,19 +40,7 @@ export function looksLikeHeader(cells: string[]) {
   );
 }
 
-const isDated = ({ cells, width }: Row) => width > 1 && filledCells(cells).some(holdsDate);
-
 const isDatedNumber = (row: Row) => isDated(row) && filledCells(row.cells).some(parseValue);
-
-/** Titles and decimal commas mislead a count of separators. The right one is that which sets the dates free. */
-export function splitText(text: string) {
-  const start = text.slice(0, START_CHARACTERS);
-  const scores = DELIMITERS.map((delimiter) => {
-    const rows = start.includes(delimiter) ? firstRows(splitRows(start, delimiter), START_ROWS) : [];
-    return rows.filter(isDated).length + rows.filter(({ width }) => width > 1).length / 1000;
-  });
-  return splitRows(text, DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",");
-}
 
 const DECIMALS_WITH_UNIT = /^\d\d?\s*mmol/i;
 

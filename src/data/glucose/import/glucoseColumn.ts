@@ -1,6 +1,7 @@
 import { MAX_MGDL, toMgdl } from "../../schema/units";
-import { holds, type Column, type Frame } from "./frame";
-import { cellAt } from "./rows";
+import { holds, type Column } from "../../tables/columns";
+import { cellAt } from "../../tables/rows";
+import type { Frame } from "./frame";
 import { isUnit, parseValue, unitIn } from "./values";
 import {
   ANY_VALUE,

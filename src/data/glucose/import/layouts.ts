@@ -1,9 +1,10 @@
 import * as m from "#messages";
 import type { Unit } from "../../schema/units";
-import { holds, type Column, type Frame } from "./frame";
+import { holds, type Column } from "../../tables/columns";
+import { cellAt, findRow } from "../../tables/rows";
+import { parseNumericTime } from "../../tables/timestamps";
+import type { Frame } from "./frame";
 import { mayHoldReadings, unitColumns } from "./glucoseColumn";
-import { cellAt, findRow } from "./rows";
-import { parseNumericTime } from "./timestamps";
 import { parseValue, unitIn } from "./values";
 import { GLUCOSE } from "./words";
 

@@ -1,5 +1,5 @@
-import { cellAt, firstRows, type Rows } from "./rows";
-import { dateTextOf, isClock, isDate, parseNumericTime, parseTimestamp } from "./timestamps";
+import { cellAt, firstRows, type Rows } from "../../tables/rows";
+import { dateTextOf, isClock, isDate, parseNumericTime, parseTimestamp } from "../../tables/timestamps";
 import { TIME } from "./words";
 
 const START_ROWS = 100;

@@ -1,12 +1,12 @@
 import * as m from "#messages";
 import { median } from "d3-array";
+import type { Column } from "../../tables/columns";
+import { DATE_ORDERS } from "../../tables/dates";
+import { ImportError } from "../../tables/importError";
+import { cellAt } from "../../tables/rows";
 import { HOUR_MS, MINUTE_MS } from "../../time/calendar";
-import { DATE_ORDERS } from "./dates";
 import { delayMinIn, namesDuration, saysDuration } from "./delays";
-import type { Column } from "./frame";
 import { mayHoldReadings } from "./glucoseColumn";
-import { ImportError } from "./importError";
-import { cellAt } from "./rows";
 import type { TimeColumns } from "./timeColumns";
 import { parseValue } from "./values";
 import { DURATION, END, OTHER_FIGURE } from "./words";

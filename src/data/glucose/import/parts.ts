@@ -1,7 +1,7 @@
 import * as m from "#messages";
 import { bisector, group, sum } from "d3-array";
 import type { Sample } from "../../schema/vocabulary";
-import { quote } from "./importError";
+import { quote } from "../../tables/importError";
 import type { ReadFile, ReadResult, Source } from "./result";
 import { withoutDuplicates } from "./samples";
 import { PERSON } from "./words";

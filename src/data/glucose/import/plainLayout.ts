@@ -1,8 +1,9 @@
 import * as m from "#messages";
-import { holds, type Column, type Frame } from "./frame";
+import { holds, type Column } from "../../tables/columns";
+import { cellAt } from "../../tables/rows";
+import type { Frame } from "./frame";
 import { findUnitColumn, glucoseKindColumns, isGlucoseKind } from "./glucoseColumn";
 import type { Layout } from "./layouts";
-import { cellAt } from "./rows";
 import { factorOf, parseValue, unitIn } from "./values";
 import {
   AFTER,

@@ -1,8 +1,8 @@
 import * as m from "#messages";
 import { pairs } from "d3-array";
+import { ImportError } from "../../tables/importError";
 import { HOUR_MS, MINUTE_MS } from "../../time/calendar";
 import type { Entry } from "./entries";
-import { ImportError } from "./importError";
 import type { ReadFile } from "./result";
 import { SENSOR_FLOOR_MGDL } from "./samples";
 

@@ -1,12 +1,12 @@
 import * as m from "#messages";
-import { dateRange, possibleDateOrders } from "./dateOrder";
+import { possibleDateOrders } from "../../tables/dateOrder";
+import { noReadings, quote } from "../../tables/importError";
+import { askDateOrder } from "../../tables/questions";
+import type { OnProgress } from "../../tables/result";
+import type { Rows } from "../../tables/rows";
 import { collectEntries, type Entry, type Series } from "./entries";
-import { splitText } from "./frame";
-import { noReadings, quote } from "./importError";
-import { refuseOtherFormats } from "./otherFormats";
 import { refuseImplausible } from "./plausibility";
-import type { Clock, OnProgress, ReadFile, ReadOptions, ReadResult, Source } from "./result";
-import type { Rows } from "./rows";
+import type { Clock, ReadFile, ReadOptions, ReadResult, Source } from "./result";
 import { instantFinder, toSamples, type Timing } from "./samples";
 import { sectionsOf, type Section } from "./sections";
 import { isKnownGlucose, orFailure, within } from "./sources";
@@ -50,11 +50,6 @@ function readSection(section: Section, options: ReadOptions, onProgress: OnProgr
   );
 }
 
-export function readText(text: string, options: ReadOptions, onProgress?: OnProgress) {
-  refuseOtherFormats(text);
-  return readTable(splitText(text.replace(/^\uFEFF+/, "")), options, onProgress);
-}
-
 function readSeries(table: Table, series: Series, rowCount: number, options: ReadOptions): ReadResult {
   const { entries } = series;
   const { layout } = table;
@@ -71,13 +66,7 @@ function readSeries(table: Table, series: Series, rowCount: number, options: Rea
 
   const orders = possibleDateOrders(entries);
   const dateOrder = orders.find((order) => orders.length === 1 || order === options.dateOrder);
-  if (!dateOrder) {
-    return {
-      status: "askDateOrder",
-      message: orders.includes("ymd") ? m.import_ask_day_month_or_year() : m.import_ask_day_or_month(),
-      ranges: orders.map((order) => dateRange(entries, order)),
-    };
-  }
+  if (!dateOrder) return askDateOrder(entries, orders);
 
   const timing = { zone: options.zone, dateOrder };
   const doubt = table.zone && !table.zone.timesAreLocal && !layout.timesAreUtc && firstOpenTime(entries, timing);

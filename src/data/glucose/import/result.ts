@@ -1,6 +1,7 @@
 import type { Unit } from "../../schema/units";
 import type { OffScaleMark, Sample } from "../../schema/vocabulary";
-import type { DateOrder } from "./dates";
+import type { DateOrder } from "../../tables/dates";
+import type { ColumnChoice, DateOrderQuestion, Failure, SkippedRow, TableStart } from "../../tables/result";
 
 /** The patient's answers to the questions of a `ReadResult`. Columns are counted from 0. */
 export interface Answers {
@@ -27,14 +28,6 @@ export interface ReadOptions extends Answers {
 /** What times without an offset are in: the time of the place where they were taken, or UTC. */
 export type Clock = "local" | "utc";
 
-export type OnProgress = (fraction: number) => void;
-
-export interface SkippedRow {
-  /** Counted from 1 as an editor does, so a line break inside a quoted note counts. */
-  line: number;
-  reason: string;
-}
-
 export interface ReadFile {
   status: "read";
   layoutName: string;
@@ -56,9 +49,8 @@ export interface ColumnQuestion {
   message: string;
   /** Whether the file marks any column as glucose. If not, it may be about something else altogether. */
   isHeadedAsGlucose: boolean;
-  /** The start of the table, without its empty columns. */
-  firstRows: { names: string[]; rows: string[][] };
-  choices: { columns: number[]; name: string; examples: string[] }[];
+  firstRows: TableStart;
+  choices: ColumnChoice[];
 }
 
 export interface DelayQuestion {
@@ -66,13 +58,10 @@ export interface DelayQuestion {
   message: string;
   /** Each in quotation marks. */
   columnNames: string;
-  firstRows: ColumnQuestion["firstRows"];
+  firstRows: TableStart;
   /** The first readings, as each answer would give them. */
   examples: Record<DelayUse, { clockMs: number; value: string }[]>;
 }
-
-/** The answer that takes a file's parts as one series. It is the same in every language. */
-export const ALL_PARTS = "All of them" as const;
 
 interface SourceQuestion {
   status: "askSource";
@@ -86,15 +75,8 @@ export type Question =
   | ColumnQuestion
   | DelayQuestion
   | { status: "askUnit"; message: string; columnName: string; exampleValues: string[] }
-  | { status: "askDateOrder"; message: string; ranges: { order: DateOrder; from: string; to: string }[] }
+  | DateOrderQuestion
   | { status: "askClock"; message: string; firstMs: Record<Clock, number> };
-
-export interface Failure {
-  status: "failed";
-  /** For a cause that the reading of other parts of the file depends on. */
-  code?: "noReadings";
-  message: string;
-}
 
 export type ReadResult = ReadFile | Question | Failure;
 

@@ -3,13 +3,14 @@ import { formatGlucoseRange } from "../../format/numbers";
 import { memoize } from "../../memoize";
 import { isInRange, toMgdl, toTenthsMgdl, type Unit } from "../../schema/units";
 import type { OffScaleMark, Sample } from "../../schema/vocabulary";
+import type { DateOrder } from "../../tables/dates";
+import { quote } from "../../tables/importError";
+import type { SkippedRow } from "../../tables/result";
 import { MINUTE_MS } from "../../time/calendar";
-import type { DateOrder } from "./dates";
 import { unreadableTime, type Entry } from "./entries";
-import { quote } from "./importError";
 import type { Layout } from "./layouts";
 import { offScaleSides } from "./offScale";
-import type { Clock, SkippedRow } from "./result";
+import type { Clock } from "./result";
 import { zoneClock } from "./zoneClock";
 
 export interface Timing {

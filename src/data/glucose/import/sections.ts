@@ -1,10 +1,11 @@
 import * as m from "#messages";
-import { monthNamed } from "./dates";
-import { filledCells, holdsDate, looksLikeHeader, namesOf } from "./frame";
-import { shown } from "./importError";
-import { refuseTooManySources } from "./limits";
-import type { Rows } from "./rows";
-import { isClock } from "./timestamps";
+import { filledCells, holdsDate, namesOf } from "../../tables/columns";
+import { monthNamed } from "../../tables/dates";
+import { shown } from "../../tables/importError";
+import { refuseTooManySources } from "../../tables/limits";
+import type { Rows } from "../../tables/rows";
+import { isClock } from "../../tables/timestamps";
+import { looksLikeHeader } from "./frame";
 import { parseValue, unitIn } from "./values";
 import { OTHER_QUANTITY, OTHER_SUBSTANCE, PART_OF_LOG, TIME_HEADING } from "./words";
 

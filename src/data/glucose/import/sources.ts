@@ -1,7 +1,8 @@
 import * as m from "#messages";
-import { quote, shown, toFailure } from "./importError";
+import { quote, shown, toFailure } from "../../tables/importError";
+import { ALL_PARTS } from "../../tables/result";
 import { joinParts, withNumberedPartsJoined } from "./parts";
-import { ALL_PARTS, type ReadResult, type Source } from "./result";
+import type { ReadResult, Source } from "./result";
 
 const MAX_NAME_LENGTH = 100;
 const JOINT = ": ";

@@ -1,8 +1,7 @@
 import { memoize } from "../../memoize";
-import { MINUTE_MS, toInstant } from "../../time/calendar";
-import { DATE_ORDERS } from "./dates";
-import { holds, spread, type Column } from "./frame";
-import { cellAt } from "./rows";
+import { holds, spread, type Column } from "../../tables/columns";
+import { DATE_ORDERS } from "../../tables/dates";
+import { cellAt } from "../../tables/rows";
 import {
   dateTextOf,
   isClock,
@@ -13,7 +12,8 @@ import {
   parseTimestamp,
   timestampParser,
   type Timestamp,
-} from "./timestamps";
+} from "../../tables/timestamps";
+import { MINUTE_MS, toInstant } from "../../time/calendar";
 import { BOOKKEEPING, DURATION, MEASURED, OFFSET, TIME, ZONE } from "./words";
 
 /** One column with date and time, or one with the date and one with the time of day. */

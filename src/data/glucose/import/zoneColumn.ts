@@ -1,8 +1,8 @@
 import { tzOffset } from "@date-fns/tz";
 import { memoize } from "../../memoize";
-import { holds, type Column } from "./frame";
-import { cellAt } from "./rows";
-import { parseOffsetMin } from "./timestamps";
+import { holds, type Column } from "../../tables/columns";
+import { cellAt } from "../../tables/rows";
+import { parseOffsetMin } from "../../tables/timestamps";
 import { OFFSET, ZONE } from "./words";
 
 /** An IANA name, or minutes east of UTC. */

@@ -1,6 +1,7 @@
+import { toFailure } from "../../../tables/importError";
+import { rowsOfText } from "../../../tables/text";
 import { glucoseFileReader } from "../glucoseFile";
-import { toFailure } from "../importError";
-import { readText } from "../readTable";
+import { readTable } from "../readTable";
 import type { ReadOptions, ReadResult } from "../result";
 import { pickSource } from "../sources";
 
@@ -8,7 +9,7 @@ export const HEADER = "time,glucose (mg/dL)";
 
 export function attempt(lines: string | string[], options: Partial<ReadOptions> = {}): ReadResult {
   try {
-    return pickSource(readText([lines].flat().join("\n"), { zone: "UTC", ...options }), options.source);
+    return pickSource(readTable(rowsOfText([lines].flat().join("\n")), { zone: "UTC", ...options }), options.source);
   } catch (error) {
     return toFailure(error);
   }

@@ -1,6 +1,5 @@
-import type { Failure } from "./result";
-
 import * as m from "#messages";
+import type { Failure } from "./result";
 
 /** Ends the reading of a file. The message is for the patient: the cause, then what to do. */
 export class ImportError extends Error {

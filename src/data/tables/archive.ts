@@ -2,7 +2,6 @@ import * as m from "#messages";
 import { BlobReader, Uint8ArrayWriter, ZipReader, type FileEntry } from "@zip.js/zip.js/lib/zip-core-native.js";
 import { ImportError } from "./importError";
 import { refuseOversize, refuseTooManySources } from "./limits";
-import { GLUCOSE } from "./words";
 
 /** Samsung Health's export has a small file for each hour of heartbeats. */
 const MAX_ENTRIES = 200_000;
@@ -53,7 +52,7 @@ function withinLimit(files: PackedFile[]) {
 }
 
 /** What a ZIP file holds, told from its directory alone: nothing is unpacked before the limits are checked. */
-export async function contentsOf(archive: Blob): Promise<Contents> {
+export async function contentsOf(archive: Blob, wantedName: RegExp): Promise<Contents> {
   const files = await filesIn(archive).catch(damaged);
   const matching = (pattern: RegExp) => files.filter(({ path }) => pattern.test(path));
 
@@ -70,7 +69,7 @@ export async function contentsOf(archive: Blob): Promise<Contents> {
     return { kind: "appleHealth", file: xml };
   }
 
-  const named = tables.filter((file) => GLUCOSE.test(nameOf(file)));
+  const named = tables.filter((file) => wantedName.test(nameOf(file)));
   const chosen = named.length > 0 ? named : tables;
   if (chosen.length === 0) throw new ImportError(m.import_error_zip_without_table());
   refuseTooManySources(chosen.length);

@@ -1,9 +1,9 @@
 import * as m from "#messages";
-import { DAY_MS, toInstant } from "../../time/calendar";
+import { DAY_MS, toInstant } from "../time/calendar";
 import { midnightMs, type DateOrder, type WrittenDate } from "./dates";
 import { ImportError } from "./importError";
 
-interface DatedRow {
+export interface DatedRow {
   line: number;
   date: WrittenDate;
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, toInstant } from "../../time/calendar";
+import { DAY_MS, toInstant } from "../time/calendar";
 import type { PackedFile } from "./archive";
 import { MAX_COLUMNS } from "./limits";
 import type { Rows } from "./rows";
@@ -11,12 +11,10 @@ export interface Workbook {
   isDateStyle: boolean[];
   /** The day from which its dates are counted. */
   dayZeroMs: number;
+  maxCellLength: number;
   onRow(): void;
   onChunk: (bytes: number) => void;
 }
-
-/** Many cells can point to one long text, and no time, value or header needs more of it. */
-export const MAX_CELL_LENGTH = 200;
 
 const LAST_DAY_COUNT = 110_000;
 
@@ -75,7 +73,7 @@ export async function readSheet(file: PackedFile, workbook: Workbook): Promise<R
         [column, type, style, written] = [address ? columnOf(address) : column + 1, t, Number(s), ""];
       },
       text(text, path) {
-        if (path.at(-1) === "v" || isShownText(path)) written = (written + text).slice(0, MAX_CELL_LENGTH);
+        if (path.at(-1) === "v" || isShownText(path)) written = (written + text).slice(0, workbook.maxCellLength);
       },
       close(tag) {
         if (tag === "c" && written && column >= 0 && column < MAX_COLUMNS) addCell();

@@ -1,5 +1,5 @@
-import { memoize } from "../../memoize";
-import { DAY_MS } from "../../time/calendar";
+import { memoize } from "../memoize";
+import { DAY_MS } from "../time/calendar";
 import { certainDate, parseDate, type WrittenDate } from "./dates";
 
 export interface Timestamp {

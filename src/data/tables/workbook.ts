@@ -2,7 +2,7 @@ import { decode } from "saxen";
 import { damaged, type PackedFile } from "./archive";
 import { refuseTooManyRows, refuseTooManySources } from "./limits";
 import type { OnProgress } from "./result";
-import { isShownText, MAX_CELL_LENGTH, readSheet, type Workbook } from "./sheet";
+import { isShownText, readSheet, type Workbook } from "./sheet";
 import { readXml } from "./xml";
 
 // The libraries that read workbooks fill every gap between cells, so one far cell would cost gigabytes.
@@ -30,13 +30,13 @@ async function readDateStyles(file: PackedFile | undefined) {
   return isDateStyle;
 }
 
-async function readSharedStrings(file: PackedFile | undefined) {
+async function readSharedStrings(file: PackedFile | undefined, maxLength: number) {
   const strings: string[] = [];
   if (!file) return strings;
   await readXml(file, {
     open: (tag) => void (tag === "si" && strings.push("")),
     text(text, path) {
-      if (isShownText(path)) strings.push(((strings.pop() ?? "") + text).slice(0, MAX_CELL_LENGTH));
+      if (isShownText(path)) strings.push(((strings.pop() ?? "") + text).slice(0, maxLength));
     },
   });
   return strings;
@@ -56,7 +56,7 @@ async function readRelations(fileAt: (path: string) => PackedFile | undefined) {
 }
 
 /** Takes the XML files of an .xlsx archive. */
-export async function sheetsOf(files: PackedFile[], onProgress: OnProgress) {
+export async function sheetsOf(files: PackedFile[], maxCellLength: number, onProgress: OnProgress) {
   const byPath = new Map(files.map((file) => [file.path, file]));
   const parts = await readRelations((path) => byPath.get(path));
 
@@ -77,9 +77,10 @@ export async function sheetsOf(files: PackedFile[], onProgress: OnProgress) {
   const sheetBytes = [...names.keys()].reduce((sum, { size }) => sum + size, 0);
   let [rowCount, bytesRead] = [0, 0];
   const workbook: Workbook = {
-    strings: await readSharedStrings(parts.get("sharedStrings")),
+    strings: await readSharedStrings(parts.get("sharedStrings"), maxCellLength),
     isDateStyle: await readDateStyles(parts.get("styles")),
     dayZeroMs,
+    maxCellLength,
     onRow: () => refuseTooManyRows((rowCount += 1)),
     onChunk: (bytes) => onProgress((bytesRead += bytes) / sheetBytes),
   };

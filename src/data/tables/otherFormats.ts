@@ -13,6 +13,8 @@ const OTHER_FORMATS: [RegExp, () => string][] = [
   [/\b(BWZ|t:slim|t:connect)\b/, m.import_error_insulin_pump],
 ];
 
+export const isAppleHealth = (start: string) => /<(!DOCTYPE )?HealthData\b/.test(start);
+
 export function refuseOtherFormats(text: string) {
   const start = text.slice(0, 2000);
   const format = OTHER_FORMATS.find(([signature]) => signature.test(start));
