@@ -56,8 +56,8 @@ async function ownerOfDiary(email: string) {
 }
 
 /** Resolves to whether a diary was removed from this phone, because its account had been deleted meanwhile. */
-export async function signIn(email: string, code: string) {
-  const { token, user, formerAccountDeleted } = await api.verify(email, code, await ownerOfDiary(email));
+export async function signIn(email: string, code: string, invitation?: string) {
+  const { token, user, formerAccountDeleted } = await api.verify(email, code, await ownerOfDiary(email), invitation);
   if (pendingDeletions().some(({ userId }) => userId === user.id)) {
     throw new NotAllowed(m.sign_in_still_being_deleted());
   }

@@ -67,6 +67,7 @@ export function createApi(origin: string) {
   }
 
   return {
+    origin,
     /** Welcome asks this as it opens, and axios would be a tenth of its load. */
     async health() {
       const response = await fetch(`${origin}/api/health`, { signal: AbortSignal.timeout(TIMEOUT_MS) });
@@ -76,9 +77,9 @@ export function createApi(origin: string) {
     },
     lessons: () => call<Lesson[]>({ url: "/lessons" }, { field: "map" }),
     sendCode: (email: string) => call({ method: "POST", url: "/auth/otp", data: { email } }),
-    verify: (email: string, code: string, formerUserId?: string) =>
+    verify: (email: string, code: string, formerUserId?: string, invitation?: string) =>
       call<VerifyReply>(
-        { method: "POST", url: "/auth/verify", data: { email, code, formerUserId } },
+        { method: "POST", url: "/auth/verify", data: { email, code, formerUserId, invitation } },
         { field: "token" },
       ),
     logout: (token: string) => call({ method: "POST", url: "/auth/logout", data: {} }, { token }),
