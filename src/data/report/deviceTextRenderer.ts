@@ -10,7 +10,8 @@ export function deviceTextRenderer(): TextRenderer {
   const context = canvas.getContext("2d", { willReadFrequently: true })!;
 
   function contextFor({ weight, size }: TextStyle) {
-    context.font = `${weight} ${size * PIXELS_PER_POINT}px sans-serif`;
+    const font = `${weight} ${size * PIXELS_PER_POINT}px sans-serif`;
+    context.font = font;
     return context;
   }
 
