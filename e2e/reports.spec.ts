@@ -99,6 +99,7 @@ test("a restart offers the report first, which can be updated later, and each me
   await expect(page.getByRole("button", { name: "Export PDF" })).toBeVisible();
   await phone.tap(/^Start the test again/);
   await phone.answer("Start today");
+  await expect(phone.text("Your new report is not ready yet")).toBeVisible();
 
   // Lunch has been measured since the restart.
   await phone.setClock(`${day(15)}T17:00`);
