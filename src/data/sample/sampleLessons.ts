@@ -14,9 +14,11 @@ const READ = [
   "rises-are-normal",
 ];
 
+const READ_AT = "20:00";
+
 export async function storeSampleLessons(db: Database, start: string, zone: string) {
   for (const [days, id] of READ.entries()) {
-    const completedAt = toInstant(instantOfWallClock(`${addDays(start, days)}T20:00`, zone));
+    const completedAt = toInstant(instantOfWallClock(`${addDays(start, days)}T${READ_AT}`, zone));
     await save(db, "lessonProgress", id, { completedAt });
   }
 }

@@ -51,6 +51,7 @@ export function createApi(origin: string) {
       timeout: TIMEOUT_MS,
       ...request,
       data: body.data,
+      // eslint-disable-next-line lingui/no-unlocalized-strings -- A header, which no patient reads.
       headers: { ...body.headers, ...(token && { Authorization: `Bearer ${token}` }) },
       baseURL: `${origin}/api`,
       transitional: { clarifyTimeoutError: true },
