@@ -10,6 +10,9 @@ const flag = z.literal(true).nullish();
 /** Such as `14:05`, by the clock of the place where the patient was on that day. */
 const timeOfDay = z.iso.time({ precision: -1 });
 
+/** The import of an earlier diary that brought the entry. */
+const importId = text(100).optional();
+
 const MAX_NOTE_LENGTH = 2000;
 export const typedNoteSchema = text(MAX_NOTE_LENGTH).nullable();
 
@@ -18,6 +21,8 @@ export const headacheDaySchema = z.object({
   date: calendarDate,
   /** Null is no migraine. Zero is a migraine day without pain, such as aura alone. */
   intensity: z.int().min(0).max(10).nullable(),
+  /** An imported migraine has no intensity from 0 to 10. It stores 0, which any answer beats in a merge. */
+  isUnrated: flag,
   note: text(MAX_NOTE_LENGTH * ROOM_TO_MERGE).nullable(),
   otherHeadache: flag,
   headacheFree: flag,
@@ -40,6 +45,7 @@ export const headacheDaySchema = z.object({
   dayLost: flag,
   /** The patient was asked about the day's triptan or the like, and said that it was not for a migraine. */
   medicineNotForMigraine: flag,
+  importId,
 });
 export type HeadacheDay = z.infer<typeof headacheDaySchema>;
 
@@ -53,6 +59,7 @@ export const intakeSchema = z.object({
   helped: z.enum(RELIEFS).nullable(),
   /** One for each dose, in any order. Without any, neither the number of doses nor their times are known. */
   doseTimes: list(timeOfDay.or(z.literal(UNKNOWN_TIME)), MAX_DOSES * ROOM_TO_MERGE).optional(),
+  importId,
 });
 export type Intake = z.infer<typeof intakeSchema>;
 

@@ -1,6 +1,6 @@
 import * as m from "#messages";
 import { listed } from "../../format/lists";
-import { type Column } from "../../tables/columns";
+import type { Column } from "../../tables/columns";
 import { quote, shown } from "../../tables/importError";
 import { choiceOf, nameOf, SHOWN_COLUMNS, SHOWN_ROWS, startOfTable } from "../../tables/questions";
 import { cellAt } from "../../tables/rows";
