@@ -8,7 +8,10 @@ export interface WrittenDate extends Record<DateOrder, number> {
   isDotted: boolean;
 }
 
-const MONTH_LOCALES = "en en-GB de de-AT fr es it nl pt sv da nb fi pl cs hu ro tr el ru uk".split(" ");
+const MONTH_LOCALES = [
+  ...["en", "en-GB", "de", "de-AT", "fr", "es", "it", "nl", "pt", "sv"],
+  ...["da", "nb", "fi", "pl", "cs", "hu", "ro", "tr", "el", "ru", "uk"],
+];
 let monthsByName: Map<string, number> | undefined;
 
 export function monthNamed(word: string) {
