@@ -1,9 +1,18 @@
+import { REMINDER_KINDS } from "../src/data/reminders/rules/reminders";
 import { MINUTE_MS, wallClock } from "../src/data/time/calendar";
 import { expect, test } from "./support/fixtures";
 import { expectScreen } from "./support/lessons";
 import { day } from "./support/Phone";
 
 test.use({ serviceWorkers: "allow", permissions: ["notifications"] });
+
+// A browser without a push service, whose reminders come by its own timers.
+test.beforeEach(async ({ phone, page }) => {
+  await page.addInitScript(
+    () => (PushManager.prototype.subscribe = () => Promise.reject(new DOMException("", "AbortError"))),
+  );
+  await phone.restart();
+});
 
 const box = (phone, name) => phone.page.getByRole("checkbox", { name });
 
@@ -29,7 +38,7 @@ async function remindersWithin(phone, minutes) {
     notifications.forEach((one) => one.close());
     return notifications.map(({ tag, title }) => ({ tag, title }));
   });
-  const timeOf = (tag) => wallClock(Math.floor(tag / 3) * MINUTE_MS, phone.zone).slice(11);
+  const timeOf = (tag) => wallClock(Math.floor(tag / REMINDER_KINDS.length) * MINUTE_MS, phone.zone).slice(11);
   return shown.map(({ tag, title }) => `${timeOf(tag)} ${title}`).sort();
 }
 
@@ -39,11 +48,11 @@ test("the chosen reminders come at the chosen times, keep quiet on a migraine da
 }) => {
   await phone.startTest();
   await openReminders(phone);
-  await expect(phone.text("only while the app is open")).toBeVisible();
   await expect(box(phone, "Finger pricks")).toHaveCount(0);
   await tick(phone, "The day's lesson");
   await phone.fill("Time for the lesson", "09:15");
   await tick(phone, "The evening question");
+  await expect(phone.text("only while the app is open")).toBeVisible();
   await phone.tap("Back");
   expect(await remindersWithin(phone, 14 * 60)).toEqual(["09:15 Today's lesson is ready", "20:00 How was today?"]);
 

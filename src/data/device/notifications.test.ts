@@ -60,7 +60,14 @@ async function start(platform, display = "granted", answer = "granted") {
   return (await import("./notifications")).notifier;
 }
 
-const inMinutes = (minutes) => ({ id: minutes, atMs: Date.now() + minutes * 60_000, title: `In ${minutes}`, body: "" });
+const inMinutes = (minutes) => ({
+  id: minutes,
+  atMs: Date.now() + minutes * 60_000,
+  validForMin: 5,
+  title: `In ${minutes}`,
+  body: "",
+  kind: "lesson",
+});
 
 afterEach(() => {
   vi.useRealTimers();

@@ -8,14 +8,30 @@ import { useTestProgress } from "../glucose/currentTest";
 import { migraineDaysBetween } from "../headache/queries";
 import { loadLessons } from "../lessons/lessons";
 import { lessonsStart } from "../lessons/rules/lessons";
+import { useProgramme } from "../programme/programme";
 import type { ReminderChoices } from "../schema/reminders";
+import type { Database } from "../store/database";
 import { currentDb, session, useQuery } from "../store/session";
 import { createSignal, createStoredSignal, useSignal } from "../store/signal";
 import { saveSingle } from "../store/write";
 import { addDays, MINUTE_MS } from "../time/calendar";
+import { canPush, isPushedNow, planPushes } from "./push";
 import { REMINDER_KINDS, scheduleOf, type Reminder, type ReminderKind } from "./rules/reminders";
 
-const NONE_CHOSEN = { fingerPrick: false, lesson: false, lessonTime: "12:30", evening: false, eveningTime: "20:00" };
+const NONE_CHOSEN = {
+  fingerPrick: false,
+  lesson: false,
+  lessonTime: "12:30",
+  evening: false,
+  eveningTime: "20:00",
+  checkIn: false,
+  checkInTime: "18:00",
+};
+
+const loadChoices = async (db: Database): Promise<ReminderChoices> => ({
+  ...NONE_CHOSEN,
+  ...(await db.single("reminders")),
+});
 
 const allowance = createSignal<{ permission: NotificationPermission; isExact: boolean } | undefined>(undefined);
 
@@ -33,6 +49,8 @@ void checkAllowance();
 export const useReminderAllowance = () => useSignal(allowance);
 
 export const PLATFORM = notifier.platform;
+
+export const useComeOnlyWhileOpen = () => !useSignal(canPush) && PLATFORM === "web";
 
 export async function allowExactAlarms() {
   await notifier.askForExact();
@@ -56,20 +74,21 @@ export function useExactAlarmOffer(offer: () => unknown) {
   }, [isDue]);
 }
 
-export const useReminderChoices = () =>
-  useQuery(async (db): Promise<ReminderChoices> => (await db.single("reminders")) ?? NONE_CHOSEN, []);
+export const useReminderChoices = () => useQuery(loadChoices, []);
 
 export function chooseReminders(changes: Partial<ReminderChoices>) {
   const db = currentDb();
   return db.atomically(async () => {
-    const before = (await db.single("reminders")) ?? NONE_CHOSEN;
+    const before = await loadChoices(db);
     await saveSingle(db, "reminders", { ...before, ...changes }, before);
   });
 }
 
-/** The phone is asked at the first tick, when the patient knows what the question is for. */
-export async function turnReminder(kind: ReminderKind, isOn: boolean) {
-  if (!isOn || (await checkAllowance(notifier.ask())) === "granted") await chooseReminders({ [kind]: isOn });
+/** The phone is asked at the first tick, when the patient knows what the question is for. Resolves to whether it agreed. */
+export async function turnReminders(kinds: readonly ReminderKind[], isOn: boolean) {
+  if (isOn && (await checkAllowance(notifier.ask())) !== "granted") return false;
+  await chooseReminders(Object.fromEntries(kinds.map((kind) => [kind, isOn])));
+  return true;
 }
 
 /** Anyone may see a locked screen, so these name no illness, measurement or food. */
@@ -77,11 +96,14 @@ const TEXTS: Record<ReminderKind, () => { title: string; body: string }> = {
   fingerPrick: () => ({ title: m.notification_finger_prick_title(), body: m.notification_finger_prick_body() }),
   lesson: () => ({ title: m.notification_lesson_title(), body: m.notification_lesson_body() }),
   evening: () => ({ title: m.notification_evening_title(), body: m.notification_evening_body() }),
+  checkIn: () => ({ title: m.notification_check_in_title(), body: m.notification_check_in_body() }),
 };
 
-const toNotification = ({ kind, atMs }: Reminder) => ({
+const toNotification = ({ kind, atMs, validForMin }: Reminder) => ({
   id: Math.floor(atMs / MINUTE_MS) * REMINDER_KINDS.length + REMINDER_KINDS.indexOf(kind),
+  kind,
   atMs,
+  validForMin,
   ...TEXTS[kind](),
 });
 
@@ -99,7 +121,8 @@ function plan(schedule: Reminder[], nowMs: number) {
   const stillToCome = planned?.filter(({ atMs }) => atMs > nowMs);
   if (dequal(notifications, stillToCome)) return;
   planned = notifications;
-  planning = planning.then(() => notifier.plan(notifications)).catch(() => void (planned = undefined));
+  if (PLATFORM === "web") planPushes(notifications);
+  planning = planning.then(() => notifier.plan(notifications, isPushedNow)).catch(() => void (planned = undefined));
 }
 
 function cancelAll() {
@@ -110,16 +133,17 @@ function cancelAll() {
 /** Keeps the phone's reminders equal to the schedule, for as long as the therapy's screens are shown. */
 export function usePlannedReminders() {
   const clock = useClock();
-  const start = lessonsStart(usePatient().testStart);
+  const { testStart } = usePatient();
+  const programme = useProgramme();
   const pricksMs = useTestProgress()?.pricksDueMs;
   const allowed = useReminderAllowance();
   const stored = useQuery(
     async (db) => {
-      const choices = await db.single("reminders");
-      if (!choices) return null;
+      const choices = await loadChoices(db);
+      if (!REMINDER_KINDS.some((kind) => choices[kind])) return null;
       const [lessons, days] = await Promise.all([
         loadLessons(db),
-        migraineDaysBetween(db, clock.today, addDays(clock.today, 1)),
+        migraineDaysBetween(db, addDays(clock.today, -1), addDays(clock.today, 1)),
       ]);
       return { choices, days, doneOrders: lessons.flatMap(({ order, isDone }) => (isDone ? order : [])) };
     },
@@ -127,12 +151,21 @@ export function usePlannedReminders() {
   );
 
   useEffect(() => {
-    if (stored === undefined || !allowed || !session.get()) return;
+    if (stored === undefined || programme === undefined || !allowed || !session.get()) return;
     const { nowMs, zone } = readClock();
     if (!stored || allowed.permission !== "granted") return plan([], nowMs);
     const { choices, days, doneOrders } = stored;
-    plan(scheduleOf({ choices, nowMs, zone, pricksMs: pricksMs ?? [], lessons: { start, doneOrders }, days }), nowMs);
-  }, [stored, allowed, pricksMs, start, clock]);
+    const schedule = scheduleOf({
+      choices,
+      nowMs,
+      zone,
+      days,
+      pricksMs: pricksMs ?? [],
+      lessons: { start: lessonsStart(testStart), doneOrders },
+      programme: programme && { ...programme, testStart: testStart.date },
+    });
+    plan(schedule, nowMs);
+  }, [stored, allowed, pricksMs, testStart, programme, clock]);
 
   useEffect(() => cancelAll, []);
 }

@@ -9,5 +9,8 @@ export const reminderChoicesSchema = z.object({
   lessonTime: timeOfDay,
   evening: z.boolean(),
   eveningTime: timeOfDay,
+  /** Release 0.2.0 wrote neither. */
+  checkIn: z.boolean().optional(),
+  checkInTime: timeOfDay.optional(),
 });
-export type ReminderChoices = z.infer<typeof reminderChoicesSchema>;
+export type ReminderChoices = Required<z.infer<typeof reminderChoicesSchema>>;

@@ -3,6 +3,7 @@ import type { AxiosError, AxiosRequestConfig } from "axios";
 import { errorReply, wordError, type ErrorReply } from "../schema/errors";
 import type { Lesson } from "../schema/lesson";
 import { isJpeg, PHOTO_TYPE } from "../schema/photo";
+import type { PushSchedule } from "../schema/push";
 import type { HealthReply, MissingPhotosReply, SyncReply, VerifyReply } from "../schema/replies";
 import { ownRouteOf } from "../schema/routes";
 import type { SupportMessage } from "../schema/support";
@@ -92,6 +93,11 @@ export function createApi(origin: string) {
     threadFor: (token: string): ThreadCalls => ({
       fetch: () => call<SupportMessage[]>({ url: "/support/messages" }, { token, field: "map" }),
       send: ({ id, text }) => call({ method: "POST", url: "/support/messages", data: { id, text } }, { token }),
+    }),
+    pushFor: (token: string) => ({
+      serverKey: async () => (await call<{ publicKey: string }>({ url: "/push/key" }, { token, field: "publicKey" })).publicKey,
+      schedule: (data: PushSchedule) => call({ method: "PUT", url: "/push/schedule", data }, { token }),
+      end: () => call({ method: "DELETE", url: "/push/schedule" }, { token }),
     }),
     photosFor: (token: string) => ({
       missing: async () => (await call<MissingPhotosReply>({ url: "/photos/missing" }, { token, field: "ids" })).ids,

@@ -1,9 +1,12 @@
 import * as m from "#messages";
 import { flaskOutline, nutritionOutline, statsChartOutline } from "ionicons/icons";
+import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
 import { usePhase, useTestProgress } from "../../data/glucose/currentTest";
 import { useRecentLow } from "../../data/glucose/lows";
 import { isUrgent } from "../../data/glucose/rules/recentLow";
+import { lessonsStart } from "../../data/lessons/rules/lessons";
+import { deferred } from "../parts/controls/deferred";
 import { Below, List, Row } from "../parts/controls/Group";
 import { Loading } from "../parts/controls/States";
 import { LowAdvice } from "../parts/glucose/LowAdvice";
@@ -19,7 +22,10 @@ import { Standing } from "./Standing";
 import { WeekQuestion } from "./WeekQuestion";
 import { Weeks } from "./Weeks";
 
+const FirstDayOffer = deferred(() => import("./FirstDayOffer"), "FirstDayOffer");
+
 export function HomePage() {
+  const { testStart } = usePatient();
   const { report } = usePhase();
   const progress = useTestProgress();
   const { today } = useClock();
@@ -41,6 +47,7 @@ export function HomePage() {
               <WeekQuestion />
             </DoctorNotes>
             <RefusalNote />
+            {today === lessonsStart(testStart) && <FirstDayOffer />}
             <List>
               {(progress?.device === "sensor" || progress?.device === "meter") && (
                 <Row icon={flaskOutline} to="/home/test">

@@ -6,7 +6,8 @@ import {
   allowExactAlarms,
   chooseReminders,
   PLATFORM,
-  turnReminder,
+  turnReminders,
+  useComeOnlyWhileOpen,
   useReminderAllowance,
   useReminderChoices,
 } from "../../data/reminders/reminders";
@@ -25,7 +26,7 @@ interface Option {
   kind: ReminderKind;
   label: string;
   note: string;
-  time?: { name: "lessonTime" | "eveningTime"; label: string };
+  time?: { name: "lessonTime" | "eveningTime" | "checkInTime"; label: string };
 }
 
 const options = (): Option[] => [
@@ -41,6 +42,12 @@ const options = (): Option[] => [
     label: m.reminders_evening(),
     note: m.reminders_evening_note(),
     time: { name: "eveningTime", label: m.reminders_evening_time() },
+  },
+  {
+    kind: "checkIn",
+    label: m.reminders_check_in(),
+    note: m.reminders_check_in_note(),
+    time: { name: "checkInTime", label: m.reminders_check_in_time() },
   },
 ];
 
@@ -71,7 +78,7 @@ function Options({ choices, isAllowed }: { choices: ReminderChoices; isAllowed: 
         .filter(({ kind }) => usesMeter || kind !== "fingerPrick")
         .map(({ kind, label, note, time }) => (
           <Group key={kind} note={note}>
-            <Tick checked={isAllowed && choices[kind]} onChange={(isOn) => attempt(turnReminder(kind, isOn))}>
+            <Tick checked={isAllowed && choices[kind]} onChange={(isOn) => attempt(turnReminders([kind], isOn))}>
               {label}
             </Tick>
             {time && isAllowed && choices[kind] && (
@@ -88,6 +95,7 @@ function Options({ choices, isAllowed }: { choices: ReminderChoices; isAllowed: 
 export function RemindersPage() {
   const choices = useReminderChoices();
   const allowed = useReminderAllowance();
+  const comeOnlyWhileOpen = useComeOnlyWhileOpen();
   const attempt = useAttempt();
   function content() {
     if (!choices || !allowed) return <Loading />;
@@ -98,7 +106,7 @@ export function RemindersPage() {
     return (
       <>
         <Options choices={choices} isAllowed={permission === "granted"} />
-        {PLATFORM === "web" && <Notice>{m.reminders_only_while_open()}</Notice>}
+        {comeOnlyWhileOpen && <Notice>{m.reminders_only_while_open()}</Notice>}
         {!isExact && permission === "granted" && choices.fingerPrick && (
           <Notice>
             <p>{m.reminders_may_be_late()}</p>

@@ -1,6 +1,7 @@
 import * as m from "#messages";
 import { allowExactAlarms, useExactAlarmOffer, usePlannedReminders } from "../../../data/reminders/reminders";
 import { useAttempt, useConfirm } from "../feedback/feedback";
+import { useTappedReminder } from "./useTappedReminder";
 
 const exactAlarms = () => ({
   question: m.exact_alarms_question(),
@@ -14,6 +15,7 @@ export function PlannedReminders() {
   const confirm = useConfirm();
   const attempt = useAttempt();
   usePlannedReminders();
+  useTappedReminder();
   useExactAlarmOffer(async () => {
     if (await confirm(exactAlarms())) await attempt(allowExactAlarms());
   });
