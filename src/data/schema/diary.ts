@@ -1,6 +1,7 @@
 import * as m from "#messages";
 import * as z from "zod";
 import { calendarDate, count, filledText, instant, list, text, timeZone, valueMgdl } from "./fields";
+import { ingredientsSchema } from "./ingredients";
 import { MAX_OFF_SCALE_SPANS, MAX_SPANS, ROOM_TO_MERGE } from "./protocol";
 import { UNITS } from "./units";
 import { MEAL_TYPES } from "./vocabulary";
@@ -11,6 +12,8 @@ const zone = timeZone.optional();
 export const mealItemSchema = z.object({
   name: filledText(300, m.invalid_food_name),
   portion: text(100).nullable(),
+  /** One serving of a dish of the plan. It holds while the line keeps this name. */
+  madeOf: z.object({ name: text(300), ingredients: ingredientsSchema }).optional(),
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
 

@@ -1,26 +1,27 @@
+import { sum } from "d3-array";
+import type { MealItem } from "../../schema/diary";
 import type { Meaning } from "../../schema/foodCorrection";
+import type { Ingredient } from "../../schema/ingredients";
 import { commaSeparated } from "../table/cells";
 import { foodById } from "../table/foods";
 import { ABOUT_MEDICINES } from "../table/medicines";
 import { isCondiment } from "./families";
 import { foodKey } from "./foodName";
 import { isFamiliar, ownPhrases, termsOf, type Sense } from "./lexicon";
-import { gramsOf, isAmountWord, plausibleWeight, weightOf } from "./portions";
+import { nutrientsIn, totalOf } from "./nutrients";
+import { gramsOf, isAmountWord, plausibleWeight, servingsIn, weightOf } from "./portions";
 import { readName, type Component, type OwnWords } from "./readName";
 import { spelt } from "./spelling";
 import type { Food, FoodContext, FoodPart, IdentifiedItem, Nutrients } from "./types";
 
 /** What an unknown food is taken for. It may have raised glucose, so it is never taken for nothing. */
-const UNKNOWN: Nutrients = { carbG: 18, fibreG: 0, kcal: 150 };
+const UNKNOWN: Nutrients = { carbG: 18, fibreG: 0, kcal: 150, proteinG: 0 };
 const MILK_IN_A_HOT_DRINK_G = 30;
 /** A filling or flavour weighs at most this share of the food that holds it. */
 const EXTRA_SHARE = 0.3;
 const SHORTEST_MEDICINE_NAME = 3;
 
-interface TypedItem {
-  name: string;
-  portion?: string | null;
-}
+type TypedItem = Pick<MealItem, "name"> & Partial<MealItem>;
 
 /** A correction of "2 zorblats" holds for "zorblat" too. */
 export const correctionKey = (name: string) =>
@@ -67,9 +68,7 @@ const toPart = (food: Food, grams: number, isSure: boolean): FoodPart => ({
   food,
   grams,
   isSure,
-  carbG: (food.per100g.carbG * grams) / 100,
-  fibreG: (food.per100g.fibreG * grams) / 100,
-  kcal: (food.per100g.kcal * grams) / 100,
+  ...nutrientsIn(food, grams),
 });
 
 /** A weight in the portion field is that of the whole line. Any other amount there is that of its first food. */
@@ -86,7 +85,7 @@ function partsOf(components: readonly Component[], portion: readonly string[]): 
       ...extras.map((food) => ({ food, grams: Math.min(food.servingG / 2, EXTRA_SHARE * grams) })),
     ].map((part) => ({ ...part, isSure: sure && !medicine }));
   });
-  const usualG = weighed.reduce((sum, { grams }) => sum + grams, 0);
+  const usualG = sum(weighed, ({ grams }) => grams);
   const scale = lineG === undefined || usualG === 0 ? 1 : plausibleWeight(lineG, usualG) / usualG;
   return weighed.map(({ food, grams, isSure }) => toPart(food, grams * scale, isSure));
 }
@@ -94,8 +93,6 @@ function partsOf(components: readonly Component[], portion: readonly string[]): 
 function toItem(components: readonly Component[], portion: readonly string[]): IdentifiedItem {
   const parts = partsOf(components, portion);
   const unknown = components.filter((component) => !component.main && !component.medicine);
-  const total = (nutrient: keyof Nutrients) =>
-    parts.reduce((sum, part) => sum + part[nutrient], unknown.length > 0 ? UNKNOWN[nutrient] : 0);
   return {
     certainty: components.every((component) => component.sure)
       ? "known"
@@ -104,9 +101,7 @@ function toItem(components: readonly Component[], portion: readonly string[]): I
         : "guessed",
     parts,
     medicine: components.some((component) => component.medicine),
-    carbG: total("carbG"),
-    fibreG: total("fibreG"),
-    kcal: total("kcal"),
+    ...totalOf(unknown.length > 0 ? [UNKNOWN, ...parts] : parts),
   };
 }
 
@@ -132,8 +127,24 @@ function withPortion(components: Component[], portion: string, own: OwnWords) {
   };
 }
 
+function fromIngredients(ingredients: readonly Ingredient[], portion: readonly string[]): IdentifiedItem {
+  const [servingG, lineG] = [sum(ingredients, ([, grams]) => grams), weightOf(portion)];
+  const servings = lineG === undefined ? servingsIn(portion) : plausibleWeight(lineG, servingG) / servingG;
+  const parts = ingredients.flatMap(([id, grams]) => {
+    const food = foodById(id);
+    return food ? toPart(food, grams * servings, true) : [];
+  });
+  return {
+    certainty: parts.length < ingredients.length ? "guessed" : "known",
+    parts,
+    medicine: false,
+    ...totalOf(parts),
+  };
+}
+
 /** What a line of a meal is, and how much it brings. */
-export function identify({ name, portion }: TypedItem, context: FoodContext) {
+export function identify({ name, portion, madeOf }: TypedItem, context: FoodContext) {
+  if (madeOf?.name === name) return fromIngredients(madeOf.ingredients, spelt(portion ?? ""));
   const { own, read } = knowledgeOf(context);
   const { senses } = own.phrases;
   const key = `${name}\0${portion ?? ""}`;

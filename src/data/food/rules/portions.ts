@@ -116,6 +116,13 @@ function countedG({ portionsG: { piece }, servingG }: Food, count: number) {
   return count <= 2 && piece < servingG / MOST_SERVINGS ? servingG : piece;
 }
 
+/** How many servings the words speak of, where they state no weight: "half", "2", "a large plate". */
+export function servingsIn(words: readonly string[]) {
+  if (weightOf(words) !== undefined) return 1;
+  const size = words.map((word) => SIZES.get(word)).find(Boolean);
+  return Math.min((numberIn(words) ?? 1) * (size ?? 1), MOST_SERVINGS);
+}
+
 const isCut = (words: readonly string[]) => words.includes("slice") || words.includes("piece");
 
 /** How much of a food the words stand for, or undefined if they say nothing of an amount. */

@@ -15,7 +15,7 @@ const AGAINST_DIET: Record<DietType, string[]> = {
 };
 
 const NEVER_NAMED = ["supplement", "alcohol"] as const;
-const FINE_IN_MODERATION = ["sweet", "sugary", "caffeine"] as const;
+const FINE_IN_MODERATION = ["sweet", "sugary", "caffeine", "poor"] as const;
 
 /** A gentler food may bring a little more carbohydrate, if it is of a slower kind. */
 const MOST_CARB_RATIO = 1.15;

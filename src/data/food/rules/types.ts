@@ -6,6 +6,7 @@ export interface Nutrients {
   carbG: number;
   fibreG: number;
   kcal: number;
+  proteinG: number;
 }
 
 /** A row of the table. */
@@ -40,6 +41,8 @@ export type Trait =
   | "sugary"
   | "caffeine"
   | "supplement"
+  /** No dietitian would recommend it or call it a meal, whatever its rise: pizza, crisps, fried and fast food. */
+  | "poor"
   /** Among the slower or smaller sources of carbohydrate in its family. */
   | "gentle"
   /** It takes a filling or a flavour, which is named before it: "peach yoghurt", "leek risotto". */

@@ -35,7 +35,7 @@ mushrooms | fungi, Pilze, champignon, setas, funghi, cogumelos, grzyby
 chickpeas | gram flour, besan, Kichererbsen, pois chiches, ceci
 lentils | Linsen, lentilles, lentejas, lenticchie
 cocoa | cocoa, Kakao, Schokolade, chocolat, cioccolato
-beans green-beans | beans, Bohnen, haricots, frijoles, fagioli
+bean green-beans | beans, Bohnen, haricots, frijoles, fagioli
 bell-pepper chilli-pepper spices | peppers, capsaicin, paprika
 chilli-pepper | chilli
 pumpkin courgette | squash
@@ -60,13 +60,13 @@ gelatine | gelatine, gelatin
 yeast | yeast, Hefe, levure, levadura, lievito
 msg | MSG, glutamate, monosodium glutamate, Glutamat
 nitrites | nitrites, nitrates, cured meat, processed meat
-spices | spices, spicy, black pepper
+spice | spices, spicy, black pepper, curry powder, garam masala
 wine beer vodka | alcohol
 herbs | herbs
 coffee tea cola | caffeine, Koffein
 fruit honey agave sugar | fructose, Fruktose
 sweetener stone-fruit apple pear | sorbitol, polyols
-cheese cured fish crustaceans molluscs sauerkraut kimchi soy-sauce miso tempeh vinegar tomato spinach aubergine avocado | histamine, Histamin, tyramine, amines
+cheese cured fish crustaceans molluscs sauerkraut kimchi soy-sauce gluten-free-soy-sauce miso tempeh vinegar tomato spinach aubergine avocado | histamine, Histamin, tyramine, amines
 allium wheat rye legume milk apple pear stone-fruit mango watermelon honey mushrooms cauliflower cashews pistachios | FODMAP, fructans
 banana avocado kiwi chestnuts | latex
 `;

@@ -1,7 +1,7 @@
 /**
  * The food table. A line that starts with `#` opens a family, and every other line is a food:
  *
- *     id | names | USDA code | carbohydrate, fibre, kcal per 100 g | serving and portions in g | recipe | traits
+ *     id | names | USDA code | carbohydrate, fibre, kcal, protein per 100 g | serving, portions in g | recipe | traits
  *
  * A `~` marks an ambiguous name, and a code that belongs to the nearest food that USDA lists. In a recipe, what follows
  * `?` is in some versions only.
@@ -25,7 +25,7 @@ function toFood(
 ) {
   const marked = typedAs.split(", ");
   const names = marked.map((name) => name.replace("~", ""));
-  const [carbG = 0, fibreG = 0, kcal = 0] = spaced(figures).map(Number);
+  const [carbG = 0, fibreG = 0, kcal = 0, proteinG = 0] = spaced(figures).map(Number);
   const [servingG, ...portions] = spaced(amounts);
   return {
     id,
@@ -33,7 +33,7 @@ function toFood(
     names,
     ambiguousNames: names.filter((name, index) => name !== marked[index]),
     family,
-    per100g: { carbG, fibreG, kcal },
+    per100g: { carbG, fibreG, kcal, proteinG },
     servingG: Number(servingG),
     portionsG: Object.fromEntries(portions.map((one) => one.split("=")).map(([unit = "", g]) => [unit, Number(g)])),
     recipe: toRecipe(recipe),

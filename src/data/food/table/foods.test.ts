@@ -47,13 +47,44 @@ describe("the food table", () => {
 
   test("traits are spelt as the rules expect them", () => {
     const traits = new Set(FOODS.flatMap((food) => food.traits));
-    expect([...traits].sort().join(" ")).toBe("alcohol base caffeine gentle sugary supplement sweet varied");
+    expect([...traits].sort().join(" ")).toBe("alcohol base caffeine gentle poor sugary supplement sweet varied");
   });
 
   test("figures are possible: fibre is part of the carbohydrate, which is part of the weight and the energy", () => {
     const isImpossible = ({ per100g: { carbG, fibreG, kcal } }) =>
       !(fibreG >= 0 && fibreG <= carbG && carbG <= 100 && kcal <= 905 && 2.3 * (carbG - fibreG) <= kcal + 5);
     expect(idsWhere(isImpossible)).toEqual([]);
+  });
+
+  test("protein is possible: with the carbohydrate it fits into the weight and the energy", () => {
+    const isImpossible = ({ per100g: { carbG, kcal, proteinG } }) =>
+      !(proteinG >= 0 && proteinG + carbG <= 101 && 3.5 * proteinG <= kcal + 5);
+    expect(idsWhere(isImpossible)).toEqual([]);
+  });
+
+  test("meat, fish and eggs have their protein", () => {
+    const lacksIt = ({ family, per100g }) => ["meat", "fish", "egg"].includes(family) && per100g.proteinG < 5;
+    expect(idsWhere(lacksIt)).toEqual([]);
+  });
+
+  test("a food whose name speaks of fast food or a packet snack is poor or sweet, but for three namesakes", () => {
+    const soundsPoor = ({ name }) => /pizza|\b(chips|crisps|fries|nuggets|bar|pie|hot dog|cake)\b|fishcake/.test(name);
+    const isMarked = ({ traits }) => traits.includes("poor") || traits.includes("sweet");
+    expect(idsWhere((food) => soundsPoor(food) && !isMarked(food))).toEqual(["fishcake", "shepherds-pie", "fish-pie"]);
+  });
+
+  test.each([
+    ["kidney beans", ["black-beans", "beans", "baked-beans"], ["lentils"]],
+    ["soya", ["beans", "firm-tofu", "gluten-free-soy-sauce"], ["black-beans", "white-beans"]],
+    ["cumin", ["cumin", "curry-powder", "chicken-curry"], ["cinnamon"]],
+    ["spices", ["cumin", "cinnamon", "chilli-flakes", "garam-masala"], ["parsley"]],
+    ["mustard", ["curry-powder"], ["cumin", "turmeric", "paprika"]],
+    ["fish", ["vegetable-broth"], ["tinned-tomatoes"]],
+    ["olives", ["olives", "olive-oil"], ["rapeseed-oil"]],
+    ["sulphites", ["olives"], ["olive-oil"]],
+  ])("an allergy to %s rules out %j, and not %j", (allergy, ruledOut, left) => {
+    const isRuledOut = (food) => readAllergy(allergy).ids.some((id) => possibleContents(food).has(id));
+    expect([...ruledOut, ...left].filter(isRuledOut)).toEqual(ruledOut);
   });
 
   test("a serving is one person's, and every portion has a weight", () => {

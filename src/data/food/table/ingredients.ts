@@ -1,6 +1,6 @@
 /** Kinds of food that an allergy may name. An allergy to one member says nothing about the others. */
 export const GROUPS = `fruit citrus berry stone-fruit vegetable nightshade allium brassica legume seeds meat red-meat
-poultry`;
+poultry spice`;
 
 /** What recipes name besides foods and groups, as `id | recipe`. Model-labelled. */
 export const INGREDIENTS = `
@@ -13,21 +13,23 @@ yeast
 msg
 nitrites
 herbs
+olive
 cocoa
+bean | legume
 soy | legume
 lupin | legume
 wheat | gluten
 barley | gluten
 rye | gluten
 gelatine | meat ? pork beef fish
-spices | ? chilli-pepper bell-pepper mustard celery coriander ginger cinnamon fennel
+spices | spice ? chilli-pepper bell-pepper mustard celery coriander ginger cinnamon fennel cumin turmeric paprika
 mixed-citrus | ? orange lemon lime grapefruit
 dough | wheat yeast ? soy milk sesame lupin barley rye
 batter | wheat egg milk ? soy lupin
 breadcrumbs | wheat egg ? dough sweetcorn
 pastry | wheat butter ? egg soy lupin lard
 cake-mix | wheat egg butter sugar ? soy lupin tree-nuts peanuts sweetcorn
-stock | onion ? celery carrot garlic leek herbs chicken beef wheat barley soy milk yeast msg
+stock | onion ? celery carrot garlic leek herbs chicken beef fish wheat barley soy milk yeast msg
 sugo | tomato onion garlic herbs ? celery carrot bell-pepper wine milk
 cured | nitrites ? sulphites garlic spices milk soy wheat
 fillings | ? butter mayonnaise mustard cheese lettuce tomato cucumber onion

@@ -2,6 +2,7 @@ import { sum } from "d3-array";
 import { isCondiment, isDish } from "../../food/rules/families";
 import { foodKey } from "../../food/rules/foodName";
 import { identify } from "../../food/rules/identify";
+import { totalOf } from "../../food/rules/nutrients";
 import type { Food, FoodContext, FoodPart, IdentifiedItem, Nutrients } from "../../food/rules/types";
 import type { MealItem } from "../../schema/diary";
 
@@ -39,14 +40,8 @@ export interface Plate {
 /** Stands for what was eaten at a meal that names no food. */
 const UNNAMED: MealItem = { name: "?", portion: null };
 
-const totalOf = (parts: readonly Nutrients[]): Nutrients => ({
-  carbG: sum(parts, ({ carbG }) => carbG),
-  fibreG: sum(parts, ({ fibreG }) => fibreG),
-  kcal: sum(parts, ({ kcal }) => kcal),
-});
-
 /** A dish never is, however light. */
-export const isSlight = ({ carbG, kcal }: Omit<Nutrients, "fibreG">, foods: readonly Food[]) =>
+export const isSlight = ({ carbG, kcal }: Pick<Nutrients, "carbG" | "kcal">, foods: readonly Food[]) =>
   carbG < SLIGHT_BELOW.carbG && kcal < SLIGHT_BELOW.kcal && !foods.some(isDish);
 
 const isCoffeeOrTea = ({ family, traits }: Food) => family === "hot-drink" && !traits.includes("sugary");
