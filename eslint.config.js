@@ -14,7 +14,7 @@ const folders = [
   ...["time", "schema", "format", "forms"],
   ...["device", "store", "sync"],
   ...["account", "medicine", "headache", "food", "history", "meals", "glucose", "diary", "diet", "programme"],
-  ...["lessons", "reminders", "support", "report", "export", "sample"],
+  ...["lessons", "reminders", "support", "report", "plan", "export", "sample"],
 ];
 const pureFolders = folders.slice(0, folders.indexOf("device"));
 /** In the other folders, the files at the top have effects, and whatever lies deeper is pure. */
@@ -25,6 +25,8 @@ const generalParts = ["controls", "feedback", "sheets", "navigation", "forms"];
 /** Word lists that the app reads with, the sample patient's own entries, and text for programs. */
 const notSentences = [
   "src/data/food/table/**",
+  "src/data/schema/replies.ts",
+  "src/pages/parts/diet/drawings.ts",
   "src/data/medicine/rules/{names,descriptions}.ts",
   "src/data/sample/{generateDiary,sampleWeeks,fillSample}.ts",
   "src/data/{schema/kinds,store/versions,store/readingTable,export/json,device/bugsnag,account/crashReports}.ts",

@@ -22,9 +22,8 @@ test("My diet opens its evidence, keeps marks, and follows a later allergy into 
   await enterMeals(phone, MEALS);
   await phone.makeReport();
   await phone.tap("My diet");
-  const menu = region(page, "Meals for tomorrow");
-  await expect(menu.getByRole("link", { name: /^Breakfast Omelette and bacon Small rise twice/ })).toBeVisible();
-  await expect(menu.getByRole("link", { name: /Salmon Small rise twice/ })).toBeVisible();
+  await phone.tap("Your steady meals (2)");
+  await expect(page.getByRole("link", { name: /^Omelette and bacon Small rise twice/ })).toBeVisible();
   await expect(phone.text(/propran/i)).toHaveCount(0);
 
   await phone.tap(/^Salmon instead of white rice and tofu/);
@@ -39,13 +38,14 @@ test("My diet opens its evidence, keeps marks, and follows a later allergy into 
   await expect(region(page, "Swaps").getByRole("link", { name: /^Salmon instead of .* Tried/ })).toBeVisible();
   await expect(region(page, "Foods to limit").getByRole("link")).toHaveAccessibleName(/^White rice Large/);
 
-  await phone.tap(/^Breakfast Omelette and bacon/);
+  await phone.tap("Your steady meals (2)");
+  await phone.tap(/^Omelette and bacon Small rise twice/);
   await phone.tap("Dismiss");
   await expect(phone.text("Dismissed (2)")).toBeVisible();
-  await expect(phone.text(/omelette/i)).toHaveCount(0);
+  await expect(phone.text(/omelette and bacon/i)).toHaveCount(0);
   await phone.goTo("Home");
   await phone.fillMeal(["Cornflakes"], `${day(15)}T08:00`);
-  await expect(region(page, "Forecast")).toContainText("Have a smaller portion of cornflakes");
+  await expect(region(page, "Forecast")).toContainText("A gentler recipe in place of cornflakes");
   await phone.fill("Food or drink", "Beer");
   await expect(region(page, "Forecast")).toContainText(/No forecast for this one.*Alcohol can hold glucose down/);
   await phone.closeSheet("Save");
@@ -56,10 +56,10 @@ test("My diet opens its evidence, keeps marks, and follows a later allergy into 
   const csv = String(await phone.download(/CSV/)).split("\r\n");
   expect(csv.filter((line) => /salmon/i.test(line) && !/,(Rated meal|Meal),/.test(line))).toEqual([]);
 
-  await phone.goTo("Report", "My diet");
-  await expect(menu).toContainText("General advice, not measured");
+  await phone.goTo("Diet", "My diet");
+  await expect(region(page, "Meal plan")).toContainText("It goes by the diet and allergies");
   await expect(phone.text(/salmon/i)).toHaveCount(0);
-  await phone.tap("Back");
+  await phone.goTo("Report");
   const pdf = await pdfText(await phone.download("Export it as it is"));
   expect(pdf.slice(0, pdf.indexOf("All meals, smallest"))).not.toMatch(/salmon|omelette|propran/i);
 });
@@ -77,17 +77,20 @@ test("a meal that started high is marked and ranked apart, and an unknown name i
   ]);
   await phone.makeReport();
   await expect(phone.text("2 of these started high")).toBeVisible();
+  await phone.tap("All meals, smallest rise first");
   await expect(region(page, "Meals that started high").getByText("Small rise, started high")).toHaveCount(2);
   await expect(region(page, "All meals, smallest rise first")).not.toContainText("Pork chop");
+  await phone.tap("Back");
   const pdf = await pdfText(await phone.download("Export PDF"));
   expect(pdf.search(/pork chop/i)).toBeGreaterThan(pdf.indexOf("Meals that started high"));
 
   await phone.tap("My diet");
-  await expect(region(page, "Meals for tomorrow")).not.toContainText(/pork|stovies|peas/i);
+  await phone.tap("Your steady meals (1)");
+  await expect(page.getByRole("link", { name: /pork chop|stovies|^peas/i })).toHaveCount(0);
   await phone.tap(/^You logged “Stovies”/);
   await phone.fill("Search the foods", "steak");
   await phone.tap("Steak");
-  await expect(region(page, "Meals for tomorrow")).toContainText("Steak and peas");
+  await expect(page.getByRole("link", { name: /^Steak and peas Small rise twice/ })).toBeVisible();
   await expect(phone.text(/stovies/i)).toHaveCount(0);
 
   await phone.goTo("Diary");
@@ -122,7 +125,7 @@ test("a forecast comes only after the test, and learns from later readings", asy
   await phone.fillMeal(["Salmon"], `${day(14)}T13:00`);
   await expect(forecast).toContainText(/Probably a small rise.*Measured before: small rise twice.*8 times in 10/);
   await expect(forecast.locator("polyline")).toHaveCount(2);
-  await expect(await type("White rice")).toContainText(/large rise.*You could have salmon/);
+  await expect(await type("White rice")).toContainText(/large rise.*Have this instead/);
   await expect(await type("Zorblat")).toContainText("The app does not know “Zorblat”");
   await type("Water");
   await phone.closeSheet("Save");

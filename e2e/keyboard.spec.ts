@@ -17,17 +17,22 @@ test("My diet, the weeks, a lesson, the calendar, reminders and support work by 
   await page.context().grantPermissions(["notifications"]);
   await withFirstReport(phone, server);
 
-  await open("Home", "Home", "tab");
-  await open("My diet", "My diet");
-  await open(/^Breakfast/, "Steady breakfasts");
+  await open("Diet", "My diet", "tab");
+  await open(/^Dinner/, "Dinner · Today");
+  await press("button", "I ate this");
+  await backTo("My diet");
+  await open("Shopping list", "Shopping list");
+  await backTo("My diet");
+  await open(/^White rice/, "Foods to limit");
   await press("button", "Mark as tried");
   await backTo("My diet");
   await expect(phone.text("✓ Tried")).toBeVisible();
-  await backTo("Home");
+  await open("Home", "Home", "tab");
 
-  await open("Pick a change", "Week 1 of 12");
-  await press("button", /^Eat regularly/);
-  await expect(phone.text("The lesson behind it")).toBeVisible();
+  await open("Read and plan", "Week 1 of 12");
+  await press("button", /^If I wonder/);
+  await press("button", /I pick one dish/);
+  await expect(phone.text("Your change for this week")).toBeVisible();
   await startOfWeek(phone, 2);
   await press("button", "On most days");
   await expect(phone.text("Week 1 noted.")).toBeVisible();

@@ -154,7 +154,7 @@ test("a meal's photo stands beside the evidence that it gave", async ({ phone, p
   await pickPhoto(phone, await cameraJpeg(phone));
   await expect(photoOn(phone)).toBeVisible();
   await phone.closeSheet("Save");
-  await page.goto("/home/diet");
+  await page.goto("/diet");
   await phone.tap(/^Cornflakes/);
   await phone.tap("The meals behind this");
   await page.getByRole("article").last().scrollIntoViewIfNeeded();

@@ -67,19 +67,19 @@ test("advice that was left open rests during a new test, and is back when that i
 }) => {
   await withFirstReport(phone, server);
   await phone.setClock(`${day(30)}T09:00`);
-  await phone.goTo("Home");
-  await phone.tap("My diet");
-  await expect(phone.text("What to eat tomorrow")).toBeVisible();
+  await phone.goTo("Diet", "My diet");
+  await expect(phone.text("Eat to appetite")).toBeVisible();
   await phone.goTo("Report");
   await phone.tap(/^Start the test again/);
   await expect(phone.text("My diet, forecasts and weekly changes rest")).toBeVisible();
   await phone.answer("Start today");
-  await phone.goTo("Home", "My diet");
+  await expect(phone.page.getByRole("tab").nth(2)).toHaveAccessibleName("Glucose");
+  await phone.page.goto("/diet");
   await expect(phone.text("My diet rests during your test")).toBeVisible();
 
   await phone.goTo("Report");
   await phone.tap("Undo the restart");
   await phone.answer("Undo restart");
-  await phone.goTo("Home", "My diet");
-  await expect(phone.text("What to eat tomorrow")).toBeVisible();
+  await phone.goTo("Diet", "My diet");
+  await expect(phone.text("Eat to appetite")).toBeVisible();
 });

@@ -202,8 +202,8 @@ test("Android's Back leads from a screen to its tab and then to Home, whatever w
       return first.priority > 0 ? "taken" : "left to the shell";
     });
   await phone.tap("Look around with a sample patient");
-  for (const tab of ["Diary", "Settings", "Glucose", "Report"]) await phone.goTo(tab);
-  await phone.tap("My diet");
+  for (const tab of ["Diary", "Settings", "Report"]) await phone.goTo(tab);
+  await phone.tap("All meals, smallest rise first");
   await expect(page.getByRole("button", { name: "Back" })).toBeVisible();
   for (const screen of ["Report", "Home"]) {
     expect(await pressBack()).toBe("taken");

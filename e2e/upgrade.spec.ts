@@ -54,9 +54,8 @@ test("a patient who upgrades before her report goes on to it without a question"
   await expect(phone.text("8 meals rated")).toBeVisible();
   await phone.tap("Go to your report");
   await phone.makeReport();
-  await phone.goTo("Home");
   await phone.tap("My diet");
-  await expect(phone.text("What to eat tomorrow")).toBeVisible();
+  await expect(phone.text("Eat to appetite")).toBeVisible();
 });
 
 test("a 0.2.0 phone opens whole, with its drafts, and its unsent entries and photos reach another phone", async ({

@@ -35,7 +35,8 @@ test("14 days with a sensor, across the change to summer time", async ({ phone, 
   await expect(phone.text("Glucose test, 20 Mar to 2 Apr 2027")).toBeVisible();
   await expect(phone.text("No days answered")).toBeVisible();
   await phone.tap("My diet");
-  await phone.tap(/^(Lunch|Dinner) Lentil soup Small rise 3 times/);
+  await phone.tap(/^Your steady meals/);
+  await phone.tap(/^Lentil soup Small rise 3 times/);
   await phone.tap("The meals behind this");
   await expect(page.getByRole("article")).toHaveCount(3);
 });

@@ -3,13 +3,13 @@ import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 import * as z from "zod";
 import { mealItemSchema, mealSchema } from "../src/data/schema/diary";
-import type { Sample } from "../src/data/schema/vocabulary";
+import { DIET_TYPES, type Sample } from "../src/data/schema/vocabulary";
 import { instantOfWallClock, MINUTE_MS, toInstant } from "../src/data/time/calendar";
 import { evaluateDiary } from "./evaluateDiary";
 import { ANSWER_OPTIONS, ANSWER_USAGE, existingFile, readGlucoseFile } from "./glucoseFile";
 
 const USAGE = `Usage: npm run -s evaluate -- GLUCOSE_FILE [--meals MEALS.json] [--zone IANA_ZONE]
-         ${ANSWER_USAGE} [--allergy NAME]...`;
+         ${ANSWER_USAGE} [--diet TYPE] [--allergy NAME]...`;
 
 const mealsSchema = z.array(
   mealSchema.extend({
@@ -45,13 +45,20 @@ function instantOf(time: string, zone: string) {
   return instantOfWallClock(time, zone) + (Date.parse(`${time}Z`) % MINUTE_MS);
 }
 
-function evaluateMeals(path: string, samples: Sample[], zone: string, allergies: string[]) {
+function evaluateMeals(
+  path: string,
+  samples: Sample[],
+  zone: string,
+  { allergy, diet }: { allergy: string[]; diet: string },
+) {
+  const dietType = DIET_TYPES.find((type) => type === diet.toLowerCase());
+  if (!dietType) throw new Error(`--diet is one of ${DIET_TYPES.join(", ")}.`);
   const meals = readMeals(path).map((meal, index) => ({
     ...meal,
     id: String(index),
     eatenAt: toInstant(instantOf(meal.eatenAt, zone)),
   }));
-  return evaluateDiary(meals, samples, allergies);
+  return evaluateDiary(meals, samples, zone, { allergies: allergy, dietType });
 }
 
 async function evaluate() {
@@ -61,6 +68,7 @@ async function evaluate() {
       meals: { type: "string" },
       zone: { type: "string", default: "UTC" },
       ...ANSWER_OPTIONS,
+      diet: { type: "string", default: "omnivore" },
       allergy: { type: "string", multiple: true, default: [] },
       help: { type: "boolean", short: "h" },
     },
@@ -76,7 +84,7 @@ async function evaluate() {
     last: toInstant(samples.at(-1)!.atMs),
     sumMgdl: Number(samples.reduce((sum, { valueMgdl }) => sum + valueMgdl, 0).toFixed(1)),
   };
-  const ratings = values.meals === undefined ? {} : evaluateMeals(values.meals, samples, zone, values.allergy);
+  const ratings = values.meals === undefined ? {} : evaluateMeals(values.meals, samples, zone, values);
   return JSON.stringify({ readings, duplicates, skipped: skipped.length, ...ratings }, null, 2);
 }
 

@@ -1,5 +1,7 @@
 import { deriveDiet, type Diet } from "../src/data/diet/rules/diet";
 import type { Dish } from "../src/data/diet/rules/dishes";
+import { findingsOf } from "../src/data/diet/rules/findings";
+import { isFilling } from "../src/data/diet/rules/steady";
 import { plainName } from "../src/data/food/rules/foodName";
 import { mayCutDown, maySuggest } from "../src/data/food/rules/safety";
 import type { FoodContext } from "../src/data/food/rules/types";
@@ -10,6 +12,9 @@ import { plateOf } from "../src/data/meals/rules/plate";
 import { rankMeals } from "../src/data/meals/rules/rankMeals";
 import { assessMeals } from "../src/data/meals/rules/rating";
 import type { Sample } from "../src/data/schema/vocabulary";
+import { addDays, EARLIEST_DATE } from "../src/data/time/calendar";
+import { dateOfMeal } from "../src/data/time/places";
+import { evaluatePlan } from "./evaluatePlan";
 
 const UNRATED = { iaucMgdlMin: null, rating: "not_evaluable" };
 
@@ -31,12 +36,18 @@ function asTyped(tips: Diet["tips"], context: FoodContext) {
 }
 
 /** What the app makes of a diary, as `evaluate` prints it. */
-export function evaluateDiary(entries: DiaryEntry[], samples: Sample[], allergies: string[]) {
-  const foods: FoodContext = { allergies, dietType: "omnivore", medicines: [], corrections: [] };
+export function evaluateDiary(
+  entries: DiaryEntry[],
+  samples: Sample[],
+  zone: string,
+  answers: Pick<FoodContext, "allergies" | "dietType">,
+) {
+  const foods: FoodContext = { ...answers, medicines: [], corrections: [] };
   const { meals, roles } = formDiary(entries, foods);
   const assessed = assessMeals(meals, samples, Infinity);
   const rated = withStarts(rankMeals(assessed));
-  const { learnt, tips, slots, swaps } = deriveDiet(rated, foods);
+  const diet = deriveDiet(rated, foods);
+  const { learnt, tips, steady, swaps } = diet;
   const mealById = new Map(assessed.map((meal) => [meal.id, meal]));
   const ratedById = new Map(rated.map((meal) => [meal.id, meal]));
 
@@ -65,6 +76,7 @@ export function evaluateDiary(entries: DiaryEntry[], samples: Sample[], allergie
       foods,
     );
   const indexOf = ({ rated: [latest] }: Dish) => entries.findIndex(({ id }) => id === latest!.id);
+  const lastDate = entries.map((entry) => dateOfMeal(entry, zone)).reduce((a, b) => (a > b ? a : b), EARLIEST_DATE);
   return {
     meals: entries.map(describe),
     tips: {
@@ -79,14 +91,14 @@ export function evaluateDiary(entries: DiaryEntry[], samples: Sample[], allergie
       all: tips.map((tip) => ({ kind: tip.kind, foodIds: tip.foods.map(({ id }) => id) })),
     },
     advice: {
-      steady: slots
-        .flatMap(({ meals }) => meals.filter(({ standing }) => standing === "steady"))
-        .map(({ dish }) => indexOf(dish)),
+      steady: steady.filter(isFilling).map(indexOf),
       swaps: swaps.map(({ instead, option, chance }) => ({
         instead: indexOf(instead),
         try: indexOf(option),
         chance: Math.round(100 * chance) / 100,
       })),
     },
+    findings: findingsOf(entries, learnt, zone).map(({ code }) => code),
+    plan: evaluatePlan(diet, addDays(lastDate, 1)),
   };
 }

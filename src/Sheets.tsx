@@ -33,7 +33,7 @@ const discardQuestion = () => ({ question: m.discard_question(), yes: m.discard_
 function contentOf(request: SheetRequest) {
   switch (request.sheet) {
     case "meal":
-      return <LogMeal day={request.day} edited={request.edited} />;
+      return <LogMeal {...request} />;
     case "reading":
       return <Reading day={request.day} at={request.at} edited={request.edited} />;
     case "low":

@@ -1,18 +1,20 @@
 import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react";
 import { IonReactRouter } from "@ionic/react-router";
 import { Navigate, Route } from "react-router-dom";
+import { usePhase } from "./data/glucose/currentTest";
 import { deferred } from "./pages/parts/controls/deferred";
 import { Icon } from "./pages/parts/controls/Icon";
 import { HardwareBack } from "./pages/parts/navigation/HardwareBack";
 import { ScreenTrail } from "./pages/parts/navigation/ScreenTrail";
 import { WhenIdle } from "./pages/parts/navigation/WhenIdle";
 import { UnreadDot } from "./pages/parts/support/UnreadDot";
-import { ROUTES, TABS } from "./routes";
+import { ROUTES, tabsFor } from "./routes";
 
 const PlannedReminders = deferred(() => import("./pages/parts/reminders/PlannedReminders"), "PlannedReminders");
 const Upcoming = deferred(() => import("./pages/parts/navigation/Upcoming"), "Upcoming");
 
 export function Tabs() {
+  const tabs = tabsFor(!usePhase().report);
   return (
     <IonReactRouter>
       <IonTabs>
@@ -31,7 +33,7 @@ export function Tabs() {
           <Upcoming />
         </WhenIdle>
         <IonTabBar slot="bottom">
-          {TABS.map(({ tab, label, icon }) => (
+          {tabs.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>
               <Icon icon={icon} />
               <span>{label()}</span>

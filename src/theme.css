@@ -15,6 +15,9 @@
   --amber: #7d5a0e;
   --red: #9a3f36;
   --migraine: #61508c;
+  --leaf: #bdd3b2;
+  --crust: #ecdab0;
+  --ripe: #e8b9aa;
 
   --headline: 1.75rem;
   --title: 1.25rem;
@@ -41,6 +44,9 @@
     --amber: #d0b06a;
     --red: #dd978d;
     --migraine: #b3a5d9;
+    --leaf: #3f5c44;
+    --crust: #6a5c3a;
+    --ripe: #70463f;
   }
 }
 
@@ -128,6 +134,12 @@ ion-tab-button::part(native):focus-visible {
 .detail {
   font-size: var(--detail);
   color: var(--soft-ink);
+}
+
+.eyebrow {
+  color: var(--accent);
+  font-size: var(--detail);
+  font-weight: 600;
 }
 
 .visually-hidden {

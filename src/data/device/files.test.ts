@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
-import { removeSharedFiles, shareFile } from "./files";
+import { removeSharedFiles, shareFile, shareText } from "./files";
 
 const phone = vi.hoisted(() => ({ isNative: true, cache: new Map(), share: vi.fn() }));
 
@@ -59,6 +59,11 @@ describe("on a phone", () => {
     const long = Buffer.alloc(7_000_001, "an odd length");
     await shareFile(new File([long], "diary.json"));
     expect(phone.cache.get(phone.share.mock.lastCall[0].files[0]).equals(long)).toBe(true);
+  });
+
+  test("a text goes to the share sheet as text", async () => {
+    await expect(shareText("Leeks: 2")).resolves.toBe("shared");
+    expect(phone.share).toHaveBeenCalledWith({ text: "Leeks: 2" });
   });
 
   test("closing the share sheet is no failure", async () => {

@@ -1,4 +1,5 @@
 import { Capacitor } from "@capacitor/core";
+import type { ShareOptions } from "@capacitor/share";
 
 const SHARED_FOLDER = "shared";
 
@@ -15,19 +16,23 @@ export const toDataUrl = (blob: Blob) =>
 
 const toBase64 = async (piece: Blob) => (await toDataUrl(piece)).replace(/^[^,]*,/, "");
 
+async function openShareSheet(content: ShareOptions) {
+  const { Share } = await import("@capacitor/share");
+  await Share.share(content).catch((error: Error) => {
+    // The plugin reports a closed share sheet as a failure, with this message on both platforms.
+    if (error.message !== "Share canceled") throw error;
+  });
+}
+
 async function shareOnPhone(file: File) {
   const { Directory, Filesystem } = await import("@capacitor/filesystem");
-  const { Share } = await import("@capacitor/share");
   const place = { directory: Directory.Cache, path: `${SHARED_FOLDER}/${file.name}` };
   const pieceAt = (start: number) => toBase64(file.slice(start, start + PIECE_BYTES));
   const { uri } = await Filesystem.writeFile({ ...place, data: await pieceAt(0), recursive: true });
   for (let start = PIECE_BYTES; start < file.size; start += PIECE_BYTES) {
     await Filesystem.appendFile({ ...place, data: await pieceAt(start) });
   }
-  await Share.share({ title: file.name, files: [uri] }).catch((error: Error) => {
-    // The plugin reports a closed share sheet as a failure, with this message on both platforms.
-    if (error.message !== "Share canceled") throw error;
-  });
+  await openShareSheet({ title: file.name, files: [uri] });
 }
 
 function download(file: File) {
@@ -46,6 +51,18 @@ async function shareOnWeb(file: File) {
 }
 
 export const shareFile = (file: File) => (Capacitor.isNativePlatform() ? shareOnPhone(file) : shareOnWeb(file));
+
+/** A browser without a share sheet copies the text instead, which the patient must then be told. */
+export async function shareText(text: string) {
+  if (Capacitor.isNativePlatform()) await openShareSheet({ text });
+  else if (!navigator.canShare?.({ text })) return navigator.clipboard.writeText(text).then(() => "copied" as const);
+  else {
+    await navigator.share({ text }).catch((error: Error) => {
+      if (error.name !== "AbortError") throw error;
+    });
+  }
+  return "shared" as const;
+}
 
 /** Shared files hold health data, and stay in the phone's cache after the share sheet has closed. */
 export async function removeSharedFiles() {

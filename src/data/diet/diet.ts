@@ -18,6 +18,10 @@ export function useDiet() {
   return report && foods && marks && adviceOutline(report, foods, marks);
 }
 
+/** Leaves "tried" as it is. */
+export const saveDismissed = (markId: string, dismissed: boolean) =>
+  save(currentDb(), "recommendation", markId, { tried: false, dismissed }, { tried: false, dismissed: !dismissed });
+
 export function saveMarks(item: MarkedItem, changed: Partial<Marks>) {
   const { change, tried, dismissed } = { ...item, ...changed };
   const db = currentDb();

@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from "react";
 import { usePhase } from "../glucose/currentTest";
 import { useIsIdle } from "../idle";
 import { loadEvidence } from "../meals/evidence";
@@ -35,7 +36,7 @@ async function latestRatedMeals(db: Database, nowMs: number) {
  * Forecasts meals from all that the diary has rated, since the report too. The learning is done once, so that each key
  * costs one prediction. Null during a test: a forecast would change what is eaten.
  */
-export function useForecaster() {
+function useForecaster() {
   const isAdvised = usePhase().report !== undefined;
   const diet = useDiet()?.diet;
   const isIdle = useIsIdle();
@@ -48,4 +49,12 @@ export function useForecaster() {
     },
     [isAdvised, isIdle, diet],
   );
+}
+
+/** For a meal as it is being typed. Null if it is no meal, and undefined while nothing can be said. */
+export function useOutlook(meal: Pick<Meal, "type" | "items"> | undefined) {
+  const forecaster = useForecaster();
+  // The key and its suggestions are drawn first.
+  const typed = useDeferredValue(meal);
+  return useMemo(() => (typed?.items.length ? forecaster?.outlookOf(typed) : undefined), [typed, forecaster]);
 }

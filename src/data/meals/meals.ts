@@ -10,7 +10,7 @@ import { remove, save } from "../store/write";
 
 export type SavedMeal = Entry<"meal">;
 
-/** `edited` is the meal as it was when the form opened. `newPhoto` is the data URL of a photo just added. */
+/** `edited` is the meal as it was when the form opened. `newPhoto` is the data URL of a photo just added. Resolves to its id. */
 export function saveMeal(
   { eatenAt, type, items, zone, photoId, newPhoto }: Meal & { newPhoto?: string },
   edited?: SavedMeal,
@@ -18,7 +18,9 @@ export function saveMeal(
   const db = currentDb();
   return db.atomically(async () => {
     if (photoId && newPhoto) await db.photos.put({ id: photoId, dataUrl: newPhoto, isSent: 0 });
-    await save(db, "meal", edited?.id ?? crypto.randomUUID(), { eatenAt, type, items, zone, photoId }, edited);
+    const id = edited?.id ?? crypto.randomUUID();
+    await save(db, "meal", id, { eatenAt, type, items, zone, photoId }, edited);
+    return id;
   });
 }
 

@@ -1,8 +1,9 @@
 import type { Meal } from "../schema/diary";
 import type { HeadacheDay } from "../schema/headache";
 import type { Answers } from "../schema/history";
-import type { MealType, Sample } from "../schema/vocabulary";
+import type { Sample } from "../schema/vocabulary";
 import { addDays, datesBetween, instantOfWallClock, MINUTE_MS, startOfDate, toInstant } from "../time/calendar";
+import { eatenOn, type Eaten } from "./sampleMenu";
 
 export const SAMPLE_ANSWERS: Answers = {
   doctorDiagnosis: true,
@@ -17,47 +18,6 @@ export const SAMPLE_ANSWERS: Answers = {
   heightCm: 168,
   weightKg: 64,
 };
-
-type MenuItem = [peakRiseMgdl: number, ...foods: string[]];
-
-const MENU: { type: MealType; time: string; dishes: MenuItem[] }[] = [
-  {
-    type: "breakfast",
-    time: "07:30",
-    dishes: [
-      [76, "Cornflakes", "Orange juice"],
-      [20, "Scrambled eggs", "Coffee"],
-      [42, "Porridge", "Blueberries"],
-      [74, "White toast with jam", "Coffee"],
-      [22, "Greek yogurt", "Blueberries"],
-    ],
-  },
-  {
-    type: "lunch",
-    time: "12:40",
-    dishes: [
-      [24, "Lentil soup"],
-      [70, "White rice", "Vegetable curry"],
-      [44, "Cheese sandwich"],
-      [18, "Chicken salad"],
-      [46, "Baked potato", "Tuna"],
-      [38, "Falafel wrap"],
-    ],
-  },
-  {
-    type: "dinner",
-    time: "19:00",
-    dishes: [
-      [20, "Salmon", "Broccoli"],
-      [50, "Spaghetti", "Tomato sauce"],
-      [62, "Pizza"],
-      [36, "Bean chilli"],
-      [68, "White rice", "Stir-fried tofu"],
-      [42, "Roast chicken", "Potatoes"],
-      [40, "Mushroom risotto"],
-    ],
-  },
-];
 
 const READING_EVERY_MIN = 5;
 const PEAK_AT_MIN = 45;
@@ -82,21 +42,18 @@ export function generateDiary(from: string, to: string, zone: string) {
   );
 
   const meals: Meal[] = [];
-  function eat(date: string, time: string, type: MealType, [peakRiseMgdl, ...foods]: MenuItem) {
+  function eat(date: string, { time, type, dish: [peakRiseMgdl, ...lines], isForgotten }: Eaten) {
     const seed = meals.length + 1;
     const atMs = instantOfWallClock(`${date}T${time}`, zone) + Math.round(4 * jitter(seed)) * stepMs;
-    meals.push({ eatenAt: toInstant(atMs), type, items: foods.map((name) => ({ name, portion: null })) });
+    const items = lines.map((line) => line.split("|")).map(([name = "", portion = null]) => ({ name, portion }));
+    if (!isForgotten) meals.push({ eatenAt: toInstant(atMs), type, items });
     const first = (atMs - startMs) / stepMs;
     for (const sample of samples.slice(first, first + MEAL_EFFECT_MIN / READING_EVERY_MIN)) {
       sample.valueMgdl += peakRiseMgdl * (1 + 0.2 * jitter(seed + 0.5)) * riseShape((sample.atMs - atMs) / MINUTE_MS);
     }
   }
 
-  dates.forEach((date, day) => {
-    for (const { type, time, dishes } of MENU) eat(date, time, type, dishes[day % dishes.length]!);
-    // Too soon after lunch, so that the diary also shows meals that cannot be rated.
-    if (day % 6 === 3) eat(date, "13:50", "snack", [15, "Apple"]);
-  });
+  dates.forEach((date, day) => eatenOn(day).forEach((eaten) => eat(date, eaten)));
 
   const migraineDays = dates.map((date, day): HeadacheDay => {
     const hurts = day % 5 === 2;

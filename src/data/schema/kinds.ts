@@ -77,6 +77,10 @@ const RULES = {
     route: { method: "POST", url: "/reports" },
   },
   recommendation: { exportKey: "recommendations" },
+  // The patient may have shopped for the plan that was made first.
+  plan: { exportKey: "plans", outranks: (a, b) => a.madeAt < b.madeAt },
+  planChoice: { exportKey: "planChoices" },
+  shopping: { exportKey: "shopping", lists: { ticked: "never" } },
   supportRead: {
     exportKey: "supportRead",
     isSingle: true,

@@ -5,6 +5,7 @@ import { foodCorrectionSchema } from "./foodCorrection";
 import { acknowledgementSchema, headacheDaySchema, intakeSchema } from "./headache";
 import { historyDraftSchema, historySchema } from "./history";
 import { measuringSchema, offScaleSchema } from "./measuring";
+import { planChoiceSchema, planSchema, shoppingSchema } from "./plan";
 import { programmeSchema, weekSchema } from "./programme";
 import { reminderChoicesSchema } from "./reminders";
 import { reportSchema } from "./report";
@@ -32,6 +33,9 @@ export const dataSchemas = {
   week: weekSchema,
   report: reportSchema,
   recommendation: z.object({ tried: z.boolean(), dismissed: z.boolean() }),
+  plan: planSchema,
+  planChoice: planChoiceSchema,
+  shopping: shoppingSchema,
   /** The time of the newest reply that the patient has seen. */
   supportRead: z.object({ upTo: instant }),
   /** Under the lesson's id. */

@@ -20,19 +20,20 @@ async function sortReadings(tx: Transaction) {
   await new ReadingTable(tx).bulkPut(mixed.flatMap(({ readings }) => readings));
 }
 
+const STORES = {
+  ...kindStores,
+  ...READING_STORES,
+  outbox: "key, refusal",
+  syncState: "",
+  drafts: "",
+  lessons: "order",
+  supportMessages: "id, sentAt",
+  photos: "id, isSent",
+  remembered: "topic",
+};
+
 /** Dexie adds the tables and indexes that an older database lacks, and then runs the upgrades above its version. */
 export function declareVersions(db: Dexie) {
-  db.version(3)
-    .stores({
-      ...kindStores,
-      ...READING_STORES,
-      outbox: "key, refusal",
-      syncState: "",
-      drafts: "",
-      lessons: "order",
-      supportMessages: "id, sentAt",
-      photos: "id, isSent",
-      remembered: "topic",
-    })
-    .upgrade(sortReadings);
+  db.version(3).stores(STORES).upgrade(sortReadings);
+  db.version(4).stores(STORES);
 }

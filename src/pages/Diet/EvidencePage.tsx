@@ -6,20 +6,18 @@ import { useParams } from "react-router-dom";
 import { usePatient } from "../../data/account/patient";
 import { saveMarks, useDiet } from "../../data/diet/diet";
 import type { MarkedItem } from "../../data/diet/outline/advice";
+import { isRangeTelling } from "../../data/diet/text/forecast";
 import { rankedOutline } from "../../data/report/outline/rankedMeals";
 import type { Report } from "../../data/schema/report";
 import { Button } from "../parts/controls/Button";
 import { Cell, Disclosure, Group } from "../parts/controls/Group";
-import { EmptyState, Loading } from "../parts/controls/States";
 import { useAttempt, useToast } from "../parts/feedback/feedback";
 import { Curves } from "../parts/meals/Curves";
 import { RangeBar } from "../parts/meals/RangeBar";
 import { RatedMeals } from "../parts/meals/RatedMeals";
-import { BackButton } from "../parts/navigation/Screen";
-import { TabScreen } from "../parts/navigation/TabScreen";
-import "./diet.css";
+import { DietScreen, Gone } from "./DietScreen";
 
-function Actions({ item, backTo }: { item: MarkedItem; backTo: string }) {
+function Actions({ item }: { item: MarkedItem }) {
   const attempt = useAttempt();
   const toast = useToast();
   const router = useIonRouter();
@@ -27,7 +25,7 @@ function Actions({ item, backTo }: { item: MarkedItem; backTo: string }) {
   async function dismiss() {
     await saveMarks(item, { dismissed: true });
     if (router.canGoBack()) router.goBack();
-    else router.push(backTo, "back", "replace");
+    else router.push("/diet", "back", "replace");
     toast(m.diet_dismissed(), { undo: () => saveMarks(item, { dismissed: false }) });
   }
 
@@ -71,7 +69,7 @@ function Evidence({ item, listNote, report }: { item: MarkedItem; listNote?: str
           </Cell>
         </Group>
       )}
-      {item.forecast && (
+      {item.forecast && isRangeTelling(item.forecast) && (
         <Group title={m.diet_next_time()}>
           <Cell>
             <RangeBar forecast={item.forecast} />
@@ -92,21 +90,17 @@ function Evidence({ item, listNote, report }: { item: MarkedItem; listNote?: str
 }
 
 /** One piece of advice, with the curves that it rests on. */
-export function EvidencePage({ tab }: { tab: string }) {
+export function EvidencePage() {
   const { slug } = useParams();
   const diet = useDiet();
   const list = diet?.all.find(({ items }) => items.some((one) => one.slug === slug));
   const item = list?.items.find((one) => one.slug === slug);
-  const backTo = `${tab}/diet`;
   return (
-    <TabScreen
+    <DietScreen
       title={list?.heading ?? m.diet_title()}
-      start={<BackButton to={backTo} />}
-      footer={item && list?.kind !== "unconfirmed" && <Actions item={item} backTo={backTo} />}
+      footer={item && list?.kind !== "unconfirmed" && <Actions item={item} />}
     >
-      {diet === undefined && <Loading />}
-      {diet && item && <Evidence item={item} listNote={list?.note} report={diet.report} />}
-      {diet !== undefined && !item && <EmptyState title={m.diet_gone_title()}>{m.diet_gone_text()}</EmptyState>}
-    </TabScreen>
+      {diet && (item ? <Evidence item={item} listNote={list?.note} report={diet.report} /> : <Gone />)}
+    </DietScreen>
   );
 }

@@ -6,18 +6,11 @@ import { Row } from "../parts/controls/Group";
 import { Overlay } from "../parts/meals/Curves";
 import { RatingShape } from "../parts/meals/Rating";
 
-interface RowProps {
-  item: MarkedItem;
-  /** The address of My diet in the tab that it was opened from. */
-  path: string;
-}
-
 const Tried = ({ item }: { item: MarkedItem }) => item.tried && <span className="badge">{m.diet_tried_badge()}</span>;
 
-export function ItemRow({ item, path, above, icon }: RowProps & { above?: string; icon?: string }) {
+export function ItemRow({ item }: { item: MarkedItem }) {
   return (
-    <Row to={`${path}/${item.slug}`} icon={icon}>
-      {above && <span className="eyebrow">{above}</span>}
+    <Row to={`/diet/tips/${item.slug}`}>
       <span className="spread">
         <strong>{item.title}</strong>
         <Tried item={item} />
@@ -30,10 +23,10 @@ export function ItemRow({ item, path, above, icon }: RowProps & { above?: string
   );
 }
 
-export function SwapRow({ item, path }: RowProps) {
+export function SwapRow({ item }: { item: MarkedItem }) {
   const [, option] = item.sides;
   return (
-    <Row to={`${path}/${item.slug}`}>
+    <Row to={`/diet/tips/${item.slug}`}>
       <span className="swap">
         <span className="row-text">
           <strong>{option?.label}</strong>

@@ -11,6 +11,7 @@ import { EmptyState, Loading } from "../parts/controls/States";
 import { FileHelp } from "../parts/glucose/FileHelp";
 import { ImportButton } from "../parts/glucose/ImportButton";
 import { ReadingList } from "../parts/glucose/ReadingList";
+import { BackButton } from "../parts/navigation/Screen";
 import { TabScreen } from "../parts/navigation/TabScreen";
 import { useOpenSheet } from "../parts/sheets/sheets";
 import { DayChart } from "./DayChart";
@@ -39,7 +40,8 @@ function NoReadings({ earlier, onGoTo }: { earlier: string | null | undefined; o
   );
 }
 
-export function GlucosePage() {
+/** `backTo` is for the months in which it has no tab. */
+export function GlucosePage({ backTo }: { backTo?: string }) {
   const [date, setDate] = useChosenDay();
   const day = useDiaryDay(date);
   const earlier = useLastDayWithReadings(date);
@@ -47,7 +49,7 @@ export function GlucosePage() {
   const { device } = usePatient();
   const hasReadings = day && day.readings.length + day.offScale.length > 0;
   return (
-    <TabScreen title={m.tab_glucose()}>
+    <TabScreen title={m.tab_glucose()} start={backTo && <BackButton to={backTo} />}>
       <DayPicker date={date} onChange={setDate} />
       {!day && <Loading />}
       {day && day.readings.length > 0 && (

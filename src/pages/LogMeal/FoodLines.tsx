@@ -13,6 +13,7 @@ import { Button, IconButton } from "../parts/controls/Button";
 import { FirstFew, Group, Row } from "../parts/controls/Group";
 import { Field } from "../parts/forms/Fields";
 import { LineHelp } from "./LineHelp";
+import { PlannedDishes } from "./PlannedDishes";
 
 const DISHES_SHOWN = 4;
 
@@ -37,7 +38,7 @@ function EarlierDishes({ onPick }: { onPick: (dish: Meal) => void }) {
   );
 }
 
-export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void }) {
+export function FoodLines({ date, onRepeat }: { date: string; onRepeat: (type: Meal["type"]) => void }) {
   const { getValues, setValue, setFocus, clearErrors } = useFormContext<MealFields>();
   const { fields, append, remove, replace } = useFieldArray<MealFields, "items">({ name: "items" });
   const typed = useWatch<MealFields, "items">({ name: "items" });
@@ -62,7 +63,7 @@ export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void
     setFocus(`items.${index}.portion`);
   }
 
-  function pickDish({ items, type }: Meal) {
+  function pickDish({ items, type }: Pick<Meal, "type" | "items">) {
     onRepeat(type);
     replace(toItemFields(items));
     clearErrors("items");
@@ -102,7 +103,8 @@ export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void
                   />
                 )}
               </div>
-              {context && (
+              {/* A planned dish is known by its ingredients, and leaves nothing to ask. */}
+              {context && typed[index]?.madeOf?.name !== typed[index]?.name && (
                 <LineHelp
                   name={typed[index]?.name ?? ""}
                   portion={typed[index]?.portion ?? ""}
@@ -120,6 +122,7 @@ export function FoodLines({ onRepeat }: { onRepeat: (type: Meal["type"]) => void
           </Button>
         )}
       </div>
+      {isEmpty && <PlannedDishes date={date} onPick={pickDish} />}
       {isEmpty && <EarlierDishes onPick={pickDish} />}
     </>
   );

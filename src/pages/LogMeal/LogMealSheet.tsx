@@ -1,13 +1,13 @@
 import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { arrowUndoOutline } from "ionicons/icons";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import type * as z from "zod";
 import { readClock } from "../../data/clock";
-import type { DayInView } from "../../data/diary/diary";
 import { formatTime } from "../../data/format/dates";
 import { instantOfMoment } from "../../data/forms/moment";
-import { deleteMeal, saveMeal, type SavedMeal } from "../../data/meals/meals";
+import { deleteMeal, saveMeal } from "../../data/meals/meals";
 import { usePlacement } from "../../data/meals/placement";
 import { itemsSoFar, mealForm, toItemFields, type MealFields } from "../../data/meals/rules/mealForm";
 import { suggestMealType } from "../../data/meals/rules/mealTiming";
@@ -20,17 +20,17 @@ import { Form, useKeptForm, useSubmit } from "../parts/forms/Form";
 import { MomentFields } from "../parts/forms/MomentFields";
 import { useEntryTime } from "../parts/forms/useEntryTime";
 import { Sheet } from "../parts/navigation/Screen";
-import { useSheet } from "../parts/sheets/sheets";
+import { useSheet, type SheetRequest } from "../parts/sheets/sheets";
 import { FoodLines } from "./FoodLines";
-import { Forecast } from "./Forecast";
 import "./logMeal.css";
+import { MealForecast } from "./MealForecast";
 import { MealTypeField } from "./MealTypeField";
 import { Measuring } from "./Measuring";
 import { Outcome } from "./Outcome";
 import { PhotoField } from "./PhotoField";
 import { PlacementNotice } from "./PlacementNotice";
 
-export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedMeal }) {
+export function LogMealSheet({ day, edited, planned }: Omit<Extract<SheetRequest, { sheet: "meal" }>, "sheet">) {
   const entryTime = useEntryTime({ day, at: edited?.eatenAt, zone: edited?.zone });
   const form = useKeptForm<MealFields, z.output<ReturnType<typeof mealForm>>>({
     // The schema is built when it is needed, and not for each key.
@@ -38,9 +38,9 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
     defaultValues: {
       when: entryTime.initial,
       type:
-        edited?.type ??
+        (edited ?? planned)?.type ??
         suggestMealType(instantOfMoment(entryTime.initial) ?? readClock().nowMs, entryTime.initial.zone),
-      items: toItemFields(edited?.items.length ? edited.items : [{ name: "", portion: null }]),
+      items: toItemFields(edited?.items.length ? edited.items : (planned?.items ?? [{ name: "", portion: null }])),
       photo: edited?.photoId ? { id: edited.photoId } : null,
     },
   });
@@ -84,18 +84,37 @@ export function LogMealSheet({ day, edited }: { day?: DayInView; edited?: SavedM
     <Button onClick={save}>{m.save()}</Button>
   );
 
-  const forecast = <Forecast meal={placement?.kind === "nothing" ? undefined : placement?.whole} />;
+  const [beforeSwap, setBeforeSwap] = useKept<MealFields["items"] | null>("beforeSwap", null);
+  function replaceLines(others: MealFields["items"], before: typeof beforeSwap) {
+    setBeforeSwap(before);
+    form.setValue("items", others, { shouldDirty: true });
+  }
+  const forecast = (
+    <MealForecast
+      meal={placement?.kind === "nothing" ? undefined : placement?.whole}
+      onSwap={
+        !edited && placement?.kind === "alone"
+          ? (items) => replaceLines(toItemFields(items), beforeSwap ?? lines)
+          : undefined
+      }
+    />
+  );
 
   return (
     <Sheet footer={footer}>
       <Form form={form} onSubmit={join ?? save}>
         <MomentFields timeLabel={m.log_meal_time_label()} entryTime={entryTime} isBlank={isBlank} />
         <PhotoField isAdding={addingPhoto !== null} onAdding={waitFor} />
-        <FoodLines onRepeat={setRepeated} />
+        <FoodLines date={when.date} onRepeat={setRepeated} />
+        {beforeSwap && (
+          <Button kind="quiet" icon={arrowUndoOutline} onClick={() => replaceLines(beforeSwap, null)}>
+            {m.forecast_swap_back()}
+          </Button>
+        )}
         {placement && <PlacementNotice placement={placement} />}
-        <MealTypeField atMs={atMs} zone={when.zone} repeated={repeated} isNew={!edited} />
+        <Below>{edited ? <Outcome entry={edited}>{forecast}</Outcome> : forecast}</Below>
+        <MealTypeField atMs={atMs} zone={when.zone} repeated={repeated} isNew={!edited && !planned} />
         <Below>
-          {edited ? <Outcome entry={edited}>{forecast}</Outcome> : forecast}
           {atMs !== null && placement?.kind === "alone" && <Measuring eatenAtMs={atMs} meal={placement.whole} />}
         </Below>
       </Form>

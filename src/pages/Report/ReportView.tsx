@@ -1,13 +1,15 @@
 import * as m from "#messages";
 import { useMemo, type ReactNode } from "react";
 import { useReport } from "../../data/account/patient";
+import { useFindings } from "../../data/diet/findings";
 import { useMarks } from "../../data/diet/marks";
 import { useFoodContext } from "../../data/food/foods";
 import { reportOutline, type Outline } from "../../data/report/outline/outline";
-import { Button } from "../parts/controls/Button";
 import { Below, Group } from "../parts/controls/Group";
+import { Lead } from "../parts/controls/Lead";
 import { Loading, Notice, ReportNotFound } from "../parts/controls/States";
-import { RatedMeals } from "../parts/meals/RatedMeals";
+import { Findings } from "../parts/diet/Findings";
+import { TabLink } from "../parts/navigation/TabLink";
 import { Advice } from "./Advice";
 import { Comparison, Details } from "./Details";
 import { HeadacheDays } from "./HeadacheDays";
@@ -30,7 +32,6 @@ interface Props {
   id: string;
   /** For a screen that can show any report. Without it, this is the current one. */
   onShow?: (id: string) => void;
-  /** Goes before the long list of meals. */
   children: ReactNode;
 }
 
@@ -43,35 +44,33 @@ export function ReportView({ id, onShow, children }: Props) {
     () => foods && marks && report && reportOutline(report, foods, marks),
     [report, foods, marks],
   );
+  const findings = useFindings(outline?.advice);
   if (report === null) return <ReportNotFound />;
-  if (!outline || report?.id !== id) return <Loading />;
-  const { highStarts } = outline.ranked;
+  if (!outline || !findings || report?.id !== id) return <Loading />;
   return (
     <>
-      <TestFinding test={outline.test} ranked={outline.ranked} />
-      <div className="stack tight">
-        <ReportActions key={id} id={id} outline={outline} onShow={onShow} />
-        {!onShow && (
-          <Button kind="secondary" routerLink="/report/diet">
-            {m.report_my_diet_button()}
-          </Button>
+      <Lead above={outline.test.title} title={m.finding_heading()}>
+        {outline.test.shortfall && <p>{outline.test.shortfall}</p>}
+        {findings.length > 0 && (
+          <Group>
+            <Findings findings={findings} />
+          </Group>
         )}
-      </div>
+        {!onShow && (
+          <TabLink tab="diet" kind="secondary">
+            {m.report_my_diet_button()}
+          </TabLink>
+        )}
+        <ReportActions key={id} id={id} outline={outline} onShow={onShow} />
+      </Lead>
       <FollowUps {...outline.followUps} />
+      <TestFinding id={id} test={outline.test} ranked={outline.ranked} />
       {outline.test.comparison && <Comparison {...outline.test.comparison} />}
-      <Advice advice={outline.advice} />
       <Below>
+        <Advice advice={outline.advice} />
         <HeadacheDays {...outline.headaches} />
         <Details outline={outline} />
         {children}
-        <Group title={outline.ranked.heading} note={outline.ranked.note}>
-          <RatedMeals ranked={outline.ranked} meals={outline.ranked.meals} />
-        </Group>
-        {highStarts.meals.length > 0 && (
-          <Group title={highStarts.heading} note={highStarts.note}>
-            <RatedMeals ranked={outline.ranked} meals={highStarts.meals} />
-          </Group>
-        )}
         <p className="detail">
           {m.report_made_on({ date: outline.madeOn })} {outline.disclaimer}
         </p>

@@ -3,9 +3,10 @@ import { unclearAllergies } from "../../food/rules/allergies";
 import type { FoodContext } from "../../food/rules/types";
 import type { Report } from "../../schema/report";
 import { deriveDiet, type Diet } from "../rules/diet";
+import { servedAs, slotOf, SLOTS } from "../rules/dishes";
 import { changeId, digestOf, mealMarkId, type Marks, type StoredMarks } from "../rules/marks";
 import * as text from "../text/advice";
-import { ideaItem, mealItem, portionItem, starterItem, swapItem, tipItem, type AdviceItem } from "./adviceItems";
+import { ideaItem, mealItem, portionItem, swapItem, tipItem, type AdviceItem } from "./adviceItems";
 
 export interface MarkedItem extends AdviceItem, Marks {
   id: string;
@@ -20,11 +21,10 @@ interface AdviceList {
   items: MarkedItem[];
 }
 
-function itemsByList({ slots, swaps, ideas, portions, tips: all }: Diet): Record<text.ListKind, AdviceItem[]> {
-  const [breakfast = [], main = [], snack = []] = slots.map(({ meals, starters }) => [
-    ...meals.map(mealItem),
-    ...starters.map(starterItem),
-  ]);
+function itemsByList({ steady, swaps, ideas, portions, tips: all }: Diet): Record<text.ListKind, AdviceItem[]> {
+  const [breakfast = [], main = [], snack = []] = SLOTS.map((slot) =>
+    steady.filter((dish) => slotOf(servedAs(dish)) === slot).map(mealItem),
+  );
   // "Keep it small" says more than "limit" or "mixed", and takes their place.
   const tips = all
     .map((tip) => ({ ...tip, foods: tip.foods.filter((food) => !portions.some((one) => one.food === food)) }))
@@ -51,11 +51,10 @@ export const itemsOf = (lists: readonly AdviceList[], ...kinds: text.ListKind[])
   kinds.flatMap((kind) => lists.find((list) => list.kind === kind)?.items ?? []);
 
 function summaryOf(lists: AdviceList[]) {
-  const measured = (kind: text.ListKind) => itemsOf(lists, kind).filter(({ sides }) => sides.length > 0);
   const points = [
     {
       label: m.advice_summary_steady(),
-      items: [...measured("breakfast").slice(0, 1), ...measured("main").slice(0, 2)],
+      items: [...itemsOf(lists, "breakfast").slice(0, 1), ...itemsOf(lists, "main").slice(0, 2)],
     },
     { label: m.advice_summary_swap(), items: itemsOf(lists, "swaps").slice(0, 1) },
     { label: m.advice_summary_limit(), items: itemsOf(lists, "portions", "limit").slice(0, 4) },

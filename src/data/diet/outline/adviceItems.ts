@@ -5,9 +5,10 @@ import { countRatings } from "../../meals/rules/ratingCounts";
 import type { RatedMeal } from "../../schema/report";
 import type { Rating } from "../../schema/vocabulary";
 import type { Change } from "../rules/change";
+import type { Dish } from "../rules/dishes";
 import type { Forecast } from "../rules/model";
 import type { PortionFinding } from "../rules/portions";
-import type { MealToRepeat } from "../rules/steady";
+import { isFilling, toEat } from "../rules/steady";
 import type { Swap } from "../rules/swaps";
 import type { Tip } from "../rules/tips";
 import * as text from "../text/advice";
@@ -48,27 +49,19 @@ const side = (label: string, meals: readonly ShownMeal[]): Side => ({
 const seen = (meals: readonly ShownMeal[]) => text.risesSeenTitle(countRatings(meals));
 const seenInSentence = (meals: readonly ShownMeal[]) => text.risesSeen(countRatings(meals));
 
-export function mealItem({ change, dish, standing }: MealToRepeat): AdviceItem {
+export function mealItem(dish: Dish): AdviceItem {
+  const change = toEat(dish);
   const own = side(foodsTitle(change.eat), dish.rated);
-  const notes = { steady: undefined, light: m.advice_light_note(), gentlest: m.advice_gentlest_note() };
   return {
     change,
     title: own.label,
     rating: middleOf(own).meals[0]?.rating,
     evidence: seen(dish.rated),
-    note: standing === "light" && change.type === "snack" ? undefined : notes[standing],
+    note: isFilling(dish) || change.type === "snack" ? undefined : m.advice_light_note(),
     sides: [own],
     forecast: dish.prediction.forecast,
   };
 }
-
-export const starterItem = (change: Change): AdviceItem => ({
-  change,
-  title: foodsTitle(change.eat),
-  evidence: m.advice_starter_evidence(),
-  note: m.advice_starter_note(),
-  sides: [],
-});
 
 export const swapItem = ({ change, instead, option }: Swap): AdviceItem => ({
   change,

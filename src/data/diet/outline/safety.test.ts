@@ -1,15 +1,17 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { identify } from "../../food/rules/identify";
 import { mayCutDown, maySuggest } from "../../food/rules/safety";
 import { FOODS } from "../../food/table/foods";
 import { changeToday, toPicked } from "../../programme/text/pickedChange";
 import { readPdf } from "../../report/pdf/testing/readPdf";
 import { DIET_TYPES, MEAL_TYPES, RATINGS } from "../../schema/vocabulary";
-import { diaryOf, foodsOf, HISTORY, mealAt, reportOn, SEEDED, START } from "../../testing/diaries";
+import { diaryOf, foodsOf, HISTORY, mealAt, reportOn, SEEDED } from "../../testing/diaries";
 import { outlookOf } from "../rules/outlook";
 import { changeText } from "../text/change";
+import { improvedItems, improvementText } from "../text/improvement";
 import { adviceOutline, itemsOf } from "./advice";
-import { changesToTry, menuFor } from "./myDiet";
+import { changesToTry } from "./myDiet";
 
 const STARCHES = ["white rice", "cornflakes", "bagel", "pasta", "cheesecake", "cola", "beer"];
 const GENTLE = ["omelette", "salmon", "walnuts", "cheddar", "falafel", "crabmeat", "steak", "avocado", "red wine"];
@@ -108,10 +110,7 @@ test("whatever was typed, My diet, the report and the weeks name only table food
       );
 
       const toEat = [
-        ...[
-          ...itemsOf(advice.all, "breakfast", "main", "snack", "prefer"),
-          ...menuFor(START, advice).map(({ item }) => item),
-        ].map(wordsOf),
+        ...itemsOf(advice.all, "breakfast", "main", "snack", "prefer").map(wordsOf),
         ...itemsOf(advice.all, "swaps").map(({ sides }) => sides[1].label),
         ...itemsOf(advice.all, "ideas").map(({ title }) => title.split(", or try ")[1] ?? ""),
         ...weeks.filter((sentence) => / for (breakfast|lunch|dinner)$/.test(sentence)),
@@ -128,20 +127,23 @@ test("whatever was typed, My diet, the report and the weeks name only table food
   expect(swaps).toBeGreaterThan(40);
 });
 
-test("so does a forecast", () => {
-  let swaps = 0;
+test("so does a forecast, and so does the meal that its improvement would log", () => {
+  const kinds = [];
   fc.assert(
     fc.property(cases, lines(STARCHES), ({ report, foods }, items) => {
       const { diet } = adviceOutline(report, foods);
-      const { change } = outlookOf(mealAt(0, items), diet.learnt, diet) ?? {};
-      if (!change) return;
-      expectSafe(changeText(change), mayCutDown, foods);
-      expect(change.eat.filter((food) => !maySuggest(food, foods))).toEqual([]);
-      if (change.kind === "swap") swaps += 1;
+      const { improvement, plate } = outlookOf(mealAt(0, items), diet.learnt, diet) ?? {};
+      if (!improvement) return;
+      kinds.push(improvement.kind);
+      const { text, basis } = improvementText(improvement);
+      expectSafe(improvement.kind === "version" ? basis : text, mayCutDown, foods);
+      const before = plate.lines.flatMap(({ parts }) => parts.map(({ food }) => food));
+      const after = (improvedItems(plate, improvement) ?? []).flatMap((item) => identify(item, foods).parts);
+      expect(after.filter(({ food }) => !before.includes(food) && !maySuggest(food, foods))).toEqual([]);
     }),
     SEEDED,
   );
-  expect(swaps).toBeGreaterThan(5);
+  expect(new Set(kinds)).toEqual(new Set(["version", "swap", "idea"]));
 });
 
 test("and the PDF", async () => {

@@ -4,11 +4,10 @@ import { culpritsOf } from "../../meals/rules/plate";
 import { RED_FROM_MGDL_MIN } from "../../meals/rules/rating";
 import { countRatings } from "../../meals/rules/ratingCounts";
 import type { RatedMeal } from "../../schema/report";
-import { isSafe, type Change } from "./change";
+import type { Change } from "./change";
 import { foodsIn, learn, servedAs, slotOf, SLOTS, wasMostly, type Dish, type Learnt } from "./dishes";
-import { marksAmong, type IsDismissed, type StoredMarks } from "./marks";
+import { marksAmong, recipeMarkId, type IsDismissed, type StoredMarks } from "./marks";
 import { portionFinding } from "./portions";
-import { startersFor } from "./starters";
 import { isFilling, isSteady, isSuggestible, mealsToRepeat, toEat } from "./steady";
 import { bestSwapFirst, ideaFor, swapsFor, type Swap } from "./swaps";
 import { deriveTips, isBacked } from "./tips";
@@ -85,21 +84,22 @@ export function deriveDiet(rated: readonly RatedMeal[], foods: FoodContext, mark
 
   const advisedAgainst = new Set([...steep, ...swaps.map(({ instead }) => instead)].map(({ plate }) => plate.dishKey));
   const toLeave = [...limited, ...swappedOut, ...ideas.flatMap(({ change }) => change.leave)];
-  const suits = (change: Change) => isSafe(change, foods) && !change.eat.some((food) => toLeave.includes(food));
-  const mayRepeat = (dish: Dish) => mayOffer(dish) && suits(toEat(dish)) && !advisedAgainst.has(dish.plate.dishKey);
-  const slots = SLOTS.map((slot) => {
-    const meals = mealsToRepeat(
+  const mayRepeat = (dish: Dish) =>
+    mayOffer(dish) && !foodsIn(dish).some((food) => toLeave.includes(food)) && !advisedAgainst.has(dish.plate.dishKey);
+  const steady = SLOTS.flatMap((slot) =>
+    mealsToRepeat(
       learnt.dishes.filter((dish) => mayRepeat(dish) && slotOf(servedAs(dish)) === slot),
       isDismissed,
-    );
-    const ownCount = meals.filter(({ change }) => !isDismissed(change)).length;
-    return { slot, meals, starters: startersFor(slot, ownCount, suits, isDismissed) };
-  });
+    ),
+  );
 
   return {
     learnt,
     marksOf,
-    slots,
+    isRecipeDismissed: (id: string) => marks.some((mark) => mark.dismissed && mark.id === recipeMarkId(id)),
+    steady,
+    /** The foods that any of this advice says to have less of. */
+    toLeave,
     swaps,
     ideas,
     portions,

@@ -31,7 +31,7 @@ export function learn(rated: readonly WithStart<RatedMeal>[], foods: FoodContext
     const { type, plate } = own[0]!;
     return { type, plate, prediction: model.predict(plate), rated: own };
   });
-  return { model, meals, dishes, foods, ratedCount: rated.length };
+  return { model, meals, dishes, foods, rated };
 }
 
 export type Learnt = ReturnType<typeof learn>;

@@ -17,6 +17,8 @@ export const digestOf = (text: string) =>
 
 export const foodMarkId = (kind: string, { id }: Food) => `${kind}/${id}`;
 
+export const recipeMarkId = (id: string) => `recipe/${id}`;
+
 function isGarnish(food: Food) {
   const share = food.servingG / 100;
   return isSlight({ carbG: share * food.per100g.carbG, kcal: share * food.per100g.kcal }, [food]);

@@ -19,7 +19,7 @@ export interface Swap {
 }
 
 /** The foods of a steep dish that advice may speak of, its main starch or sugar first. None if that is not among them. */
-function foodsToLeave(dish: Pick<Dish, "plate">, { foods }: Learnt) {
+export function foodsToLeave(dish: Pick<Dish, "plate">, { foods }: Learnt) {
   const [main] = culpritsOf(dish.plate);
   if (!main || !mayCutDown(main, foods)) return [];
   return [main, ...foodsIn(dish).filter((food) => food !== main && mayCutDown(food, foods))];

@@ -12,8 +12,14 @@ export const VERDICTS: Record<Verdict, () => string> = {
   medium: m.forecast_medium,
   mediumToLarge: m.forecast_medium_to_large,
   large: m.forecast_large,
+  gentler: m.forecast_gentler,
+  usual: m.forecast_usual,
+  steeper: m.forecast_steeper,
   open: m.forecast_open,
 };
+
+/** From small to large is every rise that there is. */
+export const isRangeTelling = ({ low, high }: Forecast) => ratingOf(low) !== "green" || ratingOf(high) !== "red";
 
 export const rangeText = ({ low, high }: Forecast) => m.forecast_range({ range: `${ratingOf(low)}_${ratingOf(high)}` });
 

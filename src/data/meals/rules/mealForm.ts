@@ -5,7 +5,8 @@ import { refuse, trimmedOrNull } from "../../forms/typed";
 import { mealItemSchema, mealSchema, typedItemsSchema, type MealItem } from "../../schema/diary";
 
 const typedItem = z
-  .object({ name: z.string().trim(), portion: trimmedOrNull })
+  .object({ name: z.string().trim(), portion: trimmedOrNull, madeOf: z.custom<MealItem["madeOf"]>().optional() })
+  .transform(({ madeOf, ...item }) => (madeOf?.name === item.name ? { ...item, madeOf } : item))
   .transform((item) => (item.name || item.portion ? item : null))
   .pipe(mealItemSchema.nullable());
 
@@ -38,7 +39,7 @@ export const mealForm = (now: () => number) =>
 
 export type MealFields = z.input<ReturnType<typeof mealForm>>;
 
-export const toItemFields = (items: MealItem[]) => items.map(({ name, portion }) => ({ name, portion: portion ?? "" }));
+export const toItemFields = (items: MealItem[]) => items.map((item) => ({ ...item, portion: item.portion ?? "" }));
 
 /** The lines that name a food so far, while the form is still being filled. */
 export const itemsSoFar = (lines: MealFields["items"]) => lines.flatMap((line) => typedItem.safeParse(line).data ?? []);

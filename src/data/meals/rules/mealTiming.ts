@@ -25,6 +25,10 @@ export function suggestMealType(atMs: number, zone: string, { had = [], repeated
   return MEAL_TIMES.find(({ usual }) => isWithin(usual))?.type ?? repeated ?? due?.type ?? "snack";
 }
 
+/** Whether even someone who is late has had this meal by now. */
+export const isOver = (type: MealType, nowMs: number, zone: string) =>
+  MEAL_TIMES.some((one) => one.type === type && timeOfDay(nowMs, zone) >= one.possible[1]);
+
 /** Of these main meals, the one whose usual time is now or comes next. */
 export function firstToCome(types: readonly MealType[], nowMs: number, zone: string) {
   const wanted = MEAL_TIMES.filter(({ type }) => types.includes(type));

@@ -1,4 +1,3 @@
-import { getLocale } from "#language";
 import * as m from "#messages";
 import { adviceOutline } from "../../diet/outline/advice";
 import type { StoredMarks } from "../../diet/rules/marks";
@@ -38,7 +37,6 @@ export function reportOutline({ diary, ...stored }: Report, foods: FoodContext, 
   const report = { ...stored, diary: diary && { ...diary, intakes: diary.intakes.map(withNumbersRead) } };
   const madeOn = report.diary?.today ?? dateOf(Date.parse(report.createdAt), report.zone);
   return {
-    language: getLocale(),
     title: m.report_title(),
     maker: m.app_name(),
     fileName: m.report_file_name({ date: madeOn }),

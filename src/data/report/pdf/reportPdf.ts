@@ -19,7 +19,7 @@ const CHAPTER_GAP = 16;
 export function reportPdf(outline: Outline, fonts: Fonts, renderer: TextRenderer): ArrayBuffer {
   const pdf = new PdfWriter(fonts, renderer);
   const { doc } = pdf;
-  doc.setProperties({ title: outline.title, creator: outline.maker }).setLanguage(outline.language);
+  pdf.describe(outline.title);
 
   const { summary, continued } = summaryPage(pdf, outline);
 
@@ -35,6 +35,11 @@ export function reportPdf(outline: Outline, fonts: Fonts, renderer: TextRenderer
 
   doc.setPage(1);
   flow(pdf, summary, PAGE.top);
-  drawFrames(pdf, outline);
+  drawFrames(
+    pdf,
+    outline.patient.name,
+    (page, pages) => m.pdf_footer({ date: outline.madeOn, page, pages }),
+    outline.banner,
+  );
   return doc.output("arraybuffer");
 }

@@ -1,3 +1,5 @@
+import { getLocale } from "#language";
+import * as m from "#messages";
 import { jsPDF } from "jspdf";
 import { memoize } from "../../memoize";
 import { COLOURS, PAGE, type TextStyle } from "./style";
@@ -102,6 +104,10 @@ export class PdfWriter {
       style.lineHeight,
       key,
     );
+  }
+
+  describe(title: string) {
+    this.doc.setProperties({ title, creator: m.app_name() }).setLanguage(getLocale());
   }
 
   rule(y: number, colour = COLOURS.hairline, thickness = 0.5) {

@@ -42,17 +42,18 @@ export const List = ({ children, ...props }: GroupProps) => (
 
 export const Cell = ({ children }: { children: ReactNode }) => <div className="cell">{children}</div>;
 
-type RowProps = { icon?: string; isDanger?: boolean; children: ReactNode } & (
+type RowProps = { icon?: string; picture?: ReactNode; isDanger?: boolean; children: ReactNode } & (
   { onClick: () => void; to?: never } | { to: string; onClick?: never }
 );
 
 /** Does something, or with `to` leads to a route. An IonItem would take three times as long to draw. */
-export function Row({ onClick, to, icon, isDanger, children }: RowProps) {
+export function Row({ onClick, to, icon, picture, isDanger, children }: RowProps) {
   const props = {
     className: isDanger ? "row problem" : "row",
     children: (
       <>
         {icon && <Icon icon={icon} className="leading" />}
+        {picture}
         <span className="row-text">{children}</span>
         <Icon icon={chevronForward} className="chevron" />
       </>

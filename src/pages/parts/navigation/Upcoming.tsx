@@ -1,5 +1,5 @@
-import { useUpcoming } from "../../../data/diet/upcoming";
 import { useEatenBefore } from "../../../data/meals/meals";
+import { useUpcoming } from "../../../data/plan/upcoming";
 
 export function Upcoming() {
   useUpcoming();

@@ -10,7 +10,7 @@ export type HistoryPart = "optional" | "allergies";
 
 /** Without a day or an instant, a new entry is for now. */
 export type SheetRequest =
-  | { sheet: "meal"; day?: DayInView; edited?: SavedMeal }
+  | { sheet: "meal"; day?: DayInView; edited?: SavedMeal; planned?: Pick<SavedMeal, "type" | "items"> }
   | { sheet: "reading"; day?: DayInView; at?: string; edited?: SavedReading }
   | { sheet: "migraine" | "medicine"; date: string }
   | { sheet: "import"; file: File }

@@ -1,7 +1,8 @@
 import { useEffect } from "react";
+import { useDietSources } from "../diet/diet";
+import { adviceOutline } from "../diet/outline/advice";
 import { usePhase } from "../glucose/currentTest";
-import { useDietSources } from "./diet";
-import { adviceOutline } from "./outline/advice";
+import { menuOf } from "./rules/menu";
 
 /** Keeps ready what the slowest screens behind Home need, so that each opens in one drawing. */
 export function useUpcoming() {
@@ -9,6 +10,6 @@ export function useUpcoming() {
   const isAdvised = usePhase().report !== undefined;
   useEffect(() => {
     // Outside the drawing, so that a fault in it does not take Home down.
-    if (isAdvised && report && foods && marks) setTimeout(() => adviceOutline(report, foods, marks));
+    if (isAdvised && report && foods && marks) setTimeout(() => menuOf(adviceOutline(report, foods, marks).diet));
   }, [isAdvised, report, foods, marks]);
 }

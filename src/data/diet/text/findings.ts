@@ -1,0 +1,49 @@
+import * as m from "#messages";
+import { listedWithOr } from "../../format/lists";
+import { countRatings } from "../../meals/rules/ratingCounts";
+import type { Learnt } from "../rules/dishes";
+import { LONG_GAP_HOURS, type Finding } from "../rules/findings";
+
+const steepAmong = ({ meals }: { meals: Learnt["rated"] }) => ({
+  count: meals.length - countRatings(meals).green,
+  total: meals.length,
+});
+
+/** A finding with the patient's own numbers, and the one thing to do about it. */
+export function findingText(finding: Finding): { found: string; action: string } {
+  switch (finding.code) {
+    case "sweetDrinks":
+      return {
+        found: m.finding_sweet_drinks({ count: finding.count, days: finding.daily.length }),
+        action: m.finding_sweet_drinks_action(),
+      };
+    case "sweetSnacks":
+      return {
+        found: m.finding_sweet_snacks({ count: finding.count, days: finding.daily.length }),
+        action: m.finding_sweet_snacks_action(),
+      };
+    case "longGaps":
+      return {
+        found: m.finding_long_gaps({ count: finding.count, days: finding.days.length, hours: LONG_GAP_HOURS }),
+        action: m.finding_long_gaps_action(),
+      };
+    case "starch": {
+      const { food, gentler, meals, largeCount } = finding;
+      return {
+        found: m.finding_starch({ food: food.name, count: countRatings(meals).red, total: largeCount }),
+        action:
+          gentler.length > 0
+            ? m.finding_starch_action_or_gentler({ gentler: listedWithOr(gentler.map(({ name }) => name)) })
+            : m.finding_starch_action(),
+      };
+    }
+    case "steepBreakfasts":
+      return { found: m.finding_breakfasts(steepAmong(finding)), action: m.finding_breakfasts_action() };
+    case "rises":
+      return { found: m.finding_rises(steepAmong(finding)), action: m.finding_rises_action() };
+    case "gentle": {
+      const { count, total } = steepAmong(finding);
+      return { found: m.finding_gentle({ count: total - count, total }), action: m.finding_gentle_action() };
+    }
+  }
+}
