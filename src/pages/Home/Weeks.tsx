@@ -1,10 +1,10 @@
 import * as m from "#messages";
 import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
-import { useChangeToday, useProgramme } from "../../data/programme/programme";
-import { reviewedWeeks, weekOf } from "../../data/programme/rules/weeks";
+import { useChangeToday, useProgramme, type Programme } from "../../data/programme/programme";
+import { changesTried, reviewedWeeks, wasKept, weekOf } from "../../data/programme/rules/weeks";
 import { WHY_PICK_ANOTHER } from "../../data/programme/text/checkedChange";
-import { weekThought, weekTitle } from "../../data/programme/text/week";
+import { themeOf } from "../../data/programme/text/themes";
 import type { PickedChange } from "../../data/schema/programme";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
 import { Button } from "../parts/controls/Button";
@@ -13,7 +13,7 @@ import { NextCard } from "./NextCard";
 
 const toWeek = (label: string) => <Button routerLink="/home/week">{label}</Button>;
 
-function Practise({ week, change }: { week: number; change: PickedChange }) {
+function Practise({ change }: { change: PickedChange }) {
   const today = useChangeToday(change);
   if (today?.withdrawn) {
     return (
@@ -23,8 +23,8 @@ function Practise({ week, change }: { week: number; change: PickedChange }) {
     );
   }
   return (
-    <NextCard title={today?.sentence ?? m.week_your_change()}>
-      <p>{weekThought(week)}</p>
+    <NextCard title={m.week_your_change()}>
+      <p>{today?.sentence ?? "\u00a0"}</p>
       <Button kind="quiet" routerLink="/home/week">
         {m.home_weeks_see_week_button()}
       </Button>
@@ -32,18 +32,16 @@ function Practise({ week, change }: { week: number; change: PickedChange }) {
   );
 }
 
-function NextInWeeks() {
-  const next = useProgramme()?.next;
-  if (!next) return <Loading />;
+function NextInWeeks({ next }: Pick<Programme, "next">) {
   switch (next.step) {
     case "pick":
       return (
-        <NextCard title={m.home_weeks_pick_title()} action={toWeek(m.home_weeks_pick_button())}>
-          <p>{weekThought(next.week)}</p>
+        <NextCard title={m.home_weeks_pick_title()} action={toWeek(m.home_weeks_plan_button())}>
+          <p>{themeOf(next.week)?.teaser()}</p>
         </NextCard>
       );
     case "practise":
-      return <Practise week={next.week} change={next.change} />;
+      return <Practise change={next.change} />;
     case "checkIn":
       return (
         <NextCard title={m.week_check_in_title({ week: next.week })} action={toWeek(m.home_weeks_check_in_button())}>
@@ -81,14 +79,19 @@ function NextInWeeks() {
 export function Weeks() {
   const { today } = useClock();
   const week = weekOf(usePatient().programme.start ?? today, today);
+  const programme = useProgramme();
+  const count = changesTried(programme?.weeks ?? []).filter(wasKept).length;
+  const theme = themeOf(week);
   return (
     <>
       <section className="stack tight" aria-label={m.home_weeks_label()}>
         <div>
-          <p className="detail">{m.home_weeks_phase()}</p>
-          <h2 className="headline">{weekTitle(week)}</h2>
+          <p className="detail">
+            {theme ? m.home_weeks_standing({ week, total: PROGRAMME_WEEKS, count }) : m.home_weeks_after({ count })}
+          </p>
+          <h2 className="headline">{theme?.title() ?? m.week_title_all_done()}</h2>
         </div>
-        {week <= PROGRAMME_WEEKS && (
+        {theme && (
           <div className="days weeks" aria-hidden="true">
             {Array.from({ length: PROGRAMME_WEEKS }, (_, index) => (
               <span key={index} className={index < week ? "reached" : undefined} />
@@ -96,7 +99,7 @@ export function Weeks() {
           </div>
         )}
       </section>
-      <NextInWeeks />
+      {programme ? <NextInWeeks next={programme.next} /> : <Loading />}
     </>
   );
 }

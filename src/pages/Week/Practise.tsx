@@ -7,11 +7,14 @@ import { useChangeToday, type Programme } from "../../data/programme/programme";
 import { spanOfWeeks } from "../../data/programme/rules/weeks";
 import { WHY_PICK_ANOTHER } from "../../data/programme/text/checkedChange";
 import { HABITS } from "../../data/programme/text/habits";
+import { readOf } from "../../data/programme/text/reads";
+import { themeOf } from "../../data/programme/text/themes";
 import type { PickedChange } from "../../data/schema/programme";
-import { List, Row } from "../parts/controls/Group";
+import { Cell, Disclosure, Group, Row } from "../parts/controls/Group";
 import { Lead } from "../parts/controls/Lead";
 import { Loading, Notice } from "../parts/controls/States";
-import { PickChange } from "./PickChange";
+import { InYourDiet } from "./InYourDiet";
+import { PlanTheWeek } from "./PlanTheWeek";
 
 export function Practise({ programme, change }: { programme: Programme; change: PickedChange }) {
   const today = useChangeToday(change);
@@ -24,21 +27,23 @@ export function Practise({ programme, change }: { programme: Programme; change: 
     return (
       <>
         {today.withdrawn && <Notice>{WHY_PICK_ANOTHER[today.withdrawn]()}</Notice>}
-        <PickChange programme={programme} onPicked={() => setPicking(false)} />
+        <PlanTheWeek programme={programme} onPickedAgain={() => setPicking(false)} />
       </>
     );
   }
 
   const habit = HABITS.find(({ id }) => id === change.id);
+  const theme = themeOf(programme.week)!;
   const nextWeek = spanOfWeeks(programme.start, programme.week + 1);
   return (
     <>
-      <Lead above={m.week_your_change()} title={today.sentence}>
-        <p>{m.week_practise_hint({ date: weekdayAndDate(nextWeek.from) })}</p>
-      </Lead>
-      <List>
+      <Lead above={m.week_pick_above_title()} title={theme.title()} />
+      <Group title={m.week_your_change()} note={m.week_practise_hint({ date: weekdayAndDate(nextWeek.from) })}>
+        <Cell>
+          <p className="title">{today.sentence}</p>
+        </Cell>
         {advice && (
-          <Row icon={nutritionOutline} to={`/home/diet/${advice.slug}`}>
+          <Row icon={nutritionOutline} to={`/home/tips/${advice.slug}`}>
             {m.week_practise_meals_link()}
           </Row>
         )}
@@ -50,7 +55,17 @@ export function Practise({ programme, change }: { programme: Programme; change: 
         <Row icon={swapHorizontalOutline} onClick={() => setPicking(true)}>
           {m.week_pick_another()}
         </Row>
-      </List>
+      </Group>
+      <InYourDiet theme={theme} />
+      <Group>
+        <Disclosure label={m.theme_read_again()}>
+          <Cell>
+            {readOf(theme).map((text) => (
+              <p key={text}>{text}</p>
+            ))}
+          </Cell>
+        </Disclosure>
+      </Group>
     </>
   );
 }

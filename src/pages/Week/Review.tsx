@@ -14,7 +14,8 @@ import { Lead } from "../parts/controls/Lead";
 import { Loading } from "../parts/controls/States";
 import { useAttempt } from "../parts/feedback/feedback";
 import { PeriodChart } from "../parts/headache/PeriodChart";
-import "./review.css";
+import "./week.css";
+import { WithoutGain } from "./WithoutGain";
 
 export function Review({ programme: { start, weeks }, week }: { programme: Programme; week: number }) {
   const review = useReview(start, week);
@@ -24,6 +25,7 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
 
   const { baseline, periods } = review;
   const period = periods.at(-1)!;
+  const hasGain = period.comparison?.direction === "fewer";
   return (
     <>
       <Lead above={m.week_review_above_title(reviewedWeeks(week))} title={migraineCount(period)}>
@@ -39,6 +41,7 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
           </Row>
         )}
       </Group>
+      {!hasGain && <WithoutGain />}
       {week === PROGRAMME_WEEKS && (
         <div className="scale">
           <Choices
@@ -50,7 +53,9 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
           />
         </div>
       )}
-      <Button onClick={() => attempt(saveWeek(week, { reviewedOn: today }))}>{m.continue_on()}</Button>
+      <Button onClick={() => attempt(saveWeek(week, { reviewedOn: today }))}>
+        {hasGain || week === PROGRAMME_WEEKS ? m.continue_on() : m.review_another_change()}
+      </Button>
     </>
   );
 }

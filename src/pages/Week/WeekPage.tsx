@@ -2,20 +2,18 @@ import * as m from "#messages";
 import { dateRange } from "../../data/format/dates";
 import { usePhase } from "../../data/glucose/currentTest";
 import { useProgramme, type Programme } from "../../data/programme/programme";
-import { changesTried, spanOfWeeks } from "../../data/programme/rules/weeks";
-import { howItWent } from "../../data/programme/text/outcomes";
+import { spanOfWeeks } from "../../data/programme/rules/weeks";
 import { weekTitle } from "../../data/programme/text/week";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
-import { Cell, Group } from "../parts/controls/Group";
 import { Lead } from "../parts/controls/Lead";
 import { EmptyState, Loading } from "../parts/controls/States";
 import { BackButton } from "../parts/navigation/Screen";
 import { TabScreen } from "../parts/navigation/TabScreen";
-import { ChangeText } from "./ChangeText";
 import { CheckIn } from "./CheckIn";
-import { PickChange } from "./PickChange";
+import { PlanTheWeek } from "./PlanTheWeek";
 import { Practise } from "./Practise";
 import { Review } from "./Review";
+import { TriedSoFar } from "./TriedSoFar";
 import { WhatNext } from "./WhatNext";
 
 function Step({ programme }: { programme: Programme }) {
@@ -27,7 +25,7 @@ function Step({ programme }: { programme: Programme }) {
     case "review":
       return <Review programme={programme} week={next.week} />;
     case "pick":
-      return <PickChange programme={programme} />;
+      return <PlanTheWeek programme={programme} />;
     case "practise":
       return <Practise programme={programme} change={next.change} />;
     case "whatNext":
@@ -39,25 +37,6 @@ function Step({ programme }: { programme: Programme }) {
         </Lead>
       );
   }
-}
-
-function TriedSoFar({ programme: { weeks, week } }: { programme: Programme }) {
-  const tried = changesTried(weeks.filter(({ number }) => number < week));
-  if (tried.length === 0) return null;
-  return (
-    <Group title={m.week_tried_heading()}>
-      {tried.map(({ change, weeks }) => (
-        <Cell key={weeks[0]!.number}>
-          <div>
-            <p>
-              <ChangeText change={change} />
-            </p>
-            <p className="detail">{howItWent(weeks)}</p>
-          </div>
-        </Cell>
-      ))}
-    </Group>
-  );
 }
 
 export function WeekPage() {

@@ -9,6 +9,7 @@ import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";
 import { List, Row } from "../parts/controls/Group";
 import { Lead } from "../parts/controls/Lead";
 import { useAttempt } from "../parts/feedback/feedback";
+import { ToTheDoctor } from "./ToTheDoctor";
 
 export function WhatNext() {
   const { goBack } = useContext(NavContext);
@@ -19,6 +20,9 @@ export function WhatNext() {
       <Lead above={m.week_next_above_title()} title={m.week_next_title()}>
         <p>{m.week_next_hint()}</p>
       </Lead>
+      <List>
+        <ToTheDoctor />
+      </List>
       <List note={m.week_next_note()}>
         <Row icon={bookOutline} onClick={() => choose(saveWeek(PROGRAMME_WEEKS, { isDiaryAlone: true }))}>
           <span>{m.week_next_diary_button()}</span>

@@ -62,6 +62,9 @@ export function changesTried(weeks: readonly Week[]) {
   return Array.from(byChange.values(), (own) => ({ change: own.at(-1)!.change!, weeks: own }));
 }
 
+/** A habit is a change that was kept to in any of its weeks, if only on some days. */
+export const wasKept = ({ weeks }: { weeks: readonly Week[] }) => weeks.some(({ kept }) => kept && kept !== "none");
+
 /** The changes to offer in a week: those not picked yet come first, and each week begins at another one. */
 export function inOrderOfOffer<C extends { id: string }>(changes: readonly C[], weeks: readonly Week[], turn = 0) {
   const isNew = ({ id }: C) => !weeks.some(({ change }) => change?.id === id);

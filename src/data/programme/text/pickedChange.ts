@@ -4,8 +4,7 @@ import { readTypedChange, withTypedMarks } from "../../diet/rules/typedAdvice";
 import { changeText } from "../../diet/text/change";
 import type { FoodContext } from "../../food/rules/types";
 import type { PickedChange } from "../../schema/programme";
-import { checkedChangeText, type CheckedChange } from "./checkedChange";
-import { HABITS } from "./habits";
+import { checkedChangeText, habitText, type CheckedChange } from "./checkedChange";
 
 export const toPicked = (change: Change): PickedChange => ({
   id: changeId(change),
@@ -19,7 +18,7 @@ const namesOf = (foods: Change["eat"]) => foods.map(({ name }) => ({ name }));
 /** The only way from a picked change to a screen or a file: an allergy can have been added since it was picked. */
 export function checkChange(picked: PickedChange, foods: FoodContext, marks: StoredMarks = []): CheckedChange {
   const withoutAdvice = (withdrawn: CheckedChange["withdrawn"]) => ({ id: picked.id, advice: null, withdrawn });
-  if (HABITS.some(({ id }) => id === picked.id)) return withoutAdvice(null);
+  if (habitText(picked.id)) return withoutAdvice(null);
 
   const change = picked.advice ? fromStoredChange(picked.advice) : readTypedChange(picked, foods);
   if (!change) return withoutAdvice("unclear");
