@@ -6,7 +6,7 @@ import type { Period } from "../../data/glucose/import/period";
 import type { Answers } from "../../data/glucose/import/result";
 import { confirmImport, type Preview } from "../../data/glucose/imports";
 import { Button } from "../parts/controls/Button";
-import { Problem } from "../parts/controls/States";
+import { Problem, Progress } from "../parts/controls/States";
 import { useConfirm } from "../parts/feedback/feedback";
 import { FileHelp } from "../parts/glucose/FileHelp";
 import { ImportButton } from "../parts/glucose/ImportButton";
@@ -21,15 +21,6 @@ const mixAnyway = () => ({
   detail: m.import_mix_detail(),
   yes: m.import_mix_yes(),
 });
-
-function Progress({ label, fraction }: { label: string; fraction: number }) {
-  return (
-    <label className="field">
-      {label}
-      <progress value={fraction} />
-    </label>
-  );
-}
 
 function FileImport({ file }: { file: File }) {
   const [zone, setZone] = useState(() => readClock().zone);

@@ -31,6 +31,13 @@ export const Loading = () => (
   </p>
 );
 
+export const Progress = ({ label, fraction }: { label: string; fraction: number }) => (
+  <label className="field">
+    {label}
+    <progress value={fraction} />
+  </label>
+);
+
 export function Notice({ title, children }: { title?: string; children: ReactNode }) {
   return (
     <div className="notice" role="note">
