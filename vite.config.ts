@@ -6,6 +6,7 @@ import manifest from "./package.json" with { type: "json" };
 import { compileEagerly, precompute } from "./scripts/bundling.ts";
 import { messages } from "./scripts/catalogue.ts";
 import { folderDigest } from "./scripts/folderDigest.ts";
+import { joinScreens } from "./scripts/joinScreens.ts";
 import { sourceMapsAside } from "./scripts/sourceMaps.ts";
 import { splitIonic } from "./scripts/splitIonic.ts";
 import { POLICY_MARK } from "./server/http/policyMark.ts";
@@ -39,6 +40,7 @@ export default defineConfig(({ mode }) => ({
     messages(),
     precompute,
     splitIonic,
+    joinScreens,
     compileEagerly,
     sourceMapsAside,
     VitePWA({

@@ -1,7 +1,9 @@
 import { useEffect, useState } from "react";
 
 /** Lets a screen that has just opened be painted. Safari has no `requestIdleCallback`. */
-const PAUSE_MS = 50;
+const AFTER_OPENING_MS = 50;
+/** Lets the first tap, which has the most to wait for, go first. */
+export const AFTER_FIRST_TAP_MS = 1000;
 
 let endStart: () => void;
 const start = new Promise<void>((resolve) => (endStart = resolve));
@@ -10,7 +12,8 @@ const start = new Promise<void>((resolve) => (endStart = resolve));
 export const useEndOfStart = () => useEffect(endStart, []);
 
 /** Resolves when work may begin that no screen waits for. */
-export const whenIdle = () => start.then(() => new Promise((resolve) => setTimeout(resolve, PAUSE_MS)));
+export const whenIdle = (pauseMs = AFTER_OPENING_MS) =>
+  start.then(() => new Promise((resolve) => setTimeout(resolve, pauseMs)));
 
 /** False at first, so that long work for later does not hold up the opening of the caller's screen. */
 export function useIsIdle() {
@@ -19,15 +22,12 @@ export function useIsIdle() {
   return isIdle;
 }
 
-let queue: Promise<unknown> = Promise.resolve();
+let queue: Promise<unknown> = whenIdle(AFTER_FIRST_TAP_MS);
 
 /**
  * Loads what a later tap will need. One at a time, so that a tap never waits behind more than one. A failure is left
  * for that tap to report.
  */
 export function prefetch(load: () => Promise<unknown>) {
-  queue = queue
-    .then(whenIdle)
-    .then(load)
-    .catch(() => undefined);
+  queue = queue.then(load).catch(() => undefined);
 }

@@ -1,5 +1,5 @@
 import { readClock } from "../device/readClock";
-import { whenIdle } from "../idle";
+import { AFTER_FIRST_TAP_MS, whenIdle } from "../idle";
 import { currentDb, session } from "../store/session";
 import { createSignal } from "../store/signal";
 import { api } from "../sync/api";
@@ -34,5 +34,5 @@ export const refreshLessons = () => (runner ??= keepTrying(fetchLessons)).run();
 export function followLessons() {
   session.subscribe(() => void refreshLessons());
   // As with syncing, Home is drawn from what the phone has before the network gets any time.
-  void whenIdle().then(refreshLessons);
+  void whenIdle(AFTER_FIRST_TAP_MS).then(refreshLessons);
 }

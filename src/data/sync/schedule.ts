@@ -1,5 +1,5 @@
 import { liveQuery } from "dexie";
-import { whenIdle } from "../idle";
+import { AFTER_FIRST_TAP_MS, whenIdle } from "../idle";
 import { ACCOUNT_DELETED } from "../schema/protocol";
 import { currentDb, session, welcomeNotice, type Session } from "../store/session";
 import { createSignal } from "../store/signal";
@@ -106,7 +106,7 @@ export const syncThreadNow = async () => syncing?.runThread();
 export function followSession() {
   session.subscribe(restart);
   // Home is drawn from what the phone has, before the network gets any time.
-  void whenIdle().then(() => {
+  void whenIdle(AFTER_FIRST_TAP_MS).then(() => {
     if (!syncing) restart();
     void runCleanups();
   });
