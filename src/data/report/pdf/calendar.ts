@@ -1,4 +1,5 @@
 import * as m from "#messages";
+import { sum } from "d3-array";
 import type { jsPDF } from "jspdf";
 import { DAY_KINDS, hasHeadache, type CalendarDay, type DayKind } from "../../headache/rules/days";
 import { DAY_KIND_LABELS } from "../../headache/text/headache";
@@ -11,6 +12,7 @@ import type { PdfWriter } from "./writer";
 const DATES = 31;
 const STEP = BODY.width / DATES;
 const BOX = { width: STEP - 1.5, height: TEXT.onDark.lineHeight };
+const KEY_GAP = 11;
 const MONTH_HEIGHT = BOX.height + 6;
 
 const leftOf = (dayOfMonth: number) => BODY.left + (dayOfMonth - 1) * STEP;
@@ -56,11 +58,13 @@ function drawKey(pdf: PdfWriter, top: number) {
     [m.headache_mark_medicine(), 8, (x) => drawMedicine(doc, x + 3, middleY)],
     [m.headache_detail_period(), 8, (x) => drawPeriod(doc, x + 3, middleY)],
   ];
-  let x = BODY.left;
-  for (const [label, width, draw] of entries) {
+  const steps = entries.map(([label, width]) => width + pdf.widthOf(label, TEXT.tiny) + KEY_GAP);
+  // A long key begins in the column of section names.
+  let x = Math.min(BODY.left, PAGE.right + KEY_GAP - sum(steps));
+  for (const [index, [label, width, draw]] of entries.entries()) {
     draw(x);
     pdf.write(label, TEXT.tiny, x + width, top);
-    x += width + pdf.widthOf(label, TEXT.tiny) + 11;
+    x += steps[index]!;
   }
 }
 

@@ -1,5 +1,5 @@
 import * as m from "#messages";
-import { decorated, heightOf, section, space, type Block, type Line } from "./layout";
+import { decorated, heightOf, section, type Block, type Line } from "./layout";
 import { BODY, TEXT } from "./style";
 import type { PdfWriter } from "./writer";
 
@@ -15,12 +15,6 @@ export interface Part {
 
 /** Cut this part, as far as it takes but to no fewer items than this. */
 export type Cut = [part: Part, downTo: number];
-
-/** A name of two lines must stay clear of the next section. */
-function named(pdf: PdfWriter, name: string, blocks: Block[]) {
-  const nameHeight = pdf.wrap(name, TEXT.label, BODY.nameWidth).length * TEXT.label.lineHeight;
-  return section(pdf, name, [...blocks, [space(Math.max(0, nameHeight - heightOf(blocks.flat())))]]);
-}
 
 /**
  * Makes the cuts in their order until the parts fit into `height`. A part that was cut is given whole in `continued`,
@@ -38,10 +32,10 @@ export function fit(pdf: PdfWriter, parts: Part[], cuts: Cut[], height: number) 
 
   function blocksOf(part: Part, count = shown.get(part)!) {
     const { name, head = [], items, foot = [], keepsLatest } = part;
-    if (count === items.length) return count === 0 ? [] : named(pdf, name, [...head, ...items, ...foot]);
+    if (count === items.length) return count === 0 ? [] : section(pdf, name, [...head, ...items, ...foot]);
     const pointer = [pointerTo(part, count)];
     const kept = keepsLatest ? items.slice(-count) : items.slice(0, count);
-    return named(pdf, name, count === 0 ? [pointer] : [...head, ...kept, pointer, ...foot]);
+    return section(pdf, name, count === 0 ? [pointer] : [...head, ...kept, pointer, ...foot]);
   }
 
   const heights = new Map(parts.map((part) => [part, heightOf(blocksOf(part).flat())]));

@@ -20,21 +20,32 @@ export interface Cell {
   style?: TextStyle;
   /** From the left of the section's body. */
   x?: number;
+  /** Up to the next cell by default. */
   width?: number;
   maxLines?: number;
   align?: Align;
 }
 
 const UNDIVIDED_LINES = 6;
+const CELL_GAP = 4;
+
+function sizedToFit(pdf: PdfWriter, texts: string[], style: TextStyle, width: number) {
+  if (!style.minSize) return style;
+  const widest = Math.max(...texts.flatMap((text) => text.split(" ")).map((word) => pdf.widthOf(word, style)));
+  const size = Math.floor((10 * style.size * width) / widest) / 10;
+  return size < style.size ? { ...style, size: Math.max(size, style.minSize) } : style;
+}
 
 /** Texts side by side, each wrapped within its own width. */
 export function row(pdf: PdfWriter, ...cells: Cell[]): Block {
-  const columns = cells.map(({ text, style = TEXT.body, x = 0, width = BODY.width - x, maxLines, align = "left" }) => ({
-    lines: [text].flat().flatMap((part) => pdf.wrap(part, style, width, maxLines)),
-    style,
-    align,
-    anchor: BODY.left + x + SHARE_BEFORE_ANCHOR[align] * width,
-  }));
+  const columns = cells.map((cell, index) => {
+    const nextX = cells[index + 1]?.x;
+    const { x = 0, width = (nextX ? nextX - CELL_GAP : BODY.width) - x, maxLines, align = "left" } = cell;
+    const texts = [cell.text].flat();
+    const style = sizedToFit(pdf, texts, cell.style ?? TEXT.body, width);
+    const lines = texts.flatMap((text) => pdf.wrap(text, style, width, maxLines));
+    return { lines, style, align, anchor: BODY.left + x + SHARE_BEFORE_ANCHOR[align] * width };
+  });
   const count = Math.max(...columns.map(({ lines }) => lines.length));
   const lineHeight = Math.max(...columns.map(({ style }) => style.lineHeight));
   // Cell by cell, which is the order in which a screen reader or a search then finds the text.
@@ -68,15 +79,17 @@ export const decorated = (block: Block, decorate: (top: number) => void): Block 
 
 const SECTION_PADDING = 5;
 
-/** A rule, the name on the left, and the blocks beside it. */
-export function section(pdf: PdfWriter, name: string, [first = [], ...others]: Block[]): Block[] {
+/** A rule, the name on the left, and the blocks beside it. A name of two lines stays clear of the next section. */
+export function section(pdf: PdfWriter, name: string, blocks: Block[]): Block[] {
+  const [first = [], ...others] = blocks;
+  const style = sizedToFit(pdf, [name], TEXT.label, BODY.nameWidth);
+  const lines = pdf.wrap(name, style, BODY.nameWidth);
   const opening = decorated([space(SECTION_PADDING), ...first], (top) => {
     pdf.rule(top);
-    pdf.wrap(name, TEXT.label, BODY.nameWidth).forEach((text, index) => {
-      pdf.write(text, TEXT.label, PAGE.left, top + SECTION_PADDING + index * TEXT.label.lineHeight);
-    });
+    lines.forEach((text, index) => pdf.write(text, style, PAGE.left, top + SECTION_PADDING + index * style.lineHeight));
   });
-  return [opening, ...others, [space(SECTION_PADDING)]];
+  const overhang = Math.max(0, lines.length * style.lineHeight - heightOf(blocks.flat()));
+  return [opening, ...others, [space(overhang + SECTION_PADDING)]];
 }
 
 /** Draws from `top` on, and returns where it ended. Each page that it adds begins with `header`. */

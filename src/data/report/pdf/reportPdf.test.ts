@@ -11,6 +11,7 @@ import { anyDiary, attack, free, freeDays, intake, numbers } from "../../testing
 import { datesBetween } from "../../time/calendar";
 import { reportOutline } from "../outline/outline";
 import { completeness } from "../text/findings";
+import { misplacedOn } from "./testing/pagesOf";
 import { readPdf } from "./testing/readPdf";
 
 const outlineOf = (report) => reportOutline(report, foodsOf(report.history));
@@ -19,15 +20,7 @@ const numbered = (count, nameOf) => Array.from({ length: count }, (_, index) => 
 const withFoods = (...foods) => reportOn(diaryOf(foods.map((food) => ["amber", [food]])));
 const count = (text, part) => text.split(part).length - 1;
 
-/** Nothing is printed over anything else, or where A4 or Letter, centred or not, would cut it off. */
-function expectCleanPages({ pages }) {
-  for (const { pieces } of pages) {
-    expect(pieces.filter((one) => one.left < 36 || one.right > 559 || one.top < 43 || one.bottom > 774)).toEqual([]);
-    const collides = (a, b) =>
-      a !== b && a.left < b.right - 1 && b.left < a.right - 1 && a.top < b.bottom && b.top < a.bottom;
-    expect(pieces.filter((one) => pieces.some((other) => collides(one, other)))).toEqual([]);
-  }
-}
+const expectCleanPages = ({ pages }) => expect(pages.flatMap(misplacedOn)).toEqual([]);
 
 const TWO_MEALS = diaryOf([
   ["red", ["Rice"]],

@@ -25,19 +25,21 @@ export interface TextStyle {
   lineHeight: number;
   weight: "normal" | "bold";
   colour: string;
+  /** For a name in a narrow column: it is set smaller, down to this, before one of its words is broken. */
+  minSize?: number;
 }
 
 export const TEXT = {
   title: { size: 17, lineHeight: 22, weight: "bold", colour: COLOURS.ink },
   heading: { size: 13, lineHeight: 20, weight: "bold", colour: COLOURS.ink },
   patient: { size: 11, lineHeight: 15, weight: "bold", colour: COLOURS.ink },
-  label: { size: 9, lineHeight: 12, weight: "bold", colour: COLOURS.accent },
+  label: { size: 9, minSize: 6.5, lineHeight: 12, weight: "bold", colour: COLOURS.accent },
   strong: { size: 9, lineHeight: 12, weight: "bold", colour: COLOURS.ink },
   body: { size: 9, lineHeight: 12, weight: "normal", colour: COLOURS.ink },
   soft: { size: 9, lineHeight: 12, weight: "normal", colour: COLOURS.soft },
   table: { size: 8.5, lineHeight: 10.5, weight: "normal", colour: COLOURS.ink },
   figure: { size: 8.5, lineHeight: 10.5, weight: "bold", colour: COLOURS.ink },
-  column: { size: 7.5, lineHeight: 9, weight: "bold", colour: COLOURS.accent },
+  column: { size: 7.5, minSize: 5, lineHeight: 9, weight: "bold", colour: COLOURS.accent },
   tiny: { size: 7, lineHeight: 9, weight: "normal", colour: COLOURS.soft },
   onDark: { size: 7, lineHeight: 9, weight: "bold", colour: COLOURS.paper },
   note: { size: 8, lineHeight: 10.5, weight: "normal", colour: COLOURS.soft },

@@ -5,18 +5,20 @@ import { calendar } from "./calendar";
 import { dayTable } from "./dayTable";
 import { SHAPE_WIDTH, withShape } from "./figures";
 import { fit, type Cut, type Part } from "./fitting";
-import { decorated, heightOf, paragraph, row, section, space, wideParagraph, type Block } from "./layout";
-import { PAGE, TEXT } from "./style";
+import { decorated, heightOf, MARGIN_X, paragraph, row, section, space, wideParagraph, type Block } from "./layout";
+import { BODY, PAGE, TEXT } from "./style";
 import type { PdfWriter } from "./writer";
 
 const LABEL_WIDTH = 84;
 const RATING_XS = [116, 215, 326];
 
 function masthead(pdf: PdfWriter, { title, maker, madeOn, patient }: Outline): Block {
+  const upTo = m.pdf_entries_up_to({ date: madeOn });
+  const width = PAGE.right - PAGE.left - Math.max(pdf.widthOf(maker, TEXT.label), pdf.widthOf(upTo, TEXT.strong));
   return [
-    ...decorated(wideParagraph(pdf, title, TEXT.title), (top) => {
+    ...decorated(row(pdf, { text: title, style: TEXT.title, x: MARGIN_X, width }), (top) => {
       pdf.write(maker, TEXT.label, PAGE.right, top - 2, "right");
-      pdf.write(m.pdf_entries_up_to({ date: madeOn }), TEXT.strong, PAGE.right, top + 10, "right");
+      pdf.write(upTo, TEXT.strong, PAGE.right, top + 10, "right");
     }),
     ...wideParagraph(pdf, patient.name, TEXT.patient, 2),
     ...(patient.details ? wideParagraph(pdf, patient.details, TEXT.soft, 1) : []),
@@ -51,7 +53,10 @@ const changes = (pdf: PdfWriter, { heading, changes }: Outline["changes"]): Part
 function test(pdf: PdfWriter, outline: Outline["test"]): Part {
   const { heading, period, ratings, shortfall, highStarts, glucose, episodes, comparison } = outline;
   const xOf = (index: number) => RATING_XS[index]!;
-  const cells = ratings.map(({ label, count }, index) => ({ text: `${label}: ${count}`, x: xOf(index) + SHAPE_WIDTH }));
+  const cells = ratings.map(({ label, count }, index) => {
+    const x = xOf(index) + SHAPE_WIDTH;
+    return { text: `${label}: ${count}`, x, width: (RATING_XS[index + 1] ?? BODY.width) - x };
+  });
   const tally = ratings.reduce(
     (block, { rating }, index) => withShape(pdf.doc, rating, xOf(index), block),
     row(pdf, { text: period, width: xOf(0) }, ...cells),
