@@ -100,7 +100,11 @@ export class Phone {
 
   async goTo(tab: string, heading = tab) {
     await this.page.getByRole("tab", { name: tab }).click();
-    await expect(this.page.getByRole("heading", { level: 1 })).toHaveText([heading]);
+    await this.expectScreen(heading);
+  }
+
+  async expectScreen(title: string | RegExp) {
+    await expect(this.page.getByRole("heading", { level: 1 })).toHaveText([title]);
   }
 
   fill(label: string, value: string) {

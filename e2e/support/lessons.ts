@@ -1,9 +1,7 @@
 import { expect } from "@playwright/test";
 import type { Phone } from "./Phone";
 
-export async function expectScreen(phone: Phone, title: string) {
-  await expect(phone.page.getByRole("heading", { level: 1 })).toHaveText([title]);
-}
+export const expectScreen = (phone: Phone, title: string) => phone.expectScreen(title);
 
 /** From Home, through its row. */
 export async function openNextLesson(phone: Phone, order: number) {

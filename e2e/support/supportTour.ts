@@ -3,6 +3,8 @@ import { clientOf } from "../../server/testing/client";
 import { TEST_OPERATOR_TOKEN } from "../../server/testing/testServer";
 import type { Phone } from "./Phone";
 
+export const OPERATOR_REPLY = "Please export the glucose history as CSV. The Glucose tab shows the steps for each app.";
+
 export const userIdOf = (page) => page.evaluate(() => JSON.parse(localStorage.session).userId);
 
 /** The tour's stops at the support thread. It ends in Settings. */
@@ -19,13 +21,12 @@ export async function writeToSupport(phone: Phone, look: (name: string) => Promi
   await phone.tap("Back");
 
   const operator = clientOf(new URL(page.url()).origin, { authorization: `Bearer ${TEST_OPERATOR_TOKEN}` });
-  const text = "Please export the glucose history as CSV. The Glucose tab shows the steps for each app.";
-  await operator.send("POST", `/operator/threads/${await userIdOf(page)}/messages`, { text });
+  await operator.send("POST", `/operator/threads/${await userIdOf(page)}/messages`, { text: OPERATOR_REPLY });
   await phone.tap("Sync now");
   await expect(phone.text("1 new reply")).toBeVisible();
   await look("support-unread");
   await phone.tap("Support 1 new reply");
-  await expect(phone.text(text)).toBeVisible();
+  await expect(phone.text(OPERATOR_REPLY)).toBeVisible();
   await look("support");
   await phone.tap("Back");
 }

@@ -196,7 +196,7 @@ async function results(phone: Phone, look: Look) {
   await look("report-behind");
   await phone.tap("Update the report");
   await phone.tap(/Made 15 Mar 2027 at 10:00/);
-  await expect(phone.page.getByRole("heading", { level: 1 })).toHaveText(["Earlier report"]);
+  await phone.expectScreen("Earlier report");
   await look("earlier-report");
   for (const tab of ["Home", "Diary", "Settings"]) {
     await phone.goTo(tab);
