@@ -23,7 +23,7 @@ test("a second phone gets the whole diary, history, phase and reports", async ({
   await other.signIn(email.toUpperCase());
   await expect(other.text("Fetching your diary")).toBeVisible();
   arrive();
-  await expect(other.text("Recommendation phase")).toBeVisible();
+  await expect(other.text("Week 1 of 12")).toBeVisible();
 
   const copy = await other.exportedData();
   expect(copy).toEqual(await phone.exportedData());

@@ -149,7 +149,7 @@ test("a new test after week 12 is compared with the first, and does not restart 
 
   await phone.setClock(`${day(113)}T10:00`);
   await phone.makeReport();
-  await expect(phone.text(/^A large rise followed \d+ of 40 meals, and \d+ of 40 in the first test/)).toBeVisible();
+  await expect(phone.text(/^A large rise followed \d+ of (\d+) meals, and \d+ of \1 in the first test/)).toBeVisible();
   expect(await exportedText(phone)).toMatch(/A difference can be chance.*Dates 1 Mar to 14 Mar 2027 7 Jun to 20 Jun/);
   await phone.goTo("Home");
   await expect(phone.text("Your twelve weeks are done")).toBeVisible();

@@ -49,7 +49,7 @@ test("after day 14 with too few meals, Home asks for the file, then for meals, a
   await phone.tap("I wear a sensor");
   await phone.setClock(`${day(17)}T10:00`);
   await phone.logMeal(["Eggs"], EIGHT_MEALS[0].at);
-  await expect(phone.text("Evaluation phase")).toBeVisible();
+  await expect(phone.text("Time for your report")).toBeVisible();
   await expect(phone.text(/day \d+ of 14/)).toHaveCount(0);
   await expect(nextStep(page)).toHaveText("Import your sensor's file");
   await phone.importFile(fileFor(EIGHT_MEALS, phone.zone));

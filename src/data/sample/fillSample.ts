@@ -8,6 +8,7 @@ import { TEST_DAYS } from "../glucose/rules/phase";
 import { intakeId } from "../medicine/medicines";
 import { HABITS, pickedHabit } from "../programme/text/habits";
 import { toPicked } from "../programme/text/pickedChange";
+import { pickedIfThen } from "../programme/text/themes";
 import { storeReport } from "../report/reports";
 import type { History } from "../schema/history";
 import type { DataOf, Kind } from "../schema/records";
@@ -69,7 +70,7 @@ export async function fillSample(db: Database) {
     const [report, foods] = await Promise.all([entryById(db, "report", firstId!), loadFoodContext(db)]);
     const [first, second] = changesToTry(adviceOutline(report!, foods)).map(({ change }) => toPicked(change));
     const habit = (id: string) => pickedHabit(HABITS.find((one) => one.id === id)!);
-    const weeks = sampleWeeks(adviceFrom, [first!, habit("walk"), habit("waking-time"), second!]);
+    const weeks = sampleWeeks(adviceFrom, [pickedIfThen("start/0/1"), first!, habit("waking-time"), second!]);
     await put("week", weeks, ({ number }) => String(number));
     await storeReport(db, clock, firstId);
   });

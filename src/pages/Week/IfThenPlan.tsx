@@ -1,6 +1,6 @@
 import * as m from "#messages";
 import { useState } from "react";
-import { ifThenText, momentsOf, type Theme } from "../../data/programme/text/themes";
+import { momentsOf, pickedIfThen, type Theme } from "../../data/programme/text/themes";
 import type { PickedChange } from "../../data/schema/programme";
 import { Group, Row } from "../parts/controls/Group";
 
@@ -23,7 +23,7 @@ export function IfThenPlan({ theme, onMade }: { theme: Theme; onMade: (change: P
   return (
     <Group title={m.theme_action_question({ cue: moment.cue() })}>
       {moment.plans.map(({ id, action }, index) => (
-        <Row key={index} onClick={() => onMade({ id, sentence: ifThenText(id)!, foods: [] })}>
+        <Row key={index} onClick={() => onMade(pickedIfThen(id))}>
           {m.theme_action({ action: action() })}
         </Row>
       ))}

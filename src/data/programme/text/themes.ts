@@ -140,7 +140,10 @@ export const momentsOf = ({ id, moments }: Theme) =>
 
 const IF_THEN_PLANS = THEMES.flatMap(momentsOf).flatMap(({ plans }) => plans);
 
-export function ifThenText(id: string) {
+export function ifThenText(id: string, options?: { locale: "en" }) {
   const plan = IF_THEN_PLANS.find((one) => one.id === id);
-  return plan && m.theme_if_then({ cue: plan.cue(), action: plan.action() });
+  return plan && m.theme_if_then({ cue: plan.cue({}, options), action: plan.action({}, options) }, options);
 }
+
+/** Only 0.2.0 shows the stored sentence, and it speaks English. */
+export const pickedIfThen = (id: string) => ({ id, sentence: ifThenText(id, { locale: "en" })!, foods: [] });

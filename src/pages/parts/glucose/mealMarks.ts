@@ -5,7 +5,8 @@ import { SHAPES } from "../meals/shapes";
 
 export interface MealMark {
   atMs: number;
-  name: string;
+  /** The list below the chart names each meal under this. */
+  time: string;
   /** Null while it is hidden or missing. */
   rating: Rating | null;
 }
@@ -16,27 +17,19 @@ export interface MealMarkOptions {
   font: string;
 }
 
-/** Neighbours take turns between the lines, which gives each name room up to the next meal but one. */
+/** Neighbours take turns between the lines, which gives each time room up to the next meal but one. */
 const LINES = 2;
 const LINE_HEIGHT = 17;
 const SHAPE_WIDTH = 15;
 
 export const MEAL_MARKS_HEIGHT = LINES * LINE_HEIGHT;
 
-function shortened(context: CanvasRenderingContext2D, name: string, width: number) {
-  const fits = (text: string) => context.measureText(text).width <= width;
-  if (fits(name)) return name;
-  const letters = [...name];
-  while (letters.length > 0 && !fits(`${letters.join("")}…`)) letters.pop();
-  return letters.length > 0 ? `${letters.join("").trimEnd()}…` : "";
-}
-
-/** Shades each meal's two hours, and writes its rating's shape and its name above them. */
+/** Shades each meal's two hours, and writes its rating's shape and its time above them. A time that has no room is left out. */
 export const mealMarks: Plugin<"line", MealMarkOptions> = {
   id: "mealMarks",
   beforeDatasetsDraw({ ctx, chartArea, scales, width }, _args, { meals, colours, font }) {
     const xOf = (atMs: number) => Math.min(chartArea.right, scales.x!.getPixelForValue(atMs));
-    meals.forEach(({ atMs, name, rating }, index) => {
+    meals.forEach(({ atMs, time, rating }, index) => {
       const [left, top] = [xOf(atMs), (index % LINES) * LINE_HEIGHT];
       const next = meals[index + LINES];
       ctx.save();
@@ -46,7 +39,8 @@ export const mealMarks: Plugin<"line", MealMarkOptions> = {
       ctx.globalAlpha = 0.14;
       ctx.fillRect(0, LINE_HEIGHT - 2, xOf(windowEndMs(atMs)) - left, chartArea.bottom - top - LINE_HEIGHT + 2);
       Object.assign(ctx, { globalAlpha: 1, fillStyle: colours.ink, font, textBaseline: "middle" });
-      ctx.fillText(shortened(ctx, name, (next ? xOf(next.atMs) - 4 : width) - left - SHAPE_WIDTH), SHAPE_WIDTH, 7);
+      const room = (next ? xOf(next.atMs) - 4 : width) - left - SHAPE_WIDTH;
+      if (ctx.measureText(time).width <= room) ctx.fillText(time, SHAPE_WIDTH, 7);
       ctx.restore();
     });
   },
