@@ -3,7 +3,7 @@ import pg from "pg";
 import { emailAddress } from "../../src/data/schema/fields";
 import { openInvitations } from "../accounts/invitations";
 import { mailer, verifyMailServer } from "../config/mail";
-import { isLoopback, namesOperator, NO_OPERATOR, type Settings } from "../config/settings";
+import { allowsCleartext, namesOperator, NO_OPERATOR, type Settings } from "../config/settings";
 import { reasonOf, StartError } from "../config/StartError";
 import { describeDatabase } from "../database/open";
 
@@ -57,7 +57,7 @@ async function checkDatabase({ databaseUrl }: Deployment, needsInvitation: boole
 }
 
 async function checkMail({ smtpUrl, mailFrom }: Deployment, address?: string): Promise<Finding[]> {
-  const { protocol, host, hostname, searchParams } = new URL(smtpUrl);
+  const { host } = new URL(smtpUrl);
   const findings: Finding[] = [];
   try {
     if (address) await mailer(smtpUrl, mailFrom)(address, { subject: "Test", text: "This server can send mail." });
@@ -67,7 +67,7 @@ async function checkMail({ smtpUrl, mailFrom }: Deployment, address?: string): P
   } catch (error) {
     findings.push(["PROBLEM", `SMTP_URL: the mail server at ${host} cannot be used: ${reasonOf(error)}.`]);
   }
-  if (protocol === "smtp:" && searchParams.get("requireTLS") !== "true" && !isLoopback(hostname)) {
+  if (allowsCleartext(smtpUrl)) {
     findings.push(["PROBLEM", "SMTP_URL lets sign-in codes travel unencrypted. Use smtps://, or add ?requireTLS=true"]);
   }
   return findings;

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { inProject } from "../testing/serverProcess";
-import { HELP, readSettings } from "./settings";
+import { allowsCleartext, HELP, readSettings } from "./settings";
 
 const deployed = {
   DATABASE_URL: "postgres://app:secret@db.example.org/diary",
@@ -77,3 +77,10 @@ test("crash reports need a key, and go where the operator says", () => {
     "BUGSNAG_ENDPOINT must be",
   );
 });
+
+test.each([
+  ["smtp://mail.example.org", true],
+  ["smtp://mail.example.org?requireTLS=true", false],
+  ["smtps://mail.example.org", false],
+  ["smtp://[::1]:25", false],
+])("%s may carry mail unencrypted: %s", (url, allows) => expect(allowsCleartext(url)).toBe(allows));

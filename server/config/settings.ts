@@ -43,8 +43,14 @@ const isProxy = (proxy: string) =>
     proxy,
   );
 
-export const isLoopback = (host: string) =>
+const isLoopback = (host: string) =>
   host === "localhost" || host === "::1" || (host.startsWith("127.") && accepts(z.ipv4())(host));
+
+/** Whether mail could leave this machine unencrypted. */
+export function allowsCleartext(smtpUrl: string) {
+  const { protocol, hostname, searchParams } = new URL(smtpUrl);
+  return protocol === "smtp:" && searchParams.get("requireTLS") !== "true" && !isLoopback(hostname.replace(/[[\]]/g, ""));
+}
 
 export const httpUrl = (host: string, port: number) => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 

@@ -22,8 +22,6 @@ export function toJsonSchema(schema: z.ZodType, spelledOut?: string): object {
     override({ zodSchema, jsonSchema }) {
       const [name, plainForm] = [names.get(zodSchema), plainForms.get(zodSchema)];
       if (plainForm) Object.assign(jsonSchema, toJsonSchema(plainForm()));
-      // Zod spells out each format as a long pattern too.
-      if (jsonSchema.format) delete jsonSchema.pattern;
       if (!name || name === spelledOut) return;
       for (const key of Object.keys(jsonSchema)) delete jsonSchema[key];
       jsonSchema.$ref = `#/components/schemas/${name}`;
