@@ -61,12 +61,17 @@ test("the guide leads from an empty machine to a signed-in patient, a backup and
   const plain = await fetch("http://localhost/diary", { redirect: "manual" });
   expect(plain.headers.get("location")).toBe(`${url}/diary`);
 
+  expect(await (await fetch(`${url}/imprint`)).text()).toContain("Head &amp; Heart &lt;Clinic&gt;");
+  const checked = spawnSync("docker", ["compose", "run", "--rm", "app", "check"], { cwd: folder, encoding: "utf8" });
+  expect(checked).toMatchObject({ status: 0, stdout: expect.stringMatching(/^ok +PostgreSQL/) });
+
   const [phone, email] = [await Phone.switchOn(page, timezoneId), newAddress()];
   await phone.fill("E-mail address", email);
   await phone.tap("Send me a code");
   await expect(page.getByLabel("Sign-in code")).toBeVisible();
   await phone.fill("Sign-in code", mailbox.codeFor(email));
   await phone.tap("Sign in");
+  await expect(phone.text(`I agree that ${answers.OPERATOR_NAME} stores`)).toBeVisible();
   await phone.consent();
   await phone.giveHistory();
   await phone.logMeal(["Porridge"]);

@@ -1,10 +1,12 @@
 import * as m from "#messages";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { refreshServerInfo, useServerInfo } from "../data/account/account";
 import { giveConsent } from "../data/account/patient";
 import { CONSENT_VERSION } from "../data/account/rules/consent";
 import { diaryDraft } from "../data/drafts";
 import { MIN_MIGRAINE_DAYS_PER_MONTH } from "../data/history/rules/suitability";
 import { AccountActions } from "./parts/account/AccountActions";
+import { LegalLinks } from "./parts/account/LegalLinks";
 import { Button } from "./parts/controls/Button";
 import { Cell, Group } from "./parts/controls/Group";
 import { Problem } from "./parts/controls/States";
@@ -15,7 +17,12 @@ import { WithDraft } from "./parts/forms/WithDraft";
 import { Screen } from "./parts/navigation/Screen";
 
 // A change to the wording in consent.json needs a new CONSENT_VERSION.
-const STATEMENTS = [m.consent_statement_adult, m.consent_statement_purpose, m.consent_statement_health_data];
+const STATEMENTS = [
+  () => m.consent_statement_adult(),
+  () => m.consent_statement_purpose(),
+  (operator?: string) =>
+    operator ? m.consent_statement_health_data({ operator }) : m.consent_statement_health_data_unnamed(),
+];
 
 /** A tick holds only for the wording that it was given to. */
 const TICKS_DRAFT = diaryDraft(`consent-${CONSENT_VERSION}`);
@@ -23,6 +30,9 @@ const TICKS_DRAFT = diaryDraft(`consent-${CONSENT_VERSION}`);
 function Consent() {
   const attempt = useAttempt();
   const draft = useDraft();
+  const operator = useServerInfo()?.operatorName;
+  // After an upgrade, what the phone last heard from the server names no operator.
+  useEffect(() => void refreshServerInfo(), []);
   const [ticked, setTicked] = useState(() =>
     draft.recall(
       "ticked",
@@ -41,27 +51,22 @@ function Consent() {
     <Screen title={m.consent_title()}>
       <Group title={m.consent_what_it_does()}>
         <Cell>
-          <p>{m.app_intended_use()}</p>
+          <p>{m.consent_purpose()}</p>
+          <p>{m.app_disclaimer()}</p>
+          <p>{m.app_urgent_care()}</p>
         </Cell>
       </Group>
       <Group title={m.consent_who_it_is_for()}>
         <Cell>
           <ul className="bullets">
             <li>{m.consent_for_migraine_days({ days: MIN_MIGRAINE_DAYS_PER_MONTH })}</li>
-            <li>{m.consent_for_diet()}</li>
             <li>{m.consent_for_device()}</li>
             <li>{m.consent_for_no_exclusion()}</li>
           </ul>
         </Cell>
       </Group>
-      <Group title={m.consent_what_it_does_not()}>
-        <Cell>
-          <p>{m.app_disclaimer()}</p>
-          <p>{m.app_urgent_care()}</p>
-        </Cell>
-      </Group>
       <div className="stack tight">
-        <Group title={m.consent_statements_title()}>
+        <Group title={m.consent_statements_title()} note={m.consent_how_to_withdraw()}>
           {STATEMENTS.map((statement, index) => (
             <Tick
               key={index}
@@ -69,10 +74,11 @@ function Consent() {
               isInvalid={hasTried && !ticked[index]}
               onChange={(checked) => tick(ticked.with(index, checked))}
             >
-              {statement()}
+              {statement(operator)}
             </Tick>
           ))}
         </Group>
+        <LegalLinks />
         <Problem>{hasTried && !isComplete && m.consent_incomplete()}</Problem>
         <Button onClick={() => (isComplete ? attempt(giveConsent().then(draft.end)) : setTried(true))}>
           {m.consent_agree()}

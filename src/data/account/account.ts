@@ -1,5 +1,6 @@
 import * as m from "#messages";
 import { useEffect, useState } from "react";
+import { LEGAL_PATHS } from "../schema/legalPaths";
 import { NotAllowed } from "../schema/notAllowed";
 import type { HealthReply } from "../schema/replies";
 import { Database } from "../store/database";
@@ -28,6 +29,8 @@ export async function refreshServerInfo() {
   if (reply) serverInfo.set(reply);
 }
 
+export const legalUrl = (page: keyof typeof LEGAL_PATHS) => api.origin + LEGAL_PATHS[page];
+
 const pendingDeletions = () =>
   (cleanups.get() ?? []).flatMap(({ request }) => (request?.action === "deleteAccount" ? [request] : []));
 
@@ -48,6 +51,10 @@ export async function sendCode(email: string) {
     throw error;
   }
 }
+
+/** Whether a sign-in failed for want of a valid invitation alone. Its code then still works. */
+export const lacksInvitation = (error: unknown) =>
+  error instanceof ApiError && (error.code === "invitation_needed" || error.code === "invitation_invalid");
 
 async function ownerOfDiary(email: string) {
   if (!(await addressesWithDiary()).includes(email)) return undefined;

@@ -1,8 +1,9 @@
 import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useForm, type Resolver } from "react-hook-form";
-import { sendCode, signIn } from "../../data/account/account";
+import { lacksInvitation, sendCode, signIn, useServerInfo } from "../../data/account/account";
+import { describeFailure } from "../../data/account/failure";
 import { looksComplete } from "../../data/account/rules/emailAddress";
 import { wordError, type ErrorReply } from "../../data/schema/errors";
 import { Button } from "../parts/controls/Button";
@@ -17,12 +18,13 @@ const schemas = () => import("../../data/schema/api");
 const checkEmail: Resolver<{ email: string }> = async (...typed) =>
   zodResolver((await schemas()).otpRequestSchema)(...typed);
 
-const checkCode: Resolver<{ email: string; code: string }> = async (...typed) =>
+const checkCode: Resolver<{ email: string; code: string; invitation?: string }> = async (...typed) =>
   zodResolver((await schemas()).verifyRequestSchema)(...typed);
 
 export function EmailForm({ onSent }: { onSent: (email: string, refusal: ErrorReply | null) => void }) {
   const form = useKeptForm({ resolver: checkEmail, defaultValues: { email: "" } });
   const submit = useSubmit(form, "email");
+  const needsInvitation = useServerInfo()?.needsInvitation;
   const sendTo = async (email: string) => onSent(email, await sendCode(email));
   const send = () =>
     submit(async ({ email }) => {
@@ -35,7 +37,7 @@ export function EmailForm({ onSent }: { onSent: (email: string, refusal: ErrorRe
         name="email"
         type="email"
         label={m.sign_in_email_label()}
-        hint={m.sign_in_email_hint()}
+        hint={needsInvitation ? m.sign_in_email_hint_invited() : m.sign_in_email_hint()}
         autocomplete="email"
       />
       <Button onClick={send}>{form.formState.isSubmitting ? m.sign_in_sending_code() : m.sign_in_send_code()}</Button>
@@ -52,29 +54,37 @@ interface CodeFormProps {
   email: string;
   /** Why no new code was sent, if none was. */
   refusal: ErrorReply | null;
-  isTrial: boolean;
   onResent: (refusal: ErrorReply | null) => void;
   onBack: () => void;
 }
 
-export function CodeForm({ email, refusal, isTrial, onResent, onBack }: CodeFormProps) {
-  const form = useForm({ resolver: checkCode, defaultValues: { email, code: "" } });
+export function CodeForm({ email, refusal, onResent, onBack }: CodeFormProps) {
+  const form = useForm({ resolver: checkCode, defaultValues: { email, code: "", invitation: "" } });
+  const isTrial = useServerInfo()?.trial;
+  // Only the server knows whether she is new, and tells once her code has proved the address.
+  const [asksForInvitation, setAsksForInvitation] = useState(false);
   const submit = useSubmit(form, "code");
   const { end } = useDraft();
   const attempt = useAttempt();
   const toast = useToast();
-  useEffect(() => form.setFocus("code"), [form]);
+  useEffect(() => form.setFocus(asksForInvitation ? "invitation" : "code"), [form, asksForInvitation]);
   const verify = () =>
-    submit(async ({ code }) => {
-      const wasDeleted = await signIn(email, code);
-      await end();
-      if (wasDeleted) toast(m.sign_in_starting_afresh(), { durationMs: 12_000 });
+    submit(async ({ code, invitation }) => {
+      try {
+        const wasDeleted = await signIn(email, code, invitation);
+        await end();
+        if (wasDeleted) toast(m.sign_in_starting_afresh(), { durationMs: 12_000 });
+      } catch (error) {
+        if (!lacksInvitation(error)) throw error;
+        if (asksForInvitation) form.setError("invitation", { message: describeFailure(error) }, { shouldFocus: true });
+        setAsksForInvitation(true);
+      }
     });
   async function resend() {
     const reason = await sendCode(email);
     onResent(reason);
     if (!reason) {
-      form.reset();
+      form.reset({ ...form.getValues(), code: "" });
       form.setFocus("code");
     }
     toast(reason ? m.sign_in_no_new_code() : m.sign_in_new_code_sent());
@@ -89,6 +99,15 @@ export function CodeForm({ email, refusal, isTrial, onResent, onBack }: CodeForm
         inputmode="numeric"
         autocomplete="one-time-code"
       />
+      {asksForInvitation && (
+        <Field
+          name="invitation"
+          label={m.sign_in_invitation_label()}
+          hint={m.sign_in_invitation_hint()}
+          autocapitalize="characters"
+          autocomplete="off"
+        />
+      )}
       <Button onClick={verify}>{form.formState.isSubmitting ? m.sign_in_checking_code() : m.sign_in_submit()}</Button>
       <div className="side-by-side">
         <Button kind="quiet" onClick={() => attempt(resend())}>

@@ -1,10 +1,11 @@
 import * as m from "#messages";
 import { IonContent, IonPage } from "@ionic/react";
 import { useEffect } from "react";
-import { refreshServerInfo, useIsDeletionPending, useServerInfo, useWelcomeNotices } from "../../data/account/account";
+import { refreshServerInfo, useIsDeletionPending, useWelcomeNotices } from "../../data/account/account";
 import { welcomeDraft } from "../../data/drafts";
 import { useEndOfStart } from "../../data/idle";
 import type { ErrorReply } from "../../data/schema/errors";
+import { LegalLinks } from "../parts/account/LegalLinks";
 import { Button } from "../parts/controls/Button";
 import { Motif, Notice } from "../parts/controls/States";
 import { useSlowAttempt } from "../parts/feedback/feedback";
@@ -33,7 +34,6 @@ function SampleButton() {
 }
 
 function SignIn() {
-  const isTrial = useServerInfo()?.trial ?? false;
   // Fetching the code from the mail app is when a phone is most likely to close this one.
   const [sentTo, setSentTo] = useKept<string | null>("sentTo", null);
   // A draft of 0.2.0 holds the sentence alone.
@@ -47,7 +47,6 @@ function SignIn() {
       <CodeForm
         email={sentTo}
         refusal={typeof refusal === "string" ? { code: "", message: refusal } : refusal}
-        isTrial={isTrial}
         onResent={setRefusal}
         onBack={() => setSentTo(null)}
       />
@@ -56,7 +55,7 @@ function SignIn() {
   return (
     <div className="stack tight">
       <EmailForm onSent={askForCode} />
-      {isTrial && <SampleButton />}
+      <SampleButton />
     </div>
   );
 }
@@ -85,6 +84,7 @@ export function WelcomePage() {
           </WithDraft>
           <DiariesLeftBehind />
           <p className="detail">{m.app_disclaimer()}</p>
+          <LegalLinks />
         </div>
       </IonContent>
     </IonPage>

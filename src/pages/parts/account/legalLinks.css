@@ -1,0 +1,15 @@
+.legal-links {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 20px;
+}
+
+.legal-links a {
+  display: flex;
+  align-items: center;
+  min-height: 44px;
+}
+
+.legal-links a:active {
+  background: var(--accent-wash);
+}
