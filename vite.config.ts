@@ -10,6 +10,10 @@ import { joinScreens } from "./scripts/joinScreens.ts";
 import { sourceMapsAside } from "./scripts/sourceMaps.ts";
 import { splitIonic } from "./scripts/splitIonic.ts";
 import { POLICY_MARK } from "./server/http/policyMark.ts";
+import { LEGAL_PATHS } from "./src/data/schema/legalPaths.ts";
+
+/** What the server answers itself. Every other path is a screen of the app. */
+const SERVER_PATHS = `^(/api/|(${Object.values(LEGAL_PATHS).join("|")})(\\?|$))`;
 
 /** `--mode phone` builds for Capacitor, whose files are on the phone already and need no cache or compression. */
 export default defineConfig(({ mode }) => ({
@@ -17,7 +21,7 @@ export default defineConfig(({ mode }) => ({
     "import.meta.env.VITE_APP_VERSION": JSON.stringify(manifest.version),
     "import.meta.env.VITE_RULES_DIGEST": JSON.stringify(folderDigest(`${import.meta.dirname}/src/data`)),
   },
-  server: { proxy: { "/api": "http://127.0.0.1:3000" } },
+  server: { proxy: { [SERVER_PATHS]: "http://127.0.0.1:3000" } },
   build: {
     outDir: mode === "phone" ? "dist/phone" : "dist/web",
     chunkSizeWarningLimit: 1000,
@@ -61,7 +65,7 @@ export default defineConfig(({ mode }) => ({
       // A new version takes over at the next start, never under a form that is being filled in.
       workbox: {
         globPatterns: ["**/*.{js,css,html,svg,ttf}"],
-        navigateFallbackDenylist: [/^\/api\//],
+        navigateFallbackDenylist: [new RegExp(SERVER_PATHS)],
         manifestTransforms: [
           (entries) => ({
             manifest: entries.map((entry) =>

@@ -15,6 +15,8 @@ async function upgrade(phone, request, database = VERSION_1.database, onDay = 15
   await phone.page.evaluate((json) => (localStorage.session = json), JSON.stringify({ email, userId: user.id, token }));
   await phone.setClock(`${day(onDay)}T10:00`);
   await phone.page.reload();
+  // Those releases' consent named no operator.
+  if (database !== VERSION_3.database) await phone.consent();
   return email;
 }
 
@@ -45,7 +47,7 @@ test("a 0.1.0 phone opens whole, and its report and unsent entries reach another
   }
 });
 
-test("a patient who upgrades before her report goes on to it without a question", async ({ phone, request }) => {
+test("a patient who upgrades before her report goes on to it", async ({ phone, request }) => {
   const { stores } = VERSION_1.database;
   await upgrade(phone, request, {
     ...VERSION_1.database,
@@ -68,6 +70,7 @@ test("a 0.2.0 phone opens whole, with its drafts, and its unsent entries and pho
   await expect(page.getByLabel("Food or drink", { exact: true })).toHaveValue("Half a sandw");
   await phone.tap("Close");
   await phone.answer("Discard");
+  await phone.consent();
   await expect(phone.text("Have cornflakes less often")).toBeVisible();
   await expect(phone.text("Migraine day, intensity 7 of 10")).toBeVisible();
   await phone.goTo("Diary");

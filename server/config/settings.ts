@@ -49,7 +49,9 @@ const isLoopback = (host: string) =>
 /** Whether mail could leave this machine unencrypted. */
 export function allowsCleartext(smtpUrl: string) {
   const { protocol, hostname, searchParams } = new URL(smtpUrl);
-  return protocol === "smtp:" && searchParams.get("requireTLS") !== "true" && !isLoopback(hostname.replace(/[[\]]/g, ""));
+  return (
+    protocol === "smtp:" && searchParams.get("requireTLS") !== "true" && !isLoopback(hostname.replace(/[[\]]/g, ""))
+  );
 }
 
 export const httpUrl = (host: string, port: number) => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
