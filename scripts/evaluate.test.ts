@@ -28,6 +28,18 @@ const text = writePlain(samples, { zone: "Europe/Berlin" });
 const glucose = save("glucose.csv", text);
 
 describe.concurrent("the evaluate command", () => {
+  it("prints a headache diary's days, once its question is answered", async () => {
+    const diary = save("diary.csv", "Date,Type,Medicine\n2026-03-13,Migraine,Maxalt\n2026-03-20,S,\n");
+    expect(await evaluate(diary, "--headaches")).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('--meaning "s=KIND"'),
+    });
+    const { stdout } = await evaluate(diary, "--headaches", "--meaning", "s=otherHeadache");
+    expect(JSON.parse(stdout)).toEqual({
+      days: { migraine: ["2026-03-13"], otherHeadache: ["2026-03-20"], triptan: ["2026-03-13"] },
+    });
+  });
+
   it("prints readings, ratings in the file's order, and tips without allergens", async () => {
     const items = [{ name: "Eggs", portion: null }, { name: "walnuts" }];
     const times = ["2026-03-20T08:00", "2026-03-13T08:00:00", "2026-03-14T07:00Z"];

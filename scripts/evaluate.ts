@@ -7,9 +7,11 @@ import { DIET_TYPES, type Sample } from "../src/data/schema/vocabulary";
 import { instantOfWallClock, MINUTE_MS, toInstant } from "../src/data/time/calendar";
 import { evaluateDiary } from "./evaluateDiary";
 import { ANSWER_OPTIONS, ANSWER_USAGE, existingFile, readGlucoseFile } from "./glucoseFile";
+import { HEADACHE_OPTIONS, HEADACHE_USAGE, readHeadacheFile } from "./headacheFile";
 
 const USAGE = `Usage: npm run -s evaluate -- GLUCOSE_FILE [--meals MEALS.json] [--zone IANA_ZONE]
-         ${ANSWER_USAGE} [--diet TYPE] [--allergy NAME]...`;
+         ${ANSWER_USAGE} [--diet TYPE] [--allergy NAME]...
+   or: ${HEADACHE_USAGE}`;
 
 const mealsSchema = z.array(
   mealSchema.extend({
@@ -68,6 +70,7 @@ async function evaluate() {
       meals: { type: "string" },
       zone: { type: "string", default: "UTC" },
       ...ANSWER_OPTIONS,
+      ...HEADACHE_OPTIONS,
       diet: { type: "string", default: "omnivore" },
       allergy: { type: "string", multiple: true, default: [] },
       help: { type: "boolean", short: "h" },
@@ -77,6 +80,7 @@ async function evaluate() {
   const [path] = positionals;
   if (path === undefined || positionals.length > 1) throw new Error(USAGE);
   const zone = checkedZone(values.zone);
+  if (values.headaches) return JSON.stringify(await readHeadacheFile(path, zone, values), null, 2);
   const { samples, duplicates, skipped } = await readGlucoseFile(path, zone, values);
   const readings = {
     count: samples.length,

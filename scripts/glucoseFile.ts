@@ -21,19 +21,19 @@ export const ANSWER_USAGE = `[--source NAME] [--glucose-column N] [--time-column
 
 type Answers = Partial<Record<keyof typeof ANSWER_OPTIONS, string>>;
 
-function oneOf<T extends string>(option: string, value: string | undefined, choices: readonly T[]) {
+export function oneOf<T extends string>(option: string, value: string | undefined, choices: readonly T[]) {
   const choice = choices.find((choice) => choice === value);
   if (value !== undefined && !choice) throw new Error(`${option} is ${choices.join(" or ")}, not "${value}".`);
   return choice;
 }
 
-function columnsIn(option: string, value: string | undefined, pattern: RegExp) {
+export function columnsIn(option: string, value: string | undefined, pattern: RegExp) {
   if (value !== undefined && !pattern.test(value))
     throw new Error(`${option} is a column's number, counted from 1, not "${value}".`);
   return value?.split("+").map((number) => Number(number) - 1);
 }
 
-const listed = (option: string, { choices }: ColumnQuestion) =>
+export const listed = (option: string, { choices }: Pick<ColumnQuestion, "choices">) =>
   choices.map(
     ({ columns, name, examples }) =>
       `\n  ${option} ${columns.map((column) => column + 1).join("+")}  for ${name}: ${examples.join(" | ")}`,

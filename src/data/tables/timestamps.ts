@@ -36,7 +36,9 @@ function tidy(cell: string) {
 
 const withMinutes = (text: string) => text.replace(/(^| )(\d\d?) ?([ap]m)$/, "$1$2:00 $3");
 
-export const isDate = (cell: string) => parseDate(tidy(cell)) !== null;
+export const parseDay = (cell: string) => parseDate(tidy(cell));
+
+export const isDate = (cell: string) => parseDay(cell) !== null;
 
 export const isClock = (cell: string) => CLOCK_ALONE.test(withMinutes(tidy(cell)));
 
@@ -73,7 +75,7 @@ export const parseOffsetMin = (cell: string) =>
 
 /** A quicker `parseTimestamp` for the rows of one file, which repeat few dates and few times of day. */
 export function timestampParser() {
-  const dateOf = memoize((text: string) => parseDate(tidy(text)));
+  const dateOf = memoize(parseDay);
   const clockOf = memoize((text: string) => parseTimestamp(`2000-01-01 ${text}`));
   return (cell: string): Timestamp | null => {
     const joint = cell.search(/[ T]/);
