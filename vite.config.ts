@@ -19,7 +19,11 @@ const SERVER_PATHS = `^(/api/|(${Object.values(LEGAL_PATHS).join("|")})(\\?|$))`
 export default defineConfig(({ mode }) => ({
   define: {
     "import.meta.env.VITE_APP_VERSION": JSON.stringify(manifest.version),
-    "import.meta.env.VITE_RULES_DIGEST": JSON.stringify(folderDigest(`${import.meta.dirname}/src/data`)),
+    "import.meta.env.VITE_RULES_DIGEST": JSON.stringify(
+      ["src/data", "messages/en", "messages/de"]
+        .map((folder) => folderDigest(`${import.meta.dirname}/${folder}`))
+        .join(""),
+    ),
   },
   server: { proxy: { [SERVER_PATHS]: "http://127.0.0.1:3000" } },
   build: {

@@ -2,6 +2,7 @@ import { setupIonicReact } from "@ionic/react";
 import { createRoot } from "react-dom/client";
 import { App } from "./App";
 import { reportCrash, watchForCrashes } from "./data/account/crashReports";
+import { startInLanguage } from "./data/account/language";
 import { setUpShell } from "./data/device/shell";
 import { prefetch } from "./data/idle";
 import { followLessons } from "./data/lessons/cache";
@@ -12,6 +13,7 @@ import { followSession } from "./data/sync/schedule";
 import { absorbDoubleTaps } from "./pages/parts/controls/doubleTap";
 import "./theme.css";
 
+startInLanguage();
 setupIonicReact({
   // Moving surfaces are hard on a headache, and a tap during a transition can leave the old page on top.
   animated: false,

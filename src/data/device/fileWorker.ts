@@ -1,6 +1,7 @@
 // The two ends of a worker that reads one file, so that the screen stays responsive.
-import { getLocale, setLocale, type Locale } from "#language";
+import { getLocale, type Locale } from "#language";
 import * as m from "#messages";
+import { region, setLanguage } from "../format/locale";
 import type { Failure, OnProgress } from "../tables/result";
 
 interface Call<Request> {
@@ -8,7 +9,8 @@ interface Call<Request> {
   file: Blob;
   request: Request;
   /** The page's language, in which causes and skipped rows are worded. */
-  locale: Locale;
+  language: Locale;
+  region: string | undefined;
 }
 
 type Reply<Result> = { id: number } & ({ progress: number } | { result: Result });
@@ -31,7 +33,7 @@ export function openInWorker<Request, Result>(worker: Worker, file: Blob) {
           event.preventDefault();
           resolve({ status: "failed", message: m.import_error_not_opened() });
         };
-        worker.postMessage({ id, file, request, locale: getLocale() } satisfies Call<Request>);
+        worker.postMessage({ id, file, request, language: getLocale(), region: region() } satisfies Call<Request>);
       }),
     close: () => worker.terminate(),
   };
@@ -44,8 +46,8 @@ export function serveFile<Request, Result extends object>(
   const reply = (message: Reply<Result>, transfer: Transferable[] = []) => postMessage(message, { transfer });
   let read: ReturnType<typeof open> | undefined;
 
-  async function answer({ id, file, request, locale }: Call<Request>) {
-    await setLocale(locale, { reload: false });
+  async function answer({ id, file, request, language, region }: Call<Request>) {
+    setLanguage(language, region);
     let reportedPercent = 0;
     const result = await (read ??= open(file))(request, (progress) => {
       const percent = Math.floor(progress * 100);

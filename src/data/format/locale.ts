@@ -1,11 +1,48 @@
-import { getLocale } from "#language";
+import { baseLocale, getLocale, isLocale, locales, setLocale, type Locale } from "#language";
 import { memoize } from "../memoize";
 
-/** The British form puts the day before the month, and no comma before "and". */
-const FORMATS: Record<string, string> = { en: "en-GB" };
+/** The regions whose dates and numbers each language can have. The first is for a phone from anywhere else. */
+const REGIONS: Record<Locale, string[]> = { en: ["GB", "US"], de: ["DE", "AT", "CH"] };
+
+let phoneRegion: string | undefined;
+
+/** The country in the phone's settings, such as `AT`, whichever language the app is in. */
+export const region = () => phoneRegion;
+
+export function setLanguage(language: Locale, region: string | undefined) {
+  phoneRegion = region;
+  void setLocale(language, { reload: false });
+}
+
+/** What a phone asks for with tags such as `de-AT`, in the order of its preference. */
+export function preferredOf(tags: readonly string[]) {
+  return {
+    language: tags.map((tag) => tag.split("-")[0]).find(isLocale) ?? baseLocale,
+    region: tags.map((tag) => /-([A-Z]{2})\b/.exec(tag.toUpperCase())?.[1]).find(Boolean),
+  };
+}
+
+export const otherLanguage = () => locales.find((language) => language !== getLocale())!;
+
+/** Words all that `word` does in `language`. It must not wait for anything. */
+export function inLanguage<T>(language: Locale, word: () => T) {
+  const before = getLocale();
+  setLanguage(language, phoneRegion);
+  try {
+    return word();
+  } finally {
+    setLanguage(before, phoneRegion);
+  }
+}
+
+/** Such as `de-CH`, for Intl. */
+export function formatLocale() {
+  const regions = REGIONS[getLocale()];
+  return `${getLocale()}-${regions.find((one) => one === phoneRegion) ?? regions[0]}`;
+}
 
 /** A formatter takes milliseconds to build, so each is built at its first use in a language and then kept. */
 export function formatter<T>(build: (locale: string) => T) {
   const built = memoize(build);
-  return () => built(FORMATS[getLocale()] ?? getLocale());
+  return () => built(formatLocale());
 }

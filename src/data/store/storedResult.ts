@@ -1,3 +1,4 @@
+import { formatLocale } from "../format/locale";
 import type { Database } from "./database";
 
 // Read once, so that a live query does not run again for an answer that it has stored itself.
@@ -9,11 +10,11 @@ export async function loadStoredResults(db: Database) {
 
 /**
  * The food table takes longer to load than all that Home does besides, so its last answer on each topic is kept until
- * `inputs` or any rule or table change. It must come last in a query: Dexie stops watching what is read after an `import()`.
+ * `inputs`, the language or any rule or table change. It must come last in a query: Dexie stops watching what is read after an `import()`.
  */
 export async function storedResult<T>(db: Database, topic: string, inputs: unknown, work: () => Promise<T>) {
   if (!copies.has(db)) await loadStoredResults(db);
-  const question = JSON.stringify([import.meta.env.VITE_RULES_DIGEST, inputs]);
+  const question = JSON.stringify([import.meta.env.VITE_RULES_DIGEST, formatLocale(), inputs]);
   const known = copies.get(db)!.get(topic);
   if (known?.question === question) return known.answer as T;
 

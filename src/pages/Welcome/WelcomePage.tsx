@@ -5,6 +5,7 @@ import { refreshServerInfo, useIsDeletionPending, useWelcomeNotices } from "../.
 import { welcomeDraft } from "../../data/drafts";
 import { useEndOfStart } from "../../data/idle";
 import type { ErrorReply } from "../../data/schema/errors";
+import { LanguageButton } from "../parts/account/LanguageButton";
 import { LegalLinks } from "../parts/account/LegalLinks";
 import { Button } from "../parts/controls/Button";
 import { Motif, Notice } from "../parts/controls/States";
@@ -83,6 +84,7 @@ export function WelcomePage() {
             <SignIn />
           </WithDraft>
           <DiariesLeftBehind />
+          <LanguageButton />
           <p className="detail">{m.app_disclaimer()}</p>
           <LegalLinks />
         </div>
