@@ -7,8 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
-    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#e9edf1" />
-    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#11161c" />
+    <meta name="theme-color" content="#11161c" />
     <meta name="format-detection" content="telephone=no" />
     <script async src="/warmUpIntl.js"></script>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
@@ -17,14 +16,18 @@
     <!-- Inline, so that not even the first frame is white. -->
     <style>
       html {
-        background: #e9edf1;
+        background: #11161c;
+        color-scheme: dark;
       }
-      @media (prefers-color-scheme: dark) {
-        html {
-          background: #11161c;
-        }
+      html[data-theme="light"] {
+        background: #e9edf1;
+        color-scheme: light;
+      }
+      html[data-theme="dim"] {
+        background: #0b0e12;
       }
     </style>
+    <script src="/theme.js"></script>
   </head>
   <body>
     <div id="root"></div>

@@ -53,15 +53,15 @@ test("two phones that were apart keep the worse attack, both notes, one soup and
   phone,
   anotherPhone,
 }) => {
-  const email = await phone.startTest({ medication: "Topiramate 25 mg, Magnesium" });
+  const email = await phone.startTest({ acuteMeds: "Sumatriptan 25 mg, Ibuprofen" });
   await phone.logMeal(["Soup"]);
   const other = await secondPhone(phone, anotherPhone, email);
   const herbs = Array.from({ length: 29 }, (_, index) => `Herb no${index}`);
 
   await apart([phone, other], async () => {
     for (const [one, intensity, note, field, value, answers] of [
-      [phone, "9", "Sick twice", "Food or drink", "Minestrone", { medication: "Magnesium, Topiramate 50 mg" }],
-      [other, "3", "Slept badly", "Portion", "2 bowls", { medication: `Topiramate 100 mg, ${herbs}` }],
+      [phone, "9", "Sick twice", "Food or drink", "Minestrone", { acuteMeds: "Ibuprofen, Sumatriptan 50 mg" }],
+      [other, "3", "Slept badly", "Portion", "2 bowls", { acuteMeds: `Sumatriptan 100 mg, ${herbs}` }],
     ]) {
       await one.goTo("Home");
       await one.openSheet("Migraine today");
@@ -75,7 +75,7 @@ test("two phones that were apart keep the worse attack, both notes, one soup and
       await editHistory(one, answers);
     }
     // With this the list is longer than the form takes.
-    await editHistory(phone, { medication: "Magnesium, Topiramate 50 mg, Riboflavin", allergies: "Kiwi" });
+    await editHistory(phone, { acuteMeds: "Ibuprofen, Sumatriptan 50 mg, Naproxen", allergies: "Kiwi" });
     await other.goTo("Diary");
     await other.openSheet(/Soup/);
     await other.closeSheet("Delete meal");
@@ -87,7 +87,7 @@ test("two phones that were apart keep the worse attack, both notes, one soup and
   await other.openSheet(/intensity 9 of 10/);
   await expect(other.page.getByLabel("Note (optional)")).toHaveValue("Sick twice\nSlept badly");
   expect((await phone.exportedData()).history).toMatchObject({
-    preventiveMeds: ["Topiramate 100 mg", "Riboflavin", ...herbs],
+    acuteMeds: ["Sumatriptan 100 mg", "Naproxen", ...herbs],
     allergies: ["Kiwi"],
   });
 });

@@ -22,6 +22,7 @@ const Reading = deferred(() => import("./pages/parts/glucose/ReadingSheet"), "Re
 const Low = deferred(() => import("./pages/parts/glucose/LowSheet"), "LowSheet");
 const Migraine = deferred(() => import("./pages/parts/headache/MigraineSheet"), "MigraineSheet");
 const Medicine = deferred(() => import("./pages/parts/medicine/MedicineSheet"), "MedicineSheet");
+const Preventive = deferred(() => import("./pages/parts/medicine/PreventiveSheet"), "PreventiveSheet");
 const Import = deferred(() => import("./pages/Import/ImportSheet"), "ImportSheet");
 const Strips = deferred(() => import("./pages/parts/glucose/StripsSheet"), "StripsSheet");
 const History = deferred(() => import("./pages/History/HistorySheet"), "HistorySheet");
@@ -42,6 +43,8 @@ function contentOf(request: SheetRequest) {
       return <Migraine date={request.date} />;
     case "medicine":
       return <Medicine date={request.date} />;
+    case "preventive":
+      return <Preventive key={request.edit.action} edit={request.edit} />;
     case "import":
       return <Import file={request.file} />;
     case "strips":

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { PatientContext, useStoredPatient, type Patient, type StoredPatient } from "./data/account/patient";
 import { OutboxContext, useLoadedOutbox } from "./data/account/syncStatus";
 import { TestProgressContext, useLoadedTestProgress } from "./data/glucose/currentTest";
+import { useDimmedByAttack } from "./data/headache/attack";
 import { exclusionsOf } from "./data/history/rules/suitability";
 import { useHasHomeLoaded } from "./data/home";
 import { FirstSyncPage } from "./pages/FirstSyncPage";
@@ -23,7 +24,10 @@ const firstSync = (
 
 const tabs = <Tabs />;
 
-const Therapy = () => useHasHomeLoaded() && tabs;
+function Therapy() {
+  useDimmedByAttack();
+  return useHasHomeLoaded() && tabs;
+}
 
 const hasBegun = (patient: StoredPatient): patient is Patient => Boolean(patient.history && patient.testStart);
 

@@ -29,25 +29,37 @@
   --column: 40rem;
 }
 
-@media (prefers-color-scheme: dark) {
-  :root {
-    --ground: #11161c;
-    --group: #1a212a;
-    --ink: #d3dae2;
-    --soft-ink: #97a4b2;
-    --hairline: #2d3845;
-    --outline: #687787;
-    --accent: #92b0cf;
-    --on-accent: #11161c;
-    --accent-wash: #232f3d;
-    --green: #86bb9f;
-    --amber: #d0b06a;
-    --red: #dd978d;
-    --migraine: #b3a5d9;
-    --leaf: #3f5c44;
-    --crust: #6a5c3a;
-    --ripe: #70463f;
-  }
+/* `public/theme.js` sets the attribute, and `index.html` has each ground once more. */
+:root:not([data-theme="light"]) {
+  --ground: #11161c;
+  --group: #1a212a;
+  --ink: #d3dae2;
+  --soft-ink: #97a4b2;
+  --hairline: #2d3845;
+  --outline: #687787;
+  --accent: #92b0cf;
+  --on-accent: #11161c;
+  --accent-wash: #232f3d;
+  --green: #86bb9f;
+  --amber: #d0b06a;
+  --red: #dd978d;
+  --migraine: #b3a5d9;
+  --leaf: #3f5c44;
+  --crust: #6a5c3a;
+  --ripe: #70463f;
+}
+
+/* During an attack: darker still, and text keeps a contrast of 4.5. */
+:root[data-theme="dim"] {
+  --ground: #0b0e12;
+  --group: #12171d;
+  --ink: #a3adb8;
+  --soft-ink: #85919e;
+  --hairline: #222b35;
+  --outline: #5c6978;
+  --accent: #7c97b3;
+  --accent-wash: #1a232e;
+  --migraine: #9a8dbf;
 }
 
 :root:root {

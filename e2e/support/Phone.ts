@@ -16,6 +16,7 @@ const HISTORY = {
   diabetes: "No",
   pregnant: "No",
   medication: "",
+  acuteMeds: "",
   diet: "Omnivore",
   allergies: "",
 };
@@ -137,7 +138,8 @@ export class Phone {
     await this.choose(/diabetes/, answers.diabetes);
     await this.choose(/pregnant/, answers.pregnant);
     await this.choose(/eating disorder/, "No");
-    await this.fill("Preventive medication", answers.medication);
+    if (answers.medication) await this.fill("Preventive medication", answers.medication);
+    if (answers.acuteMeds) await this.fill("Medicines for attacks (optional)", answers.acuteMeds);
     await this.tap("Next");
     await this.choose("Diet", answers.diet);
     await this.fill("Food allergies", answers.allergies);
@@ -212,7 +214,17 @@ export class Phone {
 
   async download(button: string) {
     const download = this.page.waitForEvent("download");
+    const skip = this.page.getByRole("button", { name: "Export without a name" });
     await this.tap(button);
+    // Her first PDF asks for a name.
+    const isAsked = await Promise.race([
+      download.then(() => false),
+      skip.waitFor().then(
+        () => true,
+        () => false,
+      ),
+    ]);
+    if (isAsked) await skip.click();
     return readFile(await (await download).path());
   }
 

@@ -88,6 +88,8 @@ async function firstDay(phone: Phone, look: Look) {
   await expect(phone.text("What kind of medicine")).toBeVisible();
   await look("medicine");
   await phone.closeSheet("Done");
+  await look("home-attack");
+  await phone.tap("It's over");
   await phone.setClock(`${day(1)}T12:30`);
   await phone.fillMeal(["Lentil soup", "Rye bread"]);
   await look("log-meal");

@@ -3,6 +3,7 @@ import { useSyncStatus } from "./account/syncStatus";
 import { useClock } from "./clock";
 import { usePhase, useTestProgress } from "./glucose/currentTest";
 import { useRecentLow } from "./glucose/lows";
+import { useAttack } from "./headache/attack";
 import { useHeadacheDay } from "./headache/days";
 import { useChangeToday, useProgramme } from "./programme/programme";
 
@@ -15,10 +16,11 @@ export function useHasHomeLoaded() {
   const change = next?.step === "practise" ? next.change : null;
   const changeToday = useChangeToday(change);
   const day = useHeadacheDay(useClock().today);
+  const attack = useAttack();
   const low = useRecentLow();
 
   const hasNextStep = report ? next && (!change || changeToday) : (progress ?? areEntriesArriving);
   const [hasLoaded, setLoaded] = useState(false);
-  if (!hasLoaded && hasNextStep && day !== undefined && low !== undefined) setLoaded(true);
+  if (!hasLoaded && hasNextStep && [day, attack, low].every((part) => part !== undefined)) setLoaded(true);
   return hasLoaded;
 }

@@ -1,5 +1,7 @@
 import * as m from "#messages";
 import { useState } from "react";
+import { usePatient } from "../data/account/patient";
+import { useClock } from "../data/clock";
 import { dateRange } from "../data/format/dates";
 import { useProgress } from "../data/headache/progress";
 import {
@@ -10,11 +12,14 @@ import {
   type Period,
 } from "../data/headache/rules/progress";
 import { comparedWithBaseline, migraineCount, sinceThen, unknownDays } from "../data/headache/text/counts";
+import { withPreventiveChanges } from "../data/history/rules/preventives";
 import { withRelief } from "../data/medicine/text/relief";
 import { Cell, Disclosure, Facts, Group, Row } from "./parts/controls/Group";
 import { EmptyState, Loading } from "./parts/controls/States";
 import { PeriodChart } from "./parts/headache/PeriodChart";
 import { MedicineDays } from "./parts/medicine/MedicineDays";
+import { PreventiveCaveat } from "./parts/medicine/PreventiveCaveat";
+import { Preventives } from "./parts/medicine/Preventives";
 import { BackButton } from "./parts/navigation/Screen";
 import { TabScreen } from "./parts/navigation/TabScreen";
 
@@ -31,6 +36,7 @@ function Finding({ period, latest, baseline }: { period: Period; latest: Period;
       <p>
         {comparedWithBaseline(period, baseline)} {unknownDays(period)}
       </p>
+      <PreventiveCaveat period={period} />
       {latest !== period && latest.answered > 0 && <p>{sinceThen(latest)}</p>}
     </div>
   );
@@ -39,6 +45,7 @@ function Finding({ period, latest, baseline }: { period: Period; latest: Period;
 function Progress() {
   const [periodCount, setPeriodCount] = useState(FIRST_PERIODS);
   const progress = useProgress(periodCount);
+  const [{ history }, { today }] = [usePatient(), useClock()];
   if (!progress) return <Loading />;
 
   const { baseline, periods, hasEarlier, uses, medicines } = progress;
@@ -50,7 +57,7 @@ function Progress() {
         <>
           <Finding period={leading} latest={periods.at(-1)!} baseline={baseline} />
           <Group note={isCompared && m.progress_change_caveat()}>
-            <PeriodChart periods={periods} baseline={baseline} />
+            <PeriodChart periods={withPreventiveChanges(periods, history, today)} baseline={baseline} />
             {hasEarlier && (
               <Row onClick={() => setPeriodCount(periodCount * 3)}>{m.progress_earlier_periods_button()}</Row>
             )}
@@ -59,6 +66,7 @@ function Progress() {
       ) : (
         <EmptyState title={m.progress_empty_title()}>{m.progress_empty_hint()}</EmptyState>
       )}
+      <Preventives />
       <MedicineDays uses={uses} />
       <Group>
         <Row to="/diary/calendar">{m.progress_calendar_link()}</Row>

@@ -12,18 +12,17 @@ vi.mock("@capacitor/core", async (original) => ({
 }));
 
 function start(platform, { dark = false } = {}) {
-  const scheme = Object.assign(new EventTarget(), { matches: dark });
+  const documentElement = { dataset: { theme: dark ? "dark" : "light" } };
   const retraceHistory = vi.fn();
   plugins.platform = platform;
-  vi.stubGlobal("matchMedia", () => scheme);
-  vi.stubGlobal("document", new EventTarget());
+  vi.stubGlobal("document", Object.assign(new EventTarget(), { documentElement }));
   setUpShell();
 
   return {
     retraceHistory,
     turn(theme) {
-      scheme.matches = theme === "dark";
-      scheme.dispatchEvent(new Event("change"));
+      documentElement.dataset.theme = theme;
+      document.dispatchEvent(new Event("themechange"));
     },
     /** As Ionic does it: handlers run from the highest priority down, for as long as each passes the press on. */
     async pressBack({ overlay = false } = {}) {
@@ -50,7 +49,7 @@ afterEach(() => {
 test.each(["android", "ios"])("on %s the system bars follow the theme, also when it changes", (platform) => {
   const phone = start(platform, { dark: true });
   phone.turn("light");
-  phone.turn("dark");
+  phone.turn("dim");
   expect(plugins.setStyle.mock.calls.map(([{ style }]) => style)).toEqual(["DARK", "LIGHT", "DARK"]);
 });
 

@@ -1,14 +1,15 @@
 import { Capacitor, SystemBars, SystemBarsStyle } from "@capacitor/core";
 import type { BackButtonEvent } from "@ionic/react";
+import { followTheme, shownTheme } from "./theme";
 
 /** Ionic runs the highest only. Overlays have 100 and the tabs 2. The router's, at 0, would retrace every tab tap. */
 const LEAVE_PRIORITY = 1;
 
-/** Capacitor's default style reads Android's theme once, at start, and keeps it when the phone turns dark. */
+/** Capacitor's default style reads Android's theme once, at start, and knows nothing of the app's own. */
 function followColourScheme() {
-  const dark = matchMedia("(prefers-color-scheme: dark)");
-  const apply = () => void SystemBars.setStyle({ style: dark.matches ? SystemBarsStyle.Dark : SystemBarsStyle.Light });
-  dark.addEventListener("change", apply);
+  const apply = () =>
+    void SystemBars.setStyle({ style: shownTheme() === "light" ? SystemBarsStyle.Light : SystemBarsStyle.Dark });
+  followTheme(apply);
   apply();
 }
 

@@ -5,7 +5,9 @@ import { loadFoodContext } from "../food/context";
 import type { FoodContext } from "../food/rules/types";
 import { OFF_SCALE_LABELS } from "../glucose/text/measuring";
 import { dayDetails, dayTitle } from "../headache/text/headache";
+import { coursesOf } from "../history/rules/preventives";
 import { historyRows } from "../history/text/historyRows";
+import { courseDates } from "../history/text/preventives";
 import { withStarts } from "../meals/rules/highStarts";
 import { foodsWithPortions, mealTypeLabel, ratingText } from "../meals/text/meals";
 import { withNumbersRead } from "../medicine/rules/numbers";
@@ -15,6 +17,7 @@ import { spanOfWeeks } from "../programme/rules/weeks";
 import { howItWent, impressionScore } from "../programme/text/outcomes";
 import { changeToday } from "../programme/text/pickedChange";
 import type { Reading } from "../schema/diary";
+import { UNKNOWN_TIME } from "../schema/headacheVocabulary";
 import { fromMgdl, UNIT_LABELS, type Unit } from "../schema/units";
 import type { Database } from "../store/database";
 import { offsetIn, toInstant } from "../time/calendar";
@@ -58,6 +61,8 @@ function* rowsOf(
   if (history) {
     for (const [label, answer] of historyRows(history))
       yield [local(history.completedAt), m.csv_entry_history(), null, label, answer];
+    for (const course of coursesOf(history))
+      yield [course.startedOn ?? "", m.csv_entry_preventive(), null, course.name, courseDates(course)];
   }
   for (const date of testStart ? [...testStart.earlier, testStart.date] : [])
     yield [date, m.csv_entry_test_start(), null, ""];
@@ -79,10 +84,10 @@ function* rowsOf(
       day.intensity === null
         ? [dayTitle(day)]
         : [m.csv_entry_migraine_day(), m.csv_intensity({ intensity: day.intensity })];
-    yield [day.date, entry, null, [...strength, ...dayDetails(day)].join(", "), day.note ?? ""];
+    yield [day.date, entry, null, [...strength, ...dayDetails(day, String)].join(", "), day.note ?? ""];
     if (day.medicineNotForMigraine) yield [day.date, m.csv_entry_not_for_migraine(), null, ""];
   }
-  for (const { date, name, medicineClass, helped } of all.intakes.map(withNumbersRead)) {
+  for (const { date, name, medicineClass, helped, doseTimes = [] } of all.intakes.map(withNumbersRead)) {
     yield [
       date,
       m.csv_entry_medicine(),
@@ -90,6 +95,8 @@ function* rowsOf(
       `${name} (${MEDICINE_GROUP_LABELS[medicineClass]()})`,
       helped ? RELIEF_LABELS[helped]() : "",
     ];
+    for (const time of doseTimes.toSorted())
+      yield [time === UNKNOWN_TIME ? date : `${date}T${time}`, m.csv_entry_dose(), null, name];
   }
   for (const { id, facts } of all.acknowledgements) {
     if (facts.length > 0) yield ["", m.csv_entry_acknowledged(), null, id, facts.join(", ")];

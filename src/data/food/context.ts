@@ -12,7 +12,8 @@ export async function loadFoodContext(db: Database): Promise<FoodContext> {
     db.records("foodCorrection").toArray(),
     recentIntakes(db),
   ]);
-  const listed = [history?.preventiveMeds, history?.acuteMeds, history?.earlierPreventives].flatMap(
+  const dated = history?.preventiveCourses?.map(({ name }) => name);
+  const listed = [history?.preventiveMeds, dated, history?.acuteMeds, history?.earlierPreventives].flatMap(
     (names) => names ?? [],
   );
   const context = {

@@ -1,6 +1,6 @@
 import { usePatient } from "../account/patient";
 import { withSyncMarks } from "../account/syncStatus";
-import { useClock } from "../clock";
+import { readClock, useClock } from "../clock";
 import type { HeadacheDay } from "../schema/headache";
 import { acknowledge, acknowledgedFacts } from "../store/acknowledgements";
 import type { Database } from "../store/database";
@@ -8,10 +8,12 @@ import { entryById } from "../store/queries";
 import { currentDb, useQuery } from "../store/session";
 import { sharedQuery } from "../store/sharedQuery";
 import { remove, save } from "../store/write";
+import { addDays, wallClock } from "../time/calendar";
 import type { Span } from "../time/spans";
 import { lastDays } from "../time/spans";
 import { timelineOf } from "./progress";
 import { loadHeadacheDiary, migraineDaysBetween } from "./queries";
+import { currentAttack } from "./rules/attack";
 import { calendarDays, countDays, kindOf, openWeek } from "./rules/days";
 
 /** Null if the day has no entry. */
@@ -50,6 +52,18 @@ function change(db: Database, date: string, seen: HeadacheDay | null, changes: P
 /** `seen` is the entry that was on the screen, if any. An attack or a note that was not stays. */
 export const changeDay = (date: string, seen: HeadacheDay | null, changes: Partial<HeadacheDay>) =>
   change(currentDb(), date, seen, changes);
+
+/** A migraine that is first logged on its own day is taken to be going on, until the patient says otherwise. */
+export function answerDay(date: string, seen: HeadacheDay | null, answer: DayAnswer) {
+  const db = currentDb();
+  const { nowMs, zone, today } = readClock();
+  const begins = typeof answer === "number" && kindOf(seen) !== "migraine" && date === today;
+  return db.atomically(async () => {
+    const days = begins ? await migraineDaysBetween(db, addDays(today, -1), today) : [];
+    const isContinued = currentAttack(days, wallClock(nowMs, zone))?.isOvernight && ({ isContinued: true } as const);
+    await change(db, date, seen, { ...fieldsOf(answer), ...(begins && { isOngoing: true }), ...isContinued });
+  });
+}
 
 export const deleteDay = (date: string) => remove(currentDb(), "migraineDay", date);
 

@@ -1,12 +1,18 @@
+import * as m from "#messages";
 import { usePatient } from "../account/patient";
+import { readClock } from "../clock";
 import type { Intake } from "../schema/headache";
-import type { MedicineClass, Relief } from "../schema/headacheVocabulary";
+import { MAX_DOSES, UNKNOWN_TIME, type MedicineClass, type Relief } from "../schema/headacheVocabulary";
+import { NotAllowed } from "../schema/notAllowed";
 import { toEntries, type Database } from "../store/database";
+import { entryById } from "../store/queries";
 import { currentDb } from "../store/session";
 import { sharedQuery } from "../store/sharedQuery";
 import { remove, save } from "../store/write";
+import { timeOf } from "../time/calendar";
 import { lastDays } from "../time/spans";
 import { intakesBetween, recentIntakes } from "./queries";
+import { dosesOf } from "./rules/doses";
 import { MEDICINE_WINDOW_DAYS, medicineKey, medicinesTaken, medicineUse } from "./rules/medicineDays";
 
 /** The same on every phone, so that a medicine entered twice on one day is stored once. */
@@ -41,7 +47,35 @@ function reclassify(db: Database, name: string, kind: Pick<Intake, "medicineClas
 export const setMedicineClass = (name: string, medicineClass: MedicineClass) =>
   reclassify(currentDb(), name, { medicineClass, isClassChosen: true });
 
-/** A medicine that is neither known nor recognised is saved all the same, and its kind is asked afterwards. */
+/** Changes the doses as they are stored now, which a quick second change would not yet have seen. Resolves to an undo. */
+function changeDoses(db: Database, intakeId: string, change: (doses: string[]) => string[]) {
+  return db.atomically(async () => {
+    const stored = await entryById(db, "intake", intakeId);
+    if (!stored) return async () => {};
+    const { id, ...before } = stored;
+    const after = { ...before, doseTimes: change(dosesOf(before)) };
+    await save(db, "intake", id, after);
+    return () => save(db, "intake", id, { ...before, doseTimes: before.doseTimes ?? [] }, after);
+  });
+}
+
+function withDose(doses: string[], time: string) {
+  // Within one minute it is the same dose, tapped twice.
+  if (time !== UNKNOWN_TIME && doses.includes(time)) return doses;
+  if (doses.length >= MAX_DOSES) throw new NotAllowed(m.dose_too_many({ count: MAX_DOSES }));
+  return [...doses, time];
+}
+
+export const setDoseTime = (id: string, index: number, time: string) =>
+  changeDoses(currentDb(), id, (doses) => doses.map((other, at) => (at === index ? time : other)));
+
+export const deleteDose = (id: string, index: number) =>
+  changeDoses(currentDb(), id, (doses) => doses.toSpliced(index, 1));
+
+/**
+ * Notes a dose, which today has the present time. A medicine that is neither known nor recognised is saved all the same,
+ * and its kind is asked afterwards.
+ */
 export async function takeMedicine(date: string, name: string) {
   const db = currentDb();
   const earlier = (await recentIntakes(db)).find(isNamed(name));
@@ -50,11 +84,16 @@ export async function takeMedicine(date: string, name: string) {
       ? earlier.medicineClass
       : (await import("./rules/recognise")).recogniseMedicine(name);
   const intake = { date, name, medicineClass, ...(earlier?.isClassChosen && { isClassChosen: true as const }) };
-  await db.atomically(async () => {
+  const id = intakeId(intake);
+  const { nowMs, zone, today } = readClock();
+  const time = date === today ? timeOf(nowMs, zone) : UNKNOWN_TIME;
+  const undo = await db.atomically(async (): Promise<() => Promise<unknown>> => {
     if (earlier && earlier.medicineClass !== medicineClass) await reclassify(db, name, { medicineClass });
-    await save(db, "intake", intakeId(intake), { ...intake, helped: null }, {});
+    if (await entryById(db, "intake", id)) return changeDoses(db, id, (doses) => withDose(doses, time));
+    await save(db, "intake", id, { ...intake, helped: null, ...(date === today && { doseTimes: [time] }) });
+    return () => remove(db, "intake", id);
   });
-  return { needsClass: medicineClass === "unknown" && !earlier?.isClassChosen };
+  return { undo, needsClass: medicineClass === "unknown" && !earlier?.isClassChosen };
 }
 
 export const setRelief = ({ id, ...intake }: Intake & { id: string }, helped: Relief | null) =>

@@ -12,12 +12,14 @@ import { rankMeals } from "../meals/rules/rankMeals";
 import { NotAllowed } from "../schema/notAllowed";
 import type { Report } from "../schema/report";
 import { REPORT_DIARY_DAYS } from "../schema/reportLimits";
+import { acknowledge, acknowledgedFacts } from "../store/acknowledgements";
 import type { Database } from "../store/database";
 import { allEntries, entryById } from "../store/queries";
 import { currentDb, useQuery } from "../store/session";
 import { remove, save, saveSingle } from "../store/write";
 import { lastDays } from "../time/spans";
 import { deviceTextRenderer } from "./deviceTextRenderer";
+import { withName } from "./outline/background";
 import type { Outline } from "./outline/outline";
 import { buildReport, figuresOf, testEndOf, testFindings } from "./rules/report";
 import { changesBetween } from "./rules/reportChanges";
@@ -118,8 +120,31 @@ const loadPdfWriter = () => import("./pdf/reportPdf");
 /** Loads the PDF's code and fonts ahead of the tap: browsers open the share sheet only soon after one. */
 export const preparePdf = () => loadPdfWriter().then(({ loadFonts }) => loadFonts());
 
+const NAME_QUESTION = { topic: "nameForPdf", facts: ["declined"] };
+
+/** She is asked once. The sample patient's PDF goes to no doctor. */
+export async function needsNameForPdf() {
+  const db = currentDb();
+  const [{ email, history }, answers] = await Promise.all([
+    loadPatient(db),
+    acknowledgedFacts(db, NAME_QUESTION.topic),
+  ]);
+  return email !== null && !history?.name && answers.length === 0;
+}
+
+/** Null is the answer that she wants none on it. */
+export function answerNameForPdf(name: string | null) {
+  const db = currentDb();
+  return db.atomically(async () => {
+    if (name) await saveSingle(db, "history", { ...(await db.single("history"))!, name });
+    else await acknowledge(db, [NAME_QUESTION]);
+  });
+}
+
+/** Under her name of today, which she may have given or changed since the report was made. */
 export async function sharePdf(outline: Outline) {
+  const patient = withName(outline.patient, (await currentDb().single("history"))?.name);
   const { reportPdf, loadFonts } = await loadPdfWriter();
-  const pdf = reportPdf(outline, await loadFonts(), deviceTextRenderer());
+  const pdf = reportPdf({ ...outline, patient }, await loadFonts(), deviceTextRenderer());
   await shareFile(new File([pdf], outline.fileName, { type: "application/pdf" }));
 }

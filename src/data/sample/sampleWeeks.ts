@@ -9,21 +9,21 @@ export const SAMPLE_DAYS = 72;
 
 type Attack = [intensity: number, details?: Partial<HeadacheDay>];
 
-const BAD: Partial<HeadacheDay> = { nausea: true, lightAndNoise: true, dayLost: true, duration: "over12h" };
+const BAD: Partial<HeadacheDay> = { nausea: true, light: true, noise: true, dayLost: true, duration: "over12h" };
 
 /** By day of the diary. She recalled six a month, had as many in weeks 1 to 4, and four in weeks 5 to 8. */
 const ATTACKS: Record<number, Attack> = {
-  3: [6, { lightAndNoise: true, duration: "4to12h" }],
+  3: [6, { light: true, duration: "4to12h" }],
   9: [8, { ...BAD, period: true }],
   10: [5, { period: true }],
   18: [5, { duration: "4to12h" }],
-  24: [7, { nausea: true, lightAndNoise: true }],
+  24: [7, { nausea: true, light: true }],
   25: [4],
-  31: [6, { lightAndNoise: true }],
+  31: [6, { light: true }],
   37: [8, { ...BAD, period: true }],
   38: [6, { nausea: true, period: true }],
   47: [5, { duration: "under4h" }],
-  56: [6, { lightAndNoise: true, duration: "4to12h" }],
+  56: [6, { light: true, duration: "4to12h" }],
   65: [7, { ...BAD, period: true }],
   66: [5, { period: true }],
 };

@@ -6,7 +6,7 @@ import { ROOM_TO_MERGE } from "./protocol";
 import { DIET_TYPES } from "./vocabulary";
 
 const yesOrNo = z.boolean({ error: m.invalid_yes_or_no });
-const MAX_NAMES = 30;
+export const MAX_NAMES = 30;
 export const typedNamesSchema = list(filledText(100), MAX_NAMES);
 const names = list(filledText(100), MAX_NAMES * ROOM_TO_MERGE);
 
@@ -43,12 +43,14 @@ export type Answers = z.infer<typeof answersSchema>;
 const courseSchema = z.object({
   name: filledText(100),
   startedOn: calendarDate.nullish(),
-  /** In place of that: the day of the first history, if that named it. */
-  startedBefore: calendarDate.nullish(),
+  /** The day of the first history, if that named it. */
+  startedBy: calendarDate.nullish(),
   stoppedOn: calendarDate.nullish(),
 });
 
-const MAX_COURSES = 60;
+export type StoredCourse = z.infer<typeof courseSchema>;
+
+export const MAX_COURSES = 60;
 
 /** The submitted answers. `completedAt` dates the baseline, so only a change of the migraine days moves it. */
 export const historySchema = answersSchema.extend({

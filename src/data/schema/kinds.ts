@@ -49,6 +49,7 @@ const RULES = {
       preventiveMeds: "similarName",
       acuteMeds: "similarName",
       earlierPreventives: "similarName",
+      preventiveCourses: "never",
     },
   },
   historyDraft: { exportKey: "historyDraft", isSingle: true },
@@ -60,10 +61,15 @@ const RULES = {
   foodCorrection: { exportKey: "foodCorrections" },
   migraineDay: {
     exportKey: "migraineDays",
-    worse: { intensity: Math.max, duration: (a, b) => (DURATIONS.indexOf(a) > DURATIONS.indexOf(b) ? a : b) },
+    worse: {
+      intensity: Math.max,
+      duration: (a, b) => (DURATIONS.indexOf(a) > DURATIONS.indexOf(b) ? a : b),
+      startTime: (a, b) => (a < b ? a : b),
+      endTime: (a, b) => (a > b ? a : b),
+    },
     notes: ["note"],
   },
-  intake: { exportKey: "intakes", indexes: "data.date" },
+  intake: { exportKey: "intakes", lists: { doseTimes: "never" }, indexes: "data.date" },
   acknowledgement: { exportKey: "acknowledgements" },
   programme: {
     exportKey: "programme",

@@ -4,6 +4,8 @@ import { afterEach, describe, expect, test, vi } from "vitest";
 import { history, meal } from "../../../server/testing/changes";
 import { times } from "../../../server/testing/client";
 import { shareServer } from "../../../server/testing/sharedServer";
+import { coursesOf, toPreventives } from "../history/rules/preventives";
+import { courseText } from "../history/text/preventives";
 import { allEntries } from "../store/queries";
 import { remove, save, saveSingle } from "../store/write";
 import { newPhone } from "./testing/phone";
@@ -56,6 +58,59 @@ const inTurn =
   async (db) => {
     for (const write of writes) await write(db);
   };
+
+describe.each(["today", "0.2.0"])("beside a phone whose release is %s", (release) => {
+  const take = (fields) => (db) =>
+    save(db, "intake", "i", { date: DATE, name: "Sumatriptan", medicineClass: "triptan", helped: null, ...fields });
+  const unaware = (write) => inRelease(release, write);
+
+  test("a new dose survives that phone's answer whether it helped", async () => {
+    const edits = { shared: take({ doseTimes: ["07:00"] }), onA: take({ doseTimes: ["07:00", "09:30"] }) };
+    const merged = await outcome("intake", { ...edits, onB: unaware(take({ helped: "no" })) });
+    expect(merged).toMatchObject({ doseTimes: ["07:00", "09:30"], helped: "no" });
+  });
+
+  test("a preventive's stop survives that phone's new allergy", async () => {
+    const shared = answer({ preventiveMeds: ["A"], preventiveCourses: [{ name: "A", startedOn: "2027-01-01" }] });
+    const stop = { preventiveMeds: [], preventiveCourses: [{ name: "A", startedOn: "2027-01-01", stoppedOn: DATE }] };
+    const merged = await outcome("history", {
+      shared,
+      onA: answer(stop),
+      onB: unaware(answer({ allergies: ["Kiwi"] })),
+    });
+    expect(merged).toMatchObject({ ...stop, allergies: ["Kiwi"] });
+  });
+});
+
+test("two phones' doses of one medicine all stay, and so does the wider span of an attack", async () => {
+  const took =
+    (...doseTimes) =>
+    (db) =>
+      save(db, "intake", "i", { date: DATE, name: "Sumatriptan", medicineClass: "triptan", helped: null, doseTimes });
+  const doses = async (edits) => (await outcome("intake", edits)).doseTimes.sort();
+  expect(await doses({ onA: took("07:00"), onB: took("09:30") })).toEqual(["07:00", "09:30"]);
+  const edits = { shared: took("06:00"), onA: took("05:30", "07:00"), onB: took("06:00", "09:30") };
+  expect(await doses(edits)).toEqual(["05:30", "07:00", "09:30"]);
+
+  const onA = attack({ intensity: 5, startTime: "05:00", endTime: "09:00" });
+  const onB = attack({ intensity: 5, startTime: "06:00", endTime: "08:00" });
+  expect(await outcome("migraineDay", { onA, onB })).toMatchObject({ startTime: "05:00", endTime: "09:00" });
+});
+
+test("one phone's switch of preventive and the other's start date and new preventive all stay", async () => {
+  const takes = (...courses) =>
+    answer(toPreventives(courses.map((course) => ({ ...course, isTaken: !course.stoppedOn }))));
+  const merged = await outcome("history", {
+    shared: answer({ preventiveMeds: ["Topiramate"] }),
+    onA: takes({ name: "Topiramate", stoppedOn: DATE }, { name: "Erenumab", startedOn: DATE }),
+    onB: takes({ name: "Topiramate", startedOn: "2026-06-01" }, { name: "Riboflavin", startedOn: "2027-02-01" }),
+  });
+  expect(coursesOf(merged).map(courseText).sort()).toEqual([
+    "Erenumab. Started 1 Mar 2027.",
+    "Riboflavin. Started 1 Feb 2027.",
+    "Topiramate. Started 1 Jun 2026. Stopped 1 Mar 2027.",
+  ]);
+});
 
 test("changes to different fields both survive", async () => {
   const edits = { shared: answer({}), onA: answer({ allergies: ["Kiwi"] }), onB: answer({ weightKg: 70 }) };

@@ -34,6 +34,8 @@ export const wallClock = (atMs: number, zone: string) => toInstant(atMs + offset
 
 export const dateOf = (atMs: number, zone: string) => wallClock(atMs, zone).slice(0, 10);
 
+export const timeOf = (atMs: number, zone: string) => wallClock(atMs, zone).slice(11);
+
 /** The instant at which a clock in `zone` shows `2027-01-05T08:30`. A time that a clock change omits moves forward. */
 export function instantOfWallClock(clock: string, zone: string) {
   const [year = NaN, month = NaN, day = NaN, hour = 0, minute = 0] = clock.split(/[-T:]/).map(Number);

@@ -68,7 +68,7 @@ export const PARTS: Record<HistoryPart, Step> = {
 };
 
 /** Contraception matters for safety only with an aura, and is then asked beside it. */
-export const allSteps = (hasAura: boolean, showsMore: boolean): Step[] => [
+export const allSteps = (hasAura: boolean, showsMore: boolean, isFirst: boolean): Step[] => [
   {
     title: m.history_step_migraine,
     asked: {
@@ -92,9 +92,13 @@ export const allSteps = (hasAura: boolean, showsMore: boolean): Step[] => [
       diabetes: yesOrNo(m.history_diabetes_question()),
       pregnant: yesOrNo(m.history_pregnant_question()),
       eatingDisorder: yesOrNo(m.history_eating_disorder_question()),
-      preventiveMeds: (name) => (
-        <LongField name={name} label={m.history_preventives_label()} hint={m.history_preventives_hint()} />
-      ),
+      // A later change needs its date, which a list of names has no place for.
+      preventiveMeds: (name) =>
+        isFirst ? (
+          <LongField name={name} label={m.history_preventives_label()} hint={m.history_preventives_hint()} />
+        ) : (
+          <p className="detail">{m.preventives_elsewhere_hint()}</p>
+        ),
       acuteMeds,
     },
   },

@@ -32,7 +32,9 @@ export function useHistoryForm(draft: HistoryDraft, { occasion, onStep, onSubmit
   const { today } = useClock();
   const [showsMore, setShowsMore] = useKept("showsMore", occasion !== "first");
   const stepsFor = (aura: unknown) =>
-    occasion === "first" || occasion === "edit" ? allSteps(aura === "yes", showsMore) : [PARTS[occasion]];
+    occasion === "first" || occasion === "edit"
+      ? allSteps(aura === "yes", showsMore, occasion === "first")
+      : [PARTS[occasion]];
   const form = useKeptForm<HistoryFields, Answers>({
     resolver(typed, ...rest) {
       const shown = stepsFor(typed.aura).flatMap(({ asked }) => Object.keys(asked));

@@ -5,6 +5,7 @@ import { useClock } from "../../data/clock";
 import { usePhase, useTestProgress } from "../../data/glucose/currentTest";
 import { useRecentLow } from "../../data/glucose/lows";
 import { isUrgent } from "../../data/glucose/rules/recentLow";
+import { setAttackAside, useAttack } from "../../data/headache/attack";
 import { lessonsStart } from "../../data/lessons/rules/lessons";
 import { deferred } from "../parts/controls/deferred";
 import { Below, List, Row } from "../parts/controls/Group";
@@ -14,6 +15,7 @@ import { HeadacheBlock } from "../parts/headache/HeadacheBlock";
 import { TabScreen } from "../parts/navigation/TabScreen";
 import { AllergyNote } from "./AllergyNote";
 import { DoctorNotes } from "./DoctorNotes";
+import { DuringAttack } from "./DuringAttack";
 import "./home.css";
 import { LessonRow } from "./LessonRow";
 import { NextInTest } from "./NextInTest";
@@ -29,9 +31,18 @@ export function HomePage() {
   const { report } = usePhase();
   const progress = useTestProgress();
   const { today } = useClock();
+  const attack = useAttack();
   const low = useRecentLow();
   const isLowUrgent = low && isUrgent(low.state);
   const hasNextStep = Boolean(report ?? progress);
+  if (attack?.isQuiet) {
+    return (
+      <TabScreen title={m.tab_home()} scrollKey="attack">
+        {low && <LowAdvice low={low} />}
+        <DuringAttack attack={attack} />
+      </TabScreen>
+    );
+  }
   return (
     <TabScreen title={m.tab_home()}>
       {low && <LowAdvice low={low} />}
@@ -40,7 +51,9 @@ export function HomePage() {
       {/* All this waits for the next step, so that it never moves under a finger. */}
       {hasNextStep && (
         <>
-          <HeadacheBlock date={today} title={m.home_headache_heading()} />
+          <HeadacheBlock date={today} title={m.home_headache_heading()}>
+            {attack && <Row onClick={() => setAttackAside(false)}>{m.attack_quiet_home_button()}</Row>}
+          </HeadacheBlock>
           <Below>
             <AllergyNote />
             <DoctorNotes>

@@ -36,3 +36,12 @@
 .group.next > * {
   border-top: 0;
 }
+
+.cell.taken {
+  flex-flow: row wrap;
+  align-items: center;
+}
+
+.cell.taken .row-text {
+  flex-basis: 9rem;
+}

@@ -89,6 +89,7 @@ export function Details({ outline: { test, medicines, changes, history, method, 
       {changes.changes.length > 0 && (
         <Disclosure label={changes.heading}>
           <Cell>
+            {changes.keeping && <p>{changes.keeping}</p>}
             {changes.changes.map(({ sentence, outcome }) => (
               <div key={outcome}>
                 <p>{sentence}</p>

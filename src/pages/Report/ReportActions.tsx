@@ -5,11 +5,21 @@ import { useLocation } from "react-router-dom";
 import { usePatient } from "../../data/account/patient";
 import { listed } from "../../data/format/lists";
 import type { Outline } from "../../data/report/outline/outline";
-import { changesSinceReport, makeReport, preparePdf, sharePdf, useChangesSinceReport } from "../../data/report/reports";
+import {
+  changesSinceReport,
+  makeReport,
+  needsNameForPdf,
+  preparePdf,
+  sharePdf,
+  useChangesSinceReport,
+} from "../../data/report/reports";
 import type { ReportChange } from "../../data/report/rules/reportChanges";
 import { Button } from "../parts/controls/Button";
+import { deferred } from "../parts/controls/deferred";
 import { Notice } from "../parts/controls/States";
 import { useAttempt, useSlowAttempt, useToast } from "../parts/feedback/feedback";
+
+const NameQuestion = deferred(() => import("./NameQuestion"), "NameQuestion");
 
 /** After the report has been drawn, so that neither the check nor the PDF's code slows the screen down. */
 const SETTLE_MS = 300;
@@ -49,6 +59,7 @@ export function ReportActions({ id, outline, onShow }: Props) {
   const latestId = usePatient().reports[0]?.id ?? id;
   const isLatest = id === latestId || !onShow;
   const [isUpdating, setUpdating] = useState(false);
+  const [isAskingName, setAskingName] = useState(false);
   const changes = useChangesSinceReport(id, useIsSettledInView() && isLatest && !isUpdating);
   const [isExporting, attemptExport] = useSlowAttempt();
   const attempt = useAttempt();
@@ -57,7 +68,8 @@ export function ReportActions({ id, outline, onShow }: Props) {
   async function share() {
     // A tap can come before the check has ended. If that finds something, the offer to update takes this button's place.
     if (isLatest && !changes && (await changesSinceReport(id)).length > 0) return;
-    await sharePdf(outline);
+    if (await needsNameForPdf()) setAskingName(true);
+    else await sharePdf(outline);
   }
 
   async function update() {
@@ -83,6 +95,13 @@ export function ReportActions({ id, outline, onShow }: Props) {
     </Button>
   );
 
+  if (isAskingName) {
+    const exportNow = () => {
+      setAskingName(false);
+      void attemptExport(sharePdf(outline), m.report_export_failed());
+    };
+    return <NameQuestion onAnswered={exportNow} />;
+  }
   if (isUpdating) return <Button icon={refreshOutline}>{m.report_update_busy()}</Button>;
   if (!isLatest) {
     return (

@@ -8,12 +8,14 @@ import { Choices } from "../parts/controls/Choices";
 import { Cell, Disclosure, Facts, Group, Row } from "../parts/controls/Group";
 import { useAttempt } from "../parts/feedback/feedback";
 import { EmergencySigns } from "../parts/headache/EmergencySigns";
+import { Preventives } from "../parts/medicine/Preventives";
 import { TabScreen } from "../parts/navigation/TabScreen";
 import { useOpenSheet } from "../parts/sheets/sheets";
 import { SupportEntry } from "../parts/support/SupportEntry";
 import { CrashReports } from "./CrashReports";
 import { RemindersRow } from "./RemindersRow";
 import { SyncState } from "./SyncState";
+import { ThemeChoice } from "./ThemeChoice";
 
 export function SettingsPage() {
   const { email, unit, history } = usePatient();
@@ -27,8 +29,10 @@ export function SettingsPage() {
         value={unit}
         onChange={(chosen) => attempt(setUnit(chosen))}
       />
+      <ThemeChoice />
       <RemindersRow />
       <SupportEntry to="/settings/support" />
+      <Preventives />
       <Group title={m.settings_history_title()}>
         <Disclosure label={m.settings_history_answers()}>
           <Facts rows={historyRows(history)} />

@@ -1,8 +1,10 @@
 import * as m from "#messages";
 import { calendarOutline } from "ionicons/icons";
+import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
 import { isExact } from "../../data/headache/rules/days";
 import { comparedWithBaseline, migraineCount, unknownDays } from "../../data/headache/text/counts";
+import { withPreventiveChanges } from "../../data/history/rules/preventives";
 import { saveWeek, useReview, type Programme } from "../../data/programme/programme";
 import { reviewedWeeks, weekAmong } from "../../data/programme/rules/weeks";
 import { impressionLabels } from "../../data/programme/text/outcomes";
@@ -14,12 +16,14 @@ import { Lead } from "../parts/controls/Lead";
 import { Loading } from "../parts/controls/States";
 import { useAttempt } from "../parts/feedback/feedback";
 import { PeriodChart } from "../parts/headache/PeriodChart";
+import { PreventiveCaveat } from "../parts/medicine/PreventiveCaveat";
 import "./week.css";
 import { WithoutGain } from "./WithoutGain";
 
 export function Review({ programme: { start, weeks }, week }: { programme: Programme; week: number }) {
   const review = useReview(start, week);
   const { today } = useClock();
+  const { history } = usePatient();
   const attempt = useAttempt();
   if (!review) return <Loading />;
 
@@ -32,9 +36,10 @@ export function Review({ programme: { start, weeks }, week }: { programme: Progr
         <p>
           {comparedWithBaseline(period, baseline)} {unknownDays(period)}
         </p>
+        <PreventiveCaveat period={period} />
       </Lead>
       <Group note={periods.some(({ comparison }) => comparison) && m.progress_change_caveat()}>
-        <PeriodChart periods={periods} baseline={baseline} />
+        <PeriodChart periods={withPreventiveChanges(periods, history, today)} baseline={baseline} />
         {!isExact(period) && (
           <Row icon={calendarOutline} to="/diary/calendar">
             {m.week_review_calendar_link()}

@@ -1,4 +1,5 @@
 import * as m from "#messages";
+import { formatTimeOfDay } from "../../format/dates";
 import type { HeadacheDay } from "../../schema/headache";
 import { DAY_DETAILS, type DayDetail, type Duration } from "../../schema/headacheVocabulary";
 import { hasHeadache, kindOf, type DayKind } from "../rules/days";
@@ -33,8 +34,14 @@ export function dayTitle(day: HeadacheDay | null) {
   return day && kind === "unknown" ? m.headache_day_no_migraine() : DAY_KIND_LABELS[kind]();
 }
 
-export function dayDetails(day: HeadacheDay) {
+function timesOf({ isContinued, startTime, endTime }: HeadacheDay, format: (time: string) => string) {
+  const start = isContinued ? m.attack_continued_label() : startTime && m.attack_began_at({ time: format(startTime) });
+  return [start, endTime && m.attack_ended_at({ time: format(endTime) })];
+}
+
+export function dayDetails(day: HeadacheDay, formatTime = formatTimeOfDay) {
   if (!hasHeadache(day)) return [];
   const details = DAY_DETAILS.filter((detail) => day[detail]).map((detail) => DETAIL_LABELS[detail]());
-  return day.duration ? [DURATION_LABELS[day.duration](), ...details] : details;
+  const course = [...timesOf(day, formatTime), day.duration && DURATION_LABELS[day.duration]()];
+  return [...course.flatMap((part) => part ?? []), ...details];
 }

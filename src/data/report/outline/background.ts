@@ -6,14 +6,17 @@ import { historyRows } from "../../history/text/historyRows";
 import type { History } from "../../schema/history";
 import type { Report } from "../../schema/report";
 
+/** Without a name, the address takes its place. */
+export function withName({ address, facts }: { address: string; facts: string[] }, name: string | null | undefined) {
+  return { address, facts, name: name ?? address, details: [...facts, ...(name ? [address] : [])].join(" · ") };
+}
+
 export function patientOutline({ email, history: { name, birthDate, sex } }: Report) {
-  const address = email ?? m.report_patient_sample();
-  const details = [
+  const facts = [
     birthDate && m.report_patient_born({ date: fullDate(birthDate) }),
     sex && m.report_patient_sex({ sex }),
-    name && address,
-  ].filter(Boolean);
-  return { name: name ?? address, details: details.join(" · ") };
+  ];
+  return withName({ address: email ?? m.report_patient_sample(), facts: facts.flatMap((fact) => fact ?? []) }, name);
 }
 
 /** What a neurologist asks that no other section of page 1 answers. */

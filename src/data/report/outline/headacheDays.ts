@@ -11,6 +11,8 @@ import {
   periodsOf,
   type Period,
 } from "../../headache/rules/progress";
+import { hasPreventiveChanged, withPreventiveChanges, type WithPreventives } from "../../history/rules/preventives";
+import { preventiveChangeText } from "../../history/text/preventives";
 import { weekAmong, weekOf } from "../../programme/rules/weeks";
 import { impressionScore } from "../../programme/text/outcomes";
 import { DAY_DETAILS } from "../../schema/headacheVocabulary";
@@ -37,7 +39,7 @@ const columnHeads = () => ({
 
 export type Column = keyof ReturnType<typeof columnHeads>;
 type Cells = Partial<Record<Column, string>>;
-export type DayRow = Cells & { label: string };
+export type DayRow = Cells & { label: string; preventiveChanges?: string[] };
 
 /** The row's migraine days less the baseline's. With gaps there may have been more. */
 function changeOf(period: Period) {
@@ -56,7 +58,7 @@ function labelOf({ isBeforeAdvice, from, to }: Period, adviceFrom: string) {
   return first === last ? m.report_days_row_week({ week: first }) : m.report_days_row_weeks({ first, last });
 }
 
-function rowOf(period: Period, adviceFrom: string): DayRow {
+function rowOf(period: WithPreventives<Period>, adviceFrom: string): DayRow {
   const { answered, length, meanIntensity } = period;
   const isPatchy = answered < Math.min(length, MIN_ANSWERED_DAYS);
   const cell = (count: number) => (!isPatchy ? String(count) : count > 0 ? `≥ ${count}` : NONE);
@@ -70,6 +72,7 @@ function rowOf(period: Period, adviceFrom: string): DayRow {
     lost: cell(period.lost),
     intensity: meanIntensity === null ? NONE : formatFixed(meanIntensity, 1),
     change: changeOf(period),
+    preventiveChanges: period.preventiveChanges.map(preventiveChangeText),
   };
 }
 
@@ -111,7 +114,7 @@ function byMonth(days: CalendarDay[]) {
 function fromDiary(report: Report, diary: ReportDiary) {
   const baseline = baselineOf(report.history);
   const held = lastDays(REPORT_DIARY_DAYS, diary.today);
-  const periods = periodsOf(diary, diary, baseline, held.from);
+  const periods = withPreventiveChanges(periodsOf(diary, diary, baseline, held.from), report.history, diary.today);
   const [first = diary.today] = datesOf([
     ...diary.days,
     ...diary.intakes,
@@ -133,6 +136,9 @@ function fromDiary(report: Report, diary: ReportDiary) {
     columns: columnHeads() as Cells,
     rows: periods.map((period) => rowOf(period, diary.adviceFrom)),
     remarks: [
+      ...(hasPreventiveChanged(report.history, { from: diary.start, to: diary.today })
+        ? [m.preventive_report_caveat()]
+        : []),
       ...(inDoubt > 0 ? [m.report_days_medicine_in_doubt({ days: inDoubt })] : []),
       ...impressionOf(diary),
       ...featuresOf(diary),

@@ -1,6 +1,8 @@
 import * as m from "#messages";
 import type { FoodContext } from "../../food/rules/types";
 import { dateRange, fullDate } from "../../format/dates";
+import { coursesOf } from "../../history/rules/preventives";
+import { courseText } from "../../history/text/preventives";
 import {
   MEDICINE_WINDOW_DAYS,
   medicineKey,
@@ -10,9 +12,10 @@ import {
 } from "../../medicine/rules/medicineDays";
 import { MEDICINE_GROUP_LABELS } from "../../medicine/text/medicines";
 import { withRelief } from "../../medicine/text/relief";
-import { changesTried } from "../../programme/rules/weeks";
+import { changesTried, weekOf } from "../../programme/rules/weeks";
 import { howItWent } from "../../programme/text/outcomes";
 import { changeToday } from "../../programme/text/pickedChange";
+import { PROGRAMME_WEEKS, type Keeping } from "../../schema/programmeVocabulary";
 import type { Report } from "../../schema/report";
 import type { ReportDiary } from "../../schema/reportParts";
 import { datesOf, lastDays } from "../../time/spans";
@@ -31,13 +34,19 @@ const recentUse = ({ intakes, today }: ReportDiary) => ({
 });
 
 export function medicineOutline({ history, diary }: Report) {
-  const { preventiveMeds, earlierPreventives = [], acuteMeds = [] } = history;
+  const { earlierPreventives = [], acuteMeds = [] } = history;
   const intakes = diary?.intakes ?? [];
   const [since] = datesOf(intakes);
   const taken = medicinesTaken(intakes);
   const unlogged = acuteMeds.filter((name) => !taken.some((one) => medicineKey(one.name) === medicineKey(name)));
+  const preventives = (isTaken: boolean) =>
+    coursesOf(history)
+      .filter((course) => course.isTaken === isTaken)
+      .map(courseText)
+      .join(" ");
   const facts = [
-    { label: m.report_medicines_preventive(), text: preventiveMeds.join(", ") || m.report_medicines_no_preventive() },
+    { label: m.report_medicines_preventive(), text: preventives(true) || m.report_medicines_no_preventive() },
+    { label: m.preventive_report_stopped(), text: preventives(false) },
     { label: m.report_medicines_earlier_preventives(), text: earlierPreventives.join(", ") },
     ...(diary ? [recentUse(diary)] : []),
     ...taken.map(({ name, days, helped }, index) => ({
@@ -52,10 +61,24 @@ export function medicineOutline({ history, diary }: Report) {
   return { heading: m.report_medicines_heading(), facts: facts.filter(({ text }) => text) };
 }
 
+/** Of the weeks that are over, as only those are asked about. Empty in the first one. */
+function keepingOf({ weeks, adviceFrom, today }: ReportDiary) {
+  const countOf = (answer: Keeping) => weeks.filter(({ kept }) => kept === answer).length;
+  const counts = { most: countOf("most"), some: countOf("some"), none: countOf("none") };
+  const answered = counts.most + counts.some + counts.none;
+  const total = Math.max(answered, Math.min(weekOf(adviceFrom, today) - 1, PROGRAMME_WEEKS));
+  return [
+    answered > 0 && m.report_keeping({ ...counts, weeks: total }),
+    answered < total && m.report_keeping_unanswered({ weeks: total - answered }),
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
+
 export function changesOutline({ diary }: Report, foods: FoodContext) {
   const changes = changesTried(diary?.weeks ?? []).map(({ change, weeks }) => ({
     sentence: changeToday(change, foods).sentence,
     outcome: howItWent(weeks),
   }));
-  return { heading: m.report_changes_heading(), changes };
+  return { heading: m.report_changes_heading(), changes, keeping: diary ? keepingOf(diary) : "" };
 }

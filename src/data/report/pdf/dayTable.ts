@@ -15,6 +15,8 @@ const WIDTHS: Record<Column, number> = {
   change: 69,
 };
 
+const CHANGE_X = 10;
+
 export function dayTable(pdf: PdfWriter, { heading, columns, baseline, rows, remarks, note }: HeadacheOutline): Part {
   function cellsOf(texts: Omit<DayRow, "label">, styleOf: (column: Column) => TextStyle) {
     let x = 0;
@@ -28,7 +30,10 @@ export function dayTable(pdf: PdfWriter, { heading, columns, baseline, rows, rem
   function line(one: DayRow): Block {
     const label = { text: one.label, style: TEXT.note, x: MARGIN_X, width: BODY.nameWidth };
     const cells = cellsOf(one, (column) => (column === "migraine" ? TEXT.figure : TEXT.table));
-    return decorated([space(1.5), ...row(pdf, label, ...cells), space(1.5)], (top) => {
+    const changes = (one.preventiveChanges ?? []).flatMap((text) =>
+      row(pdf, { text, style: TEXT.figure, x: CHANGE_X }),
+    );
+    return decorated([space(1.5), ...row(pdf, label, ...cells), ...changes, space(1.5)], (top) => {
       pdf.doc.setDrawColor(COLOURS.hairline).setLineWidth(0.3).line(BODY.left, top, PAGE.right, top);
     });
   }

@@ -161,8 +161,10 @@ describe("a crowded report", () => {
     for (const line of [...followUps(report), "Baseline", m.app_disclaimer()])
       expect(pdf.summary).toContain(line.replace(/\s/g, " "));
 
-    const [, page] = pdf.summary.match(/Changes tried See page (\d+)/);
-    expect(pdf.pages[page - 1].text).toMatch(/Name11 .*Week 1: no check-in/);
+    const [, page] = pdf.summary.match(/Medicines .*? page (\d+)/);
+    expect(pdf.pages[page - 1].text).toContain("Preventive Name10. Start not known.");
+    expect(pdf.summary).toContain("Diet changes No answer for 12 weeks.");
+    expect(pdf.text).toMatch(/Changes tried .*Week 1: no check-in/);
     expect(pdf.text).toContain(`Earlier preventives ${names.slice(0, 5).join(", ")}`);
   });
 

@@ -4,7 +4,7 @@ import { adviceChapter } from "./adviceSection";
 import { drawFrames } from "./frame";
 import { flow, wideParagraph } from "./layout";
 import { drawMealTable } from "./mealTable";
-import { historySection, methodSections } from "./methodSections";
+import { changesSection, historySection, methodSections } from "./methodSections";
 import { PAGE, TEXT } from "./style";
 import { summaryPage } from "./summaryPage";
 import { testChapter } from "./testChapter";
@@ -29,7 +29,7 @@ export function reportPdf(outline: Outline, fonts: Fonts, renderer: TextRenderer
     y = flow(pdf, [wideParagraph(pdf, m.pdf_continued_heading(), TEXT.heading), ...continued], y) + CHAPTER_GAP;
   }
   y = flow(pdf, testChapter(pdf, outline), y) + CHAPTER_GAP;
-  y = flow(pdf, adviceChapter(pdf, outline.advice), y) + CHAPTER_GAP;
+  y = flow(pdf, [...adviceChapter(pdf, outline.advice), ...changesSection(pdf, outline.changes)], y) + CHAPTER_GAP;
   y = drawMealTable(pdf, outline.ranked, y) + CHAPTER_GAP;
   flow(pdf, [historySection(pdf, outline.history), methodSections(pdf, outline.method)], y);
 

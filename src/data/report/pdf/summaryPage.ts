@@ -43,11 +43,9 @@ const medicines = (pdf: PdfWriter, { heading, facts }: Outline["medicines"]): Pa
   ),
 });
 
-const changes = (pdf: PdfWriter, { heading, changes }: Outline["changes"]): Part => ({
-  name: heading,
-  items: changes.map(({ sentence, outcome }) =>
-    row(pdf, { text: "•", width: 8 }, { text: `${sentence}. ${outcome}`, x: 8 }),
-  ),
+const keeping = (pdf: PdfWriter, changes: Outline["changes"]): Part => ({
+  name: m.report_keeping_heading(),
+  items: changes.keeping ? [paragraph(pdf, changes.keeping)] : [],
 });
 
 function test(pdf: PdfWriter, outline: Outline["test"]): Part {
@@ -79,22 +77,20 @@ export function summaryPage(pdf: PdfWriter, outline: Outline) {
     calendar: calendar(pdf, outline.headaches.months),
     medicines: medicines(pdf, outline.medicines),
     history: history(pdf, outline.history),
-    changes: changes(pdf, outline.changes),
+    keeping: keeping(pdf, outline.changes),
     test: test(pdf, outline.test),
     advice: adviceSummary(pdf, outline.advice),
   };
   const cuts: Cut[] = [
     // An item of more than six lines goes first, so that it does not crowd out all the rest.
-    ...[parts.medicines, parts.history, parts.changes].map((part): Cut => {
+    ...[parts.medicines, parts.history].map((part): Cut => {
       const tooLong = part.items.findIndex((item) => heightOf(item) > 6 * TEXT.body.lineHeight);
       return [part, tooLong < 0 ? part.items.length : tooLong];
     }),
     [parts.medicines, 7],
     [parts.calendar, 4],
-    [parts.changes, 3],
     [parts.days, 4],
     [parts.medicines, 4],
-    [parts.changes, 0],
     [parts.calendar, 2],
     [parts.advice, 0],
     [parts.calendar, 0],

@@ -30,7 +30,8 @@ export function changesBetween(stored: Report, fresh: Report & Required<Pick<Rep
     headaches: entriesOf,
     weeks: weeksOf,
     meals: mealsOf,
-    history: ({ history }) => history,
+    // The PDF carries the name of today.
+    history: ({ history }) => ({ ...history, name: null }),
     unit: ({ unit }) => unit,
     age: ({ diary = fresh.diary }) => daysBetween(diary.today, fresh.diary.today) >= PERIOD_DAYS,
   };

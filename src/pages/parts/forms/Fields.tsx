@@ -1,9 +1,9 @@
 import * as m from "#messages";
 import { IonInput } from "@ionic/react";
-import type { ComponentProps, CSSProperties } from "react";
+import { useState, type ComponentProps, type CSSProperties } from "react";
 import { useClock } from "../../../data/clock";
 import { dayName, formatTimeOfDay } from "../../../data/format/dates";
-import { useText, type TextProps } from "./useText";
+import { textLook, useText, type TextProps } from "./useText";
 
 type FieldProps = TextProps & Omit<ComponentProps<typeof IonInput>, keyof TextProps | "ref">;
 
@@ -19,9 +19,10 @@ interface PickerProps extends TextProps {
   onPick?: (value: string) => void;
 }
 
+type InputProps = Omit<ComponentProps<typeof IonInput>, "type" | "max"> & { value: string };
+
 /** The system's date or time picker. Its own way of writing the value is covered with the app's, so that screens agree. */
-export function PickerField({ type, max, onPick, ...props }: PickerProps) {
-  const text = useText(props, onPick);
+function Picker({ type, max, ...text }: Pick<PickerProps, "type" | "max"> & InputProps) {
   const { today } = useClock();
   // While a year is being typed it can have six digits, which no formatter takes.
   const isDate = /^\d{4}-/.test(text.value);
@@ -29,5 +30,36 @@ export function PickerField({ type, max, onPick, ...props }: PickerProps) {
   const style = { "--shown": `"${shown || m.picker_empty()}"` } as CSSProperties;
   return (
     <IonInput type={type} max={type === "date" ? (max ?? today) : undefined} data-picker="" style={style} {...text} />
+  );
+}
+
+export function PickerField({ type, max, onPick, ...props }: PickerProps) {
+  return <Picker type={type} max={max} {...useText(props, onPick)} />;
+}
+
+interface SavedTimeProps extends Omit<TextProps, "name"> {
+  value: string;
+  /** Why a time cannot be taken. */
+  refusalOf: (time: string) => string | undefined;
+  onPick: (time: string) => unknown;
+}
+
+/** A time outside any form, which is saved as it is picked. */
+export function SavedTime({ value, refusalOf, onPick, ...props }: SavedTimeProps) {
+  // What is stored follows a moment later, and must not overwrite what is being typed.
+  const [typed, setTyped] = useState<string>();
+  const refusal = typed && refusalOf(typed);
+  function pick(time: string) {
+    setTyped(time);
+    if (!time || !refusalOf(time)) onPick(time);
+  }
+  return (
+    <Picker
+      type="time"
+      {...textLook(props, refusal)}
+      value={typed ?? value}
+      onIonInput={({ detail }) => pick(detail.value ?? "")}
+      onIonBlur={() => refusal || setTyped(undefined)}
+    />
   );
 }

@@ -11,19 +11,24 @@ export interface TextProps {
 
 type TextElement = { getInputElement: () => Promise<HTMLElement> };
 
+export const textLook = ({ label, hint, isLabelHidden }: Omit<TextProps, "name">, error: string | undefined) =>
+  ({
+    mode: "md",
+    label,
+    labelPlacement: "stacked",
+    helperText: hint,
+    errorText: error,
+    className: [error && "ion-invalid ion-touched", isLabelHidden && "unlabelled"].filter(Boolean).join(" "),
+  }) as const;
+
 /** Ties an Ionic text field to the nearest Form, where it finds its value and its error by name. */
-export function useText({ name, label, hint, isLabelHidden }: TextProps, onTyped?: (value: string) => void) {
+export function useText({ name, ...look }: TextProps, onTyped?: (value: string) => void) {
   const { field, fieldState } = useController<Record<string, string>>({ name });
   // Ionic draws the native field a moment after React has drawn its host.
   const focus = async (element: TextElement) => (await element.getInputElement()).focus();
   return {
-    mode: "md",
+    ...textLook(look, fieldState.error?.message),
     name,
-    label,
-    labelPlacement: "stacked",
-    helperText: hint,
-    errorText: fieldState.error?.message,
-    className: [fieldState.error && "ion-invalid ion-touched", isLabelHidden && "unlabelled"].filter(Boolean).join(" "),
     value: field.value,
     onIonInput: ({ detail }: CustomEvent<{ value?: string | null }>) => {
       onTyped?.(detail.value ?? "");

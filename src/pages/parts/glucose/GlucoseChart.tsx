@@ -1,6 +1,6 @@
 import { Chart as ChartJs, LinearScale, LineController, LineElement, PointElement, type ChartOptions } from "chart.js";
-import { useSyncExternalStore } from "react";
 import { Chart } from "react-chartjs-2";
+import { useShownTheme } from "../../../data/account/theme";
 import { MAX_GAP_MIN } from "../../../data/meals/rules/rating";
 import { fromMgdl, type Unit } from "../../../data/schema/units";
 import type { Sample } from "../../../data/schema/vocabulary";
@@ -9,16 +9,9 @@ import { MEAL_MARKS_HEIGHT, mealMarks, type MealMark, type MealMarkOptions } fro
 
 ChartJs.register(LineController, LineElement, PointElement, LinearScale);
 
-const darkScheme = matchMedia("(prefers-color-scheme: dark)");
-
-function followScheme(listener: () => void) {
-  darkScheme.addEventListener("change", listener);
-  return () => darkScheme.removeEventListener("change", listener);
-}
-
-/** A canvas cannot use the theme's variables, so they are read again whenever the scheme changes. */
+/** A canvas cannot use the theme's variables, so they are read again whenever the theme changes. */
 function useThemeValue() {
-  useSyncExternalStore(followScheme, () => darkScheme.matches);
+  useShownTheme();
   const style = getComputedStyle(document.documentElement);
   return (name: string) => style.getPropertyValue(name);
 }

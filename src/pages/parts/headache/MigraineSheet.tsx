@@ -1,13 +1,14 @@
 import * as m from "#messages";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useClock } from "../../../data/clock";
+import { dequal } from "dequal/lite";
+import { readClock, useClock } from "../../../data/clock";
 import { dayName } from "../../../data/format/dates";
-import { changeDay, deleteDay, fieldsOf, useHeadacheDay, type DayAnswer } from "../../../data/headache/days";
-import { migraineForm } from "../../../data/headache/rules/dayForm";
+import { answerDay, changeDay, deleteDay, useHeadacheDay, type DayAnswer } from "../../../data/headache/days";
+import { migraineFormOn, type MigraineFields, type MigraineTyped } from "../../../data/headache/rules/dayForm";
 import { hasHeadache, kindOf } from "../../../data/headache/rules/days";
-import { DAY_KIND_LABELS, DETAIL_LABELS, DURATION_LABELS } from "../../../data/headache/text/headache";
+import { DAY_KIND_LABELS } from "../../../data/headache/text/headache";
 import type { HeadacheDay } from "../../../data/schema/headache";
-import { DAY_DETAILS, DURATIONS } from "../../../data/schema/headacheVocabulary";
+import { wallClock } from "../../../data/time/calendar";
 import { Button } from "../controls/Button";
 import { Chip } from "../controls/Chip";
 import { Below, Group } from "../controls/Group";
@@ -20,52 +21,41 @@ import { MedicineQuestion } from "../medicine/MedicineQuestion";
 import { MedicineRow } from "../medicine/MedicineRow";
 import { Sheet } from "../navigation/Screen";
 import { useOpenSheet, useSheet } from "../sheets/sheets";
+import { Details, Times } from "./DayDetails";
 import { EmergencySigns } from "./EmergencySigns";
 import "./migraine.css";
 
 const INTENSITIES = Array.from({ length: 11 }, (_, intensity) => intensity);
 
-function Details({ entry, change }: { entry: HeadacheDay; change: (changes: Partial<HeadacheDay>) => unknown }) {
-  return (
-    <fieldset className="field">
-      <legend>{m.headache_sheet_details_label()}</legend>
-      <div className="chips one-of-three">
-        {DURATIONS.map((duration) => (
-          <Chip
-            key={duration}
-            isOn={entry.duration === duration}
-            onChange={(isOn) => change({ duration: isOn ? duration : null })}
-          >
-            {DURATION_LABELS[duration]()}
-          </Chip>
-        ))}
-      </div>
-      <div className="chips symptoms">
-        {DAY_DETAILS.filter((detail) => detail !== "lightAndNoise" || entry.lightAndNoise).map((detail) => (
-          <Chip key={detail} isOn={entry[detail] === true} onChange={(isOn) => change({ [detail]: isOn || null })}>
-            {DETAIL_LABELS[detail]()}
-          </Chip>
-        ))}
-      </div>
-    </fieldset>
-  );
-}
-
-/** Every tap is saved at once, so the phone can be put down at any point. Only the note waits for Done. */
+/** Every tap is saved at once, so the phone can be put down at any point. Only what is typed waits for Done. */
 function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
-  const [openedNote] = useKept("openedNote", entry?.note ?? null);
-  const form = useKeptForm({ resolver: zodResolver(migraineForm), defaultValues: { note: openedNote ?? "" } });
+  const { zone, today } = useClock();
+  const [note] = useKept("openedNote", entry?.note ?? null);
+  const [times, setTimes] = useKept("openedTimes", {
+    startTime: entry?.startTime ?? null,
+    endTime: entry?.endTime ?? null,
+  });
+  const form = useKeptForm<MigraineFields, MigraineTyped>({
+    resolver: (typed, ...rest) => zodResolver(migraineFormOn(date, wallClock(readClock().nowMs, zone)))(typed, ...rest),
+    defaultValues: { note: note ?? "", startTime: times.startTime ?? "", endTime: times.endTime ?? "" },
+  });
   const submit = useSubmit(form);
   const attempt = useAttempt();
   const open = useOpenSheet();
   const { close } = useSheet();
-  const { today } = useClock();
 
   const change = (changes: Partial<HeadacheDay>) => attempt(changeDay(date, entry, changes));
-  const answer = (given: DayAnswer) => change(fieldsOf(given));
+  const answer = (given: DayAnswer) => attempt(answerDay(date, entry, given));
+  function mark(changes: Partial<HeadacheDay>) {
+    const time = "startTime" in changes ? "startTime" : "endTime";
+    form.setValue(time, "");
+    setTimes({ ...times, [time]: null });
+    return change(changes);
+  }
   const leave = (next: () => unknown) =>
-    submit(async ({ note }) => {
-      if (entry && note !== openedNote) await changeDay(date, { ...entry, note: openedNote }, { note });
+    submit(async (typed) => {
+      const opened = { note, ...times };
+      if (entry && !dequal(typed, opened)) await changeDay(date, { ...entry, ...opened }, typed);
       await next();
     });
 
@@ -102,6 +92,7 @@ function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
         </Group>
         {entry && (
           <Below>
+            {kindOf(entry) === "migraine" && <Times entry={entry} change={mark} />}
             <LongField name="note" label={m.headache_sheet_note_label()} />
           </Below>
         )}

@@ -4,6 +4,8 @@ import { dateRange } from "../../../data/format/dates";
 import { DAY_KINDS } from "../../../data/headache/rules/days";
 import { PERIOD_DAYS, type Baseline, type Period } from "../../../data/headache/rules/progress";
 import { baselineCounts, periodCounts } from "../../../data/headache/text/counts";
+import type { WithPreventives } from "../../../data/history/rules/preventives";
+import { preventiveChangeText } from "../../../data/history/text/preventives";
 import { Cell } from "../controls/Group";
 import { DayMark, MarkLegend } from "./DayMark";
 import "./periodChart.css";
@@ -14,7 +16,7 @@ const marks = (kind: Parameters<typeof DayMark>[0]["kind"], count: number) =>
   Array.from({ length: count }, (_, index) => <DayMark key={`${kind}${index}`} kind={kind} />);
 
 /** One mark a day, sorted by kind, so that a short or patchy period shows as what it is. */
-function PeriodRow({ period }: { period: Period }) {
+function PeriodRow({ period }: { period: WithPreventives<Period> }) {
   return (
     <li>
       <span className="spread">
@@ -26,11 +28,16 @@ function PeriodRow({ period }: { period: Period }) {
       </span>
       {period.medicine > 0 && <span className="day-tally">{marks("medicine", period.medicine)}</span>}
       <span className="detail">{periodCounts(period)}</span>
+      {period.preventiveChanges.map(preventiveChangeText).map((text) => (
+        <span key={text} className="preventive-change">
+          {text}
+        </span>
+      ))}
     </li>
   );
 }
 
-export function PeriodChart({ periods, baseline }: { periods: Period[]; baseline: Baseline }) {
+export function PeriodChart({ periods, baseline }: { periods: WithPreventives<Period>[]; baseline: Baseline }) {
   const { migraineDaysPerMonth, headacheDaysPerMonth } = baseline;
   return (
     <Cell>

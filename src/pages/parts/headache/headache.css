@@ -138,6 +138,20 @@
   margin-top: -10px;
 }
 
+.dose {
+  display: flex;
+  align-items: flex-end;
+}
+
+.dose .icon-button {
+  margin-right: -10px;
+}
+
+.another-dose {
+  color: var(--accent);
+  font-weight: 600;
+}
+
 /* Inside a group the longest names of substances would not fit a narrow phone at large text sizes. */
 .taken-medicine + .field ion-radio {
   font-size: min(1rem, 8vw);

@@ -25,3 +25,7 @@
 .day-details:empty {
   position: absolute;
 }
+
+.attack-marks:empty {
+  display: none;
+}

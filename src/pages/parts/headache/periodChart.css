@@ -70,3 +70,9 @@
 .baseline-key {
   height: 16px;
 }
+
+.preventive-change {
+  padding-left: 8px;
+  border-left: 3px solid var(--accent);
+  font-size: var(--detail);
+}

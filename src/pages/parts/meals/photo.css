@@ -68,8 +68,6 @@
 }
 
 /* A bright plate should not glare in a dark room. */
-@media (prefers-color-scheme: dark) {
-  :is(.thumbnail, .photo) img {
-    filter: brightness(0.85);
-  }
+:root:not([data-theme="light"]) :is(.thumbnail, .photo) img {
+  filter: brightness(0.85);
 }

@@ -25,6 +25,8 @@ import { Form, useKeptForm, useSubmit } from "../forms/Form";
 import "../headache/headache.css";
 import { Sheet } from "../navigation/Screen";
 import { useSheet } from "../sheets/sheets";
+import { AnotherDose } from "./AnotherDose";
+import { Doses } from "./Doses";
 import { MedicineDays } from "./MedicineDays";
 
 /** The classes as a patient can tell them apart. */
@@ -77,6 +79,8 @@ function Taken({ intake }: { intake: Intake & { id: string } }) {
           onChange={choose}
         />
       )}
+      <Doses intake={intake} />
+      <AnotherDose date={intake.date} medicine={name} />
       <div
         className="chips one-of-three"
         role="group"

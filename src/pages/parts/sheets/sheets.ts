@@ -2,6 +2,7 @@ import * as m from "#messages";
 import { createContext, useContext } from "react";
 import type { DayInView } from "../../../data/diary/diary";
 import type { SavedReading } from "../../../data/glucose/readings";
+import type { CourseEdit } from "../../../data/history/rules/preventiveForm";
 import type { SavedMeal } from "../../../data/meals/meals";
 import type { ToastOptions } from "../feedback/feedback";
 
@@ -13,6 +14,7 @@ export type SheetRequest =
   | { sheet: "meal"; day?: DayInView; edited?: SavedMeal; planned?: Pick<SavedMeal, "type" | "items"> }
   | { sheet: "reading"; day?: DayInView; at?: string; edited?: SavedReading }
   | { sheet: "migraine" | "medicine"; date: string }
+  | { sheet: "preventive"; edit: CourseEdit }
   | { sheet: "import"; file: File }
   | { sheet: "strips" | "low" }
   | { sheet: "history"; part?: HistoryPart };
@@ -23,6 +25,7 @@ export function sheetTitle(request: SheetRequest) {
   return {
     migraine: m.sheet_title_headache,
     medicine: m.sheet_title_medicines,
+    preventive: m.preventive_sheet_title,
     import: m.sheet_title_import,
     strips: m.sheet_title_test_strips,
     low: m.sheet_title_low_reading_saved,
