@@ -25,13 +25,15 @@ const generalParts = ["controls", "feedback", "sheets", "navigation", "forms"];
 /** Word lists that the app reads with, the sample patient's own entries, and text for programs. */
 const notSentences = [
   "src/data/food/table/**",
+  "src/data/food/rules/{allergens,families}.ts",
+  "src/data/headache/import/migraineBuddy.ts",
   "src/data/schema/replies.ts",
   "src/pages/parts/diet/drawings.ts",
   "src/data/medicine/rules/{names,descriptions}.ts",
-  "src/data/sample/{generateDiary,sampleWeeks,fillSample}.ts",
+  "src/data/sample/{generateDiary,sampleWeeks,sampleMenu,fillSample}.ts",
   "src/data/{schema/kinds,store/versions,store/readingTable,export/json,device/bugsnag,account/crashReports}.ts",
 ];
-const svgPath = "^M[\\d .-]+[A-Za-z\\d .-]*z$";
+const svgPath = "^M\\d[\\d .-]+[A-Za-z\\d .-]*$";
 const cameraCancelled = "^User cancelled photos app$";
 const screens = readdirSync(new URL("src/pages", import.meta.url)).filter((name) => name !== "parts");
 
@@ -107,12 +109,12 @@ export default defineConfig(
     plugins: { lingui },
     rules: {
       "lingui/no-unlocalized-strings": [
-        "warn",
+        "error",
         {
           ignore: ["^(?![A-Z])\\S+$", "^[A-Z0-9_-]+$", "^[^A-Za-z]*$", svgPath, cameraCancelled],
-          ignoreNames: ["className", "d", "viewBox", "font", "FONT_NAME"],
-          // Its message is for developers. A patient sees what `describeFailure` says.
-          ignoreFunctions: ["Error", "matchMedia"],
+          ignoreNames: ["className", "d", "viewBox", "font", "FONT_NAME", "CONTROLS"],
+          // An Error's message is for developers. A patient sees what `describeFailure` says.
+          ignoreFunctions: ["Error", "matchMedia", "deferred", "screen"],
           useTsTypes: true,
         },
       ],
