@@ -2,6 +2,7 @@ import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react"
 import { IonReactRouter } from "@ionic/react-router";
 import { Navigate, Route } from "react-router-dom";
 import { usePhase } from "./data/glucose/currentTest";
+import { useEatenBefore } from "./data/meals/meals";
 import { deferred } from "./pages/parts/controls/deferred";
 import { Icon } from "./pages/parts/controls/Icon";
 import { HardwareBack } from "./pages/parts/navigation/HardwareBack";
@@ -12,6 +13,12 @@ import { ROUTES, tabsFor } from "./routes";
 
 const PlannedReminders = deferred(() => import("./pages/parts/reminders/PlannedReminders"), "PlannedReminders");
 const Upcoming = deferred(() => import("./pages/parts/navigation/Upcoming"), "Upcoming");
+
+/** Log meal lists these, so they load while its code is on its way. */
+function EarlierMeals() {
+  useEatenBefore();
+  return null;
+}
 
 export function Tabs() {
   const tabs = tabsFor(!usePhase().report);
@@ -31,6 +38,7 @@ export function Tabs() {
         </WhenIdle>
         <WhenIdle>
           <Upcoming />
+          <EarlierMeals />
         </WhenIdle>
         <IonTabBar slot="bottom">
           {tabs.map(({ tab, label, icon }) => (

@@ -25,7 +25,7 @@ export const tabsFor = (isTesting: boolean) => [
 const screen = <File, Name extends keyof File>(importFile: () => Promise<File>, name: Name, props?: object) =>
   createElement(deferred(importFile, name) as ComponentType, props);
 
-/** They are prefetched in this order. A path starts with its tab's, which is how Android's Back finds the way up. */
+/** A path starts with its tab's, which is how Android's Back finds the way up. */
 export const ROUTES = {
   "/home": <HomePage />,
   "/diary": screen(() => import("./pages/Diary/DiaryPage"), "DiaryPage"),

@@ -25,9 +25,9 @@ export function useIsIdle() {
 let queue: Promise<unknown> = whenIdle(AFTER_FIRST_TAP_MS);
 
 /**
- * Loads what a later tap will need. One at a time, so that a tap never waits behind more than one. A failure is left
+ * Prepares what a later tap will need. One at a time, so that a tap never waits behind more than one. A failure is left
  * for that tap to report.
  */
-export function prefetch(load: () => Promise<unknown>) {
-  queue = queue.then(load).catch(() => undefined);
+export function prefetch(prepare: () => unknown) {
+  queue = queue.then(prepare).catch(() => undefined);
 }

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useDietSources } from "../diet/diet";
 import { adviceOutline } from "../diet/outline/advice";
 import { usePhase } from "../glucose/currentTest";
+import { prefetch } from "../idle";
 import { menuOf } from "./rules/menu";
 
 /** Keeps ready what the slowest screens behind Home need, so that each opens in one drawing. */
@@ -9,7 +10,6 @@ export function useUpcoming() {
   const { report, foods, marks } = useDietSources();
   const isAdvised = usePhase().report !== undefined;
   useEffect(() => {
-    // Outside the drawing, so that a fault in it does not take Home down.
-    if (isAdvised && report && foods && marks) setTimeout(() => menuOf(adviceOutline(report, foods, marks).diet));
+    if (isAdvised && report && foods && marks) prefetch(() => menuOf(adviceOutline(report, foods, marks).diet));
   }, [isAdvised, report, foods, marks]);
 }
