@@ -1,17 +1,20 @@
 import { group, sum } from "d3-array";
 import fc from "fast-check";
+import { extractText } from "unpdf";
 import { describe, expect, test } from "vitest";
 import { PLACES } from "../../diet/recipes/eatingOut";
 import { deriveDiet } from "../../diet/rules/diet";
 import { recipeMarkId } from "../../diet/rules/marks";
 import { placesFor } from "../../diet/rules/placesFor";
 import { maySuggest } from "../../food/rules/safety";
-import { foodById } from "../../food/table/foods";
+import { foodById, FOODS } from "../../food/table/foods";
 import { asTitle } from "../../food/text/foods";
+import { FONTS } from "../../report/pdf/testing/readPdf";
 import { planSchema } from "../../schema/plan";
 import { DIET_TYPES } from "../../schema/vocabulary";
 import { diaryOf, foodsOf, reportOn, sampleReport, SEEDED } from "../../testing/diaries";
 import { addDays, datesBetween, toInstant } from "../../time/calendar";
+import { planPdf } from "../pdf/planPdf";
 import { dishName, weekSummary } from "../text/dishes";
 import { shoppingText } from "../text/groceries";
 import { menuOf } from "./menu";
@@ -96,6 +99,23 @@ describe("for any diet and any three allergies", () => {
       SEEDED,
     );
   });
+
+  test("nor does the PDF, which has each dish", async () => {
+    await fc.assert(
+      fc.asyncProperty(answers, async (now) => {
+        const servings = servingsOf(planFor(menuFor()), [], menuFor(now));
+        const shopping = { people: 1, dates: DATES, sections: shoppingList(servings, DATES, 1) };
+        const { text } = await extractText(new Uint8Array(planPdf({ from: FROM, servings, shopping }, FONTS, null)), {
+          mergePages: true,
+        });
+        const listed = FOODS.filter(({ name }) => text.includes(`${asTitle(name)}: `));
+        expect(listed.length).toBeGreaterThan(10);
+        expect(listed.filter((food) => !maySuggest(food, foodsOf(now))).map(({ id }) => id)).toEqual([]);
+        for (const { option } of servings) expect(text).toContain(option ? dishName(option) : "No dish suits");
+      }),
+      { ...SEEDED, numRuns: 8 },
+    );
+  }, 30_000);
 });
 
 describe("a week", () => {

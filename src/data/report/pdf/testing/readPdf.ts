@@ -8,7 +8,7 @@ import { pagesOf } from "./pagesOf";
 const roboto = (cut) =>
   readFileSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/roboto/${cut}/Roboto_${cut}.ttf`), "base64");
 
-const FONTS = { normal: roboto("400Regular"), bold: roboto("700Bold") };
+export const FONTS = { normal: roboto("400Regular"), bold: roboto("700Bold") };
 
 /** No more of a JPEG than jsPDF reads: its start, a JFIF header and a frame of one pixel. */
 const JPEG = Buffer.from("ffd8ffe000104a46494600010100000100010000ffc0000b080001000101011100ffd9", "hex");
