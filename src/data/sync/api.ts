@@ -95,7 +95,8 @@ export function createApi(origin: string) {
       send: ({ id, text }) => call({ method: "POST", url: "/support/messages", data: { id, text } }, { token }),
     }),
     pushFor: (token: string) => ({
-      serverKey: async () => (await call<{ publicKey: string }>({ url: "/push/key" }, { token, field: "publicKey" })).publicKey,
+      serverKey: async () =>
+        (await call<{ publicKey: string }>({ url: "/push/key" }, { token, field: "publicKey" })).publicKey,
       schedule: (data: PushSchedule) => call({ method: "PUT", url: "/push/schedule", data }, { token }),
       end: () => call({ method: "DELETE", url: "/push/schedule" }, { token }),
     }),

@@ -4,7 +4,15 @@ import { weekStep } from "../../programme/rules/weeks";
 import type { Week } from "../../schema/programme";
 import { PROGRAMME_WEEKS } from "../../schema/programmeVocabulary";
 import type { ReminderChoices } from "../../schema/reminders";
-import { addDays, dateOf, datesBetween, daysBetween, instantOfWallClock, MINUTE_MS, startOfDate } from "../../time/calendar";
+import {
+  addDays,
+  dateOf,
+  datesBetween,
+  daysBetween,
+  instantOfWallClock,
+  MINUTE_MS,
+  startOfDate,
+} from "../../time/calendar";
 
 export const REMINDER_KINDS = ["fingerPrick", "lesson", "evening", "checkIn"] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
