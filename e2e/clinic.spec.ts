@@ -57,6 +57,7 @@ test("a new patient joins by invitation, consents to a named operator, and can r
   await phone.consent();
   await phone.giveHistory();
   await phone.syncNow();
+  await followLegalLinks(phone);
 
   const other = await anotherPhone();
   await other.signIn(email);

@@ -16,7 +16,7 @@ async function upgrade(phone, request, database = VERSION_1.database, onDay = 15
   await phone.setClock(`${day(onDay)}T10:00`);
   await phone.page.reload();
   // Those releases' consent named no operator.
-  if (database !== VERSION_3.database) await phone.consent();
+  await phone.consent();
   return email;
 }
 
@@ -70,7 +70,6 @@ test("a 0.2.0 phone opens whole, with its drafts, and its unsent entries and pho
   await expect(page.getByLabel("Food or drink", { exact: true })).toHaveValue("Half a sandw");
   await phone.tap("Close");
   await phone.answer("Discard");
-  await phone.consent();
   await expect(phone.text("Have cornflakes less often")).toBeVisible();
   await expect(phone.text("Migraine day, intensity 7 of 10")).toBeVisible();
   await phone.goTo("Diary");

@@ -56,22 +56,23 @@ function contentOf(request: SheetRequest) {
 
 /**
  * The one sheet that any screen can open over itself. What was typed into it is not lost without a question, and after
- * a restart the sheet opens again with it.
+ * a restart the sheet opens again with it, as soon as it may.
  */
-export function Sheets({ children }: { children: ReactNode }) {
+export function Sheets({ mayReopen, children }: { mayReopen: boolean; children: ReactNode }) {
   const [opened, setOpened] = useState<{ request: SheetRequest; draft: Draft } | null>(null);
   const modal = useRef<HTMLIonModalElement>(null);
   const confirm = useConfirm();
   const toast = useToast();
 
   useEffect(() => {
+    if (!mayReopen) return;
     void SHEET_DRAFT.read().then((parts) => {
       if (!parts) return;
       setOpened((shown) => shown ?? { request: parts.request as SheetRequest, draft: createDraft(SHEET_DRAFT, parts) });
     });
-    // An Undo that is still on offer belongs to this patient's diary.
-    return () => toast(null);
-  }, [toast]);
+  }, [mayReopen]);
+  // An Undo that is still on offer belongs to this patient's diary.
+  useEffect(() => () => toast(null), [toast]);
 
   const shown = useRef(opened);
   useEffect(() => void (shown.current = opened), [opened]);

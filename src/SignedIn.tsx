@@ -58,7 +58,7 @@ export function SignedIn() {
   return (
     <PatientContext value={inTherapy}>
       <WithProgress patient={inTherapy}>
-        <Sheets>{screenFor(patient)}</Sheets>
+        <Sheets mayReopen={patient.hasConsented}>{screenFor(patient)}</Sheets>
       </WithProgress>
     </PatientContext>
   );

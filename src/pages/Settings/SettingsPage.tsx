@@ -4,6 +4,7 @@ import { setUnit, usePatient } from "../../data/account/patient";
 import { historyRows } from "../../data/history/text/historyRows";
 import { UNIT_LABELS } from "../../data/schema/units";
 import { AccountActions } from "../parts/account/AccountActions";
+import { LegalLinks } from "../parts/account/LegalLinks";
 import { Choices } from "../parts/controls/Choices";
 import { Cell, Disclosure, Facts, Group, Row } from "../parts/controls/Group";
 import { useAttempt } from "../parts/feedback/feedback";
@@ -53,6 +54,7 @@ export function SettingsPage() {
           <p className="detail">{m.app_disclaimer()}</p>
         </Cell>
       </Group>
+      <LegalLinks />
     </TabScreen>
   );
 }
