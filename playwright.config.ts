@@ -17,7 +17,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
-    locale: "en-GB",
+    // An English phone in Germany, which starts in mg/dL.
+    locale: "en-DE",
     timezoneId: "Europe/Berlin",
     actionTimeout: 15_000,
     // Requests that pass through a service worker cannot be intercepted. The offline test allows it again.

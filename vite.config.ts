@@ -58,6 +58,14 @@ export default defineConfig(({ mode }) => ({
         name: "Migraine Nutrition Therapy",
         short_name: "Migraine Diet",
         description: manifest.description,
+        lang: "en",
+        ...{
+          name_localized: { de: "Migräne-Ernährungstherapie" },
+          short_name_localized: { de: "Migräne-Kost" },
+          description_localized: {
+            de: "Blutzuckertest, persönliche Ernährung und Kopfschmerzkalender bei Migräne, mit PDF für die Arztpraxis.",
+          },
+        },
         theme_color: "#11161c",
         background_color: "#11161c",
         icons: [

@@ -1,3 +1,4 @@
+import { locales } from "#language";
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import capacitor from "../capacitor.config";
@@ -40,4 +41,14 @@ test("iOS has the plugin that keeps Save above the keyboard, and Android may set
   expect(valuesIn("ios/App/CapApp-SPM/Package.swift", /\.product\(name: "(\w+)"/g)).toContain("CapacitorKeyboard");
   const permissions = valuesIn("android/app/src/main/AndroidManifest.xml", /android\.permission\.(\w+)" \/>/g);
   expect(permissions).toContain("SCHEDULE_EXACT_ALARM");
+});
+
+test("both phone apps declare each of the catalogue's languages, and iOS asks for every permission in German too", () => {
+  const languages = [...locales].sort();
+  expect(valuesIn("android/app/src/main/res/xml/locales_config.xml", /name="(\w+)"/g).sort()).toEqual(languages);
+  const [declared] = valuesIn("ios/App/App/Info.plist", /CFBundleLocalizations<\/key>\s*<array>(.*?)<\/array>/gs);
+  expect(declared.match(/(?<=<string>)\w+/g).sort()).toEqual(languages);
+
+  const translated = valuesIn("ios/App/App/de.lproj/InfoPlist.strings", /^"(\w+)" = ".+";$/gm);
+  expect(translated).toEqual(valuesIn("ios/App/App/Info.plist", /<key>(CFBundleDisplayName|\w+UsageDescription)</g));
 });

@@ -3,7 +3,7 @@ import { chromium } from "@playwright/test";
 import { findChromium } from "./chromium.js";
 
 const browser = await chromium.launch({ executablePath: findChromium() });
-const page = await browser.newPage({ viewport: { width: 390, height: 780 }, deviceScaleFactor: 1.5, locale: "en-GB" });
+const page = await browser.newPage({ viewport: { width: 390, height: 780 }, deviceScaleFactor: 1.5, locale: "en-DE" });
 const tap = (role: "button" | "link" | "tab", name: string) => page.getByRole(role, { name }).click();
 
 async function save(name: string, colorScheme: "light" | "dark") {

@@ -1,3 +1,4 @@
+import type { Locale } from "#language";
 import * as m from "#messages";
 import { CODE_DIGITS } from "../../src/data/schema/api";
 import type { SendMail } from "../config/mail";
@@ -15,18 +16,18 @@ export const terminalSender: CodeSender = {
 };
 
 /** Whoever sees the inbox learns nothing of the patient's health, so the message does not even name the app. */
-const messageWith = (code: string, lifetimeMin: number) => ({
-  subject: m.mail_code_subject(),
+const messageWith = (code: string, lifetimeMin: number, locale: Locale) => ({
+  subject: m.mail_code_subject({}, { locale }),
   text: [
-    m.mail_code({ code: readable(code) }),
-    m.mail_code_lifetime({ minutes: lifetimeMin }),
-    m.mail_code_not_asked_for(),
+    m.mail_code({ code: readable(code) }, { locale }),
+    m.mail_code_lifetime({ minutes: lifetimeMin }, { locale }),
+    m.mail_code_not_asked_for({}, { locale }),
   ].join("\n\n"),
 });
 
 export const mailSender = (sendMail: SendMail): CodeSender => ({
   makeCode: randomCode,
-  deliver: (address, code, lifetimeMin) => sendMail(address, messageWith(code, lifetimeMin)),
+  deliver: (address, code, lifetimeMin, locale) => sendMail(address, messageWith(code, lifetimeMin, locale)),
   perAddressPerHour: 6,
   // A clinic's or a mobile network's patients share one IP address.
   perClientPerHour: 60,

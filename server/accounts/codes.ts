@@ -1,3 +1,4 @@
+import type { Locale } from "#language";
 import { and, eq, lt, sql } from "drizzle-orm";
 import { randomInt } from "node:crypto";
 import { CODE_DIGITS } from "../../src/data/schema/api";
@@ -21,7 +22,7 @@ const LIFETIME_MIN = { short: 10, long: WINDOW_MIN.send };
 
 export interface CodeSender {
   makeCode: (digits: number) => string;
-  deliver: (email: string, code: string, lifetimeMin: number) => Promise<void> | void;
+  deliver: (email: string, code: string, lifetimeMin: number, locale: Locale) => Promise<void> | void;
   perAddressPerHour: number;
   perClientPerHour: number;
 }
@@ -52,13 +53,13 @@ async function admit(tx: Database, sender: CodeSender, addressHash: string, clie
 }
 
 /** Never looks at the accounts, so known and unknown addresses cannot be told apart. */
-export async function sendCode(db: Database, sender: CodeSender, email: string, client: string) {
+export async function sendCode(db: Database, sender: CodeSender, email: string, client: string, locale: Locale) {
   const addressHash = hash(email);
   const { length, attemptIds } = await db.transaction((tx) => admit(tx, sender, addressHash, hash(client)));
   const code = sender.makeCode(CODE_DIGITS[length]);
 
   try {
-    await sender.deliver(email, code, LIFETIME_MIN[length]);
+    await sender.deliver(email, code, LIFETIME_MIN[length], locale);
   } catch (error) {
     // A patient who keeps trying while mail is down must not be locked out once it is back.
     await withdrawAttempts(db, attemptIds);

@@ -5,6 +5,7 @@ import { deletedReplySchema, verifyReplySchema } from "../../src/data/schema/rep
 import { MailError } from "../config/mail";
 import type { Database } from "../database/database";
 import { wordedError } from "../http/errors";
+import { languageOf } from "../http/language";
 import { describeAccess } from "../openapi/document";
 import { sendCode, type CodeSender } from "./codes";
 import { deleteAccount, wasDeleted } from "./erasure";
@@ -17,7 +18,11 @@ const UNKNOWN_CLIENT_WARNING =
   "Have the proxy set the header, and list its address in TRUST_PROXY.";
 
 const SCHEMAS = {
-  otp: { summary: "Send a sign-in code", body: otpRequestSchema },
+  otp: {
+    summary: "Send a sign-in code",
+    description: "The message is in German if Accept-Language prefers that to English.",
+    body: otpRequestSchema,
+  },
   verify: {
     summary: "Exchange the code for a token",
     description:
@@ -46,7 +51,7 @@ export function signInRoutes(app: FastifyInstance, db: Database, { sender, trial
   app.post("/auth/otp", { schema: SCHEMAS.otp }, async (request, reply) => {
     if (!trial && request.ips?.length === 1) request.log.warn(UNKNOWN_CLIENT_WARNING);
     try {
-      await sendCode(db, sender, request.body.email, normalizeIP(request.ip));
+      await sendCode(db, sender, request.body.email, normalizeIP(request.ip), languageOf(request));
     } catch (error) {
       if (!(error instanceof MailError)) throw error;
       request.log.error({ err: error }, "the server at SMTP_URL did not take a message");

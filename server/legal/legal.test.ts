@@ -68,3 +68,18 @@ test.each([
   const { privacy } = await pagesWith({ ...DEPLOYED, PRIVACY_FILE: join(folder, "privacy.md") });
   expect(privacy).toMatch(/<main><h1>Datenschutz<\/h1>\s*<p>Für <strong>Sie<\/strong><\/p>\s*<\/main>/);
 });
+
+test.each([
+  ["", "*", "en"],
+  ["", "fr-CH, de;q=0.8, en;q=0.7", "de"],
+  ["?language=en", "de-DE", "en"],
+  ["?language=de", "en-GB", "de"],
+  ["?language=fr&language=de", "fr", "en"],
+])("/privacy%s for a browser that asks for %s is in %s, and so are its links", async (query, asked, language) => {
+  const response = await fetch(`${shared.url}/privacy${query}`, { headers: { "accept-language": asked } });
+  const page = await response.text();
+  expect(page).toContain(`<html lang="${language}">`);
+  expect(page).toContain(`/imprint?language=${language}`);
+  expect(page.includes("hat ein Sprachmodell übersetzt")).toBe(language === "de");
+  expect(response.headers.get("vary")).toContain("accept-language");
+});

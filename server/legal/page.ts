@@ -1,4 +1,4 @@
-import type { Locale } from "#language";
+import { locales, type Locale } from "#language";
 import * as m from "#messages";
 import escape from "escape-html";
 import { LEGAL_PATHS } from "../../src/data/schema/legalPaths";
@@ -41,8 +41,13 @@ export const TITLES = { privacy: m.legal_privacy, imprint: m.legal_imprint, dele
 export type PageName = keyof typeof TITLES;
 
 export function pageHtml(name: PageName, article: string, locale: Locale) {
-  const link = (path: string, text: string) => `<a href="${path}">${escape(text)}</a>`;
+  const link = (path: string, text: string, language = locale) =>
+    `<a href="${path}" lang="${language}">${escape(text)}</a>`;
   const others = (Object.keys(TITLES) as PageName[]).filter((other) => other !== name);
+  const pathOf = (page: PageName, language: Locale) => `${LEGAL_PATHS[page]}?language=${language}`;
+  const translations = locales
+    .filter((other) => other !== locale)
+    .map((other) => link(pathOf(name, other), m.language_switch_to_this({}, { locale: other }), other));
   const app = m.app_name({}, { locale });
   return `<!doctype html>
 <html lang="${locale}">
@@ -55,7 +60,8 @@ export function pageHtml(name: PageName, article: string, locale: Locale) {
 <main>${article}</main>
 <nav>
 ${link("/", m.legal_open_app({}, { locale }))}
-${others.map((other) => link(LEGAL_PATHS[other], TITLES[other]({}, { locale }))).join("\n")}
+${others.map((other) => link(pathOf(other, locale), TITLES[other]({}, { locale }))).join("\n")}
+${translations.join("\n")}
 </nav>
 </html>
 `;

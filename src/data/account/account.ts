@@ -1,3 +1,4 @@
+import { getLocale } from "#language";
 import * as m from "#messages";
 import { useEffect, useState } from "react";
 import { LEGAL_PATHS } from "../schema/legalPaths";
@@ -29,7 +30,7 @@ export async function refreshServerInfo() {
   if (reply) serverInfo.set(reply);
 }
 
-export const legalUrl = (page: keyof typeof LEGAL_PATHS) => api.origin + LEGAL_PATHS[page];
+export const legalUrl = (page: keyof typeof LEGAL_PATHS) => `${api.origin}${LEGAL_PATHS[page]}?language=${getLocale()}`;
 
 const pendingDeletions = () =>
   (cleanups.get() ?? []).flatMap(({ request }) => (request?.action === "deleteAccount" ? [request] : []));

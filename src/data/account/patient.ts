@@ -1,5 +1,6 @@
 import { createContext, useContext } from "react";
 import { readClock } from "../clock";
+import { usualUnit } from "../format/locale";
 import type { Unit } from "../schema/units";
 import type { Database } from "../store/database";
 import { entryById, unitInUse } from "../store/queries";
@@ -31,7 +32,7 @@ export async function loadPatient(db: Database) {
     hasConsented: consent !== null && consent.wordingVersion >= CONSENT_VERSION,
     history,
     testStart,
-    unit: unit ?? "mgdl",
+    unit: unit ?? usualUnit(),
     device: measuring?.device,
     strips: measuring?.strips,
     reports,

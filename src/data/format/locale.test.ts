@@ -1,7 +1,8 @@
 import * as m from "#messages";
 import { afterEach, expect, test } from "vitest";
+import { emergencySigns } from "../headache/text/emergency";
 import { fullDate } from "./dates";
-import { inLanguage, otherLanguage, preferredOf, setLanguage } from "./locale";
+import { inLanguage, otherLanguage, preferredOf, setLanguage, usualUnit } from "./locale";
 import { formatGlucose } from "./numbers";
 
 afterEach(() => setLanguage("en", undefined));
@@ -19,6 +20,23 @@ test.each([
   const { language, region } = preferredOf(tags);
   setLanguage(language, region);
   expect([language, fullDate("2027-01-03"), formatGlucose(99, "mmol")]).toEqual([expected, date, value]);
+});
+
+test.each([
+  ["de-DE", "mgdl", "112", "116117"],
+  ["de-AT", "mgdl", "144 oder 112", "1450 oder 141"],
+  ["de-CH", "mmol", "144 oder 112", "Kanton"],
+  ["en-DE", "mgdl", "112", "116117"],
+  ["en-GB", "mmol", "999", "local"],
+  ["en-US", "mgdl", "911", "local"],
+  ["en", "mgdl", "112 in the EU, 999 in the UK, and 911", "local"],
+])("%s starts in %s, and calls %s or out of hours %s", (tag, unit, emergency, outOfHours) => {
+  const { language, region } = preferredOf([tag]);
+  setLanguage(language, region);
+  const [now, today] = emergencySigns();
+  expect(usualUnit()).toBe(unit);
+  expect(now.whomToCall).toContain(emergency);
+  expect(today.whomToCall).toContain(outOfHours);
 });
 
 test("the other language holds only for the one task, even if that fails", () => {

@@ -1,5 +1,6 @@
 import { baseLocale, getLocale, isLocale, locales, setLocale, type Locale } from "#language";
 import { memoize } from "../memoize";
+import type { Unit } from "../schema/units";
 
 /** The regions whose dates and numbers each language can have. The first is for a phone from anywhere else. */
 const REGIONS: Record<Locale, string[]> = { en: ["GB", "US"], de: ["DE", "AT", "CH"] };
@@ -8,6 +9,11 @@ let phoneRegion: string | undefined;
 
 /** The country in the phone's settings, such as `AT`, whichever language the app is in. */
 export const region = () => phoneRegion;
+
+const MMOL_REGIONS = ["CH", "GB", "IE", "CA", "AU", "NZ"];
+
+/** Until the patient has chosen a unit, typed a reading or imported a file. Germany uses both, and mostly mg/dL. */
+export const usualUnit = (): Unit => (MMOL_REGIONS.includes(phoneRegion ?? "") ? "mmol" : "mgdl");
 
 export function setLanguage(language: Locale, region: string | undefined) {
   phoneRegion = region;

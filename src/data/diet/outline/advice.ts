@@ -1,3 +1,4 @@
+import { getLocale, type Locale } from "#language";
 import * as m from "#messages";
 import { unclearAllergies } from "../../food/rules/allergies";
 import type { FoodContext } from "../../food/rules/types";
@@ -95,14 +96,18 @@ function outlineAnew(report: Report, foods: FoodContext, marks: StoredMarks) {
 
 export type AdviceOutline = ReturnType<typeof outlineAnew>;
 
-const latest = new WeakMap<Report["meals"], { foods: FoodContext; marks: StoredMarks; outline: AdviceOutline }>();
+const latest = new WeakMap<
+  Report["meals"],
+  { foods: FoodContext; marks: StoredMarks; language: Locale; outline: AdviceOutline }
+>();
 const NO_MARKS: StoredMarks = [];
 
 /** A report's advice as it may be given today. My diet, the report's screen, the PDF and the CSV all draw this. */
 export function adviceOutline(report: Report, foods: FoodContext, marks = NO_MARKS) {
   const known = latest.get(report.meals);
-  if (known?.foods !== foods || known.marks !== marks) {
-    latest.set(report.meals, { foods, marks, outline: outlineAnew(report, foods, marks) });
+  const language = getLocale();
+  if (known?.foods !== foods || known.marks !== marks || known.language !== language) {
+    latest.set(report.meals, { foods, marks, language, outline: outlineAnew(report, foods, marks) });
   }
   return latest.get(report.meals)!.outline;
 }

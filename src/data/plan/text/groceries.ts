@@ -4,6 +4,7 @@ import { amountToBuy, amountToCook, groceryOf, isGrocery, type Amount } from "..
 import type { Food } from "../../food/rules/types";
 import { foodById } from "../../food/table/foods";
 import { asTitle } from "../../food/text/foods";
+import { formatLocale } from "../../format/locale";
 import { formatNumber } from "../../format/numbers";
 import type { Option } from "../rules/menu";
 import type { SECTIONS, ShoppingItem, ShoppingSection } from "../rules/shoppingList";
@@ -36,11 +37,38 @@ const inQuarters = (count: number) => `${Math.floor(count) || ""}${QUARTERS[(4 *
 /** Nobody weighs a spoonful or a clove, but a spoon of rice must say that it is dry. */
 const UNWEIGHED: readonly Unit[] = ["teaspoon", "tablespoon", "clove"];
 
+const [OUNCE_G, POUND_G, CUP_ML, TABLESPOON_ML] = [28.35, 453.6, 236.6, 14.79];
+
+const isUsKitchen = () => formatLocale() === "en-US";
+
+/** As a count and as it is written, to the nearest quarter. */
+function inUnits(value: number, unit: number) {
+  const count = Math.max(1, Math.round((4 * value) / unit)) / 4;
+  return { amount: inQuarters(count), count: Math.ceil(count) };
+}
+
+function weightText(grams: number, form: NonNullable<Grocery["form"]> | "other") {
+  // A quarter of an ounce would be too coarse a step for less.
+  if (!isUsKitchen() || grams < OUNCE_G / 2) return m.measure_grams({ grams: formatNumber(grams), form });
+  const weight =
+    grams < 2 * POUND_G
+      ? m.region_measure_ounces(inUnits(grams, OUNCE_G))
+      : m.region_measure_pounds(inUnits(grams, POUND_G));
+  return m.region_measure_us_weight({ weight, form });
+}
+
+function volumeText(millilitres: number) {
+  if (!isUsKitchen()) return m.measure_millilitres({ amount: formatNumber(5 * Math.ceil(millilitres / 5)) });
+  return millilitres < CUP_ML / 2
+    ? m.measure_tablespoons(inUnits(millilitres, TABLESPOON_ML))
+    : m.region_measure_cups(inUnits(millilitres, CUP_ML));
+}
+
 function amountText({ grams, measure }: Amount, form: Grocery["form"]) {
-  const weight = m.measure_grams({ grams: formatNumber(grams), form: form ?? "other" });
+  const weight = weightText(grams, form ?? "other");
   if (!measure) return weight;
   const { unit, count } = measure;
-  if (unit === "millilitre") return m.measure_millilitres({ amount: formatNumber(5 * Math.ceil(count / 5)) });
+  if (unit === "millilitre") return volumeText(count);
   const household = MEASURES[unit]({ amount: inQuarters(count), count: Math.ceil(count) });
   return UNWEIGHED.includes(unit) && !form ? household : m.measure_with_weight({ measure: household, weight });
 }

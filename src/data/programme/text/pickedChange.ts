@@ -3,15 +3,18 @@ import { changeId, marksAmong, type StoredMarks } from "../../diet/rules/marks";
 import { readTypedChange, withTypedMarks } from "../../diet/rules/typedAdvice";
 import { changeText } from "../../diet/text/change";
 import type { FoodContext } from "../../food/rules/types";
+import { inLanguage } from "../../format/locale";
 import type { PickedChange } from "../../schema/programme";
 import { checkedChangeText, habitText, type CheckedChange } from "./checkedChange";
 
-export const toPicked = (change: Change): PickedChange => ({
-  id: changeId(change),
-  advice: toStoredChange(change),
-  sentence: changeText(change),
-  foods: change.eat.map(({ name }) => name),
-});
+/** Its words are English in any language, as only phones of 0.2.0 read them. */
+export const toPicked = (change: Change): PickedChange =>
+  inLanguage("en", () => ({
+    id: changeId(change),
+    advice: toStoredChange(change),
+    sentence: changeText(change),
+    foods: change.eat.map(({ name }) => name),
+  }));
 
 const namesOf = (foods: Change["eat"]) => foods.map(({ name }) => ({ name }));
 

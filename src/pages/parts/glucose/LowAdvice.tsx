@@ -6,6 +6,7 @@ import type { RecentLow } from "../../../data/glucose/lows";
 import { isUrgent, RECHECK_MIN, type LowState } from "../../../data/glucose/rules/recentLow";
 
 import { meterDisplay } from "../../../data/glucose/text/measuring";
+import { emergencyNumber } from "../../../data/headache/text/emergency";
 import { Button } from "../controls/Button";
 import { useOpenSheet } from "../sheets/sheets";
 import "./lowAdvice.css";
@@ -60,7 +61,11 @@ export function LowAdvice({ low: { state, latest } }: { low: RecentLow }) {
           </ol>
         </div>
       ))}
-      {state !== "recovered" && <p className="cell emergency">{m.low_emergency()}</p>}
+      {state !== "recovered" && (
+        <p className="cell emergency">
+          {m.low_emergency()} {emergencyNumber()}
+        </p>
+      )}
       {isUrgent(state) && (
         <div className="cell">
           <Button onClick={() => open({ sheet: "reading" })}>{m.low_add_next_reading()}</Button>

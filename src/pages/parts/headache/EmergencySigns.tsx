@@ -11,7 +11,7 @@ export const EmergencySigns = () => (
       </>
     }
   >
-    {emergencySigns().map(({ title, signs }) => (
+    {emergencySigns().map(({ title, signs, whomToCall }) => (
       <Cell key={title}>
         <strong>{title}</strong>
         <ul className="bullets">
@@ -19,6 +19,7 @@ export const EmergencySigns = () => (
             <li key={sign}>{sign}</li>
           ))}
         </ul>
+        {whomToCall && <p>{whomToCall}</p>}
       </Cell>
     ))}
   </Disclosure>

@@ -3,6 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useServerInfo, useSession } from "../../../data/account/account";
 import { diaryDraft } from "../../../data/drafts";
+import { emergencyNumber } from "../../../data/headache/text/emergency";
 import { messageFormSchema } from "../../../data/schema/support";
 import { markRepliesRead, sendMessage, useThread } from "../../../data/support/support";
 import { Button } from "../controls/Button";
@@ -77,7 +78,7 @@ export function Thread() {
       <Messages {...thread} />
       <WayToWrite />
       <Notice title={m.support_emergency_title()}>
-        {m.support_emergency_note()} {m.app_urgent_care()}
+        {m.support_emergency_note()} {m.app_urgent_care()} {emergencyNumber()}
       </Notice>
     </>
   );

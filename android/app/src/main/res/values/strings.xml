@@ -2,6 +2,6 @@
 <resources>
     <string name="app_name">Migraine Nutrition Therapy</string>
     <string name="title_activity_main">Migraine Diet</string>
-    <string name="package_name">app.migrainenutritiontherapy</string>
-    <string name="custom_url_scheme">app.migrainenutritiontherapy</string>
+    <string name="package_name" translatable="false">app.migrainenutritiontherapy</string>
+    <string name="custom_url_scheme" translatable="false">app.migrainenutritiontherapy</string>
 </resources>
