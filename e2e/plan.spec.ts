@@ -76,7 +76,7 @@ test("the diet takes the middle tab with findings and a week's plan, whose dishe
   const { meals } = await phone.exportedData();
   expect(meals.at(-1)).toMatchObject({ type: "lunch", items: [{ madeOf: { ingredients: expect.any(Array) } }] });
 
-  await phone.goTo("Glucose");
+  await phone.goToGlucoseAfterTest();
   await expect(page.getByRole("button", { name: "Add reading" })).toBeVisible();
 });
 

@@ -104,6 +104,13 @@ export class Phone {
     await this.expectScreen(heading);
   }
 
+  /** Glucose has a tab during a test only. */
+  async goToGlucoseAfterTest() {
+    await this.goTo("Home");
+    await this.tap("Glucose");
+    await this.expectScreen("Glucose");
+  }
+
   async expectScreen(title: string | RegExp) {
     await expect(this.page.getByRole("heading", { level: 1 })).toHaveText([title]);
   }

@@ -3,7 +3,7 @@ import { clientOf } from "../../server/testing/client";
 import { TEST_OPERATOR_TOKEN } from "../../server/testing/testServer";
 import type { Phone } from "./Phone";
 
-export const OPERATOR_REPLY = "Please export the glucose history as CSV. The Glucose tab shows the steps for each app.";
+const OPERATOR_REPLY = "Please export the glucose history as CSV. The Glucose tab shows the steps for each app.";
 
 export const userIdOf = (page) => page.evaluate(() => JSON.parse(localStorage.session).userId);
 

@@ -1,5 +1,5 @@
 import * as m from "#messages";
-import { flaskOutline, nutritionOutline, statsChartOutline } from "ionicons/icons";
+import { flaskOutline, statsChartOutline, waterOutline } from "ionicons/icons";
 import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
 import { usePhase, useTestProgress } from "../../data/glucose/currentTest";
@@ -68,8 +68,8 @@ export function HomePage() {
                 </Row>
               )}
               {report && (
-                <Row icon={nutritionOutline} to="/home/diet">
-                  {m.home_link_diet()}
+                <Row icon={waterOutline} to="/home/glucose">
+                  {m.tab_glucose()}
                 </Row>
               )}
               <LessonRow />

@@ -13,6 +13,7 @@ import { wallClock } from "../../time/calendar";
 export function rankedOutline({ meals: rated, unit, zone }: Report) {
   const all = withStarts(rated);
   const meals = all.filter(({ startedHigh }) => !startedHigh);
+  const ranks = new Map(meals.map(({ id }, index) => [id, String(index + 1)]));
   const scale = sharedScale(all);
   const top = `+${formatGlucoseWithUnit(scale.aboveMgdl, unit)}`;
   const bottom = `−${formatGlucoseWithUnit(scale.belowMgdl, unit)}`;
@@ -22,7 +23,7 @@ export function rankedOutline({ meals: rated, unit, zone }: Report) {
     const [date = "", time = ""] = wallClock(Date.parse(meal.eatenAt), meal.zone ?? zone).split("T");
     const hasRisen = peakMgdl > meal.baselineMgdl;
     return {
-      rank: meal.startedHigh ? "" : String(meals.findIndex(({ id }) => id === meal.id) + 1),
+      rank: ranks.get(meal.id) ?? "",
       day: weekdayAndDate(date),
       time,
       type: mealTypeLabel(meal.type),

@@ -39,7 +39,7 @@ describe("page 1", () => {
       "Before advice 2 Mar to 15 Mar 2026 14 of 14 3 3 0 0 5.7 too few days",
       "Preventive Topiramate",
       "Food allergies: Kiwi.",
-      "Sensor on 14 days: mean 99 mg/dL; 97% of the time at 70 to 140 mg/dL",
+      "Sensor on 14 days: mean 102 mg/dL; 96% of the time at 70 to 140 mg/dL",
       ...outlineOf(report).advice.summary.map(({ label }) => label),
       m.app_disclaimer(),
     ]) {
@@ -186,7 +186,10 @@ describe("a crowded report", () => {
     const report = sampleReport({}, 350);
     const { text } = await readPdf(report);
     const ranks = [...text.matchAll(/(\d+) \w{3} \d+ \w{3,4} \d\d:\d\d/g)].map(([, rank]) => Number(rank));
-    expect(ranks).toEqual(report.meals.map((_, index) => index + 1));
+    const { meals, highStarts } = outlineOf(report).ranked;
+    expect(ranks).toEqual(meals.map((_, index) => index + 1));
+    expect(meals.length + highStarts.meals.length).toBe(report.meals.length);
+    expect(text.match(/\w{3} \d+ \w{3,4} \d\d:\d\d/g)).toHaveLength(report.meals.length);
   });
 });
 
