@@ -3,6 +3,7 @@ import { dequal } from "dequal/lite";
 import { historySchema, type History } from "../schema/history";
 import { isImportedReadingId } from "../schema/ids";
 import { rulesOf } from "../schema/kinds";
+import type { StoredPhoto } from "../schema/photo";
 import type { DataOf, Kind, StoredRecord } from "../schema/records";
 import type { Database } from "../store/database";
 import { namedPhotoIds } from "../store/photos";
@@ -14,6 +15,9 @@ const LEFT_BEHIND: Kind[] = ["consent", "supportRead", "historyDraft"];
 
 /** More than a first day's. The test that was begun here is then more than a by-product of signing up. */
 const MEALS_OF_A_BEGUN_TEST = 4;
+
+/** A write of photos makes the screens count all that is pending again, which can be half a million readings. */
+const PHOTOS_AT_ONCE = 25;
 
 /** Such an id says nothing, so the same entry has another wherever it was typed a second time. */
 const hasRandomId = ({ id }: { id: string }) => /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(id);
@@ -131,24 +135,26 @@ export async function saveCopy(
   carriesOn: boolean,
   onProgress: OnProgress,
 ) {
-  let entriesSaved: Promise<void> | undefined;
-  const saveEntries = () =>
-    (entriesSaved ??= db.atomically(async () => {
-      for (const [kind, records] of group(await newEntries(db, entries), ({ kind }) => kind)) {
-        await writeStamped(db, kind, records.map(toStored));
-      }
-      if (carriesOn) await carryOnWithTest(db, entries);
-    }));
+  const photos: StoredPhoto[] = [];
+  let areEntriesSaved = false;
 
-  await readCopy(file, async ({ records, photos, fraction }) => {
-    await db.atomically(async () => {
-      const readings = await lacking(db, "reading", records.filter(isSensorReading));
-      if (readings.length > 0) await writeStamped(db, "reading", readings.map(toStored) as StoredRecord<"reading">[]);
-    });
-    const wanted = photos.filter(({ id }) => newPhotoIds.has(id));
-    if (wanted.length > 0)
-      await saveEntries().then(() => db.photos.bulkPut(wanted.map((photo) => ({ ...photo, isSent: 0 }))));
-    onProgress(fraction);
+  const add = async (kind: Kind, records: CopiedRecord[]) => writeStamped(db, kind, records.map(toStored));
+  async function saveEntries() {
+    for (const [kind, records] of group(await newEntries(db, entries), ({ kind }) => kind)) await add(kind, records);
+    if (carriesOn) await carryOnWithTest(db, entries);
+  }
+  async function saveEntriesAndPhotos() {
+    if (!areEntriesSaved) await db.atomically(saveEntries);
+    areEntriesSaved = true;
+    await db.photos.bulkPut(photos.splice(0));
+  }
+
+  await readCopy(file, async (piece) => {
+    const readings = piece.records.filter(isSensorReading);
+    if (readings.length > 0) await db.atomically(async () => add("reading", await lacking(db, "reading", readings)));
+    for (const photo of piece.photos) if (newPhotoIds.has(photo.id)) photos.push({ ...photo, isSent: 0 });
+    if (photos.length >= PHOTOS_AT_ONCE) await saveEntriesAndPhotos();
+    onProgress(piece.fraction);
   });
-  await saveEntries();
+  await saveEntriesAndPhotos();
 }

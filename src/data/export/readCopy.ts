@@ -1,5 +1,4 @@
 import * as m from "#messages";
-import { JSONParser } from "@streamparser/json";
 import * as z from "zod";
 import { ENTRY_NAMES } from "../account/text/entryNames";
 import { parseChange } from "../schema/changes";
@@ -10,31 +9,30 @@ import { MAX_PHOTO_BYTES } from "../schema/photo";
 import { LOWEST_STAMP } from "../schema/protocol";
 import type { Change, Kind } from "../schema/records";
 import { EXPORT_FORMAT, EXPORT_VERSION } from "./everything";
+import { JsonLists } from "./jsonLists";
 
-/** About 3,000 readings. Between two pieces the browser gets to paint and to answer taps. */
-const PIECE_BYTES = 512 * 1024;
+/** About 400 readings. Larger pieces outlive the quick collections of garbage, and pile up. */
+const PIECE_BYTES = 64 * 1024;
 
 const KIND_BY_KEY = new Map(KINDS.map((kind) => [rulesOf(kind).exportKey, kind]));
-const SINGLE_KEYS = KINDS.map(rulesOf).flatMap(({ isSingle, exportKey }) => (isSingle ? exportKey : []));
 
-const headingSchema = z.object({
-  format: z.string(),
+const headingSchema = z.looseObject({
+  format: z.literal(EXPORT_FORMAT),
   version: z.int(),
   exportedAt: instant,
   email: z.string().nullable(),
 });
-const HEADING_KEYS = Object.keys(headingSchema.shape);
 
 /** "/9j/" is how every JPEG begins. */
+const JPEG_URL_START = "data:image/jpeg;base64,/9j/";
+
 const photoSchema = z.object({
   id: z.uuid(),
-  dataUrl: z.templateLiteral(["data:image/jpeg;base64,/9j/", z.string()]).refine(
-    (url) =>
-      z
-        .base64()
-        .max((MAX_PHOTO_BYTES / 3) * 4)
-        .safeParse(url.slice(url.indexOf(",") + 1)).success,
-  ),
+  dataUrl: z
+    .string()
+    .max(JPEG_URL_START.length + ((MAX_PHOTO_BYTES - 3) / 3) * 4)
+    .regex(new RegExp(`^${JPEG_URL_START}[A-Za-z0-9+/]*={0,2}$`))
+    .refine((url) => (url.length - JPEG_URL_START.length) % 4 === 0),
 });
 
 export type CopiedRecord = Extract<Change, { deleted: false }>;
@@ -64,48 +62,49 @@ function toRecord(kind: Kind, entry: unknown) {
  * checks every entry as the server would, and fails with a message for the patient. Only the end shows that all is well.
  */
 export async function readCopy(file: Blob, onPiece: (piece: Piece) => Promise<unknown>) {
-  const heading: Record<string, unknown> = {};
-  let piece: Omit<Piece, "fraction"> = { records: [], photos: [] };
+  const [records, photos]: [Piece["records"], Piece["photos"]] = [[], []];
   let hasUnknownEntries = false;
-
-  /** What the heading says is the better reason, as a file of another kind or release fails in any number of ways. */
-  function refusal(otherwise: string) {
-    if (heading.format !== EXPORT_FORMAT) return new NotAllowed(m.read_back_not_a_copy());
-    return new NotAllowed(Number(heading.version) > EXPORT_VERSION ? m.read_back_too_new() : otherwise);
-  }
+  /** It waits for the heading, as a file of another program or a later release fails in any number of ways. */
+  let damage: string | undefined;
 
   function take(key: string, entry: unknown) {
     const kind = KIND_BY_KEY.get(key);
     if (kind) {
       const record = toRecord(kind, entry);
-      if (!record) throw refusal(m.read_back_damaged_entry({ entry: ENTRY_NAMES[kind]() }));
-      piece.records.push(record);
+      if (record) records.push(record);
+      else damage ??= m.read_back_damaged_entry({ entry: ENTRY_NAMES[kind]() });
     } else if (key === "photos") {
       const photo = photoSchema.safeParse(entry).data;
-      if (!photo) throw refusal(m.read_back_damaged_photo());
-      piece.photos.push(photo);
+      if (photo) photos.push(photo);
+      else damage ??= m.read_back_damaged_photo();
     } else if (key !== "supportMessages") hasUnknownEntries = true;
   }
+  const handOver = (fraction: number) => onPiece({ records: records.splice(0), photos: photos.splice(0), fraction });
 
-  const paths = [...HEADING_KEYS, ...SINGLE_KEYS, "*.*"].map((path) => `$.${path}`);
-  const parser = new JSONParser({ paths, keepStack: false, stringBufferSize: 64 * 1024 });
-  parser.onValue = ({ key, value, stack }) => {
-    const isInList = stack.length > 1;
-    const name = String(isInList ? stack[1]!.key : key);
-    if (HEADING_KEYS.includes(name)) heading[name] = value;
-    else if (isInList ? !SINGLE_KEYS.includes(name) : value !== null) take(name, value);
-  };
-  parser.onError = (error) => {
-    throw error instanceof NotAllowed ? error : refusal(m.read_back_damaged());
-  };
-
-  for (let start = 0; start < file.size; start += PIECE_BYTES) {
-    parser.write(new Uint8Array(await file.slice(start, start + PIECE_BYTES).arrayBuffer()));
-    await onPiece({ ...piece, fraction: Math.min(1, (start + PIECE_BYTES) / file.size) });
-    piece = { records: [], photos: [] };
+  const lists = new JsonLists(take);
+  function understood<T>(read: () => T) {
+    try {
+      return read();
+    } catch {
+      throw new NotAllowed(
+        lists.outline.includes(`"${EXPORT_FORMAT}"`) ? m.read_back_damaged() : m.read_back_not_a_copy(),
+      );
+    }
   }
-  const { data } = headingSchema.safeParse(heading);
-  if (!parser.isEnded || data?.format !== EXPORT_FORMAT || data.version > EXPORT_VERSION)
-    throw refusal(m.read_back_damaged());
-  return { exportedAt: data.exportedAt, email: data.email, hasUnknownEntries };
+
+  const decoder = new TextDecoder();
+  for (let start = 0; start < file.size; start += PIECE_BYTES) {
+    const bytes = await file.slice(start, start + PIECE_BYTES).arrayBuffer();
+    understood(() => lists.write(decoder.decode(bytes, { stream: true })));
+    await handOver(start / file.size);
+  }
+
+  const outline = understood(() => headingSchema.parse(JSON.parse(lists.outline)));
+  if (outline.version > EXPORT_VERSION) throw new NotAllowed(m.read_back_too_new());
+  for (const [key, value] of Object.entries(outline)) {
+    if (!(key in headingSchema.shape) && value !== null && !Array.isArray(value)) take(key, value);
+  }
+  if (damage) throw new NotAllowed(damage);
+  await handOver(1);
+  return { exportedAt: outline.exportedAt, email: outline.email, hasUnknownEntries };
 }
