@@ -20,9 +20,12 @@ export function RankedMealsPage() {
         [ranked, ranked.highStarts].map(
           ({ heading, note, meals }) =>
             meals.length > 0 && (
-              <Group key={heading} title={heading} note={note}>
-                <RatedMeals ranked={ranked} meals={meals} />
-              </Group>
+              // Nothing in the list takes the focus, without which keys would not scroll it.
+              <div key={heading} role="group" aria-label={heading} tabIndex={0}>
+                <Group title={heading} note={note}>
+                  <RatedMeals ranked={ranked} meals={meals} />
+                </Group>
+              </div>
             ),
         )}
     </TabScreen>
