@@ -11,7 +11,7 @@ import tseslint from "typescript-eslint";
 const tests = ["**/*.test.ts", "**/testing/**", "e2e/**", "bench/**"];
 /** The folders of src/data. Each may import only those before it. */
 const folders = [
-  ...["time", "schema", "format", "forms"],
+  ...["time", "schema", "format", "forms", "tables"],
   ...["device", "store", "sync"],
   ...["account", "medicine", "headache", "food", "history", "meals", "glucose", "diary", "diet", "programme"],
   ...["lessons", "reminders", "support", "report", "plan", "export", "sample"],

@@ -7,7 +7,7 @@ export type PhotoSource = "camera" | "gallery";
 /** On the web the plugin has no code for this, only the message. */
 const CANCELLED = ["OS-PLUG-CAMR-0006", "OS-PLUG-CAMR-0020", "User cancelled photos app"];
 
-const REFUSALS: Record<string, () => string> = {
+const FAILURES: Record<string, () => string> = {
   "OS-PLUG-CAMR-0003": m.camera_not_allowed,
   "OS-PLUG-CAMR-0005": m.camera_gallery_not_allowed,
   "OS-PLUG-CAMR-0007": m.camera_missing,
@@ -36,7 +36,7 @@ export async function pickPicture(source: PhotoSource) {
   const picked = await open(source).catch((error: Error & { code?: string }) => {
     const reason = error.code ?? error.message;
     if (CANCELLED.includes(reason)) return null;
-    throw REFUSALS[reason] ? new NotAllowed(REFUSALS[reason]()) : error;
+    throw FAILURES[reason] ? new NotAllowed(FAILURES[reason]()) : error;
   });
   if (picked === null) return null;
   // The web's gallery leaves out a chosen file that is no image.

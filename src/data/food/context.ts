@@ -5,7 +5,7 @@ import type { FoodContext } from "./rules/types";
 
 const latestByDb = new WeakMap<Database, FoodContext>();
 
-/** The same object for as long as nothing in it has changed, since what was matched is remembered by that object. */
+/** The same object for as long as nothing in it has changed, since what was matched is memoized by that object. */
 export async function loadFoodContext(db: Database): Promise<FoodContext> {
   const [history, records, intakes] = await Promise.all([
     db.single("history"),

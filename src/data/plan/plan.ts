@@ -14,7 +14,7 @@ import { save } from "../store/write";
 import { addDays, toInstant } from "../time/calendar";
 import { menuOf, toPlanned, type Menu } from "./rules/menu";
 import { planWeek } from "./rules/planWeek";
-import { WEEKS_REMEMBERED, type Circumstances } from "./rules/ranking";
+import { EARLIER_WEEKS, type Circumstances } from "./rules/ranking";
 import { anotherFor, keysOf, servingsOf, type Serving } from "./rules/servings";
 
 /** Their ids begin with a date. */
@@ -24,7 +24,7 @@ const between = async <K extends "plan" | "planChoice">(db: Database, kind: K, f
 const useStored = sharedQuery(async (db, from: string | null) => {
   if (from === null) return null;
   const [plans, choices] = await Promise.all([
-    between(db, "plan", addDays(from, -7 * WEEKS_REMEMBERED), addDays(from, 1)),
+    between(db, "plan", addDays(from, -7 * EARLIER_WEEKS), addDays(from, 1)),
     between(db, "planChoice", from, addDays(from, 7)),
   ]);
   return {

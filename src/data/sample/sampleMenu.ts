@@ -1,17 +1,17 @@
 import type { MealType } from "../schema/vocabulary";
 
 /** The rise at its peak, and the lines as the patient typed them, each with any portion after a bar. */
-type Dish = [peakRiseMgdl: number, ...lines: string[]];
+type SampleMeal = [peakRiseMgdl: number, ...lines: string[]];
 
 export interface Eaten {
   time: string;
   type: MealType;
-  dish: Dish;
+  dish: SampleMeal;
   /** It raises her glucose, and is not in the diary. */
   isForgotten?: boolean;
 }
 
-const BREAKFASTS: Dish[] = [
+const BREAKFASTS: SampleMeal[] = [
   [76, "Cornflakes|big bowl", "Orange juice|1 glass"],
   [20, "Scrambled eggs|2", "Coffee"],
   [42, "porrige with blueberries"],
@@ -19,7 +19,7 @@ const BREAKFASTS: Dish[] = [
   [22, "Greek yogurt|150g", "Blueberries|handful"],
 ];
 
-const LUNCHES: Dish[] = [
+const LUNCHES: SampleMeal[] = [
   [24, "Lentil soup"],
   [70, "White rice", "veg curry (canteen)"],
   [52, "cheese sandwich", "Walkers crisps|1 bag"],
@@ -28,7 +28,7 @@ const LUNCHES: Dish[] = [
   [38, "Falafel wrap"],
 ];
 
-const DINNERS: Dish[] = [
+const DINNERS: SampleMeal[] = [
   [20, "Salmon", "Broccoli"],
   [50, "spag bol"],
   [62, "Pizza|3 slices", "Red wine|1 glass"],

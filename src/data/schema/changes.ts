@@ -16,11 +16,11 @@ export const envelopeSchema = z.object({
 
 export const undoneSchema = z.object({ undone: z.literal(true) });
 
-const refusalOf = (path: PropertyKey[]) =>
+const invalidAt = (path: PropertyKey[]) =>
   path.length > 0 ? m.invalid_record_field({ field: path.join(" ") }) : m.invalid_record_shape();
 
 function describe({ issues: [issue] }: z.ZodError) {
-  return issue && issue.message !== m.invalid_value() ? issue.message : refusalOf(issue?.path ?? []);
+  return issue && issue.message !== m.invalid_value() ? issue.message : invalidAt(issue?.path ?? []);
 }
 
 const MAX_UNKNOWN_VALUES = 100;
@@ -55,7 +55,7 @@ export function parseChange(input: unknown): { change: Change } | { message: str
 
   const parsed = dataSchemas[name.kind].safeParse(data, withPlainMessages);
   if (!parsed.success) return { message: describe(parsed.error) };
-  if (!isValidId(name.kind, name.id, parsed.data)) return { message: refusalOf(["id"]) };
+  if (!isValidId(name.kind, name.id, parsed.data)) return { message: invalidAt(["id"]) };
 
   // Fields of a later release are kept as they are, for the phones that know them.
   const sent = data as Record<string, unknown>;

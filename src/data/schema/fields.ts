@@ -11,8 +11,8 @@ export const count = z.int().min(0);
 
 /** A count that a patient types. */
 export function countUpTo(most: number) {
-  const refusal = { error: () => m.invalid_whole_number({ most }) };
-  return z.int(refusal).min(0, refusal).max(most, refusal);
+  const invalid = { error: () => m.invalid_whole_number({ most }) };
+  return z.int(invalid).min(0, invalid).max(most, invalid);
 }
 
 export const valueMgdl = z.number().min(MIN_MGDL).max(MAX_MGDL);
@@ -42,7 +42,7 @@ export function fastCheck<Value>(check: (value: unknown) => boolean, plainForm: 
   return schema;
 }
 
-/** Unlike `z.array`, it refuses a long list unread and stops at the first fault, so a refusal costs no time. */
+/** Unlike `z.array`, it refuses a long list unread and stops at the first fault, so bad input costs no time. */
 export const list = <Element extends z.ZodType>(
   element: Element,
   max: number,

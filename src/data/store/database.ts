@@ -59,6 +59,7 @@ export class Database extends Dexie {
   declare supportMessages: Table<StoredMessage, string>;
   /** Of meals: those taken on this phone, and those that it has shown. */
   declare photos: Table<StoredPhoto, string>;
+  /** The answers that `storedResult` keeps. */
   declare remembered: Table<{ topic: string; question: string; answer: unknown }, string>;
 
   constructor(name: string) {

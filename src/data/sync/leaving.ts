@@ -15,6 +15,7 @@ interface Cleanup {
   request: { action: "logout" | "deleteAccount"; token: string; userId: string; email?: string } | null;
 }
 
+// The key is the one that earlier releases stored them under.
 export const cleanups = createPersistentSignal<Cleanup[]>("errands");
 
 /** Accounts that were to be deleted, and still exist because their sign-in had expired. */

@@ -62,7 +62,7 @@ function Actions({ week, serving, option }: Props) {
   );
 }
 
-function Dish({ week: { from, menu }, serving, option }: Props) {
+function PlannedDish({ week: { from, menu }, serving, option }: Props) {
   const people = useShoppingChoices(from)?.people;
   const attempt = useAttempt();
   const toast = useToast();
@@ -102,7 +102,7 @@ export function DishPage() {
       footer={shown && <Actions {...shown} />}
       scrollKey={serving?.option?.key}
     >
-      {week && (shown ? <Dish {...shown} /> : <Gone />)}
+      {week && (shown ? <PlannedDish {...shown} /> : <Gone />)}
     </DietScreen>
   );
 }

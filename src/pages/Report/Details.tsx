@@ -1,4 +1,5 @@
 import * as m from "#messages";
+import { svgPoints } from "../../data/meals/rules/curveScale";
 import type { Outline } from "../../data/report/outline/outline";
 import { Cell, Disclosure, Facts, Group } from "../parts/controls/Group";
 import { percent } from "../parts/controls/percent";
@@ -6,16 +7,15 @@ import { percent } from "../parts/controls/percent";
 type Test = Outline["test"];
 
 function Profile({ median, band, levels, times, note }: NonNullable<Test["profile"]>) {
-  const pointsOf = (points: typeof median) => points.map(({ x, y }) => `${x},${y}`).join(" ");
   return (
     <figure className="stack tight">
       <div className="day-profile" aria-hidden="true">
         <svg viewBox="0 0 1 1" preserveAspectRatio="none">
-          <polygon className="area" points={pointsOf(band)} />
+          <polygon className="area" points={svgPoints(band)} />
           {levels.map(({ y }) => (
             <path key={y} className="baseline" d={`M0 ${y}H1`} />
           ))}
-          <polyline className="line" points={pointsOf(median)} />
+          <polyline className="line" points={svgPoints(median)} />
         </svg>
         {levels.map(({ y, label }) => (
           <span key={y} className="detail" style={{ top: percent(y) }}>

@@ -51,7 +51,7 @@ const options = (): Option[] => [
   },
 ];
 
-/** No app may ask again after a refusal. */
+/** No app may ask again once it was denied. */
 const HOW_TO_ALLOW = {
   android: m.reminders_allow_on_android,
   ios: m.reminders_allow_on_ios,

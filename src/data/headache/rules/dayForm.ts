@@ -4,7 +4,7 @@ import { refuse, trimmedOrNull } from "../../forms/typed";
 import { intakeSchema, typedNoteSchema } from "../../schema/headache";
 
 /** `now` is the patient's clock, such as `2027-01-05T08:30`. */
-export const refusalOfTime = (date: string, time: string, now: string) =>
+export const timeError = (date: string, time: string, now: string) =>
   `${date}T${time}` > now ? m.attack_invalid_future_time() : undefined;
 
 /** What a day's sheet holds beside its taps. */
@@ -12,8 +12,8 @@ export function migraineFormOn(date: string, now: string) {
   // A draft that an earlier release kept has no times.
   const time = trimmedOrNull
     .transform((typed, context) => {
-      const refusal = typed && refusalOfTime(date, typed, now);
-      return refusal ? refuse(context, refusal) : typed;
+      const error = typed && timeError(date, typed, now);
+      return error ? refuse(context, error) : typed;
     })
     .default(null);
   return z

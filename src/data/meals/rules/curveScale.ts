@@ -31,10 +31,9 @@ export function fitCurve({ curve, baselineMgdl }: Curved, scale: CurveScale, wid
   };
 }
 
-/** The same as the `points` of an SVG polyline. */
-export const polylineOf = (...fit: Parameters<typeof fitCurve>) =>
-  fitCurve(...fit)
-    .points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
-    .join(" ");
+export const svgPoints = (points: readonly { x: number; y: number }[]) =>
+  points.map(({ x, y }) => `${x},${y}`).join(" ");
+
+export const polylineOf = (...fit: Parameters<typeof fitCurve>) => svgPoints(fitCurve(...fit).points);
 
 export const peakOf = ({ curve }: Curved) => curve.reduce((peak, point) => (point[1] > peak[1] ? point : peak));

@@ -1,3 +1,4 @@
+import { mean } from "d3-array";
 import type { Obstacle, Rating, Sample } from "../../schema/vocabulary";
 import { MINUTE_MS, startOfMinute } from "../../time/calendar";
 
@@ -36,8 +37,6 @@ export const windowEndMs = (eatenAtMs: number) => eatenAtMs + WINDOW_MIN * MINUT
 
 export const mealsOverlap = (aMs: number, bMs: number) => Math.abs(aMs - bMs) < WINDOW_MIN * MINUTE_MS;
 
-const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
-
 /** In time order, with readings at the same instant counted as one, their mean. */
 function toSeries(samples: readonly Sample[]): Sample[] {
   const series: Sample[] = [];
@@ -46,7 +45,7 @@ function toSeries(samples: readonly Sample[]): Sample[] {
     const { atMs } = inOrder[start]!;
     while (inOrder[end]?.atMs === atMs) end++;
     if (end === start + 1) series.push(inOrder[start]!);
-    else series.push({ atMs, valueMgdl: mean(inOrder.slice(start, end).map(({ valueMgdl }) => valueMgdl)) });
+    else series.push({ atMs, valueMgdl: mean(inOrder.slice(start, end), ({ valueMgdl }) => valueMgdl)! });
   }
   return series;
 }
@@ -125,7 +124,7 @@ function assessReadings(points: CurvePoint[], nowMin: number): Assessment {
   const shortfall = shortfallOf(minutes);
   if (shortfall) return shortfall;
 
-  const baselineMgdl = mean(points.slice(0, minutes.findLastIndex(isBefore) + 1).map((point) => point[1]));
+  const baselineMgdl = mean(points.slice(0, minutes.findLastIndex(isBefore) + 1), (point) => point[1])!;
   const end = minutes.findLastIndex(isInside) + 1;
   const curve = points.slice(minutes.findIndex(isInside), end);
   const last = curve.at(-1)!;

@@ -28,7 +28,7 @@ const WEIGHT = {
   slow: -0.6,
   fish: 0.7,
 };
-export const WEEKS_REMEMBERED = WEIGHT.served.length;
+export const EARLIER_WEEKS = WEIGHT.served.length;
 const SLOW_FROM_MIN = { breakfast: 16, main: 36, snack: 11 };
 const FIBRE_UP_TO_G = { breakfast: 8, main: 12, snack: 4 };
 /** Fish twice a week, and oily fish no more often than that (NHS). */

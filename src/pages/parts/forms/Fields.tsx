@@ -40,26 +40,26 @@ export function PickerField({ type, max, onPick, ...props }: PickerProps) {
 interface SavedTimeProps extends Omit<TextProps, "name"> {
   value: string;
   /** Why a time cannot be taken. */
-  refusalOf: (time: string) => string | undefined;
+  errorOf: (time: string) => string | undefined;
   onPick: (time: string) => unknown;
 }
 
 /** A time outside any form, which is saved as it is picked. */
-export function SavedTime({ value, refusalOf, onPick, ...props }: SavedTimeProps) {
+export function SavedTime({ value, errorOf, onPick, ...props }: SavedTimeProps) {
   // What is stored follows a moment later, and must not overwrite what is being typed.
   const [typed, setTyped] = useState<string>();
-  const refusal = typed && refusalOf(typed);
+  const error = typed && errorOf(typed);
   function pick(time: string) {
     setTyped(time);
-    if (!time || !refusalOf(time)) onPick(time);
+    if (!time || !errorOf(time)) onPick(time);
   }
   return (
     <Picker
       type="time"
-      {...textLook(props, refusal)}
+      {...textLook(props, error)}
       value={typed ?? value}
       onIonInput={({ detail }) => pick(detail.value ?? "")}
-      onIonBlur={() => refusal || setTyped(undefined)}
+      onIonBlur={() => error || setTyped(undefined)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import * as m from "#messages";
 import { closeOutline } from "ionicons/icons";
 import { readClock } from "../../../data/clock";
-import { refusalOfTime } from "../../../data/headache/rules/dayForm";
+import { timeError } from "../../../data/headache/rules/dayForm";
 import { deleteDose, setDoseTime } from "../../../data/medicine/medicines";
 import { dosesOf } from "../../../data/medicine/rules/doses";
 import type { Intake } from "../../../data/schema/headache";
@@ -17,9 +17,9 @@ export function Doses({ intake }: { intake: Intake & { id: string } }) {
   const toast = useToast();
   const doses = dosesOf(intake);
   const removeDose = async (index: number) => toast(m.dose_removed(), { undo: await deleteDose(intake.id, index) });
-  function refusalOf(time: string) {
+  function errorOf(time: string) {
     const { nowMs, zone } = readClock();
-    return refusalOfTime(intake.date, time, wallClock(nowMs, zone));
+    return timeError(intake.date, time, wallClock(nowMs, zone));
   }
 
   return doses.map((time, index) => (
@@ -27,7 +27,7 @@ export function Doses({ intake }: { intake: Intake & { id: string } }) {
       <SavedTime
         label={m.dose_time_label({ number: index + 1 })}
         value={time === UNKNOWN_TIME ? "" : time}
-        refusalOf={refusalOf}
+        errorOf={errorOf}
         onPick={(picked) => attempt(setDoseTime(intake.id, index, picked || UNKNOWN_TIME))}
       />
       {doses.length > 1 && (
