@@ -17,8 +17,8 @@ const STYLE = `
 @media (prefers-color-scheme: dark) { :root { --ground: #11161c; --ink: #d3dae2; --accent: #92b0cf; --hairline: #2d3845 } }
 body { max-width: 40rem; margin: 0 auto; padding: 16px; background: var(--ground); color: var(--ink) }
 body { font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: break-word }
-h1, h2 { font-weight: 600; line-height: 1.25 }
-h1 { font-size: 1.75rem }
+h1, h2 { font-weight: 600; line-height: 1.25; hyphens: auto }
+h1 { font-size: 1.5rem }
 h2 { font-size: 1.25rem; margin: 1.5em 0 0.5em }
 section p { white-space: pre-line }
 a { color: var(--accent) }

@@ -53,9 +53,15 @@
 
 .dish-heading {
   display: flex;
+  flex-wrap: wrap-reverse;
   align-items: center;
   gap: 12px;
   container-type: inline-size;
+}
+
+/* The picture moves above a name whose longest word does not fit beside it. */
+.dish-heading .row-text {
+  flex-basis: min-content;
 }
 
 .dish-heading .dish-picture {
