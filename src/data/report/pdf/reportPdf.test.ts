@@ -189,7 +189,7 @@ describe("a crowded report", () => {
     const { meals, highStarts } = outlineOf(report).ranked;
     expect(ranks).toEqual(meals.map((_, index) => index + 1));
     expect(meals.length + highStarts.meals.length).toBe(report.meals.length);
-    expect(text.match(/\w{3} \d+ \w{3,4} \d\d:\d\d/g)).toHaveLength(report.meals.length);
+    expect(text.match(/\w{3} \d+ [A-Z]\w+ \d\d:\d\d/g)).toHaveLength(report.meals.length);
   });
 });
 
