@@ -73,11 +73,11 @@ test("a lesson draws the patient's own repeated meal, and no rating", async ({ p
 });
 
 test("lessons that could not be fetched say so, and arrive with the connection", async ({ phone, page }) => {
-  await page.route("**/api/lessons", (route) => route.abort());
+  await page.route("**/api/lessons?*", (route) => route.abort());
   await phone.startTest();
   await phone.tap(/^Lessons/);
   await expect(phone.text("The lessons are not on this phone yet")).toBeVisible();
-  await page.route("**/api/lessons", (route) => route.continue());
+  await page.route("**/api/lessons?*", (route) => route.continue());
   await page.evaluate(() => dispatchEvent(new Event("online")));
   await expect(phone.text("0 of 28 done")).toBeVisible();
 });

@@ -15,14 +15,13 @@ test("the phone apps carry the package's version", () => {
 });
 
 test("the launch screens have the page's own ground colours, light and dark", () => {
-  const grounds = valuesIn("index.html", /background: #(\w{6})/g);
+  const [dark, light] = valuesIn("index.html", /background: #(\w{6})/g);
   const onAndroid = ["values", "values-night"].flatMap((folder) =>
     valuesIn(`android/app/src/main/res/${folder}/colors.xml`, /"ground">#(\w{6})/g),
   );
   const onIos = valuesIn("ios/App/App/Assets.xcassets/Ground.colorset/Contents.json", /"0x(\w\w)"/g);
-  expect(grounds).toHaveLength(2);
-  expect(onAndroid).toEqual(grounds);
-  expect(onIos.join("").toLowerCase()).toBe(grounds.join(""));
+  expect(onAndroid).toEqual([light, dark]);
+  expect(onIos.join("").toLowerCase()).toBe(light + dark);
 });
 
 test("Android refuses a web view older than the manual names, with a page that says what to do", () => {

@@ -31,6 +31,13 @@ describe("a code", () => {
     expect(new Set(codes.map((code) => code[0])).size).toBe(10);
   });
 
+  test("is mailed in the language that the request prefers", async () => {
+    const { url } = await server.another({ sender: byMail });
+    const headers = { "content-type": "application/json", "accept-language": "de" };
+    await fetch(`${url}/api/auth/otp`, { method: "POST", headers, body: JSON.stringify({ email }) });
+    expect(mailbox.lastTo(email).source).toContain("Subject: Ihr Anmeldecode");
+  });
+
   test("signs in once, even when it is sent several times at once", async () => {
     await askForCode(email);
     const replies = await Promise.all(times(6, () => verify(email, TEST_CODE)));

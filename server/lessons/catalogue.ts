@@ -1,3 +1,4 @@
+import { baseLocale, type Locale } from "#language";
 import { readdir, readFile } from "node:fs/promises";
 import { parse } from "yaml";
 import { lessonHeadSchema, type Lesson } from "../../src/data/schema/lesson";
@@ -20,7 +21,8 @@ export function parseLesson(fileName: string, content: string): Lesson {
   }
 }
 
-export async function readLessons() {
-  const fileNames = (await readdir(TEXTS)).filter((name) => name.endsWith(".md")).sort();
-  return Promise.all(fileNames.map(async (name) => parseLesson(name, await readFile(new URL(name, TEXTS), "utf8"))));
+export async function readLessons(language: Locale = baseLocale) {
+  const folder = language === baseLocale ? TEXTS : new URL(`${language}/`, TEXTS);
+  const fileNames = (await readdir(folder)).filter((name) => name.endsWith(".md")).sort();
+  return Promise.all(fileNames.map(async (name) => parseLesson(name, await readFile(new URL(name, folder), "utf8"))));
 }

@@ -22,6 +22,20 @@ test("anyone gets the 28 lessons in order, each with an id of its own", async ()
   });
 });
 
+test("the German lessons come only when asked for by name, with the same ids, figures and right answers", async () => {
+  const ask = async (query) =>
+    (await fetch(`${server.url}/api/lessons${query}`, { headers: { "accept-language": "de" } })).json();
+  const frameOf = ({ id, order, figure, sources, quiz }) => [
+    [id, order, sources.length, figure?.own],
+    [figure?.bars?.map(({ value }) => value), figure?.curves?.map(({ riseMgdl }) => riseMgdl)],
+    quiz.map(({ options, answer }) => [options.length, answer]),
+  ];
+  const german = await ask("?language=de");
+  expect(german.map(frameOf)).toEqual(lessons.map(frameOf));
+  expect(german.filter(({ title }, index) => title === lessons[index].title)).toEqual([]);
+  expect(await ask("")).toEqual(lessons);
+});
+
 test("a client that keeps asking for the lessons is refused, and can still use the other routes", async () => {
   const client = clientOf((await server.another({ requestsPerMinute: 20 })).url);
   const statuses = [];

@@ -5,6 +5,7 @@ import type { Unit } from "../schema/units";
 /** The regions whose dates and numbers each language can have. The first is for a phone from anywhere else. */
 const REGIONS: Record<Locale, string[]> = { en: ["GB", "US"], de: ["DE", "AT", "CH"] };
 
+let appLanguage: Locale = baseLocale;
 let phoneRegion: string | undefined;
 
 /** The country in the phone's settings, such as `AT`, whichever language the app is in. */
@@ -15,10 +16,15 @@ const MMOL_REGIONS = ["CH", "GB", "IE", "CA", "AU", "NZ"];
 /** Until the patient has chosen a unit, typed a reading or imported a file. Germany uses both, and mostly mg/dL. */
 export const usualUnit = (): Unit => (MMOL_REGIONS.includes(phoneRegion ?? "") ? "mmol" : "mgdl");
 
+const wordIn = (language: Locale) => void setLocale(language, { reload: false });
+
 export function setLanguage(language: Locale, region: string | undefined) {
-  phoneRegion = region;
-  void setLocale(language, { reload: false });
+  [appLanguage, phoneRegion] = [language, region];
+  wordIn(language);
 }
+
+/** True for an English PDF from the German app too, as the patient answered its questions in German. */
+export const isTranslated = () => appLanguage !== baseLocale || getLocale() !== baseLocale;
 
 /** What a phone asks for with tags such as `de-AT`, in the order of its preference. */
 export function preferredOf(tags: readonly string[]) {
@@ -33,11 +39,11 @@ export const otherLanguage = () => locales.find((language) => language !== getLo
 /** Words all that `word` does in `language`. It must not wait for anything. */
 export function inLanguage<T>(language: Locale, word: () => T) {
   const before = getLocale();
-  setLanguage(language, phoneRegion);
+  wordIn(language);
   try {
     return word();
   } finally {
-    setLanguage(before, phoneRegion);
+    wordIn(before);
   }
 }
 

@@ -1,3 +1,4 @@
+import { getLocale } from "#language";
 import { readClock } from "../device/readClock";
 import { AFTER_FIRST_TAP_MS, whenIdle } from "../idle";
 import { currentDb, session } from "../store/session";
@@ -13,12 +14,14 @@ async function fetchLessons() {
   if (!session.get()) return;
   const db = currentDb();
   const { today } = readClock();
+  const language = getLocale();
   try {
-    if ((await db.lessons.get(1))?.fetchedOn === today) return;
+    const stored = await db.lessons.get(1);
+    if (stored?.fetchedOn === today && stored.language === language) return;
     const lessons = await api.lessons();
     await db.transaction("rw", db.lessons, async () => {
       await db.lessons.clear();
-      await db.lessons.bulkPut(lessons.map((lesson) => ({ ...lesson, fetchedOn: today })));
+      await db.lessons.bulkPut(lessons.map((lesson) => ({ ...lesson, fetchedOn: today, language })));
     });
     lessonFailure.set(null);
   } catch (error) {

@@ -55,7 +55,7 @@ export class Database extends Dexie {
   /** Half-filled forms. They stay on this phone. */
   declare drafts: Table<unknown, string>;
   /** A copy of the server's texts. */
-  declare lessons: Table<Lesson & { fetchedOn: string }, number>;
+  declare lessons: Table<Lesson & { fetchedOn: string; language?: string }, number>;
   declare supportMessages: Table<StoredMessage, string>;
   /** Of meals: those taken on this phone, and those that it has shown. */
   declare photos: Table<StoredPhoto, string>;

@@ -1,3 +1,4 @@
+import { getLocale } from "#language";
 import * as m from "#messages";
 import type { AxiosError, AxiosRequestConfig } from "axios";
 import { errorReply, wordError, type ErrorReply } from "../schema/errors";
@@ -53,7 +54,7 @@ export function createApi(origin: string) {
       ...request,
       data: body.data,
       // eslint-disable-next-line lingui/no-unlocalized-strings -- A header, which no patient reads.
-      headers: { ...body.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      headers: { ...body.headers, "Accept-Language": getLocale(), ...(token && { Authorization: `Bearer ${token}` }) },
       baseURL: `${origin}/api`,
       transitional: { clarifyTimeoutError: true },
     };
@@ -77,7 +78,7 @@ export function createApi(origin: string) {
       if (reply?.trial === undefined) throw unreachable();
       return reply as HealthReply;
     },
-    lessons: () => call<Lesson[]>({ url: "/lessons" }, { field: "map" }),
+    lessons: () => call<Lesson[]>({ url: "/lessons", params: { language: getLocale() } }, { field: "map" }),
     sendCode: (email: string) => call({ method: "POST", url: "/auth/otp", data: { email } }),
     verify: (email: string, code: string, formerUserId?: string, invitation?: string) =>
       call<VerifyReply>(

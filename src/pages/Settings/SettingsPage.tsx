@@ -14,6 +14,7 @@ import { TabScreen } from "../parts/navigation/TabScreen";
 import { useOpenSheet } from "../parts/sheets/sheets";
 import { SupportEntry } from "../parts/support/SupportEntry";
 import { CrashReports } from "./CrashReports";
+import { LanguageChoice } from "./LanguageChoice";
 import { RemindersRow } from "./RemindersRow";
 import { SyncState } from "./SyncState";
 import { ThemeChoice } from "./ThemeChoice";
@@ -31,6 +32,7 @@ export function SettingsPage() {
         onChange={(chosen) => attempt(setUnit(chosen))}
       />
       <ThemeChoice />
+      <LanguageChoice />
       <RemindersRow />
       <SupportEntry to="/settings/support" />
       <Preventives />

@@ -1,6 +1,7 @@
 import * as m from "#messages";
 import * as z from "zod";
 import { unclearAllergies } from "../../food/rules/allergies";
+import { formatNumber } from "../../format/numbers";
 import { refuse, splitList, trimmedOrNull, typedNumber } from "../../forms/typed";
 import { answersSchema, typedNamesSchema, type Answers } from "../../schema/history";
 import { allergyLabel, storedAllergy } from "../text/allergies";
@@ -109,7 +110,8 @@ const QUESTIONS = historyForm.keyof().options;
 
 function toTyped(answer: Answers[Question] | undefined) {
   if (typeof answer === "boolean") return answer ? "yes" : "no";
-  return Array.isArray(answer) ? answer.join(", ") : String(answer ?? "");
+  if (typeof answer === "number") return formatNumber(answer);
+  return Array.isArray(answer) ? answer.join(", ") : (answer ?? "");
 }
 
 export function toHistoryFields(answers: Partial<Answers>) {

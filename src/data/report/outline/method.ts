@@ -1,5 +1,6 @@
 import * as m from "#messages";
 import { adviceMethod } from "../../diet/text/advice";
+import { isTranslated } from "../../format/locale";
 import { formatGlucoseWithUnit, formatPercent } from "../../format/numbers";
 import { EPISODE_MIN, HIGH_FROM_MGDL, LOW_BELOW_MGDL, NIGHT_LOWS_MIN, RECENT_DAYS } from "../../glucose/rules/episodes";
 import { COVERED_SHARE, MIN_SENSOR_DAYS } from "../../glucose/rules/summary";
@@ -43,6 +44,7 @@ export function methodOutline({ unit, diary, glucose }: Report) {
     { name: m.report_method_advice_heading(), text: adviceMethod(unit) },
     { name: m.report_follow_ups_heading(), text: followUps },
     { name: m.report_method_limitations_heading(), text: m.report_method_limitations() },
+    isTranslated() ? { name: m.language_report_heading(), text: m.language_report_note() } : undefined,
   ];
   return { heading: m.report_method_heading(), topics: topics.filter((topic) => topic !== undefined) };
 }

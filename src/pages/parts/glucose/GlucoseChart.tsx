@@ -1,6 +1,7 @@
 import { Chart as ChartJs, LinearScale, LineController, LineElement, PointElement, type ChartOptions } from "chart.js";
 import { Chart } from "react-chartjs-2";
 import { useShownTheme } from "../../../data/account/theme";
+import { formatLocale } from "../../../data/format/locale";
 import { MAX_GAP_MIN } from "../../../data/meals/rules/rating";
 import { fromMgdl, type Unit } from "../../../data/schema/units";
 import type { Sample } from "../../../data/schema/vocabulary";
@@ -62,6 +63,7 @@ export function GlucoseChart({ samples, meals, ticks, unit, description }: Gluco
     font: `${labels.font.size}px ${labels.font.family}`,
   };
   const options: ChartOptions<"line"> = {
+    locale: formatLocale(),
     animation: false,
     parsing: false,
     events: [],
