@@ -24,6 +24,7 @@ const Migraine = deferred(() => import("./pages/parts/headache/MigraineSheet"), 
 const Medicine = deferred(() => import("./pages/parts/medicine/MedicineSheet"), "MedicineSheet");
 const Preventive = deferred(() => import("./pages/parts/medicine/PreventiveSheet"), "PreventiveSheet");
 const Import = deferred(() => import("./pages/Import/ImportSheet"), "ImportSheet");
+const DiaryImport = deferred(() => import("./pages/Import/DiaryImportSheet"), "DiaryImportSheet");
 const Strips = deferred(() => import("./pages/parts/glucose/StripsSheet"), "StripsSheet");
 const History = deferred(() => import("./pages/History/HistorySheet"), "HistorySheet");
 
@@ -47,6 +48,10 @@ function contentOf(request: SheetRequest) {
       return <Preventive key={request.edit.action} edit={request.edit} />;
     case "import":
       return <Import file={request.file} />;
+    case "earlierDiary":
+      return <DiaryImport />;
+    case "diaryImport":
+      return <DiaryImport file={request.file} />;
     case "strips":
       return <Strips />;
     case "history":

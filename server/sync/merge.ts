@@ -4,7 +4,7 @@ import { rulesOf } from "../../src/data/schema/kinds";
 import { editsOf, latestOf, lineageAfter, newsTo, partsOf, toLineage, wholeEdit } from "../../src/data/schema/lineage";
 import { mergeParts } from "../../src/data/schema/merge";
 import type { Change } from "../../src/data/schema/records";
-import { toInstant } from "../../src/data/time/calendar";
+import { EARLIEST_DATE, toInstant } from "../../src/data/time/calendar";
 import { asEditOf } from "./trail";
 
 /** Of two versions that each hold an edit which the other has not seen. `first` has the later of those edits. */
@@ -39,7 +39,7 @@ function mergeByLineage(stored: Change, sent: Change) {
 
 /** Its author may not know every field, and cannot mean to erase those. */
 const withUnnamedFields = (stored: Change, sent: Change) =>
-  (stored.deleted || sent.deleted ? sent : { ...sent, data: filledIn(sent.kind, stored.data, sent.data) }) as Change;
+  stored.deleted || sent.deleted ? sent : { ...sent, data: filledIn(sent.kind, stored.data, sent.data) };
 
 /** The version that follows `stored`, by an edit of someone who sends no lineage. */
 function following(stored: Change, { kind, id, deleted, data }: Change, sent: Change) {
@@ -66,12 +66,21 @@ function mergeByPrints(stored: Change, sent: Change, prints: Set<string>) {
   return merged && following(stored, merged, sent);
 }
 
+/** A day or medicine of an earlier diary as it was imported, or its undo. Either carries the least stamp it can. */
+const isAsImported = ({ kind, lineage, updatedAt, deleted, data }: Change) =>
+  (kind === "migraineDay" || kind === "intake") &&
+  !lineage &&
+  updatedAt < EARLIEST_DATE &&
+  (deleted || "importId" in data);
+
 /**
  * What the server should hold once `sent` has arrived. It is `stored` or `sent` itself if one of them stands whole, and
  * null if both together are more than a record can hold. `seenPrints` is for a change without a lineage.
  */
 export function merge(stored: Change | undefined, sent: Change, seenPrints: Set<string> | null) {
   if (!stored) return sent;
+  // Merged, its attack would beat the "no headache" that the patient answered on another phone.
+  if (isAsImported(stored) || isAsImported(sent)) return sent.updatedAt > stored.updatedAt ? sent : stored;
   if (sent.lineage) return mergeByLineage(stored, sent);
   return seenPrints ? mergeByPrints(stored, sent, seenPrints) : overwrite(stored, sent);
 }

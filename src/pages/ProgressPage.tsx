@@ -16,6 +16,7 @@ import { withPreventiveChanges } from "../data/history/rules/preventives";
 import { withRelief } from "../data/medicine/text/relief";
 import { Cell, Disclosure, Facts, Group, Row } from "./parts/controls/Group";
 import { EmptyState, Loading } from "./parts/controls/States";
+import { EarlierDiaryRow } from "./parts/headache/EarlierDiaryRow";
 import { PeriodChart } from "./parts/headache/PeriodChart";
 import { MedicineDays } from "./parts/medicine/MedicineDays";
 import { PreventiveCaveat } from "./parts/medicine/PreventiveCaveat";
@@ -64,12 +65,20 @@ function Progress() {
           </Group>
         </>
       ) : (
-        <EmptyState title={m.progress_empty_title()}>{m.progress_empty_hint()}</EmptyState>
+        <>
+          <EmptyState title={m.progress_empty_title()}>{m.progress_empty_hint()}</EmptyState>
+          {baseline.measuredIn && (
+            <Group>
+              <PeriodChart periods={[]} baseline={baseline} />
+            </Group>
+          )}
+        </>
       )}
       <Preventives />
       <MedicineDays uses={uses} />
       <Group>
         <Row to="/diary/calendar">{m.progress_calendar_link()}</Row>
+        <EarlierDiaryRow />
         {medicines.length > 0 && (
           <Disclosure label={m.progress_medicines_label()}>
             <Facts

@@ -4,6 +4,7 @@ import { adviceOutline } from "../diet/outline/advice";
 import { loadFoodContext } from "../food/context";
 import type { FoodContext } from "../food/rules/types";
 import { OFF_SCALE_LABELS } from "../glucose/text/measuring";
+import { intensityOf } from "../headache/rules/days";
 import { dayDetails, dayTitle } from "../headache/text/headache";
 import { coursesOf } from "../history/rules/preventives";
 import { historyRows } from "../history/text/historyRows";
@@ -80,10 +81,9 @@ function* rowsOf(
     ];
   }
   for (const day of all.migraineDays) {
+    const intensity = intensityOf(day);
     const [entry, ...strength] =
-      day.intensity === null
-        ? [dayTitle(day)]
-        : [m.csv_entry_migraine_day(), m.csv_intensity({ intensity: day.intensity })];
+      intensity === null ? [dayTitle(day)] : [m.csv_entry_migraine_day(), m.csv_intensity({ intensity })];
     yield [day.date, entry, null, [...strength, ...dayDetails(day, String)].join(", "), day.note ?? ""];
     if (day.medicineNotForMigraine) yield [day.date, m.csv_entry_not_for_migraine(), null, ""];
   }

@@ -57,11 +57,13 @@ async function previewOf(db: Database, file: TakenFile, fileZone: string) {
 
 export type Preview = Awaited<ReturnType<typeof previewOf>>;
 
+export type GlucoseOptions = ReadOptions & { period: Period };
+
 /** Keeps a file open until `close`, so that an answer or another period does not start all over. Saves nothing. */
 export function openGlucoseFile(file: Blob) {
   const worker = new Worker(new URL("./readFile.worker.ts", import.meta.url), { type: "module" });
   const { read, close } = openInWorker<WorkerRequest, WorkerResult>(worker, file);
-  async function preview(options: ReadOptions, period: Period, onProgress: OnProgress) {
+  async function preview({ period, ...options }: GlucoseOptions, onProgress: OnProgress) {
     const db = currentDb();
     const { nowMs, zone, today } = readClock();
     const testStart = (await db.single("testStart"))?.date ?? today;
@@ -73,9 +75,6 @@ export function openGlucoseFile(file: Blob) {
   }
   return { preview, close };
 }
-
-export type OpenFile = ReturnType<typeof openGlucoseFile>;
-export type ImportStep = Awaited<ReturnType<OpenFile["preview"]>>;
 
 /** Returns the number of readings added. */
 export async function confirmImport(preview: Preview, onProgress: OnProgress) {

@@ -39,6 +39,7 @@ export type DayAnswer = number | "otherHeadache" | "free";
 
 export const fieldsOf = (answer: DayAnswer): Partial<HeadacheDay> => ({
   intensity: typeof answer === "number" ? answer : null,
+  ...(answer === 0 && { isUnrated: null }),
   otherHeadache: answer === "otherHeadache" || null,
   headacheFree: answer === "free" || null,
 });

@@ -3,7 +3,7 @@ import { useClock } from "../clock";
 import { medicinesTaken, medicineUse } from "../medicine/rules/medicineDays";
 import { useQuery } from "../store/session";
 import { addDays } from "../time/calendar";
-import { loadHeadacheDiary } from "./queries";
+import { loadHeadacheDiary, loadMeasuredBaseline } from "./queries";
 import { baselineOf, PERIOD_DAYS, periodsOf } from "./rules/progress";
 
 /** Counting begins with the first test and the first report, whatever tests follow. */
@@ -21,7 +21,7 @@ export function useProgress(periodCount: number) {
     async (db) => {
       const from = addDays(today, -periodCount * PERIOD_DAYS);
       const diary = await loadHeadacheDiary(db, { from, to: today });
-      const baseline = baselineOf(patient.history);
+      const baseline = baselineOf(patient.history, await loadMeasuredBaseline(db));
       const periods = periodsOf(diary, { start, adviceFrom, today }, baseline, from);
       const medicines = medicinesTaken(diary.intakes.filter(({ date }) => date >= (periods[0]?.from ?? from)));
       return { baseline, periods, hasEarlier: start < from, uses: medicineUse(diary.intakes, today), medicines };

@@ -13,11 +13,7 @@ import { timeOf } from "../time/calendar";
 import { lastDays } from "../time/spans";
 import { intakesBetween, recentIntakes } from "./queries";
 import { dosesOf } from "./rules/doses";
-import { MEDICINE_WINDOW_DAYS, medicineKey, medicinesTaken, medicineUse } from "./rules/medicineDays";
-
-/** The same on every phone, so that a medicine entered twice on one day is stored once. */
-export const intakeId = ({ date, name }: Pick<Intake, "date" | "name">) =>
-  `${date}_${[...medicineKey(name)].slice(0, 44).join("")}`;
+import { intakeId, MEDICINE_WINDOW_DAYS, medicineKey, medicinesTaken, medicineUse } from "./rules/medicineDays";
 
 const isNamed = (name: string) => (other: { name: string }) => medicineKey(other.name) === medicineKey(name);
 

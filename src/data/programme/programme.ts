@@ -3,7 +3,7 @@ import { usePatient } from "../account/patient";
 import { useClock } from "../clock";
 import { loadFoodContext } from "../food/context";
 import { isStartMisdated } from "../glucose/rules/phase";
-import { loadHeadacheDiary } from "../headache/queries";
+import { loadHeadacheDiary, loadMeasuredBaseline } from "../headache/queries";
 import { baselineOf, periodsOf } from "../headache/rules/progress";
 import type { PickedChange, Week } from "../schema/programme";
 import { allEntries } from "../store/queries";
@@ -61,7 +61,7 @@ export function useReview(start: string, lastWeek: number) {
   return useQuery(
     async (db) => {
       const span = spanOfWeeks(start, 1, lastWeek);
-      const baseline = baselineOf(history);
+      const baseline = baselineOf(history, await loadMeasuredBaseline(db));
       const timeline = { start, adviceFrom: start, today: addDays(span.to, 1) };
       return { baseline, periods: periodsOf(await loadHeadacheDiary(db, span), timeline, baseline) };
     },

@@ -7,7 +7,7 @@ import { loadEpisodes } from "../glucose/episodes";
 import { MIN_EVALUABLE_MEALS, missingForReport, TEST_DAYS, testDayOf } from "../glucose/rules/phase";
 import { testsOf, unreportedSince, type Tests } from "../glucose/rules/testMeals";
 import { loadTestEvidence } from "../glucose/testEvidence";
-import { loadHeadacheDiary } from "../headache/queries";
+import { loadHeadacheDiary, loadMeasuredBaseline } from "../headache/queries";
 import { rankMeals } from "../meals/rules/rankMeals";
 import { NotAllowed } from "../schema/notAllowed";
 import type { Report } from "../schema/report";
@@ -60,12 +60,20 @@ async function draftReport(db: Database, { nowMs, today, ...clock }: Clock, rene
   ]);
   // Not with the others: loading two tests at once makes the enclosing transaction fail.
   const firstTest = await loadFirstTest(db, start, tests, nowMs, last);
+  const measuredBaseline = await loadMeasuredBaseline(db);
   const findings = testFindings({ ...evidence, foods, zone, testStart: start });
   const fresh = buildReport({
     // The new report must be the latest, even if the clock has been set back.
     nowMs: Math.max(nowMs, last ? Date.parse(last.createdAt) + 1 : 0),
     ...{ zone, unit, email, history, findings, firstTest, episodes },
-    diary: { ...entries, weeks, start: tests.starts[0]!, adviceFrom: programme.start ?? today, today },
+    diary: {
+      ...entries,
+      ...(measuredBaseline && { measuredBaseline }),
+      weeks,
+      start: tests.starts[0]!,
+      adviceFrom: programme.start ?? today,
+      today,
+    },
   });
   return { fresh, changes: stored && changesBetween(stored, fresh) };
 }

@@ -5,7 +5,7 @@ import { adviceOutline } from "../diet/outline/advice";
 import { changesToTry } from "../diet/outline/myDiet";
 import { loadFoodContext } from "../food/context";
 import { TEST_DAYS } from "../glucose/rules/phase";
-import { intakeId } from "../medicine/medicines";
+import { intakeId } from "../medicine/rules/medicineDays";
 import { HABITS, pickedHabit } from "../programme/text/habits";
 import { toPicked } from "../programme/text/pickedChange";
 import { pickedIfThen } from "../programme/text/themes";

@@ -1,7 +1,15 @@
 import * as m from "#messages";
 import * as z from "zod";
-import { calendarDate, filledText, list, text } from "./fields";
-import { DURATIONS, MAX_DOSES, MAX_FACTS, MEDICINE_CLASSES, RELIEFS, UNKNOWN_TIME } from "./headacheVocabulary";
+import { calendarDate, filledText, instant, list, text } from "./fields";
+import {
+  DURATIONS,
+  MAX_DOSES,
+  MAX_FACTS,
+  MEASURED_DAYS,
+  MEDICINE_CLASSES,
+  RELIEFS,
+  UNKNOWN_TIME,
+} from "./headacheVocabulary";
 import { ROOM_TO_MERGE } from "./protocol";
 
 /** Set or empty, never false: in a merge a value beats an empty field, so no phone clears what it had not seen. */
@@ -62,6 +70,23 @@ export const intakeSchema = z.object({
   importId,
 });
 export type Intake = z.infer<typeof intakeSchema>;
+
+/** The file's own days, as some may have come into the diary with another import, and go when that is undone. */
+const measuredWeeksSchema = z.object({
+  from: calendarDate,
+  to: calendarDate,
+  migraineDates: list(calendarDate, MEASURED_DAYS),
+  otherHeadacheDates: list(calendarDate, MEASURED_DAYS),
+});
+export type MeasuredWeeks = z.infer<typeof measuredWeeksSchema>;
+
+/** An earlier diary's file. `measured` is set if the patient said that she logged every attack of those weeks. */
+export const diaryImportSchema = z.object({
+  importedAt: instant,
+  from: calendarDate,
+  to: calendarDate,
+  measured: measuredWeeksSchema.optional(),
+});
 
 /** What the patient has seen of a note or a question on Home. Its id is the topic. */
 export const acknowledgementSchema = z.object({ facts: list(text(40), MAX_FACTS) });

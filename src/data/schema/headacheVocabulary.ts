@@ -35,6 +35,9 @@ export type Relief = (typeof RELIEFS)[number];
 export const MAX_DOSES = 12;
 export const UNKNOWN_TIME = "unknown";
 
+/** The twelve weeks of an earlier diary that give a measured baseline. */
+export const MEASURED_DAYS = 84;
+
 /** The most that one acknowledgement holds. */
 export const MAX_FACTS = 400;
 

@@ -70,6 +70,7 @@ const RULES = {
     notes: ["note"],
   },
   intake: { exportKey: "intakes", lists: { doseTimes: "never" }, indexes: "data.date" },
+  diaryImport: { exportKey: "diaryImports" },
   acknowledgement: { exportKey: "acknowledgements" },
   programme: {
     exportKey: "programme",

@@ -2,7 +2,7 @@ import * as z from "zod";
 import { importSchema, loggedMealSchema, readingSchema } from "./diary";
 import { calendarDate, filledText, instant, list, text } from "./fields";
 import { foodCorrectionSchema } from "./foodCorrection";
-import { acknowledgementSchema, headacheDaySchema, intakeSchema } from "./headache";
+import { acknowledgementSchema, diaryImportSchema, headacheDaySchema, intakeSchema } from "./headache";
 import { historyDraftSchema, historySchema } from "./history";
 import { measuringSchema, offScaleSchema } from "./measuring";
 import { planChoiceSchema, planSchema, shoppingSchema } from "./plan";
@@ -28,6 +28,7 @@ export const dataSchemas = {
   foodCorrection: foodCorrectionSchema,
   migraineDay: headacheDaySchema,
   intake: intakeSchema,
+  diaryImport: diaryImportSchema,
   acknowledgement: acknowledgementSchema,
   programme: programmeSchema,
   week: weekSchema,

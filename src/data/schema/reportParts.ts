@@ -8,6 +8,15 @@ import { RATINGS } from "./vocabulary";
 
 const MAX_INTAKES = 20_000;
 
+/** Counts of twelve weeks in an earlier diary. */
+const measuredBaselineSchema = z.object({
+  from: calendarDate,
+  to: calendarDate,
+  migraineDays: count,
+  otherHeadacheDays: count,
+});
+export type MeasuredBaseline = z.infer<typeof measuredBaselineSchema>;
+
 /** The entries themselves, so that a report counts them as the rest of the app does. */
 export const reportDiarySchema = z.object({
   /** Day 1 of the first test. */
@@ -18,6 +27,8 @@ export const reportDiarySchema = z.object({
   days: list(headacheDaySchema, REPORT_DIARY_DAYS),
   intakes: list(intakeSchema, MAX_INTAKES),
   weeks: list(weekSchema, PROGRAMME_WEEKS),
+  /** It takes the place of the history's recalled days. */
+  measuredBaseline: measuredBaselineSchema.optional(),
 });
 export type ReportDiary = z.infer<typeof reportDiarySchema>;
 

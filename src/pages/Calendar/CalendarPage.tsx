@@ -12,6 +12,7 @@ import { IconButton } from "../parts/controls/Button";
 import { Cell, Group, Paged, Row } from "../parts/controls/Group";
 import { Loading } from "../parts/controls/States";
 import { DayMark, MarkLegend } from "../parts/headache/DayMark";
+import { EarlierDiaryRow } from "../parts/headache/EarlierDiaryRow";
 import { BackButton } from "../parts/navigation/Screen";
 import { TabScreen } from "../parts/navigation/TabScreen";
 import { useOpenSheet } from "../parts/sheets/sheets";
@@ -84,6 +85,9 @@ export function CalendarPage() {
         />
       </div>
       <Month month={month} today={today} />
+      <Group>
+        <EarlierDiaryRow />
+      </Group>
     </TabScreen>
   );
 }

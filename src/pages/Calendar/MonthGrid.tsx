@@ -1,6 +1,6 @@
 import * as m from "#messages";
 import { weekday, weekdayAndDate } from "../../data/format/dates";
-import { hasHeadache, type CalendarDay } from "../../data/headache/rules/days";
+import { hasHeadache, intensityOf, type CalendarDay } from "../../data/headache/rules/days";
 import { dayDetails, dayTitle } from "../../data/headache/text/headache";
 import { DayMark } from "../parts/headache/DayMark";
 
@@ -45,7 +45,7 @@ export function MonthGrid({ days, today, onPick }: Props) {
             onClick={() => onPick(date)}
           >
             {Number(date.slice(8))}
-            {!isAhead && <DayMark kind={kind} intensity={entry?.intensity} />}
+            {!isAhead && <DayMark kind={kind} intensity={intensityOf(entry)} />}
             <span className="day-extras">
               {tookMedicine && <DayMark kind="medicine" />}
               {hasHeadache(entry) && entry?.period && <DayMark kind="period" />}

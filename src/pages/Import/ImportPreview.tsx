@@ -8,9 +8,10 @@ import type { Preview } from "../../data/glucose/imports";
 import { UNIT_LABELS } from "../../data/schema/units";
 import { dateOf } from "../../data/time/calendar";
 import { Choices } from "../parts/controls/Choices";
-import { Cell, Facts, Group, Paged } from "../parts/controls/Group";
+import { Facts, Group } from "../parts/controls/Group";
 import { Notice } from "../parts/controls/States";
 import { ChartFigure } from "../parts/glucose/ChartFigure";
+import { SkippedRows } from "./SkippedRows";
 
 function ZoneField({ zone, onChange }: Pick<Props, "zone" | "onChange">) {
   const id = useId();
@@ -139,19 +140,7 @@ export const ImportPreview = memo(function ImportPreview({ preview, zone, onChan
       ) : (
         <p className="detail">{m.import_zone_in_file()}</p>
       )}
-      {skipped.length > 0 && (
-        <Group title={m.import_skipped_heading()}>
-          <Paged items={skipped}>
-            {({ line, reason }, index) => (
-              <Cell key={index}>
-                <p className="detail">
-                  <strong>{m.import_skipped_line({ line })}</strong> {reason}
-                </p>
-              </Cell>
-            )}
-          </Paged>
-        </Group>
-      )}
+      <SkippedRows title={m.import_skipped_heading()} rows={skipped} />
     </>
   );
 });

@@ -13,6 +13,7 @@ export const ENTRY_NAMES: Record<Kind, () => string> = {
   foodCorrection: m.entry_name_food_correction,
   migraineDay: m.entry_name_migraine_day,
   intake: m.entry_name_intake,
+  diaryImport: m.entry_name_import,
   acknowledgement: m.entry_name_acknowledgement,
   programme: m.entry_name_programme,
   week: m.entry_name_week,

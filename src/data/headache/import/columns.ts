@@ -1,12 +1,23 @@
 import * as m from "#messages";
 import { recogniseMedicine } from "../../medicine/rules/recognise";
 import { columnsOf, holds, spread, type Column } from "../../tables/columns";
+import { DATE_ORDERS } from "../../tables/dates";
 import { choiceOf, startOfTable } from "../../tables/questions";
 import { kindIn, readMark } from "./marks";
 import { Unanswered, type DiaryAnswers } from "./result";
 import type { DiaryRow, Table } from "./tables";
-import { parseClocks, parseDateCell, parseWhen, yearAndMonthIn } from "./times";
-import { DATE_HEADING, DATE_PARTS, HEADINGS, PAIN, plain, SYMPTOMS, WORDS_OF_AN_ATTACK } from "./words";
+import { parseClocks, parseDateCell, parseWhen, runsDaily, yearAndMonthIn } from "./times";
+import {
+  DATE_HEADING,
+  DATE_PARTS,
+  ENTERED_AT,
+  HEADINGS,
+  PAIN,
+  PART_OF_DAY,
+  plain,
+  SYMPTOMS,
+  WORDS_OF_AN_ATTACK,
+} from "./words";
 
 type Heading = keyof typeof HEADINGS;
 type Role = Heading | "date" | "endDate" | "doseTime" | "symptom" | "unexplained";
@@ -57,7 +68,7 @@ function roleOf(column: Column, { header, rows }: Table): Role {
   const examples = spread(rows.length, 100)
     .map((at) => rows[at]!)
     .filter(({ cells }) => cells[column.index]);
-  const parse = DATE_HEADING.test(name) ? parseDateCell : (cell: string) => parseWhen(cell);
+  const parse = DATE_HEADING.test(name) || heading === "end" ? parseDateCell : (cell: string) => parseWhen(cell);
   const dated = examples.filter((row) => parse(row.cells[column.index]!, /\bda[yt]|tag/.test(name) ? row.heading : {}));
 
   if (dated.length > examples.length / 3 && heading !== "duration")
@@ -102,18 +113,21 @@ const firstRowsOf = ({ header, rows }: Table) =>
     rows.map(({ cells }) => cells),
   );
 
-/** Several columns of dates must name the same days, as "Date" and "Start" do. The last with times of day then counts. */
-export function dateColumnOf(table: Table, { date }: Columns, { dateColumn }: DiaryAnswers) {
-  const startIn = ({ cells, heading }: DiaryRow, { index }: Column) =>
-    parseDateCell(cells[index] ?? "", heading)?.start;
+const startIn = ({ cells, heading }: DiaryRow, { index }: Column) => parseDateCell(cells[index] ?? "", heading)?.start;
+
+/** Several columns of dates must name the same days, as "Date" and "Start" do. One with times of day then counts. */
+export function dateColumnOf(table: Table, columns: Columns, { dateColumn }: DiaryAnswers) {
+  const givesWay = ({ name, cells }: Column) => ENTERED_AT.test(plain(name)) || cells.every(isCode);
+  const date = columns.date.every(givesWay) ? columns.date : columns.date.filter((column) => !givesWay(column));
   const picked = date.find(({ index }) => index === dateColumn) ?? (date.length === 1 ? date[0] : undefined);
   if (picked) return picked;
-  const agree = table.rows.every(
-    (row) => new Set(date.flatMap((column) => startIn(row, column)?.date.dmy ?? [])).size <= 1,
-  );
-  const fullest = date.filter(({ cells }) => date.every((other) => other.cells.length <= cells.length));
-  if (agree)
-    return fullest.findLast((column) => table.rows.some((row) => startIn(row, column)?.clockMs)) ?? fullest[0]!;
+
+  const daysIn = (row: DiaryRow) =>
+    date.flatMap((column) => startIn(row, column)?.date ?? []).map(({ dmy, mdy }) => [dmy, mdy].join());
+  if (table.rows.every((row) => new Set(daysIn(row)).size <= 1)) {
+    const fullest = date.filter(({ cells }) => date.every((other) => other.cells.length <= cells.length));
+    return fullest.find((column) => table.rows.some((row) => startIn(row, column)?.clockMs)) ?? fullest[0]!;
+  }
   const message = m.diary_ask_date_column();
   throw new Unanswered({
     status: "askDateColumn",
@@ -127,14 +141,16 @@ export function dateColumnOf(table: Table, { date }: Columns, { dateColumn }: Di
 export function withHeadacheColumn(table: Table, columns: Columns, { headacheColumn }: DiaryAnswers): Columns {
   const choices = [...columns.unexplained, ...columns.note];
   const picked = choices.find(({ index }) => index === headacheColumn);
-  if (picked) return { ...columns, headache: [picked] };
+  const isPartOfDay = ({ name }: Column) => PART_OF_DAY.test(plain(name));
+  if (picked) return { ...columns, headache: isPartOfDay(picked) ? choices.filter(isPartOfDay) : [picked] };
 
   const mayBeAnswers = columns.unexplained.some((column) => holds(column, readMark));
   const describesAttacks = [columns.medicine, columns.symptom, columns.symptoms].some(({ length }) => length > 0);
-  const isTitled =
-    [...table.titles, ...table.header].some(kindIn) &&
-    columns.duration.length + columns.end.length + columns.endDate.length > 0;
-  const isListOfAttacks = choices.length === 0 || (!mayBeAnswers && (describesAttacks || isTitled));
+  const isDaily = DATE_ORDERS.some((order) =>
+    runsDaily(table.rows.map((row) => startIn(row, columns.date[0]!)?.date[order] ?? NaN)),
+  );
+  const isTitled = [...table.titles, ...table.header].some((text) => kindIn(text));
+  const isListOfAttacks = choices.length === 0 || (!mayBeAnswers && !isDaily && (describesAttacks || isTitled));
   if (headacheColumn === null || isListOfAttacks) return columns;
   const message = m.diary_ask_headache_column();
   throw new Unanswered({

@@ -199,6 +199,33 @@ describe("a table of her own", () => {
       "Wann;Dauer;Schmerz\n13.03.2026;2 Tage;5\n17.03.2026;ganzer Tag;6\n20.03.2026 23:00;1,5 Std.;7\n25.03.2026;lange;8",
       "03-13 M5, 03-14 M5, 03-17 M6, 03-20 M7, 03-21 M7, 03-25 M8 | line 5",
     ],
+    ["a spreadsheet's counts of days", "Start,End,Pain\n46094.9,46095.25,5", "03-13 M5, 03-14 M5"],
+    ["a form's timestamps", "Timestamp,Date of attack,How bad (1-10)?\n3/15/2026 9:00:00,3/13/2026,6", "03-13 M6"],
+    [
+      "a scale in the header",
+      "Tag;Migräne ja/nein;Intensität 1-10\n13.03.26;j;6\n14.03.26;n;",
+      "03-13 M6, 03-14 no migraine",
+    ],
+    [
+      "numbered attacks",
+      'Attack #,Onset,Resolved,Peak pain,Treatment\n9,13/03/2026 20:00,14/03/2026 09:00,4,"Ice pack, Zomig"',
+      "03-13 M4, 03-14 M4 | 03-13 triptan",
+    ],
+    [
+      "notes below a title",
+      "Migraine log 2026\nDate,Notes\nMarch 13,bad one\nMarch 20,woke up with it",
+      "03-13 M, 03-20 M",
+    ],
+    [
+      "a program's true and false",
+      "date,migraine,took_triptan\n2026-03-13,TRUE,TRUE\n2026-03-14,FALSE,FALSE",
+      "03-13 M, 03-14 no migraine | 03-13 triptan",
+    ],
+    [
+      "medicines that she did not take",
+      `Date,Pain,Medication\n2026-03-13,7,"no triptan, ibuprofen"\n2026-03-20,4,didn't take Maxalt\n2026-03-27,6,"No, ran out"`,
+      "03-13 M7, 03-20 M4, 03-27 M6 | 03-13 simple",
+    ],
     ["a unit in the header", "Date,Time,Duration (h),Pain\n13 Mar 2026,8pm,6,5", "03-13 M5, 03-14 M5"],
     [
       "stretches of days",
@@ -291,7 +318,26 @@ describe("a table of her own", () => {
       { headacheColumn: 2 },
       "03-13 free, 03-14 M7",
     ],
+    [
+      "askHeadacheColumn",
+      "Datum;morgens;abends\n13.03.2026;0;7\n14.03.2026;0;0",
+      { headacheColumn: 1 },
+      "03-13 M7, 03-14 free",
+    ],
+    [
+      "askHeadacheColumn",
+      "Date,Traffic light,Meds\n2026-03-13,Red,Maxalt\n2026-03-14,Green,\n2026-03-15,Green,",
+      { headacheColumn: 1, meanings: { red: "migraine", green: "free" } },
+      "03-13 M, 03-14 free, 03-15 free | 03-13 triptan",
+    ],
+    [
+      "askMeaning",
+      "Datum;Eintrag;Wert\n13.03.2026;Migräne;6\n13.03.2026;Einnahme;Sumatriptan\n15.03.2026;Einnahme;ASS",
+      { meanings: { einnahme: "nothing" } },
+      "03-13 M | 03-13 triptan, 03-15 simple",
+    ],
     ["askHeadacheColumn", "Date,Where\n2026-03-13,Office", { headacheColumn: null }, "03-13 M"],
+    ["askDateColumn", "Date,Other,Pain\n3/15/2026,3/13/2026,5", { dateColumn: 1 }, "03-13 M5"],
     ["askDateColumn", "Logged,Happened,Pain\n2026-03-15,2026-03-13,5", { dateColumn: 1 }, "03-13 M5"],
     ["askSheet", writeWorkbook({ Anna: sheet("2026-03-13"), Tom: sheet("2026-03-20") }), { source: "Tom" }, "03-20 M5"],
   ])("brings %s, and is read with the answer (%#)", async (status, content, answer, expected) => {
@@ -306,6 +352,7 @@ describe("a table of her own", () => {
     [/year/, "Datum;Stärke\n13.03.;5\n02.04.;7"],
     [/year/, "Migräne 2025\nDatum;Stärke\n13.12.;5\n02.01.;7"],
     [/disagree/, "Date,Pain\n13/03/2026,5\n03/20/2026,6"],
+    [/totals/, "Week starting,Migraine days\n2026-03-02,2\n2026-03-09,0"],
     [/several people/, "Name,Date,Pain\nAnna,2026-03-13,5\nTom,2026-03-14,6"],
     [/20,000 rows/, `Date,Pain\n${"2026-03-13,5\n".repeat(20_000)}`],
   ])("is refused with %s (%#)", async (message, content) => {

@@ -12,7 +12,7 @@ import { asMigraineBuddy } from "./migraineBuddy";
 import { dateOrderOf, readRows, withDates, type DiaryTable } from "./readRows";
 import { Unanswered, type DiaryOptions, type DiaryResult, type ReadDiary } from "./result";
 import { namesDay, tablesIn, type Table } from "./tables";
-import { GLUCOSE, PART_OF_DIARY, plain } from "./words";
+import { COUNT_OF_DAYS, GLUCOSE, PART_OF_DIARY, plain } from "./words";
 
 /** Over fifty years of a row a day. */
 const MAX_ROWS = 20_000;
@@ -99,10 +99,18 @@ function refuseSeveralPeople({ columns }: DiaryTable) {
   if (names) throw new ImportError(m.diary_error_several_people({ column: quote(nameOf(names)) }));
 }
 
+function refuseTotals({ columns }: DiaryTable) {
+  const totals = [...columns.migraine, ...columns.headache, ...columns.otherHeadache].find(
+    ({ name, cells }) => COUNT_OF_DAYS.test(plain(name)) && cells.some((cell) => Number(cell) > 1),
+  );
+  if (totals) throw new ImportError(m.diary_error_totals({ column: quote(nameOf(totals)) }));
+}
+
 function readDiary(found: Table[], options: DiaryOptions): ReadDiary {
   const { used, others } = sortTables(found, options);
   const tables = onChosenSheets(used, options).map((table) => withDates(table, options));
   tables.forEach(refuseSeveralPeople);
+  tables.forEach(refuseTotals);
   const order = dateOrderOf(tables, options);
   const read = tables.map((table) => readRows(table, order, options));
   const episodes = read.flatMap(({ episodes }) => episodes);

@@ -5,7 +5,7 @@ import { shown } from "../../tables/importError";
 import { nameOf } from "../../tables/questions";
 import type { Columns } from "./columns";
 import { parseClock } from "./times";
-import { NEGATION, NO, NO_ENTRY, plain, RELIEF, YES } from "./words";
+import { HEADINGS, NEGATION, NO, NO_ENTRY, NO_MEDICINE, NOT_TAKEN, plain, RELIEF, YES } from "./words";
 
 export interface Taken {
   name: string;
@@ -22,7 +22,8 @@ const AMOUNT_ALONE = /^[\d\s.,/½]*(x|mg|g|ml|tabs?|tablets?|tabletten?|tbl|st(k
 
 export const classOfName = memoize(recogniseMedicine);
 
-const saysNone = (text: string) => !text || NO.test(text) || NO_ENTRY.test(text) || NEGATION.exec(text)?.index === 0;
+const saysNone = (text: string) =>
+  !text || NO.test(text) || NO_ENTRY.test(text) || NEGATION.exec(text)?.index === 0 || NOT_TAKEN.test(text);
 
 function reliefIn(text: string) {
   const relief = (["unsure", "partly", "no", "yes"] as const).find((one) => RELIEF[one].test(text));
@@ -45,31 +46,38 @@ const namesIn = memoize((cell: string) =>
       name: part.replace(CLOCK, "").trim().replace(COUNT, "").trim(),
       clockMs: parseClock(CLOCK.exec(part)?.[1] ?? ""),
     }))
-    .filter(({ name }) => !saysNone(plain(name)) && !AMOUNT_ALONE.test(plain(name))),
+    .filter(({ name }) => !saysNone(plain(name)) && !AMOUNT_ALONE.test(plain(name)))
+    .filter(({ name }) => !NO_MEDICINE.test(plain(name)) || classOfName(name) !== "unknown"),
 );
 
 /** A column either names medicines, or is headed by one and has ticks or amounts. */
 export function medicineReader({ medicine, effect, doseTime }: Columns) {
-  const columns = medicine.map((column) => {
-    const ownName = nameOf(column).replace(/\s*[([?].*/, "") || nameOf(column);
-    return { ...column, ownName, helped: reliefIn(plain(ownName)) };
-  });
-  const hasNames = columns.some(({ cells }) =>
+  const hasNames = medicine.some(({ cells }) =>
     cells.some((cell) => !YES.test(plain(cell)) && namesIn(cell).length > 0),
   );
+  const columns = medicine.map((column) => {
+    const ownName = nameOf(column).replace(/\s*[([?].*/, "") || nameOf(column);
+    const isOwnNameKnown = classOfName(ownName) !== "unknown";
+    // Beside columns of names, "Medicine taken" only announces them.
+    const ticksCount = isOwnNameKnown || (HEADINGS.medicine.test(plain(ownName)) && !(hasNames && medicine.length > 1));
+    return { ...column, ownName, ticksCount, helped: reliefIn(plain(ownName)) };
+  });
   return (cells: string[]): Taken[] =>
-    columns.flatMap(({ index, ownName, helped }, place) => {
+    columns.flatMap(({ index, ownName, ticksCount, helped }, place) => {
       const cell = cells[index] ?? "";
       const text = plain(cell);
-      if (saysNone(text)) return [];
       // Each of "Medicine 1" and "Medicine 2" has its own effect and time, if it has any.
       const beside = (others: Columns["effect"]) =>
         cells[
           (others.length === 1 ? others[0] : others.length === columns.length ? others[place] : undefined)?.index ?? -1
         ] ?? "";
-      const listed = namesIn(cell.replace(/^(yes|ja)\b\W*/i, ""));
-      const isTick = listed.length === 0 || (YES.test(text) && listed[0]!.name.length < 4);
-      if (isTick && hasNames && classOfName(ownName) === "unknown" && columns.length > 1) return [];
+      // What follows a "no" is a reason, unless it is a known medicine.
+      const listed = namesIn(cell.replace(/^(yes|ja|true|wahr)\b\W*/i, "")).filter(
+        ({ name }) => !saysNone(text.split(/[,;]/)[0]!) || classOfName(name) !== "unknown",
+      );
+      const isTick =
+        listed.length === 0 ? !saysNone(text) && !NO_MEDICINE.test(text) : YES.test(text) && listed[0]!.name.length < 4;
+      if (isTick && !ticksCount) return [];
       return (isTick ? [{ name: ownName, clockMs: parseClock(CLOCK.exec(cell)?.[1] ?? "") }] : listed).map(
         ({ name, clockMs }) => ({
           name,

@@ -11,7 +11,7 @@ import type { Episode } from "./days";
 import { medicineReader } from "./medicines";
 import { Unanswered, type DiaryOptions } from "./result";
 import type { DiaryRow, Table } from "./tables";
-import { parseDateCell, type When } from "./times";
+import { parseDateCell, runsDaily, type When } from "./times";
 import { meaningOf, symptomReader, verdictReader } from "./verdicts";
 import { plain, SUM } from "./words";
 
@@ -72,15 +72,6 @@ function refuseNewYear(rows: { line: number; when: When; startMs: number; headin
   if (crossing) throw new ImportError(m.diary_error_no_year({ line: crossing.line }));
 }
 
-/** Whether most days follow each other, as in a calendar. */
-function runsDaily(rows: { startMs: number }[]) {
-  const days = new Set(rows.map(({ startMs }) => Math.floor(startMs / DAY_MS)));
-  return {
-    count: days.size,
-    isDaily: days.size > 2 && [...days].filter((day) => days.has(day + 1)).length >= 0.7 * (days.size - 1),
-  };
-}
-
 /** A sum, a heading, or the empty row that a calendar has for the 30th of February. */
 const isNoEntry = (dateCell: string, filled: string[]) =>
   filled.some((cell) => SUM.test(plain(cell))) || (filled.length === 1 && /^(\D+|(29|3[01])\.?)$/.test(dateCell));
@@ -119,10 +110,10 @@ export function readRows(table: DatedTable, order: DateOrder, options: DiaryOpti
     return { ...row, ...verdictIn(row.cells), note, details, hasCourse, isBare };
   });
 
-  const { count, isDaily } = runsDaily(rows);
+  const isDaily = runsDaily(rows.map(({ startMs }) => startMs));
   const hasVerdicts = verdictColumns(columns).length > 0;
   const isCalendar =
-    (isDaily && count >= DAILY_FROM_DAYS) || rows.some(({ kind }) => kind === "free" || kind === "noMigraine");
+    (isDaily && rows.length >= DAILY_FROM_DAYS) || rows.some(({ kind }) => kind === "free" || kind === "noMigraine");
   const bare = rows.filter(({ kind, isBare }) => !kind && isBare);
   const areBareInDoubt =
     bare.length < rows.length ? isDaily || bare.length > 2 || bare.length >= rows.length / 3 : isCalendar;

@@ -42,7 +42,7 @@ function withYear(text: string, { year, month }: YearAndMonth) {
   const named = parseDay(`${text} ${year}`);
   if (named?.isCertain) return named;
   if (day) return month ? certainDate(midnightMs(year, month, Number(day))) : null;
-  const [, mark] = /\d([./-])\d\d?\.?$/.exec(text) ?? [];
+  const [, mark] = /\d([./])\d\d?\.?$/.exec(text) ?? [];
   return mark ? parseDay(`${text.replace(/\.$/, "")}${mark}${year}`) : null;
 }
 
@@ -86,6 +86,12 @@ export type When = { start: Moment; end?: Moment; endClockMs?: number };
 export function parseDateCell(cell: string, heading: YearAndMonth): When | null {
   const start = parseNumericTime(cell);
   return start ? { start } : parseWhen(cell, heading);
+}
+
+/** Whether most of the days follow each other, as in a calendar. */
+export function runsDaily(timesMs: number[]) {
+  const days = new Set(timesMs.map((ms) => Math.floor(ms / DAY_MS)).filter(Number.isFinite));
+  return days.size > 2 && [...days].filter((day) => days.has(day + 1)).length >= 0.7 * (days.size - 1);
 }
 
 const ROUGHLY = /^(ca\.?|circa|etwa|about|approx\.?|around|gegen|um|ab|at|~) ?/;

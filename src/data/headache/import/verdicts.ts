@@ -8,7 +8,7 @@ import { VERDICT_ROLES, type Columns } from "./columns";
 import { kindIn, readMark, statementsIn, worstOf, type Kind } from "./marks";
 import { Unanswered, type DiaryAnswers, type Meaning } from "./result";
 import type { Table } from "./tables";
-import { NO_ENTRY, NOTED_AS_OTHER, plain, SYMPTOMS, UNSURE } from "./words";
+import { COUNT_OF, NO_ENTRY, NOTED_AS_OTHER, plain, SYMPTOMS, UNSURE } from "./words";
 
 /** "headache" is one of no stated kind. Undefined is a row that gives no answer. */
 export type Verdict = { kind: Kind | "headache" | "nothing" | undefined; intensity?: number };
@@ -27,7 +27,7 @@ export function meaningOf(text: string, message: string, rows: string[][], heade
 /** A strength on another scale is not converted: 2 of 3 is no 6 or 7 of 10. */
 function isOutOfTen({ name, cells }: Column) {
   const [, top] = /\b[01] ?(?:[-–]|to|bis|\.\.+) ?(\d+)/.exec(plain(name)) ?? [];
-  if (top) return top === "10";
+  if (top ?? COUNT_OF.test(plain(name))) return top === "10";
   const levels = cells.flatMap((cell) => readMark(cell)?.level || []);
   const areLow =
     levels.length > 0 && levels.every((level) => level <= (levels.length < LEVELS_THAT_SHOW_A_SCALE ? 1 : 5));

@@ -10,7 +10,7 @@ export const plain = (text: string) =>
     .replace(/[\s_]+/g, " ")
     .trim();
 
-export const MIGRAINE = /migr.{1,2}n|emicran|enxaqueca|\battacks?\b|attacken?\b|anfall|\bcrise\b/;
+export const MIGRAINE = /migr.{1,2}n|\bmig\b|emicran|enxaqueca|\battacks?\b|attacken?\b|anfall|\bcrise\b/;
 export const HEADACHE =
   /head ?ache|kopf ?(schm|weh)|\b(ks|ha)\b|hoofdpijn|c[ei]phal|cefal|de tete|de cabe[zc]a|di testa/;
 export const OTHER_HEADACHE =
@@ -38,13 +38,13 @@ export const DATE_HEADING =
 export const HEADINGS = {
   note: /\bnot(e|es|iz\w*|itie\w*)\b|comment|kommentar|remark|merkung|descri|beschreib|besonder|details/,
   unused:
-    /geohash|offset|creat|updat|modif|export|erstellt|birth|geburt|prophyla|prevent|vorbeug|non.?(drug|medic)|nicht.?medik|trigger|ausl.{1,2}ser|locat|posit|lokalis|ort\b|\bside\b|seite|charakter|qualit|stress|sleep|schlaf|mood|stimmung|energ|we[at]+h?er|neck|nacken|\bback\b|joint|knee|stomach|bauch|gelenk|r.{1,2}cken|weekday|wochentag|since|\bseit\b|total|summe|\bdays (per|this|in)\b/,
+    /#|\b(id|nr)\b|geohash|offset|creat|updat|modif|export|erstellt|birth|geburt|prophyla|prevent|vorbeug|non.?(drug|medic)|nicht.?medik|trigger|ausl.{1,2}ser|locat|posit|lokalis|ort\b|\bside\b|seite|charakter|qualit|stress|sleep|schlaf|mood|stimmung|energ|we[at]+h?er|neck|nacken|\bback\b|joint|knee|stomach|bauch|gelenk|r.{1,2}cken|weekday|wochentag|since|\bseit\b|total|summe|\bdays (per|this|in)\b/,
   person: /^(patient(in)?|person|who|wer|user|participant|subject)( ?(id|name))?$|^name$/,
   effect: /^(?!.*(helpful|effective) medi).*(wirk(ung|sam)|effect|help|geholfen|relief|linderung|besserung)/,
   medicine:
-    /medi[ckz]|\bmeds?\b|drug|pain ?killer|tablet|\bpills?\b|arznei|schmerzmittel|^mittel$|pr.{1,2}parat|farmac|treatment|behandlung|therapie|einnahme|eingenommen|\btaken\b|\btook\b/,
+    /medi[ckz]|\bmeds?\b|drug|pain ?killer|tablet|\b(pills?|tbl)\b|arznei|schmerzmittel|^mittel$|pr.{1,2}parat|farmac|treatment|behandlung|therapie|einnahme|eingenommen|\btaken\b|\btook\b/,
   duration: /durat|duree|dauer|lasted|length|l.{1,2}nge\b|\b(hours|hrs|stunden|std|minutes|minuten)\b|^(days|tage)$/,
-  end: /\b(end(e|ed|datum|zeit|date|time)?|finish\w*|stop\w*|until|bis|fin)\b|^to$|\Bende$/,
+  end: /\b(end(e|ed|datum|zeit|date|time)?|finish\w*|stop\w*|resolved|vorbei|until|bis|fin)\b|^to$|\Bende$/,
   start: /start|begin|began|onset|anfang|\b(von|from|ab|time|hora|heure)\b|zeit/,
   type: /\b(types?|typ|kind|category|kategorie|event|ereignis|art|diagnos\w+|status)\b|schmerz(art|typ|form)/,
   symptoms: /sympt|sintom|begleit|beschwerden$/,
@@ -57,9 +57,28 @@ export const HEADINGS = {
 
 /** All that a header of an attack's time or strength is made of. "Work hours" and "Anxiety level" have other words. */
 export const WORDS_OF_AN_ATTACK =
-  /migr.{1,2}ne?|head ?ache|kopf|schmerz(en)?|pain|atta?cke?n?|anfalls?|episode|durat\w*|duree|dauer|lasted|length|l.{1,2}nge|hours?|stunden?|minute[ns]?|days?|tage?|end(ed|e)?|finish\w*|stop\w*|until|start(ed)?|beg[ia]nn?|onset|anfang|time|uhr|zeit(raum|punkt)?|heure|hora|intens\w*|sever\w*|st.{1,2}rke|schwere|strength|scale|skala|level|score|rating|grad|max\w*|peak|worst|highest|overall|approx\w*|morning|noon|evening|night|morgens|mittags|abends|nachts|from|\b(\w{1,3}|mins|hh:mm)\b|\P{L}/gu;
+  /migr.{1,2}ne?|head ?ache|kopf|schmerz(en)?|pain|atta?cke?n?|anfalls?|episode|durat\w*|duree|dauer|lasted|length|l.{1,2}nge|hours?|stunden?|minute[ns]?|days?|tage?|end(ed|e)?|finish\w*|stop\w*|resolved|vorbei|until|start(ed)?|beg[ia]nn?|onset|anfang|time|uhr|zeit(raum|punkt)?|heure|hora|intens\w*|sever\w*|st.{1,2}rke|schwere|strength|scale|skala|level|score|rating|grad|max\w*|peak|worst|highest|overall|approx\w*|morning|noon|evening|night|morgens|mittags|abends|nachts|from|\b(\w{1,3}|mins|hh:mm)\b|\P{L}/gu;
 
 export const PAIN = /pain|schmerz|head ?ache|kopfweh|dou?l(eu|o)r|pijn/;
+
+/** In a header whose numbers are no strengths. */
+export const COUNT_OF = /number|count|anzahl|nummer/;
+
+/** In a header whose numbers sum up a week or a month. */
+export const COUNT_OF_DAYS = /\bdays\b|tage\b/;
+
+/** Headers whose columns together are one day's answer. */
+export const PART_OF_DAY =
+  /^(morning|(after)?noon|midday|evening|night|am|pm|fr.{1,2}h|(morgen|(vor|nach)?mittag|abend|nacht)s?)$/;
+
+export const NOT_TAKEN = /(\bnot|n.?t) (take|need|use)|nicht (ein)?genommen|skipped|forgot|vergessen/;
+
+/** A form's own column, which says when a row was entered. */
+export const ENTERED_AT = /^(timestamp|zeitstempel)$/;
+
+/** In a list of what was done against an attack. */
+export const NO_MEDICINE =
+  /\b(nothing|nichts|sleep|nap|rest|ice|cold|heat|dark|water|coffee|tea|massage|bath|shower|ruhe|eis|wasser|kaffee|tee)\b|schlaf(en)?\b|dunkel|\bk.{1,2}hl/;
 
 export const DATE_PARTS = { year: /^(year|jahr)$/, month: /^(month|monat)$/ };
 
@@ -67,7 +86,7 @@ export const SYMPTOMS = {
   aura: /\baura\b/,
   nausea: /nause|belkeit|\b.{1,2}bel\b|misselijk/,
   vomiting: /vomit|erbr[eo]ch|threw up|braken/,
-  light: /\blight\b(?![ -]?head)|licht|[pf]h?otos?[pf]h?ob|\bluz\b|\bluce\b|lumiere/,
+  light: /(?<!traffic )\blight\b(?![ -]?head)|licht|[pf]h?otos?[pf]h?ob|\bluz\b|\bluce\b|lumiere/,
   noise: /noise|sound|\bl.{1,2}rm|ger.{1,2}usch|[pf]h?ono[pf]h?ob|ruido|rumore|bruit|geluid/,
   period: /^(periode?|regel\w*)\b|menstr|menses/,
   dayLost: /missed (work|school)|off work|day lost|arbeitsausfall|arbeitsunf|krankgeschr|fehltag/,

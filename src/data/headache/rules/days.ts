@@ -19,6 +19,10 @@ export function kindOf(day: HeadacheDay | null | undefined): DayKind {
   return day.headacheFree ? "free" : "unknown";
 }
 
+/** Null without a migraine, and for an imported one that has no intensity. Any answer since then replaces that. */
+export const intensityOf = (day: HeadacheDay | null | undefined) =>
+  day?.isUnrated && day.intensity === 0 ? null : (day?.intensity ?? null);
+
 export const hasHeadache = (day: HeadacheDay | null | undefined) => ["migraine", "otherHeadache"].includes(kindOf(day));
 
 const ONLY_FOR_MIGRAINE: MedicineClass[] = ["triptan", "ergot", "gepant", "ditan"];
@@ -37,6 +41,7 @@ export function countDays(diary: HeadacheDiary, { from, to }: Span) {
   const ofKind = (kind: DayKind) => days.filter((day) => kindOf(day) === kind);
   const attacks = ofKind("migraine");
   const [migraine, otherHeadache, free] = [attacks.length, ofKind("otherHeadache").length, ofKind("free").length];
+  const intensities = attacks.flatMap((day) => intensityOf(day) ?? []);
   const intakes = within(diary.intakes, { from, to });
   const medicineDates = datesOf(intakes);
   const length = Math.max(0, daysBetween(from, to) + 1);
@@ -60,8 +65,8 @@ export function countDays(diary: HeadacheDiary, { from, to }: Span) {
     /** Answered as without migraine, in spite of a migraine medicine. */
     inDoubt: days.filter((day) => medicineInDoubt(day, intakes)).length,
     lost: days.filter((day) => hasHeadache(day) && day.dayLost).length,
-    /** Of the migraine days. */
-    meanIntensity: migraine === 0 ? null : attacks.reduce((sum, day) => sum + day.intensity!, 0) / migraine,
+    /** Of the migraine days that have one. */
+    meanIntensity: intensities.length === 0 ? null : intensities.reduce((sum, one) => sum + one) / intensities.length,
   };
 }
 

@@ -1,3 +1,5 @@
+import { MEASURED_DAYS } from "../../schema/headacheVocabulary";
+import type { MeasuredBaseline } from "../../schema/reportParts";
 import { addDays, daysBetween } from "../../time/calendar";
 import type { Span } from "../../time/spans";
 import { countDays, type DayCounts, type HeadacheDiary } from "./days";
@@ -6,37 +8,54 @@ export const PERIOD_DAYS = 28;
 export const MIN_ANSWERED_DAYS = 20;
 const MONTH_DAYS = 30;
 
-/** What the patient recalled of a month before the diary. */
+const inTenths = (days: number) => Math.round(10 * days) / 10;
+
+/** A month before the diary: as the patient recalled it, or a third of twelve weeks in her earlier diary. */
 export interface Baseline {
   migraineDaysPerMonth: number;
-  /** Migraine days included. Null if the history does not say. */
+  /** Migraine days included. Null if that is not known. */
   headacheDaysPerMonth: number | null;
+  monthDays: number;
+  measuredIn: Span | null;
 }
 
-export function baselineOf(history: {
-  migraineDaysPerMonth: number;
-  otherHeadacheDaysPerMonth?: number | null;
-}): Baseline {
+export function baselineOf(
+  history: { migraineDaysPerMonth: number; otherHeadacheDaysPerMonth?: number | null },
+  measured?: MeasuredBaseline,
+): Baseline {
+  if (measured) {
+    const { from, to, migraineDays, otherHeadacheDays } = measured;
+    const perPeriod = (days: number) => inTenths((days * PERIOD_DAYS) / MEASURED_DAYS);
+    return {
+      migraineDaysPerMonth: perPeriod(migraineDays),
+      // A diary without any may not have been for other headaches.
+      headacheDaysPerMonth: otherHeadacheDays > 0 ? perPeriod(migraineDays + otherHeadacheDays) : null,
+      monthDays: PERIOD_DAYS,
+      measuredIn: { from, to },
+    };
+  }
   const { migraineDaysPerMonth, otherHeadacheDaysPerMonth: other = null } = history;
   return {
     migraineDaysPerMonth,
     headacheDaysPerMonth: other === null ? null : Math.min(31, migraineDaysPerMonth + other),
+    monthDays: MONTH_DAYS,
+    measuredIn: null,
   };
 }
 
 /**
- * The logged migraine days against the recalled ones. Neither is scaled, so the patient sees the two numbers that were
+ * The logged migraine days against the baseline's. Neither is scaled, so the patient sees the two numbers that were
  * compared. Null for an unfinished period, and with too few answers: an abandoned diary would read as a cure.
  */
 function compare({ migraine, answered, medicineAlone, inDoubt, length }: DayCounts, baseline: Baseline) {
   if (length < PERIOD_DAYS || answered < MIN_ANSWERED_DAYS) return null;
-  const recalled = baseline.migraineDaysPerMonth;
-  const changeDays = migraine - recalled;
+  const before = baseline.migraineDaysPerMonth;
+  const changeDays = inTenths(migraine - before);
   // A fall must not be an effect of the gaps, of logging only the tablet on a bad day, or of a month being longer.
   const worstCase = ((migraine + medicineAlone + inDoubt) * PERIOD_DAYS) / (answered + medicineAlone);
-  const isFewer = worstCase <= Math.min(PERIOD_DAYS, (recalled * PERIOD_DAYS) / MONTH_DAYS) - 1;
-  // Recall is rough, so one day more is given no direction.
-  return { changeDays, direction: isFewer ? "fewer" : changeDays > 1 ? "more" : "unclear" } as const;
+  const isFewer = worstCase <= Math.min(PERIOD_DAYS, (before * PERIOD_DAYS) / baseline.monthDays) - 1;
+  // Recall is rough, and months differ by chance, so it takes two days more to give a direction.
+  return { changeDays, direction: isFewer ? "fewer" : changeDays >= 2 ? "more" : "unclear" } as const;
 }
 
 export function summarise(diary: HeadacheDiary, span: Span, baseline: Baseline) {

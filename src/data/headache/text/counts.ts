@@ -1,4 +1,5 @@
 import * as m from "#messages";
+import { dateRange } from "../../format/dates";
 import { DAY_KINDS, isExact, type DayCounts } from "../rules/days";
 import { MIN_ANSWERED_DAYS, PERIOD_DAYS, type Baseline, type Summary } from "../rules/progress";
 
@@ -28,16 +29,17 @@ export function unknownDays({ length, answered, partlyAnswered, medicineAlone, i
 }
 
 /** How a period stands against the baseline, or why that cannot be said. Addressed to the patient. */
-export function comparedWithBaseline(summary: Summary, { migraineDaysPerMonth: recalledDays }: Baseline) {
+export function comparedWithBaseline(summary: Summary, { migraineDaysPerMonth, measuredIn }: Baseline) {
   const { comparison, length, migraine } = summary;
-  if (length < PERIOD_DAYS) return m.progress_compare_needs_weeks({ recalledDays });
-  if (!comparison) return m.progress_compare_needs_answers({ recalledDays, answeredDays: MIN_ANSWERED_DAYS });
+  const baseline = { baselineDays: migraineDaysPerMonth, source: measuredIn ? "measured" : "recalled" };
+  if (length < PERIOD_DAYS) return m.progress_compare_needs_weeks(baseline);
+  if (!comparison) return m.progress_compare_needs_answers({ ...baseline, answeredDays: MIN_ANSWERED_DAYS });
   const messages = {
     fewer: m.progress_compare_fewer,
     more: m.progress_compare_more,
     unclear: isExact(summary) ? m.progress_compare_unclear : m.progress_compare_unclear_with_gaps,
   };
-  return messages[comparison.direction]({ days: migraine, recalledDays });
+  return messages[comparison.direction]({ ...baseline, days: migraine });
 }
 
 /** A period's row of the chart in words. */
@@ -54,8 +56,12 @@ export function periodCounts(counts: DayCounts) {
     .join(" ");
 }
 
-export function baselineCounts({ migraineDaysPerMonth: days, headacheDaysPerMonth }: Baseline) {
+export function baselineCounts({ migraineDaysPerMonth: days, headacheDaysPerMonth, measuredIn }: Baseline) {
   const otherDays = (headacheDaysPerMonth ?? 0) - days;
+  if (measuredIn) {
+    const measured = { days, otherDays, dateRange: dateRange(measuredIn.from, measuredIn.to) };
+    return otherDays > 0 ? m.progress_chart_measured_with_others(measured) : m.progress_chart_measured(measured);
+  }
   return otherDays > 0
     ? m.progress_chart_recalled_with_others({ days, otherDays })
     : m.progress_chart_recalled({ days });

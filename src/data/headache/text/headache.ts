@@ -2,7 +2,7 @@ import * as m from "#messages";
 import { formatTimeOfDay } from "../../format/dates";
 import type { HeadacheDay } from "../../schema/headache";
 import { DAY_DETAILS, type DayDetail, type Duration } from "../../schema/headacheVocabulary";
-import { hasHeadache, kindOf, type DayKind } from "../rules/days";
+import { hasHeadache, intensityOf, kindOf, type DayKind } from "../rules/days";
 
 export const DAY_KIND_LABELS: Record<DayKind, () => string> = {
   migraine: m.headache_kind_migraine,
@@ -30,7 +30,8 @@ export const DETAIL_LABELS: Record<DayDetail, () => string> = {
 
 export function dayTitle(day: HeadacheDay | null) {
   const kind = kindOf(day);
-  if (kind === "migraine") return m.headache_day_migraine({ intensity: day!.intensity! });
+  const intensity = intensityOf(day);
+  if (intensity !== null) return m.headache_day_migraine({ intensity });
   return day && kind === "unknown" ? m.headache_day_no_migraine() : DAY_KIND_LABELS[kind]();
 }
 

@@ -53,6 +53,10 @@ export const mostPressing = (uses: readonly MedicineUse[]) =>
 export const medicineKey = (name: string) =>
   name.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase().replace(/\s+/g, " ").trim();
 
+/** The same on every phone, so that a medicine entered twice on one day is stored once. */
+export const intakeId = ({ date, name }: Pick<Intake, "date" | "name">) =>
+  `${date}_${[...medicineKey(name)].slice(0, 44).join("")}`;
+
 /** Each medicine with its days and how often it helped, the most used first. The latest entry gives name and class. */
 export function medicinesTaken(intakes: readonly Intake[]) {
   const latestFirst = intakes.toSorted((a, b) => b.date.localeCompare(a.date));

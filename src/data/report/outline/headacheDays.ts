@@ -1,7 +1,7 @@
 import * as m from "#messages";
 import { group } from "d3-array";
 import { dateRange, fullDate, shortMonthAndYear } from "../../format/dates";
-import { formatFixed } from "../../format/numbers";
+import { formatFixed, formatNumber } from "../../format/numbers";
 import { calendarDays, isExact, kindOf, type CalendarDay } from "../../headache/rules/days";
 import {
   baselineOf,
@@ -48,8 +48,10 @@ function changeOf(period: Period) {
   const { direction, changeDays } = comparison;
   if (direction === "unclear") return m.report_days_change_unclear();
   if (direction === "fewer")
-    return isExact(period) ? `−${-changeDays}` : m.report_days_change_fewer_at_best({ days: -changeDays });
-  return isExact(period) ? `+${changeDays}` : m.report_days_change_more_at_least({ days: changeDays });
+    return isExact(period)
+      ? `−${formatNumber(-changeDays)}`
+      : m.report_days_change_fewer_at_best({ days: -changeDays });
+  return isExact(period) ? `+${formatNumber(changeDays)}` : m.report_days_change_more_at_least({ days: changeDays });
 }
 
 function labelOf({ isBeforeAdvice, from, to }: Period, adviceFrom: string) {
@@ -76,15 +78,27 @@ function rowOf(period: WithPreventives<Period>, adviceFrom: string): DayRow {
   };
 }
 
-function baselineRow({ history, zone }: Report): DayRow {
-  const { migraineDaysPerMonth, headacheDaysPerMonth } = baselineOf(history);
+function baselineRow({ history, diary, zone }: Report): DayRow {
+  const { migraineDaysPerMonth, headacheDaysPerMonth, measuredIn } = baselineOf(history, diary?.measuredBaseline);
+  const counts = {
+    migraine: formatNumber(migraineDaysPerMonth),
+    headache: headacheDaysPerMonth === null ? NONE : formatNumber(headacheDaysPerMonth),
+  };
+  if (measuredIn) {
+    const dates = dateRange(measuredIn.from, measuredIn.to);
+    return {
+      label: m.report_days_row_baseline_measured(),
+      dates,
+      answered: m.report_days_baseline_measured_length(),
+      ...counts,
+    };
+  }
   return {
     label: m.report_days_row_baseline(),
     // The date matters: the history can be edited after the test has begun.
     dates: m.report_days_baseline_recalled({ date: fullDate(dateOf(Date.parse(history.completedAt), zone)) }),
     answered: m.report_days_baseline_length(),
-    migraine: String(migraineDaysPerMonth),
-    headache: headacheDaysPerMonth?.toString() ?? NONE,
+    ...counts,
   };
 }
 
@@ -112,7 +126,7 @@ function byMonth(days: CalendarDay[]) {
 }
 
 function fromDiary(report: Report, diary: ReportDiary) {
-  const baseline = baselineOf(report.history);
+  const baseline = baselineOf(report.history, diary.measuredBaseline);
   const held = lastDays(REPORT_DIARY_DAYS, diary.today);
   const periods = withPreventiveChanges(periodsOf(diary, diary, baseline, held.from), report.history, diary.today);
   const [first = diary.today] = datesOf([
@@ -123,20 +137,21 @@ function fromDiary(report: Report, diary: ReportDiary) {
   const partial = periods.reduce((sum, { partlyAnswered }) => sum + partlyAnswered, 0);
   const inDoubt = periods.reduce((sum, period) => sum + period.inDoubt, 0);
   const note = [
-    m.report_days_note_change({
+    (baseline.measuredIn ? m.report_days_note_change_measured : m.report_days_note_change)({
       baselineDays: baseline.migraineDaysPerMonth,
       periodDays: PERIOD_DAYS,
       answeredDays: MIN_ANSWERED_DAYS,
     }),
     partial > 0 && m.report_days_note_partly_answered({ days: partial }),
-    m.report_days_note_caveat(),
+    baseline.measuredIn ? m.report_days_note_caveat_measured() : m.report_days_note_caveat(),
+    diary.days.some(({ importId }) => importId) && !baseline.measuredIn && m.report_days_note_imported(),
     diary.start < held.from && m.report_days_note_begins_later({ date: fullDate(held.from) }),
   ];
   return {
     columns: columnHeads() as Cells,
     rows: periods.map((period) => rowOf(period, diary.adviceFrom)),
     remarks: [
-      ...(hasPreventiveChanged(report.history, { from: diary.start, to: diary.today })
+      ...(hasPreventiveChanged(report.history, { from: baseline.measuredIn?.from ?? diary.start, to: diary.today })
         ? [m.preventive_report_caveat()]
         : []),
       ...(inDoubt > 0 ? [m.report_days_medicine_in_doubt({ days: inDoubt })] : []),

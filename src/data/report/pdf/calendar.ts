@@ -1,7 +1,7 @@
 import * as m from "#messages";
 import { sum } from "d3-array";
 import type { jsPDF } from "jspdf";
-import { DAY_KINDS, hasHeadache, type CalendarDay, type DayKind } from "../../headache/rules/days";
+import { DAY_KINDS, hasHeadache, intensityOf, type CalendarDay, type DayKind } from "../../headache/rules/days";
 import { DAY_KIND_LABELS } from "../../headache/text/headache";
 import type { HeadacheOutline } from "../outline/headacheDays";
 import type { Part } from "./fitting";
@@ -40,7 +40,8 @@ function drawDay(pdf: PdfWriter, { date, kind, entry, tookMedicine }: CalendarDa
   const left = leftOf(Number(date.slice(8)));
   const marksY = top + BOX.height + 2.5;
   drawKind(pdf.doc, kind, left, top);
-  if (kind === "migraine") pdf.write(String(entry!.intensity), TEXT.onDark, left + BOX.width / 2, top, "center");
+  const intensity = intensityOf(entry);
+  if (intensity !== null) pdf.write(String(intensity), TEXT.onDark, left + BOX.width / 2, top, "center");
   if (tookMedicine) drawMedicine(pdf.doc, left + 3, marksY);
   if (hasHeadache(entry) && entry!.period) drawPeriod(pdf.doc, left + BOX.width - 3, marksY);
 }

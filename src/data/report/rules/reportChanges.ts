@@ -25,7 +25,8 @@ const weeksOf = ({ diary }: Report) =>
 /** What a fresh report would say that the stored one does not. Days without an entry are a change once they fill a period. */
 export function changesBetween(stored: Report, fresh: Report & Required<Pick<Report, "diary">>): ReportChange[] {
   const span = lastDays(REPORT_DIARY_DAYS, fresh.diary.today);
-  const entriesOf = ({ diary }: Report) => diary && [within(diary.days, span), within(diary.intakes, span)];
+  const entriesOf = ({ diary }: Report) =>
+    diary && [within(diary.days, span), within(diary.intakes, span), diary.measuredBaseline];
   const parts: Record<ReportChange, (report: Report) => unknown> = {
     headaches: entriesOf,
     weeks: weeksOf,

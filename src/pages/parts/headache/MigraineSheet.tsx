@@ -5,7 +5,7 @@ import { readClock, useClock } from "../../../data/clock";
 import { dayName } from "../../../data/format/dates";
 import { answerDay, changeDay, deleteDay, useHeadacheDay, type DayAnswer } from "../../../data/headache/days";
 import { migraineFormOn, type MigraineFields, type MigraineTyped } from "../../../data/headache/rules/dayForm";
-import { hasHeadache, kindOf } from "../../../data/headache/rules/days";
+import { hasHeadache, intensityOf, kindOf } from "../../../data/headache/rules/days";
 import { DAY_KIND_LABELS } from "../../../data/headache/text/headache";
 import type { HeadacheDay } from "../../../data/schema/headache";
 import { wallClock } from "../../../data/time/calendar";
@@ -70,7 +70,7 @@ function DayForm({ date, entry }: { date: string; entry: HeadacheDay | null }) {
           <p className="detail">{m.headache_sheet_intensity_hint()}</p>
           <div className="intensities">
             {INTENSITIES.map((intensity) => (
-              <Chip key={intensity} isOn={entry?.intensity === intensity} onChange={() => answer(intensity)}>
+              <Chip key={intensity} isOn={intensityOf(entry) === intensity} onChange={() => answer(intensity)}>
                 {intensity}
               </Chip>
             ))}

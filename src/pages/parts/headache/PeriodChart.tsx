@@ -38,12 +38,12 @@ function PeriodRow({ period }: { period: WithPreventives<Period> }) {
 }
 
 export function PeriodChart({ periods, baseline }: { periods: WithPreventives<Period>[]; baseline: Baseline }) {
-  const { migraineDaysPerMonth, headacheDaysPerMonth } = baseline;
+  const { migraineDaysPerMonth, headacheDaysPerMonth, measuredIn } = baseline;
   return (
     <Cell>
       <ol className="period-chart" style={{ "--baseline": share(migraineDaysPerMonth) } as CSSProperties}>
         <li>
-          <strong>{m.progress_chart_recalled_heading()}</strong>
+          <strong>{measuredIn ? m.progress_chart_measured_heading() : m.progress_chart_recalled_heading()}</strong>
           <span className="recalled" aria-hidden="true">
             <span style={{ width: share(headacheDaysPerMonth ?? migraineDaysPerMonth) }} />
           </span>
@@ -55,7 +55,8 @@ export function PeriodChart({ periods, baseline }: { periods: WithPreventives<Pe
       </ol>
       <MarkLegend>
         <li>
-          <span className="baseline-key" /> {m.progress_chart_recalled_key()}
+          <span className="baseline-key" />{" "}
+          {measuredIn ? m.progress_chart_measured_key() : m.progress_chart_recalled_key()}
         </li>
       </MarkLegend>
     </Cell>

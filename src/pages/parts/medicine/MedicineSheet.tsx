@@ -12,6 +12,7 @@ import {
   takeMedicine,
   useMedicines,
 } from "../../../data/medicine/medicines";
+import { classChoices } from "../../../data/medicine/text/classes";
 import { RELIEF_LABELS } from "../../../data/medicine/text/relief";
 import type { Intake } from "../../../data/schema/headache";
 import { RELIEFS, type MedicineClass } from "../../../data/schema/headacheVocabulary";
@@ -28,19 +29,6 @@ import { useSheet } from "../sheets/sheets";
 import { AnotherDose } from "./AnotherDose";
 import { Doses } from "./Doses";
 import { MedicineDays } from "./MedicineDays";
-
-/** The classes as a patient can tell them apart. */
-const classChoices = (): Record<MedicineClass, string> => ({
-  triptan: m.medicine_kind_triptan(),
-  simple: m.medicine_kind_simple(),
-  combination: m.medicine_kind_combination(),
-  opioid: m.medicine_kind_opioid(),
-  ergot: m.medicine_kind_ergot(),
-  gepant: m.medicine_kind_gepant(),
-  ditan: m.medicine_kind_ditan(),
-  other: m.medicine_kind_other(),
-  unknown: m.medicine_kind_unknown(),
-});
 
 function Taken({ intake }: { intake: Intake & { id: string } }) {
   const { id, name, medicineClass, helped } = intake;

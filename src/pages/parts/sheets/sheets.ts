@@ -15,8 +15,8 @@ export type SheetRequest =
   | { sheet: "reading"; day?: DayInView; at?: string; edited?: SavedReading }
   | { sheet: "migraine" | "medicine"; date: string }
   | { sheet: "preventive"; edit: CourseEdit }
-  | { sheet: "import"; file: File }
-  | { sheet: "strips" | "low" }
+  | { sheet: "import" | "diaryImport"; file: File }
+  | { sheet: "strips" | "low" | "earlierDiary" }
   | { sheet: "history"; part?: HistoryPart };
 
 export function sheetTitle(request: SheetRequest) {
@@ -27,6 +27,8 @@ export function sheetTitle(request: SheetRequest) {
     medicine: m.sheet_title_medicines,
     preventive: m.preventive_sheet_title,
     import: m.sheet_title_import,
+    earlierDiary: m.sheet_title_earlier_diary,
+    diaryImport: m.sheet_title_earlier_diary,
     strips: m.sheet_title_test_strips,
     low: m.sheet_title_low_reading_saved,
     history: m.sheet_title_medical_history,

@@ -1,77 +1,15 @@
 import * as m from "#messages";
-import type { ReactNode } from "react";
-import { useClock } from "../../data/clock";
 import { dateRange, dayAndMonth, formatTime } from "../../data/format/dates";
-import { DELAY_USES, type Answers, type ColumnQuestion, type Question } from "../../data/glucose/import/result";
+import { DELAY_USES, type Answers, type Question } from "../../data/glucose/import/result";
 import { UNIT_LABELS, UNITS } from "../../data/schema/units";
 import { ALL_PARTS } from "../../data/tables/result";
 import { dateOf } from "../../data/time/calendar";
-import { List, Row } from "../parts/controls/Group";
-import "./import.css";
+import { columnWording, dateOrderWording, FirstRows, type Wording } from "./FileQuestion";
 
 const USUAL_VALUES = { mgdl: { lowest: 70, highest: 160 }, mmol: { lowest: 4, highest: 9 } };
-const ORDER_LABELS = {
-  dmy: m.import_date_order_day_first,
-  mdy: m.import_date_order_month_first,
-  ymd: m.import_date_order_year_first,
-};
 const DELAY_LABELS = { add: m.import_delays_add, ignore: m.import_delays_ignore };
 
-interface Wording {
-  title: string;
-  lead: ReactNode;
-  options: { label: string; detail: string; answer: Answers }[];
-}
-
-function FirstRows({ names, rows }: ColumnQuestion["firstRows"]) {
-  return (
-    <div className="first-rows group" role="region" aria-label={m.import_first_rows_label()} tabIndex={0}>
-      <table>
-        <thead>
-          <tr>
-            {names.map((name, column) => (
-              <th key={column} scope="col">
-                {name}
-              </th>
-            ))}
-          </tr>
-        </thead>
-        <tbody>
-          {rows.map((cells, row) => (
-            <tr key={row}>
-              {cells.map((cell, column) => (
-                <td key={column}>{cell}</td>
-              ))}
-            </tr>
-          ))}
-        </tbody>
-      </table>
-    </div>
-  );
-}
-
-function columnWording(
-  title: string,
-  { firstRows, choices }: ColumnQuestion,
-  answerOf: (columns: number[]) => Answers,
-) {
-  return {
-    title,
-    lead: (
-      <>
-        <p>{m.import_column_lead()}</p>
-        <FirstRows {...firstRows} />
-      </>
-    ),
-    options: choices.map(({ name, examples, columns }) => ({
-      label: name,
-      detail: examples.join(" · "),
-      answer: answerOf(columns),
-    })),
-  };
-}
-
-function wordingOf(question: Question, zone: string): Wording {
+export function glucoseWording(question: Question, zone: string): Wording<Answers> {
   switch (question.status) {
     case "askSource":
       return {
@@ -127,15 +65,7 @@ function wordingOf(question: Question, zone: string): Wording {
         })),
       };
     case "askDateOrder":
-      return {
-        title: m.import_date_order_title(),
-        lead: <p>{m.import_date_order_lead()}</p>,
-        options: question.ranges.map(({ order, from, to }) => ({
-          label: dateRange(from, to),
-          detail: ORDER_LABELS[order](),
-          answer: { dateOrder: order },
-        })),
-      };
+      return dateOrderWording(m.import_date_order_title(), question);
     case "askClock": {
       const firstAt = (atMs: number) =>
         m.import_clock_first_reading({ date: dayAndMonth(dateOf(atMs, zone)), time: formatTime(atMs, zone) });
@@ -149,25 +79,4 @@ function wordingOf(question: Question, zone: string): Wording {
       };
     }
   }
-}
-
-/** Asks the one thing that a file leaves open. */
-export function FileQuestion({ question, onAnswer }: { question: Question; onAnswer: (answer: Answers) => void }) {
-  const { title, lead, options } = wordingOf(question, useClock().zone);
-  return (
-    <>
-      <div className="stack tight">
-        <h2 className="title">{title}</h2>
-        {lead}
-      </div>
-      <List>
-        {options.map(({ label, detail, answer }, index) => (
-          <Row key={index} onClick={() => onAnswer(answer)}>
-            <strong>{label}</strong>
-            <span className="detail">{detail}</span>
-          </Row>
-        ))}
-      </List>
-    </>
-  );
 }

@@ -1,0 +1,4 @@
+import { serveFile } from "../device/fileWorker";
+import { diaryFileReader } from "./import/diaryFile";
+
+serveFile(diaryFileReader);
