@@ -11,6 +11,8 @@ test("a migraine day takes two taps, none takes one, and both survive a reload",
   await phone.tap("7");
   await phone.closeSheet("Close");
   await phone.setClock(`${day(2)}T09:00`);
+  await expect(phone.text("Did the migraine go on after midnight?")).toBeVisible();
+  await phone.tap("No");
   await phone.tap("No headache");
   await expect(page.getByRole("button", { name: "Migraine today", exact: true })).toHaveCount(0);
   await page.reload();

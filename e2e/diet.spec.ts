@@ -1,4 +1,4 @@
-import { CURVES, enterMeals, pdfText, type TestMeal } from "./support/diaries";
+import { CURVES, enterMeals, fileFor, pdfText, type TestMeal } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
 import { day } from "./support/Phone";
 
@@ -45,7 +45,7 @@ test("My diet opens its evidence, keeps marks, and follows a later allergy into 
   await expect(phone.text(/omelette and bacon/i)).toHaveCount(0);
   await phone.goTo("Home");
   await phone.fillMeal(["Cornflakes"], `${day(15)}T08:00`);
-  await expect(region(page, "Forecast")).toContainText("A gentler recipe in place of cornflakes");
+  await expect(region(page, "Forecast")).toContainText(/Steep for you so far.*smaller portion of cornflakes/);
   await phone.fill("Food or drink", "Beer");
   await expect(region(page, "Forecast")).toContainText(/No forecast for this one.*Alcohol can hold glucose down/);
   await phone.closeSheet("Save");
@@ -130,7 +130,11 @@ test("a forecast comes only after the test, and learns from later readings", asy
   await type("Water");
   await phone.closeSheet("Save");
 
-  await enterMeals(phone, [{ at: `${day(16)}T13:00`, foods: ["Zorblat"], curve: CURVES.red }], 17);
+  const later = { at: `${day(16)}T13:00`, foods: ["Zorblat"], curve: CURVES.red };
+  await phone.setClock(`${day(17)}T10:00`);
+  await phone.logMeal(later.foods, later.at);
+  await phone.goToGlucoseAfterTest();
+  await phone.importFile(fileFor([later], phone.zone));
   await phone.goTo("Diary");
   await phone.fillMeal(["Zorblat"]);
   await expect(forecast).toContainText("Measured before: large rise once");

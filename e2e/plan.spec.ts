@@ -61,7 +61,7 @@ test("the diet takes the middle tab with findings and a week's plan, whose dishe
   await phone.fill("Time of first bite", "08:00");
   await phone.closeSheet("Save");
   await phone.goTo("Diary");
-  await expect(page.getByRole("region", { name: "Meals" }).getByRole("button")).toHaveText([
+  await expect(page.getByRole("region", { name: "Meals" }).getByRole("button", { name: /^\d/ })).toHaveText([
     new RegExp(`^08:00.*${breakfast}`),
     new RegExp(`^20:00.*${second}`),
   ]);

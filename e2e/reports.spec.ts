@@ -136,7 +136,7 @@ test("an update holds no reading that was deleted, and says what it lacks", asyn
   await phone.makeReport();
   expect(await exportedText(phone)).toMatch(/A meter read 200 mg\/dL or more once.*1 Mar 2027 at 08:30: 301 mg/);
 
-  await phone.goTo("Glucose");
+  await phone.goToGlucoseAfterTest();
   await phone.fill("Day", day(1));
   await phone.tap(/^5 imported readings/);
   await phone.openSheet(/^08:30/);
@@ -147,7 +147,7 @@ test("an update holds no reading that was deleted, and says what it lacks", asyn
   expect(corrected).toMatch(/flagged nothing.*Only 5 meals can still be rated/);
   expect(corrected).not.toContain(" 301 ");
 
-  await phone.goTo("Glucose");
+  await phone.goTo("Home", "Glucose");
   await phone.tap(/^Undo the import/);
   await phone.answer("Undo import");
   await phone.goTo("Report");
@@ -187,7 +187,9 @@ test("a report of 0.1.0 opens whole, gives no share of days, and can be updated"
   await expect(phone.text("Week 5 of 12")).toBeVisible();
 
   await phone.goTo("Report");
+  await phone.tap("All meals, smallest rise first");
   await expect(page.getByRole("article")).toHaveCount(stored.meals.length);
+  await phone.tap("Back");
   await expect(phone.text("7 migraine days logged from 1 Mar to 15 Mar 2027.")).toBeVisible();
   await expect(phone.text(/observed/)).toHaveCount(0);
   expect(await exportedText(phone, "Export it as it is")).toMatch(/7 migraine days logged.*Cornflakes.*5100/);

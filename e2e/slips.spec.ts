@@ -105,6 +105,7 @@ test.describe("a double tap", () => {
     await phone.doubleTap(/intensity 8 of 10/);
     await phone.closeSheet("Close");
 
+    await phone.doubleTap("It's over");
     await phone.fillMeal(["Rice", "Beans", "Tea"]);
     await phone.doubleTap("Remove line 1");
     await phone.doubleTap("Save");
@@ -145,8 +146,8 @@ test("a deleted meal, reading or migraine day is brought back by Undo, also by k
   await phone.tap("6");
   await phone.fill("Note (optional)", "Woke with it\nBetter by noon");
   await phone.closeSheet("Done");
-  await phone.logMeal(["Toast"]);
   await phone.goTo("Diary");
+  await phone.logMeal(["Toast"]);
   await phone.addReading("97");
   const undo = page.getByRole("button", { name: "Undo", exact: true });
   for (const [entry, what] of [

@@ -98,9 +98,9 @@ test("a picked change is withdrawn everywhere once an allergy rules it out", asy
   await phone.giveHistory({ migraineDays: "6", allergies: "egg" });
   await phone.goTo("Report");
   await expect(phone.text("is behind on your history")).toBeVisible();
-  const [summary] = (await exportedText(phone, "Export it as it is")).split("Page 1 of");
-  expect(summary).toContain("A change that no longer suits");
-  expect(summary).not.toMatch(/egg/i);
+  const [advice] = (await exportedText(phone, "Export it as it is")).split("All meals, smallest");
+  expect(advice).toContain("A change that no longer suits");
+  expect(advice).not.toMatch(/egg/i);
   await phone.goTo("Home");
   await expect(nextStep(phone)).toHaveText("Pick another change");
 

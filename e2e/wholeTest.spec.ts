@@ -85,5 +85,6 @@ test("a report keeps its copy through edits and a restart, and earlier meals kee
 
   await phone.goTo("Report");
   await phone.tap(/^1 Mar to 14 Mar 2027/);
+  await phone.tap("All meals, smallest rise first");
   await expect(page.getByRole("article").filter({ hasText: "żurek" })).toContainText("iAUC 3000");
 });

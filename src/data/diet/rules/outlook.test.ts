@@ -87,5 +87,5 @@ test("water has no forecast", () => {
 
 test("a meal that was steep is never forecast as gentle, however little carbohydrate it has", () => {
   const diary = [...DIARY, ...eaten(["Steak"], "red")];
-  expect(outlook(["Steak"], { diary }).verdict).toBe("open");
+  expect(outlook(["Steak"], { diary }).verdict).toBe("wasSteep");
 });

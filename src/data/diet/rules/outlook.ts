@@ -17,7 +17,7 @@ const UNKNOWN_UP_TO_SHARE = 1 / 3;
 const CURVES_SHOWN = 4;
 
 export type Verdict =
-  "small" | "smallToMedium" | "medium" | "mediumToLarge" | "large" | "gentler" | "usual" | "steeper" | "open";
+  "small" | "smallToMedium" | "medium" | "mediumToLarge" | "large" | "gentler" | "usual" | "steeper" | "wasSteep" | "open";
 
 function verdictOf({ chanceSmall, chanceLarge }: Forecast): Verdict | null {
   if (chanceSmall >= PROBABLE_FROM_CHANCE) return "small";
@@ -57,7 +57,7 @@ export function outlookOf({ type, items }: Pick<Meal, "type" | "items">, learnt:
   const looksSteep = ["large", "mediumToLarge", "steeper"].includes(expected);
 
   // A reassuring headline must not stand above the patient's own steep curves.
-  const verdict: Verdict = wasSteep && !looksSteep ? "open" : expected;
+  const verdict: Verdict = wasSteep && !looksSteep ? "wasSteep" : expected;
   return {
     cannotTell: null,
     forecast: dish.prediction.forecast,

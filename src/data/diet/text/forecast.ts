@@ -15,6 +15,7 @@ export const VERDICTS: Record<Verdict, () => string> = {
   gentler: m.forecast_gentler,
   usual: m.forecast_usual,
   steeper: m.forecast_steeper,
+  wasSteep: m.forecast_was_steep,
   open: m.forecast_open,
 };
 
