@@ -1,3 +1,4 @@
+import { isLocale, locales } from "#language";
 import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
@@ -10,7 +11,7 @@ import { ANSWER_OPTIONS, ANSWER_USAGE, existingFile, readGlucoseFile } from "./g
 import { HEADACHE_OPTIONS, HEADACHE_USAGE, readHeadacheFile } from "./headacheFile";
 
 const USAGE = `Usage: npm run -s evaluate -- GLUCOSE_FILE [--meals MEALS.json] [--zone IANA_ZONE]
-         ${ANSWER_USAGE} [--diet TYPE] [--allergy NAME]...
+         ${ANSWER_USAGE} [--diet TYPE] [--allergy NAME]... [--language de]
    or: ${HEADACHE_USAGE}`;
 
 const mealsSchema = z.array(
@@ -51,13 +52,15 @@ function evaluateMeals(
   path: string,
   samples: Sample[],
   zone: string,
-  { allergy, diet }: { allergy: string[]; diet: string },
+  { allergy, diet, language }: { allergy: string[]; diet: string; language: string },
 ) {
   const dietType = DIET_TYPES.find((type) => type === diet.toLowerCase());
   if (!dietType) throw new Error(`--diet is one of ${DIET_TYPES.join(", ")}.`);
+  if (!isLocale(language)) throw new Error(`--language is one of ${locales.join(", ")}.`);
   const meals = readMeals(path).map((meal, index) => ({
     ...meal,
     id: String(index),
+    items: meal.items.map((item) => ({ language, ...item })),
     eatenAt: toInstant(instantOf(meal.eatenAt, zone)),
   }));
   return evaluateDiary(meals, samples, zone, { allergies: allergy, dietType });
@@ -72,6 +75,7 @@ async function evaluate() {
       ...ANSWER_OPTIONS,
       ...HEADACHE_OPTIONS,
       diet: { type: "string", default: "omnivore" },
+      language: { type: "string", default: "en" },
       allergy: { type: "string", multiple: true, default: [] },
       help: { type: "boolean", short: "h" },
     },

@@ -57,11 +57,13 @@ export const useEatenBefore = sharedQuery(async (db) => {
   ]);
   const entries = toEntries<"meal">(latest);
   const { meals, noMeals } = (await import("./rules/assessDiary")).formDishes(entries, context);
-  const names = entries.flatMap((entry) => entry.items.map((item) => item.name));
+  const names = entries.flatMap((entry) => entry.items.map(({ name, language }) => ({ name, language })));
+  const byName = group(names, ({ name }) => name);
+  const distinct = Array.from(byName.values(), ([latest]) => latest!);
   return {
     meals,
     dishes: mostEatenFirst(meals.filter(({ items }) => items.length > 0).reverse()),
     extras: mostEatenFirst(noMeals),
-    foods: Array.from(group(new Set(names), foodKey).values(), ([latest]) => latest!),
+    foods: Array.from(group(distinct, ({ name }) => foodKey(name)).values(), ([latest]) => latest!),
   };
 });

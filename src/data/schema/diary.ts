@@ -1,3 +1,4 @@
+import { locales } from "#language";
 import * as m from "#messages";
 import * as z from "zod";
 import { calendarDate, count, filledText, instant, list, text, timeZone, valueMgdl } from "./fields";
@@ -12,6 +13,8 @@ const zone = timeZone.optional();
 export const mealItemSchema = z.object({
   name: filledText(300, m.invalid_food_name),
   portion: text(100).nullable(),
+  /** The app's language when the name was typed, which decides what "Chips" are. Without one it is English. */
+  language: z.enum(locales).optional(),
   /** One serving of a dish of the plan. It holds while the line keeps this name. */
   madeOf: z.object({ name: text(300), ingredients: ingredientsSchema }).optional(),
 });

@@ -9,5 +9,7 @@ const meaningSchema = z.discriminatedUnion("is", [
 ]);
 export type Meaning = z.infer<typeof meaningSchema>;
 
-export const foodCorrectionSchema = z.object({ name: mealItemSchema.shape.name, meaning: meaningSchema });
+export const foodCorrectionSchema = mealItemSchema
+  .pick({ name: true, language: true })
+  .extend({ meaning: meaningSchema });
 export type FoodCorrection = z.infer<typeof foodCorrectionSchema>;

@@ -45,12 +45,21 @@ function mergeFields(sides: Sides, a: Fields, b: Fields, combiners: Map<string, 
   return new Map(merged);
 }
 
+/** A food's language says how to read its name, so of two names the one that stands brings its own. */
+function keepLanguageWithName(merged: Fields, a: Element, b: Element) {
+  if (haveSameName(a, b)) return;
+  const language = (merged.get("name")?.value === nameOf(a) ? a : b).fields.get("language");
+  if (language) merged.set("language", language);
+  else merged.delete("language");
+}
+
 function mergeElement(sides: Sides, a: Element, b: Element): Element {
   const renamed = [a, b].find(isRenamed);
   // Release 0.2.0 claims the name of a food whose portion it changed. That must not undo a new name.
   const hasFirstName = a.id === b.id && isRenamed(a) !== isRenamed(b);
   const name: Combine = (_earlier, later) => (renamed && hasFirstName ? nameOf(renamed) : later);
   const fields = mergeFields(sides, a.fields, b.fields, new Map([["name", name]]));
+  keepLanguageWithName(fields, a, b);
   const value = withFields(fields, [asObject(b.value), asObject(a.value)]);
   return {
     id: (renamed ?? (isNews(sides[0], a.fields.get("name")) ? b : a)).id,

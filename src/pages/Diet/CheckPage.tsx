@@ -1,3 +1,4 @@
+import { getLocale } from "#language";
 import * as m from "#messages";
 import { IonInput } from "@ionic/react";
 import { useMemo, useState } from "react";
@@ -44,9 +45,13 @@ export function CheckPage() {
   const name = typed.trim();
   const { nowMs, zone } = useClock();
   const type = suggestMealType(nowMs, zone);
-  const outlook = useOutlook(useMemo(() => ({ type, items: name ? [{ name, portion: null }] : [] }), [type, name]));
+  const meal = useMemo(
+    () => ({ type, items: name ? [{ name, portion: null, language: getLocale() }] : [] }),
+    [type, name],
+  );
+  const outlook = useOutlook(meal);
   const foods = useFoodContext();
-  const item = name && foods ? identify({ name }, foods) : undefined;
+  const item = meal.items[0] && foods && identify(meal.items[0], foods);
   return (
     <DietScreen title={m.check_title()}>
       <IonInput

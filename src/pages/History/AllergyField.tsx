@@ -5,6 +5,7 @@ import { COMMON_ALLERGENS, explained, NOT_A_FOOD, UNLISTED_FOOD } from "../../da
 import { unclearAllergies } from "../../data/food/rules/allergies";
 import { foodKey } from "../../data/food/rules/foodName";
 import { searchable, searchAmong, searchFoods } from "../../data/food/rules/search";
+import { shownName } from "../../data/food/rules/shownName";
 import { foundFoodLabel } from "../../data/food/text/foods";
 import { splitList } from "../../data/forms/typed";
 import { allergyLabel, storedAllergy } from "../../data/history/text/allergies";
@@ -15,12 +16,12 @@ import { LongField } from "../parts/forms/LongField";
 function WhatIsIt({ allergy, onAnswer }: { allergy: string; onAnswer: (meaning: string) => void }) {
   const answer = (label: string, meaning: string) => ({ label, pick: () => onAnswer(meaning) });
   function foodsFor(search: string) {
-    const allergens = searchable(COMMON_ALLERGENS.map(allergyLabel));
+    const allergens = searchable(COMMON_ALLERGENS.map((one) => ({ name: allergyLabel(one) })));
     const common = searchAmong(search || allergy, allergens).map(({ name }) => name);
     const foods = searchFoods(search || allergy).filter(({ name }) => !common.some((one) => isSame(one, name)));
     return [
-      ...common.map((name) => answer(name, storedAllergy(name).toLowerCase())),
-      ...foods.map((found) => answer(foundFoodLabel(found), found.food.name)),
+      ...common.map((name) => answer(name, name)),
+      ...foods.map((found) => answer(foundFoodLabel(found), shownName(found.food))),
     ];
   }
   return (

@@ -4,9 +4,10 @@ import { useMemo, useState, type KeyboardEvent } from "react";
 import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
 import { useFoodContext } from "../../data/food/foods";
 import { searchable } from "../../data/food/rules/search";
+import type { TypedName } from "../../data/food/rules/types";
 import { useTestProgress } from "../../data/glucose/currentTest";
 import { useEatenBefore } from "../../data/meals/meals";
-import { toItemFields, type MealFields } from "../../data/meals/rules/mealForm";
+import { toItemFields, typedNameOf, type MealFields } from "../../data/meals/rules/mealForm";
 import { foodsWithPortions } from "../../data/meals/text/meals";
 import type { Meal } from "../../data/schema/diary";
 import { Button, IconButton } from "../parts/controls/Button";
@@ -58,8 +59,9 @@ export function FoodLines({ date, onRepeat }: { date: string; onRepeat: (type: M
     else addLine();
   }
 
-  function pickFood(index: number, food: string) {
-    setValue(`items.${index}.name`, food, { shouldDirty: true });
+  function pickFood(index: number, { name, language }: TypedName) {
+    setValue(`items.${index}.typedBefore`, { name, language });
+    setValue(`items.${index}.name`, name, { shouldDirty: true });
     setFocus(`items.${index}.portion`);
   }
 
@@ -106,7 +108,7 @@ export function FoodLines({ date, onRepeat }: { date: string; onRepeat: (type: M
               {/* A planned dish is known by its ingredients, and leaves nothing to ask. */}
               {context && typed[index]?.madeOf?.name !== typed[index]?.name && (
                 <LineHelp
-                  name={typed[index]?.name ?? ""}
+                  typed={typedNameOf(typed[index] ?? { name: "" })}
                   portion={typed[index]?.portion ?? ""}
                   context={context}
                   ownFoods={activeId === id ? ownFoods : null}

@@ -1,5 +1,6 @@
 import { group } from "d3-array";
-import { correctionKey, isCorrected } from "../../food/rules/identify";
+import { isCorrected } from "../../food/rules/identify";
+import { correctionKey } from "../../food/rules/ownWords";
 import { mayCutDown, maySuggest } from "../../food/rules/safety";
 import { countRatings, MEALS_FOR_A_TIP } from "../../meals/rules/ratingCounts";
 import { wasMostly, type Dish, type Learnt, type MeasuredMeal } from "./dishes";
@@ -20,14 +21,17 @@ export function unclearNames({ meals, dishes, foods }: Learnt) {
   );
   const uses = meals
     .filter(({ items }) => items.length > 0)
-    .flatMap((meal) => unclearLines(meal).map(({ item }) => ({ name: item.name.trim(), meal })))
-    .filter(({ name }) => !isCorrected(name, foods));
-  return Array.from(group(uses, ({ name }) => correctionKey(name)).values(), (own) => {
+    .flatMap((meal) =>
+      unclearLines(meal).map(({ item }) => ({ name: item.name.trim(), language: item.language, meal })),
+    )
+    .filter((use) => !isCorrected(use, foods));
+  return Array.from(group(uses, (use) => correctionKey(use)).values(), (own) => {
     const its = [...new Set(own.map(({ meal }) => meal))];
     const { green, red } = countRatings(its);
     const holdsBackMeal = steady.some(({ rated }) => its.includes(rated[0]!));
     return {
       name: own[0]!.name,
+      language: own[0]!.language,
       mealCount: its.length,
       matters: holdsBackMeal || Math.max(green, red) >= MEALS_FOR_A_TIP,
     };

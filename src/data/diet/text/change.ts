@@ -1,5 +1,6 @@
 import * as m from "#messages";
-import { foodList, type NamedFood } from "../../food/text/foods";
+import { shownName, type NamedFood } from "../../food/rules/shownName";
+import { foodList } from "../../food/text/foods";
 import { listedWithOr } from "../../format/lists";
 import type { Change } from "../rules/change";
 
@@ -17,7 +18,7 @@ export function changeText({ kind, eat, leave, type = "snack" }: NamedChange) {
       return m.change_swap({ foods, replaced: food });
     case "idea":
       return eat.length > 0
-        ? m.change_idea_or_gentler({ food, gentler: listedWithOr(eat.map(({ name }) => name)) })
+        ? m.change_idea_or_gentler({ food, gentler: listedWithOr(eat.map(shownName)) })
         : m.change_idea({ food });
     case "portion":
       return m.change_portion({ food });

@@ -1,4 +1,5 @@
 import * as m from "#messages";
+import { shownName } from "../../food/rules/shownName";
 import { listedWithOr } from "../../format/lists";
 import { countRatings } from "../../meals/rules/ratingCounts";
 import type { Learnt } from "../rules/dishes";
@@ -30,10 +31,10 @@ export function findingText(finding: Finding): { found: string; action: string }
     case "starch": {
       const { food, gentler, meals, largeCount } = finding;
       return {
-        found: m.finding_starch({ food: food.name, count: countRatings(meals).red, total: largeCount }),
+        found: m.finding_starch({ food: shownName(food), count: countRatings(meals).red, total: largeCount }),
         action:
           gentler.length > 0
-            ? m.finding_starch_action_or_gentler({ gentler: listedWithOr(gentler.map(({ name }) => name)) })
+            ? m.finding_starch_action_or_gentler({ gentler: listedWithOr(gentler.map(shownName)) })
             : m.finding_starch_action(),
       };
     }

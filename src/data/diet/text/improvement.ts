@@ -1,4 +1,5 @@
 import * as m from "#messages";
+import { shownName } from "../../food/rules/shownName";
 import type { Food } from "../../food/rules/types";
 import { asTitle, foodList } from "../../food/text/foods";
 import type { Plate } from "../../meals/rules/plate";
@@ -11,7 +12,10 @@ import { changeText } from "./change";
 export function improvementText(improvement: Improvement) {
   switch (improvement.kind) {
     case "version":
-      return { text: improvement.recipe.name(), basis: m.forecast_version_basis({ food: improvement.food.name }) };
+      return {
+        text: improvement.recipe.name(),
+        basis: m.forecast_version_basis({ food: shownName(improvement.food) }),
+      };
     case "swap":
       return { text: m.forecast_swap({ foods: foodList(improvement.change.eat) }), basis: m.forecast_swap_basis() };
     case "idea":
@@ -20,7 +24,7 @@ export function improvementText(improvement: Improvement) {
 }
 
 function lineOf({ food, grams }: { food: Food; grams: number }): MealItem {
-  return { ...itemMadeOf(asTitle(food.name), [[food.id, food.servingG]]), portion: `${Math.ceil(grams)} g` };
+  return { ...itemMadeOf(asTitle(shownName(food)), [[food.id, food.servingG]]), portion: `${Math.ceil(grams)} g` };
 }
 
 /** A meal's lines with the improvement made. Null if it names nothing to eat instead. */

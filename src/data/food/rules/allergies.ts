@@ -1,7 +1,10 @@
 import { spaced } from "../table/cells";
-import { GROUPS } from "../table/ingredients";
+import { isGroup } from "../table/ingredients";
 import { explained, NO_FOOD, NOT_A_FOOD, UNLISTED_FOOD } from "./allergens";
 import { ALLERGY_MEANINGS } from "./allergyMeanings.precomputed";
+import { ENGLISH } from "./english";
+import { tokensOf } from "./foodName";
+import { readGermanAllergy } from "./german/allergies";
 import { termsOf } from "./lexicon";
 import { phraseKey, spelt } from "./spelling";
 import { nearestWord } from "./typos";
@@ -22,9 +25,6 @@ const LETTERS_FOR_A_SURE_TYPO = 7;
 /** German, Dutch and the Nordic languages write "nut allergy" as one word. */
 const JOINED_FILLER = /(allergi|allergien|unvertraglichkeit|intoleranz|intoleranti|intoleran)$/;
 
-/** The last word of "kiwi fruit" or "sesame seeds" is no allergy of its own. */
-const isGroup = (id: string) => spaced(GROUPS).includes(id);
-
 const meanings = new Map(ALLERGY_MEANINGS);
 
 function meaningOf(words: readonly string[]) {
@@ -42,14 +42,28 @@ function readWords(words: readonly string[]) {
     const found = meaningOf(phrase) ?? meaningOf(spelt(word.replace(JOINED_FILLER, "")));
     // People list allergies without commas, so "egg and milk" or "soy milk" rules out each food that it names.
     const each = phrase.map((one) => (one === "and" ? [] : meaningOf([one])));
-    const kind = termsOf([word])[0]!.is;
+    const kind = termsOf([word], ENGLISH)[0]!.is;
     if (found)
+      // The last word of "kiwi fruit" or "sesame seeds" is no allergy of its own.
       ids.push(...found, ...(each.every((one) => one !== undefined) ? each.flat().filter((id) => !isGroup(id)) : []));
     else if (kind === "medicine" || kind === "medicineForm") ids.push(NO_FOOD);
     else if (kind === "unknown" && /\p{L}/u.test(word)) strangeWords.push(word);
     start += phrase.length;
   }
   return { ids, strangeWords };
+}
+
+/** An allergy holds in both languages, whichever the app is in. A word that no English food has may be German. */
+function readText(text: string) {
+  const [typed, words] = [tokensOf(text), spelt(text)];
+  const english = readWords(words);
+  const isStrange = (word: string) => english.strangeWords.includes(word);
+  const foreign = typed.filter((_, at) => isStrange(words[at]!) || !ENGLISH.isFamiliar(words[at]!));
+  const german = readGermanAllergy(typed, foreign);
+  return {
+    ids: [...english.ids, ...german.ids],
+    strangeWords: words.filter((word, at) => isStrange(word) && !german.understood.has(typed[at]!)),
+  };
 }
 
 const saidToBe = (allergy: string, meaning: string) => allergy.endsWith(explained("", meaning));
@@ -62,8 +76,8 @@ function withoutTypo(word: string) {
 function read(allergy: string): Allergy {
   const [, own = allergy, bracket = ""] = /^(.*)\(([^()]*)\)$/s.exec(allergy) ?? [];
   const answered = saidToBe(allergy, NOT_A_FOOD) || saidToBe(allergy, UNLISTED_FOOD);
-  const named = readWords(spelt(own));
-  const explanation = readWords(answered ? [] : spelt(bracket));
+  const named = readText(own);
+  const explanation = readText(answered ? "" : bracket);
   const strangeWords = [...named.strangeWords, ...explanation.strangeWords];
   const mended = readWords(strangeWords.map(withoutTypo));
   const understood = [...named.ids, ...explanation.ids, ...mended.ids];

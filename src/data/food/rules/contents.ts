@@ -25,3 +25,9 @@ export const usualContents = following((recipe) => recipe.usually);
 
 /** Also what only some recipes hold, and traces. */
 export const possibleContents = following((recipe) => [...recipe.usually, ...recipe.sometimes]);
+
+/** The food and its main ingredient all the way down, so cheddar means milk, and walnuts mean all tree nuts. */
+export function withMainIngredients(id: string): string[] {
+  const main = recipeOf(id)?.usually[0];
+  return main && recipeOf(main) ? [id, ...withMainIngredients(main)] : [id];
+}

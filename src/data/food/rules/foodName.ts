@@ -1,3 +1,6 @@
+import type { Locale } from "#language";
+import type { TypedName } from "./types";
+
 import pluralize from "pluralize";
 import { memoize } from "../../memoize";
 
@@ -16,9 +19,9 @@ const ONLY_LETTERS = /^[a-z]+([ -][a-z]+)*$/i;
 
 const WORD = /\d*[.,]?\d+(\/\d+)?|[\p{L}\p{M}]+|\p{Extended_Pictographic}|[%,+()]/gu;
 
-/** Lower-case stems without accents, numbers, and the marks `%,+()`. Every other mark that parts foods becomes a comma. */
-export function wordsOf(text: string): string[] {
-  if (ONLY_LETTERS.test(text)) return text.toLowerCase().split(/[ -]/).map(stemOf);
+/** Lower-case words without accents, numbers, and the marks `%,+()`. Every other mark that parts foods becomes a comma. */
+export function tokensOf(text: string): string[] {
+  if (ONLY_LETTERS.test(text)) return text.toLowerCase().split(/[ -]/);
   const plain = text
     .replace(/[¼-¾⅐-⅞]/g, " $&")
     .normalize("NFKD")
@@ -30,8 +33,14 @@ export function wordsOf(text: string): string[] {
     .replace(/\bw\//g, " with ")
     .replace(/[;:\n]|\s[-–]\s|(?<!\d)[/,]|[/,](?!\d)/g, " , ")
     .replaceAll("⁄", "/");
-  return (plain.match(WORD) ?? []).map(stemOf);
+  return plain.match(WORD) ?? [];
 }
+
+/** The same, as English stems. */
+export const wordsOf = (text: string) => tokensOf(text).map(stemOf);
+
+/** What is kept of the language in which a name is typed. */
+export const typedIn = (language: Locale): Pick<TypedName, "language"> => (language === "en" ? {} : { language });
 
 /** A name as it reads inside a sentence. */
 export const plainName = (name: string) => name.normalize("NFKC").trim().replace(/\s+/g, " ").toLowerCase();

@@ -1,54 +1,32 @@
 import { sum } from "d3-array";
+import { memoize } from "../../memoize";
 import type { MealItem } from "../../schema/diary";
-import type { Meaning } from "../../schema/foodCorrection";
 import type { Ingredient } from "../../schema/ingredients";
-import { commaSeparated } from "../table/cells";
 import { foodById } from "../table/foods";
-import { ABOUT_MEDICINES } from "../table/medicines";
+import { usualContents } from "./contents";
+import { ENGLISH } from "./english";
 import { isCondiment } from "./families";
-import { foodKey } from "./foodName";
-import { isFamiliar, ownPhrases, termsOf, type Sense } from "./lexicon";
+import { GERMAN } from "./german/lexicon";
+import { termsOf, type Lexicon, type Sense } from "./lexicon";
+import { lexiconOf } from "./lexicons";
 import { nutrientsIn, totalOf } from "./nutrients";
-import { gramsOf, isAmountWord, plausibleWeight, servingsIn, weightOf } from "./portions";
+import { correctionKey, ownWordsOf } from "./ownWords";
+import { gramsOf, plausibleWeight, servingsIn, weightOf } from "./portions";
 import { readName, type Component, type OwnWords } from "./readName";
-import { spelt } from "./spelling";
-import type { Food, FoodContext, FoodPart, IdentifiedItem, Nutrients } from "./types";
+import type { Food, FoodContext, FoodPart, IdentifiedItem, Nutrients, TypedName } from "./types";
 
 /** What an unknown food is taken for. It may have raised glucose, so it is never taken for nothing. */
 const UNKNOWN: Nutrients = { carbG: 18, fibreG: 0, kcal: 150, proteinG: 0 };
 const MILK_IN_A_HOT_DRINK_G = 30;
 /** A filling or flavour weighs at most this share of the food that holds it. */
 const EXTRA_SHARE = 0.3;
-const SHORTEST_MEDICINE_NAME = 3;
 
 type TypedItem = Pick<MealItem, "name"> & Partial<MealItem>;
 
-/** A correction of "2 zorblats" holds for "zorblat" too. */
-export const correctionKey = (name: string) =>
-  spelt(name)
-    .filter((word, index, words) => !(isAmountWord(word) && words[index + 1] !== "%") && !/^([,()x]|of)$/.test(word))
-    .join(" ") || foodKey(name);
-
-const aboutMedicines = new Set(commaSeparated(ABOUT_MEDICINES).flatMap(spelt));
-
-/** A food's word in the list stays a food: whoever takes "ginger extract" may still cook with ginger. */
-const namesOwnMedicine = (word: string) =>
-  word.length >= SHORTEST_MEDICINE_NAME && !isFamiliar(word) && !aboutMedicines.has(word);
-
-function senseOf(meaning: Meaning): Sense {
-  if (meaning.is !== "food") return meaning;
-  // A newer version's table may have a food that this one lacks.
-  const food = foodById(meaning.food);
-  return food ? { is: "food", food, ambiguous: false } : { is: "unlisted" };
-}
-
-function knowledgeFrom({ medicines, corrections }: FoodContext) {
-  const senses = new Map(corrections.map(({ name, meaning }) => [correctionKey(name), senseOf(meaning)]));
-  return {
-    own: { medicines: new Set(medicines.flatMap(spelt).filter(namesOwnMedicine)), phrases: ownPhrases(senses) },
-    read: new Map<string, IdentifiedItem>(),
-  };
-}
+const knowledgeFrom = (context: FoodContext) => ({
+  ownIn: memoize((lexicon: Lexicon) => ownWordsOf(lexicon, context)),
+  read: new Map<string, IdentifiedItem>(),
+});
 
 const knowledgeByContext = new WeakMap<FoodContext, ReturnType<typeof knowledgeFrom>>();
 
@@ -57,10 +35,10 @@ function knowledgeOf(context: FoodContext) {
   return knowledgeByContext.get(context)!;
 }
 
-function correctedComponent(sense: Sense, name: string): Component {
+function correctedComponent(sense: Sense, name: string, lexicon: Lexicon): Component {
   const main = sense.is === "food" ? sense.food : undefined;
   const medicine = sense.is === "medicine";
-  const amount = termsOf(spelt(name)).flatMap((term) => (term.is === "amount" ? term.words : []));
+  const amount = termsOf(lexicon.spelt(name), lexicon).flatMap((term) => (term.is === "amount" ? term.words : []));
   return { main, extras: [], amount, medicine, sure: medicine || main !== undefined };
 }
 
@@ -106,7 +84,8 @@ function toItem(components: readonly Component[], portion: readonly string[]): I
 }
 
 /** Not the "and" of "one and a half", nor the comma of "0,5". */
-const BEFORE_ADDED_FOOD = /\b(?:with|plus)\b|\bw\/|[+;]|(?:\band\b|&|,)(?!\d|\s*(?:a\s+)?(?:half|quarter|½|1\/))/i;
+const BEFORE_ADDED_FOOD =
+  /\b(?:with|mit|plus)\b|\bw\/|[+;]|(?:\b[au]nd\b|&|,)(?!\d|\s*(?:(?:a|ein\w*)\s+)?(?:hal[fb]|quarter|½|1\/))/i;
 
 /** The portion field can hold more than an amount: "1 mug with 2 sugars", "200 g and peanuts", "50 mg". */
 function withPortion(components: Component[], portion: string, own: OwnWords) {
@@ -123,7 +102,7 @@ function withPortion(components: Component[], portion: string, own: OwnWords) {
       ...(said!.medicine ? components.map(asMedicine) : components),
       ...added.flatMap((text) => readName(text, own)).filter((component) => component.main),
     ],
-    amount: spelt(amount),
+    amount: own.lexicon.spelt(amount),
   };
 }
 
@@ -142,21 +121,45 @@ function fromIngredients(ingredients: readonly Ingredient[], portion: readonly s
   };
 }
 
-/** What a line of a meal is, and how much it brings. */
-export function identify({ name, portion, madeOf }: TypedItem, context: FoodContext) {
-  if (madeOf?.name === name) return fromIngredients(madeOf.ingredients, spelt(portion ?? ""));
-  const { own, read } = knowledgeOf(context);
+function readLine({ name, portion }: TypedItem, own: OwnWords) {
   const { senses } = own.phrases;
-  const key = `${name}\0${portion ?? ""}`;
+  const sense = senses.size > 0 ? senses.get(correctionKey({ name }, own.lexicon)) : undefined;
+  const named = sense ? [correctedComponent(sense, name, own.lexicon)] : readName(name, own);
+  return portion ? withPortion(named, portion, own) : { components: named, amount: [] };
+}
+
+type Reading = ReturnType<typeof readLine>;
+
+const doubtsIn = ({ components }: Reading) => components.filter(({ sure }) => !sure).length;
+
+/** German holds for an English line that has strange words, if it leaves less in doubt and every English food stays. */
+function orInGerman(item: TypedItem, english: Reading, ownIn: (lexicon: Lexicon) => OwnWords) {
+  if (doubtsIn(english) === 0) return english;
+  const terms = termsOf(ENGLISH.spelt(item.name), ENGLISH, ownIn(ENGLISH).phrases);
+  if (!terms.some(({ is }) => is === "unknown")) return english;
+  const german = readLine(item, ownIn(GERMAN));
+  const foods = german.components.flatMap(({ main, extras }) => (main ? [main, ...extras] : []));
+  const stays = ({ id }: Food) => foods.some((food) => usualContents(food.id).has(id));
+  const agrees = terms.every((term) => term.is !== "food" || stays(term.food));
+  return agrees && doubtsIn(german) < doubtsIn(english) ? german : english;
+}
+
+/** What a line of a meal is, and how much it brings. It follows the line's language, and never the app's. */
+export function identify(item: TypedItem, context: FoodContext) {
+  const { name, portion, madeOf } = item;
+  const lexicon = lexiconOf(item);
+  // The app wrote such a line, and its portion can be typed later in either language.
+  if (madeOf?.name === name) return fromIngredients(madeOf.ingredients, portion ? GERMAN.spelt(portion) : []);
+  const { ownIn, read } = knowledgeOf(context);
+  const key = `${lexicon.language}\0${name}\0${portion ?? ""}`;
   if (!read.has(key)) {
-    const sense = senses.size > 0 ? senses.get(correctionKey(name)) : undefined;
-    const named = sense ? [correctedComponent(sense, name)] : readName(name, own);
-    const { components, amount } = portion ? withPortion(named, portion, own) : { components: named, amount: [] };
+    const reading = readLine(item, ownIn(lexicon));
+    const { components, amount } = lexicon === ENGLISH ? orInGerman(item, reading, ownIn) : reading;
     read.set(key, toItem(components, amount));
   }
   return read.get(key)!;
 }
 
 /** Whether the patient has said what this name stands for. */
-export const isCorrected = (name: string, context: FoodContext) =>
-  knowledgeOf(context).own.phrases.senses.has(correctionKey(name));
+export const isCorrected = (typed: TypedName, context: FoodContext) =>
+  knowledgeOf(context).ownIn(lexiconOf(typed)).phrases.senses.has(correctionKey(typed));

@@ -25,8 +25,15 @@ const WEIGHTS_G = byWord({
   "kg kilo l litre liter": 1000,
   "oz ounce floz": 28.35,
   "lb pound": 453.6,
+  dag: 10,
+  halfkilo: 500,
   pint: 568,
+  stein: 1000,
+  slab: 100,
 });
+
+/** These are a weight without a number too: "pint of milk". A slab is a German bar of chocolate. */
+const WHOLE_WEIGHTS = ["pint", "stein", "slab"];
 
 const MEASURES = byWord<(food: Food) => number>({
   cup: cupG,
@@ -102,7 +109,7 @@ export function weightOf(words: readonly string[]) {
   if (at < 0) return undefined;
   const before = words.slice(0, at);
   const count = numberIn(before.slice(before.findLastIndex((word) => MEASURES.has(word) || word === "(") + 1));
-  if (count === undefined && words[at] !== "pint") return undefined;
+  if (count === undefined && !WHOLE_WEIGHTS.includes(words[at]!)) return undefined;
   return (count ?? 1) * WEIGHTS_G.get(words[at]!)!;
 }
 
@@ -125,9 +132,12 @@ export function servingsIn(words: readonly string[]) {
 
 const isCut = (words: readonly string[]) => words.includes("slice") || words.includes("piece");
 
+/** German menus give a drink's size so: "Radler 0,33". */
+const isBareLitres = (words: readonly string[]) => words.length === 1 && /^0,\d+$/.test(words[0]!);
+
 /** How much of a food the words stand for, or undefined if they say nothing of an amount. */
 export function gramsOf(food: Food, words: readonly string[]) {
-  const weightG = weightOf(words);
+  const weightG = weightOf(isDrink(food) && isBareLitres(words) ? [...words, "l"] : words);
   if (weightG !== undefined) return plausibleWeight(weightG, food.servingG);
   const count = numberIn(words);
   const measure = words.map((word) => MEASURES.get(word)).find(Boolean);

@@ -1,8 +1,7 @@
 import { foodById } from "../table/foods";
 import { usualContents } from "./contents";
-import { isDish } from "./families";
-import { foodInAnyOrder, isFamiliar, termsOf, withoutTypo, type OwnPhrases, type Term } from "./lexicon";
-import { spelt } from "./spelling";
+import { isCondiment, isDish, isDrink } from "./families";
+import { foodInAnyOrder, termsOf, type Lexicon, type OwnPhrases, type Term } from "./lexicon";
 import type { Food } from "./types";
 
 /** One thing on the plate. "2 slices of toast with blueberry yoghurt" has two. */
@@ -17,8 +16,9 @@ export interface Component {
   sure: boolean;
 }
 
-/** What this patient's words mean, beyond the table's. */
+/** What this patient's words mean in one language: the table's, and beyond those her own. */
 export interface OwnWords {
+  lexicon: Lexicon;
   medicines: ReadonlySet<string>;
   phrases: OwnPhrases;
 }
@@ -33,11 +33,17 @@ function amountAfterFood(run: readonly Term[]) {
   return run[start - 1]?.is === "food" && wordsIn(amount).some((word) => /\d/.test(word)) ? amount : [];
 }
 
+/** "Ohne Milch und Zucker" leaves out both, but "ohne Zucker und ein Croissant" does not. */
+function continuesNegation(joiner: string, next?: Term) {
+  const isAddition = next?.is === "food" && (isCondiment(next.food) || next.food.family === "milk");
+  return joiner === "or" || (joiner === "and" && isAddition);
+}
+
 /**
  * Cuts at commas, brackets and joiners, and where an amount stands between two foods. A run that only describes the one
  * before it goes back to that: "rice, brown".
  */
-function runsOf(terms: Term[]) {
+function runsOf(terms: Term[], { isFamiliar }: Lexicon) {
   const runs: Term[][] = [];
   let run: Term[] = [];
   let openedBy = "";
@@ -52,9 +58,9 @@ function runsOf(terms: Term[]) {
     else if (run.length > 0) runs.push(run);
     [run, openedBy] = [[], mark];
   }
-  for (const term of terms) {
+  for (const [index, term] of terms.entries()) {
     const first = term.words[0]!;
-    if (first === "or" && has(run, "negation")) run.push({ ...term, is: "negation" });
+    if (has(run, "negation") && continuesNegation(first, terms[index + 1])) run.push({ ...term, is: "negation" });
     else if (term.is === "joiner" || ",()".includes(first)) close(first);
     else {
       const amount = term.is === "food" ? amountAfterFood(run) : [];
@@ -75,13 +81,15 @@ function withoutNegated(terms: Term[]) {
   const present: Term[] = [];
   const missing: Term[] = [];
   let negated = false;
-  for (const term of terms) {
+  for (const [index, term] of terms.entries()) {
+    const next = terms[index + 1];
+    if (term.is === "link" && (negated || next?.is === "free")) continue;
     if (term.is === "negation") negated = true;
     else if (term.is === "withoutSugar") missing.push(term);
     else if (term.is === "free") missing.push(present.pop() ?? term);
     else if (negated && term.is !== "harmless" && term.is !== "amount") {
       missing.push(term);
-      negated = false;
+      negated = next?.is === "link";
     } else present.push(term);
   }
   return { present, missing };
@@ -113,27 +121,38 @@ const isKindOf = (food: Food, general: Food) =>
 /** "Lasagne salad" is a list, as no dish fills another. */
 const mayFill = (food: Food) => !isDish(food) && food.family !== "bread" && food.family !== "grain";
 
-/** A base comes last, after its filling. Other foods side by side are ordered by size: "steak teriyaki". */
-function mainOf(foods: readonly Food[]) {
-  const last = foods.at(-1);
-  const isFilled = last?.traits.includes("base") && !foods.slice(0, -1).some(isDish);
-  return isFilled ? last : foods.toSorted((a, b) => a.servingG - b.servingG).at(-1);
+const largestOf = (foods: readonly Food[]) => foods.toSorted((a, b) => a.servingG - b.servingG).at(-1);
+
+/**
+ * A base comes last, after its filling, but outside a compound German has it either way: "Muffin Schoko". Other foods
+ * side by side are ordered by size: "steak teriyaki".
+ */
+function mainOf(foods: readonly Food[], { hasCompounds }: Lexicon) {
+  const base = largestOf(foods.slice(hasCompounds ? 0 : -1).filter(({ traits }) => traits.includes("base")));
+  return base && !foods.toSpliced(foods.lastIndexOf(base), 1).some(isDish) ? base : largestOf(foods);
+}
+
+/** The foods that only say what kind a compound's later food is: the Tomaten of Tomatenbutter. */
+function modifiersAmong(terms: readonly Term[]) {
+  const leadsToFood = (index: number): boolean =>
+    terms[index + 1]?.is === "link" && (terms[index + 2]?.is === "food" || leadsToFood(index + 2));
+  return terms.flatMap((term, index) => (term.is === "food" && leadsToFood(index) ? term.food : []));
 }
 
 /** In a list without commas, "pasta sauce" may be pasta and a sauce. "Almond milk" holds its almonds either way. */
-function mayBeTwoFoods({ food, words }: Term & { is: "food" }) {
-  const [first, ...others] = words.map((word) => termsOf([word])[0]!);
+function mayBeTwoFoods({ food, words }: Term & { is: "food" }, lexicon: Lexicon) {
+  const [first, ...others] = words.map((word) => termsOf([word], lexicon)[0]!);
   return first?.is === "food" && has(others, "food") && !usualContents(food.id).has(first.food.id);
 }
 
 /** A second try for words that matched nothing: in another order, and then without their typos. */
-function reread(terms: Term[], own: OwnPhrases) {
+function reread(terms: Term[], { lexicon, phrases }: OwnWords) {
   if (!has(terms, "unknown")) return { terms, respelt: false };
   const telling: Term[] = terms.filter((term) => term.is === "food" || term.is === "unknown");
-  const reordered = foodInAnyOrder(wordsIn(telling));
+  const reordered = foodInAnyOrder(wordsIn(telling), lexicon);
   if (reordered) return { terms: [...terms.filter((term) => !telling.includes(term)), reordered], respelt: false };
-  const words = terms.flatMap((term) => (term.is === "unknown" ? term.words.map(withoutTypo) : term.words));
-  return { terms: termsOf(words, own), respelt: true };
+  const words = terms.flatMap((term) => (term.is === "unknown" ? term.words.map(lexicon.withoutTypo) : term.words));
+  return { terms: termsOf(words, lexicon, phrases), respelt: true };
 }
 
 /** "Rizatriptan wafer", "CBD oil", "melatonin gummies". */
@@ -149,7 +168,7 @@ function toComponent(run: Term[], own: OwnWords): Component {
     present.map((term) =>
       term.is === "unknown" && own.medicines.has(term.words[0]!) ? { ...term, is: "medicine" } : term,
     ),
-    own.phrases,
+    own,
   );
   const medicine = has(terms, "medicine", "medicineForm") || wordsIn(present).some((word) => own.medicines.has(word));
   // A capsule of ginger is no food, but a tablet of sugar raises glucose as sugar does.
@@ -159,8 +178,16 @@ function toComponent(run: Term[], own: OwnWords): Component {
   const foods = named
     .map(({ food }) => food)
     .filter((food, index, all) => index === 0 || !isKindOf(all[index - 1]!, food));
-  const main = mainOf(foods);
+  const modifiers = modifiersAmong(terms);
+  const main =
+    mainOf(
+      foods.filter((food) => !modifiers.includes(food)),
+      own.lexicon,
+    ) ?? mainOf(foods, own.lexicon);
   const extras = foods.filter((food) => main && !usualContents(main.id).has(food.id));
+  // Rotweinkuchen is a cake, but "Kaffee Kuchen" is a list.
+  const fills = (food: Food) =>
+    mayFill(food) && !(own.lexicon.hasCompounds && isDrink(food) && !modifiers.includes(food));
   const amount = wordsIn(terms.filter((term) => term.is === "amount" || term.words[0] === "x"));
   // The words beside a medicine's name are its brand, salt or strength.
   if (!main) return { extras, amount, medicine, sure: medicine };
@@ -176,14 +203,17 @@ function toComponent(run: Term[], own: OwnWords): Component {
       !named.some((term) => term.ambiguous) &&
       !extras.some((extra) => replacesMeat(extra, main)) &&
       !missing.some((term) => isChangedBy(term, main)) &&
-      (extras.length === 0 || (main.traits.includes("base") && extras.every(mayFill) && !named.some(mayBeTwoFoods))),
+      (extras.length === 0 ||
+        (main.traits.includes("base") &&
+          extras.every(fills) &&
+          !named.some((term) => mayBeTwoFoods(term, own.lexicon)))),
   };
 }
 
 /** Never empty: a name without a single word is one unknown component. */
 export function readName(name: string, own: OwnWords): Component[] {
-  const words = spelt(name);
-  const runs = runsOf(termsOf(words, own.phrases));
+  const words = own.lexicon.spelt(name);
+  const runs = runsOf(termsOf(words, own.lexicon, own.phrases), own.lexicon);
   // An amount or a brand that stands first belongs to what follows: "200 g, rice", "(Babybel) cheese".
   const isPreface = words[0] === "(" || !has(runs[0] ?? [], "food", "medicine", "medicineForm", "unknown", "unlisted");
   if (isPreface) runs.splice(0, 2, runs.slice(0, 2).flat());

@@ -24,7 +24,7 @@ const MOST_CARB_RATIO = 1.15;
 export function restrictionOf(food: Food, { allergies: listed, dietType }: FoodContext) {
   const allergies = listed.map(readAllergy).filter(({ toFood }) => toFood);
   const mayHold = (id: string) => possibleContents(food.id).has(id);
-  const isCalled = (word: string) => food.names.some((name) => spelt(name).includes(word));
+  const isCalled = (word: string) => [...food.names, food.germanName].some((name) => spelt(name).includes(word));
   if (allergies.some(({ ids, strangeWords }) => ids.some(mayHold) || strangeWords.some(isCalled))) return "allergy";
   if (allergies.some(({ clear }) => !clear)) return "unclearAllergy";
   if (allergies.length > 0 && food.traits.includes("varied")) return "uncertainFood";

@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 import { completionsOf, foodsLike, searchable } from "./search";
 
-const completions = (typed, own = []) => completionsOf(typed, searchable(own), 4);
+const completions = (typed, own = []) =>
+  completionsOf(typed, searchable(own.map((name) => ({ name }))), 4).map(({ name }) => name);
 
 test.each([
   ["bana", "banana"],
@@ -26,7 +27,7 @@ test("what is typed in full is not offered again, and neither is anything for no
 });
 
 test("an ambiguous name leads to its other meanings, and a strange one to the foods in it", () => {
-  const ids = (name) => foodsLike(name).map(({ food }) => food.id);
+  const ids = (name) => foodsLike({ name }).map(({ food }) => food.id);
   expect(ids("chips").slice(0, 5)).toEqual(expect.arrayContaining(["fries", "crisps"]));
   expect(ids("Zorblat bagel")[0]).toBe("bagel");
 });

@@ -1,25 +1,27 @@
 import { memoize } from "../../memoize";
 import { rowsOf, spaced } from "../table/cells";
 import { foodById, FOODS } from "../table/foods";
-import { OTHER_MEANINGS } from "../table/words";
-import { foodKey } from "./foodName";
-import { FOOD_NAMES, withoutTypo } from "./lexicon";
+import { foodKey, typedIn } from "./foodName";
+import type { Lexicon } from "./lexicon";
+import { appLexicon, lexiconOf } from "./lexicons";
 import { isAmountWord } from "./portions";
-import { spelt } from "./spelling";
-import type { Food } from "./types";
+import { shownName } from "./shownName";
+import type { Food, TypedName } from "./types";
 import { slipsBetween } from "./typos";
 
-export interface Searchable {
-  name: string;
+export interface Searchable extends TypedName {
   words: readonly string[];
 }
 
-export const searchable = (names: readonly string[]): Searchable[] =>
-  names.map((name) => ({ name, words: spelt(name) }));
+export const searchable = (names: readonly TypedName[]): Searchable[] =>
+  names.map((typed) => ({ ...typed, words: appLexicon().searchWords(typed.name) }));
 
 /** What counts against a match. A typo outweighs all the rest, so that names spelt as typed come first. */
 const PENALTY = {
   unfinished: 1,
+  insideWord: 2.5,
+  /** For each letter that a compound has beyond those typed: Müsli comes before Müsliriegel. */
+  untypedLetter: 0.05,
   typo: 10,
   untypedWord: 0.6,
   otherStart: 1,
@@ -40,18 +42,26 @@ function penaltyFor(typed: string, word: string) {
   return PENALTY.typo * Math.min(...starts.map((start) => slipsBetween(typed, start)));
 }
 
-function penaltiesFor(typed: string) {
+const SHORTEST_INSIDE_WORD = 4;
+
+function penaltiesFor(typed: string, { hasCompounds }: Lexicon) {
   const penaltyOf = memoize((word: string) => penaltyFor(typed, word));
-  return (word: string) => (typed[0] === word[0] ? penaltyOf(word) : Infinity);
+  const mayBeInside = hasCompounds && typed.length >= SHORTEST_INSIDE_WORD;
+  return (word: string) => {
+    const forLength = hasCompounds ? PENALTY.untypedLetter * Math.max(0, word.length - typed.length) : 0;
+    if (mayBeInside && word.indexOf(typed) > 0) return PENALTY.insideWord + forLength;
+    return typed[0] === word[0] ? penaltyOf(word) + forLength : Infinity;
+  };
 }
 
 /** Those that hold every typed word, best first. Equals keep their order. */
 function ranked<T extends Searchable>(
   typed: readonly string[],
   candidates: readonly T[],
+  lexicon: Lexicon,
   handicap?: (one: T) => number,
 ) {
-  const penalties = typed.map(penaltiesFor);
+  const penalties = typed.map((word) => penaltiesFor(word, lexicon));
   const found: { one: T; penalty: number }[] = [];
   for (const one of typed.length > 0 ? candidates : []) {
     let penalty = 0;
@@ -71,7 +81,7 @@ function ranked<T extends Searchable>(
 }
 
 export const searchAmong = <T extends Searchable>(typed: string, candidates: readonly T[]) =>
-  ranked(spelt(typed), candidates);
+  ranked(appLexicon().searchWords(typed), candidates, appLexicon());
 
 export interface FoundFood {
   /** The one of its names that matched. */
@@ -90,44 +100,45 @@ const recipeCounts = new Map<string, number>();
 for (const id of FOODS.flatMap((food) => food.recipe.usually)) recipeCounts.set(id, (recipeCounts.get(id) ?? 0) + 1);
 
 const handicapOf = ({ name, food }: FoundFood) =>
-  (name === food.name ? 0 : PENALTY.otherName) +
+  (name === food.name || name === food.germanName ? 0 : PENALTY.otherName) +
   PENALTY.rareFood * Math.max(0, 1 - (recipeCounts.get(food.id) ?? 0) / RECIPES_OF_A_STAPLE);
 
 /** Foods of the table, each once, for a name that may be unfinished or misspelt. */
-export const searchFoods = (typed: string) => firstOfEach(ranked(spelt(typed), FOOD_NAMES, handicapOf));
+export function searchFoods(typed: string) {
+  const lexicon = appLexicon();
+  return firstOfEach(ranked(lexicon.searchWords(typed), lexicon.names(), lexicon, handicapOf));
+}
 
-const otherMeanings = new Map(rowsOf(OTHER_MEANINGS).map(([name = "", ids = ""]) => [foodKey(name), spaced(ids)]));
+function otherMeaningsOf(words: readonly string[], { otherMeanings, spelt }: Lexicon) {
+  const [, ids = ""] = rowsOf(otherMeanings).find(([name = ""]) => spelt(name).join() === words.join()) ?? [];
+  return spaced(ids).map((id) => foodById(id)!);
+}
 
-/** What a finished name might stand for, beginning with its last word, which in English says what kind of thing it is. */
-export function foodsLike(name: string) {
-  const words = spelt(name).filter(isTelling).map(withoutTypo);
-  const holding = (wanted: string[]) => {
-    const names = FOOD_NAMES.filter((one) => wanted.every((word) => one.words.includes(word)));
-    return ranked(
-      wanted,
-      names,
-      (one) => handicapOf(one) + (one.words.at(-1) === wanted.at(-1) ? 0 : PENALTY.otherKind),
-    );
+/** What a finished name might stand for, beginning with its last word, which says what kind of thing it is. */
+export function foodsLike(typed: TypedName) {
+  const lexicon = lexiconOf(typed);
+  const words = lexicon.spelt(typed.name).filter(isTelling).map(lexicon.withoutTypo);
+  const isIn = (listed: string, word: string) => (lexicon.hasCompounds ? listed.includes(word) : listed === word);
+  const holding = (some: string[]) => {
+    const wanted = some.map((word) => (lexicon.hasCompounds ? lexicon.searchWords(word).join("") : word));
+    const names = lexicon.names().filter((one) => wanted.every((word) => one.words.some((own) => isIn(own, word))));
+    const isSameKind = ({ words }: Searchable) => words.at(-1)!.endsWith(wanted.at(-1)!);
+    return ranked(wanted, names, lexicon, (one) => handicapOf(one) + (isSameKind(one) ? 0 : PENALTY.otherKind));
   };
-  const meant = (otherMeanings.get(words.join(" ")) ?? []).map((id) => foodById(id)!);
+  const meant = otherMeaningsOf(words, lexicon).map((food) => ({ name: shownName(food), food }));
   const [best = [], ...rest] = [words, ...words.toReversed().map((word) => [word])].map(holding);
-  return firstOfEach([
-    ...best.slice(0, 1),
-    ...meant.map((food) => ({ name: food.name, food })),
-    ...best,
-    ...rest.flat(),
-  ]);
+  return firstOfEach([...best.slice(0, 1), ...meant, ...best, ...rest.flat()]);
 }
 
 const isTelling = (word: string) => /\p{L}{2}/u.test(word) && !isAmountWord(word) && word !== "and" && word !== "with";
 
 /** Ways to finish what is being typed: the patient's own foods, and then the table's. */
 export function completionsOf(typed: string, ownFoods: readonly Searchable[], count: number) {
-  const names = [...searchAmong(typed, ownFoods).slice(0, count + 1), ...searchFoods(typed).slice(0, 2 * count)];
+  const inTable = searchFoods(typed)
+    .slice(0, 2 * count)
+    .map(({ name }) => ({ name, ...typedIn(appLexicon().language) }));
+  const names: TypedName[] = [...searchAmong(typed, ownFoods).slice(0, count + 1), ...inTable];
   const seen = new Set([foodKey(typed)]);
-  const isNew = (name: string) => !seen.has(foodKey(name)) && seen.add(foodKey(name));
-  return names
-    .map(({ name }) => name)
-    .filter(isNew)
-    .slice(0, count);
+  const isNew = ({ name }: TypedName) => !seen.has(foodKey(name)) && seen.add(foodKey(name));
+  return names.filter(isNew).slice(0, count);
 }

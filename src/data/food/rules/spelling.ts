@@ -4,6 +4,9 @@ import { wordsOf } from "./foodName";
 
 const spellings = new Map(commaSeparated(SPELLINGS).map((pair) => spaced(pair).flatMap(wordsOf) as [string, string]));
 
+/** Stands between the parts of a compound. */
+export const LINK = "-";
+
 /** The words of a text, each in the table's spelling. */
 export const spelt = (text: string) => wordsOf(text).map((word) => spellings.get(word) ?? word);
 

@@ -1,6 +1,9 @@
 import type { FoodCorrection } from "../../schema/foodCorrection";
 import type { DietType } from "../../schema/vocabulary";
 
+/** A name as the patient typed it, with the language that the app was in. Without one it is English. */
+export type TypedName = Pick<FoodCorrection, "name" | "language">;
+
 export interface Nutrients {
   /** Includes the fibre. */
   carbG: number;
@@ -13,9 +16,10 @@ export interface Nutrients {
 export interface Food {
   /** Stored in patients' corrections, so it never changes. */
   id: string;
-  /** As shown, in lower case unless it is a proper name: "white rice", "Greek yoghurt". */
+  /** In English, and in lower case unless it is a proper name: "white rice". What is shown is `shownName`. */
   name: string;
-  /** All that it is typed as, `name` first. */
+  germanName: string;
+  /** All that it is typed as in English, `name` first. */
   names: readonly string[];
   /** Those of its names that may well mean something else: "chips", "biscuit", "squash". */
   ambiguousNames: readonly string[];

@@ -56,6 +56,7 @@ meat | meat, Fleisch, viande, carne
 red-meat gelatine | red meat, alpha-gal, mammalian meat
 pork | Schwein, Schweinefleisch, porc, cerdo, maiale
 poultry | poultry
+venison | Wild
 gelatine | gelatine, gelatin
 yeast | yeast, Hefe, levure, levadura, lievito
 msg | MSG, glutamate, monosodium glutamate, Glutamat

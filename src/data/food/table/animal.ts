@@ -45,6 +45,7 @@ sour-cream | sour cream, soured cream, creme fraiche | 12310100 | 5.6 0 196 3.1 
 coffee-creamer | coffee creamer, creamer, Coffee-Mate, non-dairy creamer, coffee whitener | 12200100 | 11 0 136 1 | 20 cup=240 | milk sugar ? soy sweetcorn coconut | base
 coconut-cream | coconut cream | 42401010 | 5.5 2.2 230 2.3 | 30 | coconut
 tinned-coconut-milk | tinned coconut milk, canned coconut milk | 42401010 | 5.5 2.2 230 2.3 | 60 cup=240 | coconut
+plant-cream | plant cream, oat cream, soya cream | ~12210520 | 11 0 136 1 | 30 cup=240 | ? oats soy coconut almonds cashews lentils
 
 # yoghurt
 greek-yoghurt | Greek yoghurt, plain Greek yoghurt, Greek style yoghurt, Fage, skyr, natural Greek yoghurt | 11411400 | 4.8 0 94 8.8 | 150 cup=245 | milk | gentle base
@@ -61,6 +62,8 @@ coconut-yoghurt | coconut yoghurt, coconut milk yoghurt | 42401100 | 13 1.2 108 
 vegan-yoghurt | vegan yoghurt, dairy-free yoghurt, plant yoghurt, almond yoghurt, oat yoghurt | 42401200 | 13 1.5 128 3 | 150 cup=226 | ? soy almonds cashews coconut oats mixed-fruit | base
 quark | quark | ~11411420 | 3.6 0 59 10 | 150 cup=245 | milk | base
 raita | raita | ~11440060 | 4.1 0.2 91 5.2 | 60 cup=240 | plain-yoghurt cucumber herbs ? onion spices
+herb-quark | quark with herbs | ~14200100 | 4.3 0 82 11 | 100 cup=245 | quark herbs ? onion garlic cream
+fruit-quark | sweetened quark | ~11434000 | 12 0.1 114 7.8 | 150 cup=245 | quark sugar mixed-fruit ? gelatine | base
 
 # cheese
 cheese | cheese, cheese curds, hard cheese, kase, ~cheesy, ~gratin, ~curd, 🧀 | 14010000 | 4.3 0 381 21 | 30 cup=113 slice=21 | milk
@@ -90,6 +93,10 @@ paneer | paneer | ~14133000 | 3 0 298 19 | 90 cup=135 | cheese
 queso-fresco | queso fresco, cotija | 14133000 | 3 0 298 19 | 21 cup=135 slice=21 | cheese
 mozzarella-sticks | mozzarella sticks | 14660200 | 25 2 325 15 | 85 cup=115 piece=28 | mozzarella breadcrumbs | poor
 cheese-fondue | cheese fondue, fondue | 14630100 | 1.9 0 276 19 | 150 cup=208 | cheese wine ? wheat garlic
+sour-milk-cheese | sour milk cheese | ~14107060 | 3.5 1.8 141 32 | 50 piece=25 slice=25 | cheese ? cumin onion
+obatzda | obatzda | ~14420200 | 3.5 0 295 7.1 | 60 cup=240 | camembert butter onion paprika ? cream-cheese beer cumin
+raclette | melted raclette | ~14104600 | 1.6 0 389 26 | 150 slice=30 | cheese
+fried-cheese | breaded camembert | ~14660200 | 25 2 325 15 | 120 piece=75 | cheese breadcrumbs | poor
 
 # meat
 mixed-meat | mixed meat, meat, cold meat, carne, fleisch, ~cutlet, ~tenderloin, 🍖 | 20000000 | 0 0 215 27 | 100 cup=135 | beef pork meat ? chicken lamb turkey
@@ -155,6 +162,23 @@ meatloaf | meatloaf | 27260010 | 7.2 0.4 202 18 | 140 cup=140 slice=108 | beef b
 schnitzel | schnitzel, Wiener schnitzel, escalope, pork schnitzel, chicken schnitzel, country fried steak, tonkatsu, chicken fried steak | 22201400 | 7.2 0.4 275 24 | 170 cup=135 | pork breadcrumbs meat ? veal chicken lemon
 chicken-kiev | chicken Kiev, chicken Kyiv, cordon bleu, chicken cordon bleu | 27146400 | 5.5 0.1 280 21 | 160 | fried-chicken butter garlic meat ? ham cheese | poor
 chicken-parmesan | chicken parmesan, chicken parmigiana, chicken parm, chicken parma | 27146300 | 8.3 0.8 174 16 | 209 cup=209 | fried-chicken sugo cheese meat
+leberkaese | Bavarian meat loaf | ~25220410 | 6.3 0 281 10 | 130 slice=130 | pork beef cured onion meat ? liver mustard celery
+rissole | German meat patty | ~27260080 | 7.2 0.4 196 17 | 150 piece=75 | pork beef breadcrumbs onion meat ? mustard milk
+weisswurst | Bavarian white sausage | ~25220350 | 2.9 0 333 14 | 140 piece=70 | sausage veal herbs meat ? mustard celery lemon
+cheese-sausage | cheese sausage | ~25221310 | 5 0 337 12 | 130 | sausage cheese meat ? mustard celery
+boiled-sausage | bockwurst | ~25221110 | 3.2 0 307 11 | 110 slice=12 | sausage meat ? mustard celery
+cold-cuts | sliced German sausage | ~25220410 | 6.3 0 281 10 | 40 slice=15 | sausage meat ? mustard celery pistachios chicken turkey
+liver-sausage | German liver sausage | 25230560 | 3.1 0 327 14 | 30 cup=210 slice=18 | pork liver cured onion meat ? mustard celery
+spreading-sausage | teewurst | ~25221500 | 0.7 0 378 21 | 30 cup=210 | pork cured meat ? beef mustard celery
+raw-minced-pork | raw minced pork | ~22002000 | 0 0 299 27 | 60 cup=220 | pork meat ? onion mustard
+mixed-mince | beef and pork mince | ~20000200 | 0 0 262 26 | 110 cup=125 | beef pork meat
+brawn | brawn, head cheese | 25220910 | 0 0 157 14 | 100 slice=28 | pork gelatine cured meat ? mustard celery gherkins egg
+smoked-pork-loin | smoked pork loin, kassler | ~22501010 | 1.8 0 146 28 | 130 slice=60 | pork cured meat
+goose | Christmas goose | 24311010 | 0 0 304 25 | 150 cup=140 | poultry meat
+gyros-meat | Greek pork strips | ~22000100 | 0 0 192 27 | 180 cup=135 | pork onion garlic spices meat ? chicken turkey plain-yoghurt
+cordon-bleu | schnitzel cordon bleu | ~27146250 | 9.3 0.6 210 23 | 200 | schnitzel ham cheese meat
+poultry-schnitzel | turkey schnitzel | ~24127200 | 6 0.2 243 22 | 160 | turkey chicken breadcrumbs meat
+hunters-schnitzel | hunter's schnitzel | ~27113000 | 2.8 0 185 22 | 260 | pork mushroom-sauce meat ? breadcrumbs
 
 # fish
 fish | fish, white fish, fish fillet, pike, whitebait, saltfish, fisch, 🐟 | 26100120 | 0 0 208 23 | 130 cup=135
@@ -200,6 +224,10 @@ calamari | calamari, fried squid, squid rings | 26213140 | 14 0.5 234 14 | 120 c
 octopus | octopus | ~26213120 | 3.8 0 155 19 | 85 cup=135 | molluscs
 snails | snails, escargot | 26321110 | 2.5 0 158 20 | 85 | molluscs butter garlic
 ceviche | ceviche, poke | 27151030 | 3.6 0.5 63 10 | 125 cup=250 | fish lime onion chilli-pepper ? seafood tomato soy-sauce sesame
+saithe | saithe | ~26109120 | 0 0 126 19 | 140 cup=135 | fish
+pike-perch | pike-perch, zander | ~26127120 | 0 0 139 19 | 140 cup=135 | fish
+redfish | ocean perch | ~26127120 | 0 0 139 19 | 140 cup=135 | fish
+carp | mirror carp | ~26127120 | 0 0 139 19 | 150 cup=135 | fish
 
 # plant-protein
 tofu | tofu, bean curd, silken tofu, smoked tofu | 41420010 | 1.2 0.2 61 7.2 | 120 cup=248 | soy ? sesame

@@ -15,3 +15,10 @@ export function toRecipe(text: string): Recipe {
 }
 
 export const commaSeparated = (list: string) => list.split(",").map((entry) => entry.trim());
+
+/** A `~` marks a name that may well mean something else. */
+export function toNames(cell: string) {
+  const marked = commaSeparated(cell);
+  const names = marked.map((name) => name.replace("~", ""));
+  return { names, ambiguousNames: names.filter((name, index) => name !== marked[index]) };
+}

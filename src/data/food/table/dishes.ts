@@ -38,6 +38,13 @@ borscht | borscht, beetroot soup | 75601100 | 3.9 0.8 20 0.5 | 300 cup=245 | bee
 tortilla-soup | tortilla soup, pozole | 58421080 | 13 1.3 102 4.2 | 300 cup=245 | chicken corn-tortilla texmex stock ? cheese pork beans
 matzo-ball-soup | matzo ball soup | 58404500 | 11 0.9 73 3.1 | 300 cup=245 | matzo egg chicken stock
 mulligatawny | mulligatawny | 41603030 | 7 1.8 48 1.7 | 300 cup=245 | lentils chicken curry-base stock ? apple white-rice
+cream-soup | cream soup | ~75611010 | 7.8 1.1 78 1.4 | 300 cup=245 | cream stock wheat | varied base
+asparagus-soup | cream of asparagus soup | ~75611010 | 7.8 1.1 78 1.4 | 300 cup=245 | asparagus cream stock wheat
+goulash-soup | Hungarian beef soup | ~75652010 | 4 0.8 47 3.3 | 300 cup=245 | beef potato bell-pepper onion stock spices ? pork tomato wine
+pancake-soup | pancake soup | ~58400100 | 10 0.8 90 5.5 | 300 cup=245 | beef stock batter
+dumpling-soup | dumpling soup | ~58404500 | 11 0.9 73 3.1 | 300 cup=245 | beef stock wheat egg butter ? liver pork
+barley-soup | Grisons barley soup | ~58401010 | 6.7 1.1 58 3.3 | 300 cup=245 | pearl-barley stock carrot leek ? bacon beef cream
+cheese-and-leek-soup | cheese and leek soup | ~72302100 | 6.1 1.3 82 4.3 | 300 cup=245 | leek cheese mixed-mince stock ? cream
 
 # sandwich
 sandwich | sandwich, sarnie, butty, sub, hoagie, panini, Subway, sub sandwich | 27500050 | 34 1.9 287 13 | 170 | bread | varied base
@@ -87,6 +94,9 @@ turkey-burger | turkey burger | 27545100 | 21 0.7 234 20 | 180 | burger-bun turk
 veggie-burger | veggie burger, vegan burger, bean burger, black bean burger, Beyond burger, Impossible burger, plant-based burger, vegetarian burger, Beyond Meat burger | 41901010 | 31 3.5 224 13 | 190 | burger-bun veggie-patty ? fillings
 hot-dog | hot dog, chilli dog, 🌭 | 27564000 | 24 0.8 296 11 | 102 | burger-bun frankfurter ? ketchup mustard onion | poor
 corn-dog | corn dog | 27560300 | 27 1 250 8.6 | 88 | frankfurter sweetcorn batter | poor
+filled-roll | filled roll | ~27500050 | 34 1.9 287 13 | 140 | bread-roll fillings | varied base
+toast-hawaii | toast Hawaii | ~27520220 | 22 1 213 14 | 220 piece=110 slice=110 | toast ham pineapple cheese ? butter cherries
+herring-roll | herring roll | ~27550510 | 22 1 234 18 | 160 | bread-roll herring onion ? gherkins mayonnaise salmon prawns battered-fish
 
 # pizza
 pizza | pizza, Domino's, Pizza Hut, 🍕 | 58106210 | 33 2.3 266 11 | 280 slice=105 piece=105 | dough sugo mozzarella ? salami ham mushrooms bell-pepper olives egg anchovies pineapple pesto | base poor
@@ -98,6 +108,7 @@ vegan-pizza | vegan pizza, pizza marinara | 58107050 | 31 1.8 276 7.5 | 260 slic
 gluten-free-pizza | gluten-free pizza | 58109100 | 26 2.5 264 8.7 | 238 slice=90 piece=90 | gluten-free-bread sugo mozzarella | poor
 calzone | calzone, stromboli, Hot Pocket, pizza rolls | 58108010 | 31 1.4 343 15 | 200 | pizza ham | poor
 flammkuchen | flammkuchen, tarte flambee | ~58107222 | 23 0.9 304 14 | 220 | dough sour-cream bacon onion | poor
+lahmacun | lahmacun, Turkish pizza | ~58107050 | 31 1.8 276 7.5 | 250 | dough lamb beef sugo spices ? salad plain-yoghurt | poor
 
 # pie
 pie | pie | 53300100 | 38 1.8 296 2.7 | 150 cup=250 slice=150 | pastry | varied base sweet
@@ -115,6 +126,7 @@ toad-in-the-hole | toad in the hole | ~27560350 | 19 0.7 310 11 | 250 | sausage 
 empanada | empanada, Jamaican patty | 58116100 | 30 2 291 7.2 | 105 | pastry beef texmex ? chicken cheese olives | poor
 spanakopita | spanakopita, borek, spinach pie | 58124250 | 10 1 212 8.3 | 130 cup=120 | pastry spinach feta egg onion ? sesame | poor
 pierogi | pierogi, pelmeni, maultaschen, vareniki | 58121610 | 30 0.9 195 5.3 | 180 cup=80 piece=38 | wheat egg potato cheese onion ? pork beef cabbage spinach
+onion-tart | German onion tart | ~58107050 | 31 1.8 276 7.5 | 180 slice=180 piece=180 | dough onion bacon sour-cream egg ? cheese cumin | poor
 
 # main
 stew | stew, casserole, hotpot, Lancashire hotpot | 27360000 | 6.3 1.3 99 8.9 | 350 cup=255 | mixed-meat potato carrot gravy | varied base
@@ -156,6 +168,14 @@ arancini | arancini | 58161710 | 20 0.9 154 3.4 | 130 piece=62 | risotto breadcr
 buddha-bowl | buddha bowl, grain bowl, rice bowl | ~58161320 | 24 3.9 162 6.4 | 350 cup=170 | brown-rice mixed-vegetables | varied base
 poke-bowl | poke bowl | ~58151420 | 13 0.6 107 8.9 | 380 cup=140 | white-rice ceviche soy-sauce sesame avocado edamame ? mayonnaise seaweed mango
 ready-meal | ready meal, frozen dinner, TV dinner, Lean Cuisine, microwave meal, Healthy Choice | 28101000 | 11 1.2 146 6.8 | 312 | | varied base poor
+oven-bake | oven bake | ~71305015 | 14 0.8 168 7.1 | 350 cup=250 | cheese cream egg | varied base
+vegetable-bake | vegetable gratin | ~72202010 | 16 1.9 112 3.5 | 350 cup=230 | mixed-vegetables cheese cream egg ? potato wheat | base
+goulash | Hungarian goulash | ~27112000 | 1.6 0 156 22 | 250 cup=250 | beef onion bell-pepper spices gravy ? pork wine tomato garlic sauerkraut sour-cream | base
+beef-roulade | beef olive | ~27112000 | 1.6 0 156 22 | 250 piece=250 | beef bacon gherkins onion mustard gravy ? wine
+caper-meatballs | meatballs in caper sauce | ~27113300 | 6.3 0.2 170 12 | 280 piece=90 | meatballs creamy-sauce ? anchovies lemon
+creamed-meat-strips | sliced meat in cream sauce | ~27113000 | 2.8 0 185 22 | 250 cup=250 | mixed-meat creamy-sauce onion ? mushrooms
+mustard-eggs | eggs in mustard sauce | ~32101000 | 5.5 0.1 148 7.8 | 220 | egg mustard creamy-sauce
+farmers-breakfast | farmer's breakfast | ~71305040 | 13 0.7 173 7.4 | 350 cup=200 | potato egg bacon onion ? beef pork milk gherkins
 
 # curry
 curry | curry, Indian curry, madras, vindaloo, balti, bhuna, jalfrezi, dopiaza, dhansak | ~27146150 | 6.5 1.4 107 6.5 | 300 cup=240 | curry-base | varied base

@@ -55,6 +55,9 @@ slushie | slushie, slush, Slurpee, Icee | 92513000 | 7.7 0 28 0 | 350 cup=240 | 
 coconut-water | coconut water | 42403010 | 4.2 0 18 0.2 | 240 | coconut | sugary
 alcohol-free-beer | alcohol-free beer, non-alcoholic beer, zero beer, alcohol-free lager | 92803000 | 8.1 0 37 0.2 | 330 | pearl-barley wheat yeast | sugary
 alcohol-free-wine | alcohol-free wine, non-alcoholic wine, mocktail | 92801000 | 1.1 0 6 0.5 | 180 | grapes sulphites ? mixed-fruit | sugary
+cola-mix | cola and orange mix | ~92410310 | 10 0 42 0 | 330 | cola orange | sugary caffeine
+whey-drink | Rivella | ~92410610 | 8.8 0 34 0 | 330 | milk sugar | sugary
+malt-drink | malt beer | ~92410710 | 11 0 41 0 | 330 | pearl-barley sugar ? yeast wheat | sugary
 
 # juice
 orange-juice | orange juice, OJ, Tropicana, orangensaft | 61210000 | 10 0.3 47 0.8 | 220 | orange | sugary
@@ -79,6 +82,9 @@ chocolate-milk | chocolate milk, Nesquik, strawberry milk, flavoured milk | 1151
 lassi | lassi, mango lassi | ~11436000 | 13 0.1 74 3.6 | 280 cup=245 | plain-yoghurt sugar ? mango pistachios | sugary
 horchata | horchata | 92610020 | 20 0.5 88 1.1 | 248 cup=248 | white-rice sugar cinnamon ? milk almonds | sugary
 eggnog | eggnog | 11531000 | 8.1 0 88 4.5 | 256 cup=256 | milk egg sugar spices | sugary
+apple-spritzer | apple spritzer | ~92550360 | 5.1 0 22 0 | 330 | apple-juice | sugary
+juice-spritzer | juice spritzer | ~92550360 | 5.1 0 22 0 | 330 | juice ? sugar rhubarb | sugary base
+ice-cream-coffee | coffee with ice cream | ~92101925 | 13 0 83 1.6 | 300 | coffee ice-cream cream | sugary caffeine
 
 # supplement
 protein-shake | protein shake, protein drink, whey shake, Premier Protein, Muscle Milk, protein smoothie | 95106010 | 2.1 0.2 38 4.8 | 330 cup=256 | milk ? soy cocoa peanuts tree-nuts sweetener egg | supplement base
@@ -116,4 +122,8 @@ cocktail | cocktail, mixed drink, mojito, daiquiri, cosmopolitan, pina colada, M
 margarita | margarita | 93301100 | 16 0 122 0.1 | 225 | tequila lime orange sugar | alcohol
 martini | martini, negroni, Manhattan, ~old fashioned, espresso martini | 93301110 | 0.1 0 201 0.1 | 90 | gin port ? whisky olives coffee | alcohol
 bloody-mary | Bloody Mary | 93301030 | 3.8 0.4 73 0.7 | 225 | vodka tomato-juice | alcohol
+wheat-beer | Bavarian wheat beer | ~93101000 | 3.5 0 43 0.5 | 500 | beer wheat | alcohol
+wine-spritzer | weinschorle | 93405000 | 1.6 0 49 0 | 250 | wine | alcohol
+spritz | Hugo spritz | ~93404000 | 10 0 68 0 | 200 | sparkling-wine liqueur ? orange lime mint | alcohol
+fruit-brandy | fruit brandy | ~93501000 | 0 0 231 0 | 20 | ? mixed-fruit wheat rye | alcohol
 `;

@@ -101,7 +101,7 @@ describe("the food table", () => {
       /vegan|soy|coconut|oat|soda|salad cream|cream (of wheat|cracker)|plant|almond|dairy-free|cashew|custard cream|bourbon/i,
     ],
     ["egg", /\b(eggs?|omelette|mayo|mayonnaise)\b/, /vegan|Easter/i],
-    ["meat", /\b(chicken|beef|pork|ham|bacon|lamb|turkey|sausage)\b/, /veg|meatless|plant|tempeh|Linda/i],
+    ["meat", /\b(chicken|beef|pork|ham|bacon|lamb|turkey|sausage)\b/, /veg|meatless|plant|tempeh|Linda|lettuce$/i],
     ["fish", /\b(fish|tuna|salmon|cod)\b/, /Swedish/i],
     ["crustaceans", /\b(prawns?|shrimp|crab|lobster)\b/, /^$/],
     ["tree-nuts", /\b(almonds?|cashews?|walnuts?|hazelnuts?|pecans?)\b/, /^$/],

@@ -51,6 +51,15 @@ injera | injera | 51807000 | 19 2.8 93 2.5 | 127 cup=68 | ? wheat barley
 arepa | arepa | 52220110 | 30 2.4 267 5.7 | 115 | sweetcorn ? cheese
 dosa | dosa, masala dosa, uttapam | 58174100 | 31 2.2 184 5.5 | 170 | white-rice lentils ? potato curry-base
 idli | idli | 55702000 | 25 5.8 128 6.4 | 76 piece=38 | white-rice lentils ? wheat
+mixed-bread | wheat and rye bread | ~51401010 | 48 5.8 259 8.5 | 90 slice=45 piece=45 | dough rye | base
+spelt-bread | wholemeal spelt bread | ~51300110 | 43 6 254 12 | 90 slice=45 piece=45 | dough spelt ? mixed-seeds oats | base
+protein-bread | low-carb protein bread | ~41812600 | 9 6.1 290 23 | 90 slice=45 piece=45 | wheat soy mixed-seeds sesame yeast ? lupin egg milk oats peas tree-nuts rye barley
+rye-roll | rye roll | 51420000 | 48 5.8 259 8.5 | 65 | bread-roll rye
+seeded-roll | multigrain roll | 51620000 | 45 3.8 263 9.6 | 75 | bread-roll mixed-seeds sesame ? oats poppy-seeds tree-nuts
+cheese-topped-roll | cheese-topped roll | 51154600 | 50 1.9 315 12 | 85 | bread-roll cheese ? bacon
+buttered-pretzel | buttered pretzel | 54408410 | 69 1.7 345 8 | 100 | soft-pretzel butter
+bread-dumpling | bread dumpling | ~51182020 | 18 0.8 192 3.3 | 180 piece=90 | bread egg milk onion herbs ? bacon cheese | base
+breading | breadcrumb coating | ~51101010 | 54 2.5 293 10 | 25 cup=110 | breadcrumbs
 
 # cracker
 crispbread | crispbread, Ryvita, rye crispbread, Wasa, rye crackers | 54305010 | 82 16 366 7.9 | 20 piece=10 | rye ? wheat sesame oats mixed-seeds milk | gentle
@@ -107,6 +116,7 @@ pancakes | pancakes, hotcakes, Scotch pancakes, buttermilk pancakes, drop scones
 crepe | crepe, galette | 55401000 | 22 0.6 224 8.8 | 65 | batter ? buckwheat | base
 waffle | waffle, Belgian waffle, Eggo | 55200010 | 48 2.6 309 7.4 | 75 | batter sugar | base
 french-toast | French toast, eggy bread | 55300010 | 32 1.2 273 10 | 130 piece=65 slice=65 | bread egg milk ? cinnamon
+kaiserschmarrn | kaiserschmarrn | ~55101000 | 35 2.1 282 7.4 | 250 | batter sugar butter ? raisins almonds apple | sweet
 
 # grain
 pearl-barley | pearl barley, barley | 56200410 | 27 3.7 139 2.2 | 170 cup=170 | barley | gentle
@@ -167,4 +177,7 @@ pasta-salad | pasta salad, macaroni salad | 58148110 | 25 1.4 221 4.5 | 180 cup=
 chow-mein | chow mein, lo mein, stir-fried noodles, fried noodles, yakisoba, Singapore noodles, vegetable chow mein, char kway teow, mee goreng, chow fun, yaki udon | 58136110 | 20 1.3 121 4.8 | 300 cup=200 | noodles mixed-vegetables wok ? chicken pork prawns | base
 chicken-chow-mein | chicken chow mein, chicken lo mein, chicken noodles | 58136160 | 16 1 130 9.2 | 320 cup=200 | chow-mein chicken
 pad-thai | pad thai, pad see ew | 58137210 | 14 1.2 154 8.1 | 320 cup=200 | rice-noodles egg peanuts fish-sauce wok bean-sprouts ? prawns chicken tofu lime | base
+cheese-spaetzle | Swabian cheese noodles | ~58145110 | 23 1.2 223 8.7 | 350 cup=230 | spaetzle cheese onion butter ? cream bacon
+maultaschen | Swabian ravioli | ~58131310 | 18 0.6 190 13 | 250 piece=60 | noodles pork spinach onion ? beef stock milk mustard
+alpine-macaroni | Alpine macaroni | ~58145110 | 23 1.2 223 8.7 | 350 cup=230 | pasta potato cheese cream onion ? bacon
 `;

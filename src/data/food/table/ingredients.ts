@@ -1,6 +1,10 @@
+import { spaced } from "./cells";
+
 /** Kinds of food that an allergy may name. An allergy to one member says nothing about the others. */
 export const GROUPS = `fruit citrus berry stone-fruit vegetable nightshade allium brassica legume seeds meat red-meat
 poultry spice`;
+
+export const isGroup = (id: string) => spaced(GROUPS).includes(id);
 
 /** What recipes name besides foods and groups, as `id | recipe`. Model-labelled. */
 export const INGREDIENTS = `

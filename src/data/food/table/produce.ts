@@ -57,6 +57,8 @@ dried-mango | dried mango | 62114050 | 79 2.4 319 2.5 | 40 cup=160 | mango fruit
 dried-apple | dried apple, apple rings | 62101100 | 66 8.7 243 0.9 | 40 cup=90 | apple fruit ? sulphites
 apple-crisps | apple crisps, apple chips | ~62101100 | 66 8.7 243 0.9 | 20 cup=30 | dried-apple fruit | poor
 banana-chips | banana chips | 62107200 | 58 7.7 519 2.3 | 40 cup=72 slice=2 | banana fruit ? coconut tree-nuts peanuts | poor
+gooseberries | green gooseberries | ~63219000 | 13 6.5 57 1 | 100 cup=150 piece=5 | berry fruit
+compote | stewed fruit in syrup | ~63311110 | 14 0.9 55 0.4 | 125 cup=250 | mixed-fruit sugar fruit | base
 
 # vegetable
 mixed-vegetables | mixed vegetables, vegetables, veg, veggies, mixed veg, mixed veggies, vegetable medley | 75311020 | 13 4.3 86 2.8 | 93 cup=185 | carrot peas green-beans sweetcorn vegetable ? broccoli cauliflower bell-pepper onion courgette tomato mushrooms cabbage celery spinach aubergine
@@ -136,6 +138,12 @@ ratatouille | ratatouille | 75316050 | 5.8 1.9 67 1.1 | 200 cup=215 | aubergine 
 onion-rings | onion rings | 75415022 | 40 2.6 352 4.2 | 90 cup=50 piece=15 | onion batter vegetable | poor
 stuffed-mushrooms | stuffed mushrooms, garlic mushrooms | 75414020 | 28 3 288 11 | 95 cup=190 | mushrooms garlic butter vegetable ? cheese breadcrumbs
 fried-okra | fried okra | 75414500 | 22 1.6 219 3.9 | 45 cup=90 | okra batter sweetcorn vegetable | poor
+lambs-lettuce | lamb's lettuce, corn salad | ~75114000 | 3.4 1.4 21 1.3 | 50 cup=35 | lettuce vegetable
+chicory | Belgian endive | ~72124100 | 4.5 0.9 23 1.4 | 80 cup=50 | lettuce vegetable
+savoy-cabbage | Savoy | 75213020 | 6.2 3.1 51 2 | 120 cup=150 | cabbage vegetable ? cream
+salsify | salsify | 75229011 | 15 3 89 2.6 | 120 cup=140 | vegetable
+crispy-onions | crispy onions | ~75415022 | 40 2.6 352 4.2 | 15 cup=56 | onion wheat vegetable | poor
+kale-with-sausage | north German kale stew | ~27221150 | 6.3 1.3 109 8.3 | 350 cup=170 | kale sausage onion vegetable ? oats mustard
 
 # salad
 salad | salad, green salad, side salad, garden salad, mixed salad, house salad, tossed salad, vegetable salad | 75143000 | 4.6 1.5 24 1.1 | 100 cup=73 | salad-leaves tomato cucumber vegetable ? carrot onion bell-pepper celery radish sweetcorn vinaigrette | base
@@ -167,6 +175,10 @@ egg-salad | egg salad, egg mayo, egg mayonnaise | 32103000 | 1 0 257 10 | 111 cu
 prawn-cocktail | prawn cocktail, shrimp cocktail, prawn salad, shrimp salad | 27450070 | 1.3 0.4 196 11 | 91 cup=182 | prawns mayonnaise vegetable ? ketchup lettuce celery worcestershire-sauce lemon
 seafood-salad | seafood salad, crab salad | 27450080 | 1.2 0.4 190 10 | 104 cup=208 | seafood mayonnaise vegetable ? celery crab-sticks
 taco-salad | taco salad | 58101930 | 16 2.9 179 7.5 | 300 cup=122 | beef texmex lettuce cheese tortilla-chips vegetable ? beans cream | poor
+sausage-salad | sausage salad | ~25220410 | 6.3 0 281 10 | 200 cup=180 | mortadella onion gherkins vinaigrette ? cheese
+meat-salad | meat salad | ~25240220 | 11 0 216 8.7 | 50 cup=220 | mortadella mayonnaise gherkins ? milk | poor
+herring-salad | herring salad | ~27450060 | 2.9 0.4 194 10 | 120 cup=220 | herring mayonnaise gherkins onion ? beetroot apple cream celery walnuts
+white-cabbage-salad | white cabbage salad | ~75141040 | 8.9 2.4 45 0.8 | 120 cup=150 | cabbage vinaigrette vegetable ? onion bacon cumin milk
 
 # potato
 new-potatoes | new potatoes, baby potatoes, salad potatoes | 71103125 | 21 2.2 93 2.5 | 150 cup=160 piece=40 | potato | gentle
@@ -193,6 +205,9 @@ plantain | plantain | 71900100 | 32 1.7 122 1.3 | 100 cup=200 slice=25 | banana
 cassava | cassava, yuca | 71930120 | 40 1.9 191 1.4 | 130 cup=160
 taro | taro | 71962040 | 28 4.3 141 1.6 | 130 cup=160
 fufu | fufu, pounded yam | 71970200 | 34 3.1 166 1.5 | 240 cup=240 | cassava ? plantain sweet-potato
+swiss-rosti | Swiss rösti | ~71405010 | 19 1.6 190 1.9 | 220 cup=160 | potato butter ? onion bacon cheese | base
+potato-croquettes | duchess potatoes | ~71505000 | 24 2.3 237 1.9 | 130 piece=25 | potato breadcrumbs ? milk sulphites | poor
+potato-noodles | potato noodles, schupfnudeln | ~58122220 | 17 1 135 2.4 | 220 cup=188 | potato wheat egg ? milk sulphites | base
 
 # pulse
 lentils | lentils, green lentils, puy lentils | 41305000 | 20 7.9 115 9 | 130 cup=185 | legume | gentle
@@ -244,4 +259,5 @@ flaxseed | flaxseed, linseed, flax, flax seeds | 43104000 | 34 23 545 18 | 9 cup
 chia-seeds | chia seeds, chia | 43108010 | 42 34 486 16 | 12 cup=168 | seeds
 hemp-seeds | hemp seeds, hemp hearts, poppy seeds | ~43107000 | 22 10 580 22 | 10 cup=145 | seeds
 tahini | tahini | 43103300 | 14 8.4 697 20 | 15 cup=240 | sesame
+poppy-seeds | blue poppy seeds | ~43103000 | 12 12 631 20 | 9 cup=140 | seeds ? hemp-seeds sesame
 `;

@@ -12,6 +12,9 @@ coconut-oil | coconut oil, MCT oil, MCT | 82101500 | 0.8 0 895 0 | 14 cup=224 | 
 sesame-oil | sesame oil | 82107000 | 0 0 884 0 | 14 cup=224 | sesame
 peanut-oil | peanut oil, groundnut oil | 82105000 | 0 0 900 0 | 14 cup=224 | peanuts
 lard | lard, dripping, suet | 81202000 | 0 0 902 0 | 12 cup=192 | pork beef
+herb-butter | herb butter | ~81100500 | 0.1 0 743 0.8 | 15 cup=224 | butter herbs garlic
+linseed-oil | linseed oil | 82103500 | 0 0 884 0.1 | 10 cup=224 | flaxseed
+pumpkin-seed-oil | pumpkin seed oil | ~82108500 | 0 0 900 0 | 10 cup=224 | pumpkin-seeds
 
 # sauce
 sauce | sauce | 81308200 | 13 0.2 109 1.6 | 40 cup=240 | | varied base
@@ -68,6 +71,11 @@ caesar-dressing | Caesar dressing | 83102000 | 3.3 0.5 542 2.2 | 29 cup=235 | ma
 blue-cheese-dressing | blue cheese dressing | 83101000 | 4.8 0.4 484 1.4 | 31 cup=245 | mayonnaise blue-cheese
 thousand-island-dressing | Thousand Island dressing, Thousand Island, burger sauce, Marie Rose sauce | 83114000 | 15 0.8 379 1.1 | 31 cup=250 | mayonnaise ketchup gherkins
 marmite | Marmite, Vegemite, yeast extract | 75236500 | 20 6.5 185 24 | 5 | yeast barley wheat celery ? oats rye
+creamy-sauce | cream gravy | ~13411000 | 9.2 0.2 144 3.8 | 80 cup=250 | cream stock wheat ? wine mustard | base
+mushroom-sauce | hunter's sauce | ~13411000 | 9.2 0.2 144 3.8 | 100 cup=250 | mushrooms creamy-sauce onion ? bacon
+green-sauce | Frankfurt green sauce | ~11440060 | 4.1 0.2 91 5.2 | 150 cup=240 | sour-cream herbs egg ? mustard mayonnaise
+vegetable-spread | vegetable spread | ~41205070 | 15 5.4 243 7.3 | 25 cup=240 | sunflower-seeds ? mixed-vegetables soy lupin cashews mustard yeast lentils chickpeas garlic | varied base
+sweet-mustard | sweet mustard | ~83300500 | 38 1.2 169 1.1 | 20 cup=250 | mustard sugar
 
 # seasoning
 salt | salt, sea salt, salt and pepper, black pepper | ~94000100 | 0 0 0 0 | 1 cup=240 | ? spices

@@ -18,6 +18,7 @@ pretzels | pretzels, pretzel sticks, Twiglets, pretzel rod | 54408000 | 80 3.4 3
 snack-mix | snack mix, Chex Mix, party mix | 54402200 | 63 3.1 504 6.9 | 35 cup=60 | wheat sweetcorn flavouring ? mixed-nuts rye worcestershire-sauce | poor
 bombay-mix | Bombay mix, chevda, sev, namkeen | ~42500000 | 51 6.4 454 11 | 35 cup=140 | chickpeas lentils peanuts spices ? cashews wheat sesame | poor
 corn-nuts | corn nuts, roasted corn | 54401011 | 72 6.9 446 8.5 | 30 cup=95 | sweetcorn flavouring | poor
+peanut-puffs | peanut puffs | ~54401055 | 54 0.8 567 5.5 | 35 cup=30 | sweetcorn peanuts flavouring | poor
 
 # bar
 cereal-bar | cereal bar, granola bar, muesli bar, ~bar, snack bar, oat bar, breakfast bar, Nature Valley, Nature Valley bar, Fiber One bar, Special K bar | 53712100 | 64 5.3 471 10 | 38 | granola ? chocolate egg | sweet base
@@ -52,6 +53,8 @@ cookie-dough | cookie dough | 53200100 | 54 0.9 435 5 | 40 cup=250 | cake-mix ? 
 brownie | brownie, blondie, chocolate brownie | 53204000 | 64 2.1 405 4.8 | 60 | cake-mix chocolate | sweet
 millionaires-shortbread | millionaire's shortbread, caramel slice, rocky road, tiffin | ~53205260 | 65 2 492 5.1 | 60 | shortbread chocolate ? marshmallows raisins | sweet
 meringue | meringue, pavlova, Eton mess | 32401000 | 75 0 324 7.2 | 40 | egg sugar ? cream berries kiwi tree-nuts | sweet
+nut-wafer | hazelnut wafer | ~53209010 | 66 3.4 526 3.5 | 25 piece=22 | wafer hazelnuts chocolate | sweet
+lebkuchen | German gingerbread | ~53223000 | 77 2.2 416 5.6 | 50 piece=25 | cake-mix honey spices tree-nuts ? chocolate mixed-citrus | sweet
 
 # cake
 cake | cake, birthday cake, gateau, layer cake, kuchen, 🍰, torte, 🎂 | 53100100 | 54 1 352 2.8 | 95 cup=100 slice=95 | cake-mix ? chocolate jam | sweet base
@@ -94,6 +97,13 @@ mince-pie | mince pie | ~53300200 | 43 2.6 316 3 | 60 | pastry dried-fruit apple
 apple-crumble | apple crumble, crumble, apple crisp, cobbler, peach cobbler, rhubarb crumble | 53415100 | 30 2.7 215 2.8 | 150 cup=250 | wheat butter sugar apple ? oats mixed-fruit rhubarb tree-nuts cinnamon egg | sweet base
 strudel | strudel, apple strudel, apfelstrudel | 53440000 | 37 0.8 281 2 | 125 | pastry apple raisins sugar cinnamon ? tree-nuts | sweet
 baklava | baklava, kunafa | 53441110 | 38 2.5 440 6.6 | 55 | pastry pistachios walnuts honey ? peanuts sesame | sweet
+nut-pastry | nut pastry | ~53510000 | 45 1.3 403 7 | 100 | cake-mix hazelnuts ? almonds walnuts chocolate jam yeast | sweet
+poppy-seed-cake | poppy seed pastry | ~51161050 | 51 2.3 404 5.5 | 110 | cake-mix poppy-seeds ? yeast raisins quark | sweet
+nut-cake | hazelnut cake | ~53116000 | 54 0.6 353 5 | 80 | cake-mix hazelnuts ? walnuts almonds chocolate cream | sweet
+bee-sting-cake | bee sting cake | ~53106500 | 30 0.4 286 3.8 | 120 | cake-mix almonds custard honey yeast ? gelatine | sweet
+cream-cake | cream torte | ~53106500 | 30 0.4 286 3.8 | 130 | cake-mix cream ? chocolate gelatine mixed-fruit berries quark | sweet base
+fruit-flan | German fruit cake | ~53410100 | 34 1.6 217 2 | 130 | cake-mix mixed-fruit ? yeast plum cherries berries rhubarb apricot gelatine cinnamon | sweet base
+quark-pastry | quark pastry | ~53511000 | 37 1 374 8 | 120 | cake-mix quark ? raisins lemon apricot | sweet
 
 # dessert
 ice-cream | ice cream, gelato, vanilla ice cream, Ben & Jerry's, Haagen-Dazs, soft serve, 🍦, 🍨 | 13110000 | 26 0.8 221 3.6 | 110 cup=135 slice=66 piece=65 | cream sugar ? egg mixed-nuts chocolate wheat | sweet base
@@ -119,6 +129,9 @@ sugar-free-jelly | sugar-free jelly, sugar-free Jell-O | 91511010 | 4.2 0 20 0.8
 gulab-jamun | gulab jamun, jalebi, barfi, ladoo, laddu, rasgulla, mithai | 91718300 | 47 4 411 6.9 | 60 | milk sugar ? wheat chickpeas mixed-nuts coconut | sweet
 halva | halva, halwa | ~91728000 | 73 3.6 444 8.4 | 35 cup=160 | sesame sugar ? mixed-nuts wheat milk egg | sweet
 mochi | mochi | 55701000 | 54 0.7 279 2.5 | 45 | white-rice sugar ? beans milk soy sesame peanuts | sweet
+yeast-dumpling | sweet yeast dumpling | ~51160000 | 54 3.1 321 10 | 170 | dough milk butter sugar egg ? plum poppy-seeds | sweet
+fruit-dumpling | fruit dumpling | ~53410800 | 33 1.7 217 2.2 | 240 piece=80 | wheat quark egg butter sugar ? potato apricot plum strawberries breadcrumbs tree-nuts chocolate | sweet
+red-fruit-pudding | red berry pudding | ~63113030 | 29 0.9 122 0.6 | 150 cup=250 | berries cherries sugar ? sweetcorn wheat | sweet
 
 # confectionery
 chocolate | chocolate, milk chocolate, chocolate bar, ~Dairy Milk, 🍫, Cadbury, Galaxy, Hershey's, Milka, candy bar, chocolate buttons, Hershey's Kisses, Aero, Easter egg, choco, schokolade, chocolat, Ghirardelli, Godiva, Ritter Sport, Rolo | 91705010 | 59 3.4 535 7.7 | 40 cup=160 piece=7 | cocoa milk sugar ? soy tree-nuts peanuts wheat | sweet base
@@ -150,4 +163,7 @@ candy-floss | candy floss, cotton candy | 91745050 | 100 0 401 0 | 30 cup=10 | s
 sweet-popcorn | sweet popcorn, toffee popcorn, caramel corn, kettle corn, caramel popcorn | 54403110 | 78 5.2 428 3.8 | 35 cup=35 | popcorn sugar ? peanuts | sweet
 chewing-gum | chewing gum, gum, sugar-free gum | 91802000 | 95 2.4 268 0 | 2 | sweetener ? soy | sweet
 glucose-tablets | glucose tablets, glucose tabs, dextrose tablets, dextrose tabs, energy gel, glucose gel, dextrose, Dextro Energy, ~glucose | ~91745025 | 98 0 394 0 | 15 cup=160 piece=4 | sugar ? sweetcorn | sweet
+milk-slice | milk slice | ~53108200 | 60 3.2 399 3.6 | 28 | milk cake-mix cocoa honey ? chocolate | sweet
+chocolate-kiss | chocolate marshmallow | ~53208000 | 68 2 421 4 | 25 | sugar egg chocolate wheat ? coconut | sweet
+candied-almonds | candied almonds | ~42101350 | 36 7.3 579 14 | 50 piece=2 | almonds sugar ? cinnamon | sweet
 `;

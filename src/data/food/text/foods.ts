@@ -1,18 +1,17 @@
 import * as m from "#messages";
 import { listed } from "../../format/lists";
 import type { FoundFood } from "../rules/search";
-import type { Food, IdentifiedItem } from "../rules/types";
+import { shownName, type NamedFood } from "../rules/shownName";
+import type { IdentifiedItem } from "../rules/types";
 
 const NAMES_IN_A_LIST = 4;
-
-export type NamedFood = Pick<Food, "name">;
 
 /** The table's names are as they stand inside a sentence. */
 export const asTitle = (name: string) => name.replace(/^./u, (first) => first.toUpperCase());
 
 /** Such as "egg, bacon and toast". A name that is a list itself, such as "fish and chips", needs another sign. */
 export function foodList(foods: readonly NamedFood[]) {
-  const names = foods.map(({ name }) => name);
+  const names = foods.map(shownName);
   const more = names.length - NAMES_IN_A_LIST;
   const shown = more > 1 ? [...names.slice(0, NAMES_IN_A_LIST), m.food_list_more({ count: more })] : names;
   const and = listed(["", ""]);
@@ -25,7 +24,7 @@ export const foodsTitle = (foods: readonly NamedFood[]) => asTitle(foodList(food
 export function takenAs({ certainty, parts, medicine }: IdentifiedItem) {
   if (certainty === "unknown") return m.food_unknown();
   const foods = listed([
-    ...new Set(parts.map((part) => part.food.name)),
+    ...new Set(parts.map((part) => shownName(part.food))),
     ...(medicine ? [m.food_a_medicine_in_list()] : []),
   ]);
   return certainty === "known" ? m.food_taken_as({ foods }) : m.food_guessed_as({ foods });
@@ -33,4 +32,4 @@ export function takenAs({ certainty, parts, medicine }: IdentifiedItem) {
 
 /** The food's own name, and the one that was searched for if that is another: "Crisps (potato chips)". */
 export const foundFoodLabel = ({ name, food }: FoundFood) =>
-  asTitle(name === food.name ? name : m.food_with_other_name({ name: food.name, otherName: name }));
+  asTitle(name === shownName(food) ? name : m.food_with_other_name({ name: shownName(food), otherName: name }));

@@ -1,6 +1,7 @@
 import { group, rollup, sum } from "d3-array";
 import { AISLES } from "../../diet/recipes/groceries";
 import { groceryOf, isGrocery } from "../../diet/recipes/shopping";
+import { shownName } from "../../food/rules/shownName";
 import { foodById } from "../../food/table/foods";
 import type { Shopping } from "../../schema/plan";
 import type { Serving } from "./servings";
@@ -35,7 +36,7 @@ export function shoppingList(
     // Two onions in the basket do not do for four.
     isTicked: ticked.some((tick) => tick.name === id && tick.grams >= grams),
   }));
-  items.sort((a, b) => a.food.name.localeCompare(b.food.name));
+  items.sort((a, b) => shownName(a.food).localeCompare(shownName(b.food)));
   const bySection = group(items, ({ food: { id } }) => (isGrocery(id) ? groceryOf(id).aisle : "ownMeals"));
   return SECTIONS.flatMap((section) => (bySection.has(section) ? [{ section, items: bySection.get(section)! }] : []));
 }

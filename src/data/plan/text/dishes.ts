@@ -1,5 +1,6 @@
 import * as m from "#messages";
 import { risesSeen } from "../../diet/text/advice";
+import { shownName } from "../../food/rules/shownName";
 import { foodList, foodsTitle } from "../../food/text/foods";
 import { listed } from "../../format/lists";
 import { countRatings } from "../../meals/rules/ratingCounts";
@@ -27,8 +28,8 @@ export function reasonFor(option: Option, menu: Menu) {
       ? m.plan_reason_own_measured({ rises: risesSeen(countRatings(measured)) })
       : m.plan_reason_own();
   }
-  if (replaced) return m.plan_reason_gentler_version({ food: replaced.name });
-  return preferred && m.plan_reason_preferred({ food: preferred.name });
+  if (replaced) return m.plan_reason_gentler_version({ food: shownName(replaced) });
+  return preferred && m.plan_reason_preferred({ food: shownName(preferred) });
 }
 
 export function promiseFor(option: Option, slot: MealType, menu: Menu) {

@@ -1,6 +1,7 @@
 import * as m from "#messages";
 import type { Grocery, Unit } from "../../diet/recipes/groceries";
 import { amountToBuy, amountToCook, groceryOf, isGrocery, type Amount } from "../../diet/recipes/shopping";
+import { shownName } from "../../food/rules/shownName";
 import type { Food } from "../../food/rules/types";
 import { foodById } from "../../food/table/foods";
 import { asTitle } from "../../food/text/foods";
@@ -73,11 +74,12 @@ function amountText({ grams, measure }: Amount, form: Grocery["form"]) {
   return UNWEIGHED.includes(unit) && !form ? household : m.measure_with_weight({ measure: household, weight });
 }
 
-function lineOf({ id, name }: Food, grams: number, amountOf: typeof amountToBuy) {
+function lineOf(food: Food, grams: number, amountOf: typeof amountToBuy) {
+  const { id } = food;
   const amount = isGrocery(id)
     ? amountText(amountOf(id, grams), groceryOf(id).form)
     : amountText({ grams: Math.round(grams) }, undefined);
-  return { name: asTitle(name), amount };
+  return { name: asTitle(shownName(food)), amount };
 }
 
 /** In the form in which they are bought, so grains are dry and meat is raw. */

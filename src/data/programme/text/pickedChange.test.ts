@@ -19,7 +19,7 @@ test("what Home keeps between starts is the kind, the foods' names and the verdi
   const picked = toPicked(lessBaguette);
   expect(checkChange(picked, foodsOf())).toEqual({
     id: picked.id,
-    advice: { kind: "limit", eat: [], leave: [{ name: "baguette" }] },
+    advice: { kind: "limit", eat: [], leave: [{ name: "baguette", germanName: "Baguette" }] },
     withdrawn: null,
   });
 });

@@ -16,7 +16,7 @@ export const toPicked = (change: Change): PickedChange =>
     foods: change.eat.map(({ name }) => name),
   }));
 
-const namesOf = (foods: Change["eat"]) => foods.map(({ name }) => ({ name }));
+const namesOf = (foods: Change["eat"]) => foods.map(({ name, germanName }) => ({ name, germanName }));
 
 /** The only way from a picked change to a screen or a file: an allergy can have been added since it was picked. */
 export function checkChange(picked: PickedChange, foods: FoodContext, marks: StoredMarks = []): CheckedChange {

@@ -1,3 +1,4 @@
+import { ENGLISH } from "../../../food/rules/english";
 import { termsOf } from "../../../food/rules/lexicon";
 import { spelt } from "../../../food/rules/spelling";
 import { foodById } from "../../../food/table/foods";
@@ -7,7 +8,7 @@ const plainWords = (text) => spelt(text.replaceAll(/’s?/g, "").replaceAll(/[.\
 /** The foods that a text names, as a meal's line would be read, and that are neither among `ids` nor `harmless` words. */
 export function otherFoodsIn(text, ids, harmless = "") {
   const allowed = new Set([...ids.flatMap((id) => foodById(id).names), harmless].flatMap(spelt));
-  return termsOf(plainWords(text))
+  return termsOf(plainWords(text), ENGLISH)
     .filter(({ is, words }) => is === "food" && !words.every((word) => allowed.has(word)))
     .map(({ words }) => words.join(" "));
 }
