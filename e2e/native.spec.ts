@@ -60,4 +60,7 @@ test("on Android, a meter's user is asked once for exact alarms, which are then 
   await expect.poll(() => system(page)).toMatchObject({ alarms: Array(5).fill("exact"), settingsOpened: 1 });
   await expect(phone.text("Android can hold")).toHaveCount(0);
   await expect(page.getByRole("alertdialog")).toHaveCount(0);
+
+  await page.evaluate(() => window.tapNotification(window.system.planned[0]));
+  await expect(phone.sheet.getByRole("heading", { level: 1 })).toHaveText("Add reading");
 });

@@ -10,8 +10,12 @@ addEventListener("push", (event) => {
   );
 });
 
+/** These open beside the app, and have no script that could hear of a tap. */
+const PUBLIC_PAGES = ["/privacy", "/imprint", "/delete-account"];
+
 async function openApp(kind = "") {
-  const [open] = await clients.matchAll({ type: "window" });
+  const windows = await clients.matchAll({ type: "window" });
+  const open = windows.find(({ url }) => !PUBLIC_PAGES.includes(new URL(url).pathname));
   if (!open) return clients.openWindow(`/home#${new URLSearchParams({ reminder: kind })}`);
   // Navigating would load the app again, under whatever is being typed.
   open.postMessage({ reminder: kind });

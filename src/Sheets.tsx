@@ -25,6 +25,7 @@ const Medicine = deferred(() => import("./pages/parts/medicine/MedicineSheet"), 
 const Preventive = deferred(() => import("./pages/parts/medicine/PreventiveSheet"), "PreventiveSheet");
 const Import = deferred(() => import("./pages/Import/ImportSheet"), "ImportSheet");
 const DiaryImport = deferred(() => import("./pages/Import/DiaryImportSheet"), "DiaryImportSheet");
+const ReadBack = deferred(() => import("./pages/ReadBack/ReadBackSheet"), "ReadBackSheet");
 const Strips = deferred(() => import("./pages/parts/glucose/StripsSheet"), "StripsSheet");
 const History = deferred(() => import("./pages/History/HistorySheet"), "HistorySheet");
 
@@ -52,6 +53,8 @@ function contentOf(request: SheetRequest) {
       return <DiaryImport />;
     case "diaryImport":
       return <DiaryImport file={request.file} />;
+    case "readBack":
+      return <ReadBack file={request.file} />;
     case "strips":
       return <Strips />;
     case "history":
@@ -83,7 +86,8 @@ export function Sheets({ mayReopen, children }: { mayReopen: boolean; children: 
   useEffect(() => void (shown.current = opened), [opened]);
 
   const open = useCallback<OpenSheet>(
-    (request) => {
+    (request, options) => {
+      if (options?.unlessEditing && shown.current?.draft.isChanged()) return;
       // A message about the last entry would cover this one's buttons.
       toast(null);
       void shown.current?.draft.end();

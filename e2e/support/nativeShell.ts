@@ -12,6 +12,7 @@ export const pretendNative = (page: Page, platform: "android" | "ios") =>
       exactAlarms: "denied",
       settingsOpened: 0,
       alarms: [],
+      planned: [],
       picked: null,
       // The keyboard plugin hides it when it loads.
       hasDoneBar: false,
@@ -36,7 +37,9 @@ export const pretendNative = (page: Page, platform: "android" | "ios") =>
           system.settingsOpened += 1;
           return { exact_alarm: (system.exactAlarms = "granted") };
         }),
+        removeListener: () => undefined,
         schedule({ notifications }) {
+          system.planned = notifications;
           for (const { isExactNotification = true } of notifications) {
             if (isExactNotification && name === "android" && system.exactAlarms !== "granted")
               system.settingsOpened += 1;
@@ -45,14 +48,20 @@ export const pretendNative = (page: Page, platform: "android" | "ios") =>
         },
       },
     };
+    const listeners = {};
     Object.assign(window, {
       system,
+      tapNotification: (notification) => listeners.localNotificationActionPerformed({ actionId: "tap", notification }),
       CapacitorCustomPlatform: { name },
       Capacitor: {
         PluginHeaders: Object.entries(plugins).map(([plugin, methods]) => ({
           name: plugin,
-          methods: Object.keys(methods).map((method) => ({ name: method, rtype: "promise" })),
+          methods: [
+            ...Object.keys(methods).map((method) => ({ name: method, rtype: "promise" })),
+            { name: "addListener" },
+          ],
         })),
+        nativeCallback: (_plugin, _method, { eventName }, listener) => void (listeners[eventName] = listener),
         nativePromise: async (plugin, method, options) => plugins[plugin][method](options),
       },
     });

@@ -113,14 +113,31 @@ describe("what is newer in the account stays:", () => {
     expect(await exportOf(db)).toBe(before);
   });
 
-  test("her answers in the history, to which the copy adds only what is optional and blank", async () => {
+  test("her answers in the history, to which the copy adds only allergies and what is optional and blank", async () => {
     const own = { ...COPY.history, weightKg: 61, migraineDaysPerMonth: 3, preventiveMeds: [], name: null };
-    const db = await newAccount(own);
+    const db = await newAccount({ ...own, allergies: ["Milk"] });
     await readBack(db, { ...COPY, history: { ...COPY.history, name: "Ann Example" } });
     expect(await db.single("history")).toEqual({
       ...own,
+      allergies: ["Milk", "Kiwi"],
       name: "Ann Example",
       completedAt: "2027-05-01T08:00:00.000Z",
+    });
+  });
+
+  test("the preventives that she names now, which gain the copy's dates and what came before", async () => {
+    const dated = [
+      { name: "Topiramate 50 mg", startedOn: "2027-01-10", stoppedOn: "2027-04-01" },
+      { name: "Erenumab", startedOn: "2027-04-01" },
+    ];
+    const preventiveMeds = ["Erenumab", "Magnesium"];
+    const preventiveCourses = preventiveMeds.map((name) => ({ name, startedBy: "2027-05-01" }));
+    const db = await newAccount({ ...COPY.history, preventiveMeds, preventiveCourses });
+    const history = { ...COPY.history, preventiveMeds: ["Erenumab"], preventiveCourses: dated };
+    await readBack(db, { ...COPY, history });
+    expect(await db.single("history")).toMatchObject({
+      preventiveMeds,
+      preventiveCourses: [...dated, { name: "Magnesium", startedBy: "2027-05-01" }],
     });
   });
 
@@ -163,13 +180,9 @@ describe("a file that cannot be taken changes nothing, and names the cause:", ()
     ["a list", [[1]], /not a complete copy/],
     ["a later release's", { ...COPY, version: 3 }, /newer version/],
     ["two copies in one", text + text, /damaged/],
-    [
-      "an impossible reading",
-      { ...COPY, readings: [{ ...COPY.readings[0], valueMgdl: -5 }] },
-      /damaged entry \(.*eading/,
-    ],
-    ["a meal without an id", { ...COPY, meals: [{ ...COPY.meals[0], id: undefined }] }, /damaged entry/],
-    ["a history that is text", { ...COPY, history: "none" }, /damaged entry/],
+    ["an impossible reading", { ...COPY, readings: [{ ...COPY.readings[0], valueMgdl: -5 }] }, /damaged: “A reading”/],
+    ["a meal without an id", { ...COPY, meals: [{ ...COPY.meals[0], id: undefined }] }, /Part of this copy is damaged/],
+    ["a history that is text", { ...COPY, history: "none" }, /Part of this copy is damaged/],
     ["a photo that is a link", { ...COPY, photos: [{ id: randomUUID(), dataUrl: "/api/health" }] }, /damaged photo/],
   ])("%s", async (_, copy, message) => expect(await refusalOf(copy)).toMatch(message));
 

@@ -1,6 +1,6 @@
 import { group } from "d3-array";
 import { dequal } from "dequal/lite";
-import { historySchema, type History } from "../schema/history";
+import { historySchema, type History, type StoredCourse } from "../schema/history";
 import { isImportedReadingId } from "../schema/ids";
 import { rulesOf } from "../schema/kinds";
 import type { StoredPhoto } from "../schema/photo";
@@ -63,6 +63,17 @@ async function choiceOfTest(db: Database, entries: CopiedRecord[]) {
   return { copiedStart: copied.date, ownStart: own.date, isCopyLikelier: !isBegun };
 }
 
+/** Signing up names only what is taken now, with no start. Without the copy's dates, a drug's effect would look like the diet's. */
+function withEarlierCourses(own: StoredCourse[], copied: StoredCourse[]) {
+  const continues = (mine: StoredCourse, theirs: StoredCourse) =>
+    mine.name === theirs.name && (mine.startedOn ? mine.startedOn === theirs.startedOn : !theirs.stoppedOn);
+  const earlier = copied.map((theirs) => {
+    const stoppedOn = own.find((mine) => continues(mine, theirs))?.stoppedOn;
+    return stoppedOn ? { ...theirs, stoppedOn } : theirs;
+  });
+  return [...earlier, ...own.filter((mine) => !copied.some((theirs) => continues(mine, theirs)))];
+}
+
 /** Her answers here are the newer ones, and stand. The copy adds what is optional and was left blank. */
 function completed(own: History, copied: History): History {
   const isBlank = (value: unknown) => value == null || dequal(value, []);
@@ -72,7 +83,12 @@ function completed(own: History, copied: History): History {
   });
   // As in the history's form, only another number of migraine days is a new baseline.
   const { completedAt } = own.migraineDaysPerMonth === copied.migraineDaysPerMonth ? copied : own;
-  return { ...own, ...Object.fromEntries(added), completedAt };
+  const courses = copied.preventiveCourses && {
+    preventiveCourses: withEarlierCourses(own.preventiveCourses ?? [], copied.preventiveCourses),
+  };
+  // One that she left out at sign-up, counting on the copy, must not get into her meal plan.
+  const allergies = [...new Set([...own.allergies, ...copied.allergies])];
+  return { ...own, ...Object.fromEntries(added), ...courses, allergies, completedAt };
 }
 
 async function carryOnWithTest(db: Database, entries: CopiedRecord[]) {

@@ -15,6 +15,7 @@ import { useOpenSheet } from "../parts/sheets/sheets";
 import { SupportEntry } from "../parts/support/SupportEntry";
 import { CrashReports } from "./CrashReports";
 import { LanguageChoice } from "./LanguageChoice";
+import { ReadBackRow } from "./ReadBackRow";
 import { RemindersRow } from "./RemindersRow";
 import { SyncState } from "./SyncState";
 import { ThemeChoice } from "./ThemeChoice";
@@ -46,7 +47,7 @@ export function SettingsPage() {
       </Group>
       {email !== null && <SyncState />}
       <CrashReports />
-      <AccountActions withExport />
+      <AccountActions withExport>{email !== null && <ReadBackRow />}</AccountActions>
       <Group title={m.settings_about_title()} note={`${m.app_name()} ${import.meta.env.VITE_APP_VERSION}`}>
         <Disclosure label={m.settings_about_purpose()}>
           <Cell>{m.app_intended_use()}</Cell>

@@ -1,6 +1,6 @@
 import * as m from "#messages";
 import { downloadOutline, logOutOutline, trashOutline } from "ionicons/icons";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { deleteAccount, signOut, useSession } from "../../../data/account/account";
 import { countDrafts, syncEverything, useSyncStatus } from "../../../data/account/syncStatus";
 import { exportData } from "../../../data/export/dataExport";
@@ -89,7 +89,8 @@ function Account({ session, canExport }: { session: SignedIn; canExport: boolean
   );
 }
 
-export function AccountActions({ withExport = false }: { withExport?: boolean }) {
+/** `children` stand between the exports and the account. */
+export function AccountActions({ withExport = false, children }: { withExport?: boolean; children?: ReactNode }) {
   const session = useSession();
   return (
     <>
@@ -99,6 +100,7 @@ export function AccountActions({ withExport = false }: { withExport?: boolean })
           <ExportRow format="json" />
         </List>
       )}
+      {children}
       {session?.token && <Account session={session} canExport={withExport} />}
     </>
   );

@@ -15,7 +15,7 @@ export type SheetRequest =
   | { sheet: "reading"; day?: DayInView; at?: string; edited?: SavedReading }
   | { sheet: "migraine" | "medicine"; date: string }
   | { sheet: "preventive"; edit: CourseEdit }
-  | { sheet: "import" | "diaryImport"; file: File }
+  | { sheet: "import" | "diaryImport" | "readBack"; file: File }
   | { sheet: "strips" | "low" | "earlierDiary" }
   | { sheet: "history"; part?: HistoryPart };
 
@@ -29,14 +29,15 @@ export function sheetTitle(request: SheetRequest) {
     import: m.sheet_title_import,
     earlierDiary: m.sheet_title_earlier_diary,
     diaryImport: m.sheet_title_earlier_diary,
+    readBack: m.read_back_title,
     strips: m.sheet_title_test_strips,
     low: m.sheet_title_low_reading_saved,
     history: m.sheet_title_medical_history,
   }[request.sheet]();
 }
 
-/** Called within a sheet, it takes that one's place, whose form counts as finished. */
-export type OpenSheet = (request: SheetRequest) => void;
+/** It takes an open sheet's place, whose form counts as finished. With `unlessEditing`, a changed form stays instead. */
+export type OpenSheet = (request: SheetRequest, options?: { unlessEditing: boolean }) => void;
 
 /** It never changes, so that the screens behind a sheet are not drawn again when it opens. */
 export const OpenSheetContext = createContext<OpenSheet | null>(null);
