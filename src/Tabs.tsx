@@ -22,6 +22,7 @@ function EarlierMeals() {
 
 export function Tabs() {
   const tabs = tabsFor(!usePhase().report);
+  const letters = tabs.map(({ label }) => label()).join("").length;
   return (
     <IonReactRouter>
       <IonTabs>
@@ -40,7 +41,7 @@ export function Tabs() {
           <Upcoming />
           <EarlierMeals />
         </WhenIdle>
-        <IonTabBar slot="bottom">
+        <IonTabBar slot="bottom" style={{ "--letters": `${letters}` }}>
           {tabs.map(({ tab, label, icon }) => (
             <IonTabButton key={tab} tab={tab} href={`/${tab}`}>
               <Icon icon={icon} />

@@ -168,12 +168,12 @@ ion-tab-bar {
   height: 58px;
 }
 
-/* Five labels share the width, so they grow with the text size only as far as they fit. */
+/* Five labels share the width, so they grow with the text size only as far as their letters fit. */
 ion-tab-button {
   --padding-start: 0;
   --padding-end: 0;
   gap: 2px;
-  font-size: min(0.75rem, 4.2vw);
+  font-size: min(0.75rem, 126vw / var(--letters));
   letter-spacing: 0;
 }
 

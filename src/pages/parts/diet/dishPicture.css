@@ -25,6 +25,13 @@
   fill: var(--ripe);
 }
 
+@container (width < 19rem) {
+  .row .dish-picture {
+    width: 36px;
+    height: 36px;
+  }
+}
+
 @container (max-width: 14rem) {
   .dish-picture {
     display: none;
