@@ -35,6 +35,7 @@ function SampleButton() {
 }
 
 function SignIn() {
+  useEndOfStart();
   // Fetching the code from the mail app is when a phone is most likely to close this one.
   const [sentTo, setSentTo] = useKept<string | null>("sentTo", null);
   // A draft of 0.2.0 holds the sentence alone.
@@ -62,7 +63,6 @@ function SignIn() {
 }
 
 export function WelcomePage() {
-  useEndOfStart();
   const notices = useWelcomeNotices();
   const isDeletionPending = useIsDeletionPending();
   useEffect(() => void refreshServerInfo(), []);
