@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from "react";
 import { usePatient } from "../account/patient";
 import { useClock } from "../clock";
-import { useDiet } from "../diet/diet";
+import { useDietSources } from "../diet/diet";
+import { adviceOutline } from "../diet/outline/advice";
 import { usePhase } from "../glucose/currentTest";
 import { spanOfWeeks, weekOf } from "../programme/rules/weeks";
 import { placeId } from "../schema/ids";
@@ -62,11 +63,11 @@ function keepPlan(plan: Omit<Plan, "madeAt">) {
 /** This week or the next. It is planned when it is first asked for, and then stays. Null during a test. */
 export function usePlanWeek(date: string): PlanWeek | null | undefined {
   const from = useWeekStart(date);
-  const diet = useDiet()?.diet;
+  const { report, foods, marks } = useDietSources();
   const stored = useStored(from);
   const week = useMemo(() => {
-    if (!diet || stored?.from !== from || !stored) return undefined;
-    const menu = menuOf(diet);
+    if (!report || !foods || !marks || stored?.from !== from || !stored) return undefined;
+    const menu = menuOf(adviceOutline(report, foods, marks).diet);
     const circumstances = { from: stored.from, earlier: stored.before.toReversed().map(keysOf) };
     const plan = { from: stored.from, days: stored.plan?.days ?? planWeek(menu, circumstances) };
     const servings = servingsOf(plan, stored.choices, menu);
@@ -77,7 +78,7 @@ export function usePlanWeek(date: string): PlanWeek | null | undefined {
       circumstances,
       unsaved: stored.plan || menu.options.length === 0 ? null : plan,
     };
-  }, [diet, stored, from]);
+  }, [report, foods, marks, stored, from]);
   const unsaved = week?.unsaved;
   useEffect(() => void (unsaved && keepPlan(unsaved)), [unsaved]);
   return from === null ? null : week;

@@ -1,4 +1,4 @@
-import { carbByFood, type Plate } from "../../meals/rules/plate";
+import { carbByFood, type Carbs } from "../../meals/rules/plate";
 import { AMBER_FROM_MGDL_MIN, RED_FROM_MGDL_MIN } from "../../meals/rules/rating";
 
 // A Gaussian process on the square root of the iAUC, where the noise is about as large for any size of meal.
@@ -18,7 +18,7 @@ interface Features {
   weights: Map<string, number>;
 }
 
-function featuresOf(plate: Plate): Features {
+function featuresOf(plate: Carbs): Features {
   const load = Math.log1p(plate.netCarbG / CARB_SCALE_G);
   const weights = carbByFood(plate);
   for (const [food, carbG] of weights) weights.set(food, load * Math.sqrt(carbG / plate.netCarbG));
@@ -68,7 +68,7 @@ export interface Prediction {
 
 export interface Observation {
   eatenAt: string;
-  plate: Plate;
+  plate: Carbs;
   iaucMgdlMin: number;
 }
 
@@ -108,7 +108,7 @@ export function fitModel(observations: readonly Observation[]) {
   const spread = (PRIOR_WEIGHT_MEALS + dot(residuals, residuals)) / (PRIOR_WEIGHT_MEALS + seen.length);
 
   return {
-    predict(plate: Plate): Prediction {
+    predict(plate: Carbs): Prediction {
       const features = featuresOf(plate);
       const { explained, left } = explain(features);
       const [mean, variance] = [priorMean(features) + dot(explained, residuals), spread * left];

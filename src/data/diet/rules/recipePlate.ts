@@ -1,5 +1,5 @@
 import type { FoodContext } from "../../food/rules/types";
-import { plateOf } from "../../meals/rules/plate";
+import { carbsOf } from "../../meals/rules/plate";
 import { memoize } from "../../memoize";
 import type { MealItem } from "../../schema/diary";
 import type { Ingredient } from "../../schema/ingredients";
@@ -13,7 +13,7 @@ export const itemMadeOf = (name: string, ingredients: readonly Ingredient[]): Me
 });
 
 export const plateMadeOf = (ingredients: readonly Ingredient[], foods: FoodContext) =>
-  plateOf([itemMadeOf("", ingredients)], foods);
+  carbsOf([itemMadeOf("", ingredients)], foods);
 
 /** The same for every patient, as no correction of a name reaches a table's food. */
 export const recipePlate = memoize((recipe: Recipe, foods: FoodContext) => plateMadeOf(recipe.ingredients, foods));

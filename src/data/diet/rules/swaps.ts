@@ -40,13 +40,14 @@ export const bestSwapFirst = (a: Swap, b: Swap) =>
 export function swapsFor(instead: Dish, options: readonly Dish[], learnt: Learnt): Swap[] {
   const leave = foodsToLeave(instead, learnt);
   if (leave.length === 0) return [];
+  const riseToBeat = instead.rated.length === 0 ? null : usualRise(instead);
   return options
     .filter(
       (option) =>
-        !foodsIn(option).includes(leave[0]!) &&
         (option.type === "breakfast") === (instead.type === "breakfast") &&
         option.plate.kcal >= SWAP_KEEPS_ENERGY_SHARE * instead.plate.kcal &&
-        (instead.rated.length === 0 || usualRise(option) < usualRise(instead)),
+        (riseToBeat === null || usualRise(option) < riseToBeat) &&
+        !foodsIn(option).includes(leave[0]!),
     )
     .map((option) => ({
       change: { kind: "swap" as const, eat: foodsIn(option), leave },

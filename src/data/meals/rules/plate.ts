@@ -1,4 +1,4 @@
-import { sum } from "d3-array";
+import { group, sum } from "d3-array";
 import { isCondiment, isDish } from "../../food/rules/families";
 import { foodKey } from "../../food/rules/foodName";
 import { identify } from "../../food/rules/identify";
@@ -61,11 +61,8 @@ function withoutPlainDrinks(lines: readonly Line[]) {
 
 function toHelpings(parts: readonly FoodPart[]): Helping[] {
   const sure = parts.filter(({ isSure }) => isSure);
-  return [...new Set(sure.map(({ food }) => food))]
-    .map((food) => {
-      const own = sure.filter((part) => part.food === food);
-      return { food, grams: sum(own, ({ grams }) => grams), ...totalOf(own) };
-    })
+  return [...group(sure, ({ food }) => food)]
+    .map(([food, own]) => ({ food, grams: sum(own, ({ grams }) => grams), ...totalOf(own) }))
     .sort((a, b) => Number(isCondiment(a.food)) - Number(isCondiment(b.food)) || b.kcal - a.kcal);
 }
 
@@ -81,17 +78,25 @@ function dishKeyOf(lines: readonly Line[]) {
   return [...new Set(names.length > 0 ? names : lines.map(typed))].sort().join();
 }
 
-export function plateOf(items: readonly MealItem[], foods: FoodContext): Plate {
+/** All of a plate that a forecast needs. */
+export type Carbs = Pick<Plate, "lines" | "netCarbG">;
+
+export function carbsOf(items: readonly MealItem[], foods: FoodContext): Carbs {
   const lines = (items.length > 0 ? items : [UNNAMED]).map((item) => {
     const identified = identify(item, foods);
     return { ...identified, item, netCarbG: netCarbOf(identified) };
   });
+  return { lines, netCarbG: sum(lines, (line) => line.netCarbG) };
+}
+
+export function plateOf(items: readonly MealItem[], foods: FoodContext): Plate {
+  const { lines, netCarbG } = carbsOf(items, foods);
   return {
     lines,
     helpings: toHelpings(withoutPlainDrinks(lines)),
     isKnown: lines.every(({ certainty }) => certainty === "known"),
     dishKey: dishKeyOf(lines),
-    netCarbG: sum(lines, (line) => line.netCarbG),
+    netCarbG,
     kcal: sum(lines, (line) => line.kcal),
   };
 }
@@ -104,7 +109,7 @@ export function isNoMeal(items: readonly MealItem[], foods: FoodContext) {
 }
 
 /** Grams of net carbohydrate from each food. A food of the table is the same food under all its names. */
-export function carbByFood({ lines }: Plate) {
+export function carbByFood({ lines }: Carbs) {
   const grams = new Map<string, number>();
   const add = (key: string, carbG: number) => carbG > 0 && grams.set(key, (grams.get(key) ?? 0) + carbG);
   for (const { item, parts, netCarbG } of lines) {
