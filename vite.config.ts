@@ -25,6 +25,8 @@ export default defineConfig(({ mode }) => ({
         .join(""),
     ),
   },
+  // Ionic has this component already. Ionicons' own would bring a second copy of their runtime into the first load.
+  resolve: { alias: { "ionicons/components/ion-icon.js": "@ionic/core/components/ion-icon.js" } },
   server: { proxy: { [SERVER_PATHS]: "http://127.0.0.1:3000" } },
   build: {
     outDir: mode === "phone" ? "dist/phone" : "dist/web",
