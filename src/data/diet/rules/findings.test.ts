@@ -26,6 +26,19 @@ test("sweet drinks are counted though none was rated, and diet drinks are not", 
   ]);
 });
 
+test("with little to change, what she does well makes up the three", () => {
+  const days = [
+    ...daily("08:00", "Porridge", "breakfast"),
+    ...daily("13:00", "Lentil soup", "lunch"),
+    ...daily("18:00", "Salmon", "dinner"),
+  ];
+  expect(found([...GENTLE, ...eaten(["Sushi"], "amber amber amber amber amber", "lunch")], days)).toEqual([
+    "5 of your 13 rated meals gave a medium or large rise",
+    "8 of your 8 rated dinners gave a small rise",
+    "On 6 of 6 days you ate at least every 6 hours",
+  ]);
+});
+
 test("steep breakfasts and the starch behind most large rises are named, and no more than three things", () => {
   const rated = [
     ...eaten(["Bagel"], "red red", "breakfast"),
@@ -52,5 +65,5 @@ test("a long gap is one between meals by day, and a coffee does not end it", () 
     ...daily("19:00", "Salmon", "dinner"),
   ];
   expect(found(GENTLE, days)).toContain("On 6 of 6 days you logged no meal for over 6 hours");
-  expect(found(GENTLE, [...days, ...daily("13:00", "Lentil soup", "lunch")]).join()).not.toContain("hours");
+  expect(found(GENTLE, [...days, ...daily("13:00", "Lentil soup", "lunch")]).join()).not.toContain("no meal");
 });

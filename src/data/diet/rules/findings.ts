@@ -8,25 +8,41 @@ import { formDiary } from "../../meals/rules/assessDiary";
 import type { DiaryEntry } from "../../meals/rules/forming";
 import { culpritsOf, plateOf } from "../../meals/rules/plate";
 import { countRatings, MEALS_FOR_A_TIP } from "../../meals/rules/ratingCounts";
+import type { MealType } from "../../schema/vocabulary";
 import { HOUR_MS } from "../../time/calendar";
 import { dateOfMeal } from "../../time/places";
 import type { Learnt, MeasuredMeal } from "./dishes";
 
+/** What she can change comes before what she does well. */
+const MOST_USEFUL_FIRST: Finding["code"][] = [
+  "sweetDrinks",
+  "steepBreakfasts",
+  "starch",
+  "gentle",
+  "sweetSnacks",
+  "longGaps",
+  "rises",
+  "gentleMealtime",
+  "regular",
+];
 const FINDINGS_SHOWN = 3;
 const SWEET_FROM_CARB_G = 10;
 const HABIT_FROM = { times: 5, aDay: 1 / 3 };
 export const LONG_GAP_HOURS = 6;
 const GAPS_FROM_DAYS = 3;
+const MEALS_OF_A_WHOLE_DAY = 3;
 const GENTLE_FROM_SHARE = 2 / 3;
 const GENTLE_UP_TO_SHARE_LARGE = 0.1;
 const GENTLER_FOODS_NAMED = 2;
+const MEALS_OF_A_TYPE = 3;
 
 /** How often something was had on each day that has an entry. */
 type Daily = { date: string; count: number }[];
 
 export type Finding =
   | { code: "sweetDrinks" | "sweetSnacks"; count: number; daily: Daily }
-  | { code: "longGaps"; count: number; days: { date: string; meals: DiaryEntry[]; hasGap: boolean }[] }
+  | { code: "gentleMealtime"; type: MealType; meals: Learnt["rated"] }
+  | { code: "longGaps" | "regular"; days: { date: string; meals: DiaryEntry[] }[]; dayCount: number }
   | { code: "steepBreakfasts" | "gentle" | "rises"; meals: Learnt["rated"] }
   | { code: "starch"; food: Food; gentler: Food[]; meals: MeasuredMeal[]; largeCount: number };
 
@@ -60,7 +76,8 @@ function steepBreakfasts({ meals: all, rated }: Learnt): Finding | null {
   const meals = all.filter(isBreakfast);
   const { green, red } = countRatings(meals);
   const isSteep =
-    (red >= MEALS_FOR_A_TIP && 4 * red >= meals.length) || (meals.length >= 3 && 3 * green <= meals.length);
+    (red >= MEALS_FOR_A_TIP && 4 * red >= meals.length) ||
+    (meals.length >= MEALS_OF_A_TYPE && 3 * green <= meals.length);
   return isSteep ? { code: "steepBreakfasts", meals: rated.filter(isBreakfast) } : null;
 }
 
@@ -94,18 +111,35 @@ function steepStarch({ meals: all, foods }: Learnt): Finding | null {
 }
 
 /** The hours before a breakfast are the night, whenever the last snack was. */
-function longGaps(byDate: Map<string, DiaryEntry[]>): Finding | null {
+function mealtimes(byDate: Map<string, DiaryEntry[]>): Finding | null {
   const isLong = ([a, b]: [DiaryEntry, DiaryEntry]) =>
     b.type !== "breakfast" && Date.parse(b.eatenAt) - Date.parse(a.eatenAt) > LONG_GAP_HOURS * HOUR_MS;
-  const days = Array.from(byDate, ([date, meals]) => ({ date, meals, hasGap: pairs(meals).some(isLong) }));
-  const count = days.filter(({ hasGap }) => hasGap).length;
-  return count >= Math.max(GAPS_FROM_DAYS, days.length / 3) ? { code: "longGaps", count, days } : null;
+  const days = Array.from(byDate, ([date, meals]) => ({ date, meals }));
+  const withGap = days.filter(({ meals }) => pairs(meals).some(isLong));
+  // A day with fewer meals shows no gap, and no regularity either.
+  const regular = days.filter((day) => !withGap.includes(day) && day.meals.length >= MEALS_OF_A_WHOLE_DAY);
+  const dayCount = days.length;
+  if (withGap.length >= Math.max(GAPS_FROM_DAYS, dayCount / 3)) return { code: "longGaps", days: withGap, dayCount };
+  return regular.length > dayCount / 2 ? { code: "regular", days: regular, dayCount } : null;
+}
+
+const isGentle = (meals: readonly MeasuredMeal[]) => {
+  const { green, red } = countRatings(meals);
+  return green >= GENTLE_FROM_SHARE * meals.length && red <= GENTLE_UP_TO_SHARE_LARGE * meals.length;
+};
+
+function gentlestMealtime({ meals: all, rated }: Learnt): Finding | null {
+  const gentle = [...group(all, ({ type }) => type)].filter(
+    ([type, meals]) => type !== "snack" && meals.length >= MEALS_OF_A_TYPE && isGentle(meals),
+  );
+  const [type] = greatest(gentle, ([, meals]) => countRatings(meals).green / meals.length) ?? [];
+  return type && !isGentle(all)
+    ? { code: "gentleMealtime", type, meals: rated.filter((meal) => meal.type === type) }
+    : null;
 }
 
 function overall({ meals, rated }: Learnt): Finding | null {
-  const { green, red } = countRatings(meals);
-  const isGentle = green >= GENTLE_FROM_SHARE * meals.length && red <= GENTLE_UP_TO_SHARE_LARGE * meals.length;
-  return meals.length > 0 ? { code: isGentle ? "gentle" : "rises", meals: rated } : null;
+  return meals.length > 0 ? { code: isGentle(meals) ? "gentle" : "rises", meals: rated } : null;
 }
 
 /** What stands out in a test's whole diary, the most useful first. `entries` has the unrated meals and the drinks too. */
@@ -116,16 +150,16 @@ export function findingsOf(entries: readonly DiaryEntry[], learnt: Learnt, phone
       (entry) => dateOfMeal(entry, phoneZone),
     );
   const days = byDate(entries);
-  const whole = overall(learnt);
   return [
     habit("sweetDrinks", days, isSweetDrink, learnt),
+    habit("sweetSnacks", days, isSweetSnack, learnt),
     steepBreakfasts(learnt),
     steepStarch(learnt),
-    whole?.code === "gentle" ? whole : null,
-    habit("sweetSnacks", days, isSweetSnack, learnt),
-    longGaps(byDate(formDiary(entries, learnt.foods).meals)),
-    whole?.code === "rises" ? whole : null,
+    overall(learnt),
+    gentlestMealtime(learnt),
+    mealtimes(byDate(formDiary(entries, learnt.foods).meals)),
   ]
     .filter((finding) => finding !== null)
+    .sort((a, b) => MOST_USEFUL_FIRST.indexOf(a.code) - MOST_USEFUL_FIRST.indexOf(b.code))
     .slice(0, FINDINGS_SHOWN);
 }

@@ -10,6 +10,17 @@ const steepAmong = ({ meals }: { meals: Learnt["rated"] }) => ({
   total: meals.length,
 });
 
+const gentleAmong = ({ meals }: { meals: Learnt["rated"] }) => ({
+  count: countRatings(meals).green,
+  total: meals.length,
+});
+
+const daysAmong = ({ days, dayCount }: { days: unknown[]; dayCount: number }) => ({
+  count: days.length,
+  days: dayCount,
+  hours: LONG_GAP_HOURS,
+});
+
 /** A finding with the patient's own numbers, and the one thing to do about it. */
 export function findingText(finding: Finding): { found: string; action: string } {
   switch (finding.code) {
@@ -24,10 +35,9 @@ export function findingText(finding: Finding): { found: string; action: string }
         action: m.finding_sweet_snacks_action(),
       };
     case "longGaps":
-      return {
-        found: m.finding_long_gaps({ count: finding.count, days: finding.days.length, hours: LONG_GAP_HOURS }),
-        action: m.finding_long_gaps_action(),
-      };
+      return { found: m.finding_long_gaps(daysAmong(finding)), action: m.finding_long_gaps_action() };
+    case "regular":
+      return { found: m.finding_regular(daysAmong(finding)), action: m.finding_regular_action() };
     case "starch": {
       const { food, gentler, meals, largeCount } = finding;
       return {
@@ -42,9 +52,12 @@ export function findingText(finding: Finding): { found: string; action: string }
       return { found: m.finding_breakfasts(steepAmong(finding)), action: m.finding_breakfasts_action() };
     case "rises":
       return { found: m.finding_rises(steepAmong(finding)), action: m.finding_rises_action() };
-    case "gentle": {
-      const { count, total } = steepAmong(finding);
-      return { found: m.finding_gentle({ count: total - count, total }), action: m.finding_gentle_action() };
-    }
+    case "gentle":
+      return { found: m.finding_gentle(gentleAmong(finding)), action: m.finding_gentle_action() };
+    case "gentleMealtime":
+      return {
+        found: m.finding_gentle_mealtime({ ...gentleAmong(finding), type: finding.type }),
+        action: m.finding_gentle_mealtime_action(),
+      };
   }
 }

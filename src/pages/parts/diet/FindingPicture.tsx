@@ -32,7 +32,7 @@ function Tally({ daily }: Pick<Of<"sweetDrinks">, "daily">) {
 /** A line for each day, and a dot at each meal's time. */
 function Mealtimes({ days: all }: Pick<Of<"longGaps">, "days">) {
   const { zone } = useClock();
-  const days = all.filter(({ hasGap }) => hasGap).slice(-6);
+  const days = all.slice(-6);
   return days.map(({ date, meals }, day) => {
     const y = ((day + 0.5) * HEIGHT) / days.length;
     const xOf = (meal: (typeof meals)[number]) =>
