@@ -48,7 +48,7 @@ test("the CSV holds the count of strips, a meal that is not measured, and every 
 
 test("no text starts a formula, wherever a spreadsheet splits the line", async () => {
   const db = newDatabase();
-  const texts = fc.string({ unit: fc.constantFrom(...'\t\r\n;" \u00a0=+-@＝1'), minLength: 1, maxLength: 6 });
+  const texts = fc.string({ unit: fc.constantFrom(...'\t\r\n,;" \u00a0=+-@＝1'), minLength: 1, maxLength: 6 });
   const isSafe = async (text) => {
     await db.supportMessages.put({ id: "a", fromSupport: false, text, sentAt: "2027-03-01T08:00:00.000Z" });
     const cells = (await rowsOf(db)).join("\r\n").split(/[,;\t\r\n]/);

@@ -1,8 +1,10 @@
+import { getLocale } from "#language";
 import * as m from "#messages";
 import Papa from "papaparse";
 import { adviceOutline } from "../diet/outline/advice";
 import { loadFoodContext } from "../food/context";
 import type { FoodContext } from "../food/rules/types";
+import { formatFixed, formatNumber } from "../format/numbers";
 import { OFF_SCALE_LABELS } from "../glucose/text/measuring";
 import { intensityOf } from "../headache/rules/days";
 import { dayDetails, dayTitle } from "../headache/text/headache";
@@ -27,14 +29,17 @@ import { writeReadings, type Everything } from "./everything";
 
 const DEVICES = { sensor: m.csv_device_sensor, meter: m.csv_device_meter, none: m.csv_device_none };
 
+/** What spreadsheets in that language split a file at when it is opened with a click. */
+const SEPARATORS = { en: ",", de: ";" };
+
 type Row = [time: string, entry: string, valueMgdl: number | null, details: string, note?: string];
 
 /**
- * A spreadsheet runs a cell that begins with one of these characters. Where it splits at semicolons or tabs it ignores
- * the quotes of a comma file, so a cell can also begin after one of those, or after a line break.
+ * A spreadsheet runs a cell that begins with one of these characters. Where it splits at another separator than
+ * the file's it ignores the quotes, so a cell can also begin after any separator, or after a line break.
  */
 const FORMULA = /[\s"]*[=+\-@＝＋－＠]/.source;
-const [AT_START, AFTER_BREAK] = [new RegExp(`^(?=${FORMULA})`), new RegExp(`[;\\t\\r\\n](?=${FORMULA})`, "g")];
+const [AT_START, AFTER_BREAK] = [new RegExp(`^(?=${FORMULA})`), new RegExp(`[,;\\t\\r\\n](?=${FORMULA})`, "g")];
 const asText = (cell: string) => cell.replace(AT_START, "'").replace(AFTER_BREAK, "$&'");
 
 /** The local time with its offset: people read the first part, and programs get the exact instant. */
@@ -166,13 +171,14 @@ export async function csvParts(db: Database, all: Everything, phoneZone: string)
     m.csv_column_note(),
   ];
   const cells = ([time, entry, valueMgdl, details, note = ""]: Row) => [
-    ...[time, entry, valueMgdl && Number(valueMgdl.toFixed(1)), asText(details), asText(note)],
-    ...ownUnits.map((unit) => valueMgdl && fromMgdl(valueMgdl, unit).toFixed(1)),
+    ...[time, entry, valueMgdl && formatNumber(Number(valueMgdl.toFixed(1))), asText(details), asText(note)],
+    ...ownUnits.map((unit) => valueMgdl && formatFixed(fromMgdl(valueMgdl, unit), 1)),
   ];
-  const lines = (rows: Iterable<Row>) => `\r\n${Papa.unparse(Array.from(rows, cells))}`;
+  const style = { delimiter: SEPARATORS[getLocale()] };
+  const lines = (rows: Iterable<Row>) => `\r\n${Papa.unparse(Array.from(rows, cells), style)}`;
   return [
     // Without a byte-order mark, Excel reads the file in the system's code page.
-    Papa.BYTE_ORDER_MARK + Papa.unparse([[...columns, ...ownUnits.map(glucoseColumn)]]),
+    Papa.BYTE_ORDER_MARK + Papa.unparse([[...columns, ...ownUnits.map(glucoseColumn)]], style),
     lines(rowsOf(all, await loadFoodContext(db), local)),
     ...(await writeReadings(db, (readings) => lines(readings.map(readingRow)))),
   ];

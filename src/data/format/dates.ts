@@ -1,7 +1,7 @@
 import * as m from "#messages";
 import { addDays, wallClock } from "../time/calendar";
 import { listed } from "./lists";
-import { formatter } from "./locale";
+import { formatter, region } from "./locale";
 
 /** A calendar date or a time of day belongs to no zone, so it is read and written as UTC. */
 function dateFormat(options: Intl.DateTimeFormatOptions) {
@@ -19,6 +19,14 @@ export const monthAndYear = dateFormat({ month: "long", year: "numeric" });
 export const shortMonthAndYear = dateFormat({ month: "short", year: "numeric" });
 
 export const weekday = dateFormat({ weekday: "short" });
+
+const SUNDAY_FIRST_REGIONS = ["US", "CA"];
+
+/** From 1 to 7, as the region's calendars have it. */
+export function placeInWeek(date: string) {
+  const sinceSunday = new Date(date).getUTCDay();
+  return SUNDAY_FIRST_REGIONS.includes(region() ?? "") ? sinceSunday + 1 : sinceSunday || 7;
+}
 
 export const weekdayAndDate = (date: string) =>
   m.date_with_weekday({ weekday: weekday(date), date: dayAndMonth(date) });

@@ -1,7 +1,7 @@
 import * as m from "#messages";
 import { afterEach, expect, test } from "vitest";
 import { emergencySigns } from "../headache/text/emergency";
-import { fullDate } from "./dates";
+import { fullDate, placeInWeek } from "./dates";
 import { inLanguage, otherLanguage, preferredOf, setLanguage, usualUnit } from "./locale";
 import { formatGlucose } from "./numbers";
 
@@ -37,6 +37,14 @@ test.each([
   expect(usualUnit()).toBe(unit);
   expect(now.whomToCall).toContain(emergency);
   expect(today.whomToCall).toContain(outOfHours);
+});
+
+test.each([
+  ["DE", [7, 1]],
+  ["US", [1, 2]],
+])("in %s a Sunday and a Monday have the places %j", (region, places) => {
+  setLanguage("en", region);
+  expect(["2027-01-03", "2027-01-04"].map(placeInWeek)).toEqual(places);
 });
 
 test("the other language holds only for the one task, even if that fails", () => {

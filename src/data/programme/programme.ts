@@ -13,7 +13,6 @@ import { storedResult } from "../store/storedResult";
 import { save, saveSingle } from "../store/write";
 import { addDays } from "../time/calendar";
 import { spanOfWeeks, weekOf, weekStep } from "./rules/weeks";
-import { checkedChangeText } from "./text/checkedChange";
 
 const useWeeks = sharedQuery((db) => allEntries(db, "week"));
 
@@ -44,15 +43,14 @@ export type Programme = NonNullable<ReturnType<typeof useProgramme>>;
 const useCheckedChange = sharedQuery(async (db, change: PickedChange | null) => {
   if (!change) return undefined;
   const [foods, marks] = await Promise.all([loadFoodContext(db), allEntries(db, "recommendation")]);
-  const check = async () => (await import("./text/pickedChange")).checkChange(change, foods, marks);
+  const check = async () => (await import("./text/pickedChange")).changeToday(change, foods, marks);
   return { change, ...(await storedResult(db, `change ${change.id}`, [change, foods, marks], check)) };
 });
 
 /** A picked change as it may be shown today. Undefined until it has been checked. */
 export function useChangeToday(change: PickedChange | null) {
   const checked = useCheckedChange(change);
-  if (!checked || JSON.stringify(checked.change) !== JSON.stringify(change)) return undefined;
-  return { ...checked, sentence: checkedChangeText(checked) };
+  return JSON.stringify(checked?.change) === JSON.stringify(change) ? checked : undefined;
 }
 
 /** The periods from the start of the advice to the end of `lastWeek`, however long ago that was. */

@@ -1,8 +1,10 @@
+import type { Locale } from "#language";
 import * as m from "#messages";
 import { loadPatient } from "../account/patient";
 import { readClock } from "../clock";
 import { shareFile } from "../device/files";
 import { loadFoodContext } from "../food/context";
+import { inLanguage } from "../format/locale";
 import { loadEpisodes } from "../glucose/episodes";
 import { MIN_EVALUABLE_MEALS, missingForReport, TEST_DAYS, testDayOf } from "../glucose/rules/phase";
 import { testsOf, unreportedSince, type Tests } from "../glucose/rules/testMeals";
@@ -150,9 +152,14 @@ export function answerNameForPdf(name: string | null) {
 }
 
 /** Under her name of today, which she may have given or changed since the report was made. */
-export async function sharePdf(outline: Outline) {
-  const patient = withName(outline.patient, (await currentDb().single("history"))?.name);
+export async function sharePdf(makeOutline: () => Outline, language: Locale) {
+  const name = (await currentDb().single("history"))?.name;
   const { reportPdf, loadFonts } = await loadPdfWriter();
-  const pdf = reportPdf({ ...outline, patient }, await loadFonts(), deviceTextRenderer());
-  await shareFile(new File([pdf], outline.fileName, { type: "application/pdf" }));
+  const fonts = await loadFonts();
+  const file = inLanguage(language, () => {
+    const outline = makeOutline();
+    const pdf = reportPdf({ ...outline, patient: withName(outline.patient, name) }, fonts, deviceTextRenderer());
+    return new File([pdf], outline.fileName, { type: "application/pdf" });
+  });
+  await shareFile(file);
 }

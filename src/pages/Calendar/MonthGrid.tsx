@@ -1,11 +1,8 @@
 import * as m from "#messages";
-import { weekday, weekdayAndDate } from "../../data/format/dates";
+import { placeInWeek, weekday, weekdayAndDate } from "../../data/format/dates";
 import { hasHeadache, intensityOf, type CalendarDay } from "../../data/headache/rules/days";
 import { dayDetails, dayTitle } from "../../data/headache/text/headache";
 import { DayMark } from "../parts/headache/DayMark";
-
-/** Monday is 1. */
-const columnOf = (date: string) => new Date(date).getUTCDay() || 7;
 
 function describe({ date, entry, tookMedicine }: CalendarDay) {
   const facts = [
@@ -23,7 +20,7 @@ interface Props {
 }
 
 export function MonthGrid({ days, today, onPick }: Props) {
-  const firstWeek = days.slice(0, 7).toSorted((a, b) => columnOf(a.date) - columnOf(b.date));
+  const firstWeek = days.slice(0, 7).toSorted((a, b) => placeInWeek(a.date) - placeInWeek(b.date));
   return (
     <div className="month-grid">
       {firstWeek.map(({ date }) => (
@@ -38,7 +35,7 @@ export function MonthGrid({ days, today, onPick }: Props) {
           <button
             key={date}
             type="button"
-            style={{ gridColumn: columnOf(date) }}
+            style={{ gridColumn: placeInWeek(date) }}
             disabled={isAhead}
             aria-label={isAhead ? weekdayAndDate(date) : describe(day)}
             aria-current={date === today ? "date" : undefined}

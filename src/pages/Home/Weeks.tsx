@@ -3,7 +3,7 @@ import { usePatient } from "../../data/account/patient";
 import { useClock } from "../../data/clock";
 import { useChangeToday, useProgramme, type Programme } from "../../data/programme/programme";
 import { changesTried, reviewedWeeks, wasKept, weekOf } from "../../data/programme/rules/weeks";
-import { WHY_PICK_ANOTHER } from "../../data/programme/text/checkedChange";
+import { WHY_PICK_ANOTHER } from "../../data/programme/text/pickAnother";
 import { themeOf } from "../../data/programme/text/themes";
 import type { PickedChange } from "../../data/schema/programme";
 import { PROGRAMME_WEEKS } from "../../data/schema/programmeVocabulary";

@@ -1,9 +1,11 @@
+import { getLocale, type Locale } from "#language";
 import * as m from "#messages";
 import { refreshOutline, shareOutline } from "ionicons/icons";
 import { useEffect, useState } from "react";
 import { useLocation } from "react-router-dom";
 import { usePatient } from "../../data/account/patient";
 import { listed } from "../../data/format/lists";
+import { otherLanguage } from "../../data/format/locale";
 import type { Outline } from "../../data/report/outline/outline";
 import {
   changesSinceReport,
@@ -50,26 +52,28 @@ function useIsSettledInView() {
 interface Props {
   id: string;
   outline: Outline;
+  /** The same again, in the language that is then in force. */
+  makeOutline: () => Outline;
   /** Another report should take this one's place on the screen. */
   onShow?: (id: string) => void;
 }
 
 /** Export is the main action only for a report that is up to date. */
-export function ReportActions({ id, outline, onShow }: Props) {
+export function ReportActions({ id, outline, makeOutline, onShow }: Props) {
   const latestId = usePatient().reports[0]?.id ?? id;
   const isLatest = id === latestId || !onShow;
   const [isUpdating, setUpdating] = useState(false);
-  const [isAskingName, setAskingName] = useState(false);
+  const [awaitingName, setAwaitingName] = useState<Locale>();
   const changes = useChangesSinceReport(id, useIsSettledInView() && isLatest && !isUpdating);
   const [isExporting, attemptExport] = useSlowAttempt();
   const attempt = useAttempt();
   const toast = useToast();
 
-  async function share() {
+  async function share(language: Locale) {
     // A tap can come before the check has ended. If that finds something, the offer to update takes this button's place.
     if (isLatest && !changes && (await changesSinceReport(id)).length > 0) return;
-    if (await needsNameForPdf()) setAskingName(true);
-    else await sharePdf(outline);
+    if (await needsNameForPdf()) setAwaitingName(language);
+    else await sharePdf(makeOutline, language);
   }
 
   async function update() {
@@ -85,20 +89,22 @@ export function ReportActions({ id, outline, onShow }: Props) {
     toast(m.report_update_done());
   }
 
-  const exportButton = (label: string, kind?: "secondary") => (
-    <Button
-      kind={kind}
-      icon={shareOutline}
-      onClick={() => isExporting || attemptExport(share(), m.report_export_failed())}
-    >
-      {isExporting ? m.report_export_busy() : label}
-    </Button>
+  const exportIn = (language: Locale) => isExporting || attemptExport(share(language), m.report_export_failed());
+  const exportButtons = (label: string, kind?: "secondary") => (
+    <>
+      <Button kind={kind} icon={shareOutline} onClick={() => exportIn(getLocale())}>
+        {isExporting ? m.report_export_busy() : label}
+      </Button>
+      <Button kind="quiet" onClick={() => exportIn(otherLanguage())}>
+        {m.language_pdf_in_other()}
+      </Button>
+    </>
   );
 
-  if (isAskingName) {
+  if (awaitingName) {
     const exportNow = () => {
-      setAskingName(false);
-      void attemptExport(sharePdf(outline), m.report_export_failed());
+      setAwaitingName(undefined);
+      void attemptExport(sharePdf(makeOutline, awaitingName), m.report_export_failed());
     };
     return <NameQuestion onAnswered={exportNow} />;
   }
@@ -108,11 +114,11 @@ export function ReportActions({ id, outline, onShow }: Props) {
       <Notice title={m.report_newer_title()}>
         <p>{m.report_newer_this_ends({ date: outline.madeOn })}</p>
         <Button onClick={() => onShow(latestId)}>{m.report_newer_open_button()}</Button>
-        {exportButton(m.report_export_older_button(), "secondary")}
+        {exportButtons(m.report_export_older_button(), "secondary")}
       </Notice>
     );
   }
-  if (!changes?.length) return exportButton(m.report_export_button());
+  if (!changes?.length) return exportButtons(m.report_export_button());
   const hasDiary = outline.headaches.chart !== null;
   const behind = changes.flatMap((change) => (change === "age" ? [] : CHANGE_NAMES[change]()));
   return (
@@ -124,7 +130,7 @@ export function ReportActions({ id, outline, onShow }: Props) {
       <Button icon={refreshOutline} onClick={() => attempt(update())}>
         {m.report_update_button()}
       </Button>
-      {exportButton(m.report_export_outdated_button(), "secondary")}
+      {exportButtons(m.report_export_outdated_button(), "secondary")}
     </Notice>
   );
 }

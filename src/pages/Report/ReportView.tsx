@@ -40,13 +40,14 @@ export function ReportView({ id, onShow, children }: Props) {
   const report = useReport(id);
   const foods = useFoodContext();
   const marks = useMarks();
-  const outline = useMemo(
-    () => foods && marks && report && reportOutline(report, foods, marks),
+  const makeOutline = useMemo(
+    () => foods && marks && report && (() => reportOutline(report, foods, marks)),
     [report, foods, marks],
   );
+  const outline = useMemo(() => makeOutline?.(), [makeOutline]);
   const findings = useFindings(outline?.advice);
   if (report === null) return <ReportNotFound />;
-  if (!outline || !findings || report?.id !== id) return <Loading />;
+  if (!makeOutline || !outline || !findings || report?.id !== id) return <Loading />;
   return (
     <>
       <Lead above={outline.test.title} title={m.finding_heading()}>
@@ -61,7 +62,7 @@ export function ReportView({ id, onShow, children }: Props) {
             {m.report_my_diet_button()}
           </TabLink>
         )}
-        <ReportActions key={id} id={id} outline={outline} onShow={onShow} />
+        <ReportActions key={id} id={id} outline={outline} makeOutline={makeOutline} onShow={onShow} />
       </Lead>
       <FollowUps {...outline.followUps} />
       <TestFinding id={id} test={outline.test} ranked={outline.ranked} />

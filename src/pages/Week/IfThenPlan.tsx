@@ -1,6 +1,7 @@
 import * as m from "#messages";
 import { useState } from "react";
-import { momentsOf, pickedIfThen, type Theme } from "../../data/programme/text/themes";
+import { momentsOf, pickedIfThen } from "../../data/programme/text/ifThenPlans";
+import type { Theme } from "../../data/programme/text/themes";
 import type { PickedChange } from "../../data/schema/programme";
 import { Group, Row } from "../parts/controls/Group";
 

@@ -1,9 +1,9 @@
 import * as m from "#messages";
 import { changeText, type NamedChange } from "../../diet/text/change";
 import { HABITS } from "./habits";
-import { ifThenText } from "./themes";
+import { ifThenText } from "./ifThenPlans";
 
-/** What `checkChange` found. It is kept between starts, so it holds no sentence, and wording it needs no food table. */
+/** What `checkChange` found. */
 export interface CheckedChange {
   id: string;
   /** Null for a habit or an if-then plan, and for a change that may no longer be named. */
@@ -20,9 +20,3 @@ export function checkedChangeText({ id, advice, withdrawn }: CheckedChange) {
   if (withdrawn === "excluded") return m.week_change_excluded();
   return habitText(id) ?? m.week_change_unclear();
 }
-
-export const WHY_PICK_ANOTHER = {
-  excluded: m.week_pick_another_excluded,
-  unclear: m.week_pick_another_unclear,
-  dismissed: m.week_pick_another_dismissed,
-};
