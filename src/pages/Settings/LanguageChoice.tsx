@@ -1,14 +1,12 @@
 import { getLocale } from "#language";
 import * as m from "#messages";
 import { switchLanguage } from "../../data/account/language";
-import { isTranslated } from "../../data/format/locale";
 import { Choices } from "../parts/controls/Choices";
 
 /** Each language has its own name, for someone who cannot read the screen. */
 export const LanguageChoice = () => (
   <Choices
     label={m.language_label()}
-    hint={isTranslated() ? m.language_translated_hint() : undefined}
     options={{ en: m.language_name({}, { locale: "en" }), de: m.language_name({}, { locale: "de" }) }}
     value={getLocale()}
     onChange={switchLanguage}
