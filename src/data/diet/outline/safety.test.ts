@@ -151,12 +151,9 @@ test("and the PDF", async () => {
     fc.asyncProperty(cases, async ({ report, today, foods }) => {
       const { summary, text } = await readPdf(report, today);
       const between = (all, from, to) => all.slice(all.lastIndexOf(from), all.indexOf(to, all.lastIndexOf(from)));
-      const parts = [
-        between(summary, "Changes tried", "Glucose test"),
-        between(summary, "Food advice", "Page 1"),
-        between(text, "Food advice", "All meals, smallest"),
-      ];
+      const parts = [between(summary, "Food advice", "Page 1"), between(text, "Food advice", "All meals, smallest")];
       expect(parts.filter((part) => part.length < 30)).toEqual([]);
+      expect(parts[1]).toContain("Changes tried");
       // The advice on breakfasts speaks of sugar and flour in general.
       expectSafe(parts.join(". ").replace(/less sugar and white flour|add vegetables/g, ""), mayCutDown, foods);
     }),
