@@ -53,7 +53,9 @@ function test(pdf: PdfWriter, outline: Outline["test"]): Part {
   const xOf = (index: number) => RATING_XS[index]!;
   const cells = ratings.map(({ label, count }, index) => {
     const x = xOf(index) + SHAPE_WIDTH;
-    return { text: `${label}: ${count}`, x, width: (RATING_XS[index + 1] ?? BODY.width) - x };
+    const width = (RATING_XS[index + 1] ?? BODY.width) - x;
+    const line = `${label}: ${count}`;
+    return { text: pdf.widthOf(line, TEXT.body) > width ? [`${label}:`, count] : line, x, width };
   });
   const tally = ratings.reduce(
     (block, { rating }, index) => withShape(pdf.doc, rating, xOf(index), block),
