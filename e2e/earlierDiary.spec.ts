@@ -40,6 +40,7 @@ test("two years in Migraine Buddy give a measured baseline, which an undo takes 
   await updateReport(phone);
   const text = await exportedText(phone);
   expect(text).toMatch(/Baseline, measured 7 Dec 2026 to 28 Feb 2027 .* 8\.3 .* 28 of 28 6 .* −2\.3/);
+  expect(text).toContain("Marked in 9 migraine days");
   const { migraineDays, intakes } = await phone.exportedData();
   expect(migraineDays.find(({ date }) => date === day(3))).toMatchObject({ headacheFree: true, intensity: null });
   expect(intakes.find(({ name }) => name === "Zauberpille")).toMatchObject({ medicineClass: "triptan" });

@@ -41,6 +41,7 @@ test("a switch of preventive stands beside its period in Progress and on page 1,
   await phone.goTo("Report");
   await updateReport(phone);
   await phone.tap("Export PDF");
+  await expect(page.getByRole("button", { name: "Export with this name" })).toBeInViewport();
   await phone.fill("Your full name", "Ada Example");
   const [download] = await Promise.all([page.waitForEvent("download"), phone.tap("Export with this name")]);
   const { text } = await extractText(new Uint8Array(await readFile(await download.path())));

@@ -226,6 +226,16 @@ describe("a table of her own", () => {
       `Date,Pain,Medication\n2026-03-13,7,"no triptan, ibuprofen"\n2026-03-20,4,didn't take Maxalt\n2026-03-27,6,"No, ran out"`,
       "03-13 M7, 03-20 M4, 03-27 M6 | 03-13 simple",
     ],
+    [
+      "preventives among the medicines",
+      'Date,Pain,Medication\n2026-03-13,0,"Propranolol 40 mg, Magnesium"\n2026-03-14,6,"Propranolol 40 mg, Vomex, Maxalt"',
+      "03-13 free, 03-14 M6 | 03-14 other, 03-14 triptan",
+    ],
+    [
+      "remarks under a medicine's name",
+      "Datum;Stärke;Sumatriptan\n13.03.2026;7;eine halbe\n20.03.2026;6;nicht genommen",
+      "03-13 M7, 03-20 M6 | 03-13 triptan",
+    ],
     ["a unit in the header", "Date,Time,Duration (h),Pain\n13 Mar 2026,8pm,6,5", "03-13 M5, 03-14 M5"],
     [
       "stretches of days",

@@ -1,4 +1,4 @@
-import { recogniseMedicine } from "../../medicine/rules/recognise";
+import { isPreventiveOrSupplement, recogniseMedicine } from "../../medicine/rules/recognise";
 import { memoize } from "../../memoize";
 import type { Relief } from "../../schema/headacheVocabulary";
 import { shown } from "../../tables/importError";
@@ -21,6 +21,8 @@ const COUNT = /^(?:(?:\d+(?:[.,/]\d)?|½) ?[x×]|[1-4½](?= \p{L}{3}))\s*|\s*\(?
 const AMOUNT_ALONE = /^[\d\s.,/½]*(x|mg|g|ml|tabs?|tablets?|tabletten?|tbl|st(k|.{1,2}ck)?|hub)?\.?$/;
 
 export const classOfName = memoize(recogniseMedicine);
+/** As an intake it would make every day a medicine day, and be offered first during an attack. */
+const isDaily = memoize(isPreventiveOrSupplement);
 
 const saysNone = (text: string) =>
   !text || NO.test(text) || NO_ENTRY.test(text) || NEGATION.exec(text)?.index === 0 || NOT_TAKEN.test(text);
@@ -60,10 +62,10 @@ export function medicineReader({ medicine, effect, doseTime }: Columns) {
     const isOwnNameKnown = classOfName(ownName) !== "unknown";
     // Beside columns of names, "Medicine taken" only announces them.
     const ticksCount = isOwnNameKnown || (HEADINGS.medicine.test(plain(ownName)) && !(hasNames && medicine.length > 1));
-    return { ...column, ownName, ticksCount, helped: reliefIn(plain(ownName)) };
+    return { ...column, ownName, isOwnNameKnown, ticksCount, helped: reliefIn(plain(ownName)) };
   });
   return (cells: string[]): Taken[] =>
-    columns.flatMap(({ index, ownName, ticksCount, helped }, place) => {
+    columns.flatMap(({ index, ownName, isOwnNameKnown, ticksCount, helped }, place) => {
       const cell = cells[index] ?? "";
       const text = plain(cell);
       // Each of "Medicine 1" and "Medicine 2" has its own effect and time, if it has any.
@@ -71,19 +73,21 @@ export function medicineReader({ medicine, effect, doseTime }: Columns) {
         cells[
           (others.length === 1 ? others[0] : others.length === columns.length ? others[place] : undefined)?.index ?? -1
         ] ?? "";
-      // What follows a "no" is a reason, unless it is a known medicine.
+      // Under a medicine's name, or after a "no", only a known name is that of a medicine.
+      const holdsRemarks = isOwnNameKnown || saysNone(text.split(/[,;]/)[0]!);
       const listed = namesIn(cell.replace(/^(yes|ja|true|wahr)\b\W*/i, "")).filter(
-        ({ name }) => !saysNone(text.split(/[,;]/)[0]!) || classOfName(name) !== "unknown",
+        ({ name }) => !holdsRemarks || classOfName(name) !== "unknown",
       );
       const isTick =
         listed.length === 0 ? !saysNone(text) && !NO_MEDICINE.test(text) : YES.test(text) && listed[0]!.name.length < 4;
       if (isTick && !ticksCount) return [];
-      return (isTick ? [{ name: ownName, clockMs: parseClock(CLOCK.exec(cell)?.[1] ?? "") }] : listed).map(
-        ({ name, clockMs }) => ({
+      const taken = isTick ? [{ name: ownName, clockMs: parseClock(CLOCK.exec(cell)?.[1] ?? "") }] : listed;
+      return taken
+        .filter(({ name }) => !isDaily(name))
+        .map(({ name, clockMs }) => ({
           name,
           helped: helped ?? reliefIn(plain(beside(effect))),
           clockMs: clockMs ?? parseClock(beside(doseTime)),
-        }),
-      );
+        }));
     });
 }

@@ -28,7 +28,7 @@ export const NO =
 export const STRENGTH =
   /^(sehr |very )?(mild|moderate|medium|severe|strong|bad|slight|light|high|low|leicht|mittel|m.{1,2}(ss|ß|\W)ig|stark|schwer|heftig)/;
 export const UNSURE = /^(\?+|not sure|unsure|unknown|unclear|unklar|unsicher|unbekannt|wei.{1,2} nicht)$/;
-export const NO_ENTRY = /^(n\/?a|k\. ?a\.?|null|nan)$/;
+export const NO_ENTRY = /^(n\/?a|k\. ?a\.?|null|na ?n)$/;
 
 /** How a header's first words name the day of a row. */
 export const DATE_HEADING =

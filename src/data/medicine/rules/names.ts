@@ -110,6 +110,8 @@ Centrum, Emergen-C, Dioralyte, pre-workout`;
 
 export const entriesOf = (list: string) => list.split(",").map((entry) => entry.trim());
 
+export const PREVENTIVES_AND_SUPPLEMENTS = entriesOf([PREVENTIVES, SUPPLEMENTS].join(","));
+
 export const NAMES: Record<MedicineClass, string[]> = {
   triptan: entriesOf(TRIPTANS),
   simple: entriesOf(SIMPLE),

@@ -1,7 +1,7 @@
 import { distance } from "fastest-levenshtein";
 import { MEDICINE_CLASSES, type MedicineClass } from "../../schema/headacheVocabulary";
 import { CAFFEINE, DESCRIPTIONS, JOINERS, NEGATIONS } from "./descriptions";
-import { ENDINGS, NAMES } from "./names";
+import { ENDINGS, NAMES, PREVENTIVES_AND_SUPPLEMENTS } from "./names";
 import { classByNumbers } from "./numbers";
 
 type Sense = MedicineClass | "caffeine" | "description" | "joiner" | "negation" | "unlisted";
@@ -82,3 +82,8 @@ export function recogniseMedicine(name: string): MedicineClass {
   if (held.has("opioid")) return /\/\s*(300|325|500)\b/.test(name) ? "combination" : "opioid";
   return held.has("other") ? "other" : "unknown";
 }
+
+const dailyKeys = new Set(PREVENTIVES_AND_SUPPLEMENTS.map((name) => keyOf(wordsOf(name))));
+
+export const isPreventiveOrSupplement = (name: string) =>
+  wordsOf(name).some((word) => dailyKeys.has(keyOf([word]))) && recogniseMedicine(name) === "other";

@@ -102,9 +102,9 @@ function baselineRow({ history, diary, zone }: Report): DayRow {
   };
 }
 
-/** Each is an optional mark, so the counts are lower bounds. */
-function featuresOf({ days }: ReportDiary) {
-  const attacks = days.filter((day) => kindOf(day) === "migraine");
+/** Each is an optional mark, so the counts are lower bounds. Like the table above them, they begin with the test. */
+function featuresOf({ days, start }: ReportDiary) {
+  const attacks = days.filter((day) => day.date >= start && kindOf(day) === "migraine");
   const marks = attacks.flatMap((day) => [...SYMPTOMS.filter((symptom) => day[symptom]), day.duration]);
   const counts = [...SYMPTOMS, "over12h"].flatMap((symptom) => {
     const days = marks.filter((mark) => mark === symptom).length;

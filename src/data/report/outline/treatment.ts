@@ -33,20 +33,21 @@ const recentUse = ({ intakes, today }: ReportDiary) => ({
   text: medicineUse(intakes, today).map(daysAgainstLimit).join(" "),
 });
 
+const linesUnder = (label: string, texts: string[]) =>
+  texts.map((text, index) => ({ label: index === 0 ? label : "", text }));
+
 export function medicineOutline({ history, diary }: Report) {
   const { earlierPreventives = [], acuteMeds = [] } = history;
   const intakes = diary?.intakes ?? [];
   const [since] = datesOf(intakes);
   const taken = medicinesTaken(intakes);
   const unlogged = acuteMeds.filter((name) => !taken.some((one) => medicineKey(one.name) === medicineKey(name)));
-  const preventives = (isTaken: boolean) =>
-    coursesOf(history)
-      .filter((course) => course.isTaken === isTaken)
-      .map(courseText)
-      .join(" ");
+  const courses = coursesOf(history);
+  const current = courses.filter(({ isTaken }) => isTaken).map(courseText);
+  const stopped = courses.filter(({ isTaken }) => !isTaken).map(courseText);
   const facts = [
-    { label: m.report_medicines_preventive(), text: preventives(true) || m.report_medicines_no_preventive() },
-    { label: m.preventive_report_stopped(), text: preventives(false) },
+    ...linesUnder(m.report_medicines_preventive(), current.length > 0 ? current : [m.report_medicines_no_preventive()]),
+    ...linesUnder(m.preventive_report_stopped(), stopped),
     { label: m.report_medicines_earlier_preventives(), text: earlierPreventives.join(", ") },
     ...(diary ? [recentUse(diary)] : []),
     ...taken.map(({ name, days, helped }, index) => ({
