@@ -1,16 +1,7 @@
-import { getLocale, type Locale } from "#language";
 import * as m from "#messages";
-import {
-  cartOutline,
-  languageOutline,
-  printOutline,
-  restaurantOutline,
-  searchOutline,
-  shuffleOutline,
-} from "ionicons/icons";
+import { cartOutline, printOutline, restaurantOutline, searchOutline, shuffleOutline } from "ionicons/icons";
 import { useState } from "react";
 import { useClock } from "../../data/clock";
-import { otherLanguage } from "../../data/format/locale";
 import { mealTypeLabel } from "../../data/meals/text/meals";
 import { useIsEaten } from "../../data/plan/dishes";
 import { usePlanWeek, type PlanWeek } from "../../data/plan/plan";
@@ -85,8 +76,8 @@ function Day({ week, date }: { week: PlanWeek; date: string }) {
 function Tools({ week }: { week: PlanWeek }) {
   const shopping = useShopping(week);
   const [isPrinting, attempt] = useSlowAttempt();
-  const print = (language: Locale) =>
-    isPrinting || (shopping && attempt(sharePlanPdf({ ...week, shopping }, language), m.report_export_failed()));
+  const print = () =>
+    isPrinting || (shopping && attempt(sharePlanPdf({ ...week, shopping }), m.report_export_failed()));
   return (
     <List>
       <Row icon={cartOutline} to={`/diet/shopping/${week.from}`}>
@@ -98,11 +89,8 @@ function Tools({ week }: { week: PlanWeek }) {
       <Row icon={searchOutline} to="/diet/check">
         {m.check_title()}
       </Row>
-      <Row icon={printOutline} onClick={() => print(getLocale())}>
+      <Row icon={printOutline} onClick={print}>
         {isPrinting ? m.plan_print_busy() : m.plan_print()}
-      </Row>
-      <Row icon={languageOutline} onClick={() => print(otherLanguage())}>
-        {m.language_print_in_other()}
       </Row>
     </List>
   );

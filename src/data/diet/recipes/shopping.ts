@@ -42,5 +42,7 @@ export function amountToBuy(id: GroceryId, tableG: number): Amount {
   const [unit, unitG] = tinG ? (["tin", tinG] as const) : (measure ?? []);
   if (unit === "millilitre") return amountToCook(id, tableG);
   if (!unit || !unitG || !SOLD_WHOLE.includes(unit)) return { grams: asWeighed(grams) };
-  return { grams: asWeighed(grams), measure: { unit, count: Math.ceil(inQuarters(grams / unitG)) } };
+  const count = Math.ceil(inQuarters(grams / unitG));
+  // A quarter of an apple cannot be bought, and "1 (35 g)" would describe a very small one.
+  return { grams: asWeighed(unit === "piece" ? count * unitG : grams), measure: { unit, count } };
 }

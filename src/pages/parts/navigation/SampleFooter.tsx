@@ -5,11 +5,11 @@ export function SampleFooter() {
   const session = useSession();
   if (session?.email !== null) return null;
   return (
-    <p className="detail centred">
-      {m.sample_footer_note()}{" "}
+    <div className="detail centred">
+      <p>{m.sample_footer_note()}</p>
       <button type="button" className="link" onClick={() => void signOut(session)}>
         {m.sample_footer_leave()}
       </button>
-    </p>
+    </div>
   );
 }
