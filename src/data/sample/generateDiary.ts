@@ -3,7 +3,7 @@ import type { HeadacheDay } from "../schema/headache";
 import type { Answers } from "../schema/history";
 import type { Sample } from "../schema/vocabulary";
 import { addDays, datesBetween, instantOfWallClock, MINUTE_MS, startOfDate, toInstant } from "../time/calendar";
-import { eatenOn, type Eaten } from "./sampleMenu";
+import { eatenOn, typedItem, type Eaten } from "./sampleMenu";
 
 export const SAMPLE_ANSWERS: Answers = {
   doctorDiagnosis: true,
@@ -45,7 +45,7 @@ export function generateDiary(from: string, to: string, zone: string) {
   function eat(date: string, { time, type, dish: [peakRiseMgdl, ...lines], isForgotten }: Eaten) {
     const seed = meals.length + 1;
     const atMs = instantOfWallClock(`${date}T${time}`, zone) + Math.round(4 * jitter(seed)) * stepMs;
-    const items = lines.map((line) => line.split("|")).map(([name = "", portion = null]) => ({ name, portion }));
+    const items = lines.map(typedItem);
     if (!isForgotten) meals.push({ eatenAt: toInstant(atMs), type, items });
     const first = (atMs - startMs) / stepMs;
     for (const sample of samples.slice(first, first + MEAL_EFFECT_MIN / READING_EVERY_MIN)) {

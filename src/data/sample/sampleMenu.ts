@@ -1,3 +1,6 @@
+import { getLocale } from "#language";
+import { typedIn } from "../food/rules/foodName";
+import type { MealItem } from "../schema/diary";
 import type { MealType } from "../schema/vocabulary";
 
 /** The rise at its peak, and the lines as the patient typed them, each with any portion after a bar. */
@@ -47,6 +50,50 @@ const HABITS: [every: number, from: number, eaten: Eaten][] = [
   [7, 5, { time: "18:10", type: "snack", dish: [45, "Toast"], isForgotten: true }],
   [3, 0, { time: "22:10", type: "snack", dish: [35, "chocolate|a few squares"] }],
 ];
+
+const IN_GERMAN: Record<string, string> = {
+  "Cornflakes|big bowl": "Cornflakes|große Schüssel",
+  "Orange juice|1 glass": "O-Saft|1 Glas",
+  "Scrambled eggs|2": "Rührei|2",
+  Coffee: "Kaffee",
+  "porrige with blueberries": "porrige mit Blaubeeren",
+  "White toast with jam|2 slices": "Toast mit Marmelade|2 Scheiben",
+  "coffee w/ milk": "kaffee m. milch",
+  "Greek yogurt|150g": "Griechischer Joghurt|150g",
+  "Blueberries|handful": "Heidelbeeren|Handvoll",
+  "Lentil soup": "Linsensuppe",
+  "White rice": "Reis",
+  "veg curry (canteen)": "Gemüsecurry (Kantine)",
+  "cheese sandwich": "Käsebrot",
+  "Walkers crisps|1 bag": "Chips|kleine Tüte",
+  "Chicken salad": "Salat mit Hähnchen",
+  "Baked potato": "Ofenkartoffel",
+  "tuna mayo|half a tin": "Kräuterquark|3 EL",
+  "Falafel wrap": "Falafel-Wrap",
+  Salmon: "Lachs",
+  Broccoli: "Brokkoli",
+  "spag bol": "Spaghetti Bolo",
+  "Pizza|3 slices": "Pizza|3 Stück",
+  "Red wine|1 glass": "Rotwein|1 Glas",
+  "Bean chilli": "Chili sin Carne",
+  "Stir-fried tofu": "Tofupfanne",
+  "Roast chicken": "Brathähnchen",
+  Potatoes: "Salzkartoffeln",
+  gravy: "Bratensoße",
+  "Nan’s hotchpotch": "Omas Kuddelmuddel",
+  "Black coffee": "Kaffee schwarz",
+  "Coke|1 can": "Cola|1 Dose",
+  "caramel latte": "Karamell-Latte",
+  "Hobnobs|2": "Haferkekse|2",
+  Apple: "Apfel",
+  "chocolate|a few squares": "Schokolade|ein paar Stückchen",
+};
+
+/** She keeps her diary in the app's language. */
+export function typedItem(line: string): MealItem {
+  const [name = "", portion = null] = ((getLocale() === "de" && IN_GERMAN[line]) || line).split("|");
+  return { name, portion, ...typedIn(getLocale()) };
+}
 
 /** One day of an invented patient, who types as people do, snacks, skips a breakfast and forgets things. */
 export function eatenOn(day: number): Eaten[] {

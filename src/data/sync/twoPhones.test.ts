@@ -70,6 +70,20 @@ describe.each(["today", "0.2.0"])("beside a phone whose release is %s", (release
     expect(merged).toMatchObject({ doseTimes: ["07:00", "09:30"], helped: "no" });
   });
 
+  const eatItem = (item) => (db) => save(db, "meal", "m", { ...meal("m").data, items: [{ portion: null, ...item }] });
+
+  test("a food's language survives that phone's new portion, and goes with the name that it changes", async () => {
+    const chips = { name: "Chips", language: "de" };
+    const itemAfter = async (onA, onB) =>
+      (await outcome("meal", { shared: eatItem(chips), onA: eatItem(onA), onB: unaware(eatItem(onB)) })).items;
+    expect(await itemAfter({ ...chips, name: "Eis" }, { name: "Chips", portion: "2" })).toEqual([
+      { name: "Eis", language: "de", portion: "2" },
+    ]);
+    expect(await itemAfter({ ...chips, name: "Eis" }, { name: "Biscuit" })).toEqual([
+      { name: "Biscuit", portion: null },
+    ]);
+  });
+
   test("a preventive's stop survives that phone's new allergy", async () => {
     const shared = answer({ preventiveMeds: ["A"], preventiveCourses: [{ name: "A", startedOn: "2027-01-01" }] });
     const stop = { preventiveMeds: [], preventiveCourses: [{ name: "A", startedOn: "2027-01-01", stoppedOn: DATE }] };

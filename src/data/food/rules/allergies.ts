@@ -58,7 +58,9 @@ function readText(text: string) {
   const [typed, words] = [tokensOf(text), spelt(text)];
   const english = readWords(words);
   const isStrange = (word: string) => english.strangeWords.includes(word);
-  const foreign = typed.filter((_, at) => isStrange(words[at]!) || !ENGLISH.isFamiliar(words[at]!));
+  // "Eis" is no plural of "Ei".
+  const isFalsePlural = (word: string, at: number) => word === `${words[at]}s` && !ENGLISH.isFamiliar(words[at]!);
+  const foreign = typed.filter((word, at) => isStrange(words[at]!) || isFalsePlural(word, at));
   const german = readGermanAllergy(typed, foreign);
   return {
     ids: [...english.ids, ...german.ids],

@@ -3,6 +3,7 @@ import { memoize } from "../../memoize";
 import type { MealItem } from "../../schema/diary";
 import type { Ingredient } from "../../schema/ingredients";
 import { foodById } from "../table/foods";
+import { ALSO_ENGLISH } from "../table/german/words";
 import { usualContents } from "./contents";
 import { ENGLISH } from "./english";
 import { isCondiment } from "./families";
@@ -11,7 +12,7 @@ import { termsOf, type Lexicon, type Sense } from "./lexicon";
 import { lexiconOf } from "./lexicons";
 import { nutrientsIn, totalOf } from "./nutrients";
 import { correctionKey, ownWordsOf } from "./ownWords";
-import { gramsOf, plausibleWeight, servingsIn, weightOf } from "./portions";
+import { gramsOf, isAmountWord, plausibleWeight, servingsIn, weightOf } from "./portions";
 import { readName, type Component, type OwnWords } from "./readName";
 import type { Food, FoodContext, FoodPart, IdentifiedItem, Nutrients, TypedName } from "./types";
 
@@ -87,6 +88,13 @@ function toItem(components: readonly Component[], portion: readonly string[]): I
 const BEFORE_ADDED_FOOD =
   /\b(?:with|mit|plus)\b|\bw\/|[+;]|(?:\b[au]nd\b|&|,)(?!\d|\s*(?:(?:a|ein\w*)\s+)?(?:hal[fb]|quarter|½|1\/))/i;
 
+/** A line keeps its language when only its portion is typed anew, which may be in German. */
+function amountWords(portion: string, lexicon: Lexicon) {
+  const words = lexicon.spelt(portion);
+  const german = words.every(lexicon.isFamiliar) ? [] : GERMAN.spelt(portion);
+  return german.filter(isAmountWord).length > words.filter(isAmountWord).length ? german : words;
+}
+
 /** The portion field can hold more than an amount: "1 mug with 2 sugars", "200 g and peanuts", "50 mg". */
 function withPortion(components: Component[], portion: string, own: OwnWords) {
   const [amount = "", ...added] = portion.split(BEFORE_ADDED_FOOD);
@@ -102,7 +110,7 @@ function withPortion(components: Component[], portion: string, own: OwnWords) {
       ...(said!.medicine ? components.map(asMedicine) : components),
       ...added.flatMap((text) => readName(text, own)).filter((component) => component.main),
     ],
-    amount: own.lexicon.spelt(amount),
+    amount: amountWords(amount, own.lexicon),
   };
 }
 
@@ -132,11 +140,13 @@ type Reading = ReturnType<typeof readLine>;
 
 const doubtsIn = ({ components }: Reading) => components.filter(({ sure }) => !sure).length;
 
+const alsoEnglish = ENGLISH.spelt(ALSO_ENGLISH);
+
 /** German holds for an English line that has strange words, if it leaves less in doubt and every English food stays. */
 function orInGerman(item: TypedItem, english: Reading, ownIn: (lexicon: Lexicon) => OwnWords) {
   if (doubtsIn(english) === 0) return english;
   const terms = termsOf(ENGLISH.spelt(item.name), ENGLISH, ownIn(ENGLISH).phrases);
-  if (!terms.some(({ is }) => is === "unknown")) return english;
+  if (!terms.some(({ is, words }) => is === "unknown" && !alsoEnglish.includes(words[0]!))) return english;
   const german = readLine(item, ownIn(GERMAN));
   const foods = german.components.flatMap(({ main, extras }) => (main ? [main, ...extras] : []));
   const stays = ({ id }: Food) => foods.some((food) => usualContents(food.id).has(id));
@@ -148,8 +158,7 @@ function orInGerman(item: TypedItem, english: Reading, ownIn: (lexicon: Lexicon)
 export function identify(item: TypedItem, context: FoodContext) {
   const { name, portion, madeOf } = item;
   const lexicon = lexiconOf(item);
-  // The app wrote such a line, and its portion can be typed later in either language.
-  if (madeOf?.name === name) return fromIngredients(madeOf.ingredients, portion ? GERMAN.spelt(portion) : []);
+  if (madeOf?.name === name) return fromIngredients(madeOf.ingredients, amountWords(portion ?? "", lexicon));
   const { ownIn, read } = knowledgeOf(context);
   const key = `${lexicon.language}\0${name}\0${portion ?? ""}`;
   if (!read.has(key)) {

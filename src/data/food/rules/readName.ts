@@ -121,6 +121,10 @@ const isKindOf = (food: Food, general: Food) =>
 /** "Lasagne salad" is a list, as no dish fills another. */
 const mayFill = (food: Food) => !isDish(food) && food.family !== "bread" && food.family !== "grain";
 
+/** Rotweinkuchen is a cake, but "Kaffee Kuchen" is a list, and a Spinatkuchen is not sweet. */
+const isOddFilling = (extra: Food, main: Food, isInCompound: boolean) =>
+  isDrink(extra) ? !isInCompound : isSweetened(main) && ["vegetable", "meat", "fish"].includes(extra.family);
+
 const largestOf = (foods: readonly Food[]) => foods.toSorted((a, b) => a.servingG - b.servingG).at(-1);
 
 /**
@@ -151,7 +155,11 @@ function reread(terms: Term[], { lexicon, phrases }: OwnWords) {
   const telling: Term[] = terms.filter((term) => term.is === "food" || term.is === "unknown");
   const reordered = foodInAnyOrder(wordsIn(telling), lexicon);
   if (reordered) return { terms: [...terms.filter((term) => !telling.includes(term)), reordered], respelt: false };
-  const words = terms.flatMap((term) => (term.is === "unknown" ? term.words.map(lexicon.withoutTypo) : term.words));
+  // What is left of a compound is seldom a word: a Chinapfanne holds no chia.
+  const isTypo = (term: Term, index: number) => term.is === "unknown" && terms[index + 1]?.is !== "link";
+  const words = terms.flatMap((term, index) =>
+    isTypo(term, index) ? term.words.map(lexicon.withoutTypo) : term.words,
+  );
   return { terms: termsOf(words, lexicon, phrases), respelt: true };
 }
 
@@ -185,9 +193,7 @@ function toComponent(run: Term[], own: OwnWords): Component {
       own.lexicon,
     ) ?? mainOf(foods, own.lexicon);
   const extras = foods.filter((food) => main && !usualContents(main.id).has(food.id));
-  // Rotweinkuchen is a cake, but "Kaffee Kuchen" is a list.
-  const fills = (food: Food) =>
-    mayFill(food) && !(own.lexicon.hasCompounds && isDrink(food) && !modifiers.includes(food));
+  const isInCompound = (food: Food) => modifiers.includes(food);
   const amount = wordsIn(terms.filter((term) => term.is === "amount" || term.words[0] === "x"));
   // The words beside a medicine's name are its brand, salt or strength.
   if (!main) return { extras, amount, medicine, sure: medicine };
@@ -203,9 +209,10 @@ function toComponent(run: Term[], own: OwnWords): Component {
       !named.some((term) => term.ambiguous) &&
       !extras.some((extra) => replacesMeat(extra, main)) &&
       !missing.some((term) => isChangedBy(term, main)) &&
-      (extras.length === 0 ||
+      (extras.every((extra) => isInCompound(extra) && isCondiment(extra)) ||
         (main.traits.includes("base") &&
-          extras.every(fills) &&
+          extras.every(mayFill) &&
+          !(own.lexicon.hasCompounds && extras.some((extra) => isOddFilling(extra, main, isInCompound(extra)))) &&
           !named.some((term) => mayBeTwoFoods(term, own.lexicon)))),
   };
 }

@@ -138,7 +138,7 @@ ratatouille | ratatouille | 75316050 | 5.8 1.9 67 1.1 | 200 cup=215 | aubergine 
 onion-rings | onion rings | 75415022 | 40 2.6 352 4.2 | 90 cup=50 piece=15 | onion batter vegetable | poor
 stuffed-mushrooms | stuffed mushrooms, garlic mushrooms | 75414020 | 28 3 288 11 | 95 cup=190 | mushrooms garlic butter vegetable ? cheese breadcrumbs
 fried-okra | fried okra | 75414500 | 22 1.6 219 3.9 | 45 cup=90 | okra batter sweetcorn vegetable | poor
-lambs-lettuce | lamb's lettuce, corn salad | ~75114000 | 3.4 1.4 21 1.3 | 50 cup=35 | lettuce vegetable
+lambs-lettuce | lamb's lettuce | ~75114000 | 3.4 1.4 21 1.3 | 50 cup=35 | lettuce vegetable
 chicory | Belgian endive | ~72124100 | 4.5 0.9 23 1.4 | 80 cup=50 | lettuce vegetable
 savoy-cabbage | Savoy | 75213020 | 6.2 3.1 51 2 | 120 cup=150 | cabbage vegetable ? cream
 salsify | salsify | 75229011 | 15 3 89 2.6 | 120 cup=140 | vegetable

@@ -163,7 +163,7 @@ candy-floss | candy floss, cotton candy | 91745050 | 100 0 401 0 | 30 cup=10 | s
 sweet-popcorn | sweet popcorn, toffee popcorn, caramel corn, kettle corn, caramel popcorn | 54403110 | 78 5.2 428 3.8 | 35 cup=35 | popcorn sugar ? peanuts | sweet
 chewing-gum | chewing gum, gum, sugar-free gum | 91802000 | 95 2.4 268 0 | 2 | sweetener ? soy | sweet
 glucose-tablets | glucose tablets, glucose tabs, dextrose tablets, dextrose tabs, energy gel, glucose gel, dextrose, Dextro Energy, ~glucose | ~91745025 | 98 0 394 0 | 15 cup=160 piece=4 | sugar ? sweetcorn | sweet
-milk-slice | milk slice | ~53108200 | 60 3.2 399 3.6 | 28 | milk cake-mix cocoa honey ? chocolate | sweet
+milk-slice | Kinder milk slice | ~53108200 | 60 3.2 399 3.6 | 28 | milk cake-mix cocoa honey ? chocolate | sweet
 chocolate-kiss | chocolate marshmallow | ~53208000 | 68 2 421 4 | 25 | sugar egg chocolate wheat ? coconut | sweet
 candied-almonds | candied almonds | ~42101350 | 36 7.3 579 14 | 50 piece=2 | almonds sugar ? cinnamon | sweet
 `;

@@ -9,7 +9,7 @@ import { IN_ENGLISH, OTHER_MEANINGS } from "../../table/german/words";
 import { isGroup } from "../../table/ingredients";
 import { takenAs } from "../../text/foods";
 import { readAllergy } from "../allergies";
-import { recipeOf } from "../contents";
+import { possibleContents, recipeOf } from "../contents";
 import { identify } from "../identify";
 import { isAmountWord } from "../portions";
 import { restrictionOf } from "../safety";
@@ -35,6 +35,25 @@ describe("the German table", () => {
     expect(meant.flatMap(spaced).filter((id) => !recipeOf(id) && !isGroup(id))).toEqual([]);
   });
 
+  test.each([
+    [
+      "milk",
+      /käse|quark|topfen|sahne|rahm|joghurt|butter/i,
+      /vegan|soja|hafer|mandel|kokos|pflanz|erdnussb|leberkäs|fleischkäse|butternu|ersatz|cashew|graham/i,
+    ],
+    ["egg", /\beier|rührei|omelett|mayo/i, /vegan|tofu|schwammerl/i],
+    ["tree-nuts", /hasel|walnuss|mandel|cashew|marzipan|^nuss/i, /^$/],
+    [
+      "gluten",
+      /brot|brötchen|nudel|kuchen|knödel|weizen|dinkel/i,
+      /glutenfrei|buchweizen|(reis|glas|mais|linsen|erbsen|zucchini)nudel|aufstrich|marzipan|reibe/i,
+    ],
+    ["meat", /wurst|würst|schinken|speck|fleisch|hähnchen/i, /veg|tofu|ersatz|krebs|tomate|senf|mäuse|palat/i],
+  ])("a food whose name speaks of %s may contain it", (id, speaksOfIt, isNamesake) => {
+    const names = [...GERMAN_NAMES].flatMap(([food, own]) => (possibleContents(food).has(id) ? [] : own.names));
+    expect(names.filter((name) => speaksOfIt.test(name) && !isNamesake.test(name))).toEqual([]);
+  });
+
   test("no measure is taken for a food or a medicine", () => {
     const measures = rowsOf(IN_ENGLISH).flatMap(([english, words]) =>
       isAmountWord(english) ? commaSeparated(words) : [],
@@ -54,6 +73,7 @@ describe("a German line", () => {
     ["Walnussbrot", "bread walnuts"],
     ["Topfenpalatschinken", "pancakes quark"],
     ["Buttersemmerl", "bread-roll butter"],
+    ["Rahmwirsing", "savoy-cabbage cream"],
     ["Muffin Schoko", "muffin chocolate"],
     ["Hörnli mit Gehacktem", "pasta mixed-mince"],
     ["Kaffee ohne Milch und Zucker", "coffee"],
@@ -62,10 +82,15 @@ describe("a German line", () => {
     expect([idsIn(read(name)), read(name).certainty]).toEqual([ids, "known"]);
   });
 
-  test.each(["Bohnen", "Zorblatsuppe", "glutenfreie Kekse", "Pizza ohne Käse", "Kaffee Kuchen", "Brokolli"])(
-    "“%s” is only a guess",
-    (name) => expect(read(name).certainty).toBe("guessed"),
-  );
+  test.each([
+    "Bohnen",
+    "Zorblatsuppe",
+    "glutenfreie Kekse",
+    "Pizza ohne Käse",
+    "Kaffee Kuchen",
+    "Spinatkuchen",
+    "Brokolli",
+  ])("“%s” is only a guess", (name) => expect(read(name).certainty).toBe("guessed"));
 
   test("an adjective is not the food of its name", () => expect(idsIn(read("helles Toastbrot"))).toBe("toast"));
 
@@ -94,6 +119,11 @@ describe("a diary in both languages", () => {
     const worded = () => lines.map((line) => takenAs(identify(line, contextOf()))).join(" ");
     expect(worded()).toMatch(/fries.*crisps/);
     expect(inLanguage("de", worded)).toMatch(/Pommes.*Kartoffelchips/);
+  });
+
+  test("an English line takes a German portion, and a German name that is no English word", () => {
+    expect(identify({ name: "honey", portion: "1 TL" }, context).parts[0].grams).toBeCloseTo(7, 0);
+    expect(["Kräuterquark", "rind"].map((name) => idsIn(identify({ name }, context)))).toEqual(["herb-quark", ""]);
   });
 
   test("a correction crosses languages only for a name that the other does not know", () => {

@@ -6,7 +6,7 @@ import { ENGLISH } from "../english";
 import type { Lexicon, Sense } from "../lexicon";
 import { LINK } from "../spelling";
 import { nearestWord } from "../typos";
-import { splitCompound, type PartOf } from "./compounds";
+import { knownParts, splitCompound, type PartOf } from "./compounds";
 import { FOOD_PHRASES, LIST_PHRASES } from "./phrases.precomputed";
 import { keysOf, linkedWords, searchWords, stemOf, translated } from "./spelling";
 
@@ -91,15 +91,15 @@ const partOf: PartOf = (letters) => {
   return isPart ? "part" : undefined;
 };
 
-const isFamiliar = (word: string) =>
-  word === LINK ||
-  germanSense([word]) !== undefined ||
-  stemsInPhrases().has(stemOf(word)) ||
-  inEnglish(word).every(ENGLISH.isFamiliar);
+const standsAlone = (word: string) =>
+  word === LINK || germanSense([word]) !== undefined || inEnglish(word).every(ENGLISH.isFamiliar);
 
-const toWords = memoize((word: string) =>
-  (isFamiliar(word) || translated(word) !== word ? [word] : splitCompound(word, partOf)).map(translated),
-);
+const isFamiliar = (word: string) => standsAlone(word) || stemsInPhrases().has(stemOf(word));
+
+const toWords = memoize((word: string) => {
+  const isWhole = standsAlone(word) || translated(word) !== word || (isFamiliar(word) && !knownParts(word, partOf));
+  return (isWhole ? [word] : splitCompound(word, partOf)).map(translated);
+});
 
 /** German first. What it lacks is read as English, as are "Overnight Oats" and the names of medicines. */
 export const GERMAN: Lexicon = {

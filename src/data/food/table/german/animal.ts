@@ -15,7 +15,7 @@ shakshuka | Shakshuka, Menemen
 huevos-rancheros | Huevos Rancheros
 scotch-egg | schottisches Ei
 quiche | Quiche, Speckkuchen
-vegetable-quiche | Gemüsequiche, Spinatquiche, Lauchquiche, Käsewähe, Chäschüechli, Gemüsekuchen, Lauchkuchen, Gemüsewähe
+vegetable-quiche | Gemüsequiche, Spinatquiche, Lauchquiche, Käsewähe, Chäschüechli, Gemüsekuchen, Lauchkuchen, Gemüsewähe, Spinatwähe, Lauchwähe
 egg-foo-yung | chinesisches Omelett
 milk | Milch, fettarme Milch, H-Milch, Kuhmilch, Frischmilch, Milchschaum
 whole-milk | Vollmilch
@@ -46,7 +46,7 @@ plain-yoghurt | Naturjoghurt, Joghurt natur, Joghurt nature, Magerjoghurt
 yoghurt | Joghurt
 fruit-yoghurt | Fruchtjoghurt, Erdbeerjoghurt, Kirschjoghurt, Himbeerjoghurt, Heidelbeerjoghurt, Pfirsichjoghurt, Mangojoghurt, Aprikosenjoghurt, Zitronenjoghurt, Bananenjoghurt, Maracujajoghurt, Waldfruchtjoghurt, Stracciatellajoghurt
 vanilla-yoghurt | Vanillejoghurt
-fruit-greek-yoghurt | Fruchtskyr
+fruit-greek-yoghurt | Fruchtskyr, Skyr Vanille, Vanilleskyr
 yoghurt-drink | Trinkjoghurt, Joghurtdrink
 yoghurt-parfait | Knusperjoghurt
 soya-yoghurt | Sojajoghurt, Sojaquark
@@ -89,13 +89,13 @@ obatzda | Obatzda, Obazda, Obatzter
 raclette | Raclette
 fried-cheese | Backcamembert, gebackener Camembert, gebackener Emmentaler
 mixed-meat | Fleisch, Braten, Grillfleisch, Grillteller
-beef | Rindfleisch, Rind, Rinderbraten, Roastbeef, Schmorbraten, Rostbraten
+beef | Rindfleisch, Rind, Rinderbraten, Roastbeef, Schmorbraten, Rostbraten, Zwiebelrostbraten
 steak | Steak, Rindersteak, Rumpsteak, Rinderfilet, Hüftsteak, Entrecôte, Filetsteak
 minced-beef | Rinderhackfleisch, Rinderhack, Tatar
 burger-patty | Burgerpatty, Hacksteak
 brisket | Tafelspitz, Rinderbrust, Siedfleisch, Suppenfleisch
 corned-beef | Corned Beef
-pastrami | Pastrami, Bündnerfleisch, Rinderschinken, Bresaola
+pastrami | Pastrami, Bündnerfleisch, Rinderschinken, Bresaola, Mostbröckli
 beef-jerky | Dörrfleisch, Trockenfleisch
 veal | Kalbfleisch, Kalb, Kalbsbraten, Kalbssteak
 pork | Schweinefleisch, Schwein, Schweinebraten, Krustenbraten, Spanferkel, Schäufele, Rollbraten, Spießbraten
@@ -148,7 +148,7 @@ duck | Ente, Entenbrust, Entenkeule, Entenbraten
 pheasant | Fasan, Wachtel
 meatballs | Hackbällchen, Fleischbällchen, Köttbullar, Fleischklößchen
 meatloaf | Hackbraten, Falscher Hase, faschierter Braten
-schnitzel | Schnitzel, Wiener Schnitzel, Schweineschnitzel, Kalbsschnitzel, Schnitzel Wiener Art, paniertes Schnitzel
+schnitzel | Schnitzel, Wiener Schnitzel, Schweineschnitzel, Kalbsschnitzel, Schnitzel Wiener Art, paniertes Schnitzel, Surschnitzel
 chicken-kiev | Hähnchen Kiew
 chicken-parmesan | Hähnchen Parmigiana, Piccata
 leberkaese | Leberkäse, Fleischkäse, Leberkäs, Leberkas
@@ -167,7 +167,7 @@ goose | Gans, Gänsebraten, Gänsekeule, Gansl, Martinsgans
 gyros-meat | Gyros, Gyrospfanne
 cordon-bleu | Cordon bleu
 poultry-schnitzel | Putenschnitzel, Hähnchenschnitzel, Geflügelschnitzel
-hunters-schnitzel | Jägerschnitzel, Rahmschnitzel
+hunters-schnitzel | Jägerschnitzel, Rahmschnitzel, Zigeunerschnitzel, Paprikaschnitzel
 fish | Fisch, Fischfilet, Weißfisch
 salmon | Lachs, Lachsfilet, Wildlachs, Lachssteak
 smoked-salmon | Räucherlachs, geräucherter Lachs, Rauchlachs, Graved Lachs
@@ -229,7 +229,7 @@ vegan-sausage | Veggiewürstchen, Tofuwürstchen, vegane Bratwurst, vegetarische
 vegan-bacon | Veggiespeck, veganer Speck
 vegan-meatballs | Veggiebällchen, vegane Frikadellen, vegetarische Frikadellen, Gemüsebällchen
 vegan-ham | Veggieaufschnitt, veganer Aufschnitt, vegane Wurst, vegetarische Wurst, Veggiewurst
-veggie-patty | Bratling, Gemüsebratling, Gemüsefrikadelle, Gemüselaibchen, Grünkernbratling, Gemüseschnitzel
+veggie-patty | Bratling, Gemüsebratling, Gemüsefrikadelle, Gemüselaibchen, Grünkernbratling, Gemüseschnitzel, Grünkernküchle, Sellerieschnitzel
 nut-roast | Nussbraten
 jackfruit | Jackfrucht
 vegan-cheese | Käseersatz, veganer Käse, veganer Frischkäse, Cashewkäse

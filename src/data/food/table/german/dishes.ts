@@ -40,7 +40,7 @@ mulligatawny | Currysuppe
 cream-soup | Cremesuppe, Rahmsuppe
 asparagus-soup | Spargelcremesuppe, Spargelsuppe
 goulash-soup | Gulaschsuppe, ~Soljanka
-pancake-soup | Flädlesuppe, Frittatensuppe, Pfannkuchensuppe, Flädlisuppe
+pancake-soup | Flädlesuppe, Frittatensuppe, Pfannkuchensuppe, Flädlisuppe, Rindsuppe mit Frittaten, Frittaten
 dumpling-soup | Klößchensuppe, Grießnockerlsuppe, Leberknödelsuppe, Grießklößchensuppe, Hochzeitssuppe
 barley-soup | Graupensuppe, Gerstensuppe, Bündner Gerstensuppe
 cheese-and-leek-soup | Käse-Lauch-Suppe
@@ -107,7 +107,7 @@ lahmacun | Lahmacun, türkische Pizza
 pie | Pie, Tarte
 meat-pie | Fleischpastete
 chicken-pie | Hähnchenpastete, Königinpastete, Pastetli
-vegetable-pie | Gemüsestrudel, Gemüsepastete
+vegetable-pie | Gemüsestrudel, Gemüsepastete, Krautstrudel
 pork-pie | Schweinefleischpastete
 sausage-roll | Würstchen im Schlafrock, Wurstweggen, Schinkengipfeli
 vegan-sausage-roll | vegane Blätterteigrolle
@@ -121,7 +121,7 @@ spanakopita | Börek, Spinatstrudel, Spinattasche
 pierogi | Piroggen, Pelmeni
 onion-tart | Zwiebelkuchen, Zwiebelwähe
 stew | Eintopf, Ragout, Schmortopf
-beef-stew | Rindfleischeintopf, Pichelsteiner, Kartoffelgulasch
+beef-stew | Rindfleischeintopf, Pichelsteiner, Kartoffelgulasch, Gaisburger Marsch
 lamb-stew | Lammeintopf
 chicken-stew | Schmorhähnchen, Paprikahendl
 vegetable-stew | Gemüseeintopf, Steckrübeneintopf
@@ -193,7 +193,7 @@ vegetable-biryani | Gemüse-Biryani
 samosa | Samosa
 pakora | Pakora
 vada | Vada
-stir-fry | Pfannengericht, Pfanne, Wok, Wokpfanne, Asiapfanne
+stir-fry | Pfannengericht, Pfanne, Wok, Wokpfanne, Asiapfanne, Chinapfanne
 chicken-stir-fry | Hähnchenpfanne, Hähnchen-Gemüse-Pfanne
 beef-stir-fry | Rindfleischpfanne
 pork-stir-fry | Schweinefleischpfanne

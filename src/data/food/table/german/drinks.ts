@@ -11,7 +11,7 @@ white-coffee | heller Kaffee, Kaffee verkehrt
 macchiato | Espresso macchiato, kleiner Brauner, großer Brauner
 latte | Milchkaffee, Latte macchiato, Café au lait
 cappuccino | Cappuccino, Melange, Wiener Melange, Capuccino
-decaf-latte | koffeinfreier Milchkaffee, koffeinfreier Cappuccino
+decaf-latte | koffeinfreier Milchkaffee, koffeinfreier Cappuccino, entkoffeinierter Cappuccino
 oat-latte | Hafermilchkaffee, Hafercappuccino, Haferlatte, Sojalatte
 flavoured-latte | Milchkaffee mit Sirup, Karamell-Latte, Vanille-Latte
 mocha | Schokokaffee, Mochaccino
@@ -19,7 +19,7 @@ frappuccino | Frappé
 tea | Tee, Schwarztee, schwarzer Tee, Ostfriesentee
 green-tea | Grüntee, grüner Tee, Jasmintee, Matetee, weißer Tee
 decaf-tea | koffeinfreier Tee
-herbal-tea | Kräutertee, Früchtetee, Pfefferminztee, Kamillentee, Fencheltee, Ingwertee, Rooibostee, Hagebuttentee, Minztee, Salbeitee, Brennnesseltee, Melissentee, Rotbuschtee, Lindenblütentee, Ingwerwasser, Apfeltee, Yogitee, Ingwer-Zitronen-Tee, Zitronentee, Beerentee, Himbeertee, Orangentee, Holundertee, Holunderblütentee, Anistee, Kümmeltee, Eisenkrauttee, Verveinetee, Zitronengrastee, Kurkumatee, Zimttee, Thymiantee
+herbal-tea | Kräutertee, Früchtetee, Pfefferminztee, Kamillentee, Fencheltee, Ingwertee, Rooibostee, Hagebuttentee, Minztee, Salbeitee, Brennnesseltee, Melissentee, Rotbuschtee, Lindenblütentee, Ingwerwasser, Apfeltee, Yogitee, Ingwer-Zitronen-Tee, Zitronentee, Beerentee, Himbeertee, Orangentee, Holundertee, Holunderblütentee, Anistee, Kümmeltee, Eisenkrauttee, Verveinetee, Zitronengrastee, Kurkumatee, Zimttee, Thymiantee, Rooibos Vanille
 chai | Chai Latte, Chai
 hot-chocolate | Kakao, heiße Schokolade, Trinkschokolade, Kaba
 horlicks | Ovomaltine, Ovo, Ovi
@@ -35,7 +35,7 @@ mountain-dew | Koffeinlimonade, Club-Mate, Mate
 lemonade | Zitronenlimonade, Citro
 ginger-ale | Ginger Ale, Ingwerlimonade
 tonic-water | Tonic Water
-cordial | Sirupwasser, Dicksaft, Himbeersirup, Holundersirup, Holunderblütensirup, Skiwasser, Verdünnungssaft
+cordial | Sirupwasser, Dicksaft, Himbeersirup, Holundersirup, Holunderblütensirup, Skiwasser, Verdünnungssaft, Soda Himbeer, Himbeersoda
 sugar-free-squash | zuckerfreier Sirup
 sweet-tea | Eistee
 unsweetened-iced-tea | ungesüßter Eistee
@@ -55,7 +55,7 @@ whey-drink | Rivella, Lattella
 malt-drink | Malzbier, Vitamalz, Karamalz
 orange-juice | Orangensaft, O-Saft, Orangenjus
 apple-juice | Apfelsaft, Süßmost, A-Saft
-juice | Saft, Fruchtsaft, Multivitaminsaft, Nektar, Multisaft, Capri-Sonne, Johannisbeersaft, Kirschsaft, Birnensaft, Maracujasaft, Bananensaft, Rhabarbersaft, Aprikosensaft, Pfirsichsaft, Holundersaft, Beerensaft
+juice | Saft, Fruchtsaft, Multivitaminsaft, Nektar, Multisaft, Capri-Sonne, Johannisbeersaft, Kirschsaft, Birnensaft, Maracujasaft, Bananensaft, Rhabarbersaft, Aprikosensaft, Pfirsichsaft, Holundersaft, Beerensaft, Kinderpunsch
 cranberry-juice | Cranberrysaft
 grape-juice | Traubensaft
 grapefruit-juice | Grapefruitsaft
@@ -76,13 +76,13 @@ lassi | Lassi
 horchata | Horchata
 eggnog | Eierpunsch
 apple-spritzer | Apfelschorle, Apfelsaftschorle, Apfelsaft gespritzt, Apfelspritzer
-juice-spritzer | Saftschorle, ~Schorle, Fruchtschorle, Rhabarberschorle, Johannisbeerschorle, Traubenschorle, Maracujaschorle, Holunderschorle, Kirschschorle
+juice-spritzer | Saftschorle, ~Schorle, Fruchtschorle, Rhabarberschorle, Johannisbeerschorle, Traubenschorle, Maracujaschorle, Holunderschorle, Kirschschorle, Orangenschorle, Birnenschorle, Holundersaft gespritzt
 ice-cream-coffee | Eiskaffee
 protein-shake | Eiweißshake, Proteinshake, Eiweißdrink
 protein-powder | Eiweißpulver, Proteinpulver
 vegan-protein-powder | Erbsenprotein, veganes Proteinpulver
 meal-replacement | Trinkmahlzeit, Yfood, Almased
-beer | Bier, Pils, Helles, Kölsch, Altbier, Pilsner, Märzen, Kellerbier, Schwarzbier, Bockbier, Seidl, Krügerl
+beer | Bier, Pils, Helles, Kölsch, Altbier, Pilsner, Märzen, Kellerbier, Schwarzbier, Bockbier, Seidl, Krügerl, Seiterl
 light-beer | Leichtbier
 shandy | Radler, Alster, Alsterwasser, Panaché
 cider | Apfelwein, Cidre, Äppler, ~Most
@@ -103,15 +103,15 @@ gin | Gin
 rum | Rum
 brandy | Weinbrand, Kognak
 tequila | Tequila
-liqueur | Likör, Jägermeister, Kräuterlikör
-baileys | Sahnelikör, Eierlikör
+liqueur | Likör, Jägermeister, Kräuterlikör, Ramazzotti
+baileys | Sahnelikör
 gin-and-tonic | Gin Tonic
 rum-and-coke | Cuba Libre, Rum-Cola
 cocktail | Cocktail, Longdrink
 margarita | Margarita
 martini | Martini
 bloody-mary | Bloody Mary
-wheat-beer | Weizenbier, Weißbier, Hefeweizen, ~Weizen
+wheat-beer | Weizenbier, Weißbier, Hefeweizen, ~Weizen, Hefe dunkel, Hefe hell
 wine-spritzer | Weinschorle, Weißweinschorle, Gespritzter, weißer Spritzer, Gspritzter, Sommerspritzer
 spritz | Aperol Spritz, Hugo, Lillet, Aperol
 fruit-brandy | Schnaps, Obstler, Doppelkorn, Grappa, Kirschwasser, Ouzo

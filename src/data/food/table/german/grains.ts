@@ -40,7 +40,7 @@ corn-tortilla | Maistortilla
 cornbread | Maisbrot
 buttermilk-biscuit | Buttermilchbrötchen
 biscuits-and-gravy | Biscuits mit Wurstsoße
-soft-pretzel | Brezel, Laugenbrezel, Breze, Laugenstange, Laugenbrötchen, Laugengebäck, Laugenecke, Silserli
+soft-pretzel | Brezel, Laugenbrezel, Breze, Laugenstange, Laugenbrötchen, Laugengebäck, Laugenecke, Silserli, Silserbrötli
 breadsticks | Grissini
 bruschetta | Bruschetta
 croutons | Croûtons, Backerbsen
@@ -57,7 +57,7 @@ rye-roll | Roggenbrötchen, Vinschgerl, Röggelchen
 seeded-roll | Körnerbrötchen, Mehrkornbrötchen, Kornspitz, Kürbiskernbrötchen, Sonnenblumenbrötchen, Weltmeisterbrötchen, Kornweckerl
 cheese-topped-roll | Käsebrötchen, Käsestange, Käselaugenstange, Käsebrezel
 buttered-pretzel | Butterbrezel
-bread-dumpling | Semmelknödel, Serviettenknödel, Brezenknödel, Kaspressknödel, Böhmische Knödel
+bread-dumpling | Semmelknödel, Serviettenknödel, Brezenknödel, Kaspressknödel, Böhmische Knödel, Tiroler Knödel, Spinatknödel, Speckknödel, Käseknödel
 breading | Panade, paniert, Paniermehl, Semmelbrösel, Brösel
 crispbread | Knäckebrot, Knäcke, Wasa, Vollkornknäckebrot, Roggenknäckebrot
 oatcakes | Hafercracker
@@ -80,7 +80,7 @@ instant-oatmeal | Fertigporridge
 overnight-oats | Birchermüsli, Overnight Oats, Bircher
 chia-pudding | Chiapudding
 granola | Knuspermüsli, Granola, Schokomüsli, Schokoknuspermüsli
-cereal | Frühstücksflocken, Cerealien
+cereal | Frühstücksflocken, Cerealien, Dinkelpops
 cornflakes | Cornflakes
 frosted-flakes | Frosties
 crunchy-nut | Honig-Nuss-Flakes
@@ -135,14 +135,14 @@ upma | Upma
 khichdi | Khichdi
 wholewheat-pasta | Vollkornnudeln, Vollkornspaghetti, Vollkornpenne, Dinkelvollkornnudeln, VK-Nudeln
 lentil-pasta | Linsennudeln, Kichererbsennudeln, Erbsennudeln
-pasta | Nudeln, Spaghetti, Teigwaren, Penne, Makkaroni, Hörnli, Bandnudeln, Spirelli, Dinkelnudeln, Fleckerl, Spagetti
+pasta | Nudeln, Spaghetti, Teigwaren, Penne, Makkaroni, Hörnli, Bandnudeln, Spirelli, Dinkelnudeln, Fleckerl, Spagetti, Spaghetti Aglio e Olio
 gluten-free-pasta | glutenfreie Nudeln, Maisnudeln
 noodles | Eiernudeln, Mie-Nudeln, Suppennudeln
 udon | Udonnudeln
 soba | Sobanudeln, Buchweizennudeln
 rice-noodles | Reisnudeln
 glass-noodles | Glasnudeln
-instant-noodles | Instantnudeln
+instant-noodles | Instantnudeln, 5-Minuten-Terrine
 spaetzle | Spätzle, Knöpfle, Spätzli, Knöpfli, Nockerl, Eierspätzle, Eiernockerl
 gnocchi | Gnocchi
 pasta-with-tomato-sauce | Nudeln mit Tomatensoße, Spaghetti mit Tomatensoße, Spaghetti Napoli, Penne Arrabbiata, Spaghetti Pomodoro
@@ -159,7 +159,7 @@ tuna-pasta | Thunfischnudeln
 macaroni-cheese | Käsenudeln, Käsemakkaroni
 lasagne | Lasagne
 vegetable-lasagne | Gemüselasagne, Spinatlasagne, vegetarische Lasagne
-ravioli | Ravioli, Schlutzkrapfen, Kärntner Kasnudeln
+ravioli | Ravioli, Schlutzkrapfen, Kärntner Kasnudeln, Kärntner Nudeln
 tortellini | Tortellini
 cannelloni | Cannelloni
 pasta-salad | Nudelsalat, Hörnlisalat

@@ -34,17 +34,17 @@ fig | Feige
 guava | Guave
 lychees | Litschis
 passion-fruit | Maracuja, Passionsfrucht
-persimmon | Kaki, Sharonfrucht
+persimmon | Kaki, Sharonfrucht, Khaki
 pomegranate | Granatapfel, Granatapfelkerne
 dragon-fruit | Drachenfrucht
 star-fruit | Sternfrucht
 rhubarb | Rhabarber
 baked-apple | Bratapfel
-applesauce | Apfelmus, Apfelkompott, Apfelbrei
+applesauce | Apfelmus, Apfelkompott, Apfelbrei, Quetschie
 unsweetened-applesauce | Apfelmark, ungesüßtes Apfelmus, Apfelmus ohne Zucker
 mixed-fruit | Obst, Früchte, Obstsalat, Fruchtsalat, Obstteller
-tinned-fruit | Dosenobst, Fruchtcocktail
-tinned-peaches | Dosenpfirsiche
+tinned-fruit | Dosenobst, Fruchtcocktail, Obst aus der Dose
+tinned-peaches | Dosenpfirsiche, Pfirsiche aus der Dose
 dried-fruit | Trockenobst, Trockenfrüchte, Dörrobst, Backobst, getrocknete Früchte
 raisins | Rosinen, Sultaninen, Korinthen, Weinbeeren
 dates | Datteln, getrocknete Datteln
@@ -189,9 +189,9 @@ tater-tots | Kartoffelbällchen
 potato-gratin | Kartoffelgratin, Kartoffelauflauf
 potato-salad | Kartoffelsalat, Erdäpfelsalat
 potato-pancake | Kartoffelpuffer, Reibekuchen, Reiberdatschi, Puffer
-potato-skins | gefüllte Kartoffelschalen
+potato-skins | Potato Skins
 bubble-and-squeak | Kohlstampf
-potato-dumpling | Kartoffelknödel, Kartoffelklöße, Klöße, Knödel, Thüringer Klöße, Grammelknödel, Fleischknödel
+potato-dumpling | Kartoffelknödel, Kartoffelklöße, Klöße, Knödel, Thüringer Klöße
 sweet-potato-fries | Süßkartoffelpommes
 sweet-potato-mash | Süßkartoffelpüree, Süßkartoffelstampf
 plantain | Kochbanane

@@ -69,7 +69,7 @@ blue-cheese-dressing | Roquefortdressing
 thousand-island-dressing | Cocktaildressing
 marmite | Hefeextrakt, Cenovis
 creamy-sauce | Sahnesoße, Rahmsoße
-mushroom-sauce | Pilzsoße, Jägersoße, Pilzrahmsoße, Schwammerlsoße, Rahmschwammerl, Pilzragout
+mushroom-sauce | Pilzsoße, Jägersoße, Pilzrahmsoße, Schwammerlsoße, Rahmschwammerl, Pilzragout, Champignonrahm
 green-sauce | Grüne Soße, Frankfurter Grüne Soße
 vegetable-spread | Aufstrich, Brotaufstrich, Gemüseaufstrich, veganer Aufstrich, vegetarischer Aufstrich, Streichcreme, ~Ajvar
 sweet-mustard | süßer Senf, Weißwurstsenf

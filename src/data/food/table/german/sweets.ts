@@ -2,7 +2,7 @@
 export default `
 popcorn | Salzpopcorn, salziges Popcorn, ~Popcorn
 air-popped-popcorn | Heißluftpopcorn
-crisps | Kartoffelchips, Chips, Paprikachips, Pommes Chips
+crisps | Kartoffelchips, Chips, Paprikachips, Pommes Chips, Chipsfrisch
 pringles | Stapelchips
 tortilla-chips | Tortillachips, Nachos, Maischips
 doritos | Doritos
@@ -25,7 +25,7 @@ nakd-bar | Fruchtriegel, Dattelriegel, Energiekugeln, Fruchtschnitte
 protein-bar | Eiweißriegel, Proteinriegel
 energy-bar | Energieriegel
 flapjack | Haferriegel
-cookie | Keks, Plätzchen, Guetzli, Guetsli, ~Gebäck, Weihnachtsplätzchen, Spritzgebäck, Teegebäck, Russisch Brot
+cookie | Keks, Plätzchen, Guetzli, Guetsli, ~Gebäck, Weihnachtsplätzchen, Spritzgebäck, Teegebäck, Russisch Brot, Spitzbuben
 chocolate-chip-cookie | Schokocookie
 digestive | Vollkornkeks
 chocolate-digestive | Schokokeks
@@ -51,7 +51,7 @@ meringue | Baiser, Meringue
 nut-wafer | Haselnusswaffel, Hanuta, Knoppers, Mannerschnitten, Neapolitaner, Duplo, Kinder Bueno
 lebkuchen | Lebkuchen, Printen, Pfefferkuchen, Dominosteine, Läckerli, Biberli, Honigkuchen, Nürnberger Lebkuchen
 cake | Kuchen, Blechkuchen, Geburtstagskuchen
-sponge-cake | Biskuitkuchen, Biskuitrolle, Biskuit
+sponge-cake | Biskuitkuchen, Biskuitrolle, Biskuit, Zitronenrolle
 chocolate-cake | Schokokuchen, Sachertorte, Schokotorte, Donauwelle, Schwarzwälder Kirschtorte, Schwarzwäldertorte, Schwarzwälder Torte
 carrot-cake | Karottenkuchen, Rüeblitorte
 lemon-cake | Zitronenkuchen
@@ -61,7 +61,7 @@ coffee-cake | Streuselkuchen, Butterkuchen, Streuselschnecke, Streuseltaler
 apple-cake | Apfelkuchen
 banana-bread | Bananenbrot, Bananenkuchen
 pumpkin-bread | Zucchinikuchen
-cupcake | Cupcake, Törtchen, Amerikaner
+cupcake | Cupcake, Törtchen, Amerikaner, Punschkrapfen, Punschkrapferl
 snack-cake | Kuchenriegel, Yes-Torty
 cheesecake | Käsekuchen, Quarkkuchen, Topfentorte, Eierschecke
 muffin | Muffin
@@ -94,9 +94,9 @@ nut-pastry | Nussgebäck, Nussecke, Nussschnecke, Nusshörnchen, Nussgipfel, Nus
 poppy-seed-cake | Mohnkuchen, Mohnschnecke, Mohnstrudel, Mohnzelten
 nut-cake | Nusskuchen, Nusstorte, Linzer Torte, Mandelkuchen, Engadiner Nusstorte
 bee-sting-cake | Bienenstich
-cream-cake | Sahnetorte, Torte, Cremeschnitte, Käsesahnetorte, Buttercremetorte, Frankfurter Kranz
-fruit-flan | Obstkuchen, Pflaumenkuchen, Zwetschgendatschi, Erdbeerkuchen, Kirschkuchen, Rhabarberkuchen, Obsttorte, Aprikosenkuchen, Wähe, Früchtewähe
-quark-pastry | Quarktasche, Topfenstrudel, Topfengolatsche, Quarkplunder
+cream-cake | Sahnetorte, Torte, Cremeschnitte, Käsesahnetorte, Buttercremetorte, Frankfurter Kranz, Kardinalschnitte, Esterhazytorte
+fruit-flan | Obstkuchen, Pflaumenkuchen, Zwetschgendatschi, Erdbeerkuchen, Kirschkuchen, Rhabarberkuchen, Obsttorte, Aprikosenkuchen, Wähe, Früchtewähe, Ribiselkuchen
+quark-pastry | Quarktasche, Topfenstrudel, Topfengolatsche, Quarkplunder, Milchrahmstrudel, Quarkkeulchen
 ice-cream | Eis, Eiscreme, Speiseeis, Glace, Vanilleeis, Softeis, Milcheis, Schokoeis, Nusseis, Stracciatellaeis, Eiskugel
 ice-cream-cone | Eis in der Waffel, Eistüte, Waffeleis, Cornet
 ice-cream-bar | Eis am Stiel, Stieleis
@@ -110,9 +110,9 @@ pudding | Nachtisch, Dessert, Nachspeise, Süßspeise, Mehlspeise
 chocolate-pudding | Schokopudding
 chocolate-mousse | Mousse au Chocolat, Schokomousse
 rice-pudding | Milchreis, Reisbrei, Reisauflauf
-bread-and-butter-pudding | Ofenschlupfer, Scheiterhaufen
+bread-and-butter-pudding | Ofenschlupfer, Scheiterhaufen, Kirschmichel
 sticky-toffee-pudding | Dattelkuchen
-creme-brulee | Crème brûlée, Panna cotta, Karamellpudding
+creme-brulee | Crème brûlée, Panna cotta, Karamellpudding, Caramelchöpfli
 tiramisu | Tiramisu
 trifle | Schichtdessert
 jell-o | Götterspeise, Wackelpudding
@@ -121,13 +121,13 @@ gulab-jamun | Gulab Jamun
 halva | Halva
 mochi | Mochi
 yeast-dumpling | Germknödel, Dampfnudel, Hefeklöße, Buchteln
-fruit-dumpling | Obstknödel, Marillenknödel, Zwetschgenknödel, Topfenknödel
+fruit-dumpling | Obstknödel, Marillenknödel, Zwetschgenknödel, Topfenknödel, Powidltascherl, Topfennockerl
 red-fruit-pudding | Rote Grütze, Grütze, heiße Kirschen
-chocolate | Schokolade, Vollmilchschokolade, Schoggi, Schoki, Kinderschokolade, Kinderriegel, Milchschokolade, Yogurette, Schokoriegel, Überraschungsei, Riegel Schokolade, Schoggistängeli, Branchli, Riegel Kinderschokolade
+chocolate | Schokolade, Vollmilchschokolade, Schoggi, Schoki, Kinderschokolade, Kinderriegel, Milchschokolade, Yogurette, Schokoriegel, Überraschungsei, Riegel Schokolade, Schoggistängeli, Branchli, Riegel Kinderschokolade, Schokobons, Kinder Country
 dark-chocolate | Zartbitterschokolade, Bitterschokolade, dunkle Schokolade, Zartbitter, Edelbitterschokolade, schwarze Schokolade
 white-chocolate | weiße Schokolade
 chocolate-chips | Schokostreusel, Schokotropfen, Schokoraspel, Schokostückchen
-chocolate-truffles | Pralinen, Mon Chéri, Toffifee, Konfekt
+chocolate-truffles | Pralinen, Mon Chéri, Toffifee, Konfekt, Merci
 nut-chocolate | Nussschokolade, Mozartkugel
 chocolate-raisins | Schokorosinen
 snickers | Snickers
@@ -140,10 +140,10 @@ peanut-m-ms | Schokoerdnüsse
 reeses | Erdnussbutterpralinen
 sweets | Süßigkeiten, Süßes, Naschzeug, Süßkram
 gummy-bears | Gummibärchen, Fruchtgummi, Weingummi, Gummibären, Gummibärli, Colafläschchen, Colaflaschen
-boiled-sweets | Bonbons, Zuckerl, Lutscher, Zältli, Lolli, Bonbon, Hustenbonbon
+boiled-sweets | Bonbons, Zuckerl, Lutscher, Zältli, Lolli, Bonbon, Hustenbonbon, Nimm 2
 mints | Pfefferminzbonbons
 toffee | Karamellbonbons, Karamell, Kaubonbons
-liquorice | Lakritz
+liquorice | Lakritz, Lakritzschnecken
 marshmallows | Marshmallows, Mäusespeck
 nougat | Nougat, Nugat, türkischer Honig
 marzipan | Marzipan, Marzipankartoffeln, Marzipanbrot

@@ -11,7 +11,8 @@ gehackt, gewürfelt, gerieben, geraspelt, gemahlen, geschrotet, geschält, zerdr
 zart, kernig, knusprig, mild, scharf, würzig, jung, mittelalt, stark, schwach, still, trocken, gesalzen, ungesalzen, gewürzt,
 fettarm, fettreduziert, laktosefrei, Fett, gemischt, bunt, rot, grün, gelb, weiß, schwarz, blau, dunkel, dunkle, hell, nature,
 Kohlensäure, Geschmack, Frühstück, Mittag, Mittagessen, Abendessen, Abendbrot, Znüni, Zvieri, Zmittag, Znacht, Jause,
-morgens, mittags, abends, unterwegs, to go, Kantine, Mensa, Bäcker, Bäckerei, Metzger, Metzgerei, Imbiss, gegessen, getrunken, belegt, bestrichen, Hausfrauenart, Müllerin, Italiener, Oma,
+morgens, mittags, abends, unterwegs, to go, Kantine, Mensa, Bäcker, Bäckerei, Metzger, Metzgerei, Imbiss, bei, beim, Ikea, Basler, Tiroler, Elsässer, Zuger, schwäbisch, bayerisch, steirisch, italienisch, grilliert,
+naturtrüb, al forno, Landliebe, gegessen, getrunken, belegt, bestrichen, Hausfrauenart, Müllerin, Italiener, Oma,
 Omas, Mama, Mamas, Rewe, Edeka, Netto, Penny, Kaufland, Hofer, Billa, Spar, Migros, Denner, Alnatura, dm, Iglo, Kölln,
 Dr. Oetker, Ehrmann, Zott, Seitenbacher`;
 
@@ -19,11 +20,14 @@ Dr. Oetker, Ehrmann, Zott, Seitenbacher`;
 export const HARMLESS_PARTS = `
 Bio, Brat, Grill, Ofen, Dampf, Räucher, Tiefkühl, TK, Natur, Land, Bauern, Haus, Frühstücks, Beilage, Sommer, Winter, Herbst,
 Frühlings, Garten, Filet, Streifen, Würfel, Sticks, Stifte, Spalten, Schnitze, Röschen, Blätter, Raspel, Hälfte, Platte, Mix,
-Mischung, Schrot`;
+Mischung, Schrot, Spieß`;
 
 /** Foods that are adjectives before another food: "helles Toastbrot" holds no beer. */
 export const ALSO_ADJECTIVES = `
 Helles, Süßes, Gehacktes, Gehacktem, Wiener, Frankfurter, Nürnberger, Thüringer, Berliner, Hamburger, Krakauer, Harzer`;
+
+/** In an English line these are English, and not a sign that it is German. */
+export const ALSO_ENGLISH = `rind, mate, hack, limo, mix, most, rest, land, art, still, hand`;
 
 /** Amounts that can be part of a compound: "Pizzastück", "Minisalami". */
 export const AMOUNT_PARTS = `Stück, Stückchen, Scheibe, Teller, Schale, Becher, Portion, Dose, Mini, Riesen`;
@@ -142,6 +146,7 @@ heidelbeer | blaubeer, schwarzbeer
 blumenkohl | karfiol
 brokkoli | broccoli
 lauch | porree
+holunder | holler
 pilz | pilze, schwammerln?, champignons?
 hahnchen | hendl, poulet, huhnchen, huhner, huhn
 puten | puten?, truthahn, truten
