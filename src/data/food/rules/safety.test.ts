@@ -146,6 +146,10 @@ describe("diets", () => {
     expect(allowed(names("chicken|salmon|prawns|cheese|omelette|lentils"), { dietType })).toEqual(names(expected));
   });
 
+  test("a vegetarian is not advised parmesan, nor what usually holds it", () => {
+    expect(allowed(names("parmesan|pesto|cheddar"), { dietType: "vegetarian" })).toEqual(["cheddar"]);
+  });
+
   test("a vegan may be advised plant foods and their imitations", () => {
     const foods = names("toast|lentil soup|porridge|veggie burger|vegan cheese|oat milk|butter beans");
     expect(allowed(foods, { dietType: "vegan" })).toEqual(foods);

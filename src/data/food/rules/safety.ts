@@ -10,7 +10,8 @@ const SEAFOOD = ["fish", "crustaceans", "molluscs"];
 const AGAINST_DIET: Record<DietType, string[]> = {
   omnivore: [],
   pescatarian: ["meat"],
-  vegetarian: ["meat", ...SEAFOOD],
+  // Parmesan is always made with calf rennet.
+  vegetarian: ["meat", ...SEAFOOD, "parmesan"],
   vegan: ["meat", ...SEAFOOD, "milk", "egg", "honey"],
 };
 
