@@ -97,12 +97,12 @@ test("History offers the common allergens, and goes on once a strange one is exp
 });
 
 test("Home asks about a stored allergy that the app does not recognise", async ({ phone, server }) => {
-  await openOn(phone, await seedPatient(server, 3, [], { allergies: ["Nüsse", "Birkenpollen"] }), 3);
+  await openOn(phone, await seedPatient(server, 3, [], { allergies: ["Nüsse", "Kreuzallergie"] }), 3);
   await phone.openSheet("Explain this allergy");
   await phone.tap(/^Not a food/);
   await phone.closeSheet("Submit");
   await expect(phone.text("What is your allergy")).toHaveCount(0);
-  expect((await phone.exportedData()).history.allergies).toEqual(["Nüsse", "Birkenpollen (not a food)"]);
+  expect((await phone.exportedData()).history.allergies).toEqual(["Nüsse", "Kreuzallergie (not a food)"]);
 });
 
 test("a line keeps its language through an edit, a repeat and a suggestion, until its name is changed", async ({
