@@ -14,7 +14,7 @@ const PLACES: Record<Column, Omit<Cell, "text">> = {
   rank: { x: MARGIN_X, width: 20, align: "right" },
   when: { x: MARGIN_X + 26, width: 77 },
   foods: { x: MARGIN_X + 105, width: 128 },
-  rating: { x: MARGIN_X + 236 + SHAPE_WIDTH, width: 52 },
+  rating: { x: MARGIN_X + 236 + SHAPE_WIDTH, width: 60 },
   iauc: { x: MARGIN_X + 296, width: 44, align: "right", style: TEXT.figure },
   baseline: { x: MARGIN_X + 340, width: 38, align: "right" },
   peak: { x: MARGIN_X + 378, width: 34, align: "right" },
