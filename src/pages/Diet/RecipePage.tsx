@@ -14,7 +14,10 @@ export function RecipePage() {
     <DietScreen title={m.plan_recipe_title()}>
       {diet &&
         (option ? (
-          <Cooking option={option} portions={1} hasAllergy={diet.learnt.foods.allergies.length > 0} />
+          // Nothing in a recipe takes the focus, without which keys would not scroll it.
+          <div className="stack" role="group" aria-label={m.plan_recipe_title()} tabIndex={0}>
+            <Cooking option={option} portions={1} hasAllergy={diet.learnt.foods.allergies.length > 0} />
+          </div>
         ) : (
           <Gone />
         ))}

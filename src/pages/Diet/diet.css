@@ -79,7 +79,7 @@
 
 .to-buy .spread {
   flex: 1;
-  min-width: 0;
+  overflow-wrap: anywhere;
 }
 
 .to-buy :checked + .spread {

@@ -49,7 +49,7 @@ export function GlucosePage({ backTo }: { backTo?: string }) {
   const { device } = usePatient();
   const hasReadings = day && day.readings.length + day.offScale.length > 0;
   return (
-    <TabScreen title={m.tab_glucose()} start={backTo && <BackButton to={backTo} />}>
+    <TabScreen title={m.glucose_screen_title()} start={backTo && <BackButton to={backTo} />}>
       <DayPicker date={date} onChange={setDate} />
       {!day && <Loading />}
       {day && day.readings.length > 0 && (

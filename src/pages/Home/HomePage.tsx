@@ -69,7 +69,7 @@ export function HomePage() {
               )}
               {report && (
                 <Row icon={waterOutline} to="/home/glucose">
-                  {m.tab_glucose()}
+                  {m.glucose_screen_title()}
                 </Row>
               )}
               <LessonRow />

@@ -17,6 +17,7 @@
 
 .rises li {
   display: grid;
+  grid-template-columns: 100%;
   align-content: start;
 }
 
@@ -32,8 +33,11 @@
   opacity: 0.6;
 }
 
-.rises .rating {
+.rises :is(strong, .rating) {
   font-size: var(--detail);
+}
+
+.rises .rating {
   font-weight: 400;
 }
 

@@ -7,11 +7,11 @@
 }
 
 .coverage > :first-child {
-  min-width: 5.75em;
+  min-width: 6.5em;
 }
 
 .coverage > :last-child {
-  min-width: 4.25em;
+  min-width: 5em;
   text-align: end;
 }
 

@@ -8,6 +8,7 @@
   display: flex;
   align-items: center;
   min-height: 44px;
+  overflow-wrap: anywhere;
 }
 
 .legal-links a:active {

@@ -134,6 +134,7 @@ ion-button[data-kind="danger"] {
 
 .field > legend {
   margin-bottom: 5px;
+  overflow-wrap: anywhere;
 }
 
 .input,

@@ -35,6 +35,7 @@
 
 :root:root :is(ion-input, ion-textarea) .label-text {
   overflow: visible;
+  overflow-wrap: anywhere;
   white-space: normal;
 }
 
@@ -164,5 +165,6 @@ ion-checkbox:active {
   margin-block: 11px;
   margin-inline: 10px 0;
   overflow: visible;
+  overflow-wrap: anywhere;
   white-space: normal;
 }

@@ -72,6 +72,7 @@
   font-weight: 600;
   line-height: 1.2;
   overflow-wrap: normal;
+  hyphens: manual;
   outline-offset: -3px;
   cursor: pointer;
 }

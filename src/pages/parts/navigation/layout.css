@@ -67,6 +67,12 @@ ion-footer {
   margin-right: -12px;
 }
 
+/* German's long compounds are wider than a phone at large text sizes. */
+body:lang(de) {
+  hyphens: auto;
+  hyphenate-limit-chars: 11 4 4;
+}
+
 .column,
 .stack,
 .section,
@@ -178,6 +184,7 @@ strong {
   display: grid;
   gap: 6px;
   padding-left: 1.2em;
+  overflow-wrap: anywhere;
 }
 
 .facts > div {
