@@ -1,8 +1,10 @@
+import * as m from "#messages";
 import { expect, type Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { TEST_CODE } from "../../server/testing/testServer";
 import { addDays, instantOfWallClock } from "../../src/data/time/calendar";
+import { byLanguage } from "./languages";
 
 const FIRST_DAY = "2027-03-01";
 
@@ -10,18 +12,29 @@ export const day = (number: number) => addDays(FIRST_DAY, number - 1);
 
 export const newAddress = () => `patient-${randomUUID().slice(0, 8)}@example.org`;
 
-const HISTORY = {
-  diagnosis: "Yes",
-  migraineDays: "5",
-  diabetes: "No",
-  pregnant: "No",
-  medication: "",
-  acuteMeds: "",
-  diet: "Omnivore",
-  allergies: "",
+const TABS = {
+  Home: [m.tab_home],
+  Diary: [m.tab_diary],
+  Glucose: [m.tab_glucose, m.glucose_screen_title],
+  Diet: [m.tab_diet, m.diet_title],
+  Report: [m.tab_report, m.report_screen_title],
+  Settings: [m.tab_settings, m.settings_title],
 };
 
-/** Does what a patient does, through what a patient sees. */
+const usualHistory = () => ({
+  diagnosis: m.yes(),
+  migraineDays: "5",
+  diabetes: m.no(),
+  pregnant: m.no(),
+  medication: "",
+  acuteMeds: "",
+  diet: m.history_diet_omnivore(),
+  allergies: "",
+});
+
+type History = ReturnType<typeof usualHistory>;
+
+/** Does what a patient does, through what a patient sees, in the language that the `phone` fixture has set. */
 export class Phone {
   uncaughtErrors: string[] = [];
 
@@ -99,16 +112,17 @@ export class Phone {
     await expect(this.page.locator("ion-alert")).toHaveCount(0);
   }
 
-  async goTo(tab: string, heading = tab) {
-    await this.page.getByRole("tab", { name: tab }).click();
-    await this.expectScreen(heading);
+  async goTo(tab: keyof typeof TABS, heading?: string) {
+    const [label, title = label] = TABS[tab];
+    await this.page.getByRole("tab", { name: label() }).click();
+    await this.expectScreen(heading ?? title());
   }
 
   /** Glucose has a tab during a test only. */
   async goToGlucoseAfterTest() {
     await this.goTo("Home");
-    await this.tap("Glucose");
-    await this.expectScreen("Glucose");
+    await this.tap(m.glucose_screen_title());
+    await this.expectScreen(m.glucose_screen_title());
   }
 
   async expectScreen(title: string | RegExp) {
@@ -124,77 +138,77 @@ export class Phone {
   }
 
   async signIn(email: string) {
-    await this.fill("E-mail address", email);
-    await this.tap("Send me a code");
-    await this.fill("Sign-in code", TEST_CODE);
-    await this.tap("Sign in");
+    await this.fill(m.sign_in_email_label(), email);
+    await this.tap(m.sign_in_send_code());
+    await this.fill(m.sign_in_code_label(), TEST_CODE);
+    await this.tap(m.sign_in_submit());
   }
 
   async consent() {
     await expect(this.page.getByRole("checkbox")).toHaveCount(3);
     for (const box of await this.page.getByRole("checkbox").all()) await box.click();
-    await this.tap("Agree and continue");
+    await this.tap(m.consent_agree());
   }
 
-  async giveHistory(differences: Partial<typeof HISTORY> = {}) {
-    const answers = { ...HISTORY, ...differences };
-    await this.choose(/doctor confirmed/, answers.diagnosis);
-    await this.fill("Migraine days per month", answers.migraineDays);
-    await this.choose(/aura/, "No");
-    await this.tap("Next");
-    await this.choose(/diabetes/, answers.diabetes);
-    await this.choose(/pregnant/, answers.pregnant);
-    await this.choose(/eating disorder/, "No");
-    if (answers.medication) await this.fill("Preventive medication", answers.medication);
-    if (answers.acuteMeds) await this.fill("Medicines for attacks (optional)", answers.acuteMeds);
-    await this.tap("Next");
-    await this.choose("Diet", answers.diet);
-    await this.fill("Food allergies", answers.allergies);
-    await this.tap("Next");
-    await this.fill("Height in cm", "170");
-    await this.fill("Weight in kg", "65,5");
-    await this.tap("Submit");
-    await expect(this.text("Step 4 of 4")).toHaveCount(0);
+  async giveHistory(differences: Partial<History> = {}) {
+    const answers = { ...usualHistory(), ...differences };
+    await this.choose(m.history_diagnosis_question(), answers.diagnosis);
+    await this.fill(m.history_migraine_days_label(), answers.migraineDays);
+    await this.choose(m.history_aura_question(), m.no());
+    await this.tap(m.next());
+    await this.choose(m.history_diabetes_question(), answers.diabetes);
+    await this.choose(m.history_pregnant_question(), answers.pregnant);
+    await this.choose(m.history_eating_disorder_question(), m.no());
+    if (answers.medication) await this.fill(m.history_preventives_label(), answers.medication);
+    if (answers.acuteMeds) await this.fill(m.history_acute_medicines_label(), answers.acuteMeds);
+    await this.tap(m.next());
+    await this.choose(m.history_diet_label(), answers.diet);
+    await this.fill(m.allergy_field_label(), answers.allergies);
+    await this.tap(m.next());
+    await this.fill(m.history_height_label(), "170");
+    await this.fill(m.history_weight_label(), "65,5");
+    await this.tap(m.history_submit());
+    await expect(this.text(m.history_step_number({ step: 4, total: 4 }))).toHaveCount(0);
   }
 
   /** From Welcome to day 1 of a new patient's test. Returns their address. */
-  async startTest(history: Partial<typeof HISTORY> = {}) {
+  async startTest(history: Partial<History> = {}) {
     const email = newAddress();
     await this.signIn(email);
     await this.consent();
     await this.giveHistory(history);
-    await expect(this.text("day 1 of 14")).toBeVisible();
+    await expect(this.text(m.home_test_day({ day: 1, days: 14 }))).toBeVisible();
     return email;
   }
 
   async #setMoment(timeLabel: string, localTime?: string) {
     if (!localTime) return;
-    await this.fill("Date", localTime.slice(0, 10));
+    await this.fill(m.entry_time_date_label(), localTime.slice(0, 10));
     await this.fill(timeLabel, localTime.slice(11, 16));
   }
 
   async fillMeal(foods: string[], localTime?: string) {
-    await this.openSheet("Log meal");
-    await this.#setMoment("Time of first bite", localTime);
+    await this.openSheet(m.meal_log_button());
+    await this.#setMoment(m.log_meal_time_label(), localTime);
     for (const [index, food] of foods.entries()) {
-      if (index > 0) await this.tap("Add another food");
-      await this.fill(index === 0 ? "Food or drink" : `Food or drink ${index + 1}`, food);
+      if (index > 0) await this.tap(m.log_meal_add_food());
+      await this.fill(index === 0 ? m.log_meal_food_label() : m.log_meal_food_of_line({ line: index + 1 }), food);
     }
   }
 
   async logMeal(foods: string[], localTime?: string) {
     await this.fillMeal(foods, localTime);
-    await this.closeSheet("Save");
+    await this.closeSheet(m.save());
   }
 
   async addReading(value: string, localTime?: string) {
-    await this.openSheet("Add reading");
-    await this.#setMoment("Time", localTime);
-    await this.fill("Glucose", value);
-    await this.closeSheet("Save");
+    await this.openSheet(m.reading_add_button());
+    await this.#setMoment(m.reading_time_label(), localTime);
+    await this.fill(m.reading_value_label(), value);
+    await this.closeSheet(m.save());
   }
 
-  async pickFile(content: string | Buffer, button = "Import a file") {
+  async pickFile(content: string | Buffer, button = m.glucose_import_button()) {
     const chooser = this.page.waitForEvent("filechooser");
     await this.tap(button);
     await (
@@ -205,7 +219,11 @@ export class Phone {
 
   async importFile(content: string | Buffer) {
     await this.pickFile(content);
-    await this.closeSheet(/^Import [\d,]+ readings?$/);
+    await this.confirmImport();
+  }
+
+  confirmImport() {
+    return this.closeSheet(byLanguage({ en: /^Import [\d,]+ readings?$/, de: /^[\d.]+ Messwerte? importieren$/ }));
   }
 
   /** The value beside a label in a list of facts. */
@@ -215,13 +233,13 @@ export class Phone {
 
   async makeReport() {
     await this.goTo("Report");
-    await this.tap("Finish and make my report");
-    await expect(this.page.getByRole("button", { name: "Export PDF" })).toBeVisible();
+    await this.tap(m.report_make_button());
+    await expect(this.page.getByRole("button", { name: m.report_export_button() })).toBeVisible();
   }
 
   async download(button: string) {
     const download = this.page.waitForEvent("download");
-    const skip = this.page.getByRole("button", { name: "Export without a name" });
+    const skip = this.page.getByRole("button", { name: m.pdf_name_skip_button() });
     await this.tap(button);
     // Her first PDF asks for a name.
     const isAsked = await Promise.race([
@@ -237,14 +255,14 @@ export class Phone {
 
   async exportedData() {
     await this.goTo("Settings");
-    return JSON.parse(String(await this.download("Export a complete copy (JSON)")));
+    return JSON.parse(String(await this.download(m.export_as_json())));
   }
 
   async syncNow() {
     await this.goTo("Settings");
-    await this.tap("Sync now");
-    await expect(this.text("Sync now")).toBeVisible();
-    await expect(this.text("Everything on this phone is in your account.")).toBeVisible();
+    await this.tap(m.settings_sync_now());
+    await expect(this.text(m.settings_sync_now())).toBeVisible();
+    await expect(this.text(m.settings_sync_complete())).toBeVisible();
   }
 
   databaseNames() {

@@ -1,9 +1,11 @@
+import { baseLocale } from "#language";
 import { test as base, expect } from "@playwright/test";
 import { startTestServer } from "../../server/testing/testServer";
+import { preferredOf, setLanguage } from "../../src/data/format/locale";
 import { Phone } from "./Phone";
 
 interface Fixtures {
-  /** A new phone at Welcome, on the morning of 1 March 2027. */
+  /** A new phone at Welcome, on the morning of 1 March 2027. Meanwhile the test's own messages are in its language. */
   phone: Phone;
   anotherPhone: (zone?: string) => Promise<Phone>;
 }
@@ -19,9 +21,12 @@ export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof st
     { scope: "worker", timeout: 120_000 },
   ],
   baseURL: ({ server }, use) => use(server.url),
-  phone: async ({ page, timezoneId }, use) => {
+  phone: async ({ page, timezoneId, locale }, use) => {
+    const { language, region } = preferredOf([locale]);
+    setLanguage(language, region);
     const phone = await Phone.switchOn(page, timezoneId);
     await use(phone);
+    setLanguage(baseLocale, undefined);
     expect(phone.uncaughtErrors).toEqual([]);
   },
   anotherPhone: async ({ browser, timezoneId }, use) => {

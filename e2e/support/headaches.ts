@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { history, report } from "../../server/testing/changes";
 import { signIn } from "../../server/testing/client";
 import { CONSENT_VERSION } from "../../src/data/account/rules/consent";
@@ -60,5 +61,5 @@ export async function seedPatient(server, today: number, entries, answers = {}) 
 export async function openOn(phone: Phone, email: string, today: number) {
   await phone.setClock(`${day(today)}T20:00`);
   await phone.signIn(email);
-  await phone.text("How is your head?").waitFor();
+  await phone.text(m.home_headache_heading()).waitFor();
 }

@@ -25,10 +25,14 @@ export async function settled(page) {
   });
 }
 
-/** The app's own words that run over two lines, or out of their box. Addresses and file names may. */
+/**
+ * The app's own words that run over two lines, or out of their box. Addresses and file names may, and in enlarged
+ * text so may words that are long enough to be hyphenated: Chromium on Linux lacks the dictionary that a phone has.
+ */
 export const brokenWords = (page) =>
   page.evaluate(() => {
     const broken = [];
+    const isEnlarged = parseFloat(getComputedStyle(document.documentElement).fontSize) > 16;
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (texts.nextNode()) {
       const text = texts.currentNode;
@@ -38,13 +42,16 @@ export const brokenWords = (page) =>
       )
         continue;
       const box = text.parentElement.getBoundingClientRect();
+      const { hyphens, hyphenateLimitChars } = getComputedStyle(text.parentElement);
+      const hyphenatedFrom = isEnlarged && hyphens === "auto" ? parseInt(hyphenateLimitChars) : Infinity;
       for (const { 0: word, index } of text.data.matchAll(/(?<=^|\s)\p{L}+(?=[.,:?]?(\s|$))/gu)) {
         const range = new Range();
         range.setStart(text, index);
         range.setEnd(text, index + word.length);
         const { left, right } = range.getBoundingClientRect();
         const spills = left < box.left - 1 || right > box.right + 1;
-        if (spills || new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word);
+        const isSplit = new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+        if (spills || (isSplit && word.length < hyphenatedFrom)) broken.push(word);
       }
     }
     return broken;

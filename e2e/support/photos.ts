@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { expect } from "@playwright/test";
 import type { Phone } from "./Phone";
 
@@ -48,17 +49,17 @@ export async function cameraJpeg(phone: Phone, { grain = false } = {}) {
   return Buffer.concat([plain.subarray(0, 2), exifSegment(), plain.subarray(2)]);
 }
 
-export async function pickPhoto(phone: Phone, buffer: Buffer, button = "Take photo") {
+export async function pickPhoto(phone: Phone, buffer: Buffer, button = m.log_meal_photo_take()) {
   const chooser = phone.page.waitForEvent("filechooser");
   await phone.tap(button);
   await (await chooser).setFiles({ name: "IMG_0001.jpg", mimeType: "image/jpeg", buffer });
 }
 
-export const photoOn = (phone: Phone) => phone.page.getByRole("img", { name: "Photo of the meal" });
+export const photoOn = (phone: Phone) => phone.page.getByRole("img", { name: m.meal_photo_description() });
 
 export async function logPhoto(phone: Phone, buffer: Buffer) {
-  await phone.openSheet("Log meal");
+  await phone.openSheet(m.meal_log_button());
   await pickPhoto(phone, buffer);
-  await expect(phone.sheet.getByRole("button", { name: "Remove photo" })).toBeVisible();
-  await phone.closeSheet("Save");
+  await expect(phone.sheet.getByRole("button", { name: m.log_meal_photo_remove() })).toBeVisible();
+  await phone.closeSheet(m.save());
 }

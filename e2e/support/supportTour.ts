@@ -1,3 +1,4 @@
+import * as m from "#messages";
 import { expect } from "@playwright/test";
 import { clientOf } from "../../server/testing/client";
 import { TEST_OPERATOR_TOKEN } from "../../server/testing/testServer";
@@ -11,22 +12,22 @@ export const userIdOf = (page) => page.evaluate(() => JSON.parse(localStorage.se
 export async function writeToSupport(phone: Phone, look: (name: string) => Promise<void>) {
   const { page } = phone;
   await phone.goTo("Settings");
-  await phone.tap("Support");
-  await expect(phone.text("How can we help?")).toBeVisible();
+  await phone.tap(m.support_title());
+  await expect(phone.text(m.support_empty_title())).toBeVisible();
   await look("support-empty");
-  await phone.fill("Your message", "My sensor's file is refused.\nWhich export do I need?");
+  await phone.fill(m.support_message_label(), "My sensor's file is refused.\nWhich export do I need?");
   const sent = page.waitForResponse((response) => response.url().endsWith("/messages") && response.status() === 204);
-  await phone.tap("Send");
+  await phone.tap(m.support_send());
   await sent;
-  await phone.tap("Back");
+  await phone.tap(m.back());
 
   const operator = clientOf(new URL(page.url()).origin, { authorization: `Bearer ${TEST_OPERATOR_TOKEN}` });
   await operator.send("POST", `/operator/threads/${await userIdOf(page)}/messages`, { text: OPERATOR_REPLY });
-  await phone.tap("Sync now");
-  await expect(phone.text("1 new reply")).toBeVisible();
+  await phone.tap(m.settings_sync_now());
+  await expect(phone.text(m.support_unread_count({ count: 1 }))).toBeVisible();
   await look("support-unread");
-  await phone.tap("Support 1 new reply");
+  await phone.tap(`${m.support_title()} ${m.support_unread_count({ count: 1 })}`);
   await expect(phone.text(OPERATOR_REPLY)).toBeVisible();
   await look("support");
-  await phone.tap("Back");
+  await phone.tap(m.back());
 }

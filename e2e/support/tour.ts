@@ -1,15 +1,21 @@
+import * as m from "#messages";
 import { expect } from "@playwright/test";
+import { fullDate } from "../../src/data/format/dates";
 import { sensorSeries, writeLibreView } from "../../src/data/glucose/import/testing/writers";
 import { EIGHT_MEALS, enterMeals } from "./diaries";
 import { diet } from "./dietTour";
-import { fileQuestions } from "./fileTour";
+import { earlierDiary, fileQuestions } from "./fileTour";
+import { byLanguage, startingWith } from "./languages";
 import { lessonsAndReminders } from "./lessonTour";
 import { day, newAddress, type Phone } from "./Phone";
 import { cameraJpeg, photoOn, pickPhoto } from "./photos";
+import { pickCopy } from "./readBack";
 import { writeToSupport } from "./supportTour";
 import { startOfWeek } from "./weeks";
 
 type Look = (name: string) => Promise<void>;
+
+const firstLunch = () => byLanguage({ en: ["Lentil soup", "Rye bread"], de: ["Linsensuppe", "Roggenbrot"] });
 
 /** Takes a new patient past every screen, sheet and kind of dialog, and stops at each. */
 export async function tour(phone: Phone, look: Look) {
@@ -19,156 +25,167 @@ export async function tour(phone: Phone, look: Look) {
   await lessonsAndReminders(phone, look);
   await results(phone, look);
   await writeToSupport(phone, look);
+  await settingsSheets(phone, look);
   await laterWeeks(phone, look);
 }
 
 async function onboarding(phone: Phone, look: Look) {
-  await expect(phone.text("sample patient")).toBeVisible();
+  await expect(phone.text(m.welcome_open_sample())).toBeVisible();
   await look("welcome");
-  await phone.fill("E-mail address", newAddress());
-  await phone.tap("Send me a code");
-  await phone.fill("Sign-in code", "123456");
-  await phone.tap("Sign in");
+  await phone.fill(m.sign_in_email_label(), newAddress());
+  await phone.tap(m.sign_in_send_code());
+  await phone.fill(m.sign_in_code_label(), "123456");
+  await phone.tap(m.sign_in_submit());
   await expect(phone.page.getByRole("alert")).toBeVisible();
   await look("code");
-  await phone.tap("Change address");
+  await phone.tap(m.sign_in_change_address());
   await phone.page.route("**/api/sync", (route) => route.abort());
   await phone.signIn(newAddress());
-  await expect(phone.text("has not arrived")).toBeVisible();
+  await expect(phone.text(m.first_sync_failed())).toBeVisible();
   await look("first-sync");
   await phone.page.unroute("**/api/sync");
-  await phone.tap("Agree and continue");
+  await phone.tap(m.consent_agree());
   await look("consent");
   await phone.consent();
-  await phone.tap("Next");
+  await phone.tap(m.next());
   await look("history");
-  await phone.giveHistory({ migraineDays: "2", pregnant: "Yes" });
+  await phone.giveHistory({ migraineDays: "2", pregnant: m.yes() });
   await look("not-suitable");
-  await phone.openSheet("Review my answers");
+  await phone.openSheet(m.not_suitable_review_answers());
   for (const step of [2, 3, 4]) {
-    await phone.tap("Next");
-    await expect(phone.text(`Step ${step} of 4`)).toBeVisible();
+    await phone.tap(m.next());
+    await expect(phone.text(m.history_step_number({ step, total: 4 }))).toBeVisible();
     await look(`history-${step}`);
   }
-  await phone.tap("Back");
-  await phone.fill("Food allergies", "Milk, jordbær");
-  await phone.tap("Next");
-  await expect(phone.text("What is “jordbær”?")).toBeVisible();
+  await phone.tap(m.back());
+  await phone.fill(m.allergy_field_label(), `${m.allergen_milk()}, jordbær`);
+  await phone.tap(m.next());
+  await expect(phone.text(m.allergy_question({ allergy: "jordbær" }))).toBeVisible();
   await look("unclear-allergy");
-  for (let step = 3; step > 1; step--) await phone.tap("Back");
-  await phone.giveHistory({ diagnosis: "No" });
-  await expect(phone.text("How will you measure")).toBeVisible();
+  for (let step = 3; step > 1; step--) await phone.tap(m.back());
+  await phone.giveHistory({ diagnosis: m.no() });
+  await expect(phone.text(m.device_question())).toBeVisible();
 }
 
 async function firstDay(phone: Phone, look: Look) {
   await look("home");
-  await phone.tap("I have nothing yet");
-  await expect(phone.text("Get a sensor or a meter")).toBeVisible();
+  await phone.tap(m.device_choose_none());
+  await expect(phone.text(m.next_equip_title())).toBeVisible();
   await look("home-nothing-yet");
-  await phone.openSheet("I have a finger-prick meter");
-  await phone.fill("How many unused strips do you have?", "50");
+  await phone.openSheet(m.device_choose_meter());
+  await phone.fill(m.strips_count_label(), "50");
   await look("strips");
-  await phone.closeSheet("Save");
-  await phone.tap("Your test");
-  await expect(phone.text("50 strips left")).toBeVisible();
+  await phone.closeSheet(m.save());
+  await phone.tap(m.home_link_test());
+  await expect(phone.text(m.strip_plan_strips_left({ count: 50 }))).toBeVisible();
   await look("test-plan");
-  await phone.tap("Back");
-  for (const tab of ["Diary", "Glucose", "Report", "Home"]) {
+  await phone.tap(m.back());
+  for (const tab of ["Diary", "Glucose", "Report", "Home"] as const) {
     await phone.goTo(tab);
     if (tab !== "Home") await look(`${tab.toLowerCase()}-empty`);
   }
-  await phone.openSheet("Migraine today");
+  await phone.openSheet(m.headache_migraine_today_button());
   await look("migraine");
   await phone.tap("6");
-  await phone.tap("Nausea");
-  await phone.tap(/Emergency signs/);
+  await phone.tap(m.headache_detail_nausea());
+  await phone.tap(new RegExp(m.emergency_signs_label()));
   await look("migraine-details");
-  await phone.tap("Log a medicine");
-  await phone.fill("Medicine", "Blue tablet");
-  await phone.tap("Add medicine");
-  await expect(phone.text("What kind of medicine")).toBeVisible();
+  await phone.tap(m.medicine_row_log());
+  await phone.fill(m.medicine_sheet_name_label(), "Blue tablet");
+  await phone.tap(m.medicine_sheet_add_button());
+  await expect(phone.text(m.medicine_kind_question())).toBeVisible();
   await look("medicine");
-  await phone.closeSheet("Done");
+  await phone.closeSheet(m.done());
   await look("home-attack");
-  await phone.tap("It's over");
+  await phone.tap(m.attack_over_button());
   await phone.setClock(`${day(1)}T12:30`);
-  await phone.fillMeal(["Lentil soup", "Rye bread"]);
+  await phone.fillMeal(firstLunch());
   await look("log-meal");
   await pickPhoto(phone, await cameraJpeg(phone));
   await expect(photoOn(phone)).toBeVisible();
   await look("meal-photo");
-  await phone.tap("Taken as rye bread. Change");
+  await phone.sheet.getByRole("button", { name: m.food_change() }).last().click();
   await look("correct-food");
-  await phone.closeSheet("Save");
-  await phone.openSheet("Add reading from before the meal");
-  await phone.fill("Glucose", "5,6");
-  await phone.tap("Save");
+  await phone.closeSheet(m.save());
+  await phone.openSheet(m.prick_add_baseline());
+  await phone.fill(m.reading_value_label(), "5,6");
+  await phone.tap(m.save());
   await look("reading");
-  await phone.tap("Close");
+  await phone.tap(m.close());
   await look("confirmation");
-  await phone.answer("Keep editing");
-  await phone.fill("Glucose", "42");
-  await phone.tap("Save");
-  await expect(phone.sheet.getByText("Your glucose is very low")).toBeVisible();
+  await phone.answer(m.discard_no());
+  await phone.fill(m.reading_value_label(), "42");
+  await phone.tap(m.save());
+  await expect(phone.sheet.getByText(m.low_title_very_low())).toBeVisible();
   await look("low");
-  await phone.tap("Mistyped?");
-  await phone.fill("Glucose", "92");
-  await phone.closeSheet("Save");
+  await phone.tap(m.low_correct_reading());
+  await phone.fill(m.reading_value_label(), "92");
+  await phone.closeSheet(m.save());
   await look("home-measuring");
   await phone.setClock(`${day(1)}T12:45`);
-  await phone.openSheet("Log meal");
-  await expect(phone.text("Or repeat")).toBeVisible();
+  await phone.openSheet(m.meal_log_button());
+  await expect(phone.text(m.log_meal_repeat_heading())).toBeVisible();
   await look("add-to-meal");
-  await phone.closeSheet("Close");
+  await phone.closeSheet(m.close());
 }
 
 async function importing(phone: Phone, look: Look) {
   await enterMeals(phone, EIGHT_MEALS);
   await phone.pickFile("Shopping list\nmilk");
-  await phone.tap("How to get your sensor's file");
+  await phone.tap(m.file_help_title());
   await look("import-refused");
-  await phone.pickFile("time,glucose\n03/04/2027 08:00,95\n03/04/2027 08:15,99", "Pick another file");
+  await phone.pickFile("time,glucose\n03/04/2027 08:00,95\n03/04/2027 08:15,99", m.import_pick_another_file());
   await look("import-question");
-  await phone.closeSheet("Close");
+  await phone.closeSheet(m.close());
   await fileQuestions(phone, look);
   const series = sensorSeries(Date.parse(`${day(14)}T00:00Z`), 128);
   await phone.pickFile(`${writeLibreView(series, { zone: phone.zone })}\nLibre,0,yesterday,0,99`);
   await look("import-preview");
-  await phone.closeSheet(/^Import \d+ readings$/);
-  await phone.tap("Previous day");
+  await phone.confirmImport();
+  await phone.tap(m.day_picker_previous());
   await look("glucose");
   await phone.goTo("Diary");
-  await phone.fill("Day", day(1));
-  await expect(phone.text("Lentil soup")).toBeVisible();
+  await phone.fill(m.day_picker_field_label(), day(1));
+  await expect(phone.text(firstLunch()[0])).toBeVisible();
   await look("diary");
   await phone.goTo("Home");
-  await phone.tap("Your test");
-  await phone.tap("I wear a sensor");
-  await expect(phone.text("Day by day")).toBeVisible();
+  await phone.tap(m.home_link_test());
+  await phone.tap(m.device_choose_sensor());
+  await expect(phone.text(m.coverage_days_heading())).toBeVisible();
   await look("test-coverage");
-  await phone.tap("Back");
+  await phone.tap(m.back());
   await phone.goTo("Diary");
-  await phone.tap("Calendar");
-  await expect(phone.text("Days with a headache")).toBeVisible();
+  await phone.tap(m.diary_calendar_link());
+  await expect(phone.text(m.calendar_headache_days_heading())).toBeVisible();
   await look("calendar");
-  await phone.tap("Back");
+  await earlierDiary(phone, look);
+  await phone.tap(m.back());
   await phone.goTo("Home");
-  await phone.tap("Progress");
-  await expect(phone.text("Before the diary")).toBeVisible();
+  await phone.tap(m.home_link_progress());
+  await expect(phone.text(m.progress_chart_recalled_heading())).toBeVisible();
   await look("progress");
-  await phone.tap("Back");
+  await phone.tap(m.back());
+}
+
+async function settingsSheets(phone: Phone, look: Look) {
+  await phone.openSheet(m.preventives_add_button());
+  await look("preventive");
+  await phone.closeSheet(m.close());
+  await pickCopy(phone, await phone.exportedData());
+  await look("read-back");
+  await phone.closeSheet(m.close());
 }
 
 async function laterWeeks(phone: Phone, look: Look) {
   await phone.goTo("Home");
   await startOfWeek(phone, 2);
-  await phone.tap("Check in");
+  await phone.tap(m.home_weeks_check_in_button());
   await look("week-check-in");
   await startOfWeek(phone, 13);
-  await expect(phone.text("my overall status")).toBeVisible();
-  await phone.tap("What got in the way?");
+  await expect(phone.text(m.week_impression_question())).toBeVisible();
+  await phone.tap(m.review_obstacle_question());
   await look("week-review");
-  await phone.tap("Continue");
+  await phone.tap(m.continue_on());
   await look("week-what-next");
 }
 
@@ -177,44 +194,50 @@ async function results(phone: Phone, look: Look) {
   await look("report-ready");
   await phone.makeReport();
   await look("report");
-  await phone.tap(/^All meals/);
+  await phone.tap(startingWith(m.report_ranked_heading()));
   await expect(phone.text("Cornflakes").first()).toBeVisible();
   await look("ranked-meals");
-  await phone.tap("Back");
+  await phone.tap(m.back());
   await diet(phone, look);
   await phone.setClock(`${day(15)}T11:00`);
   await phone.goTo("Home");
-  await phone.tap("Got it");
-  await phone.text("free of headache?").waitFor();
+  await phone.tap(m.home_see_doctor_dismiss());
+  await phone.text(m.week_question_whole_week()).waitFor();
   await look("home-week");
-  await phone.tap("Read and plan");
+  await phone.tap(m.home_weeks_plan_button());
   await look("week-theme");
-  await phone.tap("Or pick a change from your diet");
+  await phone.tap(m.theme_other_change());
   await look("week-pick");
-  await phone.tap("Eat regularly, with a snack at hand");
+  await phone.tap(m.habit_regular_meals());
   await look("week");
-  await phone.tap("Back");
+  await phone.tap(m.back());
   await phone.goTo("Report");
-  await expect(phone.text("This report can be updated")).toBeVisible();
-  for (const part of ["Every four weeks", "Calendar", "Medicines", "Method"]) await phone.tap(part);
+  await expect(phone.text(m.report_update_title())).toBeVisible();
+  for (const part of [
+    m.report_days_by_period_label(),
+    m.report_calendar_heading(),
+    m.report_medicines_heading(),
+    m.report_method_heading(),
+  ])
+    await phone.tap(part);
   await look("report-behind");
-  await phone.tap("Update the report");
-  await phone.tap(/Made 15 Mar 2027 at 10:00/);
-  await phone.expectScreen("Earlier report");
+  await phone.tap(m.report_update_button());
+  await phone.tap(new RegExp(m.report_earlier_made({ date: fullDate(day(15)), time: "10:00" })));
+  await phone.expectScreen(m.report_earlier_screen_title());
   await look("earlier-report");
-  for (const tab of ["Home", "Diary", "Settings"]) {
+  for (const tab of ["Home", "Diary", "Settings"] as const) {
     await phone.goTo(tab);
     await look(`${tab.toLowerCase()}-after`);
   }
   await phone.goTo("Diary");
-  await phone.fill("Day", day(3));
-  await phone.openSheet(/Cornflakes Large rise/);
-  await expect(phone.text("What was measured")).toBeVisible();
+  await phone.fill(m.day_picker_field_label(), day(3));
+  await phone.openSheet(new RegExp(`Cornflakes ${m.rating_large()}`));
+  await expect(phone.text(m.log_meal_outcome_heading())).toBeVisible();
   await look("rated-meal");
-  await phone.closeSheet("Close");
+  await phone.closeSheet(m.close());
   await phone.goTo("Home");
   await phone.fillMeal(["Cornflakes"]);
-  await expect(phone.text(/^Measured before/)).toBeVisible();
+  await expect(phone.text(m.forecast_measured({ rises: "" }).slice(0, -1))).toBeVisible();
   await look("forecast");
-  await phone.closeSheet("Save");
+  await phone.closeSheet(m.save());
 }
