@@ -17,6 +17,6 @@ test.describe("on an American phone", () => {
       phone.sheet
         .locator("[data-picker] .native-wrapper")
         .evaluateAll((fields) => fields.map((field) => getComputedStyle(field, "::after").content));
-    await expect.poll(shown).toEqual([expect.stringMatching(/^"7:05\spm"$/i), '"Tue 2 Mar"']);
+    await expect.poll(shown).toEqual([expect.stringMatching(/^"7:05\spm"$/i), '"Tue Mar 2"']);
   });
 });
