@@ -16,7 +16,8 @@ const LEFT_BEHIND: Kind[] = ["consent", "supportRead", "historyDraft"];
 /** More than a first day's. The test that was begun here is then more than a by-product of signing up. */
 const MEALS_OF_A_BEGUN_TEST = 4;
 
-/** A write of photos makes the screens count all that is pending again, which can be half a million readings. */
+// Each write makes the screens count all that is pending again, which can be half a million readings.
+const READINGS_AT_ONCE = 5000;
 const PHOTOS_AT_ONCE = 25;
 
 /** Such an id says nothing, so the same entry has another wherever it was typed a second time. */
@@ -151,23 +152,29 @@ export async function saveCopy(
   carriesOn: boolean,
   onProgress: OnProgress,
 ) {
+  const readings: CopiedRecord[] = [];
   const photos: StoredPhoto[] = [];
   let areEntriesSaved = false;
 
   const add = async (kind: Kind, records: CopiedRecord[]) => writeStamped(db, kind, records.map(toStored));
+  async function saveReadings() {
+    const batch = readings.splice(0);
+    if (batch.length > 0) await db.atomically(async () => add("reading", await lacking(db, "reading", batch)));
+  }
   async function saveEntries() {
     for (const [kind, records] of group(await newEntries(db, entries), ({ kind }) => kind)) await add(kind, records);
     if (carriesOn) await carryOnWithTest(db, entries);
   }
   async function saveEntriesAndPhotos() {
+    await saveReadings();
     if (!areEntriesSaved) await db.atomically(saveEntries);
     areEntriesSaved = true;
     await db.photos.bulkPut(photos.splice(0));
   }
 
   await readCopy(file, async (piece) => {
-    const readings = piece.records.filter(isSensorReading);
-    if (readings.length > 0) await db.atomically(async () => add("reading", await lacking(db, "reading", readings)));
+    readings.push(...piece.records.filter(isSensorReading));
+    if (readings.length >= READINGS_AT_ONCE) await saveReadings();
     for (const photo of piece.photos) if (newPhotoIds.has(photo.id)) photos.push({ ...photo, isSent: 0 });
     if (photos.length >= PHOTOS_AT_ONCE) await saveEntriesAndPhotos();
     onProgress(piece.fraction);
