@@ -36,7 +36,7 @@ function screenFor(patient: StoredPatient) {
   const exclusions = patient.history ? exclusionsOf(patient.history) : [];
   let gate = <HistoryPage />;
   if (!patient.isCaughtUp) gate = firstSync;
-  else if (!patient.hasConsented) gate = <ConsentPage />;
+  else if (!patient.hasConsented) gate = <ConsentPage hasDiary={patient.history !== null} />;
   else if (exclusions.length > 0) gate = <NotSuitablePage exclusions={exclusions} />;
   else if (hasBegun(patient)) return <Therapy />;
   return <Gate>{gate}</Gate>;

@@ -27,7 +27,12 @@ const STATEMENTS = [
 /** A tick holds only for the wording that it was given to. */
 const TICKS_DRAFT = diaryDraft(`consent-${CONSENT_VERSION}`);
 
-function Consent() {
+interface Props {
+  /** She agreed to an earlier wording, and can take her diary with her if she declines this one. */
+  hasDiary: boolean;
+}
+
+function Consent({ hasDiary }: Props) {
   const attempt = useAttempt();
   const draft = useDraft();
   const operator = useServerInfo()?.operatorName;
@@ -48,7 +53,8 @@ function Consent() {
   }
 
   return (
-    <Screen title={m.consent_title()}>
+    <Screen title={hasDiary ? m.consent_again_title() : m.consent_title()}>
+      {hasDiary && <p>{m.consent_again_reason()}</p>}
       <Group title={m.consent_what_it_does()}>
         <Cell>
           <p>{m.consent_purpose()}</p>
@@ -84,13 +90,13 @@ function Consent() {
           {m.consent_agree()}
         </Button>
       </div>
-      <AccountActions />
+      <AccountActions withExport={hasDiary} />
     </Screen>
   );
 }
 
-export const ConsentPage = () => (
+export const ConsentPage = (props: Props) => (
   <WithDraft store={TICKS_DRAFT}>
-    <Consent />
+    <Consent {...props} />
   </WithDraft>
 );
