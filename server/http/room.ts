@@ -1,9 +1,13 @@
-/** Lets work in up to a total size, first come, first served. What is larger than the room gets it alone. */
+/** Lets work in up to a total size and number, first come, first served. What is larger than the room gets it alone. */
 export class Room {
   #used = 0;
+  #count = 0;
   #waiting = new Set<{ size: number; enter: () => void }>();
 
-  constructor(private readonly capacity: number) {}
+  constructor(
+    private readonly capacity: number,
+    private readonly maxCount = Infinity,
+  ) {}
 
   get waitingCount() {
     return this.#waiting.size;
@@ -29,13 +33,16 @@ export class Room {
 
   /** For work that cannot wait. Returns whether there was room. */
   grow(size: number, toSize: number) {
-    const fits = this.#used === size || this.#used - size + toSize <= this.capacity;
-    if (fits) this.#used += toSize - size;
+    const [used, count] = [this.#used - size + toSize, this.#count + (size === 0 ? 1 : 0)];
+    const fits = count === 1 || (used <= this.capacity && count <= this.maxCount);
+    if (fits) [this.#used, this.#count] = [used, count];
     return fits;
   }
 
   leave(size: number) {
+    if (size === 0) return;
     this.#used -= size;
+    this.#count -= 1;
     this.#letIn();
   }
 

@@ -74,6 +74,20 @@ test.each([
   expect(await Promise.all(replies)).toEqual([200, 200, 200, 200]);
 });
 
+test("in a rush four large requests are worked on, sixteen wait, the rest are refused, and a small one passes", async () => {
+  const { send, expectWorking, finishAll } = await serve();
+  const replies = times(4, (account) => send(`${account}`, 100_000));
+  await expectWorking("0", "1", "2", "3");
+  const statuses = [];
+  replies.push(...times(20, async (account) => statuses.push(await send(`later ${account}`, 100_000))));
+  await vi.waitFor(() => expect(statuses).toEqual(times(4, () => 503)), 10_000);
+  replies.push(send("small", 100));
+  await expectWorking("0", "1", "2", "3", "small");
+  finishAll();
+  await Promise.all(replies);
+  expect(statuses.slice(4)).toEqual(times(16, () => 200));
+});
+
 test("once memory is full, large bodies are refused, small ones are not, and the room comes back", async () => {
   const { send, expectWorking, finishAll } = await serve();
   const replies = [send("first", 3.5 * MEGABYTE)];

@@ -14,8 +14,11 @@ const MAX_HELD_BYTES = 16 * 1024 * 1024;
 /** Parsed and checked, records take up to twenty times their bytes. */
 const MAX_PARSED_BYTES = MAX_SYNC_BODY_BYTES;
 
+/** More finish no sooner. They would only take memory, and the database's connections from small requests. */
+const MAX_PARSED_REQUESTS = 4;
+
 /** More would wait for longer than it takes a phone to try again. */
-const MAX_WAITING_TO_PARSE = 5;
+const MAX_WAITING_TO_PARSE = 16;
 
 /** A saved meal is never refused, and waits for nobody else's import. */
 const SMALL_BYTES = 32 * 1024;
@@ -53,13 +56,17 @@ function counted(body: RequestPayload, onBytes: (total: number) => Error | undef
 /** Bounds the memory that signed-in requests take together, and the share that one account gets. */
 export class Workload {
   #accounts = new Map<string, Room>();
-  #parsed = new Room(MAX_PARSED_BYTES);
+  #parsed = new Room(MAX_PARSED_BYTES, MAX_PARSED_REQUESTS);
   #heldBytes = 0;
   #requests = new WeakMap<FastifyRequest, { heldBytes: number; ended: AbortSignal }>();
 
   get backlog() {
     const waitingCount = [...this.#accounts.values(), this.#parsed].reduce((sum, room) => sum + room.waitingCount, 0);
     return { waitingCount, heldBytes: this.#heldBytes };
+  }
+
+  get #isQueueFull() {
+    return this.#parsed.waitingCount >= MAX_WAITING_TO_PARSE;
   }
 
   /** Covers the routes that are added to the scope from now on. */
@@ -69,7 +76,9 @@ export class Workload {
     scope.addHook("onRoute", (route) => {
       route.preParsing = [route.preParsing ?? []].flat();
       route.preParsing.push((request, _reply, body, done) => {
-        const count = (bytes: number) => (this.hold(request, bytes) ? undefined : unavailable());
+        // In a rush most bodies are refused, so that is done before they have been unpacked.
+        const mayGoOn = (bytes: number) => this.hold(request, bytes) && (bytes <= SMALL_BYTES || !this.#isQueueFull);
+        const count = (bytes: number) => (mayGoOn(bytes) ? undefined : unavailable());
         done(null, counted(body, count));
       });
     });
@@ -120,7 +129,7 @@ export class Workload {
     for (let wanted = bodyBytes; ;) {
       let [granted, needed] = [wanted > SMALL_BYTES ? wanted : 0, bodyBytes];
       // A request without a body is a download, which cannot be refused once it has begun.
-      if (granted > 0 && bodyBytes > 0 && this.#parsed.waitingCount >= MAX_WAITING_TO_PARSE) throw unavailable();
+      if (granted > 0 && bodyBytes > 0 && this.#isQueueFull) throw unavailable();
       if (granted > 0) await this.#parsed.enter(granted, state.ended);
       try {
         return await work((records) => {

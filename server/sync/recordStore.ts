@@ -120,13 +120,19 @@ export async function store(
   userId: string,
   versions: (Placed & { version: Change; trail: Trail | null })[],
 ) {
-  const rows = versions.map(({ version: { updatedAt, ...fields }, sizeBytes, position, trail }) => ({
-    ...fields,
-    updated_at: updatedAt,
-    size_bytes: sizeBytes,
-    position,
-    trail,
-  }));
+  const rows = versions.map(
+    ({ version: { kind, id, updatedAt, deleted, data, lineage }, sizeBytes, position, trail }) => ({
+      kind,
+      id,
+      updated_at: updatedAt,
+      deleted,
+      data,
+      lineage,
+      size_bytes: sizeBytes,
+      position,
+      trail,
+    }),
+  );
   await tx
     .insert(records)
     .select(

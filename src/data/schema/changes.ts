@@ -1,6 +1,6 @@
 import * as m from "#messages";
 import * as z from "zod";
-import { filledText, instant, isStorable, withPlainMessages } from "./fields";
+import { filledText, instant, isStorable, parsePlainly } from "./fields";
 import { isValidId } from "./ids";
 import { KINDS } from "./kinds";
 import { dataSchemas, lineageSchema, type Change } from "./records";
@@ -45,22 +45,25 @@ function isSmallAndStorable(fields: object) {
 
 /** Checks one change by itself, so that a bad record holds up no other. */
 export function parseChange(input: unknown): { change: Change } | { message: string } {
-  const envelope = envelopeSchema.safeParse(input, withPlainMessages);
+  const envelope = parsePlainly(envelopeSchema, input);
   if (!envelope.success) return { message: describe(envelope.error) };
-  const { deleted, data, lineage, ...key } = envelope.data;
+  const { kind, id, updatedAt, deleted, data, lineage } = envelope.data;
   // A program that edits a pulled record sends its lineage back under a new stamp. That lineage lacks the edit.
-  const isOwnLineage = lineage?.some(({ stampMs }) => stampMs === Date.parse(key.updatedAt));
-  const name = isOwnLineage ? { ...key, lineage } : key;
-  if (deleted) return { change: { ...name, deleted, data: undoneSchema.safeParse(data).data ?? null } };
+  const isOwnLineage = lineage?.some(({ stampMs }) => stampMs === Date.parse(updatedAt));
+  const holding = (data: object | null) => ({
+    change: { kind, id, updatedAt, deleted, data, ...(isOwnLineage && { lineage }) } as Change,
+  });
+  if (deleted) return holding(undoneSchema.safeParse(data).data ?? null);
 
-  const parsed = dataSchemas[name.kind].safeParse(data, withPlainMessages);
+  const parsed = parsePlainly(dataSchemas[kind], data);
   if (!parsed.success) return { message: describe(parsed.error) };
-  if (!isValidId(name.kind, name.id, parsed.data)) return { message: invalidAt(["id"]) };
+  if (!isValidId(kind, id, parsed.data)) return { message: invalidAt(["id"]) };
 
   // Fields of a later release are kept as they are, for the phones that know them.
   const sent = data as Record<string, unknown>;
   const unknownKeys = Object.keys(sent).filter((key) => !Object.hasOwn(parsed.data, key));
+  if (unknownKeys.length === 0) return holding(parsed.data);
   const unknown = Object.fromEntries(unknownKeys.slice(0, MAX_UNKNOWN_VALUES + 1).map((key) => [key, sent[key]]));
   if (!isSmallAndStorable(unknown)) return { message: m.invalid_record_size() };
-  return { change: { ...name, deleted, data: { ...unknown, ...parsed.data } } };
+  return holding({ ...unknown, ...parsed.data });
 }

@@ -30,7 +30,13 @@ export const filledText = (maxLength: number, whenEmpty: () => string = m.invali
   text(maxLength).refine((value) => value.trim() !== "", { error: whenEmpty });
 
 /** Stands in for zod's own messages, which are not written for patients. */
-export const withPlainMessages = { error: m.invalid_value };
+const withPlainMessages = { error: m.invalid_value };
+
+/** Parsing with options takes five times as long, so only a fault is parsed again for its message. */
+export function parsePlainly<Schema extends z.ZodType>(schema: Schema, input: unknown) {
+  const parsed = schema.safeParse(input);
+  return parsed.success ? parsed : schema.safeParse(input, withPlainMessages);
+}
 
 /** For the API's description, which cannot see into a custom check. */
 export const plainForms = new WeakMap<z.core.$ZodType, () => z.ZodType>();
@@ -52,9 +58,8 @@ export const list = <Element extends z.ZodType>(
     const parsed: z.output<Element>[] = [];
     if (elements.length > max) context.addIssue({ code: "custom", message: whenLong({ count: max }) });
     for (let index = 0; index < elements.length && context.issues.length === 0; index++) {
-      // Parsing with options takes five times as long, so only a fault is parsed again for its message.
-      const { data, success } = element.safeParse(elements[index]);
-      const issue = success ? undefined : element.safeParse(elements[index], withPlainMessages).error?.issues[0];
+      const { data, error } = parsePlainly(element, elements[index]);
+      const issue = error?.issues[0];
       if (issue) context.addIssue({ code: "custom", message: issue.message, path: [index, ...issue.path] });
       else parsed.push(data as z.output<Element>);
     }
