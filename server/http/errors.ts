@@ -40,6 +40,8 @@ function toApiError(error: Error & { statusCode?: number }) {
 }
 
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
+  // Phones often hang up before their reply. The server has not failed, and there is nobody to tell.
+  if (reply.raw.destroyed && codesOf(error).includes("ERR_STREAM_PREMATURE_CLOSE")) return;
   const { statusCode, code, message, details } = toApiError(error);
   const { values, retryAfterSec } = details;
   if (statusCode >= 500 && !(error instanceof ApiError)) request.log.error({ err: error }, "request failed");
