@@ -27,6 +27,15 @@ test("a switch keeps the earlier medicine, whose start stays unknown", () => {
   ]);
 });
 
+test("a name with a comma is still one medicine after a phone of 0.2.0 has saved the history", () => {
+  const preventiveCourses = [{ name: "Erenumab 70 mg, monthly", startedOn: "2027-04-12" }];
+  expect(texts({ preventiveMeds: ["Erenumab 70 mg", "monthly", "Magnesium"], preventiveCourses })).toEqual([
+    "Erenumab 70 mg, monthly. Started 12 Apr 2027.",
+    "Magnesium. Start not known.",
+  ]);
+  expect(coursesOf({ preventiveMeds: ["Erenumab 70 mg"], preventiveCourses })[0].isTaken).toBe(false);
+});
+
 test("what an earlier release adds or takes away gets no date, and a correction does not resume it", () => {
   const changed = { ...SWITCHED, preventiveMeds: ["Topiramate 50 mg"] };
   const corrected = after(changed, { action: "correct", index: 1 }, { startedOn: "2027-04-13" });

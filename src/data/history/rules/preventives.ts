@@ -7,12 +7,21 @@ export type Course = StoredCourse & { isTaken: boolean };
 
 type Preventives = Pick<History, "preventiveMeds" | "preventiveCourses">;
 
+const withoutSeparators = (text: string) => text.replace(/[\s,;]/g, "");
+
+/** The form of release 0.2.0 takes a name such as "Erenumab 70 mg, monthly" for a list, and stores its pieces. */
+function rejoined(names: string[], { name }: StoredCourse) {
+  const pieces = names.filter((piece) => name.includes(piece));
+  if (withoutSeparators(pieces.join("")) !== withoutSeparators(name)) return names;
+  return names.map((one) => (pieces.includes(one) ? name : one));
+}
+
 /**
  * Every preventive with what is known of its dates. Earlier releases and programs change the names alone: one that they
  * added has no known start, and one that they took away has no known stop.
  */
 export function coursesOf({ preventiveMeds, preventiveCourses = [] }: Preventives): Course[] {
-  const taken = [...new Set(preventiveMeds)].map(
+  const taken = [...new Set(preventiveCourses.reduce(rejoined, preventiveMeds))].map(
     (name) => preventiveCourses.findLast((course) => course.name === name && !course.stoppedOn) ?? { name },
   );
   return [...new Set([...preventiveCourses, ...taken])].map((course) => ({
