@@ -33,17 +33,17 @@ function amountAfterFood(run: readonly Term[]) {
   return run[start - 1]?.is === "food" && wordsIn(amount).some((word) => /\d/.test(word)) ? amount : [];
 }
 
-/** "Ohne Milch und Zucker" leaves out both, but "ohne Zucker und ein Croissant" does not. */
-function continuesNegation(joiner: string, next?: Term) {
+/** "Ohne Milch und Zucker" leaves out both, but "ohne Zucker und ein Croissant" does not. English says "or". */
+function continuesNegation(joiner: string, next: Term | undefined, { language }: Lexicon) {
   const isAddition = next?.is === "food" && (isCondiment(next.food) || next.food.family === "milk");
-  return joiner === "or" || (joiner === "and" && isAddition);
+  return joiner === "or" || (joiner === "and" && language === "de" && isAddition);
 }
 
 /**
  * Cuts at commas, brackets and joiners, and where an amount stands between two foods. A run that only describes the one
  * before it goes back to that: "rice, brown".
  */
-function runsOf(terms: Term[], { isFamiliar }: Lexicon) {
+function runsOf(terms: Term[], lexicon: Lexicon) {
   const runs: Term[][] = [];
   let run: Term[] = [];
   let openedBy = "";
@@ -52,7 +52,7 @@ function runsOf(terms: Term[], { isFamiliar }: Lexicon) {
     const describes =
       run[0]?.is === "negation" ||
       (!has(run, "food") && openedBy === "(") ||
-      (!has(run, "food", "medicineForm") && openedBy === "," && wordsIn(run).every(isFamiliar)) ||
+      (!has(run, "food", "medicineForm") && openedBy === "," && wordsIn(run).every(lexicon.isFamiliar)) ||
       run.every((term) => term.is === "harmless" || term.is === "amount");
     if (describes && runs.length > 0) runs.at(-1)!.push(...run);
     else if (run.length > 0) runs.push(run);
@@ -60,7 +60,8 @@ function runsOf(terms: Term[], { isFamiliar }: Lexicon) {
   }
   for (const [index, term] of terms.entries()) {
     const first = term.words[0]!;
-    if (has(run, "negation") && continuesNegation(first, terms[index + 1])) run.push({ ...term, is: "negation" });
+    if (has(run, "negation") && continuesNegation(first, terms[index + 1], lexicon))
+      run.push({ ...term, is: "negation" });
     else if (term.is === "joiner" || ",()".includes(first)) close(first);
     else {
       const amount = term.is === "food" ? amountAfterFood(run) : [];

@@ -164,7 +164,7 @@ mixed-mince | Hackfleisch, Hack, Faschiertes, Gehacktes, Ghackets, Gehacktem, Fa
 brawn | Sülze, Presssack, Sulz
 smoked-pork-loin | Kassler, Kasseler, Geselchtes, Selchfleisch, Rippli, Geselchtem
 goose | Gans, Gänsebraten, Gänsekeule, Gansl, Martinsgans
-gyros-meat | Gyros, Gyrospfanne
+gyros-meat | Gyrosfleisch, Gyros, Gyrospfanne
 cordon-bleu | Cordon bleu
 poultry-schnitzel | Putenschnitzel, Hähnchenschnitzel, Geflügelschnitzel
 hunters-schnitzel | Jägerschnitzel, Rahmschnitzel, Zigeunerschnitzel, Paprikaschnitzel

@@ -140,7 +140,7 @@ peanut-m-ms | Schokoerdnüsse
 reeses | Erdnussbutterpralinen
 sweets | Süßigkeiten, Süßes, Naschzeug, Süßkram
 gummy-bears | Gummibärchen, Fruchtgummi, Weingummi, Gummibären, Gummibärli, Colafläschchen, Colaflaschen
-boiled-sweets | Bonbons, Zuckerl, Lutscher, Zältli, Lolli, Bonbon, Hustenbonbon, Nimm 2
+boiled-sweets | Lutschbonbons, Bonbons, Zuckerl, Lutscher, Zältli, Lolli, Bonbon, Hustenbonbon, Nimm 2
 mints | Pfefferminzbonbons
 toffee | Karamellbonbons, Karamell, Kaubonbons
 liquorice | Lakritz, Lakritzschnecken
