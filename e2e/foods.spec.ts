@@ -108,30 +108,24 @@ test("Home asks about a stored allergy that the app does not recognise", async (
 test("a line keeps its language through an edit, a repeat and a suggestion, until its name is changed", async ({
   phone,
 }) => {
-  const switchTo = async (settings, language) => {
-    await phone.page.goto("/settings");
-    await phone.expectScreen(settings);
-    await phone.choose(/Language|Sprache/, language);
-    await phone.expectScreen(settings === "Settings" ? "Einstellungen" : "Settings");
-  };
   await phone.startTest();
   await phone.logMeal(["Chips"]);
-  await switchTo("Settings", "Deutsch");
+  await phone.switchLanguage("de");
   await phone.setClock(`${day(1)}T12:00`);
-  await phone.goTo("Tagebuch");
+  await phone.goTo("Diary");
   await phone.openSheet("Mahlzeit eintragen");
   await phone.tap("Chips");
   await expect(phone.text("Vermutlich Pommes")).toBeVisible();
   await phone.fill("Menge", "2 Handvoll");
   await phone.tap("Weitere Zeile");
-  await phone.fill("Essen oder Getränk 2", "chips");
+  await phone.fill("Essen, Getränk 2", "chips");
   await expect(phone.text("Erkannt als Kartoffelchips")).toBeVisible();
   await phone.tap("Weitere Zeile");
-  await phone.fill("Essen oder Getränk 3", "Kraeuterq");
+  await phone.fill("Essen, Getränk 3", "Kraeuterq");
   await phone.tap("Kräuterquark");
   await phone.closeSheet("Speichern");
 
-  await switchTo("Einstellungen", "English");
+  await phone.switchLanguage("en");
   await phone.goTo("Diary");
   await phone.text(/Kräuterquark/).click();
   await expect(phone.text(/^(Taken|Guessed) as/)).toHaveText([/fries/, /crisps/, /quark with herbs/]);

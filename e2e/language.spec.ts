@@ -1,17 +1,13 @@
 import { expect, test } from "./support/fixtures";
 import { exportedText, withFirstReport } from "./support/weeks";
 
-async function chooseLanguage(phone, question, language) {
-  await Promise.all([phone.page.waitForEvent("load"), phone.choose(question, language)]);
-}
-
 test.describe("on a German phone", () => {
   test.use({ locale: "de-DE" });
 
   test("the app starts in German, and makes the report in either language", async ({ phone, page }) => {
     await expect(page.locator("html")).toHaveAttribute("lang", "de");
     await phone.tap("Mit Beispieldaten umsehen");
-    await phone.goTo("Bericht");
+    await phone.goTo("Report");
     const german = await exportedText(phone, "PDF exportieren");
     for (const part of [
       "Kopfschmerzkalender und Glukosetest",
@@ -26,7 +22,7 @@ test.describe("on a German phone", () => {
     expect(english).toContain("not a validated version");
     expect(english).not.toMatch(/\b(der|Tage|Anstieg)\b/);
 
-    await phone.goTo("Essen", "Meine Ernährung");
+    await phone.goTo("Diet");
     expect(await exportedText(phone, "Plan und Rezepte drucken")).toContain("Einkaufsliste");
   });
 
@@ -43,12 +39,11 @@ test.describe("on a German phone", () => {
 test("a switch in Settings rewords what is stored, and outdates no report", async ({ phone, page, server }) => {
   await withFirstReport(phone, server);
   expect(await exportedText(phone)).not.toContain("validated version");
-  await phone.goTo("Settings");
-  await chooseLanguage(phone, "Language", "Deutsch");
+  await phone.switchLanguage("de");
   await phone.expectScreen("Einstellungen");
   await expect(phone.text("hat ein Sprachmodell übersetzt")).toBeVisible();
 
-  await phone.goTo("Bericht");
+  await phone.goTo("Report");
   expect(await exportedText(phone, "PDF exportieren")).toContain("Starker Anstieg");
   await page.goto("/home/lessons");
   await expect(phone.text("Essen wie immer")).toBeAttached();
@@ -57,15 +52,15 @@ test("a switch in Settings rewords what is stored, and outdates no report", asyn
   await phone.pickFile("\n", "Datei importieren");
   await expect(phone.text("Datei ist leer")).toBeVisible();
   await page.goto("/glucose");
-  await phone.openSheet("Messwert eintragen");
+  await phone.openSheet("Wert eintragen");
   await phone.sheet.getByRole("radio", { name: "mmol/L" }).click();
   await phone.sheet.getByRole("textbox", { name: "Blutzucker" }).fill("5,6");
   await phone.closeSheet("Speichern");
-  await phone.goTo("Optionen", "Einstellungen");
+  await phone.goTo("Settings");
   const csv = String(await phone.download("Als Tabelle exportieren (CSV)"));
   expect(csv).toContain("Zeit;Eintrag;Blutzucker (mg/dL);Angaben;Notiz");
   expect(csv).toContain(";100,9;");
 
-  await chooseLanguage(phone, "Sprache", "English");
+  await phone.switchLanguage("en");
   await phone.expectScreen("Settings");
 });

@@ -1,8 +1,10 @@
+import type { Locale } from "#language";
 import * as m from "#messages";
 import { expect, type Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { TEST_CODE } from "../../server/testing/testServer";
+import { region, setLanguage } from "../../src/data/format/locale";
 import { addDays, instantOfWallClock } from "../../src/data/time/calendar";
 import { byLanguage } from "./languages";
 
@@ -256,6 +258,15 @@ export class Phone {
   async exportedData() {
     await this.goTo("Settings");
     return JSON.parse(String(await this.download(m.export_as_json())));
+  }
+
+  /** Ends on Settings. */
+  async switchLanguage(language: Locale) {
+    await this.goTo("Settings");
+    const name = { en: "English", de: "Deutsch" }[language];
+    await Promise.all([this.page.waitForEvent("load"), this.choose(m.language_label(), name)]);
+    setLanguage(language, region());
+    await this.expectScreen(m.settings_title());
   }
 
   async syncNow() {

@@ -2,6 +2,7 @@ import * as m from "#messages";
 import { expect } from "@playwright/test";
 import { fullDate } from "../../src/data/format/dates";
 import { sensorSeries, writeLibreView } from "../../src/data/glucose/import/testing/writers";
+import { VERSION_3 } from "../../src/data/store/testing/version3";
 import { EIGHT_MEALS, enterMeals } from "./diaries";
 import { diet } from "./dietTour";
 import { earlierDiary, fileQuestions } from "./fileTour";
@@ -171,7 +172,10 @@ async function settingsSheets(phone: Phone, look: Look) {
   await phone.openSheet(m.preventives_add_button());
   await look("preventive");
   await phone.closeSheet(m.close());
-  await pickCopy(phone, await phone.exportedData());
+  await pickCopy(phone, "Shopping list");
+  await look("read-back-refused");
+  await pickCopy(phone, VERSION_3.exported, m.read_back_pick_another());
+  await expect(phone.text(m.read_back_adds())).toBeVisible();
   await look("read-back");
   await phone.closeSheet(m.close());
 }
