@@ -1,3 +1,4 @@
+import { memoize } from "../../memoize";
 import type { DietType } from "../../schema/vocabulary";
 import { FOODS } from "../table/foods";
 import { readAllergy } from "./allergies";
@@ -21,8 +22,7 @@ const FINE_IN_MODERATION = ["sweet", "sugary", "caffeine", "poor"] as const;
 /** A gentler food may bring a little more carbohydrate, if it is of a slower kind. */
 const MOST_CARB_RATIO = 1.15;
 
-/** The one filter for all advice: why a food may not be suggested to this patient, or null. */
-export function restrictionOf(food: Food, { allergies: listed, dietType }: FoodContext) {
+function findRestriction(food: Food, { allergies: listed, dietType }: FoodContext) {
   const allergies = listed.map(readAllergy).filter(({ toFood }) => toFood);
   const mayHold = (id: string) => possibleContents(food.id).has(id);
   const isCalled = (word: string) => [...food.names, food.germanName].some((name) => spelt(name).includes(word));
@@ -32,6 +32,14 @@ export function restrictionOf(food: Food, { allergies: listed, dietType }: FoodC
   // A diet goes by the usual recipe, since a vegan's bread and soup are the kind without milk or chicken stock.
   if (AGAINST_DIET[dietType].some((id) => usualContents(food.id).has(id))) return "diet";
   return [...NEVER_NAMED, ...FINE_IN_MODERATION].find((trait) => food.traits.includes(trait)) ?? null;
+}
+
+const restrictionsByContext = new WeakMap<FoodContext, typeof findRestriction>();
+
+/** The one filter for all advice: why a food may not be suggested to this patient, or null. */
+export function restrictionOf(food: Food, context: FoodContext) {
+  if (!restrictionsByContext.has(context)) restrictionsByContext.set(context, memoize(findRestriction));
+  return restrictionsByContext.get(context)!(food, context);
 }
 
 export const maySuggest = (food: Food, context: FoodContext) => restrictionOf(food, context) === null;

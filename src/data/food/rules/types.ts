@@ -73,7 +73,7 @@ export interface IdentifiedItem extends Nutrients {
   medicine: boolean;
 }
 
-/** All that is personal about foods. Plain data; results are remembered for as long as the same object is passed. */
+/** All that is personal about foods. Plain data; results are memoized for as long as the same object is passed. */
 export interface FoodContext {
   dietType: DietType;
   allergies: readonly string[];
