@@ -6,7 +6,7 @@
 }
 
 .food-line > ion-input {
-  flex: 2 1 7.5rem;
+  flex: 2 1 6.5rem;
 }
 
 .food-line > ion-input:first-child {

@@ -16,7 +16,7 @@
 }
 
 .coverage .hours {
-  flex: 1 1 4rem;
+  flex: 1 1 3rem;
   height: 8px;
   border-radius: 2px;
   background: var(--hairline);
