@@ -10,7 +10,8 @@ import type { RatedMeal } from "../schema/report";
 import type { Database } from "../store/database";
 import { useQuery } from "../store/session";
 import { DAY_MS } from "../time/calendar";
-import { useDiet } from "./diet";
+import { useDietSources } from "./diet";
+import { adviceOutline } from "./outline/advice";
 import { learn } from "./rules/dishes";
 import { MEALS_LEARNT_FROM } from "./rules/model";
 import { outlookOf } from "./rules/outlook";
@@ -38,16 +39,17 @@ async function latestRatedMeals(db: Database, nowMs: number) {
  */
 function useForecaster() {
   const isAdvised = usePhase().report !== undefined;
-  const diet = useDiet()?.diet;
+  const { report, foods, marks } = useDietSources();
   const isIdle = useIsIdle();
   return useQuery(
     async (db) => {
       if (!isAdvised) return null;
-      if (!isIdle || !diet) return undefined;
-      const learnt = learn(await latestRatedMeals(db, Date.now()), diet.learnt.foods);
+      if (!isIdle || !report || !foods || !marks) return undefined;
+      const { diet } = adviceOutline(report, foods, marks);
+      const learnt = learn(await latestRatedMeals(db, Date.now()), foods);
       return { outlookOf: (meal: Pick<Meal, "type" | "items">) => outlookOf(meal, learnt, diet) };
     },
-    [isAdvised, isIdle, diet],
+    [isAdvised, isIdle, report, foods, marks],
   );
 }
 

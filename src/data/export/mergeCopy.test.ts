@@ -162,7 +162,7 @@ describe("what is newer in the account stays:", () => {
 describe("a file that cannot be taken changes nothing, and names the cause:", () => {
   const text = JSON.stringify(COPY, null, 1);
 
-  async function refusalOf(copy) {
+  async function failureOf(copy) {
     const db = await newAccount();
     const before = await allRecords(db);
     const { message } = await readBack(db, copy).then(
@@ -184,12 +184,12 @@ describe("a file that cannot be taken changes nothing, and names the cause:", ()
     ["a meal without an id", { ...COPY, meals: [{ ...COPY.meals[0], id: undefined }] }, /Part of this copy is damaged/],
     ["a history that is text", { ...COPY, history: "none" }, /Part of this copy is damaged/],
     ["a photo that is a link", { ...COPY, photos: [{ id: randomUUID(), dataUrl: "/api/health" }] }, /damaged photo/],
-  ])("%s", async (_, copy, message) => expect(await refusalOf(copy)).toMatch(message));
+  ])("%s", async (_, copy, message) => expect(await failureOf(copy)).toMatch(message));
 
   test("cut short anywhere", () =>
     fc.assert(
       fc.asyncProperty(fc.integer({ min: 60, max: text.length - 1 }), async (length) => {
-        expect(await refusalOf(text.slice(0, length))).toMatch(/damaged or cut short/);
+        expect(await failureOf(text.slice(0, length))).toMatch(/damaged or cut short/);
       }),
       { seed: 23, numRuns: 40, examples: [[text.length - 1]] },
     ));

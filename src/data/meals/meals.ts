@@ -1,11 +1,10 @@
-import { group } from "d3-array";
 import { loadFoodContext } from "../food/context";
-import { foodKey } from "../food/rules/foodName";
 import type { Meal } from "../schema/diary";
 import { toEntries, type Entry } from "../store/database";
 import { entryById } from "../store/queries";
 import { currentDb } from "../store/session";
 import { sharedQuery } from "../store/sharedQuery";
+import { storedResult } from "../store/storedResult";
 import { remove, save } from "../store/write";
 
 export type SavedMeal = Entry<"meal">;
@@ -43,27 +42,12 @@ export function deleteMeal(id: string) {
 /** About two months of meals: enough for a patient's habits, and as quick after a year as after a week. */
 const RECENT_MEALS = 200;
 
-const mostEatenFirst = <M extends { dishKey: string }>(meals: M[]) =>
-  [...group(meals, ({ dishKey }) => dishKey).values()].sort((a, b) => b.length - a.length).map(([latest]) => latest!);
-
-/**
- * What the patient has logged lately. `dishes` are her whole meals, and `extras` the drinks and tablets that were no
- * meal, each with the usual ones first. Otherwise the latest come first.
- */
 export const useEatenBefore = sharedQuery(async (db) => {
   const [latest, context] = await Promise.all([
     db.indexed("meal").orderBy("data.eatenAt").reverse().limit(RECENT_MEALS).toArray(),
     loadFoodContext(db),
   ]);
   const entries = toEntries<"meal">(latest);
-  const { meals, noMeals } = (await import("./rules/assessDiary")).formDishes(entries, context);
-  const names = entries.flatMap((entry) => entry.items.map(({ name, language }) => ({ name, language })));
-  const byName = group(names, ({ name }) => name);
-  const distinct = Array.from(byName.values(), ([latest]) => latest!);
-  return {
-    meals,
-    dishes: mostEatenFirst(meals.filter(({ items }) => items.length > 0).reverse()),
-    extras: mostEatenFirst(noMeals),
-    foods: Array.from(group(distinct, ({ name }) => foodKey(name)).values(), ([latest]) => latest!),
-  };
+  const work = async () => (await import("./rules/assessDiary")).eatenBefore(entries, context);
+  return storedResult(db, "eatenBefore", [context, entries], work);
 });
