@@ -3,10 +3,10 @@ import { defineConfig } from "vite";
 import { compression } from "vite-plugin-compression2";
 import { VitePWA } from "vite-plugin-pwa";
 import manifest from "./package.json" with { type: "json" };
-import { compileEagerly, precompute } from "./scripts/bundling.ts";
 import { messages } from "./scripts/catalogue.ts";
 import { folderDigest } from "./scripts/folderDigest.ts";
 import { joinScreens } from "./scripts/joinScreens.ts";
+import { precompute } from "./scripts/precompute.ts";
 import { sourceMapsAside } from "./scripts/sourceMaps.ts";
 import { splitIonic } from "./scripts/splitIonic.ts";
 import { POLICY_MARK } from "./server/http/policyMark.ts";
@@ -51,7 +51,6 @@ export default defineConfig(({ mode }) => ({
     precompute,
     splitIonic,
     joinScreens,
-    compileEagerly,
     sourceMapsAside,
     VitePWA({
       disable: mode === "phone",
