@@ -1,5 +1,5 @@
 import * as m from "#messages";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { saveDismissed } from "../../data/diet/diet";
 import { itemsOf, type AdviceOutline } from "../../data/diet/outline/advice";
 import { RECIPES } from "../../data/diet/recipes/recipes";
@@ -41,8 +41,8 @@ function OpenList({ kind, heading, note, items }: AdviceOutline["lists"][number]
   );
 }
 
-/** The advice that rests on the patient's own curves. */
-export function Tips({ advice: { lists, all, caveat, diet } }: { advice: AdviceOutline }) {
+/** The advice that rests on the patient's own curves. A change of dish does not draw it again. */
+export const Tips = memo(function Tips({ advice: { lists, all, caveat, diet } }: { advice: AdviceOutline }) {
   const attempt = useAttempt();
   const rowsOf = (items: AdviceOutline["lists"][number]["items"]) =>
     items.map((item) => <ItemRow key={item.id} item={item} />);
@@ -76,4 +76,4 @@ export function Tips({ advice: { lists, all, caveat, diet } }: { advice: AdviceO
       <p className="detail">{caveat}</p>
     </>
   );
-}
+});
