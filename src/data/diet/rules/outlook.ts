@@ -17,7 +17,16 @@ const UNKNOWN_UP_TO_SHARE = 1 / 3;
 const CURVES_SHOWN = 4;
 
 export type Verdict =
-  "small" | "smallToMedium" | "medium" | "mediumToLarge" | "large" | "gentler" | "usual" | "steeper" | "wasSteep" | "open";
+  | "small"
+  | "smallToMedium"
+  | "medium"
+  | "mediumToLarge"
+  | "large"
+  | "gentler"
+  | "usual"
+  | "steeper"
+  | "wasSteep"
+  | "open";
 
 function verdictOf({ chanceSmall, chanceLarge }: Forecast): Verdict | null {
   if (chanceSmall >= PROBABLE_FROM_CHANCE) return "small";
