@@ -2,7 +2,7 @@ import { pdfText } from "./support/diaries";
 import { expect, test } from "./support/fixtures";
 import { openOn } from "./support/headaches";
 import { day, type Phone } from "./support/Phone";
-import { startOfWeek, withFirstReport } from "./support/weeks";
+import { exportedText, startOfWeek, withFirstReport } from "./support/weeks";
 
 const plan = (phone: Phone) => phone.page.getByRole("region", { name: "Meal plan" });
 const dish = (phone: Phone, slot: string) =>
@@ -33,7 +33,9 @@ test("the diet takes the middle tab with findings and a week's plan, whose dishe
   server,
 }) => {
   await withFirstReport(phone, server);
-  await expect(phone.text(/^You had \d+ sweet drinks in 14 days/)).toBeVisible();
+  await expect(phone.text(/^\d+ sweet drinks in 14 days/)).toBeVisible();
+  const [pageOne] = (await exportedText(phone)).split("Page 1 of");
+  expect(pageOne).toMatch(/Findings \d+ sweet drinks in 14 days;.*Meal plan Offered each week/);
   await expect(page.locator("ion-tab-button")).toHaveText(["Home", "Diary", "Diet", "Report", "Settings"]);
   await openDiet(phone);
   await expect(plan(phone)).toContainText("Eat to appetite");

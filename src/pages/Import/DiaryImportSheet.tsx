@@ -12,7 +12,8 @@ import {
 } from "../../data/headache/imports";
 import { dateOf } from "../../data/time/calendar";
 import { Button } from "../parts/controls/Button";
-import { Cell, Group } from "../parts/controls/Group";
+import { Group } from "../parts/controls/Group";
+import { Instructions } from "../parts/controls/Instructions";
 import { UndoableImport } from "../parts/feedback/UndoableImport";
 import { Sheet } from "../parts/navigation/Screen";
 import { useSheet } from "../parts/sheets/sheets";
@@ -42,14 +43,7 @@ const SOURCES = [
 
 const Sources = () => (
   <Group note={m.diary_help_privacy()}>
-    {SOURCES.map(({ name, steps }) => (
-      <Cell key={name()}>
-        <div>
-          <strong>{name()}</strong>
-          <p>{steps()}</p>
-        </div>
-      </Cell>
-    ))}
+    <Instructions sources={SOURCES} />
   </Group>
 );
 

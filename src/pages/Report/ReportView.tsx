@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from "react";
 import { useReport } from "../../data/account/patient";
 import { useFindings } from "../../data/diet/findings";
 import { useMarks } from "../../data/diet/marks";
+import { adviceOutline } from "../../data/diet/outline/advice";
 import { useFoodContext } from "../../data/food/foods";
 import { reportOutline, type Outline } from "../../data/report/outline/outline";
 import { Below, Group } from "../parts/controls/Group";
@@ -40,12 +41,12 @@ export function ReportView({ id, onShow, children }: Props) {
   const report = useReport(id);
   const foods = useFoodContext();
   const marks = useMarks();
+  const findings = useFindings(foods && marks && report && adviceOutline(report, foods, marks));
   const makeOutline = useMemo(
-    () => foods && marks && report && (() => reportOutline(report, foods, marks)),
-    [report, foods, marks],
+    () => foods && marks && report && findings && (() => reportOutline(report, foods, marks, findings)),
+    [report, foods, marks, findings],
   );
   const outline = useMemo(() => makeOutline?.(), [makeOutline]);
-  const findings = useFindings(outline?.advice);
   if (report === null) return <ReportNotFound />;
   if (!makeOutline || !outline || !findings || report?.id !== id) return <Loading />;
   return (

@@ -21,8 +21,8 @@ function found(rated, entries = [], answers = {}) {
 
 test("sweet drinks are counted though none was rated, and diet drinks are not", () => {
   expect(found(GENTLE, [...daily("10:00", "Mountain Dew"), ...daily("15:00", "Diet Coke")])).toEqual([
-    "You had 6 sweet drinks in 6 days",
-    "Your meals are already gentle: 8 of 8 gave a small rise",
+    "6 sweet drinks in 6 days",
+    "Gentle meals already: 8 of 8 gave a small rise",
   ]);
 });
 
@@ -33,9 +33,9 @@ test("with little to change, what she does well makes up the three", () => {
     ...daily("18:00", "Salmon", "dinner"),
   ];
   expect(found([...GENTLE, ...eaten(["Sushi"], "amber amber amber amber amber", "lunch")], days)).toEqual([
-    "5 of your 13 rated meals gave a medium or large rise",
-    "8 of your 8 rated dinners gave a small rise",
-    "On 6 of 6 days you ate at least every 6 hours",
+    "5 of 13 rated meals gave a medium or large rise",
+    "8 of 8 rated dinners gave a small rise",
+    "A meal at least every 6 hours on 6 of 6 days",
   ]);
 });
 
@@ -46,9 +46,9 @@ test("steep breakfasts and the starch behind most large rises are named, and no 
     ...GENTLE,
   ];
   expect(found(rated, [...daily("10:00", "Cola"), ...daily("15:00", "Biscuits")])).toEqual([
-    "You had 6 sweet drinks in 6 days",
-    "2 of your 2 rated breakfasts gave a medium or large rise",
-    "3 of your 5 large rises followed meals built on white rice",
+    "6 sweet drinks in 6 days",
+    "2 of 2 rated breakfasts gave a medium or large rise",
+    "3 of 5 large rises followed meals built on white rice",
   ]);
 });
 
@@ -64,6 +64,6 @@ test("a long gap is one between meals by day, and a coffee does not end it", () 
     ...daily("12:00", "Black coffee"),
     ...daily("19:00", "Salmon", "dinner"),
   ];
-  expect(found(GENTLE, days)).toContain("On 6 of 6 days you logged no meal for over 6 hours");
+  expect(found(GENTLE, days)).toContain("On 6 of 6 days, no meal was logged for over 6 hours");
   expect(found(GENTLE, [...days, ...daily("13:00", "Lentil soup", "lunch")]).join()).not.toContain("no meal");
 });

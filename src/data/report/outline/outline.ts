@@ -1,5 +1,6 @@
 import * as m from "#messages";
 import { adviceOutline } from "../../diet/outline/advice";
+import type { Finding } from "../../diet/rules/findings";
 import type { StoredMarks } from "../../diet/rules/marks";
 import type { FoodContext } from "../../food/rules/types";
 import { fullDate } from "../../format/dates";
@@ -11,6 +12,7 @@ import { lastDays, within } from "../../time/spans";
 import { followUpsOf, NOTE_WINDOW_DAYS } from "../rules/followUps";
 import { followUpText } from "../text/followUps";
 import { historyOutline, patientOutline } from "./background";
+import { dietOutline } from "./diet";
 import { unusualDaysNote } from "./episodes";
 import { headacheOutline } from "./headacheDays";
 import { methodOutline } from "./method";
@@ -31,11 +33,18 @@ function followUpOutline(report: Report, madeOn: string) {
 
 /**
  * Every section, list and sentence of a report. The screen and the PDF only draw it.
- * All comes from the stored copy, except that advice and picked changes follow today's `foods` and `marks`.
+ * All comes from the stored copy, except that advice and picked changes follow today's `foods` and `marks`, and the
+ * `findings` today's diary.
  */
-export function reportOutline({ diary, ...stored }: Report, foods: FoodContext, marks?: StoredMarks) {
+export function reportOutline(
+  { diary, ...stored }: Report,
+  foods: FoodContext,
+  marks?: StoredMarks,
+  findings: readonly Finding[] = [],
+) {
   const report = { ...stored, diary: diary && { ...diary, intakes: diary.intakes.map(withNumbersRead) } };
   const madeOn = report.diary?.today ?? dateOf(Date.parse(report.createdAt), report.zone);
+  const advice = adviceOutline(report, foods, marks);
   return {
     title: m.report_title(),
     maker: m.app_name(),
@@ -50,7 +59,8 @@ export function reportOutline({ diary, ...stored }: Report, foods: FoodContext, 
     history: historyOutline(report),
     changes: changesOutline(report, foods),
     test: testOutline(report),
-    advice: adviceOutline(report, foods, marks),
+    advice,
+    diet: dietOutline(findings, advice),
     ranked: rankedOutline(report),
     method: methodOutline(report),
     disclaimer: m.app_disclaimer(),

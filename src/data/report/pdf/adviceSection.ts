@@ -1,5 +1,5 @@
-import type { AdviceOutline } from "../../diet/outline/advice";
 import type { AdviceItem } from "../../diet/outline/adviceItems";
+import type { Outline } from "../outline/outline";
 import { SHAPE_WIDTH, withShape } from "./figures";
 import type { Part } from "./fitting";
 import { paragraph, row, section, space, wideParagraph, type Block } from "./layout";
@@ -7,13 +7,13 @@ import { TEXT } from "./style";
 import type { PdfWriter } from "./writer";
 
 const LABEL_WIDTH = 84;
-const LINES_FOR_A_POINT = 2;
+const LINES_FOR_A_POINT = 3;
 const TITLE_WIDTH = 200;
 const ITEM_GAP = 4;
 
 /** The main advice for page 1. Its height is bounded, whatever the foods are called. */
-export function adviceSummary(pdf: PdfWriter, { heading, summary, withheld }: AdviceOutline): Part {
-  const points = summary.map(({ label, text }) =>
+export function adviceSummary(pdf: PdfWriter, { advice: { heading, withheld }, diet }: Outline): Part {
+  const points = diet.summary.map(({ label, text }) =>
     row(
       pdf,
       { text: label, style: TEXT.soft, width: LABEL_WIDTH },
@@ -24,24 +24,31 @@ export function adviceSummary(pdf: PdfWriter, { heading, summary, withheld }: Ad
   return { name: heading, items: [...points, ...note] };
 }
 
-function itemBlock(pdf: PdfWriter, { title, rating, evidence, note }: AdviceItem): Block {
+function itemBlock(pdf: PdfWriter, title: string, detail: string, rating?: AdviceItem["rating"]): Block {
   const cells = row(
     pdf,
     { text: title, x: SHAPE_WIDTH, width: TITLE_WIDTH },
-    { text: `${evidence}. ${note ?? ""}`, style: TEXT.soft, x: SHAPE_WIDTH + TITLE_WIDTH + 2 * ITEM_GAP },
+    { text: detail, style: TEXT.soft, x: SHAPE_WIDTH + TITLE_WIDTH + 2 * ITEM_GAP },
   );
   return [...(rating ? withShape(pdf.doc, rating, 0, cells) : cells), space(ITEM_GAP)];
 }
 
 /** All of the advice, over as many pages as it takes. */
-export function adviceChapter(pdf: PdfWriter, { heading, caveat, withheld, lists }: AdviceOutline): Block[] {
+export function adviceChapter(pdf: PdfWriter, { advice, diet: { findings } }: Outline): Block[] {
+  const { heading, caveat, withheld, lists } = advice;
   const opening = [
     ...wideParagraph(pdf, heading, TEXT.heading),
     ...wideParagraph(pdf, `${caveat} ${withheld ?? ""}`, TEXT.soft),
     space(ITEM_GAP),
   ];
-  const [first = [], ...others] = lists.flatMap(({ heading, items, note }) =>
-    section(pdf, heading, [...items.map((item) => itemBlock(pdf, item)), note ? paragraph(pdf, note, TEXT.note) : []]),
-  );
+  const found = findings.items.map(({ found, action }) => itemBlock(pdf, found, action));
+  const advised = ({ title, rating, evidence, note }: AdviceItem) =>
+    itemBlock(pdf, title, `${evidence}. ${note ?? ""}`, rating);
+  const [first = [], ...others] = [
+    ...(found.length > 0 ? section(pdf, findings.heading, found) : []),
+    ...lists.flatMap(({ heading, items, note }) =>
+      section(pdf, heading, [...items.map(advised), note ? paragraph(pdf, note, TEXT.note) : []]),
+    ),
+  ];
   return [[...opening, ...first], ...others];
 }

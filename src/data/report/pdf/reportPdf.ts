@@ -29,7 +29,7 @@ export function reportPdf(outline: Outline, fonts: Fonts, renderer: TextRenderer
     y = flow(pdf, [wideParagraph(pdf, m.pdf_continued_heading(), TEXT.heading), ...continued], y) + CHAPTER_GAP;
   }
   y = flow(pdf, testChapter(pdf, outline), y) + CHAPTER_GAP;
-  y = flow(pdf, [...adviceChapter(pdf, outline.advice), ...changesSection(pdf, outline.changes)], y) + CHAPTER_GAP;
+  y = flow(pdf, [...adviceChapter(pdf, outline), ...changesSection(pdf, outline.changes)], y) + CHAPTER_GAP;
   y = drawMealTable(pdf, outline.ranked, y) + CHAPTER_GAP;
   flow(pdf, [historySection(pdf, outline.history), methodSections(pdf, outline.method)], y);
 

@@ -9,7 +9,7 @@ import { decorated, heightOf, MARGIN_X, paragraph, row, section, space, widePara
 import { BODY, PAGE, TEXT } from "./style";
 import type { PdfWriter } from "./writer";
 
-const LABEL_WIDTH = 84;
+const LABEL_WIDTH = 104;
 const RATING_XS = [116, 215, 326];
 
 function masthead(pdf: PdfWriter, { title, maker, madeOn, patient }: Outline): Block {
@@ -81,7 +81,7 @@ export function summaryPage(pdf: PdfWriter, outline: Outline) {
     history: history(pdf, outline.history),
     keeping: keeping(pdf, outline.changes),
     test: test(pdf, outline.test),
-    advice: adviceSummary(pdf, outline.advice),
+    advice: adviceSummary(pdf, outline),
   };
   const cuts: Cut[] = [
     // An item of more than six lines goes first, so that it does not crowd out all the rest.
@@ -90,6 +90,7 @@ export function summaryPage(pdf: PdfWriter, outline: Outline) {
       return [part, tooLong < 0 ? part.items.length : tooLong];
     }),
     [parts.medicines, 7],
+    [parts.advice, 2],
     [parts.calendar, 4],
     [parts.days, 4],
     [parts.medicines, 4],

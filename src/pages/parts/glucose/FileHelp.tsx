@@ -1,5 +1,6 @@
 import * as m from "#messages";
 import { Cell, Disclosure, Group } from "../controls/Group";
+import { Instructions } from "../controls/Instructions";
 
 const SOURCES = [
   {
@@ -28,14 +29,7 @@ export function FileHelp() {
   return (
     <Group>
       <Disclosure label={m.file_help_title()}>
-        {SOURCES.map(({ name, steps }) => (
-          <Cell key={name()}>
-            <div>
-              <strong>{name()}</strong>
-              <p>{steps()}</p>
-            </div>
-          </Cell>
-        ))}
+        <Instructions sources={SOURCES} />
         <Cell>
           <p className="detail">{m.file_help_privacy()}</p>
         </Cell>
