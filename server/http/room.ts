@@ -13,6 +13,10 @@ export class Room {
     return this.#waiting.size;
   }
 
+  get waitingSize() {
+    return [...this.#waiting].reduce((sum, { size }) => sum + size, 0);
+  }
+
   get isEmpty() {
     return this.#used === 0;
   }

@@ -74,12 +74,12 @@ test.each([
   expect(await Promise.all(replies)).toEqual([200, 200, 200, 200]);
 });
 
-test("in a rush four large requests are worked on, sixteen wait, the rest are refused, and a small one passes", async () => {
+test("in a rush four large requests are worked on, 4 MiB more wait, the rest are refused, and a small one passes", async () => {
   const { send, expectWorking, finishAll } = await serve();
-  const replies = times(4, (account) => send(`${account}`, 100_000));
+  const replies = times(4, (account) => send(`${account}`, MEGABYTE / 4));
   await expectWorking("0", "1", "2", "3");
   const statuses = [];
-  replies.push(...times(20, async (account) => statuses.push(await send(`later ${account}`, 100_000))));
+  replies.push(...times(20, async (account) => statuses.push(await send(`later ${account}`, MEGABYTE / 4))));
   await vi.waitFor(() => expect(statuses).toEqual(times(4, () => 503)), 10_000);
   replies.push(send("small", 100));
   await expectWorking("0", "1", "2", "3", "small");

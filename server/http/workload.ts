@@ -17,8 +17,8 @@ const MAX_PARSED_BYTES = MAX_SYNC_BODY_BYTES;
 /** More finish no sooner. They would only take memory, and the database's connections from small requests. */
 const MAX_PARSED_REQUESTS = 4;
 
-/** More would wait for longer than it takes a phone to try again. */
-const MAX_WAITING_TO_PARSE = 16;
+/** Past both, a request would wait for longer than it takes a phone to try again. */
+const FULL_QUEUE = { count: 5, bytes: MAX_PARSED_BYTES };
 
 /** A saved meal is never refused, and waits for nobody else's import. */
 const SMALL_BYTES = 32 * 1024;
@@ -66,7 +66,7 @@ export class Workload {
   }
 
   get #isQueueFull() {
-    return this.#parsed.waitingCount >= MAX_WAITING_TO_PARSE;
+    return this.#parsed.waitingCount >= FULL_QUEUE.count && this.#parsed.waitingSize >= FULL_QUEUE.bytes;
   }
 
   /** Covers the routes that are added to the scope from now on. */
