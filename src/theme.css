@@ -170,8 +170,8 @@ ion-tab-bar {
 
 /* Five labels share the width, so they grow with the text size only as far as their letters fit. */
 ion-tab-button {
-  --padding-start: 0;
-  --padding-end: 0;
+  --padding-start: 4px;
+  --padding-end: 4px;
   gap: 2px;
   font-size: min(0.75rem, 126vw / var(--letters));
   letter-spacing: 0;

@@ -11,7 +11,7 @@
 .rises ul {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(5.5rem, 1fr));
-  gap: 12px;
+  gap: 12px 8px;
   list-style: none;
 }
 

@@ -52,6 +52,14 @@ test("steep breakfasts and the starch behind most large rises are named, and no 
   ]);
 });
 
+test("one steep kind of bread is named, and several are called bread", () => {
+  const rolls = eaten(["Bread roll"], "red red");
+  expect(found([...rolls, ...GENTLE]).join()).toContain("built on bread roll");
+  expect(found([...rolls, ...eaten(["Bagel"], "red"), ...GENTLE])).toContain(
+    "3 of 3 large rises followed meals built on bread",
+  );
+});
+
 test("a starch that she is allergic to is not one to have less of", () => {
   const rated = [...eaten(["Pasta"], "red red red"), ...GENTLE];
   expect(found(rated).join()).toContain("pasta");

@@ -84,20 +84,19 @@ function steepBreakfasts({ meals: all, rated }: Learnt): Finding | null {
 /** Each stands for all the foods that are made of it. */
 const STARCHES = { cereal: "cereal", "white-rice": "white-rice", pasta: "pasta", potato: "potato", dough: "bread" };
 
-function starchOf(food: Food) {
-  if (food.traits.includes("sweet") || food.traits.includes("gentle") || isDrink(food)) return undefined;
+function starchOf(food: Food | undefined) {
+  if (!food || food.traits.includes("sweet") || food.traits.includes("gentle") || isDrink(food)) return undefined;
   const [, id] = Object.entries(STARCHES).find(([of]) => food.family === of || usualContents(food.id).has(of)) ?? [];
   return id && foodById(id);
 }
 
 function steepStarch({ meals: all, foods }: Learnt): Finding | null {
-  const byStarch = group(all, ({ plate }) => culpritsOf(plate).slice(0, 1).map(starchOf)[0]);
+  const culpritOf = ({ plate }: MeasuredMeal) => culpritsOf(plate)[0];
+  const starchy = all.filter((meal) => starchOf(culpritOf(meal)));
   const largeIn = (meals: MeasuredMeal[]) => countRatings(meals).red;
-  const [food, meals = []] =
-    greatest(
-      [...byStarch].filter(([starch]) => starch),
-      ([, own]) => largeIn(own),
-    ) ?? [];
+  // Of equals the first is taken, so rolls are named rather than all bread if they alone were steep.
+  const candidates = [...group(starchy, culpritOf), ...group(starchy, (meal) => starchOf(culpritOf(meal)))];
+  const [food, meals = []] = greatest(candidates, ([, own]) => largeIn(own)) ?? [];
   if (!food || !mayCutDown(food, foods) || largeIn(meals) < Math.max(MEALS_FOR_A_TIP, largeIn(all) / 3)) return null;
   const blamed = meals.flatMap(({ rating, plate }) => (rating === "red" ? culpritsOf(plate) : []));
   const gentler = gentlerFoods(food, foods).filter((other) => !blamed.includes(other));
