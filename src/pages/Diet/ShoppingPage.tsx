@@ -8,7 +8,7 @@ import { changeShopping, saveTick, useShopping, type ShoppingView } from "../../
 import { SECTION_NAMES, shoppingLine } from "../../data/plan/text/groceries";
 import { MOST_PEOPLE } from "../../data/schema/plan";
 import { Button, IconButton } from "../parts/controls/Button";
-import { Group } from "../parts/controls/Group";
+import { Below, Group } from "../parts/controls/Group";
 import { EmptyState } from "../parts/controls/States";
 import { useAttempt, useToast } from "../parts/feedback/feedback";
 import { DayButtons } from "./DayButtons";
@@ -46,6 +46,7 @@ function List({ from, shopping: { people, dates, sections } }: { from: string; s
     changeShopping(from, ({ people: before = people }) => ({
       people: Math.min(Math.max(before + more, 1), MOST_PEOPLE),
     }));
+  const [firstAisle, ...laterAisles] = sections.map((one) => <Aisle key={one.section} from={from} {...one} />);
   return (
     <>
       <div className="section">
@@ -68,9 +69,8 @@ function List({ from, shopping: { people, dates, sections } }: { from: string; s
         </div>
       </div>
       {sections.length === 0 && <EmptyState title={m.shopping_empty_title()}>{m.shopping_empty_text()}</EmptyState>}
-      {sections.map((section) => (
-        <Aisle key={section.section} from={from} {...section} />
-      ))}
+      {firstAisle}
+      <Below>{laterAisles}</Below>
     </>
   );
 }
