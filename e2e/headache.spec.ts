@@ -183,6 +183,8 @@ test("a triptan on a day without headache brings a question, and counts as open 
   await phone.openSheet("Yes");
   await phone.tap("3");
   await phone.closeSheet("Done");
+  await phone.tap("It's over");
+  await expect(phone.text("Migraine day, intensity 3")).toBeVisible();
   await expect(phone.text("Did you take")).toHaveCount(0);
 
   await phone.tap("Progress");

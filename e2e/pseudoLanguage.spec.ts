@@ -29,6 +29,7 @@ const NAMES = [
   ...["and", "or", "mg/dL", "mmol/L", "mg/dL·min", "HI", "LO"],
   // Cells and sources of the tour's files.
   ...["“glucose”", "Timestamp", "Before (mg/dL)", "After (mg/dL)", "When", "Offset", "Lingo", "Contour", "“yesterday”"],
+  ...["Datum", "Art", "Medikament", "S", "Ibu", "Zauberpille", "Sumatriptan 50mg", "Ibuprofen 400mg"],
 ];
 const ADDRESS_OR_ZONE = /^support$|\S*@\S+|\S+\.csv\S*|^UTC$|^[A-Z][a-z]+\/[A-Z].+/g;
 
@@ -50,6 +51,7 @@ const test = base.extend({
     const undo = widenLocators(page);
     await use(page);
     undo();
+    await page.unrouteAll({ behavior: "ignoreErrors" });
   },
 });
 

@@ -230,7 +230,7 @@ export class Phone {
 
   /** The value beside a label in a list of facts. */
   fact(label: string) {
-    return this.page.locator(`dt:text-is("${label}") + dd`);
+    return this.page.getByText(label, { exact: true }).and(this.page.locator("dt")).locator(":scope + dd");
   }
 
   async makeReport() {

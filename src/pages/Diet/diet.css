@@ -64,6 +64,11 @@
   flex-basis: min-content;
 }
 
+/* Names of dishes have the app's longest words. */
+.dish-heading .headline {
+  font-size: min(var(--headline), 8cqi);
+}
+
 .dish-heading .dish-picture {
   width: 92px;
   height: 92px;
