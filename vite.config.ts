@@ -4,6 +4,7 @@ import { compression } from "vite-plugin-compression2";
 import { VitePWA } from "vite-plugin-pwa";
 import manifest from "./package.json" with { type: "json" };
 import { messages } from "./scripts/catalogue.ts";
+import { compileEagerly } from "./scripts/compileEagerly.ts";
 import { folderDigest } from "./scripts/folderDigest.ts";
 import { joinScreens } from "./scripts/joinScreens.ts";
 import { precompute } from "./scripts/precompute.ts";
@@ -51,6 +52,7 @@ export default defineConfig(({ mode }) => ({
     precompute,
     splitIonic,
     joinScreens,
+    compileEagerly,
     sourceMapsAside,
     VitePWA({
       disable: mode === "phone",
