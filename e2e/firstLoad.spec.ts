@@ -38,7 +38,7 @@ test("Home shows its next step within the budget, which leaves no room for the f
 
 test("Home still takes an answer if the other screens cannot be fetched", async ({ phone, page }) => {
   await phone.startTest();
-  await page.route("**/assets/*screens-*.js", (route) => route.abort());
+  await page.route("**/assets/*Screens-*.js", (route) => route.abort());
   await Promise.all([page.waitForEvent("requestfailed"), page.reload()]);
   await phone.tap("No headache");
   await expect(page.getByRole("button", { name: "Migraine today" })).toHaveCount(0);

@@ -2,6 +2,7 @@ import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from "@ionic/react"
 import { IonReactRouter } from "@ionic/react-router";
 import { Navigate, Route } from "react-router-dom";
 import { usePhase } from "./data/glucose/currentTest";
+import { AFTER_FIRST_TAP_MS } from "./data/idle";
 import { useEatenBefore } from "./data/meals/meals";
 import { deferred } from "./pages/parts/controls/deferred";
 import { Icon } from "./pages/parts/controls/Icon";
@@ -38,8 +39,10 @@ export function Tabs() {
           <PlannedReminders />
         </WhenIdle>
         <WhenIdle>
-          <Upcoming />
           <EarlierMeals />
+        </WhenIdle>
+        <WhenIdle pauseMs={AFTER_FIRST_TAP_MS}>
+          <Upcoming />
         </WhenIdle>
         <IonTabBar slot="bottom" style={{ "--letters": `${letters}` }}>
           {tabs.map(({ tab, label, icon }) => (

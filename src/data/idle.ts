@@ -16,9 +16,9 @@ export const whenIdle = (pauseMs = AFTER_OPENING_MS) =>
   start.then(() => new Promise((resolve) => setTimeout(resolve, pauseMs)));
 
 /** False at first, so that long work for later does not hold up the opening of the caller's screen. */
-export function useIsIdle() {
+export function useIsIdle(pauseMs?: number) {
   const [isIdle, setIdle] = useState(false);
-  useEffect(() => void whenIdle().then(() => setIdle(true)), []);
+  useEffect(() => void whenIdle(pauseMs).then(() => setIdle(true)), [pauseMs]);
   return isIdle;
 }
 

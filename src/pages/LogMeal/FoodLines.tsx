@@ -13,8 +13,8 @@ import type { Meal } from "../../data/schema/diary";
 import { Button, IconButton } from "../parts/controls/Button";
 import { FirstFew, Group, Row } from "../parts/controls/Group";
 import { Field } from "../parts/forms/Fields";
+import { Advised, PlannedDishes } from "./Advised";
 import { LineHelp } from "./LineHelp";
-import { PlannedDishes } from "./PlannedDishes";
 
 const DISHES_SHOWN = 4;
 
@@ -124,7 +124,7 @@ export function FoodLines({ date, onRepeat }: { date: string; onRepeat: (type: M
           </Button>
         )}
       </div>
-      {isEmpty && <PlannedDishes date={date} onPick={pickDish} />}
+      <Advised>{isEmpty && <PlannedDishes date={date} onPick={pickDish} />}</Advised>
       {isEmpty && <EarlierDishes onPick={pickDish} />}
     </>
   );

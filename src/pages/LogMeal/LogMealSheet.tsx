@@ -21,9 +21,9 @@ import { MomentFields } from "../parts/forms/MomentFields";
 import { useEntryTime } from "../parts/forms/useEntryTime";
 import { Sheet } from "../parts/navigation/Screen";
 import { useSheet, type SheetRequest } from "../parts/sheets/sheets";
+import { Advised, MealForecast } from "./Advised";
 import { FoodLines } from "./FoodLines";
 import "./logMeal.css";
-import { MealForecast } from "./MealForecast";
 import { MealTypeField } from "./MealTypeField";
 import { Measuring } from "./Measuring";
 import { Outcome } from "./Outcome";
@@ -90,14 +90,16 @@ export function LogMealSheet({ day, edited, planned }: Omit<Extract<SheetRequest
     form.setValue("items", others, { shouldDirty: true });
   }
   const forecast = (
-    <MealForecast
-      meal={placement?.kind === "nothing" ? undefined : placement?.whole}
-      onSwap={
-        !edited && placement?.kind === "alone"
-          ? (items) => replaceLines(toItemFields(items), beforeSwap ?? lines)
-          : undefined
-      }
-    />
+    <Advised>
+      <MealForecast
+        meal={placement?.kind === "nothing" ? undefined : placement?.whole}
+        onSwap={
+          !edited && placement?.kind === "alone"
+            ? (items) => replaceLines(toItemFields(items), beforeSwap ?? lines)
+            : undefined
+        }
+      />
+    </Advised>
   );
 
   return (

@@ -6,7 +6,7 @@ import { UNIT_LABELS } from "../../data/schema/units";
 import { AccountActions } from "../parts/account/AccountActions";
 import { LegalLinks } from "../parts/account/LegalLinks";
 import { Choices } from "../parts/controls/Choices";
-import { Cell, Disclosure, Facts, Group, Row } from "../parts/controls/Group";
+import { Below, Cell, Disclosure, Facts, Group, Row } from "../parts/controls/Group";
 import { useAttempt } from "../parts/feedback/feedback";
 import { EmergencySigns } from "../parts/headache/EmergencySigns";
 import { Preventives } from "../parts/medicine/Preventives";
@@ -37,27 +37,29 @@ export function SettingsPage() {
       <RemindersRow />
       <SupportEntry to="/settings/support" />
       <Preventives />
-      <Group title={m.settings_history_title()}>
-        <Disclosure label={m.settings_history_answers()}>
-          <Facts rows={historyRows(history)} />
-        </Disclosure>
-        <Row icon={createOutline} onClick={() => open({ sheet: "history" })}>
-          {m.settings_history_edit()}
-        </Row>
-      </Group>
-      {email !== null && <SyncState />}
-      <CrashReports />
-      <AccountActions withExport>{email !== null && <ReadBackRow />}</AccountActions>
-      <Group title={m.settings_about_title()} note={`${m.app_name()} ${import.meta.env.VITE_APP_VERSION}`}>
-        <Disclosure label={m.settings_about_purpose()}>
-          <Cell>{m.app_intended_use()}</Cell>
-        </Disclosure>
-        <EmergencySigns />
-        <Cell>
-          <p className="detail">{m.app_disclaimer()}</p>
-        </Cell>
-      </Group>
-      <LegalLinks />
+      <Below>
+        <Group title={m.settings_history_title()}>
+          <Disclosure label={m.settings_history_answers()}>
+            <Facts rows={historyRows(history)} />
+          </Disclosure>
+          <Row icon={createOutline} onClick={() => open({ sheet: "history" })}>
+            {m.settings_history_edit()}
+          </Row>
+        </Group>
+        {email !== null && <SyncState />}
+        <CrashReports />
+        <AccountActions withExport>{email !== null && <ReadBackRow />}</AccountActions>
+        <Group title={m.settings_about_title()} note={`${m.app_name()} ${import.meta.env.VITE_APP_VERSION}`}>
+          <Disclosure label={m.settings_about_purpose()}>
+            <Cell>{m.app_intended_use()}</Cell>
+          </Disclosure>
+          <EmergencySigns />
+          <Cell>
+            <p className="detail">{m.app_disclaimer()}</p>
+          </Cell>
+        </Group>
+        <LegalLinks />
+      </Below>
     </TabScreen>
   );
 }

@@ -3,7 +3,6 @@ import { NavContext } from "@ionic/react";
 import { useContext } from "react";
 import { restartTest, usePhase, useTestProgress } from "../../../data/glucose/currentTest";
 import { TEST_DAYS } from "../../../data/glucose/rules/phase";
-import { makeReport } from "../../../data/report/reports";
 import { useConfirm } from "../feedback/feedback";
 
 const reportFirst = () => ({
@@ -28,6 +27,8 @@ export function useStartAgain() {
 
   async function ask() {
     if (progress?.missing.nothing && (await confirm(reportFirst()))) {
+      // It brings all the advice with it, which the test's screen does not need.
+      const { makeReport } = await import("../../../data/report/reports");
       await makeReport();
       return changeTab("report", "/report");
     }
