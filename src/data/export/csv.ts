@@ -16,6 +16,7 @@ import { foodsWithPortions, mealTypeLabel, ratingText } from "../meals/text/meal
 import { withNumbersRead } from "../medicine/rules/numbers";
 import { MEDICINE_GROUP_LABELS } from "../medicine/text/medicines";
 import { RELIEF_LABELS } from "../medicine/text/relief";
+import { memoize } from "../memoize";
 import { spanOfWeeks } from "../programme/rules/weeks";
 import { howItWent, impressionScore } from "../programme/text/outcomes";
 import { changeToday } from "../programme/text/pickedChange";
@@ -170,10 +171,15 @@ export async function csvParts(db: Database, all: Everything, phoneZone: string)
     m.csv_column_details(),
     m.csv_column_note(),
   ];
-  const cells = ([time, entry, valueMgdl, details, note = ""]: Row) => [
-    ...[time, entry, valueMgdl && formatNumber(Number(valueMgdl.toFixed(1))), asText(details), asText(note)],
+  // Half a million readings have only some hundred values.
+  const inEachUnit = memoize((valueMgdl: number | null) => [
+    valueMgdl && formatNumber(Number(valueMgdl.toFixed(1))),
     ...ownUnits.map((unit) => valueMgdl && formatFixed(fromMgdl(valueMgdl, unit), 1)),
-  ];
+  ]);
+  function cells([time, entry, valueMgdl, details, note = ""]: Row) {
+    const [inMgdl, ...inOwnUnits] = inEachUnit(valueMgdl);
+    return [time, entry, inMgdl, asText(details), asText(note), ...inOwnUnits];
+  }
   const style = { delimiter: SEPARATORS[getLocale()] };
   const lines = (rows: Iterable<Row>) => `\r\n${Papa.unparse(Array.from(rows, cells), style)}`;
   return [
