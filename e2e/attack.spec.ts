@@ -63,6 +63,10 @@ test("an attack makes Home quiet and dim, keeps its doses past midnight, and hid
   await phone.setClock(`${day(4)}T06:00`);
   await expect(phone.text("Did the migraine go on after midnight?")).toBeVisible();
   await expect(phone.text("Yesterday: 19:15 and 23:10")).toBeVisible();
+  await phone.openSheet("Correct yesterday's times");
+  await phone.fill("Time of dose 2", "23:00");
+  await phone.closeSheet("Done");
+  await expect(phone.text("Yesterday: 19:15 and 23:00")).toBeVisible();
   await phone.openSheet("Yes");
   await phone.tap("5");
   await phone.closeSheet("Done");
@@ -79,11 +83,11 @@ test("an attack makes Home quiet and dim, keeps its doses past midnight, and hid
       { intensity: 8, startTime: "18:30", endTime: null, vomiting: true, light: true },
       { intensity: 5, isContinued: true, endTime: "09:40" },
     ],
-    intakes: [{ doseTimes: ["19:15", "23:10"] }],
+    intakes: [{ doseTimes: ["19:15", "23:00"] }],
   });
   const csv = String(await phone.download("Export for a spreadsheet (CSV)"));
   expect(csv).toContain("Began at 18:30, Vomiting, Light hurts");
-  expect(csv).toContain(`${day(3)}T23:10,Dose,,Sumatriptan`);
+  expect(csv).toContain(`${day(3)}T23:00,Dose,,Sumatriptan`);
 });
 
 test("an attack that is never ended lapses at noon, and the chosen theme holds from the first frame", async ({

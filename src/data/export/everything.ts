@@ -1,3 +1,4 @@
+import { entriesToCopy } from "../headache/importedDays";
 import { KINDS, rulesOf, type ExportKey, type SingleKind } from "../schema/kinds";
 import type { DataOf, Kind } from "../schema/records";
 import { toEntries, type Database, type Entry } from "../store/database";
@@ -30,6 +31,8 @@ export async function loadEverything(db: Database, email: string | null, nowMs: 
     ...records,
     supportMessages: await db.supportMessages.orderBy("sentAt").toArray(),
     unit: (await unitInUse(db)) ?? null,
+    migraineDays: await entriesToCopy(db, "migraineDay"),
+    intakes: await entriesToCopy(db, "intake"),
     meals: records.meals.sort((a, b) => a.eatenAt.localeCompare(b.eatenAt)),
   };
 }

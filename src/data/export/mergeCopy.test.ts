@@ -2,12 +2,15 @@ import "fake-indexeddb/auto";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
+import { removeDiary, storeDiary } from "../headache/importedDays";
+import { intakeId } from "../medicine/rules/medicineDays";
 import { KINDS, rulesOf } from "../schema/kinds";
 import { storeImport } from "../store/importedReadings";
 import { allRecords, newDatabase, sensorFile } from "../store/testing/diary";
 import { VERSION_1 } from "../store/testing/version1";
 import { VERSION_3 } from "../store/testing/version3";
 import { remove, save, saveSingle } from "../store/write";
+import { attack, day, diaryOf, intake } from "../testing/headaches";
 import { loadEverything } from "./everything";
 import { jsonParts } from "./json";
 import { previewCopy, saveCopy } from "./mergeCopy";
@@ -198,4 +201,21 @@ describe("a file that cannot be taken changes nothing, and names the cause:", ()
 test("entries of a later release's kinds are left out, and the preview says so", async () => {
   expect((await readBack(await newAccount(), COPY)).hasUnknownEntries).toBe(false);
   expect((await readBack(await newAccount(), { ...COPY, naps: [{ id: "1" }] })).hasUnknownEntries).toBe(true);
+});
+
+test("in the new account, undoing an earlier diary still spares what she had changed in it", async () => {
+  const old = await newAccount();
+  await storeDiary(old, diaryOf([attack(1), attack(2)], [intake(1), intake(2)]), undefined);
+  const { migraineDays, intakes } = JSON.parse(await exportOf(old));
+  const [{ id: _dayId, ...seenDay }, { id: _intakeId, ...seenIntake }] = [migraineDays[1], intakes[1]];
+  await save(old, "migraineDay", day(2), { ...seenDay, note: "On the train" }, seenDay);
+  await save(old, "intake", intakeId(seenIntake), { ...seenIntake, doseTimes: ["08:00"] }, seenIntake);
+
+  const moved = await newAccount();
+  await readBack(moved, await exportOf(old));
+  await removeDiary(moved, seenDay.importId);
+  expect(JSON.parse(await exportOf(moved))).toMatchObject({
+    migraineDays: [{ date: day(2), note: "On the train" }],
+    intakes: [{ date: day(2), doseTimes: ["08:00"] }],
+  });
 });

@@ -74,6 +74,13 @@ export function storeDiary(db: Database, file: HeadacheDiary, measured: Measured
 const isOwnAnswer = ({ lineage = [] }: StoredRecord) =>
   lineage.some(({ by, parts }) => by && parts.some((part) => part !== "medicineClass" && part !== "isClassChosen"));
 
+/** A copy does not say who wrote what, so what she has changed goes into it as her own, safe from a later undo. */
+export async function entriesToCopy<K extends DiaryKind>(db: Database, kind: K) {
+  const records = await db.records(kind).toArray();
+  const ownIds = new Set(records.filter(isOwnAnswer).map(({ id }) => id));
+  return toEntries<K>(records).map((entry) => (ownIds.has(entry.id) ? { ...entry, importId: undefined } : entry));
+}
+
 /** Removes what an import added and the patient has not changed since, and its baseline. */
 export function removeDiary(db: Database, importId: string) {
   async function removeAdded(kind: DiaryKind, span: Span) {

@@ -1,6 +1,6 @@
 import * as m from "#messages";
 import { group } from "d3-array";
-import { medkitOutline, moonOutline } from "ionicons/icons";
+import { createOutline, medkitOutline, moonOutline } from "ionicons/icons";
 import { useClock } from "../../data/clock";
 import { dayName, formatTimeOfDay } from "../../data/format/dates";
 import { endAttack, setAttackAside } from "../../data/headache/attack";
@@ -23,7 +23,8 @@ import { useOpenSheet } from "../parts/sheets/sheets";
 /** Yesterday's doses too: a leaflet's limits go by 24 hours, not by the date. */
 function Taken() {
   const { today } = useClock();
-  const [ofYesterday, ofToday] = [useMedicines(addDays(today, -1)), useMedicines(today)];
+  const yesterday = addDays(today, -1);
+  const [ofYesterday, ofToday] = [useMedicines(yesterday), useMedicines(today)];
   const open = useOpenSheet();
   const openMedicines = () => open({ sheet: "medicine", date: today });
   if (!ofYesterday || !ofToday) return null;
@@ -48,11 +49,16 @@ function Taken() {
           <AnotherDose date={today} medicine={intakes[0]!.name} />
         </div>
       ))}
+      {ofYesterday.taken.length > 0 && (
+        <Row icon={createOutline} onClick={() => open({ sheet: "medicine", date: yesterday })}>
+          {m.attack_yesterday_link()}
+        </Row>
+      )}
       {medicines.length === 0 ? (
         <MedicineRow date={today} onOpen={openMedicines} />
       ) : (
         <Row icon={medkitOutline} onClick={openMedicines}>
-          <span>{m.attack_medicines_link()}</span>
+          <span>{ofToday.taken.length > 0 ? m.attack_medicines_link() : m.attack_other_medicine_link()}</span>
           {pressing && <span className="detail">{medicineUseText(pressing)}</span>}
         </Row>
       )}
