@@ -84,7 +84,7 @@ test("an export fetches what another phone wrote, or says that it could not, and
   await phone.fill("Your message", "Which file do I need?");
   await phone.tap("Send");
   await expect(phone.page.getByRole("textbox", { name: "Your message" })).toHaveValue("");
-  await expect(phone.text("Which file do I need?")).toBeVisible();
+  await expect(phone.page.getByRole("list", { name: "Messages" })).toContainText("Which file do I need?");
   await expect(phone.text("Waiting to be sent")).toHaveCount(0);
   await phone.fill("Your message", "And anoth");
   await phone.tap("Back");

@@ -2,6 +2,7 @@ import * as m from "#messages";
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { diaryDraft } from "./data/drafts";
 import { deferred } from "./pages/parts/controls/deferred";
+import { afterDismissal } from "./pages/parts/feedback/afterDismissal";
 import { ErrorBoundary } from "./pages/parts/feedback/ErrorBoundary";
 import { useConfirm, useToast } from "./pages/parts/feedback/feedback";
 import { createDraft, DraftContext, type Draft } from "./pages/parts/forms/draft";
@@ -140,7 +141,7 @@ export function Sheets({ mayReopen, children }: { mayReopen: boolean; children: 
           aria-label={controls.title}
           canDismiss={canDismiss}
           onDidPresent={focusContent}
-          onDidDismiss={() => setOpened(null)}
+          onDidDismiss={() => afterDismissal(() => setOpened(null))}
         >
           <SheetContext value={controls}>
             <ErrorBoundary frame={Sheet}>

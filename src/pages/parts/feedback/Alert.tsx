@@ -1,5 +1,6 @@
 import * as m from "#messages";
 import { IonAlert } from "@ionic/react";
+import { afterDismissal } from "./afterDismissal";
 import type { Confirmation } from "./feedback";
 
 /** In a file of its own, so that Ionic's alert can stay out of the first load. */
@@ -20,6 +21,8 @@ export const Alert = ({
       { text: no, role: "cancel" },
       { text: yes, role: isHarmless ? "confirm" : "destructive" },
     ]}
-    onDidDismiss={({ detail: { role } }) => onAnswer(role === "confirm" || role === "destructive")}
+    onDidDismiss={({ detail: { role } }) =>
+      afterDismissal(() => onAnswer(role === "confirm" || role === "destructive"))
+    }
   />
 );
