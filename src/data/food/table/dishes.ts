@@ -63,6 +63,7 @@ prawn-sandwich | prawn sandwich, prawn mayo sandwich, lobster roll | 27550800 | 
 blt | BLT, BLT sandwich | 27520610 | 30 1.7 231 11 | 150 | bread bacon lettuce tomato mayonnaise
 bacon-sandwich | bacon sandwich, bacon roll, bacon butty, bacon bap, bacon sarnie | ~27520610 | 30 1.7 231 11 | 130 | bread bacon ? butter ketchup brown-sauce | poor
 sausage-sandwich | sausage sandwich, sausage bap, sausage biscuit | 27560710 | 24 0.8 300 14 | 160 | bread sausage ? butter ketchup | poor
+leberkaese-roll | Bavarian meat loaf roll | ~27560710 | 24 0.8 300 14 | 160 | bread-roll leberkaese ? mustard ketchup | poor
 club-sandwich | club sandwich, turkey club, chicken club | 27540123 | 23 1 222 15 | 230 | blt chicken turkey ? cheese ham
 roast-beef-sandwich | roast beef sandwich, beef sandwich, steak sandwich | 27513010 | 26 1.2 194 14 | 170 | bread beef fillings ? horseradish
 cheesesteak | cheesesteak, Philly cheesesteak | 27514030 | 22 1 270 18 | 260 | bread-roll beef cheese onion ? bell-pepper mushrooms | poor

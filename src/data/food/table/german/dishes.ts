@@ -60,6 +60,7 @@ prawn-sandwich | Krabbenbrötchen
 blt | BLT-Sandwich
 bacon-sandwich | Speckbrot
 sausage-sandwich | Bratwurstbrötchen, Bratwurst im Brötchen, Bosna
+leberkaese-roll | Leberkäsebrötchen, Leberkäsbrötchen, Fleischkäsebrötchen
 club-sandwich | Clubsandwich
 roast-beef-sandwich | Roastbeefsandwich
 cheesesteak | Steaksandwich
