@@ -3,7 +3,6 @@ import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { removeDiary, storeDiary } from "../headache/importedDays";
-import { intakeId } from "../medicine/rules/medicineDays";
 import { KINDS, rulesOf } from "../schema/kinds";
 import { storeImport } from "../store/importedReadings";
 import { allRecords, newDatabase, sensorFile } from "../store/testing/diary";
@@ -207,9 +206,9 @@ test("in the new account, undoing an earlier diary still spares what she had cha
   const old = await newAccount();
   await storeDiary(old, diaryOf([attack(1), attack(2)], [intake(1), intake(2)]), undefined);
   const { migraineDays, intakes } = JSON.parse(await exportOf(old));
-  const [{ id: _dayId, ...seenDay }, { id: _intakeId, ...seenIntake }] = [migraineDays[1], intakes[1]];
-  await save(old, "migraineDay", day(2), { ...seenDay, note: "On the train" }, seenDay);
-  await save(old, "intake", intakeId(seenIntake), { ...seenIntake, doseTimes: ["08:00"] }, seenIntake);
+  const [{ id: dayId, ...seenDay }, { id, ...seenIntake }] = [migraineDays[1], intakes[1]];
+  await save(old, "migraineDay", dayId, { ...seenDay, note: "On the train" }, seenDay);
+  await save(old, "intake", id, { ...seenIntake, doseTimes: ["08:00"] }, seenIntake);
 
   const moved = await newAccount();
   await readBack(moved, await exportOf(old));
