@@ -12,10 +12,13 @@ type Records = {
   [K in Exclude<Kind, "reading"> as ExportKey<K>]: K extends SingleKind ? DataOf<K> | null : Entry<K>[];
 };
 
+const loadEntries = (db: Database, kind: Kind) =>
+  kind === "migraineDay" || kind === "intake" ? entriesToCopy(db, kind) : allEntries(db, kind);
+
 async function loadRecords(db: Database) {
   const loading = KINDS.filter((kind) => kind !== "reading").map(async (kind) => {
     const { exportKey, isSingle } = rulesOf(kind);
-    return [exportKey, await (isSingle ? db.single(kind as SingleKind) : allEntries(db, kind))] as const;
+    return [exportKey, await (isSingle ? db.single(kind as SingleKind) : loadEntries(db, kind))] as const;
   });
   return Object.fromEntries(await Promise.all(loading)) as Records;
 }
@@ -31,8 +34,6 @@ export async function loadEverything(db: Database, email: string | null, nowMs: 
     ...records,
     supportMessages: await db.supportMessages.orderBy("sentAt").toArray(),
     unit: (await unitInUse(db)) ?? null,
-    migraineDays: await entriesToCopy(db, "migraineDay"),
-    intakes: await entriesToCopy(db, "intake"),
     meals: records.meals.sort((a, b) => a.eatenAt.localeCompare(b.eatenAt)),
   };
 }
